@@ -1,0 +1,3 @@
+export * from './logo.ts'
+export * from './tailwind.ts'
+export * from './tokens.ts'
