@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest'
+import { parseVideoLink } from './parseVideoLink.ts'
+
+const videoId = 'Qw8_zX-41aB'
+
+test.each([
+  `https://www.youtube.com/watch?v=${videoId}`,
+  `http://m.youtube.com/watch?feature=share&v=${videoId}`,
+  `https://music.youtube.com/watch?v=${videoId}&list=PLxyz&index=2`,
+  `https://youtu.be/${videoId}?si=tracking`,
+  `https://youtu.be/${videoId}/`,
+  `https://youtube.com/shorts/${videoId}?feature=share`,
+  `https://www.youtube.com/live/${videoId}`,
+  `<iframe src="https://www.youtube-nocookie.com/embed/${videoId}"></iframe>`,
+  `youtu.be/${videoId}`,
+  `Https://YouTu.be/${videoId}`,
+  `\u200ehttps://youtu.be/${videoId}\u200b\r\n`,
+  `Worth a look: https://youtu.be/${videoId}!`,
+  `Intro to Node.js <https://youtu.be/${videoId}>`,
+  'https://youtu.be/Qw8\\_zX-41aB',
+  `notes at example.org/a?t=5, talk at https://youtu.be/${videoId}`,
+  `https://youtube.com/@Someone made https://youtu.be/${videoId}`,
+  `https://youtu.be/${videoId}?t=later`
+])('finds the video, and no time, in %j', (text) => {
+  expect(parseVideoLink(text)).toEqual({ videoId, startMs: null })
+})
+
+test.each([
+  [`https://youtu.be/${videoId}?t=154`, 154_000],
+  [`https://youtu.be/${videoId}&t=154s`, 154_000],
+  [`https://youtu.be/${videoId}?t=0`, 0],
+  [`https://youtube.com/watch?t=2m34s&v=${videoId}`, 154_000],
+  [`https://youtube.com/watch?v=${videoId}?t=1h`, 3_600_000],
+  [`https://youtube.com/watch?v=${videoId}&amp;t=154`, 154_000],
+  [`https://youtube.com/watch?v=${videoId}#t=2:34.5`, 154_500],
+  [`https://youtube.com/embed/${videoId}?start=154&end=200`, 154_000],
+  [`See [this](https://youtu.be/${videoId}?t=154).`, 154_000],
+  [`It starts at https://youtu.be/${videoId}?t=154.`, 154_000],
+  [`看这个https://youtu.be/${videoId}?t=154，很好`, 154_000]
+])('finds the time in %j', (text, startMs) => {
+  expect(parseVideoLink(text)).toEqual({ videoId, startMs })
+})
+
+test.each([
+  ['', 'no link'],
+  ['the talk about tides', 'no link'],
+  [`https://youtube.com.example.net/watch?v=${videoId}`, 'not a YouTube link'],
+  [`https://myyoutube.com/watch?v=${videoId}`, 'not a YouTube link'],
+  [`https://example.net/youtu.be/${videoId}`, 'not a YouTube link'],
+  ['https://youtube.com/@Someone/videos', 'a channel'],
+  ['https://youtube.com/playlist?list=PLxyz', 'a playlist'],
+  ['https://youtube.com/embed/videoseries?list=PLxyz', 'a playlist'],
+  ['https://youtube.com/clip/Ugkx12345', 'a YouTube clip'],
+  ['https://youtube.com/feed/history', 'no video'],
+  ['https://youtu.be/Qw8_zX-41a', 'not 11 characters'],
+  [`https://youtube.com/watch?v=${videoId}Z`, 'not 11 characters'],
+  [`youtu.be/${videoId} or youtu.be/Other000001`, 'several videos'],
+  ['a.'.repeat(6_000), 'too much text']
+])('refusal %# names its cause', (text, cause) => {
+  expect(() => parseVideoLink(text)).toThrow(cause)
+})

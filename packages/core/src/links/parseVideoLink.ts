@@ -1,0 +1,91 @@
+import { attempt } from 'es-toolkit'
+import { InputError } from '../errors.ts'
+import { withoutInvisibles } from '../text/fold.ts'
+import { parseTime } from '../time/parseTime.ts'
+import { YOUTUBE_VIDEO_ID } from './youtubeLinks.ts'
+
+export interface VideoLink {
+  videoId: string
+  /** Null when the link has no time. */
+  startMs: number | null
+}
+
+interface Address {
+  host: string
+  /** The path, query and fragment. */
+  rest: string
+}
+
+const MAX_TEXT_LENGTH = 10_000
+
+const REFUSALS = {
+  'too-long': 'That is too much text. Paste only the link',
+  'no-link': 'There is no link here. Copy one with Share in YouTube',
+  'not-youtube': 'That is not a YouTube link',
+  channel: 'That is a channel. Open one video and share it',
+  playlist: 'That is a playlist. Open one video and share it',
+  'youtube-clip': 'That is a YouTube clip. Open the full video and share it',
+  'no-video': 'That link has no video in it. Open one video and share it',
+  'bad-id': "That link's video ID is not 11 characters long. Copy the link again",
+  'several-videos': 'There are links to several videos here. Keep one'
+}
+
+// Not `URL`: links arrive inside sentences, without a scheme, and with `?` and `&` mixed up.
+const ADDRESS = /((?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,24})(?::\d+)?([/?#][\w\-.~:/?#@!$&*+,;=%]*)?/gi
+const YOUTUBE_HOST = /(?:^|\.)(?:youtube\.com|youtube-nocookie\.com|youtu\.be)$/
+const PLAYLIST = /^\/(?:playlist|embed\/videoseries)\b/i
+const CHANNEL = /^\/(?:@|(?:channel|c|user)\/)/i
+const YOUTUBE_CLIP = /^\/clip\//i
+const ID_IN_SHORT_LINK = /^\/([\w-]+)/
+const ID_IN_LONG_LINK = /(?:^\/(?:shorts|live|embed|v|watch)\/|[?&]v=)([\w-]+)/i
+const START_TIME = /[?&#](?:t|start|time_continue)=([\w:.]+)/i
+
+/** Finds the one YouTube video in pasted or shared text, or throws the reason why there is none. */
+export function parseVideoLink(text: string): VideoLink {
+  if (text.length > MAX_TEXT_LENGTH) refuse('too-long')
+
+  const addresses = findAddresses(text)
+  const onYouTube = addresses.filter(({ host }) => YOUTUBE_HOST.test(host))
+  if (!onYouTube[0]) refuse(addresses.length > 0 ? 'not-youtube' : 'no-link')
+
+  const [link, ...others] = onYouTube.map(readVideoLink).filter((found) => found !== null)
+  if (!link) refuse(whyNoVideo(onYouTube[0]))
+  if (others.some(({ videoId }) => videoId !== link.videoId)) refuse('several-videos')
+  return link
+}
+
+function refuse(cause: keyof typeof REFUSALS): never {
+  throw new InputError(cause, REFUSALS[cause])
+}
+
+function findAddresses(text: string): Address[] {
+  const unescaped = withoutInvisibles(text.normalize('NFKC'))
+    .replaceAll('&amp;', '&')
+    .replace(/\\([_\-?=&/])/g, '$1')
+  return [...unescaped.matchAll(ADDRESS)].map(([, host = '', rest = '']) => ({
+    host: host.toLowerCase(),
+    rest: rest.replace(/[.,;:!?*]{1,8}$/, '')
+  }))
+}
+
+function readVideoLink(address: Address): VideoLink | null {
+  const videoId = claimedId(address)
+  if (!videoId || !YOUTUBE_VIDEO_ID.test(videoId)) return null
+
+  // YouTube opens a link with an unreadable time at the start, so that is no reason to refuse it.
+  const [, startMs] = attempt(() => parseTime(START_TIME.exec(address.rest)?.[1] ?? ''))
+  return { videoId, startMs }
+}
+
+function claimedId({ host, rest }: Address): string | undefined {
+  if (PLAYLIST.test(rest)) return undefined
+  return (host.endsWith('youtu.be') ? ID_IN_SHORT_LINK : ID_IN_LONG_LINK).exec(rest)?.[1]
+}
+
+function whyNoVideo(address: Address): keyof typeof REFUSALS {
+  if (claimedId(address)) return 'bad-id'
+  if (PLAYLIST.test(address.rest) || /[?&]list=/.test(address.rest)) return 'playlist'
+  if (CHANNEL.test(address.rest)) return 'channel'
+  if (YOUTUBE_CLIP.test(address.rest)) return 'youtube-clip'
+  return 'no-video'
+}

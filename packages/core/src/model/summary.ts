@@ -1,0 +1,24 @@
+import { z } from 'zod'
+import { fitsCharacters } from '../text/characters.ts'
+import { idSchema, instantSchema, positionSchema, textSchema } from './fields.ts'
+
+export const MAX_SUMMARY_CHARACTERS = 1200
+
+export const summarySchema = z.object({
+  /** A clip has one summary, which carries the clip's id. */
+  id: idSchema,
+  status: z.enum(['requested', 'ready', 'failed']),
+  /** The last text that was made. It stays while another is requested, and if that one fails. */
+  text: textSchema('A summary', MAX_SUMMARY_CHARACTERS * 10)
+    .refine((text) => fitsCharacters(text, MAX_SUMMARY_CHARACTERS), 'The summary is too long')
+    .nullable(),
+  model: textSchema("A model's name", 200),
+  errorCode: textSchema('An error code', 40).nullable(),
+  /** The range that the text covers. */
+  startMs: positionSchema,
+  endMs: positionSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema
+})
+
+export type Summary = z.infer<typeof summarySchema>

@@ -1,0 +1,52 @@
+import { attempt } from 'es-toolkit'
+import { countOf, fitsCharacters, storableText } from '../text/characters.ts'
+import { noteDocumentSchema, type NoteDocument, type NoteNode } from './noteDocument.ts'
+
+// A note is stored and sent as a string: its document's JSON, or '' when there is none.
+
+export const MAX_NOTE_CHARACTERS = 5000
+export const MAX_NOTE_JSON_LENGTH = 200_000
+
+const UNKNOWN_FORMAT = 'The note holds formatting that Cuepin does not know'
+
+/** The document to hand to an editor. */
+export function noteDocument(note: string): NoteDocument {
+  return note
+    ? (JSON.parse(note) as NoteDocument)
+    : { type: 'doc', content: [{ type: 'paragraph' }] }
+}
+
+/** The words of a note, with a line for each paragraph. */
+export function noteText(note: string): string {
+  return noteDocument(note).content.map(textOf).join('\n')
+}
+
+function textOf({ type, text, content = [] }: NoteNode): string {
+  if (type === 'text') return text ?? ''
+  if (type === 'hardBreak') return '\n'
+  return content.map(textOf).join(type === 'paragraph' || type === 'heading' ? '' : '\n')
+}
+
+/** The note for words typed in a plain field. */
+export function noteFromText(typed: string): string {
+  const words = storableText(typed).trim()
+  if (!words) return ''
+  const content = words.split(/\r\n?|\n/).map((text): NoteNode => ({
+    type: 'paragraph',
+    content: text ? [{ type: 'text', text }] : undefined
+  }))
+  return JSON.stringify({ type: 'doc', content })
+}
+
+/** Why a note cannot be saved, or null if it can. */
+export function noteProblem(note: string): string | null {
+  if (note === '') return null
+  if (note.length > MAX_NOTE_JSON_LENGTH) return 'The note is too large'
+
+  const [, json] = attempt((): unknown => JSON.parse(note))
+  const { data, error } = noteDocumentSchema.safeParse(json, { error: () => UNKNOWN_FORMAT })
+  if (error) return error.issues[0]?.message ?? UNKNOWN_FORMAT
+
+  const fits = fitsCharacters(data.content.map(textOf).join('\n'), MAX_NOTE_CHARACTERS)
+  return fits ? null : `A note holds at most ${countOf(MAX_NOTE_CHARACTERS, 'character')}`
+}

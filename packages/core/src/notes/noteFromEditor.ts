@@ -1,0 +1,47 @@
+import { z } from 'zod'
+import { storableText } from '../text/characters.ts'
+import { noteText } from './note.ts'
+import { NOTE_NODES, noteAttributesSchema, noteMarkSchema, type NoteNode } from './noteDocument.ts'
+
+const editorNodeSchema = z.object({
+  type: z.string(),
+  attrs: z.unknown().optional(),
+  content: z.array(z.unknown()).default([]),
+  marks: z.array(z.unknown()).default([]),
+  text: z.string().overwrite(storableText).optional()
+})
+
+/**
+ * The note for what an editor holds. Pasting can bring in colours, pictures and other kinds of
+ * link: those are left out and their words stay. The same document always gives the same string,
+ * whichever editor wrote it.
+ */
+export function noteFromEditor(json: unknown): string {
+  const content = editorNodeSchema.parse(json).content.flatMap(keepKnown)
+  const note = JSON.stringify({ type: 'doc', content })
+  return noteText(note).trim() ? note : ''
+}
+
+function keepKnown(json: unknown): NoteNode[] {
+  const node = editorNodeSchema.parse(json)
+  const type = NOTE_NODES.find((known) => known === node.type)
+  const content = node.content.flatMap(keepKnown)
+  if (!type) return content.some(isInline) ? [{ type: 'paragraph', content }] : content
+  if (type === 'text' && !node.text) return []
+
+  const attrs = noteAttributesSchema.safeParse(node.attrs).data ?? {}
+  const marks = node.marks.flatMap((mark) => noteMarkSchema.safeParse(mark).data ?? [])
+  return [
+    {
+      type,
+      attrs: Object.keys(attrs).length > 0 ? attrs : undefined,
+      content: content.length > 0 ? content : undefined,
+      marks: marks.length > 0 ? marks.sort((a, b) => (a.type < b.type ? -1 : 1)) : undefined,
+      text: node.text
+    }
+  ]
+}
+
+function isInline({ type }: NoteNode): boolean {
+  return type === 'text' || type === 'hardBreak'
+}
