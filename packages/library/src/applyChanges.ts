@@ -1,0 +1,28 @@
+import type { Change, Table } from '@cuepin/core'
+import type { Sqlite } from './database/database.ts'
+import { deleteRows, upsertRows } from './database/rows.ts'
+import { markForIndexing } from './search/searchIndex.ts'
+import { updateSortKeys } from './videos/sortKeys.ts'
+
+/** Writes changes to their tables and keeps up what is derived from them. Edits and sync share it. */
+export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<void> {
+  for (const table of new Set(changes.map((change) => change.table))) {
+    await applyToTable(
+      sqlite,
+      table,
+      changes.filter((change) => change.table === table)
+    )
+  }
+}
+
+async function applyToTable(sqlite: Sqlite, table: Table, changes: Change[]): Promise<void> {
+  const ids = changes.map(({ rowId }) => rowId)
+  const rows = changes.filter((change) => change.op === 'upsert').map(({ payload }) => payload)
+  const deletedIds = changes.filter(({ op }) => op === 'delete').map(({ rowId }) => rowId)
+
+  if (rows.length > 0) await upsertRows(sqlite, table, rows)
+  // Between the two, when both the new clips and the ones about to go are there to be marked.
+  await markForIndexing(sqlite, table, ids)
+  if (deletedIds.length > 0) await deleteRows(sqlite, table, deletedIds)
+  if (table === 'videos') await updateSortKeys(sqlite, ids)
+}

@@ -1,0 +1,130 @@
+import {
+  fillVideoGaps,
+  InputError,
+  rangeProblem,
+  UNKNOWN_VIDEO,
+  type Clip,
+  type TimeRange,
+  type VideoFacts
+} from '@cuepin/core'
+import { findRow, rowsById } from '../database/rows.ts'
+import type { Edit } from '../edit.ts'
+import type { Store } from '../store.ts'
+import { DELETION_HOLD_MS } from '../sync/outbox.ts'
+import { findOrAddVideo } from '../videos/matchVideo.ts'
+import { wholeVideos } from '../videos/wholeVideos.ts'
+
+export interface NewClip extends Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId' | 'source'> {
+  /** A draft that brings its own id can be saved twice and still be one clip. */
+  id?: string
+  video: VideoFacts
+}
+
+export type ClipFields = Partial<Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId'>>
+
+export type Undo = () => Promise<void>
+
+export interface ClipEdits {
+  /** Gives the new clip's id. */
+  add: (clip: NewClip) => Promise<string>
+  /**
+   * Pass only the fields that the person changed. If the clip was deleted elsewhere while they
+   * typed, it comes back as they last saw it.
+   */
+  edit: (lastSeen: Clip, fields: ClipFields) => Promise<void>
+  move: (ids: string[], boardId: string | null) => Promise<void>
+  /** A first link serves every clip of the video. A changed link moves only this clip. */
+  setLink: (id: string, link: Partial<VideoFacts> & { youtubeVideoId: string }) => Promise<void>
+  /** Blank text clears the words, which lets the server fill in captions again. */
+  pasteSpokenWords: (id: string, text: string) => Promise<void>
+  remove: (ids: string[]) => Promise<Undo>
+}
+
+export function createClipEdits(store: Store): ClipEdits {
+  return {
+    add: (clip) => store.edit((edit) => addClip(edit, clip)),
+    edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
+    setLink: (id, link) => store.edit((edit) => setLink(edit, id, link)),
+    pasteSpokenWords: (id, text) => store.edit((edit) => pasteSpokenWords(edit, id, text)),
+
+    move: (ids, boardId) =>
+      store.edit(async (edit) => edit.update('clips', await findClips(edit, ids), { boardId })),
+
+    remove: (ids) =>
+      store.edit(async (edit) => {
+        const clips = await findClips(edit, ids)
+        await edit.remove('clips', clips, DELETION_HOLD_MS)
+        const deleted = clips.map((clip) => ({
+          ...clip,
+          updatedAt: edit.stampAfter(clip.updatedAt)
+        }))
+        return () => store.edit((undo) => bringBack(undo, deleted))
+      })
+  }
+}
+
+async function addClip(edit: Edit, { video, ...clip }: NewClip): Promise<string> {
+  if (clip.id && (await findRow(edit.sqlite, 'clips', clip.id))) return clip.id
+
+  checkRange(clip, video.durationMs)
+  const videoId = await findOrAddVideo(edit, video)
+  const row = edit.newRow()
+  const id = clip.id ?? row.id
+  await edit.save('clips', [{ ...clip, ...row, id, videoId, noteUpdatedAt: row.updatedAt }])
+  return id
+}
+
+async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise<void> {
+  const clip = (await findRow(edit.sqlite, 'clips', lastSeen.id)) ?? lastSeen
+  const edited = { ...clip, ...fields }
+
+  if (edited.startMs !== clip.startMs || edited.endMs !== clip.endMs) {
+    const video = (await wholeVideos(edit.sqlite, [clip.videoId])).get(clip.videoId)
+    checkRange(edited, video?.durationMs ?? null)
+  }
+  if (edited.note !== clip.note) edited.noteUpdatedAt = edit.stampAfter(clip.noteUpdatedAt)
+  await edit.update('clips', [clip], edited)
+}
+
+async function setLink(edit: Edit, id: string, link: Partial<VideoFacts>): Promise<void> {
+  const clip = await getClip(edit, id)
+  const video = await findRow(edit.sqlite, 'videos', clip.videoId)
+  const facts = { ...UNKNOWN_VIDEO, ...link }
+
+  if (video?.youtubeVideoId === null) {
+    await edit.update('videos', [video], fillVideoGaps(video, facts))
+  } else {
+    await edit.update('clips', [clip], { videoId: await findOrAddVideo(edit, facts) })
+  }
+}
+
+async function pasteSpokenWords(edit: Edit, id: string, text: string): Promise<void> {
+  const { startMs, endMs } = await getClip(edit, id)
+  const previous = await findRow(edit.sqlite, 'spokenWords', id)
+  const updatedAt = edit.stampAfter(previous?.updatedAt ?? 0)
+  await edit.save('spokenWords', [
+    { id, text: text.trim(), source: 'pasted', startMs, endMs, updatedAt }
+  ])
+}
+
+function bringBack(edit: Edit, deleted: Clip[]): Promise<void> {
+  return edit.save(
+    'clips',
+    deleted.map((clip) => ({ ...clip, updatedAt: edit.stampAfter(clip.updatedAt) }))
+  )
+}
+
+async function findClips({ sqlite }: Edit, ids: string[]): Promise<Clip[]> {
+  return [...(await rowsById(sqlite, 'clips', ids)).values()]
+}
+
+async function getClip({ sqlite }: Edit, id: string): Promise<Clip> {
+  const clip = await findRow(sqlite, 'clips', id)
+  if (!clip) throw new InputError('clip-deleted', 'That clip has been deleted')
+  return clip
+}
+
+function checkRange(range: TimeRange, durationMs: number | null): void {
+  const problem = rangeProblem(range, durationMs)
+  if (problem) throw new InputError('range', problem)
+}

@@ -1,0 +1,83 @@
+import { LIST, type SqlValue } from '../database/database.ts'
+import { matchQuery } from '../search/searchTerms.ts'
+
+/** The board filter for clips on no board, or on one that is gone. */
+export const NO_BOARD = 'none'
+
+/** By title, the clips of one video follow each other by their start. */
+export type ClipSort = 'newest' | 'title'
+
+export interface ClipQuery {
+  search?: string
+  /** A board's id, or `NO_BOARD`. */
+  boardId?: string
+  /** The clips of this video and of any other row with its link. */
+  videoId?: string
+  youtubeVideoId?: string
+  ids?: string[]
+  sort?: ClipSort
+}
+
+/** A place in a sorted list. Unlike an offset, it costs the same however far down it is. */
+export interface ClipCursor {
+  side: 'after' | 'before'
+  key: SqlValue[]
+}
+
+export interface Statement {
+  sql: string
+  params: SqlValue[]
+}
+
+const SORTS = {
+  newest: { columns: ['clips.createdAt', 'clips.id'], isAscending: false },
+  title: { columns: ['videos.sortKey', 'clips.startMs', 'clips.id'], isAscending: true }
+}
+
+/** Selects each clip's `id`, and its cursor `key` as JSON, going away from the cursor. */
+export function selectClips(query: ClipQuery, cursor?: ClipCursor): Statement {
+  const { columns, isAscending } = SORTS[query.sort ?? 'newest']
+  const goesUp = cursor?.side === 'before' ? !isAscending : isAscending
+  const conditions = [...filters(query), ...(cursor ? beyond(cursor, columns, goesUp) : [])]
+
+  return {
+    sql: `SELECT clips.id, json_array(${columns.join()}) AS key FROM ${tables(query)}
+          WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}
+          ORDER BY ${columns.map((column) => `${column} ${goesUp ? 'ASC' : 'DESC'}`).join()}`,
+    params: conditions.flatMap(({ params }) => params)
+  }
+}
+
+// CROSS JOIN fixes which table SQLite walks: the one whose index has the order, so it stops early.
+function tables({ sort, ids, videoId, youtubeVideoId }: ClipQuery): string {
+  const walksVideos = !ids && (sort === 'title' || videoId || youtubeVideoId)
+  return walksVideos ? 'videos CROSS JOIN clips INDEXED BY clipsByVideo' : 'clips CROSS JOIN videos'
+}
+
+function filters({ search = '', boardId, videoId, youtubeVideoId, ids }: ClipQuery): Statement[] {
+  const conditions: Statement[] = []
+  const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
+  const match = matchQuery(search)
+
+  where('videos.id = clips.videoId AND clips.deletedAt IS NULL')
+  // The plus keeps SQLite on the sort's index. Without it every match is loaded and sorted.
+  if (match) where('+clips.searchId IN (SELECT rowid FROM clipSearch(?))', match)
+  if (ids) where(`clips.id IN ${LIST}`, JSON.stringify(ids))
+  if (videoId) where('videos.sortKey = (SELECT sortKey FROM videos WHERE id = ?)', videoId)
+  if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)
+  if (boardId === NO_BOARD) {
+    where(`ifnull(clips.boardId, '') NOT IN (SELECT id FROM boards WHERE deletedAt IS NULL)`)
+  } else if (boardId) {
+    where('clips.boardId = ?', boardId)
+  }
+  return conditions
+}
+
+function beyond({ key }: ClipCursor, columns: string[], goesUp: boolean): Statement[] {
+  const operator = goesUp ? '>' : '<'
+  return [
+    // This repeats part of the next condition in a form that the index can seek to.
+    { sql: `${columns[0]} ${operator}= ?`, params: key.slice(0, 1) },
+    { sql: `(${columns.join()}) ${operator} (${key.map(() => '?').join()})`, params: key }
+  ]
+}

@@ -1,0 +1,65 @@
+import { rowSchemas, type Row, type Table } from '@cuepin/core'
+import { LIST, type Sqlite, type SqlValue } from './database.ts'
+
+/** The tables whose rows a person deletes. Such a row stays, hidden, until its deletion syncs. */
+export function hasSoftDeletes(table: Table): boolean {
+  return table === 'clips' || table === 'boards'
+}
+
+/** A table has a column for each field of its row's schema, under the same name. */
+export function columnsOf(table: Table): string[] {
+  return Object.keys(table === 'clips' ? rowSchemas.clips.in.shape : rowSchemas[table].shape)
+}
+
+/** The rows of a table that are not deleted and meet the condition. */
+export async function selectRows<T extends Table>(
+  sqlite: Sqlite,
+  table: T,
+  condition = 'true',
+  params: SqlValue[] = []
+): Promise<Row<T>[]> {
+  const isLiving = hasSoftDeletes(table) ? 'deletedAt IS NULL' : 'true'
+  const rows = await sqlite.query<Row<T>>(
+    `SELECT ${columnsOf(table).join()} FROM ${table} WHERE ${isLiving} AND (${condition})`,
+    params
+  )
+  // SQLite has no booleans.
+  return rows.map((row) =>
+    'bubbleEnabled' in row ? { ...row, bubbleEnabled: Boolean(row.bubbleEnabled) } : row
+  )
+}
+
+export async function rowsById<T extends Table>(
+  sqlite: Sqlite,
+  table: T,
+  ids: (string | null)[]
+): Promise<Map<string, Row<T>>> {
+  const rows = await selectRows(sqlite, table, `id IN ${LIST}`, [JSON.stringify(ids)])
+  return new Map(rows.map((row) => [row.id, row]))
+}
+
+export async function findRow<T extends Table>(
+  sqlite: Sqlite,
+  table: T,
+  id: string
+): Promise<Row<T> | null> {
+  const [row] = await selectRows(sqlite, table, 'id = ?', [id])
+  return row ?? null
+}
+
+/** One statement for all rows, since every call to the phone's SQLite crosses a thread. */
+export async function upsertRows(sqlite: Sqlite, table: Table, rows: Row[]): Promise<void> {
+  const columns = columnsOf(table)
+  const updates = columns.map((column) => `${column} = excluded.${column}`)
+  if (hasSoftDeletes(table)) updates.push('deletedAt = NULL')
+  await sqlite.query(
+    `INSERT INTO ${table} (${columns.join()})
+     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+    [JSON.stringify(rows)]
+  )
+}
+
+export async function deleteRows(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
+  await sqlite.query(`DELETE FROM ${table} WHERE id IN ${LIST}`, [JSON.stringify(ids)])
+}

@@ -1,0 +1,58 @@
+import { createBoards, type Boards } from './boards/boards.ts'
+import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
+import { createClipReads, type ClipReads } from './clips/clipReads.ts'
+import { createDatabase, type Sqlite } from './database/database.ts'
+import { migrate } from './database/migrations.ts'
+import { createDeviceValues, type DeviceValues } from './deviceValues.ts'
+import { createSettings, type AccountSettings } from './settings.ts'
+import { createStore, type Store } from './store.ts'
+import type { Remote } from './sync/remote.ts'
+import { createSync, type Sync } from './sync/sync.ts'
+import { createVideos, type Videos } from './videos/videos.ts'
+
+export interface LibraryOptions extends Remote {
+  sqlite: Sqlite
+  /** Gives a random UUID. */
+  newId: () => string
+  now?: () => number
+}
+
+/** One person's clips on one device. Input that breaks a rule is refused with an `InputError`. */
+export interface Library {
+  clips: ClipReads & ClipEdits
+  videos: Videos
+  boards: Boards
+  settings: AccountSettings
+  deviceValues: DeviceValues
+  sync: Sync
+  /** Calls the listener after each change, whether the person made it or sync brought it. */
+  subscribe: Store['subscribe']
+  close: () => Promise<void>
+}
+
+export async function openLibrary({
+  sqlite,
+  api,
+  network,
+  newId,
+  now = () => Date.now()
+}: LibraryOptions): Promise<Library> {
+  const database = createDatabase(sqlite)
+  await database.write(migrate)
+  const store = createStore(database, { newId, now })
+  const sync = await createSync(store, { api, network })
+
+  return {
+    clips: { ...createClipReads(store), ...createClipEdits(store) },
+    videos: createVideos(store),
+    boards: createBoards(store),
+    settings: createSettings(store),
+    deviceValues: createDeviceValues(database),
+    sync,
+    subscribe: store.subscribe,
+    close: () => {
+      sync.stop()
+      return database.close()
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import { noteText, storableText, type Table } from '@cuepin/core'
+import { LIST, type Database, type Sqlite } from '../database/database.ts'
+import { indexedText } from './searchTerms.ts'
+
+// A write only marks the clips that it touches, which keeps a save or a pull quick whatever order
+// their rows come in. The index catches up before each search and after each sync.
+
+const CLIPS_PER_BATCH = 200
+
+interface SearchableClip {
+  searchId: number
+  note: string
+  otherText: string
+}
+
+export async function markForIndexing(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
+  if (table === 'boards' || table === 'settings') return
+  await sqlite.query(
+    `INSERT OR IGNORE INTO clipsToIndex
+     SELECT searchId FROM clips WHERE ${table === 'videos' ? 'videoId' : 'id'} IN ${LIST}`,
+    [JSON.stringify(ids)]
+  )
+}
+
+/** Works in batches, so that a capture never waits for a whole library to be indexed. */
+export async function catchUpIndex(database: Database): Promise<void> {
+  while ((await database.read(markedClips)).length > 0) await database.write(indexBatch)
+}
+
+async function markedClips(sqlite: Sqlite): Promise<number[]> {
+  const rows = await sqlite.query<{ searchId: number }>(
+    `SELECT searchId FROM clipsToIndex LIMIT ${CLIPS_PER_BATCH}`
+  )
+  return rows.map(({ searchId }) => searchId)
+}
+
+async function indexBatch(sqlite: Sqlite): Promise<void> {
+  const batch = [JSON.stringify(await markedClips(sqlite))]
+  const clips = await sqlite.query<SearchableClip>(
+    `SELECT searchId, note, concat_ws(' ', title, channel, summaries.text, spokenWords.text) AS otherText
+     FROM clips
+     LEFT JOIN videos ON videos.id = clips.videoId
+     LEFT JOIN summaries ON summaries.id = clips.id
+     LEFT JOIN spokenWords ON spokenWords.id = clips.id
+     WHERE searchId IN ${LIST}`,
+    batch
+  )
+  const entries = clips.map(({ searchId, note, otherText }) => [
+    searchId,
+    indexedText(`${storableText(noteText(note))} ${otherText}`)
+  ])
+
+  await sqlite.query(`DELETE FROM clipSearch WHERE rowid IN ${LIST}`, batch)
+  await sqlite.query(
+    'INSERT INTO clipSearch (rowid, text) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    [JSON.stringify(entries)]
+  )
+  await sqlite.query(`DELETE FROM clipsToIndex WHERE searchId IN ${LIST}`, batch)
+}

@@ -1,0 +1,22 @@
+import { foldText, searchWords, storableText } from '@cuepin/core'
+
+// The index finds any run of three characters or more. To find shorter ones, every term is stored
+// after two spaces, which makes "a" and "ai" three characters long at the start of a word. A term
+// is a word of an alphabet, or one character of any other script, so "量子" is found mid-sentence.
+const TERM = /[\da-z\u00c0-\u0dff]+|\S/gu
+const GAP = '  '
+
+function spacedTerms(folded: string): string {
+  return (folded.match(TERM) ?? []).join(GAP)
+}
+
+export function indexedText(text: string): string {
+  return GAP + spacedTerms(foldText(text))
+}
+
+/** The FTS5 query for what a person typed, or '' if that holds no word. Each word is quoted. */
+export function matchQuery(search: string): string {
+  return searchWords(storableText(search))
+    .map((word) => `"${spacedTerms(word).padStart(3).replaceAll('"', '""')}"`)
+    .join(' ')
+}

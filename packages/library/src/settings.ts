@@ -1,0 +1,26 @@
+import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@cuepin/core'
+import type { Sqlite } from './database/database.ts'
+import { findRow } from './database/rows.ts'
+import type { Store } from './store.ts'
+
+export type SettingsFields = Partial<Omit<Settings, 'id' | 'updatedAt'>>
+
+export interface AccountSettings {
+  get: () => Promise<Settings>
+  edit: (fields: SettingsFields) => Promise<void>
+}
+
+export function createSettings(store: Store): AccountSettings {
+  return {
+    get: () => store.database.read(readSettings),
+    edit: (fields) =>
+      store.edit(async ({ sqlite, update }) =>
+        update('settings', [await readSettings(sqlite)], fields)
+      )
+  }
+}
+
+// Defaults are not a row until one is edited, or a new phone would push them over the account's.
+async function readSettings(sqlite: Sqlite): Promise<Settings> {
+  return (await findRow(sqlite, 'settings', SETTINGS_ID)) ?? DEFAULT_SETTINGS
+}

@@ -1,0 +1,57 @@
+import { tombstoneOf, type RowKey, type SyncApi } from '@cuepin/core'
+import { applyChanges } from '../applyChanges.ts'
+import type { Sqlite } from '../database/database.ts'
+import type { Store } from '../store.ts'
+import { clearEntries, IS_FAILED } from './outbox.ts'
+
+export interface Unsynced {
+  pending: number
+  /** Refused, or out of attempts. */
+  failed: number
+}
+
+export interface RefusedRow extends RowKey {
+  entryId: number
+  /** The board's name or the video's title, where the row has one. */
+  name: string | null
+  reason: string
+}
+
+export async function countUnsynced(sqlite: Sqlite): Promise<Unsynced> {
+  const [counts] = await sqlite.query<Unsynced>(
+    `SELECT count(*) FILTER (WHERE NOT ${IS_FAILED}) AS pending,
+            count(*) FILTER (WHERE ${IS_FAILED}) AS failed
+     FROM outbox`
+  )
+  return { pending: 0, failed: 0, ...counts }
+}
+
+export function listRefused(sqlite: Sqlite): Promise<RefusedRow[]> {
+  return sqlite.query<RefusedRow>(
+    `SELECT outbox.id AS entryId, "table", outbox.rowId, refusal AS reason,
+            coalesce(boards.name, videos.title) AS name
+     FROM outbox
+     LEFT JOIN boards ON boards.id = outbox.rowId
+     LEFT JOIN clips ON clips.id = outbox.rowId
+     LEFT JOIN videos ON videos.id = coalesce(clips.videoId, outbox.rowId)
+     WHERE refusal IS NOT NULL ORDER BY outbox.id`
+  )
+}
+
+export async function forgetRefusal(sqlite: Sqlite, { entryId }: RefusedRow): Promise<void> {
+  await sqlite.query('UPDATE outbox SET refusal = NULL WHERE id = ?', [entryId])
+}
+
+/** Gives up this device's version of a row for the server's, or for none if it has none. */
+export async function discardRefused(
+  store: Store,
+  api: SyncApi,
+  { entryId, table, rowId }: RefusedRow
+): Promise<void> {
+  const change = (await api.fetchRow({ table, rowId })) ?? tombstoneOf(table, rowId, 0)
+  await store.database.write(async (sqlite) => {
+    const cleared = await clearEntries(sqlite, [entryId])
+    if (cleared.has(entryId)) await applyChanges(sqlite, [change])
+  })
+  store.announce('sync')
+}

@@ -1,0 +1,50 @@
+import { fillVideoGaps, type Video, type VideoFacts } from '@cuepin/core'
+import { columnsOf } from '../database/rows.ts'
+import type { Store } from '../store.ts'
+import { namesakesOf } from './matchVideo.ts'
+import { videosWithTwins } from './wholeVideos.ts'
+
+export interface UnlinkedVideo extends Video {
+  clipCount: number
+  newestClipId: string
+  newestClipAt: number
+}
+
+export interface Videos {
+  /** The videos that have clips and no link, the most recently clipped first. */
+  withoutLink: () => Promise<UnlinkedVideo[]>
+  /** Changes a video for all of its clips. Give it a link here only if it has none. */
+  edit: (id: string, edits: Partial<VideoFacts>) => Promise<void>
+  /** For a watch page, which knows every fact: links the videos with its title, channel and length. */
+  linkNamesakes: (facts: VideoFacts) => Promise<void>
+}
+
+export function createVideos(store: Store): Videos {
+  return {
+    withoutLink: () =>
+      store.database.read((sqlite) =>
+        // Beside max(), SQLite takes a bare column such as clips.id from the row that has the max.
+        sqlite.query<UnlinkedVideo>(
+          `SELECT ${columnsOf('videos')
+            .map((column) => `videos.${column}`)
+            .join()},
+             count(*) AS clipCount, clips.id AS newestClipId, max(clips.createdAt) AS newestClipAt
+           FROM videos JOIN clips ON clips.videoId = videos.id AND clips.deletedAt IS NULL
+           WHERE youtubeVideoId IS NULL
+           GROUP BY videos.id ORDER BY newestClipAt DESC`
+        )
+      ),
+
+    edit: (id, edits) =>
+      store.edit(async ({ sqlite, update }) => {
+        await update('videos', await videosWithTwins(sqlite, [id]), edits)
+      }),
+
+    linkNamesakes: (facts) =>
+      store.edit(async ({ sqlite, update }) => {
+        for (const video of await namesakesOf(sqlite, facts)) {
+          if (!video.youtubeVideoId) await update('videos', [video], fillVideoGaps(video, facts))
+        }
+      })
+  }
+}
