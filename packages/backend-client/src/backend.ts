@@ -1,0 +1,26 @@
+import type { SyncApi } from '@cuepin/core'
+import { accountCalls, type AccountCalls } from './account.ts'
+import { authCalls, type AuthCalls } from './auth.ts'
+import { createCall, type Connection } from './http.ts'
+import { summaryCalls, type SummaryCalls } from './summaries.ts'
+import { syncCalls } from './sync.ts'
+import { videoCalls, type VideoCalls } from './videos.ts'
+
+export interface Backend {
+  auth: AuthCalls
+  account: AccountCalls
+  sync: SyncApi
+  summaries: SummaryCalls
+  videos: VideoCalls
+}
+
+export function connectBackend(connection: Connection): Backend {
+  const call = createCall(connection)
+  return {
+    auth: authCalls(call),
+    account: accountCalls(call),
+    sync: syncCalls(call),
+    summaries: summaryCalls(call),
+    videos: videoCalls(call)
+  }
+}
