@@ -1,0 +1,24 @@
+import type { Backend, Connection } from '@cuepin/backend-client'
+import type { Network, Sqlite } from '@cuepin/library'
+
+/** What a session needs from the phone or the browser. */
+export interface SessionServices {
+  defaultServerUrl: string
+  allowsPlainHttp: (hostname: string) => boolean
+  connect: (connection: Connection) => Backend
+  network: Network
+  /** Storage that only Cuepin can read, such as Android's keystore. */
+  secrets: {
+    get: (key: string) => Promise<string | null>
+    set: (key: string, value: string) => Promise<void>
+    remove: (key: string) => Promise<void>
+  }
+  databases: {
+    open: (name: string) => Promise<Sqlite>
+    remove: (name: string) => Promise<void>
+  }
+  crypto: {
+    randomUUID: () => string
+    sha256Base64: (text: string) => Promise<string>
+  }
+}
