@@ -1,0 +1,51 @@
+import type { Account } from '@cuepin/session'
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { createContext, use, useEffect, useState, type ReactNode } from 'react'
+
+const AccountContext = createContext<Account | null>(null)
+
+interface AccountProviderProps {
+  account: Account
+  children: ReactNode
+}
+
+/** Gives its children the account, and keeps what they read from its library up to date. */
+export function AccountProvider(props: AccountProviderProps): ReactNode {
+  // The key gives each person a cache of their own.
+  return <AccountScope key={props.account.user.id} {...props} />
+}
+
+function AccountScope({ account, children }: AccountProviderProps): ReactNode {
+  const [queries] = useState(createQueryClient)
+
+  useEffect(() => {
+    // Cancelled first, or a first read that began before the change would be kept as current.
+    const readAgain = async (): Promise<void> => {
+      await queries.cancelQueries({ queryKey: ['library'] })
+      await queries.invalidateQueries({ queryKey: ['library'] })
+    }
+    return account.library.subscribe(() => void readAgain())
+  }, [account, queries])
+
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+    </AccountContext>
+  )
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // SQLite is the store and works offline, so nothing waits for a network or outlives its screen.
+      queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always', gcTime: 0 }
+    }
+  })
+}
+
+export function useAccount(): Account {
+  const account = use(AccountContext)
+  if (!account) throw new Error('useAccount needs an AccountProvider above it')
+  return account
+}

@@ -1,0 +1,5 @@
+export * from './account/AccountProvider.tsx'
+export * from './account/useIsOnline.ts'
+export * from './library/useClipList.ts'
+export * from './library/useLibraryQuery.ts'
+export * from './library/useSyncStatus.ts'

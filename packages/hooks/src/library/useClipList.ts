@@ -1,0 +1,49 @@
+import type { ClipCursor, ClipQuery, LibraryClip } from '@cuepin/library'
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import { uniqBy } from 'es-toolkit'
+import { useAccount } from '../account/AccountProvider.tsx'
+
+/** Pages further off than this are let go, and read again when the person scrolls back. */
+export const PAGES_HELD = 8
+
+export interface ClipList {
+  /** Undefined until the first page is read. A new search shows the old rows until it has its own. */
+  clips: LibraryClip[] | undefined
+  error: Error | null
+  retry: () => void
+  loadNext: () => void
+  loadPrevious: () => void
+}
+
+export function useClipList(query: ClipQuery): ClipList {
+  const { library } = useAccount()
+  const pages = useInfiniteQuery({
+    queryKey: ['library', 'clips', query],
+    queryFn: ({ pageParam }) => library.clips.page(query, pageParam),
+    initialPageParam: undefined as ClipCursor | undefined,
+    getNextPageParam: (page) => page.next,
+    getPreviousPageParam: (page) => page.previous,
+    // An edit between the reads of two pages can put one clip on both.
+    select: (data) =>
+      uniqBy(
+        data.pages.flatMap((page) => page.clips),
+        (clip) => clip.id
+      ),
+    maxPages: PAGES_HELD,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity
+  })
+
+  // Without `cancelRefetch: false`, scrolling would cancel the re-read that follows a change.
+  return {
+    clips: pages.data,
+    error: pages.error,
+    retry: () => void pages.refetch(),
+    loadNext: () => {
+      if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false })
+    },
+    loadPrevious: () => {
+      if (pages.hasPreviousPage) void pages.fetchPreviousPage({ cancelRefetch: false })
+    }
+  }
+}

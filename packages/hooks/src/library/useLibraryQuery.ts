@@ -1,0 +1,33 @@
+import type { Settings } from '@cuepin/core'
+import type { CountedBoard, Library, LibraryClip, UnlinkedVideo } from '@cuepin/library'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useAccount } from '../account/AccountProvider.tsx'
+
+/** Reads from the library, and again after each change. The key names the read and its inputs. */
+export function useLibraryQuery<Result>(
+  key: readonly unknown[],
+  read: (library: Library) => Promise<Result>
+): UseQueryResult<Result> {
+  const { library } = useAccount()
+  return useQuery({
+    queryKey: ['library', ...key],
+    queryFn: () => read(library),
+    staleTime: Infinity
+  })
+}
+
+export function useClip(id: string): UseQueryResult<LibraryClip | null> {
+  return useLibraryQuery(['clip', id], (library) => library.clips.get(id))
+}
+
+export function useBoards(): UseQueryResult<CountedBoard[]> {
+  return useLibraryQuery(['boards'], (library) => library.boards.list())
+}
+
+export function useSettings(): UseQueryResult<Settings> {
+  return useLibraryQuery(['settings'], (library) => library.settings.get())
+}
+
+export function useVideosWithoutLink(): UseQueryResult<UnlinkedVideo[]> {
+  return useLibraryQuery(['videosWithoutLink'], (library) => library.videos.withoutLink())
+}

@@ -1,0 +1,33 @@
+import { countOf } from '@cuepin/core'
+import type { RefusedRow, SyncStatus, Unsynced } from '@cuepin/library'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useStore } from 'zustand'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useLibraryQuery } from './useLibraryQuery.ts'
+
+export interface SyncOverview extends SyncStatus, Unsynced {
+  /** The state in a few words, such as "2 changes waiting". */
+  label: string
+}
+
+export function useSyncStatus(): SyncOverview {
+  const status = useStore(useAccount().library.sync.status)
+  const unsynced = useLibraryQuery(['unsynced'], (library) => library.sync.unsynced())
+  const overview = { ...status, pending: 0, failed: 0, ...unsynced.data }
+  return { ...overview, label: labelOf(overview) }
+}
+
+export function useRefusedRows(): UseQueryResult<RefusedRow[]> {
+  return useLibraryQuery(['refused'], (library) => library.sync.refused())
+}
+
+function labelOf({ phase, pending, failed, receivedClips }: SyncStatus & Unsynced): string {
+  const waiting = `${countOf(pending, 'change')} waiting`
+  if (phase === 'syncing') {
+    return receivedClips > 0 ? `Syncing, ${countOf(receivedClips, 'clip')} so far` : 'Syncing'
+  }
+  if (failed > 0) return `${countOf(failed, 'change')} could not sync`
+  if (phase === 'offline') return pending > 0 ? `Offline, ${waiting}` : 'Offline'
+  if (phase === 'failing') return 'Cannot sync right now'
+  return pending > 0 ? waiting : 'Up to date'
+}
