@@ -1,0 +1,104 @@
+import {
+  noteFromText,
+  upsertOf,
+  type Board,
+  type Change,
+  type Clip,
+  type Video
+} from '@cuepin/core'
+import { base, en, Faker } from '@faker-js/faker'
+
+export interface LibraryShape {
+  clipCount: number
+  seed: number
+  /** Gives every clip its spoken words and a summary. */
+  withWords?: boolean
+}
+
+const BOARD_COUNT = 8
+const CLIPS_PER_VIDEO = 5
+const WORDS_PER_SECOND = 2.5
+const FIRST_DAY = Date.UTC(2024, 0, 1)
+// About half of all speech is a few short words, which are also the dearest to search for.
+const COMMON_WORDS = 'the of and to a in is that it you this we so for with'.split(' ')
+const OTHER_SCRIPTS = ['量子力学入門', '线性代数的本质', 'محاضرة', 'Лекция', 'Résumé', '강의']
+
+/** The rows of a made-up library of any size. The same seed gives the same rows. */
+export function generateLibrary({ clipCount, seed, withWords }: LibraryShape): Change[] {
+  const faker = new Faker({ locale: [en, base], seed })
+  const boards = Array.from({ length: BOARD_COUNT }, (_, index) => makeBoard(faker, index))
+  const videos = Array.from({ length: Math.ceil(clipCount / CLIPS_PER_VIDEO) }, () =>
+    makeVideo(faker)
+  )
+  const clips = Array.from({ length: clipCount }, (_, index) =>
+    makeClip(faker, index, videos, boards)
+  )
+
+  return [
+    ...boards.map((board) => upsertOf('boards', board)),
+    ...videos.map((video) => upsertOf('videos', video)),
+    ...clips.map((clip) => upsertOf('clips', clip)),
+    ...(withWords ? clips.flatMap((clip) => makeWordsAndSummary(faker, clip)) : [])
+  ]
+}
+
+function makeBoard(faker: Faker, sortOrder: number): Board {
+  const name = `${faker.word.noun()} ${sortOrder + 1}`
+  return { ...newRow(faker, 0), name, color: faker.color.rgb(), sortOrder }
+}
+
+function makeVideo(faker: Faker): Video {
+  const prefix = faker.datatype.boolean(0.2) ? faker.helpers.arrayElement(OTHER_SCRIPTS) : ''
+  return {
+    ...newRow(faker, 0),
+    youtubeVideoId: faker.datatype.boolean(0.9) ? faker.string.alphanumeric(11) : null,
+    title: `${prefix} ${speech(faker, faker.number.int({ min: 4, max: 12 }))}`.trim(),
+    channel: faker.word.words(2),
+    durationMs: faker.number.int({ min: 3_700_000, max: 10_800_000 }),
+    uploadedOn: null
+  }
+}
+
+function makeClip(faker: Faker, index: number, videos: Video[], boards: Board[]): Clip {
+  const row = newRow(faker, index)
+  const startMs = faker.number.int(3_600_000)
+  // The first board is the large one, so that it fills a page even in a small library.
+  const board = faker.datatype.boolean() ? boards[0] : faker.helpers.arrayElement([...boards, null])
+  return {
+    ...row,
+    videoId: faker.helpers.arrayElement(videos).id,
+    boardId: board?.id ?? null,
+    startMs,
+    endMs: startMs + faker.number.int({ min: 15_000, max: 90_000 }),
+    note: noteFromText(speech(faker, faker.number.int(30))),
+    noteUpdatedAt: row.updatedAt,
+    source: 'bubble'
+  }
+}
+
+function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Clip): Change[] {
+  const row = { id, startMs, endMs, updatedAt }
+  const spoken = speech(faker, Math.round(((endMs - startMs) / 1000) * WORDS_PER_SECOND))
+  return [
+    upsertOf('spokenWords', { ...row, text: spoken, source: 'captions' }),
+    upsertOf('summaries', {
+      ...row,
+      status: 'ready',
+      text: speech(faker, 60),
+      model: 'generated',
+      errorCode: null,
+      createdAt: updatedAt
+    })
+  ]
+}
+
+function newRow(faker: Faker, minute: number): Pick<Clip, 'id' | 'createdAt' | 'updatedAt'> {
+  const createdAt = FIRST_DAY + minute * 60_000
+  return { id: faker.string.uuid(), createdAt, updatedAt: createdAt }
+}
+
+function speech(faker: Faker, wordCount: number): string {
+  const word = (): string =>
+    faker.helpers.arrayElement(faker.datatype.boolean() ? COMMON_WORDS : (en.word?.noun ?? []))
+  return Array.from({ length: wordCount }, word).join(' ')
+}
