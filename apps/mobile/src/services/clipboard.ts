@@ -1,0 +1,13 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
+
+export interface Clipboard {
+  copy: (text: string) => Promise<void>
+  paste: () => Promise<string>
+}
+
+export const androidClipboard: Clipboard = {
+  copy: async (text) => {
+    await setStringAsync(text)
+  },
+  paste: () => getStringAsync()
+}

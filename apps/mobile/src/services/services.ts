@@ -1,0 +1,33 @@
+import type { LookUpTitle } from '@cuepin/backend-client'
+import type { Session } from '@cuepin/session'
+import { createContext, use, type ComponentType } from 'react'
+import type { Capture } from '@/capture/capture'
+import type { NoteEditorProps } from '@/components/note/noteEditor'
+import type { PlayerProps } from '@/components/player/player'
+import type { DeviceFlagsStore } from '@/stores/deviceFlags'
+import type { Browser } from './browser'
+import type { Clipboard } from './clipboard'
+import type { Files } from './files'
+import type { Shares } from './shares'
+
+/** All that the screens and the bubble need from the phone. An entry point hands it in. */
+export interface Services {
+  session: Session
+  capture: Capture
+  flags: DeviceFlagsStore
+  lookUpTitle: LookUpTitle
+  browser: Browser
+  clipboard: Clipboard
+  files: Files
+  shares: Shares
+  Player: ComponentType<PlayerProps>
+  NoteEditor: ComponentType<NoteEditorProps>
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('useServices needs a ServicesContext above it')
+  return services
+}

@@ -1,0 +1,34 @@
+import { createStore, type Mutate, type StoreApi } from 'zustand'
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware'
+
+export interface BubblePosition {
+  edge: 'left' | 'right'
+  /** How far down the screen, from 0 to 1, so that it holds after a rotation. */
+  height: number
+}
+
+/** Small choices that belong to this phone and never sync. */
+export interface DeviceFlags {
+  setupDone: boolean
+  saveOnTap: boolean
+  bubblePosition: BubblePosition
+}
+
+export type DeviceFlagsStore = Mutate<StoreApi<DeviceFlags>, [['zustand/persist', unknown]]>
+
+const FIRST_RUN: DeviceFlags = {
+  setupDone: false,
+  saveOnTap: false,
+  bubblePosition: { edge: 'right', height: 0.4 }
+}
+
+/** The store holds the first-run values until `persist.rehydrate()` has read the saved ones. */
+export function createDeviceFlags(storage: StateStorage): DeviceFlagsStore {
+  return createStore<DeviceFlags>()(
+    persist(() => FIRST_RUN, {
+      name: 'deviceFlags',
+      storage: createJSONStorage(() => storage),
+      skipHydration: true
+    })
+  )
+}
