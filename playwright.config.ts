@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test'
+import { chromiumPath } from './e2e/support/chromium.ts'
+
+// There is no `webServer`: each project's fixtures start what it needs, on free ports.
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  reporter: 'list',
+  use: { launchOptions: { executablePath: chromiumPath() }, screenshot: 'only-on-failure' },
+  projects: ['webviews', 'extension', 'phone'].map((name) => ({ name, testDir: `e2e/${name}` }))
+})
