@@ -1,0 +1,31 @@
+import { Portal, PortalProvider } from '@gorhom/portal'
+import { useEffect, type ReactNode } from 'react'
+import { Keyboard, View } from 'react-native'
+import { create } from 'zustand'
+
+const useOverlayCount = create(() => 0)
+
+/**
+ * Where sheets and dialogs are drawn. They see the contexts above this host, not those above the
+ * screen that opened them. While one is open, screen readers skip what it covers.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = useOverlayCount((count) => count > 0)
+  return (
+    <PortalProvider>
+      <View aria-hidden={isCovered} collapsable={false} className="flex-1">
+        {children}
+      </View>
+    </PortalProvider>
+  )
+}
+
+export function Overlay({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    Keyboard.dismiss()
+    useOverlayCount.setState((count) => count + 1)
+    return () => useOverlayCount.setState((count) => count - 1)
+  }, [])
+
+  return <Portal>{children}</Portal>
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react'
+import { Pressable, View, type AccessibilityProps } from 'react-native'
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+
+interface RowProps extends AccessibilityProps {
+  title: string
+  detail?: string | null
+  icon?: IconName
+  /** Takes the icon's place. */
+  leading?: ReactNode
+  trailing?: ReactNode
+  isDestructive?: boolean
+  onPress?: () => void
+}
+
+const ROW = 'min-h-row flex-row items-center gap-3 border-t border-line px-card py-1.5'
+
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+  onPress,
+  ...props
+}: RowProps): ReactNode {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={isDestructive ? 'danger' : 'accent'} /> : leading}
+      <View className="flex-1 gap-0.5 py-1.5">
+        <Text variant="label" tone={isDestructive ? 'danger' : 'ink'}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="meta" tone="quiet">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  )
+
+  return onPress ? (
+    <Pressable role="button" className={`${ROW} active:bg-raised`} onPress={onPress} {...props}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={ROW} {...props}>
+      {content}
+    </View>
+  )
+}
+
+/** One of several rows, of which the chosen one is ticked. */
+export function ChoiceRow({ isChosen, ...props }: RowProps & { isChosen: boolean }): ReactNode {
+  const tick = isChosen && <Icon name="check" tone="accent" />
+  return <Row role="radio" aria-checked={isChosen} trailing={tick} {...props} />
+}
+
+/** A card of rows. Each row draws the line above it, and the card's edge hides the first. */
+export function Rows({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className="overflow-hidden rounded-lg border border-line bg-card">
+      <View className="-mt-px">{children}</View>
+    </View>
+  )
+}

@@ -1,0 +1,67 @@
+import { colors, fontSizes, joinClasses, radii, spacing } from '@cuepin/theme'
+import type { ComponentProps, ReactNode } from 'react'
+import { View } from 'react-native'
+import { TextInput } from 'react-native-paper'
+import { Text } from './Text'
+
+type InputProps = Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'mode'>
+
+interface TextFieldProps extends InputProps {
+  label: string
+  error?: string | null
+  /** Shown under the field while it has no error. */
+  hint?: string | null
+  /** A control beside the field, such as a Paste button. */
+  trailing?: ReactNode
+  className?: string
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  trailing,
+  className,
+  style,
+  ...props
+}: TextFieldProps): ReactNode {
+  const size = props.multiline
+    ? { minHeight: spacing.control * 2, paddingVertical: 12 }
+    : { height: spacing.control }
+
+  return (
+    <View className={joinClasses('gap-1.5', className)}>
+      <Text aria-hidden variant="label">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <TextInput
+            mode="outlined"
+            aria-label={label}
+            error={Boolean(error)}
+            outlineStyle={{ borderRadius: radii.lg, borderWidth: 1 }}
+            style={[{ backgroundColor: colors.card, fontSize: fontSizes.input }, size, style]}
+            {...props}
+          />
+        </View>
+        {trailing}
+      </View>
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="meta" tone="quiet">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  )
+}
+
+export function FieldError({ message }: { message?: string | null }): ReactNode {
+  if (!message) return null
+  return (
+    <Text role="alert" aria-live="polite" variant="meta" tone="danger">
+      {message}
+    </Text>
+  )
+}
