@@ -1,6 +1,8 @@
 import {
+  serverFeaturesSchema,
   summaryAllowanceSchema,
   summaryReplySchema,
+  type ServerFeatures,
   type SummaryAllowance,
   type SummaryReply
 } from '@cuepin/core'
@@ -10,6 +12,7 @@ export interface SummaryCalls {
   request: (clipId: string) => Promise<SummaryReply>
   get: (id: string) => Promise<SummaryReply>
   allowance: () => Promise<SummaryAllowance>
+  features: () => Promise<ServerFeatures>
 }
 
 export function summaryCalls(call: Call): SummaryCalls {
@@ -17,6 +20,7 @@ export function summaryCalls(call: Call): SummaryCalls {
     request: (clipId) =>
       call(summaryReplySchema, { method: 'POST', url: `/clips/${clipId}/summary` }),
     get: (id) => call(summaryReplySchema, { url: `/summaries/${id}` }),
-    allowance: () => call(summaryAllowanceSchema, { url: '/summary-allowance' })
+    allowance: () => call(summaryAllowanceSchema, { url: '/summary-allowance' }),
+    features: () => call(serverFeaturesSchema, { url: '/features' })
   }
 }

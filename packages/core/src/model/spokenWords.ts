@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { idSchema, instantSchema, positionSchema, textSchema } from './fields.ts'
+import { youtubeVideoIdSchema } from './video.ts'
 
 /** About an hour and a half of speech. */
 export const MAX_SPOKEN_WORDS_LENGTH = 100_000
@@ -7,12 +8,21 @@ export const MAX_SPOKEN_WORDS_LENGTH = 100_000
 export const spokenWordsSchema = z.object({
   /** A clip has one row of spoken words, which carries the clip's id. */
   id: idSchema,
+  /** Blank when the person cleared the words, or the server found none. */
   text: textSchema('The text of the spoken words', MAX_SPOKEN_WORDS_LENGTH),
   source: z.enum(['captions', 'pasted']),
-  /** The range that the text covers. */
+  /** Why the server found no words, when it found none. */
+  errorCode: textSchema('An error code', 40).nullable().default(null),
+  /** The video and range that the text covers. Pasted words name no video. */
+  youtubeVideoId: youtubeVideoIdSchema.nullable().default(null),
   startMs: positionSchema,
   endMs: positionSchema,
   updatedAt: instantSchema
 })
 
 export type SpokenWords = z.infer<typeof spokenWordsSchema>
+
+/** What the person pasted, which captions never replace. Blank if they pasted nothing. */
+export function pastedText(words: SpokenWords | null | undefined): string {
+  return words?.source === 'pasted' ? words.text : ''
+}

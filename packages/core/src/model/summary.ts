@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { fitsCharacters } from '../text/characters.ts'
 import { idSchema, instantSchema, positionSchema, textSchema } from './fields.ts'
+import { youtubeVideoIdSchema } from './video.ts'
 
 export const MAX_SUMMARY_CHARACTERS = 1200
 
@@ -14,7 +15,8 @@ export const summarySchema = z.object({
     .nullable(),
   model: textSchema("A model's name", 200),
   errorCode: textSchema('An error code', 40).nullable(),
-  /** The range that the text covers. */
+  /** The video and range that the text covers. */
+  youtubeVideoId: youtubeVideoIdSchema.nullable().default(null),
   startMs: positionSchema,
   endMs: positionSchema,
   createdAt: instantSchema,
@@ -22,3 +24,14 @@ export const summarySchema = z.object({
 })
 
 export type Summary = z.infer<typeof summarySchema>
+
+/** A stretch of one video. */
+export type Passage = Pick<Summary, 'youtubeVideoId' | 'startMs' | 'endMs'>
+
+export function isSamePassage(first: Passage, second: Passage): boolean {
+  return (
+    first.youtubeVideoId === second.youtubeVideoId &&
+    first.startMs === second.startMs &&
+    first.endMs === second.endMs
+  )
+}

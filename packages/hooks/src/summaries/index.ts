@@ -1,0 +1,5 @@
+export * from './useFindLink.ts'
+export * from './useMissingLinks.ts'
+export * from './useSpokenWords.ts'
+export * from './useSummary.ts'
+export * from './whatIsSent.ts'
