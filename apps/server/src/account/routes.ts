@@ -1,0 +1,39 @@
+import { sql, type Transaction } from 'kysely'
+import { hashOf } from '../auth/secrets.ts'
+import type { Database } from '../database/database.ts'
+import type { Tables } from '../database/tables.ts'
+import { route, type Route } from '../http/route.ts'
+import { withUserLock } from './userLock.ts'
+
+/** Erases a user's queued jobs, which no foreign key reaches. */
+export type EraseJobs = (tx: Transaction<Tables>, userId: string) => Promise<void>
+
+export function accountRoutes(db: Database, eraseJobs: EraseJobs): Route[] {
+  return [
+    route({
+      method: 'delete',
+      path: '/account',
+      summary: 'Delete the account and everything in it',
+      handle: ({ userId }) => deleteAccount(db, userId, eraseJobs)
+    })
+  ]
+}
+
+function deleteAccount(db: Database, userId: string, eraseJobs: EraseJobs): Promise<void> {
+  return withUserLock(db, userId, async (tx, { email }) => {
+    // The token hashes stay, tied to nobody, so a device is told however long it was away.
+    const sessions = await tx
+      .updateTable('sessions')
+      .set({ user_id: null, expires_at: sql`'infinity'` })
+      .where('user_id', '=', userId)
+      .returning('token_hash')
+      .execute()
+
+    const subjects = [hashOf(email), ...sessions.map((session) => session.token_hash)]
+    await tx.deleteFrom('rate_limits').where('subject', 'in', subjects).execute()
+    await tx.deleteFrom('sign_in_attempts').where('email', '=', email).execute()
+    await eraseJobs(tx, userId)
+    // Every other table follows by ON DELETE CASCADE.
+    await tx.deleteFrom('users').where('id', '=', userId).execute()
+  })
+}

@@ -1,0 +1,43 @@
+import { ApiError } from '@cuepin/core'
+import cors from 'cors'
+import express, { type Express } from 'express'
+import helmet from 'helmet'
+import { accountRoutes } from './account/routes.ts'
+import type { Mailer } from './auth/mailer.ts'
+import type { Database } from './database/database.ts'
+import { createApiRouter } from './http/apiRouter.ts'
+import { healthRoute } from './http/health.ts'
+import { describeApi } from './http/openApi.ts'
+import { refuseInJson } from './http/refusals.ts'
+import { logRequests } from './http/requestLog.ts'
+import type { Log } from './log.ts'
+import type { ServerSettings } from './settings.ts'
+
+interface AppParts {
+  settings: ServerSettings
+  db: Database
+  log: Log
+  mailer: Mailer
+}
+
+export function createApp({ settings, db, log }: AppParts): Express {
+  const routes = [healthRoute(db), ...accountRoutes(db, async () => {})]
+  const apiDocument = describeApi(routes)
+
+  const app = express()
+  app.set('trust proxy', settings.TRUSTED_PROXIES)
+  // No reply may be cached, so hashing each one would be wasted work.
+  app.set('etag', false)
+  app.use(logRequests(log))
+  app.use(helmet())
+  // Any origin may call: there are no cookies, so a page can act only with a token that it holds.
+  app.use(cors({ maxAge: 86_400 }))
+
+  app.use(createApiRouter(db, settings, routes))
+  app.get('/openapi.json', (_request, response) => response.json(apiDocument))
+  app.use(() => {
+    throw new ApiError(404, 'no-such-route', 'There is nothing at this address.')
+  })
+  app.use(refuseInJson(log))
+  return app
+}

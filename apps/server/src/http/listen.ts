@@ -1,0 +1,35 @@
+import { once } from 'node:events'
+import { createServer, type RequestListener } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import type { ServerSettings } from '../settings.ts'
+
+const FINISH_WITHIN_MS = 8000
+
+export interface Listener {
+  port: number
+  /** Takes no new request, and gives those under way a few seconds to finish. */
+  close: () => Promise<void>
+}
+
+export async function listen(
+  app: RequestListener,
+  { HOST, PORT }: Pick<ServerSettings, 'HOST' | 'PORT'>
+): Promise<Listener> {
+  // Longer than a proxy keeps an idle connection, so it never reuses one that is being closed.
+  const http = createServer({ keepAliveTimeout: 125_000 }, app)
+  http.on('request', (_request, response) => {
+    response.on('close', () => {
+      if (!http.listening) http.closeIdleConnections()
+    })
+  })
+  await once(http.listen(PORT, HOST), 'listening')
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    close: async () => {
+      const deadline = setTimeout(() => http.closeAllConnections(), FINISH_WITHIN_MS)
+      await once(http.close(), 'close')
+      clearTimeout(deadline)
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import { ApiError } from '@cuepin/core'
+import type { Request } from 'express'
+import type { z } from 'zod'
+import type { Session } from '../auth/sessions.ts'
+
+/** What a route takes and gives. Both its validation and the OpenAPI document come from this. */
+export interface Contract<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> {
+  method: 'get' | 'post' | 'put' | 'delete'
+  /** In Express's form: `/clips/:id/summary`. */
+  path: string
+  summary: string
+  params?: z.ZodObject & z.ZodType<Params>
+  query?: z.ZodObject & z.ZodType<Query>
+  body?: z.ZodType<Body>
+  /** A route without one answers 204. */
+  reply?: z.ZodType<Reply>
+  /** The reply's status, if not 200. */
+  status?: number
+  /** What a status means, for the refusals that are particular to this route. */
+  refusals?: Record<number, string>
+  /** For a body larger than most. */
+  bodyBytes?: number
+  /** For a costly route: how often one device may call it. */
+  perMinute?: number
+}
+
+interface Input<Params, Query, Body> {
+  params: Params
+  query: Query
+  body: Body
+}
+
+export type Route = Contract &
+  (
+    | { access: 'signedIn'; answer: (request: Request, session: Session) => Promise<unknown> }
+    | { access: 'public'; answer: (request: Request) => Promise<unknown> }
+  )
+
+/** A route for a signed-in device. `handle` gives the reply, or a Buffer that holds it as JSON. */
+export function route<Params, Query, Body, Reply = void>({
+  handle,
+  ...contract
+}: Contract<Params, Query, Body, Reply> & {
+  handle: (input: Input<Params, Query, Body> & Session) => Promise<NoInfer<Reply> | Buffer>
+}): Route {
+  return {
+    ...contract,
+    access: 'signedIn',
+    answer: (request, session) => handle({ ...readInput(contract, request), ...session })
+  }
+}
+
+/** A route that needs no token. */
+export function publicRoute<Params, Query, Body, Reply = void>({
+  handle,
+  ...contract
+}: Omit<Contract<Params, Query, Body, Reply>, 'perMinute'> & {
+  handle: (input: Input<Params, Query, Body>, request: Request) => Promise<NoInfer<Reply>>
+}): Route {
+  return {
+    ...contract,
+    access: 'public',
+    answer: (request) => handle(readInput(contract, request), request)
+  }
+}
+
+function readInput<Params, Query, Body>(
+  contract: Contract<Params, Query, Body>,
+  request: Request
+): Input<Params, Query, Body> {
+  return {
+    params: check<Params>(contract.params, request.params, 'path'),
+    query: check<Query>(contract.query, request.query, 'query'),
+    body: check(contract.body, request.body, 'body')
+  }
+}
+
+function check<Value>(schema: z.ZodType<Value> | undefined, value: unknown, part: string): Value {
+  // With no schema to infer it from, `Value` is `unknown`.
+  if (!schema) return undefined as Value
+  const { data, error } = schema.safeParse(value)
+  if (!error) return data
+
+  const { path = [], message = '' } = error.issues[0] ?? {}
+  const where = [part, ...path].join('.')
+  throw new ApiError(400, 'invalid', `${message} (at ${where})`)
+}

@@ -1,0 +1,51 @@
+import { userInfo } from 'node:os'
+import { InputError } from '@cuepin/core'
+import pg from 'pg'
+
+/** DATABASE_URL, or else a database on this machine, entered as the person who runs the command. */
+export function localDatabaseUrl(): string {
+  const user = encodeURIComponent(process.env.PGUSER || userInfo().username)
+  return process.env.DATABASE_URL || `postgres://${user}@127.0.0.1/cuepin_dev`
+}
+
+export function withDatabaseName(url: string, name: string): string {
+  const changed = new URL(url)
+  changed.pathname = `/${name}`
+  return changed.href
+}
+
+export function createDatabaseIfMissing(url: string): Promise<void> {
+  return administer(url, async (client, name) => {
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [name])
+    if (rowCount === 0) await client.query(`create database ${pg.escapeIdentifier(name)}`)
+  })
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return administer(url, async (client, name) => {
+    await client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`)
+  })
+}
+
+/** A database is made and dropped from a connection to another one on the same server. */
+async function administer(
+  url: string,
+  work: (client: pg.Client, name: string) => Promise<void>
+): Promise<void> {
+  const client = new pg.Client(withDatabaseName(url, 'postgres'))
+  try {
+    await client.connect()
+    await work(client, decodeURIComponent(new URL(url).pathname.slice(1)))
+  } catch (error) {
+    const place = `${client.host}:${client.port}`
+    const { code, message } = error as NodeJS.ErrnoException
+    throw new InputError(
+      'no-database',
+      code === 'ECONNREFUSED'
+        ? `PostgreSQL is not running at ${place}. Start it, or set DATABASE_URL to where it runs.`
+        : `PostgreSQL at ${place} cannot be used (${message}). Set DATABASE_URL to postgres://USER:PASSWORD@${place}/cuepin_dev, with a user who may create databases.`
+    )
+  } finally {
+    await client.end()
+  }
+}
