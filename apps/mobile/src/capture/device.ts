@@ -1,0 +1,25 @@
+import type { AndroidCapture, Permissions } from '@cuepin/android-capture'
+
+export type Permission = keyof Permissions
+
+export type SettingsPage = Permission | 'appInfo'
+
+export interface Notice {
+  title: string
+  body: string
+}
+
+/** All that capturing needs from the phone. */
+export interface CaptureDevice {
+  android: AndroidCapture
+  /** Settles once the person is back. */
+  openSettings: (page: SettingsPage) => Promise<void>
+  /** Shows Android's own question. False if Android will no longer ask it. */
+  askToNotify: () => Promise<boolean>
+  /** Posts the one notification that Cuepin has besides the service's. Null removes it. */
+  setNotice: (notice: Notice | null) => Promise<void>
+  /** Brings the app to the front, at a route such as `/setup`. */
+  openApp: (route: string) => void
+  vibrate: () => void
+  newId: () => string
+}

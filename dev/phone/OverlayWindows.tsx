@@ -1,0 +1,28 @@
+import type { WindowName } from '@cuepin/android-capture'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { BubbleRoot } from '@/components/bubble/BubbleRoot'
+import type { CaptureStandIn } from './captureDevice'
+
+const WINDOWS: WindowName[] = ['bubble', 'panel']
+const HIDDEN = { x: 0, y: 0, width: 0, height: 0 }
+
+/** Draws the overlay's windows where Android would, over whatever its parent shows. */
+export function OverlayWindows({ device }: { device: CaptureStandIn }): ReactNode {
+  const isRunning = useStore(device.store, (state) => state.isRunning)
+  const frames = useStore(device.store, (state) => state.frames)
+  if (!isRunning) return null
+
+  return WINDOWS.map((name) => {
+    const { x: left, y: top, width, height } = frames[name] ?? HIDDEN
+    return (
+      <View
+        key={name}
+        style={{ position: 'absolute', overflow: 'hidden', left, top, width, height }}
+      >
+        <BubbleRoot window={name} />
+      </View>
+    )
+  })
+}

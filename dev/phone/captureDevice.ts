@@ -1,0 +1,101 @@
+import type {
+  AndroidCapture,
+  CaptureEvent,
+  MediaSession,
+  Permissions,
+  Size,
+  WindowFrame,
+  WindowName
+} from '@cuepin/android-capture'
+import { createStore, type StoreApi } from 'zustand'
+import type { CaptureDevice, Notice, SettingsPage } from '@/capture/device'
+import { YOUTUBE_PACKAGE } from '@/capture/playback'
+
+export interface AndroidState {
+  /** The YouTube app's media session. */
+  playback: MediaSession | null
+  permissions: Permissions
+  screen: Size
+  isRunning: boolean
+  isBusy: boolean
+  frames: Record<WindowName, WindowFrame | null>
+  notice: Notice | null
+  /** The page of Android's settings that was opened last. */
+  settingsPage: SettingsPage | null
+}
+
+export interface CaptureStandIn extends CaptureDevice {
+  /** Set `playback` and `screen` here. The app sets the rest. */
+  store: StoreApi<AndroidState>
+  setPermissions: (permissions: Partial<Permissions>) => void
+  /** 'stopPressed' is the notification's Stop, and 'typingEnded' is Back over the keyboard. */
+  emit: (event: CaptureEvent) => void
+}
+
+const FRESH_INSTALL: AndroidState = {
+  playback: null,
+  permissions: { overlay: false, notificationAccess: false, postNotifications: false },
+  screen: { width: 360, height: 640 },
+  isRunning: false,
+  isBusy: false,
+  frames: { bubble: null, panel: null },
+  notice: null,
+  settingsPage: null
+}
+
+/** Stands in for Android and the YouTube app, in screen tests and the preview. */
+export function createCaptureStandIn(openApp: CaptureDevice['openApp']): CaptureStandIn {
+  const store = createStore(() => FRESH_INSTALL)
+  const { getState, setState } = store
+  const listeners = new Set<{ event: CaptureEvent; listener: () => void }>()
+
+  function emit(event: CaptureEvent): void {
+    for (const entry of listeners) if (entry.event === event) entry.listener()
+  }
+
+  // Like Android, it reports no change of any permission but the overlay.
+  store.subscribe((now, before) => {
+    const overlayChanged = now.isRunning && now.permissions.overlay !== before.permissions.overlay
+    if (overlayChanged || now.isRunning !== before.isRunning) emit('statusChanged')
+    if (now.screen !== before.screen) emit('screenChanged')
+  })
+
+  const android: AndroidCapture = {
+    packageName: 'app.cuepin',
+    listenerComponent: 'app.cuepin/app.cuepin.capture.MediaAccessService',
+    readPermissions: () => getState().permissions,
+    readMediaSessions: (packageName) => {
+      const { playback, permissions } = getState()
+      const isVisible = permissions.notificationAccess && packageName === YOUTUBE_PACKAGE
+      return playback && isVisible ? [playback] : []
+    },
+    readScreen: () => getState().screen,
+    isServiceRunning: () => getState().isRunning,
+    startService: () => setState({ isRunning: true }),
+    stopService: () => setState({ isRunning: false, frames: FRESH_INSTALL.frames }),
+    placeWindow: (name, frame) => setState({ frames: { ...getState().frames, [name]: frame } }),
+    setBusy: (isBusy) => setState({ isBusy }),
+    addListener: (event, listener) => {
+      const entry = { event, listener }
+      listeners.add(entry)
+      return { remove: () => listeners.delete(entry) }
+    }
+  }
+
+  return {
+    store,
+    emit,
+    setPermissions: (changed) =>
+      setState({ permissions: { ...getState().permissions, ...changed } }),
+    android,
+    openApp,
+    openSettings: (settingsPage) => Promise.resolve(setState({ settingsPage })),
+    askToNotify: () => Promise.resolve(false),
+    setNotice: (notice) =>
+      Promise.resolve(
+        setState({ notice: getState().permissions.postNotifications ? notice : null })
+      ),
+    vibrate: () => {},
+    newId: () => crypto.randomUUID()
+  }
+}
