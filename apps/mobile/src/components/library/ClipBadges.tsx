@@ -1,0 +1,44 @@
+import type { LibraryClip } from '@cuepin/library'
+import { compact } from 'es-toolkit'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { ColorDot, Icon, Text, type IconName, type Tone } from '@/components/ui'
+
+interface Badge {
+  label: string
+  icon: IconName
+  tone: Tone
+}
+
+/** A clip's board, and whatever sets it apart. A synced clip is the usual case and has no badge. */
+export function ClipBadges({ clip }: { clip: LibraryClip }): ReactNode {
+  const { board, summary, video, syncState } = clip
+  const badges = compact<Badge>([
+    Boolean(summary?.text) && { label: 'Summary', icon: 'align-left', tone: 'accentSoft' },
+    !video.youtubeVideoId && { label: 'Link missing', icon: 'link-2', tone: 'warning' },
+    syncState === 'pending' && { label: 'Pending', icon: 'upload-cloud', tone: 'quiet' },
+    syncState === 'failed' && { label: 'Sync failed', icon: 'alert-circle', tone: 'danger' }
+  ])
+  if (!board && badges.length === 0) return null
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+      {board && (
+        <View className="max-w-40 flex-row items-center gap-1.5 rounded-sm bg-raised px-2 py-0.5">
+          <ColorDot color={board.color} />
+          <Text variant="badge" numberOfLines={1} className="shrink">
+            {board.name}
+          </Text>
+        </View>
+      )}
+      {badges.map(({ label, icon, tone }) => (
+        <View key={label} className="flex-row items-center gap-1">
+          <Icon name={icon} size={12} tone={tone} />
+          <Text variant="badge" tone={tone}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './boardDeletion.ts'
+export * from './useBoardForm.ts'
+export * from './useMoveBoard.ts'

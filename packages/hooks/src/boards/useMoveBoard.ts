@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query'
+import { clamp, without } from 'es-toolkit'
+import { useAccount } from '../account/AccountProvider.tsx'
+
+export interface BoardMove {
+  boardId: string
+  /** How many places down. Up is negative. */
+  places: number
+}
+
+/** Moves a board, and gives words for a screen reader: "Moved to position 2 of 5". */
+export function useMoveBoard(): (move: BoardMove) => Promise<string> {
+  const { library } = useAccount()
+
+  return useMutation({
+    // Moves in one scope take turns, so each of two quick taps starts from the other's result.
+    scope: { id: 'boardOrder' },
+    mutationFn: async ({ boardId, places }: BoardMove) => {
+      const ids = (await library.boards.list()).map(({ id }) => id)
+      const index = clamp(ids.indexOf(boardId) + places, 0, ids.length - 1)
+      const others = without(ids, boardId)
+      await library.boards.reorder([...others.slice(0, index), boardId, ...others.slice(index)])
+      return `Moved to position ${index + 1} of ${ids.length}`
+    }
+  }).mutateAsync
+}

@@ -1,0 +1,2 @@
+export * from './useClipActions.ts'
+export * from './useSelection.ts'

@@ -1,0 +1,30 @@
+import { countOf } from '@cuepin/core'
+import type { Undo } from '@cuepin/library'
+import { useAccount } from '../account/AccountProvider.tsx'
+
+/** How an app tells the person what happened. */
+export interface Toasts {
+  showToast: (message: string) => void
+  showUndo: (message: string, undo: Undo) => void
+}
+
+export interface ClipActions {
+  move: (ids: string[], boardId: string | null) => Promise<void>
+  remove: (ids: string[]) => Promise<void>
+}
+
+export function useClipActions({ showToast, showUndo }: Toasts): ClipActions {
+  const { library } = useAccount()
+
+  return {
+    move: async (ids, boardId) => {
+      await library.clips.move(ids, boardId)
+      const board = (await library.boards.list()).find(({ id }) => id === boardId)
+      showToast(`${countOf(ids.length, 'clip')} moved to ${board?.name ?? 'No board'}`)
+    },
+    remove: async (ids) => {
+      const undo = await library.clips.remove(ids)
+      showUndo(`${countOf(ids.length, 'clip')} deleted`, undo)
+    }
+  }
+}
