@@ -1,6 +1,7 @@
-import type { z } from 'zod'
+import { z } from 'zod'
 import { boardSchema } from '../model/board.ts'
 import { clipSchema } from '../model/clip.ts'
+import { idSchema, instantSchema } from '../model/fields.ts'
 import { parseInput } from '../model/parseInput.ts'
 import { settingsSchema } from '../model/settings.ts'
 import { spokenWordsSchema } from '../model/spokenWords.ts'
@@ -35,11 +36,32 @@ export interface Tombstone<T extends Table = Table> {
 /** One version of one row: what a device pushes, the server stores and a pull brings. */
 export type Change<T extends Table = Table> = Upsert<T> | Tombstone<T>
 
-export type RowKey = Pick<Change, 'table' | 'rowId'>
-
 export const TABLES = Object.keys(rowSchemas) as Table[]
 
-// The two casts below say what TypeScript cannot follow: that one `T` picks both table and row.
+/** The tables whose rows carry a clip's id, and are erased with that clip. */
+export const CLIP_ATTACHMENTS: readonly Table[] = ['summaries', 'spokenWords']
+
+export const rowKeySchema = z.object({ table: z.enum(TABLES), rowId: idSchema })
+export const deletionSchema = z.object({ updatedAt: instantSchema })
+
+export type RowKey = z.infer<typeof rowKeySchema>
+
+export function keyOf({ table, rowId }: RowKey): string {
+  return `${table}/${rowId}`
+}
+
+// The casts below say what TypeScript cannot follow: that one `T` picks both table and row.
+
+export const changeSchema = z.union([
+  rowKeySchema.extend({ op: z.literal('delete'), payload: deletionSchema }),
+  ...TABLES.map((table) =>
+    rowKeySchema.extend({
+      table: z.literal(table),
+      op: z.literal('upsert'),
+      payload: rowSchemas[table]
+    })
+  )
+]) as z.ZodType<Change>
 
 /** Checks a row against its table's rules, and throws the first that it breaks in words. */
 export function parseRow<T extends Table>(table: T, row: unknown): Row<T> {

@@ -1,2 +1,6 @@
 export * from './change.ts'
+export * from './checkChange.ts'
+export * from './mergePush.ts'
+export * from './mergeRow.ts'
 export * from './protocol.ts'
+export type { HeldRow } from './pullBack.ts'

@@ -62,6 +62,7 @@ const FIRST_SCHEMA = `
     text TEXT,
     model TEXT NOT NULL,
     errorCode TEXT,
+    youtubeVideoId TEXT,
     startMs INTEGER NOT NULL,
     endMs INTEGER NOT NULL,
     createdAt INTEGER NOT NULL,
@@ -71,6 +72,8 @@ const FIRST_SCHEMA = `
   CREATE TABLE spokenWords (
     id TEXT PRIMARY KEY,
     source TEXT NOT NULL,
+    errorCode TEXT,
+    youtubeVideoId TEXT,
     startMs INTEGER NOT NULL,
     endMs INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
