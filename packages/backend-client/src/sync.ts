@@ -1,29 +1,40 @@
-import type { Change, NoteVersion, PushResult, SyncApi } from '@cuepin/core'
+import {
+  noteVersionsReplySchema,
+  pullReplySchema,
+  pushReplySchema,
+  rowReplySchema,
+  TABLES,
+  type Change,
+  type SyncApi
+} from '@cuepin/core'
 import { z } from 'zod'
 import { NO_CONTENT, type Call } from './http.ts'
 
-// The server checked each row when it took it, so only what surrounds the rows is checked here.
-const syncReply = z.object({ epoch: z.string(), serverTime: z.int() })
-const pushReply = syncReply.extend({
-  results: z.array(z.custom<PushResult>()),
-  written: z.object({ after: z.int(), through: z.int() })
-})
-const pullReply = syncReply.extend({
-  changes: z.array(z.custom<Change>()),
-  since: z.int(),
-  hasMore: z.boolean()
-})
-const rowReply = z.object({ change: z.custom<Change>().nullable() })
-const versionsReply = z.object({ versions: z.array(z.custom<NoteVersion>()) })
+/** Time for a full batch on a slow mobile connection. */
+const TIMEOUT_MS = 120_000
+
+// The server checked each row when it took it, and a phone is slow to check thousands again.
+const trustedChange = z.custom<Change>((change) =>
+  TABLES.includes((Object(change) as Change).table)
+)
+const pageSchema = pullReplySchema.extend({ changes: z.array(trustedChange) })
 
 export function syncCalls(call: Call): SyncApi {
   return {
-    push: (data) => call(pushReply, { method: 'POST', url: '/sync/push', data }),
-    pull: (params) => call(pullReply, { url: '/sync/pull', params }),
+    push: (data, signal) =>
+      call(pushReplySchema, {
+        method: 'POST',
+        url: '/sync/push',
+        data,
+        signal,
+        timeout: TIMEOUT_MS
+      }),
+    pull: (params, signal) =>
+      call(pageSchema, { url: '/sync/pull', params, signal, timeout: TIMEOUT_MS }),
     fetchRow: async ({ table, rowId }) =>
-      (await call(rowReply, { url: `/sync/rows/${table}/${rowId}` })).change,
+      (await call(rowReplySchema, { url: `/sync/rows/${table}/${rowId}` })).change,
     listNoteVersions: async (clipId) =>
-      (await call(versionsReply, { url: `/clips/${clipId}/note-versions` })).versions,
+      (await call(noteVersionsReplySchema, { url: `/clips/${clipId}/note-versions` })).versions,
     clearNoteVersions: (clipId) =>
       call(NO_CONTENT, { method: 'DELETE', url: `/clips/${clipId}/note-versions` })
   }

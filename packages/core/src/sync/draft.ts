@@ -18,7 +18,7 @@ export function createDraft(held: HeldRow[]): Draft {
 
   return {
     get: (key) => rows.get(keyOf(key)),
-    put: (change, pulledBack = rows.get(keyOf(change))?.pulledBack ?? []) => {
+    put: (change, pulledBack = rows.get(keyOf(change))?.pulledBack) => {
       rows.set(keyOf(change), { change, pulledBack })
     },
     boards: () =>
@@ -33,7 +33,8 @@ export function createDraft(held: HeldRow[]): Draft {
 
 function isSameRow(before: HeldRow | undefined, after: HeldRow): boolean {
   return (
-    before?.pulledBack === after.pulledBack &&
+    before !== undefined &&
+    before.pulledBack === after.pulledBack &&
     hasSameFields(before.change.payload, after.change.payload)
   )
 }

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit'
+import { partition, uniqBy } from 'es-toolkit'
 import { countOf } from '../text/characters.ts'
 import { renameNamesakes } from './boardNames.ts'
 import { CLIP_ATTACHMENTS, tombstoneOf, upsertOf, type Change } from './change.ts'
@@ -98,11 +98,12 @@ function resultFor(draft: Draft, valid: ValidChange): PushResult {
 
 /** The notes among these versions that their clip, if it lives, does not have now. */
 function notesLeftOut(draft: Draft, versions: Change[]): EarlierNote[] {
-  return versions.flatMap((version) => {
+  const notes = versions.flatMap((version) => {
     if (version.table !== 'clips' || version.op === 'delete') return []
     const { id, note, noteUpdatedAt } = version.payload
     const current = draft.get(version)?.change.payload
     const isLeftOut = note !== '' && current && 'note' in current && current.note !== note
     return isLeftOut ? { clipId: id, note, writtenAt: noteUpdatedAt } : []
   })
+  return uniqBy(notes, ({ clipId, note }) => clipId + note)
 }

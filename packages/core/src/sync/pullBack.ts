@@ -1,12 +1,12 @@
 import type { Change } from './change.ts'
 
-const REMEMBERED_PER_ROW = 8
+const REMEMBERED = 8
 
 /** A row as the server holds it. */
 export interface HeldRow {
   change: Change
   /** The last stamps that came from the future, each with the time that it was taken to mean. */
-  pulledBack: { sent: number; taken: number }[]
+  pulledBack?: { sent: number; taken: number }[]
 }
 
 /**
@@ -15,15 +15,15 @@ export interface HeldRow {
  * was written in between.
  */
 export function pullBack(change: Change, held: HeldRow | undefined, now: number): HeldRow {
-  let pulledBack = held?.pulledBack ?? []
+  let pulledBack = held?.pulledBack
   // Two edits can fall in one millisecond, and the second must still be the later.
   const latest = Math.max(now, ...stampsOf(held?.change).map(([, stamp]) => stamp + 1))
 
   for (const [field, sent] of stampsOf(change)) {
-    const remembered = pulledBack.find((earlier) => earlier.sent === sent)
+    const remembered = pulledBack?.find((earlier) => earlier.sent === sent)
     const taken = remembered?.taken ?? Math.min(sent, latest)
     if (taken === sent) continue
-    if (!remembered) pulledBack = [...pulledBack, { sent, taken }].slice(-REMEMBERED_PER_ROW)
+    if (!remembered) pulledBack = [...(pulledBack ?? []), { sent, taken }].slice(-REMEMBERED)
     change = { ...change, payload: { ...change.payload, [field]: taken } } as Change
   }
   return { change, pulledBack }

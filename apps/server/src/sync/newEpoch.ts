@@ -1,0 +1,15 @@
+import { InputError } from '@cuepin/core'
+import { openDatabase } from '../database/database.ts'
+import { createLog } from '../log.ts'
+import { databaseSettingsSchema, readSettings } from '../settings.ts'
+import { beginNewEpoch } from './epoch.ts'
+
+try {
+  const db = openDatabase(readSettings(databaseSettingsSchema), createLog())
+  await beginNewEpoch(db)
+  await db.destroy()
+  console.log('A new epoch has begun. Each device sends its library again at its next sync.')
+} catch (error) {
+  console.error(error instanceof InputError ? error.message : error)
+  process.exit(1)
+}
