@@ -1,3 +1,4 @@
+import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View, type AccessibilityProps } from 'react-native'
 import { Icon, type IconName } from './Icon'
@@ -60,10 +61,16 @@ export function ChoiceRow({ isChosen, ...props }: RowProps & { isChosen: boolean
   return <Row role="radio" aria-checked={isChosen} trailing={tick} {...props} />
 }
 
+interface RowsProps {
+  isDestructive?: boolean
+  children: ReactNode
+}
+
 /** A card of rows. Each row draws the line above it, and the card's edge hides the first. */
-export function Rows({ children }: { children: ReactNode }): ReactNode {
+export function Rows({ isDestructive, children }: RowsProps): ReactNode {
+  const tint = isDestructive ? 'border-danger/30 bg-danger/10' : 'border-line bg-card'
   return (
-    <View className="overflow-hidden rounded-lg border border-line bg-card">
+    <View className={joinClasses('overflow-hidden rounded-lg border', tint)}>
       <View className="-mt-px">{children}</View>
     </View>
   )

@@ -1,0 +1,1 @@
+export { Boards as default } from '@/components/boards/Boards'

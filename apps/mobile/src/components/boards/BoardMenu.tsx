@@ -1,0 +1,62 @@
+import { useAccount } from '@cuepin/hooks'
+import { boardDeletion } from '@cuepin/hooks/boards'
+import type { CountedBoard } from '@cuepin/library'
+import { useState, type ReactNode } from 'react'
+import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showToast } from '@/components/ui'
+import { BoardFormFields } from './BoardFormFields'
+
+interface BoardMenuProps {
+  board: CountedBoard
+  onDeleted?: () => void
+}
+
+/** The button that opens a board's menu, with the sheets and the question that follow from it. */
+export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
+  const { library } = useAccount()
+  const [step, setStep] = useState<'menu' | 'edit' | 'delete' | null>(null)
+  const close = (): void => setStep(null)
+  const { answers, ...question } = boardDeletion(board)
+
+  async function remove(clips: 'move' | 'delete'): Promise<void> {
+    close()
+    await library.boards.remove(board.id, clips)
+    showToast('Board deleted')
+    onDeleted?.()
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="more-vertical"
+        label={`Options for ${board.name}`}
+        onPress={() => setStep('menu')}
+      />
+      <Sheet title={board.name} isOpen={step === 'menu'} onClose={close}>
+        <Rows>
+          <Row icon="edit-2" title="Rename or recolour" onPress={() => setStep('edit')} />
+        </Rows>
+        <Rows isDestructive>
+          <Row
+            icon="trash-2"
+            title="Delete board"
+            isDestructive
+            onPress={() => setStep('delete')}
+          />
+        </Rows>
+      </Sheet>
+      <Sheet title="Edit board" isOpen={step === 'edit'} onClose={close}>
+        <BoardFormFields board={board} onSaved={close} />
+      </Sheet>
+      <ConfirmDialog
+        {...question}
+        isOpen={step === 'delete'}
+        onCancel={close}
+        actions={answers.map(({ label, clips, isDestructive }) => ({
+          label,
+          variant: isDestructive ? 'danger' : 'primary',
+          onPress: () => void remove(clips).catch(showError)
+        }))}
+      />
+    </>
+  )
+}

@@ -1,0 +1,46 @@
+import { useSyncStatus } from '@cuepin/hooks'
+import type { ClipQuery } from '@cuepin/library'
+import type { ReactNode } from 'react'
+import { BlankState, LoadingState } from '@/components/ui'
+
+interface NoClipsProps {
+  query: ClipQuery
+  onShowAll: () => void
+}
+
+/** Says why the Library's list is empty. */
+export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
+  const { phase, lastSyncedAt } = useSyncStatus()
+  const showAll = { label: 'Show all clips', variant: 'secondary', onPress: onShowAll } as const
+
+  if (query.search) {
+    return (
+      <BlankState
+        icon="search"
+        title="No matches"
+        message="Search looks in titles, channels, notes, summaries and spoken words."
+        action={showAll}
+      />
+    )
+  }
+  if (query.boardId) {
+    return (
+      <BlankState
+        icon="folder"
+        title="No clips here"
+        message="To file a clip, hold it in the list and choose Move."
+        action={showAll}
+      />
+    )
+  }
+  if (phase === 'syncing' && lastSyncedAt === null) {
+    return <LoadingState message="Fetching your clips" />
+  }
+  return (
+    <BlankState
+      icon="film"
+      title="No clips yet"
+      message="Start the bubble, open a video, tap the bubble."
+    />
+  )
+}

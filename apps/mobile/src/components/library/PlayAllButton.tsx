@@ -1,0 +1,26 @@
+import type { ClipList } from '@cuepin/hooks'
+import { pickBy } from 'es-toolkit'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Button, type ButtonProps } from '@/components/ui'
+
+interface PlayAllButtonProps extends Pick<ButtonProps, 'variant'> {
+  list: ClipList
+}
+
+/** Heads a list that has clips, and plays them one after another. */
+export function PlayAllButton({ list, variant }: PlayAllButtonProps): ReactNode {
+  if (!list.clips?.length) return null
+  const { search, boardId, sort } = list.query
+  const params = pickBy({ search, boardId, sort }, Boolean)
+
+  return (
+    <Button
+      label="Play all"
+      icon="play"
+      variant={variant}
+      className="px-gutter pb-3"
+      onPress={() => router.navigate({ pathname: '/reel', params })}
+    />
+  )
+}

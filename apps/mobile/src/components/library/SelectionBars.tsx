@@ -1,0 +1,93 @@
+import { useClipActions, type Selection } from '@cuepin/hooks/selection'
+import { joinClasses } from '@cuepin/theme'
+import { useIsFocused } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { BoardSheet } from '@/components/boards/BoardSheet'
+import {
+  Button,
+  Icon,
+  IconButton,
+  showError,
+  showToast,
+  showUndo,
+  Text,
+  TopBar,
+  useBackPress,
+  type IconName,
+  type Tone
+} from '@/components/ui'
+
+/** Takes the top bar's place while clips are being selected. */
+export function SelectionTopBar({ selection }: { selection: Selection }): ReactNode {
+  useBackPress(useIsFocused(), selection.clear)
+  return (
+    <TopBar
+      title={selection.label}
+      leading={<IconButton icon="x" label="Stop selecting" onPress={selection.clear} />}
+    >
+      <Button
+        label="Select all"
+        variant="plain"
+        onPress={() => void selection.selectAll().catch(showError)}
+      />
+    </TopBar>
+  )
+}
+
+/** What can be done with the selected clips, in reach of a thumb. */
+export function SelectionActions({ selection }: { selection: Selection }): ReactNode {
+  const { move, remove } = useClipActions({ showToast, showUndo })
+  const [isMoving, setIsMoving] = useState(false)
+  const { ids } = selection
+  const disabled = ids.length === 0
+
+  function finishWith(action: Promise<void>): void {
+    selection.clear()
+    action.catch(showError)
+  }
+
+  return (
+    <View className="flex-row border-t border-line bg-raised px-2">
+      <Action icon="folder" label="Move" disabled={disabled} onPress={() => setIsMoving(true)} />
+      <Action
+        icon="trash-2"
+        label="Delete"
+        tone="danger"
+        disabled={disabled}
+        onPress={() => finishWith(remove(ids))}
+      />
+      <BoardSheet
+        isOpen={isMoving}
+        onClose={() => setIsMoving(false)}
+        onPick={(boardId) => finishWith(move(ids, boardId))}
+      />
+    </View>
+  )
+}
+
+interface ActionProps {
+  icon: IconName
+  label: string
+  tone?: Tone
+  disabled: boolean
+  onPress: () => void
+}
+
+function Action({ icon, label, tone = 'ink', ...props }: ActionProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      className={joinClasses(
+        'min-h-tab flex-1 items-center justify-center gap-1 active:bg-line',
+        props.disabled && 'opacity-40'
+      )}
+      {...props}
+    >
+      <Icon name={icon} tone={tone} />
+      <Text variant="badge" tone={tone}>
+        {label}
+      </Text>
+    </Pressable>
+  )
+}

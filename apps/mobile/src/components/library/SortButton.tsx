@@ -1,0 +1,40 @@
+import type { ClipSort } from '@cuepin/library'
+import { useState, type ReactNode } from 'react'
+import { ChoiceRow, IconButton, Rows, Sheet } from '@/components/ui'
+
+const SORTS = [
+  { value: 'newest', icon: 'clock', title: 'Newest', detail: 'The latest clip comes first' },
+  { value: 'title', icon: 'type', title: 'Video title', detail: 'A to Z, then in order of play' }
+] as const
+
+interface SortButtonProps {
+  sort: ClipSort
+  onChange: (sort: ClipSort) => void
+}
+
+export function SortButton({ sort, onChange }: SortButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+
+  function choose(chosen: ClipSort): void {
+    setIsOpen(false)
+    onChange(chosen)
+  }
+
+  return (
+    <>
+      <IconButton icon="sliders" label="Sort" onPress={() => setIsOpen(true)} />
+      <Sheet title="Sort by" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <Rows>
+          {SORTS.map(({ value, ...row }) => (
+            <ChoiceRow
+              key={value}
+              {...row}
+              isChosen={value === sort}
+              onPress={() => choose(value)}
+            />
+          ))}
+        </Rows>
+      </Sheet>
+    </>
+  )
+}
