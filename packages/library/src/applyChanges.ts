@@ -18,11 +18,11 @@ export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<v
 async function applyToTable(sqlite: Sqlite, table: Table, changes: Change[]): Promise<void> {
   const ids = changes.map(({ rowId }) => rowId)
   const rows = changes.filter((change) => change.op === 'upsert').map(({ payload }) => payload)
-  const deletedIds = changes.filter(({ op }) => op === 'delete').map(({ rowId }) => rowId)
+  const tombstones = changes.filter((change) => change.op === 'delete')
 
   if (rows.length > 0) await upsertRows(sqlite, table, rows)
   // Between the two, when both the new clips and the ones about to go are there to be marked.
   await markForIndexing(sqlite, table, ids)
-  if (deletedIds.length > 0) await deleteRows(sqlite, table, deletedIds)
+  if (tombstones.length > 0) await deleteRows(sqlite, table, tombstones)
   if (table === 'videos') await updateSortKeys(sqlite, ids)
 }

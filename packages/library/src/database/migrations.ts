@@ -98,6 +98,9 @@ const FIRST_SCHEMA = `
     UNIQUE (rowId, "table")
   );
 
+  -- All that a device keeps of a deleted clip or board, so that no restore brings it back.
+  CREATE TABLE deletedIds (id TEXT PRIMARY KEY, "table" TEXT NOT NULL, deletedAt INTEGER NOT NULL);
+
   CREATE TABLE syncProgress (
     epoch TEXT,
     since INTEGER NOT NULL DEFAULT 0,

@@ -1,4 +1,4 @@
-import { rowSchemas, type Row, type Table } from '@cuepin/core'
+import { rowSchemas, type Row, type Table, type Tombstone } from '@cuepin/core'
 import { LIST, type Sqlite, type SqlValue } from './database.ts'
 
 /** The tables whose rows a person deletes. Such a row stays, hidden, until its deletion syncs. */
@@ -60,6 +60,17 @@ export async function upsertRows(sqlite: Sqlite, table: Table, rows: Row[]): Pro
   )
 }
 
-export async function deleteRows(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
+export async function deleteRows(
+  sqlite: Sqlite,
+  table: Table,
+  tombstones: Tombstone[]
+): Promise<void> {
+  const ids = tombstones.map(({ rowId }) => rowId)
   await sqlite.query(`DELETE FROM ${table} WHERE id IN ${LIST}`, [JSON.stringify(ids)])
+  if (!hasSoftDeletes(table)) return
+  await sqlite.query(
+    `REPLACE INTO deletedIds (id, "table", deletedAt)
+     SELECT value ->> 'rowId', value ->> 'table', value ->> '$.payload.updatedAt' FROM json_each(?)`,
+    [JSON.stringify(tombstones)]
+  )
 }

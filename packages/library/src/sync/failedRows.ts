@@ -38,8 +38,8 @@ export function listRefused(sqlite: Sqlite): Promise<RefusedRow[]> {
   )
 }
 
-export async function forgetRefusal(sqlite: Sqlite, { entryId }: RefusedRow): Promise<void> {
-  await sqlite.query('UPDATE outbox SET refusal = NULL WHERE id = ?', [entryId])
+export async function forgetRefusal(sqlite: Sqlite, { reason }: RefusedRow): Promise<void> {
+  await sqlite.query('UPDATE outbox SET refusal = NULL WHERE refusal = ?', [reason])
 }
 
 /** Gives up this device's version of a row for the server's, or for none if it has none. */
@@ -51,7 +51,7 @@ export async function discardRefused(
   const change = (await api.fetchRow({ table, rowId })) ?? tombstoneOf(table, rowId, 0)
   await store.database.write(async (sqlite) => {
     const cleared = await clearEntries(sqlite, [entryId])
-    if (cleared.has(entryId)) await applyChanges(sqlite, [change])
+    if (cleared.length > 0) await applyChanges(sqlite, [change])
   })
   store.announce('sync')
 }

@@ -1,35 +1,31 @@
-import { ApiError, type Change, type PushResult, type StampSpan } from '@cuepin/core'
+import { ApiError, SYNC_LIMITS, type Change, type PushResult } from '@cuepin/core'
 import { applyChanges } from '../applyChanges.ts'
 import type { Sqlite } from '../database/database.ts'
-import type { Store } from '../store.ts'
-import {
-  clearEntries,
-  nextBatch,
-  postponeEntries,
-  refuseEntry,
-  type OutboxEntry
-} from './outbox.ts'
-import type { Remote } from './remote.ts'
+import { postponeDueEntries } from './backoff.ts'
+import { clearEntries, nextBatch, refuseEntry, type OutboxEntry } from './outbox.ts'
+import type { Run } from './remote.ts'
 import { takeReply } from './takeReply.ts'
 
-/** Sends every entry that is due, and gives the spans of stamps that the server wrote them under. */
-export async function pushOutbox(store: Store, remote: Remote): Promise<StampSpan[]> {
-  const written: StampSpan[] = []
-  while (true) {
-    const batch = await store.database.read((sqlite) => nextBatch(sqlite, store.device.now()))
-    if (batch.length === 0) return written
+/** Sends every entry that is due. */
+export async function pushOutbox(run: Run): Promise<void> {
+  const { database, device, announce } = run.store
+  let batchSize = SYNC_LIMITS.changesPerPush
+
+  while (!run.signal.aborted) {
+    const batch = await database.read((sqlite) => nextBatch(sqlite, device.now(), batchSize))
+    if (batch.length === 0) return
 
     try {
-      const reply = await remote.api.push({ changes: batch.map(({ change }) => change) })
-      await takeReply(store, reply, (sqlite) => takeResults(sqlite, batch, reply.results))
-      written.push(reply.written)
+      const reply = await run.api.push({ changes: batch.map(({ change }) => change) }, run.signal)
+      await takeReply(run, reply, (sqlite) => takeResults(sqlite, batch, reply.results))
+      run.pushed.push(reply.written)
     } catch (error) {
-      // Time offline uses up no attempts.
-      if (error instanceof ApiError && remote.network.isOnline())
-        await recordFailure(store, batch, error)
-      throw error
+      if (!(error instanceof ApiError)) throw error
+      // A proxy in front of the server may allow less than the server does.
+      if (error.status === 413 && batch.length > 1) batchSize = Math.ceil(batch.length / 2)
+      else await takeFailure(run, batch, error)
     } finally {
-      store.announce('sync')
+      announce('sync')
     }
   }
 }
@@ -39,29 +35,41 @@ async function takeResults(
   batch: OutboxEntry[],
   results: PushResult[]
 ): Promise<void> {
-  const accepted = new Map<number, Change | null>()
-  for (const [index, { id }] of batch.entries()) {
+  const acceptedIds: number[] = []
+  const toApply = new Map<number, Change>()
+  for (const [index, { id, change }] of batch.entries()) {
     const result = results[index] ?? { outcome: 'refused', reason: 'The server gave no answer' }
-    if (result.outcome === 'refused') await refuseEntry(sqlite, id, result.reason)
-    else accepted.set(id, result.outcome === 'merged' ? result.change : null)
+    if (result.outcome === 'refused') {
+      await refuseEntry(sqlite, id, result.reason)
+      continue
+    }
+    acceptedIds.push(id)
+    if (result.outcome === 'merged') toApply.set(id, result.change)
+    // A deleted row was only hidden until now.
+    else if (change.op === 'delete') toApply.set(id, change)
   }
 
-  const cleared = await clearEntries(sqlite, [...accepted.keys()])
+  const clearedIds = await clearEntries(sqlite, acceptedIds)
   await applyChanges(
     sqlite,
-    [...cleared].flatMap((id) => accepted.get(id) ?? [])
+    clearedIds.flatMap((id) => toApply.get(id) ?? [])
   )
 }
 
-async function recordFailure(
-  store: Store,
+/** Fails the rows of a batch that was refused whole. Any other failure ends the push. */
+async function takeFailure(
+  { store, network, signal }: Run,
   batch: OutboxEntry[],
-  { status, message }: ApiError
+  error: ApiError
 ): Promise<void> {
-  // A 401 signs the person out. Their entries wait as they are for the next sign-in.
-  if (status === 401) return
+  // Neither time offline nor the wait for the next sign-in uses up attempts.
+  if (signal.aborted || !network.isOnline() || error.status === 401) throw error
+
+  if (error.status === null || error.status >= 500) {
+    await store.database.write((sqlite) => postponeDueEntries(sqlite, store.device.now()))
+    throw error
+  }
   await store.database.write(async (sqlite) => {
-    if (status === null || status >= 500) return postponeEntries(sqlite, batch, store.device.now())
-    for (const { id } of batch) await refuseEntry(sqlite, id, message)
+    for (const { id } of batch) await refuseEntry(sqlite, id, error.message)
   })
 }

@@ -1,4 +1,5 @@
-import type { SyncApi } from '@cuepin/core'
+import type { StampSpan, SyncApi } from '@cuepin/core'
+import type { Store } from '../store.ts'
 
 export interface Network {
   isOnline: () => boolean
@@ -9,4 +10,13 @@ export interface Network {
 export interface Remote {
   api: SyncApi
   network: Network
+}
+
+/** What the push and the pull of one run share. */
+export interface Run extends Remote {
+  store: Store
+  signal: AbortSignal
+  /** The stamps that the server gave to this run's own changes, which the pull leaves out. */
+  pushed: StampSpan[]
+  onClips: (count: number) => void
 }

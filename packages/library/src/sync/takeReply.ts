@@ -1,19 +1,24 @@
 import { TABLES, upsertOf, type PullReply, type PushReply } from '@cuepin/core'
+import { chunk } from 'es-toolkit'
 import type { Sqlite, Work } from '../database/database.ts'
-import { selectRows } from '../database/rows.ts'
-import type { Store } from '../store.ts'
+import { rowsById } from '../database/rows.ts'
 import { queueChanges, withoutQueuedRows } from './outbox.ts'
 import { readProgress, saveProgress } from './progress.ts'
+import type { Run } from './remote.ts'
 
-/** Ends a run whose server turned out to be restored from a backup. The next run starts afresh. */
+const ROWS_AT_ONCE = 500
+
+/** Ends an exchange whose server turned out to be restored from a backup. */
 export class ServerRestored extends Error {}
 
-/** Stores a reply in one transaction, unless it comes from a new epoch. */
+/** Stores a reply in one transaction, unless the run was stopped or the epoch is a new one. */
 export async function takeReply(
-  store: Store,
+  { store, signal }: Run,
   reply: PushReply | PullReply,
   take: Work<void>
 ): Promise<void> {
+  if (signal.aborted) throw new Error('The run was stopped')
+
   const clockOffsetMs = reply.serverTime - store.device.now()
   const isRestored = await store.database.write(async (sqlite) => {
     const { epoch } = await readProgress(sqlite)
@@ -25,7 +30,7 @@ export async function takeReply(
   if (isRestored) throw new ServerRestored()
 }
 
-/** The server may have lost any row, so every one is queued, with its stamps unchanged. */
+/** The server may have lost any row or deletion, so all are queued, with their stamps unchanged. */
 async function offerEverything(sqlite: Sqlite): Promise<void> {
   await saveProgress(sqlite, { since: 0 })
   // The server's jobs are gone too, so only a summary's finished text is worth offering.
@@ -34,7 +39,14 @@ async function offerEverything(sqlite: Sqlite): Promise<void> {
     UPDATE summaries SET status = 'ready', errorCode = NULL`)
 
   for (const table of TABLES) {
-    const changes = (await selectRows(sqlite, table)).map((row) => upsertOf(table, row))
-    await queueChanges(sqlite, await withoutQueuedRows(sqlite, changes))
+    const ids = (await sqlite.query<{ id: string }>(`SELECT id FROM ${table}`)).map(({ id }) => id)
+    for (const someIds of chunk(ids, ROWS_AT_ONCE)) {
+      const rows = [...(await rowsById(sqlite, table, someIds)).values()]
+      const changes = rows.map((row) => upsertOf(table, row))
+      await queueChanges(sqlite, await withoutQueuedRows(sqlite, changes))
+    }
   }
+  await sqlite.exec(`
+    INSERT OR IGNORE INTO outbox ("table", rowId, op, payload, heldUntil)
+    SELECT "table", id, 'delete', json_object('updatedAt', deletedAt), 0 FROM deletedIds`)
 }
