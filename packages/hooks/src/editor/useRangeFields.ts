@@ -1,0 +1,58 @@
+import { formatExactTime, moveEdge, type RangeEdge, type TimeRange } from '@cuepin/core'
+import { useState } from 'react'
+import { readRange, type RangeTexts, type TypedRange } from './typedRange.ts'
+
+export const RANGE_EDGES = [
+  { edge: 'startMs', label: 'Start' },
+  { edge: 'endMs', label: 'End' }
+] as const
+
+export const STEP_SIZES_MS = [100, 1000, 5000]
+
+interface RangeFieldsOptions {
+  texts: RangeTexts
+  onChange: (edge: RangeEdge, text: string) => void
+  durationMs: number | null
+  /** The stored range, when a clip is being edited. */
+  saved?: TimeRange
+}
+
+export interface RangeFields extends TypedRange {
+  texts: RangeTexts
+  /** Why the last move stopped short, if it did. */
+  notice: string | null
+  /** Takes the text as typed. One that makes no clip shows in `problems`. */
+  type: (edge: RangeEdge, text: string) => void
+  /** For steppers and handles, which clamp. Gives where the edge stopped, or null without `times`. */
+  move: (edge: RangeEdge, toMs: number) => number | null
+}
+
+/** The behaviour of a start and an end field. The caller holds their texts. */
+export function useRangeFields({
+  texts,
+  onChange,
+  durationMs,
+  saved
+}: RangeFieldsOptions): RangeFields {
+  const [notice, setNotice] = useState<string | null>(null)
+  const typed = readRange(texts, durationMs, saved)
+
+  return {
+    ...typed,
+    texts,
+    notice,
+    type: (edge, text) => {
+      setNotice(null)
+      onChange(edge, text)
+    },
+    move: (edge, toMs) => {
+      if (!typed.times) return null
+      const moved = moveEdge(typed.times, edge, toMs, durationMs)
+      // A typed end under one second leaves no room for a start before it.
+      const stoppedMs = Math.max(0, moved.range[edge])
+      setNotice(moved.notice)
+      onChange(edge, formatExactTime(stoppedMs))
+      return stoppedMs
+    }
+  }
+}

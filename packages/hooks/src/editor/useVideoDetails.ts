@@ -1,0 +1,85 @@
+import {
+  describeError,
+  formatUploadDate,
+  parseInput,
+  parseUploadDate,
+  videoSchema,
+  type Video
+} from '@cuepin/core'
+import { useMutation } from '@tanstack/react-query'
+import { attempt, mapValues, pickBy } from 'es-toolkit'
+import { useState } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+
+export const VIDEO_DETAILS = [
+  { name: 'title', label: 'Title', placeholder: "The video's title" },
+  { name: 'channel', label: 'Channel', placeholder: 'Who published it' },
+  { name: 'uploadedOn', label: 'Upload date', placeholder: 'Such as 5 March 2024' }
+] as const
+
+type Detail = (typeof VIDEO_DETAILS)[number]['name']
+
+const READERS = {
+  title: (text: string) => parseInput(videoSchema.shape.title, text),
+  channel: (text: string) => parseInput(videoSchema.shape.channel, text),
+  uploadedOn: (text: string) => parseUploadDate(text)
+} satisfies Record<Detail, (text: string) => string | null>
+
+export interface VideoDetails {
+  texts: Record<Detail, string>
+  type: (detail: Detail, text: string) => void
+  /** Empty until a save is refused, since half a date is no mistake yet. */
+  problems: Partial<Record<Detail, string | null>>
+  hasChanges: boolean
+  save: (onSaved?: () => void) => void
+  /** Why the save failed, if no field is to blame. */
+  saveProblem: string | null
+}
+
+/** Edits a video for all of its clips. Only the details that were typed in are saved. */
+export function useVideoDetails(video: Video): VideoDetails {
+  const { library } = useAccount()
+  const [typed, setTyped] = useState<Partial<Record<Detail, string>>>({})
+  const stored = {
+    title: video.title,
+    channel: video.channel,
+    uploadedOn: video.uploadedOn ? formatUploadDate(video.uploadedOn) : ''
+  }
+  const texts = { ...stored, ...typed }
+  const isChanged = (detail: Detail): boolean => texts[detail] !== stored[detail]
+
+  const saving = useMutation({
+    mutationFn: async () => {
+      const facts = {
+        title: READERS.title(texts.title),
+        channel: READERS.channel(texts.channel),
+        uploadedOn: READERS.uploadedOn(texts.uploadedOn)
+      }
+      await library.videos.edit(
+        video.id,
+        pickBy(facts, (_, detail) => isChanged(detail))
+      )
+    },
+    onSuccess: () => setTyped({})
+  })
+
+  const problems = saving.isError ? mapValues(texts, problemOf) : {}
+  const isFieldToBlame = Object.values(problems).some(Boolean)
+
+  return {
+    texts,
+    type: (detail, text) => {
+      saving.reset()
+      setTyped((current) => ({ ...current, [detail]: text }))
+    },
+    problems,
+    hasChanges: VIDEO_DETAILS.some(({ name }) => isChanged(name)),
+    save: (onSaved) => saving.mutate(undefined, { onSuccess: () => onSaved?.() }),
+    saveProblem: saving.error && !isFieldToBlame ? describeError(saving.error) : null
+  }
+}
+
+function problemOf(text: string, detail: Detail): string | null {
+  const [error] = attempt(() => READERS[detail](text))
+  return error ? describeError(error) : null
+}

@@ -1,0 +1,2 @@
+export type { SkippedClip } from './reelState.ts'
+export * from './useReel.ts'

@@ -1,0 +1,73 @@
+export interface SkippedClip {
+  id: string
+  /** Such as "Entropy, part 2, 12:04–13:30". */
+  name: string
+  reason: string
+}
+
+export interface ReelState {
+  /** The place in the queue, or null once the reel is over. */
+  index: number | null
+  /** Counts the starts, so that one clip played twice in a row is two turns. */
+  turn: number
+  /** A skip carries on the way that the person was going. */
+  isGoingBack: boolean
+  isRepeating: boolean
+  /** Not tried again until a restart, which is why a reel that cannot play comes to an end. */
+  skipped: SkippedClip[]
+}
+
+export type ReelAction =
+  | { type: 'next' | 'previous' | 'restart' | 'toggleRepeat' }
+  | { type: 'jump'; id: string }
+  | { type: 'skip'; clip: SkippedClip }
+
+export const REEL_START: ReelState = {
+  index: 0,
+  turn: 0,
+  isGoingBack: false,
+  isRepeating: false,
+  skipped: []
+}
+
+export function advanceReel(ids: string[], state: ReelState, action: ReelAction): ReelState {
+  switch (action.type) {
+    case 'next':
+      return goForward(ids, state)
+    case 'previous':
+      return goBack(ids, state)
+    case 'jump':
+      return goTo(state, ids.indexOf(action.id))
+    case 'restart':
+      return goTo({ ...state, skipped: [] }, 0)
+    case 'toggleRepeat':
+      return { ...state, isRepeating: !state.isRepeating }
+    case 'skip': {
+      // A player can report one failure twice, or after the person has moved on.
+      if (ids.indexOf(action.clip.id) !== state.index) return state
+      const noted = { ...state, skipped: [...state.skipped, action.clip] }
+      return state.isGoingBack ? goBack(ids, noted) : goForward(ids, noted)
+    }
+  }
+}
+
+function goForward(ids: string[], state: ReelState): ReelState {
+  const places = playablePlaces(ids, state)
+  const later = places.find((place) => place > (state.index ?? Infinity))
+  return goTo(state, later ?? (state.isRepeating ? places[0] : undefined))
+}
+
+function goBack(ids: string[], state: ReelState): ReelState {
+  const places = playablePlaces(ids, state)
+  const earlier = places.findLast((place) => place < (state.index ?? Infinity))
+  return { ...goTo(state, earlier ?? places.at(state.isRepeating ? -1 : 0)), isGoingBack: true }
+}
+
+function goTo(state: ReelState, index: number | undefined): ReelState {
+  return { ...state, index: index ?? null, turn: state.turn + 1, isGoingBack: false }
+}
+
+function playablePlaces(ids: string[], { skipped }: ReelState): number[] {
+  const skippedIds = new Set(skipped.map(({ id }) => id))
+  return ids.flatMap((id, place) => (skippedIds.has(id) ? [] : place))
+}
