@@ -1,0 +1,23 @@
+import type { NoteDocument } from '@cuepin/core'
+import type { NoteFormat } from '@cuepin/hooks/editor'
+import type { Ref } from 'react'
+
+/** A format is switched on or off where the caret is. */
+export type NoteCommand = NoteFormat | 'undo' | 'redo'
+
+export interface NoteEditorHandle {
+  run: (command: NoteCommand) => void
+}
+
+/** The surface that a note is typed on. It fills its parent and takes the focus. */
+export interface NoteEditorProps {
+  ref: Ref<NoteEditorHandle>
+  /** Read once. To show another document, mount another editor. */
+  initialDocument: NoteDocument
+  /** Gives TipTap's JSON, for `noteFromEditor`. */
+  onChange: (json: unknown) => void
+  /** Gives the formats that apply where the caret is. */
+  onFormatsChange: (formats: NoteFormat[]) => void
+  /** Android has ended the editor's process, as it may when memory is short. */
+  onCrash: () => void
+}

@@ -1,0 +1,63 @@
+import type { BridgeState, EditorBridge } from '@10play/tentap-editor'
+import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/hooks/editor'
+import { colors, fontSizes, radii, spacing } from '@cuepin/theme'
+import type { NoteCommand } from './noteEditorProtocol'
+
+const FORMAT_NAMES = NOTE_FORMATS.map(({ name }) => name)
+
+/** tentap's bridges for all that a note can hold. Pasted colours and pictures find none. */
+export const NOTE_BRIDGE_NAMES = [...FORMAT_NAMES, 'listItem', 'hardBreak', 'link', 'undoRedo']
+
+export const TENTAP_COMMANDS: Record<NoteCommand, (editor: EditorBridge) => void> = {
+  bold: (editor) => editor.toggleBold(),
+  italic: (editor) => editor.toggleItalic(),
+  underline: (editor) => editor.toggleUnderline(),
+  strike: (editor) => editor.toggleStrike(),
+  code: (editor) => editor.toggleCode(),
+  heading: (editor) => editor.toggleHeading(NOTE_HEADING_LEVEL),
+  blockquote: (editor) => editor.toggleBlockquote(),
+  bulletList: (editor) => editor.toggleBulletList(),
+  orderedList: (editor) => editor.toggleOrderedList(),
+  taskList: (editor) => editor.toggleTaskList(),
+  undo: (editor) => editor.undo(),
+  redo: (editor) => editor.redo()
+}
+
+export function activeFormats(state: BridgeState): NoteFormat[] {
+  const isActive: Record<NoteFormat, boolean> = {
+    bold: state.isBoldActive,
+    italic: state.isItalicActive,
+    underline: state.isUnderlineActive,
+    strike: state.isStrikeActive,
+    code: state.isCodeActive,
+    heading: state.headingLevel !== undefined,
+    blockquote: state.isBlockquoteActive,
+    bulletList: state.isBulletListActive,
+    orderedList: state.isOrderedListActive,
+    taskList: state.isTaskListActive
+  }
+  return FORMAT_NAMES.filter((name) => isActive[name])
+}
+
+// The id outweighs tentap's own rules, which are for a white page.
+export const NOTE_CSS = `
+  html { color-scheme: dark; background: ${colors.page} }
+  #root .ProseMirror {
+    box-sizing: border-box;
+    padding: 8px ${spacing.gutter}px;
+    color: ${colors.ink};
+    caret-color: ${colors.accent};
+    font: ${fontSizes.input}px/1.5 system-ui, sans-serif;
+  }
+  #root :is(p, h1, h2, h3, h4, h5, h6) { margin: 0 0 6px; unicode-bidi: plaintext }
+  #root :is(h1, h2) { font-size: ${fontSizes.header}px }
+  #root :is(h3, h4, h5, h6) { font-size: ${fontSizes.section}px }
+  #root :is(ul, ol) { margin: 0; padding-left: 28px }
+  #root ul[data-type=taskList] { padding-left: 0 }
+  #root ::marker { color: ${colors.quiet} }
+  #root input { width: 20px; height: 20px; margin: 2px 0 0; accent-color: ${colors.accent} }
+  #root blockquote { margin: 0; padding-left: 12px; border-left: 2px solid ${colors.accent} }
+  #root code { border-radius: ${radii.sm}px; background: ${colors.raised}; color: inherit }
+  #root a { color: ${colors.accentSoft} }
+  #root .is-editor-empty:first-child::before { color: ${colors.quiet} }
+`

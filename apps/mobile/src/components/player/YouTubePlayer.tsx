@@ -1,0 +1,37 @@
+import { attempt } from 'es-toolkit'
+import Constants from 'expo-constants'
+import { useImperativeHandle, useRef, type ReactNode } from 'react'
+import { WebView, type WebViewMessageEvent } from 'react-native-webview'
+import { commandScript, PLAYER_PAGE } from './playerPage'
+import { playerEventSchema, type PlayerProps } from './playerProtocol'
+
+// YouTube refuses to play unless the page's address names the app that embeds it.
+const SOURCE = { html: PLAYER_PAGE, baseUrl: `https://${Constants.expoConfig?.android?.package}` }
+
+/** YouTube's embedded player, in a WebView. */
+export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
+  const webView = useRef<WebView>(null)
+
+  // Not `postMessage`, which can arrive twice on Android.
+  useImperativeHandle(ref, () => ({
+    send: (command) => webView.current?.injectJavaScript(commandScript(command))
+  }))
+
+  function receive({ nativeEvent }: WebViewMessageEvent): void {
+    const [, event] = attempt(() => playerEventSchema.parse(JSON.parse(nativeEvent.data)))
+    if (event) onEvent(event)
+  }
+
+  return (
+    <WebView
+      ref={webView}
+      source={SOURCE}
+      style={{ backgroundColor: 'black' }}
+      allowsFullscreenVideo
+      mediaPlaybackRequiresUserAction={false}
+      overScrollMode="never"
+      onMessage={receive}
+      onRenderProcessGone={() => onEvent({ type: 'unavailable' })}
+    />
+  )
+}

@@ -1,0 +1,70 @@
+import { noteText } from '@cuepin/core'
+import { NOTE_HEADING_LEVEL, NOTE_PLACEHOLDER, type NoteFormat } from '@cuepin/hooks/editor'
+import { colors } from '@cuepin/theme'
+import { useImperativeHandle, useState, type ReactNode } from 'react'
+import { TextInput } from 'react-native'
+import type { NoteEditorProps } from '@/components/note/noteEditorProtocol'
+
+/** Stands in for tentap: plain text, with one format at a time for the whole note and no undo. */
+export function StandInNoteEditor({
+  ref,
+  initialDocument,
+  onChange,
+  onFormatsChange
+}: NoteEditorProps): ReactNode {
+  const [text, setText] = useState(() => noteText(JSON.stringify(initialDocument)))
+  const [format, setFormat] = useState<NoteFormat | null>(null)
+
+  function change(newText: string, newFormat: NoteFormat | null): void {
+    setText(newText)
+    setFormat(newFormat)
+    onChange({ type: 'doc', content: blocksOf(newText.split('\n'), newFormat) })
+    onFormatsChange(newFormat ? [newFormat] : [])
+  }
+
+  useImperativeHandle(ref, () => ({
+    run: (command) => {
+      if (command !== 'undo' && command !== 'redo')
+        change(text, command === format ? null : command)
+    }
+  }))
+
+  return (
+    <TextInput
+      multiline
+      autoFocus
+      aria-label="Note"
+      placeholder={NOTE_PLACEHOLDER}
+      placeholderTextColor={colors.quiet}
+      className="flex-1 px-gutter py-2 text-input leading-6 text-ink outline-none"
+      value={text}
+      onChangeText={(typed) => change(typed, format)}
+    />
+  )
+}
+
+function blocksOf(lines: string[], format: NoteFormat | null): object[] {
+  const paragraphs = (marks: object[] = []): object[] =>
+    lines.map((text) => ({ type: 'paragraph', content: [{ type: 'text', text, marks }] }))
+  const items = (type: string): object[] => paragraphs().map((line) => ({ type, content: [line] }))
+
+  switch (format) {
+    case null:
+      return paragraphs()
+    case 'heading':
+      return paragraphs().map((line) => ({
+        ...line,
+        type: format,
+        attrs: { level: NOTE_HEADING_LEVEL }
+      }))
+    case 'blockquote':
+      return [{ type: format, content: paragraphs() }]
+    case 'bulletList':
+    case 'orderedList':
+      return [{ type: format, content: items('listItem') }]
+    case 'taskList':
+      return [{ type: format, content: items('taskItem') }]
+    default:
+      return paragraphs([{ type: format }])
+  }
+}

@@ -1,0 +1,44 @@
+import { formatTime } from '@cuepin/core'
+import { useAccount } from '@cuepin/hooks'
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import type { PlayerProps } from '@/components/player/playerProtocol'
+import { IconButton, Text } from '@/components/ui'
+import { createPlaybackClock } from './playbackClock'
+
+const JUMP_MS = 10_000
+
+/** Stands in for YouTube's player: a clock with no picture. Offline, it fails to load. */
+export function StandInPlayer({ ref, onEvent }: PlayerProps): ReactNode {
+  const { network } = useAccount()
+  const [clock] = useState(createPlaybackClock)
+  const { positionMs, isPlaying } = useStore(clock.playback)
+  const report = useEffectEvent(onEvent)
+
+  useImperativeHandle(ref, () => clock)
+  useEffect(() => {
+    report({ type: network.isOnline() ? 'ready' : 'unavailable' })
+    return clock.run((event) => report(event))
+  }, [clock, network])
+
+  return (
+    <View className="flex-1 items-center justify-center gap-1">
+      <Text variant="meta" tone="quiet">
+        Stand-in for the YouTube player
+      </Text>
+      <Text variant="header" tabular>
+        {isPlaying ? 'Playing' : 'Paused'} at {formatTime(positionMs)}
+      </Text>
+      <View className="flex-row">
+        <IconButton icon="rewind" label="Rewind 10 s" onPress={() => clock.jump(-JUMP_MS)} />
+        <IconButton
+          icon={isPlaying ? 'pause' : 'play'}
+          label="Start or stop the video"
+          onPress={() => clock.send({ type: isPlaying ? 'pause' : 'resume' })}
+        />
+        <IconButton icon="fast-forward" label="Forward 10 s" onPress={() => clock.jump(JUMP_MS)} />
+      </View>
+    </View>
+  )
+}
