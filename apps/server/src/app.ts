@@ -1,17 +1,20 @@
 import { ApiError } from '@cuepin/core'
 import cors from 'cors'
 import express, { type Express } from 'express'
-import helmet from 'helmet'
 import { accountRoutes } from './account/routes.ts'
 import type { Mailer } from './auth/mailer.ts'
+import { createSignInPage } from './auth/page/router.ts'
+import { authRoutes } from './auth/routes.ts'
 import type { Database } from './database/database.ts'
 import { createApiRouter } from './http/apiRouter.ts'
 import { healthRoute } from './http/health.ts'
 import { describeApi } from './http/openApi.ts'
 import { refuseInJson } from './http/refusals.ts'
 import { logRequests } from './http/requestLog.ts'
+import { forbidCaching, securityHeaders } from './http/securityHeaders.ts'
 import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
+import { syncRoutes } from './sync/routes.ts'
 
 interface AppParts {
   settings: ServerSettings
@@ -20,8 +23,13 @@ interface AppParts {
   mailer: Mailer
 }
 
-export function createApp({ settings, db, log }: AppParts): Express {
-  const routes = [healthRoute(db), ...accountRoutes(db, async () => {})]
+export function createApp({ settings, db, log, mailer }: AppParts): Express {
+  const routes = [
+    healthRoute(db),
+    ...authRoutes(db, settings),
+    ...accountRoutes(db, async () => {}),
+    ...syncRoutes(db, async () => {})
+  ]
   const apiDocument = describeApi(routes)
 
   const app = express()
@@ -29,10 +37,11 @@ export function createApp({ settings, db, log }: AppParts): Express {
   // No reply may be cached, so hashing each one would be wasted work.
   app.set('etag', false)
   app.use(logRequests(log))
-  app.use(helmet())
+  app.use(securityHeaders(settings), forbidCaching)
+  app.use(createSignInPage({ settings, db, log, mailer }))
+
   // Any origin may call: there are no cookies, so a page can act only with a token that it holds.
   app.use(cors({ maxAge: 86_400 }))
-
   app.use(createApiRouter(db, settings, routes))
   app.get('/openapi.json', (_request, response) => response.json(apiDocument))
   app.use(() => {

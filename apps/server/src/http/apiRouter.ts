@@ -2,10 +2,10 @@ import { json, Router, type RequestHandler, type Response } from 'express'
 import { authenticate, type Session } from '../auth/sessions.ts'
 import type { Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
-import { limitRate } from './rateLimit.ts'
+import { clientOf, limitRate } from './rateLimit.ts'
 import type { Route } from './route.ts'
 
-export const BODY_BYTES = 16 * 1024
+const BODY_BYTES = 16 * 1024
 
 const sessionOf = (response: Response): Session => response.locals.session as Session
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash
@@ -27,10 +27,10 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
   })
 
   function guardsOf({ access, path, perMinute }: Route): RequestHandler[] {
-    if (access === 'public') return []
-    if (!perMinute) return [requireSession, throttle]
-    const own = limitRate(db, { name: path, limit: perMinute, per: 'minute', subjectOf: deviceOf })
-    return [requireSession, throttle, own]
+    const guards = access === 'signedIn' ? [requireSession, throttle] : []
+    if (!perMinute) return guards
+    const subjectOf = access === 'signedIn' ? deviceOf : clientOf
+    return [...guards, limitRate(db, { name: path, limit: perMinute, per: 'minute', subjectOf })]
   }
 
   const router = Router()

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer, type RequestListener } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import { InputError } from '@cuepin/core'
 import type { ServerSettings } from '../settings.ts'
 
 const FINISH_WITHIN_MS = 8000
@@ -17,12 +18,16 @@ export async function listen(
 ): Promise<Listener> {
   // Longer than a proxy keeps an idle connection, so it never reuses one that is being closed.
   const http = createServer({ keepAliveTimeout: 125_000 }, app)
+  // Once closing has begun, a connection is not kept alive past its reply.
   http.on('request', (_request, response) => {
     response.on('close', () => {
       if (!http.listening) http.closeIdleConnections()
     })
   })
-  await once(http.listen(PORT, HOST), 'listening')
+  await once(http.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EADDRINUSE') throw error
+    throw new InputError('port-in-use', `Port ${PORT} is in use. Stop what holds it, or set PORT.`)
+  })
 
   return {
     port: (http.address() as AddressInfo).port,

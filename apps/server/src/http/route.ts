@@ -20,7 +20,7 @@ export interface Contract<Params = unknown, Query = unknown, Body = unknown, Rep
   refusals?: Record<number, string>
   /** For a body larger than most. */
   bodyBytes?: number
-  /** For a costly route: how often one device may call it. */
+  /** How often one device may call this route, or one network address if the route is public. */
   perMinute?: number
 }
 
@@ -54,7 +54,7 @@ export function route<Params, Query, Body, Reply = void>({
 export function publicRoute<Params, Query, Body, Reply = void>({
   handle,
   ...contract
-}: Omit<Contract<Params, Query, Body, Reply>, 'perMinute'> & {
+}: Contract<Params, Query, Body, Reply> & {
   handle: (input: Input<Params, Query, Body>, request: Request) => Promise<NoInfer<Reply>>
 }): Route {
   return {

@@ -1,0 +1,38 @@
+import { listen } from '@cuepin/server/http/listen'
+import { runUntilStopped } from '@cuepin/server/process'
+import { openServer } from '@cuepin/server/server'
+import { readSettings, serverSettingsSchema } from '@cuepin/server/settings'
+import express from 'express'
+import { pino } from 'pino'
+import { greeting } from './greeting.ts'
+import { createInbox } from './inbox.ts'
+import { createInboxPage } from './inboxPage.ts'
+import { createDatabaseIfMissing, localDatabaseUrl } from './localDatabase.ts'
+import { seedTestLogin } from './testLogin.ts'
+
+const previewUrl = process.env.PREVIEW_URL ?? 'http://localhost:8082'
+const previewReturn = `${previewUrl}/sign-in-return`
+
+await runUntilStopped(async () => {
+  const settings = readSettings(serverSettingsSchema, {
+    EXTRA_RETURN_ADDRESSES: `${previewReturn}, ${previewReturn.replace('localhost', '127.0.0.1')}`,
+    // No mail is sent, and a developer signs in all day.
+    MAILS_PER_ADDRESS_PER_HOUR: '10000',
+    MAILS_PER_CLIENT_PER_HOUR: '10000',
+    ...process.env,
+    DATABASE_URL: localDatabaseUrl()
+  })
+  await createDatabaseIfMissing(settings.DATABASE_URL)
+
+  const inbox = createInbox(({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`))
+  const server = await openServer({
+    settings,
+    log: pino({ level: 'warn' }),
+    mailer: inbox
+  })
+  await seedTestLogin(server)
+
+  const listener = await listen(express().use(createInboxPage(inbox), server.app), settings)
+  console.log(greeting(listener.port, previewUrl))
+  return () => listener.close().then(server.close)
+})
