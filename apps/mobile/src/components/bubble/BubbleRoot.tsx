@@ -1,0 +1,39 @@
+import type { WindowName } from '@cuepin/android-capture'
+import { AccountProvider } from '@cuepin/hooks'
+import type { ReactNode } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useStore } from 'zustand'
+import { useServices } from '@/services/services'
+import { PaperTheme } from '@/theme/PaperTheme'
+import { BubbleButton } from './BubbleButton'
+import { Panel } from './Panel'
+
+/** The name under which Android's overlay windows look for `BubbleRoot`. */
+export const BUBBLE_ROOT = 'bubble'
+
+export interface BubbleRootProps {
+  window: WindowName
+}
+
+/**
+ * What one overlay window shows. There may be no activity, so nothing below may use the router,
+ * a modal, a sheet or the app's toasts.
+ */
+export function BubbleRoot({ window }: BubbleRootProps): ReactNode {
+  const bubble = useStore(useServices().capture.store, (state) => state.bubble)
+  if (!bubble) return null
+
+  return (
+    <GestureHandlerRootView>
+      {window === 'bubble' ? (
+        <BubbleButton bubble={bubble} />
+      ) : (
+        <AccountProvider account={bubble.account}>
+          <PaperTheme>
+            <Panel bubble={bubble} />
+          </PaperTheme>
+        </AccountProvider>
+      )}
+    </GestureHandlerRootView>
+  )
+}

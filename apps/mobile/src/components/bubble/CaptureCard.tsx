@@ -1,0 +1,88 @@
+import { formatRange, videoTitle, type Board } from '@cuepin/core'
+import type { Draft } from '@cuepin/hooks/capture'
+import { joinClasses } from '@cuepin/theme'
+import { useState, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useStore } from 'zustand'
+import type { Bubble } from '@/capture/bubble'
+import { Button } from '@/components/ui/Button'
+import { Text } from '@/components/ui/Text'
+import { FieldError } from '@/components/ui/TextField'
+import { BoardChips } from './BoardChips'
+import { EdgeSteppers } from './EdgeSteppers'
+import { NoteField } from './NoteField'
+import { PanelWindow } from './PanelWindow'
+
+interface CaptureCardProps {
+  bubble: Bubble
+  draft: Draft
+  boards: Board[]
+}
+
+/**
+ * Tall in portrait and wide in landscape, where Save moves to the top to stay clear of the keyboard.
+ * Both are one tree, so that a rotation leaves the note's field focused.
+ */
+export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactNode {
+  const { drafts } = bubble
+  const { notice, problem } = useStore(drafts.store)
+  const toast = useStore(bubble.store, (state) => state.toast)
+  const isWide = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
+  const [isTyping, setIsTyping] = useState(false)
+  const warning = toast?.kind === 'refused' ? toast.text : notice
+
+  const actions = (
+    <View className="flex-row gap-2">
+      <Button label="Discard" variant="plainDanger" onPress={drafts.discard} />
+      <Button label="Save" className="min-w-24 grow" onPress={() => void bubble.save()} />
+    </View>
+  )
+
+  return (
+    <PanelWindow
+      bubble={bubble}
+      takesKeyboard={isTyping}
+      className={joinClasses('gap-1.5 rounded-xl p-2.5', isWide ? 'w-[560px]' : 'w-80')}
+    >
+      <View className="flex-row items-center gap-2">
+        <View className={joinClasses('flex-1 justify-center pl-1.5', !isWide && 'min-h-14')}>
+          <Text role="heading" variant="sheet" tabular>
+            {formatRange(draft)}
+          </Text>
+          {/* A warning takes the title's place, so that no stepper moves from under the finger. */}
+          <Text
+            aria-live="polite"
+            variant="meta"
+            tone={warning ? 'warning' : 'quiet'}
+            numberOfLines={isWide ? 1 : 2}
+          >
+            {warning ?? videoTitle(draft.video)}
+          </Text>
+        </View>
+        <Button label="End here" variant="secondary" onPress={bubble.endHere} />
+        {isWide && actions}
+      </View>
+      <FieldError message={problem} />
+
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="gap-1.5">
+        {!isTyping && (
+          <View className="flex-row flex-wrap gap-1.5">
+            <EdgeSteppers edge="startMs" ms={draft.startMs} onStep={drafts.step} />
+            <EdgeSteppers edge="endMs" ms={draft.endMs} onStep={drafts.step} />
+          </View>
+        )}
+        <View className="flex-row flex-wrap gap-x-1.5">
+          <View className="grow basis-56">
+            <NoteField bubble={bubble} note={draft.note} onTypingChange={setIsTyping} />
+          </View>
+          {boards.length > 0 && (
+            <View className="grow basis-56">
+              <BoardChips boards={boards} boardId={draft.boardId} onPick={drafts.setBoard} />
+            </View>
+          )}
+        </View>
+      </ScrollView>
+      {!isWide && actions}
+    </PanelWindow>
+  )
+}

@@ -1,0 +1,49 @@
+import type { Size } from '@cuepin/android-capture'
+import { joinClasses } from '@cuepin/theme'
+import { useLayoutEffect, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import type { Bubble } from '@/capture/bubble'
+import { panelPoint, panelRoom } from './placement'
+import { useAnchor } from './useAnchor'
+
+interface PanelWindowProps {
+  bubble: Bubble
+  takesKeyboard?: boolean
+  className: string
+  children: ReactNode
+}
+
+/** Fits the window to its content, since any spare part would swallow touches meant for YouTube. */
+export function PanelWindow({
+  bubble,
+  takesKeyboard = false,
+  className,
+  children
+}: PanelWindowProps): ReactNode {
+  const { android } = bubble
+  const anchor = useAnchor(bubble)
+  const room = panelRoom(anchor)
+  const [size, setSize] = useState<Size | null>(null)
+
+  useLayoutEffect(() => {
+    if (!size) return
+    const point = panelPoint(size, anchor, takesKeyboard)
+    android.placeWindow('panel', { ...size, ...point, takesKeyboard })
+  }, [android, anchor, size, takesKeyboard])
+
+  useLayoutEffect(() => () => android.placeWindow('panel', null), [android])
+
+  // The outer view is absolute, so that the window's present size does not limit the content.
+  return (
+    <View className="absolute items-start" style={{ width: room.width }}>
+      <View
+        testID="panel"
+        className={joinClasses('max-w-full border border-line bg-card', className)}
+        style={{ maxHeight: room.height }}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        {children}
+      </View>
+    </View>
+  )
+}
