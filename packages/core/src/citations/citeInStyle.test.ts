@@ -1,0 +1,95 @@
+import { parse } from '@retorquere/bibtex-parser'
+import { describe, expect, test } from 'vitest'
+import { anotherVideo, awkwardLines, fullClip, lecture } from '../../test/fullClip.ts'
+import { citeMoment, referenceList } from './citeInStyle.ts'
+import { asHtml, asPlainText } from './styledText.ts'
+
+const link = 'https://www.youtube.com/watch?v=Qw8_zX-41aB'
+const references = (style, facts) =>
+  referenceList([fullClip({ video: { ...lecture, ...facts } })], style)
+const reference = (style, facts) => asPlainText(references(style, facts))
+
+test.each([
+  ['APA 7', `Ocean Lectures. (2024, March 5). Tides, part 2 [Video]. YouTube. ${link}`],
+  ['MLA 9', `"Tides, part 2." YouTube, uploaded by Ocean Lectures, 5 Mar. 2024, ${link}.`],
+  ['Chicago', `Ocean Lectures. "Tides, part 2." YouTube video, 45:10. March 5, 2024. ${link}.`]
+])('a reference in %s has every part in its place', (style, expected) => {
+  expect(reference(style)).toBe(expected)
+})
+
+test.each([
+  ['APA 7', '(Ocean Lectures, 2024, 12:04)'],
+  ['MLA 9', '("Tides, part 2" 00:12:04-00:13:30)'],
+  [
+    'Chicago',
+    `Ocean Lectures, "Tides, part 2," YouTube video, March 5, 2024, at 12:04–13:30, ${link}.`
+  ],
+  ['BibTeX', '\\cite[12:04--13:30]{youtube:Qw8_zX-41aB}']
+])('%s points at the moment in its own way', (style, expected) => {
+  expect(citeMoment(fullClip(), style)).toBe(expected)
+})
+
+test.each([
+  ['APA 7', `Ocean Lectures. (n.d.). Tides, part 2 [Video]. YouTube. ${link}`],
+  ['MLA 9', `"Tides, part 2." YouTube, uploaded by Ocean Lectures, ${link}.`],
+  ['Chicago', `Ocean Lectures. "Tides, part 2." YouTube video, 45:10. n.d. ${link}.`]
+])('%s uses its own form for an unknown date', (style, expected) => {
+  expect(reference(style, { uploadedOn: null })).toBe(expected)
+})
+
+test('APA puts the title first when the channel is unknown', () => {
+  expect(reference('APA 7', { channel: '' })).toBe(
+    `Tides, part 2 [Video]. (2024, March 5). YouTube. ${link}`
+  )
+})
+
+test.each([
+  ['2024-05-01', '1 May 2024'],
+  ['2024-07-01', '1 July 2024'],
+  ['2024-09-01', '1 Sept. 2024']
+])('MLA writes %s as %s', (uploadedOn, written) => {
+  expect(reference('MLA 9', { uploadedOn })).toContain(written)
+})
+
+test('a title that ends in a question mark gets no full stop', () => {
+  expect(reference('MLA 9', { title: 'Why two tides?' })).toMatch(/^"Why two tides\?" YouTube/)
+})
+
+test('a reference list has each video once, in alphabetical order', () => {
+  const clips = [
+    fullClip(),
+    fullClip({ video: anotherVideo({ channel: 'Écoles du Nord' }) }),
+    fullClip()
+  ]
+  const authors = referenceList(clips, 'APA 7').map(([{ text }]) => text.split('.')[0])
+  expect(authors).toEqual(['Écoles du Nord', 'Ocean Lectures'])
+})
+
+test('as HTML a title is italic, and stays text', () => {
+  expect(asHtml(references('APA 7', { title: '<b> & tides' }))).toContain(
+    '<i>&lt;b&gt; &amp; tides</i>'
+  )
+})
+
+describe('another BibTeX parser', () => {
+  function readBack(facts) {
+    const { entries, errors } = parse(reference('BibTeX', facts), {
+      sentenceCase: false,
+      caseProtection: false
+    })
+    expect(errors).toEqual([])
+    return entries[0].fields
+  }
+
+  test.each([...awkwardLines, '=1+1'])('reads back the title %j', (title) => {
+    expect(readBack({ title }).title).toBe(title)
+  })
+
+  test('takes "Salt and Pepper" as one author', () => {
+    expect(readBack({ channel: 'Salt and Pepper' }).author).toEqual([{ name: 'Salt and Pepper' }])
+  })
+
+  test('reads back the date and the link', () => {
+    expect(readBack()).toMatchObject({ year: '2024', date: '2024-03-05', url: link })
+  })
+})

@@ -1,0 +1,93 @@
+import { watchLink } from '../links/youtubeLinks.ts'
+import { videoTitle, type Video } from '../model/video.ts'
+import { formatPaddedTime, formatTime } from '../time/formatTime.ts'
+import { formatRange, type TimeRange } from '../time/range.ts'
+import { formatUploadDate } from '../time/uploadDate.ts'
+import type { StyledText } from './styledText.ts'
+
+export interface Style {
+  /** The video's entry in a reference list. */
+  reference: (video: Video) => StyledText
+  /** What goes in the text or a footnote to point at one moment. */
+  moment: (video: Video, range: TimeRange) => string
+}
+
+export const apa: Style = {
+  reference: (video) => {
+    const date = `(${uploadDate(video, 'y, MMMM d') ?? 'n.d.'}).`
+    const title = { text: videoTitle(video), isItalic: true }
+    const source = join(' ', 'YouTube.', link(video))
+    // With no author, the title takes the author's place.
+    return video.channel
+      ? [{ text: `${closed(video.channel, '.')} ${date} ` }, title, { text: ` [Video]. ${source}` }]
+      : [title, { text: ` [Video]. ${date} ${source}` }]
+  },
+  moment: (video, { startMs }) => {
+    const author = video.channel || videoTitle(video)
+    return `(${author}, ${uploadDate(video, 'y') ?? 'n.d.'}, ${formatTime(startMs)})`
+  }
+}
+
+export const mla: Style = {
+  reference: (video) => {
+    const uploader = video.channel && `uploaded by ${video.channel}`
+    const date = uploadDate(video, 'd MMMM y')?.replace(/[a-z]{5,}/i, shortMonth)
+    const details = join(', ', uploader, date, link(video))
+    return [
+      { text: `${quotedTitle(video, '.')} ` },
+      { text: 'YouTube', isItalic: true },
+      { text: closed(details && `, ${details}`, '.') }
+    ]
+  },
+  moment: (video, { startMs, endMs }) =>
+    `(${quotedTitle(video, '')} ${formatPaddedTime(startMs)}-${formatPaddedTime(endMs)})`
+}
+
+export const chicago: Style = {
+  reference: (video) => {
+    const medium = join(
+      ', ',
+      'YouTube video',
+      video.durationMs ? formatTime(video.durationMs) : null
+    )
+    const [author, ...details] = [video.channel, medium, chicagoDate(video), link(video)].map(
+      (part) => part && closed(part, '.')
+    )
+    return [{ text: join(' ', author, quotedTitle(video, '.'), ...details) }]
+  },
+  moment: (video, range) => {
+    const work = `${quotedTitle(video, ',')} YouTube video`
+    return `${join(', ', video.channel, work, chicagoDate(video), `at ${formatRange(range)}`, link(video))}.`
+  }
+}
+
+/** MLA shortens the months of five letters or more. */
+function shortMonth(month: string): string {
+  return month === 'September' ? 'Sept.' : `${month.slice(0, 3)}.`
+}
+
+function chicagoDate(video: Video): string {
+  return uploadDate(video, 'MMMM d, y') ?? 'n.d.'
+}
+
+function uploadDate({ uploadedOn }: Video, pattern: string): string | null {
+  return uploadedOn && formatUploadDate(uploadedOn, pattern)
+}
+
+function link({ youtubeVideoId }: Video): string | null {
+  return youtubeVideoId && watchLink(youtubeVideoId)
+}
+
+/** Quotation marks inside the title turn single, and the closing mark goes inside the quotes. */
+function quotedTitle(video: Video, mark: string): string {
+  return `"${closed(videoTitle(video).replace(/["“”]/g, "'"), mark)}"`
+}
+
+/** Adds the mark, unless it is a full stop and the text already ends a sentence. */
+function closed(text: string, mark: string): string {
+  return mark === '.' && /[.?!。？！؟]$/.test(text) ? text : text + mark
+}
+
+function join(separator: string, ...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(separator)
+}
