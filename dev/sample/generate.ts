@@ -77,7 +77,7 @@ function makeClip(faker: Faker, index: number, videos: Video[], boards: Board[])
 }
 
 function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Clip): Change[] {
-  const row = { id, startMs, endMs, updatedAt }
+  const row = { id, youtubeVideoId: null, startMs, endMs, errorCode: null, updatedAt }
   const spoken = speech(faker, Math.round(((endMs - startMs) / 1000) * WORDS_PER_SECOND))
   return [
     upsertOf('spokenWords', { ...row, text: spoken, source: 'captions' }),
@@ -86,7 +86,6 @@ function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Cl
       status: 'ready',
       text: speech(faker, 60),
       model: 'generated',
-      errorCode: null,
       createdAt: updatedAt
     })
   ]

@@ -4,7 +4,7 @@ import type { VideoFacts } from '@cuepin/core'
 export interface SampleVideo extends VideoFacts {
   youtubeVideoId: string
   durationMs: number
-  /** What is said, over and over, for the length of the video. */
+  /** What is said, over and over, for the length of the video. Empty if it has no captions. */
   script: string[]
 }
 
@@ -80,11 +80,7 @@ export const sampleVideos = {
     channel: 'دروس الرياضيات المفتوحة',
     durationMs: 2_240_000,
     uploadedOn: null,
-    script: [
-      'المتجه الذاتي يحافظ على اتجاهه بعد التحويل.',
-      'القيمة الذاتية تخبرنا بمقدار تمدده.',
-      'نجد القيم الذاتية بحل المعادلة المميزة.'
-    ]
+    script: []
   },
   sourdough: {
     youtubeVideoId: 'Sample00006',
@@ -102,6 +98,7 @@ export const sampleVideos = {
 } satisfies Record<string, SampleVideo>
 
 export function captionsOf({ script, durationMs }: SampleVideo): SampleCue[] {
+  if (script.length === 0) return []
   return Array.from({ length: Math.ceil(durationMs / CUE_MS) }, (_, index) => ({
     startMs: index * CUE_MS,
     endMs: (index + 1) * CUE_MS,

@@ -1,5 +1,6 @@
+export type { RestoreBatch, RestorePreview } from './backup/restore.ts'
 export type { BoardFields, CountedBoard } from './boards/boards.ts'
-export type { ClipFields, NewClip, Undo } from './clips/clipEdits.ts'
+export type { ClipFields, NewClip } from './clips/clipEdits.ts'
 export { NO_BOARD, type ClipCursor, type ClipQuery, type ClipSort } from './clips/clipQuery.ts'
 export { CLIPS_PER_PAGE, type ClipPage } from './clips/clipReads.ts'
 export type { LibraryClip } from './clips/loadClips.ts'

@@ -1,3 +1,4 @@
+import { createBackups, type Backups } from './backup/backups.ts'
 import { createBoards, type Boards } from './boards/boards.ts'
 import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
 import { createClipReads, type ClipReads } from './clips/clipReads.ts'
@@ -24,6 +25,7 @@ export interface Library {
   boards: Boards
   settings: AccountSettings
   deviceValues: DeviceValues
+  backups: Backups
   sync: Sync
   /** Calls the listener after each change, whether the person made it or sync brought it. */
   subscribe: Store['subscribe']
@@ -48,6 +50,7 @@ export async function openLibrary({
     boards: createBoards(store),
     settings: createSettings(store),
     deviceValues: createDeviceValues(database),
+    backups: createBackups(store),
     sync,
     subscribe: store.subscribe,
     close: () => {

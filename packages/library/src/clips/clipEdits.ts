@@ -22,8 +22,6 @@ export interface NewClip extends Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boar
 
 export type ClipFields = Partial<Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId'>>
 
-export type Undo = () => Promise<void>
-
 export interface ClipEdits {
   /** Gives the new clip's id. */
   add: (clip: NewClip) => Promise<string>
@@ -37,7 +35,9 @@ export interface ClipEdits {
   setLink: (id: string, link: Partial<VideoFacts> & { youtubeVideoId: string }) => Promise<void>
   /** Blank text clears the words, which lets the server fill in captions again. */
   pasteSpokenWords: (id: string, text: string) => Promise<void>
-  remove: (ids: string[]) => Promise<Undo>
+  /** Gives the deleted clips, for Undo to hand to `bringBack`. */
+  remove: (ids: string[]) => Promise<Clip[]>
+  bringBack: (deleted: Clip[]) => Promise<void>
 }
 
 export function createClipEdits(store: Store): ClipEdits {
@@ -46,20 +46,10 @@ export function createClipEdits(store: Store): ClipEdits {
     edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
     setLink: (id, link) => store.edit((edit) => setLink(edit, id, link)),
     pasteSpokenWords: (id, text) => store.edit((edit) => pasteSpokenWords(edit, id, text)),
-
     move: (ids, boardId) =>
       store.edit(async (edit) => edit.update('clips', await findClips(edit, ids), { boardId })),
-
-    remove: (ids) =>
-      store.edit(async (edit) => {
-        const clips = await findClips(edit, ids)
-        await edit.remove('clips', clips, DELETION_HOLD_MS)
-        const deleted = clips.map((clip) => ({
-          ...clip,
-          updatedAt: edit.stampAfter(clip.updatedAt)
-        }))
-        return () => store.edit((undo) => bringBack(undo, deleted))
-      })
+    remove: (ids) => store.edit((edit) => removeClips(edit, ids)),
+    bringBack: (deleted) => store.edit((edit) => edit.save('clips', stampedLater(edit, deleted)))
   }
 }
 
@@ -103,15 +93,28 @@ async function pasteSpokenWords(edit: Edit, id: string, text: string): Promise<v
   const previous = await findRow(edit.sqlite, 'spokenWords', id)
   const updatedAt = edit.stampAfter(previous?.updatedAt ?? 0)
   await edit.save('spokenWords', [
-    { id, text: text.trim(), source: 'pasted', startMs, endMs, updatedAt }
+    {
+      id,
+      text: text.trim(),
+      source: 'pasted',
+      errorCode: null,
+      youtubeVideoId: null,
+      startMs,
+      endMs,
+      updatedAt
+    }
   ])
 }
 
-function bringBack(edit: Edit, deleted: Clip[]): Promise<void> {
-  return edit.save(
-    'clips',
-    deleted.map((clip) => ({ ...clip, updatedAt: edit.stampAfter(clip.updatedAt) }))
-  )
+async function removeClips(edit: Edit, ids: string[]): Promise<Clip[]> {
+  const clips = await findClips(edit, ids)
+  await edit.remove('clips', clips, DELETION_HOLD_MS)
+  // With the deletion's stamp, so that bringing them back is later still.
+  return stampedLater(edit, clips)
+}
+
+function stampedLater({ stampAfter }: Edit, clips: Clip[]): Clip[] {
+  return clips.map((clip) => ({ ...clip, updatedAt: stampAfter(clip.updatedAt) }))
 }
 
 async function findClips({ sqlite }: Edit, ids: string[]): Promise<Clip[]> {

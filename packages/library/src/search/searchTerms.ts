@@ -17,6 +17,8 @@ export function indexedText(text: string): string {
 /** The FTS5 query for what a person typed, or '' if that holds no word. Each word is quoted. */
 export function matchQuery(search: string): string {
   return searchWords(storableText(search))
-    .map((word) => `"${spacedTerms(word).padStart(3).replaceAll('"', '""')}"`)
+    .map(spacedTerms)
+    .map((terms) => ([...terms].length < 3 ? GAP + terms : terms))
+    .map((terms) => `"${terms.replaceAll('"', '""')}"`)
     .join(' ')
 }

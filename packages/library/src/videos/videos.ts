@@ -1,5 +1,5 @@
 import { fillVideoGaps, type Video, type VideoFacts } from '@cuepin/core'
-import { columnsOf } from '../database/rows.ts'
+import { columnsOf, selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
 import { namesakesOf } from './matchVideo.ts'
 import { videosWithTwins } from './wholeVideos.ts'
@@ -15,7 +15,10 @@ export interface Videos {
   withoutLink: () => Promise<UnlinkedVideo[]>
   /** Changes a video for all of its clips. Give it a link here only if it has none. */
   edit: (id: string, edits: Partial<VideoFacts>) => Promise<void>
-  /** For a watch page, which knows every fact: links the videos with its title, channel and length. */
+  /**
+   * For a watch page, which knows every fact: links the videos that have its title, channel and
+   * length, and fills in what they and the ones already linked to it lack.
+   */
   linkNamesakes: (facts: VideoFacts) => Promise<void>
 }
 
@@ -42,8 +45,12 @@ export function createVideos(store: Store): Videos {
 
     linkNamesakes: (facts) =>
       store.edit(async ({ sqlite, update }) => {
-        for (const video of await namesakesOf(sqlite, facts)) {
-          if (!video.youtubeVideoId) await update('videos', [video], fillVideoGaps(video, facts))
+        const linked = await selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [
+          facts.youtubeVideoId
+        ])
+        const unlinked = (await namesakesOf(sqlite, facts)).filter((video) => !video.youtubeVideoId)
+        for (const video of [...linked, ...unlinked]) {
+          await update('videos', [video], fillVideoGaps(video, facts))
         }
       })
   }

@@ -1,0 +1,97 @@
+import { format } from 'date-fns'
+import { attempt } from 'es-toolkit'
+import { z } from 'zod'
+import { InputError } from '../errors.ts'
+import { fileName, type TextFile } from '../exports/textFile.ts'
+import { rowSchemas, type Row, type Table } from '../sync/change.ts'
+
+const FORMAT = 'cuepin-backup'
+const VERSION = 1
+const MAX_MEGABYTES = 200
+
+/** Every living row of a library. */
+export type Backup = { [T in Table]: Row<T>[] }
+
+/** A file that the person chose. Its size is known before it is read. */
+export interface ChosenFile {
+  size: number
+  bytes: () => Promise<Uint8Array>
+}
+
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() })
+
+const backupSchema: z.ZodType<Backup> = z
+  .object({
+    settings: listOf(rowSchemas.settings),
+    videos: listOf(rowSchemas.videos),
+    boards: listOf(rowSchemas.boards),
+    clips: listOf(rowSchemas.clips),
+    summaries: listOf(rowSchemas.summaries),
+    spokenWords: listOf(rowSchemas.spokenWords)
+  })
+  .superRefine(({ videos, clips }, context) => {
+    const videoIds = new Set(videos.map(({ id }) => id))
+    const orphan = clips.findIndex(({ videoId }) => !videoIds.has(videoId))
+    if (orphan >= 0)
+      context.addIssue({ code: 'custom', path: ['clips', orphan], message: 'Its video is missing' })
+  })
+
+function listOf<Item extends { id: string }>(schema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(schema)
+    .refine((rows) => new Set(rows.map(({ id }) => id)).size === rows.length, 'An id appears twice')
+}
+
+export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
+  const text = JSON.stringify({ format: FORMAT, version: VERSION, createdAt: now, ...backup })
+  return {
+    name: fileName(`backup ${format(now, 'yyyy-MM-dd')}`, 'json'),
+    mimeType: 'application/json',
+    text
+  }
+}
+
+/** Checks the whole file, and throws the reason if any of it cannot be restored. */
+export async function readBackupFile(file: ChosenFile): Promise<Backup> {
+  if (file.size > MAX_MEGABYTES * 1e6) {
+    throw new InputError(
+      'too-large',
+      `That file is over ${MAX_MEGABYTES} MB, the most that Cuepin restores`
+    )
+  }
+  const json = parseJson(await file.bytes())
+
+  const header = headerSchema.safeParse(json).data
+  if (!header) throw notABackup()
+  if (header.version > VERSION) {
+    throw new InputError('too-new', 'A newer Cuepin made that backup. Update Cuepin to restore it')
+  }
+
+  const { data, error } = backupSchema.safeParse(json)
+  if (data) return data
+  const [where] = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`)
+  throw new InputError('damaged', `That backup is damaged at ${where}`)
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  const [, text] = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes))
+  if (text === null) {
+    throw new InputError(
+      'not-utf-8',
+      'That file is not UTF-8 text. If it is a backup, save it as UTF-8'
+    )
+  }
+  try {
+    return JSON.parse(text)
+  } catch {
+    if (!text.includes(FORMAT)) throw notABackup()
+    throw new InputError(
+      'damaged',
+      'That backup is damaged: it was cut short, or is no longer valid JSON'
+    )
+  }
+}
+
+function notABackup(): InputError {
+  return new InputError('foreign', 'That file is not a Cuepin backup')
+}
