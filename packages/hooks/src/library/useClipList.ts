@@ -1,4 +1,4 @@
-import type { ClipCursor, ClipQuery, LibraryClip } from '@cuepin/library'
+import type { ClipCursor, ClipPage, ClipQuery, LibraryClip } from '@cuepin/library'
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
@@ -9,6 +9,8 @@ export const PAGES_HELD = 8
 export interface ClipList {
   /** Undefined until the first page is read. A new search shows the old rows until it has its own. */
   clips: LibraryClip[] | undefined
+  /** The query that `clips` answers, which is the old one for that moment. */
+  query: ClipQuery
   error: Error | null
   retry: () => void
   loadNext: () => void
@@ -19,16 +21,11 @@ export function useClipList(query: ClipQuery): ClipList {
   const { library } = useAccount()
   const pages = useInfiniteQuery({
     queryKey: ['library', 'clips', query],
-    queryFn: ({ pageParam }) => library.clips.page(query, pageParam),
+    queryFn: async ({ pageParam }) => ({ ...(await library.clips.page(query, pageParam)), query }),
     initialPageParam: undefined as ClipCursor | undefined,
     getNextPageParam: (page) => page.next,
     getPreviousPageParam: (page) => page.previous,
-    // An edit between the reads of two pages can put one clip on both.
-    select: (data) =>
-      uniqBy(
-        data.pages.flatMap((page) => page.clips),
-        (clip) => clip.id
-      ),
+    select: joinPages,
     maxPages: PAGES_HELD,
     placeholderData: keepPreviousData,
     staleTime: Infinity
@@ -36,7 +33,8 @@ export function useClipList(query: ClipQuery): ClipList {
 
   // Without `cancelRefetch: false`, scrolling would cancel the re-read that follows a change.
   return {
-    clips: pages.data,
+    clips: pages.data?.clips,
+    query: pages.data?.query ?? query,
     error: pages.error,
     retry: () => void pages.refetch(),
     loadNext: () => {
@@ -46,4 +44,10 @@ export function useClipList(query: ClipQuery): ClipList {
       if (pages.hasPreviousPage) void pages.fetchPreviousPage({ cancelRefetch: false })
     }
   }
+}
+
+function joinPages({ pages }: { pages: (ClipPage & { query: ClipQuery })[] }): Partial<ClipList> {
+  const clips = pages.flatMap((page) => page.clips)
+  // An edit between the reads of two pages can put one clip on both.
+  return { clips: uniqBy(clips, (clip) => clip.id), query: pages[0]?.query }
 }
