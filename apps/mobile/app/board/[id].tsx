@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { BoardClips } from '@/components/boards/BoardClips'
 import { BackButton, BlankState, ErrorState, LoadingState, Page, TopBar } from '@/components/ui'
 
-export default function BoardRoute(): ReactNode {
+export default function BoardScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const boards = useBoards()
   const board = boards.data?.find((candidate) => candidate.id === id)

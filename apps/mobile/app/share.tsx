@@ -1,0 +1,1 @@
+export { ShareTarget as default } from '@/components/share/ShareTarget'

@@ -1,0 +1,96 @@
+import {
+  DEFAULT_SETTINGS,
+  formatExactTime,
+  noteFromText,
+  noteProblem,
+  parseTime,
+  rangeFrom,
+  UNKNOWN_VIDEO,
+  type Clip
+} from '@cuepin/core'
+import { useAccount, useSettings } from '@cuepin/hooks'
+import { useRangeFields, type RangeFields, type RangeTexts } from '@cuepin/hooks/editor'
+import { useMutation } from '@tanstack/react-query'
+import { attempt, isEqual } from 'es-toolkit'
+import { useState } from 'react'
+import { haptics, showError } from '@/components/ui'
+import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo'
+
+/** A time is left out until it is typed. Until then the start follows the link, and the end the start. */
+export interface NewClipFields extends Partial<RangeTexts> {
+  link: string
+  title: string
+  channel: string
+  note: string
+  boardId: string | null
+}
+
+export interface NewClipForm {
+  fields: NewClipFields
+  change: (fields: Partial<NewClipFields>) => void
+  hasChanges: boolean
+  video: LinkedVideo
+  times: RangeFields
+  problems: Record<'link' | 'note', string | null>
+  isBusy: boolean
+  save: (onSaved: () => void) => void
+}
+
+const BLANK: NewClipFields = { link: '', title: '', channel: '', note: '', boardId: null }
+
+export function useNewClipForm(given: Partial<NewClipFields>, source: Clip['source']): NewClipForm {
+  const { library } = useAccount()
+  const initial = { ...BLANK, ...given }
+  const [fields, setFields] = useState(initial)
+  const [hasTriedToSave, setHasTriedToSave] = useState(false)
+  const change: NewClipForm['change'] = (changed) => setFields({ ...fields, ...changed })
+
+  const video = useLinkedVideo(fields.link)
+  const times = useTimes(fields, video, change)
+  const note = noteFromText(fields.note)
+  const problems = {
+    link: fields.link || hasTriedToSave ? video.problem : null,
+    note: noteProblem(note)
+  }
+  const saving = useMutation({ mutationFn: library.clips.add, onError: showError })
+
+  function save(onSaved: () => void): void {
+    setHasTriedToSave(true)
+    if (!video.link || !times.range || problems.note) return haptics.refuse()
+
+    const { title, channel, boardId } = fields
+    const youtubeVideoId = video.link.videoId
+    const facts = { ...UNKNOWN_VIDEO, title, channel, ...video.facts, youtubeVideoId }
+    saving.mutate({ ...times.range, video: facts, note, boardId, source }, { onSuccess: onSaved })
+  }
+
+  return {
+    fields,
+    change,
+    hasChanges: !isEqual(fields, initial),
+    video,
+    times,
+    problems,
+    isBusy: video.isLookingUp || saving.isPending || saving.isSuccess,
+    save
+  }
+}
+
+function useTimes(
+  typed: Partial<RangeTexts>,
+  { link, facts }: LinkedVideo,
+  change: NewClipForm['change']
+): RangeFields {
+  const { defaultLengthSec } = useSettings().data ?? DEFAULT_SETTINGS
+  const durationMs = facts?.durationMs ?? null
+  const start = typed.startMs ?? formatExactTime(link?.startMs ?? 0)
+  const [, startMs] = attempt(() => parseTime(start))
+  const end =
+    typed.endMs ?? formatExactTime(rangeFrom(startMs ?? 0, defaultLengthSec, durationMs).endMs)
+
+  return useRangeFields({
+    texts: { startMs: start, endMs: end },
+    onChange: (edge, text) => change({ [edge]: text }),
+    durationMs
+  })
+}

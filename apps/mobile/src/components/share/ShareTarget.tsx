@@ -1,0 +1,47 @@
+import { describeError } from '@cuepin/core'
+import { Redirect } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { BackButton, BlankState, goBack, LoadingState, Page, TopBar } from '@/components/ui'
+import { useServices } from '@/services/services'
+import type { Share } from '@/services/shares'
+import { startNewClip, useSharedLink } from './useSharedLink'
+import { WhichClip } from './WhichClip'
+
+/** Deals with the waiting share, which stops waiting when this screen is left. */
+export function ShareTarget(): ReactNode {
+  const { flags } = useServices()
+  const share = useStore(flags, ({ waitingShare }) => waitingShare)
+  useEffect(() => () => void flags.setState({ waitingShare: null }), [flags])
+
+  if (!share) return <Redirect href="/" />
+  return (
+    <Page>
+      <TopBar title="Shared link" leading={<BackButton />} />
+      <ShareOutcome share={share} />
+    </Page>
+  )
+}
+
+function ShareOutcome({ share }: { share: Share }): ReactNode {
+  const { undecided, error, attach } = useSharedLink(share)
+
+  if (error) {
+    return (
+      <BlankState
+        icon="link-2"
+        title="Nothing was added"
+        message={describeError(error)}
+        action={{ label: 'Close', variant: 'secondary', onPress: goBack }}
+      />
+    )
+  }
+  if (!undecided) return <LoadingState message="Looking up the video" />
+  return (
+    <WhichClip
+      placement={undecided}
+      onChoose={(video) => attach(undecided, video)}
+      onNewClip={() => startNewClip(undecided)}
+    />
+  )
+}
