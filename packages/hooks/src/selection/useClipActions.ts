@@ -1,6 +1,7 @@
 import { countOf } from '@cuepin/core'
-import type { Undo } from '@cuepin/library'
 import { useAccount } from '../account/AccountProvider.tsx'
+
+export type Undo = () => Promise<void>
 
 /** How an app tells the person what happened. */
 export interface Toasts {
@@ -23,8 +24,8 @@ export function useClipActions({ showToast, showUndo }: Toasts): ClipActions {
       showToast(`${countOf(ids.length, 'clip')} moved to ${board?.name ?? 'No board'}`)
     },
     remove: async (ids) => {
-      const undo = await library.clips.remove(ids)
-      showUndo(`${countOf(ids.length, 'clip')} deleted`, undo)
+      const deleted = await library.clips.remove(ids)
+      showUndo(`${countOf(deleted.length, 'clip')} deleted`, () => library.clips.bringBack(deleted))
     }
   }
 }

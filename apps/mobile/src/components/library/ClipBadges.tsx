@@ -13,7 +13,7 @@ interface Badge {
 /** A clip's board, and whatever sets it apart. A synced clip is the usual case and has no badge. */
 export function ClipBadges({ clip }: { clip: LibraryClip }): ReactNode {
   const { board, summary, video, syncState } = clip
-  const badges = compact<Badge>([
+  const badges = compact<Badge | false>([
     Boolean(summary?.text) && { label: 'Summary', icon: 'align-left', tone: 'accentSoft' },
     !video.youtubeVideoId && { label: 'Link missing', icon: 'link-2', tone: 'warning' },
     syncState === 'pending' && { label: 'Pending', icon: 'upload-cloud', tone: 'quiet' },

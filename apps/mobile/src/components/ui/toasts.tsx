@@ -1,5 +1,6 @@
 import { describeError } from '@cuepin/core'
-import { UNDO_MS, type Undo } from '@cuepin/library'
+import type { Undo } from '@cuepin/hooks/selection'
+import { UNDO_MS } from '@cuepin/library'
 import { spacing } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
