@@ -6,6 +6,7 @@ import { useVideosWithoutLink } from '../library/useLibraryQuery.ts'
 export interface MissingLinks {
   isLoading: boolean
   error: Error | null
+  retry: () => void
   /** "3 videos need a link", or null when none does. */
   label: string | null
   /** The video to ask about. Linking or skipping it brings the next, until there is none. */
@@ -17,7 +18,7 @@ export interface MissingLinks {
 
 /** Walks through the videos that have no link. */
 export function useMissingLinks(): MissingLinks {
-  const { data: videos = [], isLoading, error } = useVideosWithoutLink()
+  const { data: videos = [], isLoading, error, refetch } = useVideosWithoutLink()
   const [skippedIds, setSkippedIds] = useState<string[]>([])
   const [current, ...following] = videos.filter(({ id }) => !skippedIds.includes(id))
   const needing = countOf(videos.length, 'video needs', 'videos need')
@@ -25,6 +26,7 @@ export function useMissingLinks(): MissingLinks {
   return {
     isLoading,
     error,
+    retry: () => void refetch(),
     label: videos.length > 0 ? `${needing} a link` : null,
     current,
     followingCount: following.length,

@@ -1,7 +1,7 @@
 import {
+  awaitsCaptions,
   describeFailure,
   formatRange,
-  isSamePassage,
   pastedText,
   quoteClip,
   type FullClip
@@ -42,14 +42,14 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
   // Captions of the video that the clip was linked to before are not shown at all.
   const words =
     isPasted || spokenWords?.youtubeVideoId === video.youtubeVideoId ? spokenWords : null
-  const isCurrent = isPasted || (words !== null && isSamePassage(words, { ...video, ...clip }))
-  const isFetching = !isCurrent && video.youtubeVideoId !== null && features.youtube && canSync
+  const isAwaited = video.youtubeVideoId !== null && awaitsCaptions(words, { ...video, ...clip })
+  const isFetching = isAwaited && features.youtube && canSync
   useSyncWhile(isFetching, [clip.id, clip.updatedAt])
 
   function findNotice(): string | null {
     if (isPasted) return null
     if (!video.youtubeVideoId) return 'Add the link to get the captions, or paste the words.'
-    if (isCurrent) return words?.errorCode ? describeFailure(words.errorCode) : null
+    if (!isAwaited) return words?.errorCode ? describeFailure(words.errorCode) : null
     if (!features.youtube) return describeFailure('youtube-off')
     return canSync ? 'Getting the captions…' : 'The captions come once this clip can sync.'
   }

@@ -1,0 +1,1 @@
+export { FindLinks as default } from '@/components/findLink/FindLinks'

@@ -1,0 +1,28 @@
+import { searchLink, type Video } from '@cuepin/core'
+import { useCanSearch } from '@cuepin/hooks/summaries'
+import { useState, type ReactNode } from 'react'
+import { Button, Sheet, showError } from '@/components/ui'
+import { useServices } from '@/services/services'
+import { LinkMatches } from './LinkMatches'
+import { WantedVideo } from './WantedVideo'
+
+export function FindLinkButton({ video }: { video: Video }): ReactNode {
+  const { browser } = useServices()
+  const canSearch = useCanSearch()
+  const [isOpen, setIsOpen] = useState(false)
+
+  function find(): void {
+    if (canSearch) setIsOpen(true)
+    else browser.openLink(searchLink(video)).catch(showError)
+  }
+
+  return (
+    <>
+      <Button label="Find link" icon="search" variant="secondary" onPress={find} />
+      <Sheet title="Which video is it?" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <WantedVideo video={video} />
+        <LinkMatches video={video} />
+      </Sheet>
+    </>
+  )
+}

@@ -1,0 +1,59 @@
+import { countOf } from '@cuepin/core'
+import { useMissingLinks, type MissingLinks } from '@cuepin/hooks/summaries'
+import type { ReactNode } from 'react'
+import {
+  BackButton,
+  BlankState,
+  Button,
+  ErrorState,
+  goBack,
+  LoadingState,
+  Page,
+  ScrollingForm,
+  Section,
+  TopBar
+} from '@/components/ui'
+import { LinkMatches } from './LinkMatches'
+import { WantedVideo } from './WantedVideo'
+
+export function FindLinks(): ReactNode {
+  const walk = useMissingLinks()
+  return (
+    <Page>
+      <TopBar title="Find links" subtitle={walk.label ?? undefined} leading={<BackButton />}>
+        {walk.current && <Button label="Skip" variant="plain" onPress={walk.skip} />}
+      </TopBar>
+      <Step {...walk} />
+    </Page>
+  )
+}
+
+function Step({ isLoading, error, retry, label, current }: MissingLinks): ReactNode {
+  if (isLoading) return <LoadingState />
+  if (error) return <ErrorState error={error} onRetry={retry} />
+  if (!current) {
+    return (
+      <BlankState
+        icon="check"
+        title={label ? 'That was the last one' : 'All linked'}
+        message={
+          label
+            ? 'The videos you skipped can be linked any time.'
+            : 'Every clip can now be played and cited.'
+        }
+        action={{ label: 'Back to Library', onPress: goBack }}
+      />
+    )
+  }
+
+  return (
+    <ScrollingForm key={current.id}>
+      <Section title={`You have ${countOf(current.clipCount, 'clip')} of`}>
+        <WantedVideo video={current} />
+      </Section>
+      <Section title="Which video is it?">
+        <LinkMatches video={current} />
+      </Section>
+    </ScrollingForm>
+  )
+}

@@ -1,0 +1,51 @@
+import { watchLink, type Video, type VideoMatch } from '@cuepin/core'
+import { useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+import { Banner, Button, haptics, showError, showToast, Text } from '@/components/ui'
+import { useServices } from '@/services/services'
+import { MatchRow } from './MatchRow'
+
+export function LinkMatches({ video }: { video: Video }): ReactNode {
+  const { browser } = useServices()
+  const { isSearching, matches, notice, retry, youtubeLink, attach } = useFindLink(video)
+  const open = (link: string): void => void browser.openLink(link).catch(showError)
+
+  function choose(match: VideoMatch): void {
+    haptics.confirm()
+    attach(match).then(() => showToast('Link added'), showError)
+  }
+
+  return (
+    <View className="gap-3">
+      {isSearching && <ActivityIndicator aria-label="Searching YouTube" style={{ height: 120 }} />}
+      {notice && (
+        <Banner
+          icon="alert-circle"
+          tone="warning"
+          message={notice}
+          action={retry ? { label: 'Retry', onPress: retry } : undefined}
+        />
+      )}
+      {matches.length > 0 && <Text tone="quiet">Tap the match to link every clip of it.</Text>}
+      {matches.map((match) => (
+        <MatchRow
+          key={match.youtubeVideoId}
+          match={match}
+          onChoose={() => choose(match)}
+          onWatch={() => open(watchLink(match.youtubeVideoId))}
+        />
+      ))}
+      <Button
+        label="Search in YouTube"
+        icon="external-link"
+        variant={notice ? 'primary' : 'secondary'}
+        onPress={() => open(youtubeLink)}
+      />
+      <Text variant="meta" tone="quiet">
+        {notice ? 'Find the video there, tap Share and choose Cuepin.' : WHAT_IS_SENT.findLink}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,28 @@
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button, Text } from '@/components/ui'
+
+const FOLDED_LINES = 6
+
+/** Longer than the folded lines on any phone, so that "Show all" always shows more. */
+const LONGEST_UNFOLDED = 450
+
+export function FoldedText({ text }: { text: string }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  if (text.length <= LONGEST_UNFOLDED) return <Text selectable>{text}</Text>
+
+  return (
+    <View>
+      <Text selectable={isOpen} numberOfLines={isOpen ? undefined : FOLDED_LINES}>
+        {text}
+      </Text>
+      <Button
+        label={isOpen ? 'Show less' : 'Show all'}
+        icon={isOpen ? 'chevron-up' : 'chevron-down'}
+        variant="plain"
+        className="-mb-2"
+        onPress={() => setIsOpen(!isOpen)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,57 @@
+import type { FullClip } from '@cuepin/core'
+import { useSummary, WHAT_IS_SENT, type SummaryStatus } from '@cuepin/hooks/summaries'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'
+
+const STATUS_TONES: Record<SummaryStatus, Tone> = {
+  none: 'quiet',
+  requested: 'accentSoft',
+  ready: 'success',
+  outOfDate: 'warning',
+  failed: 'danger'
+}
+
+interface SummarySectionProps {
+  clip: FullClip
+  hasUnsavedTimes?: boolean
+}
+
+export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): ReactNode {
+  const summary = useSummary(clip, hasUnsavedTimes)
+  const status = (
+    <Text
+      aria-live="polite"
+      variant="meta"
+      tone={STATUS_TONES[summary.status]}
+      className="font-semibold"
+    >
+      {summary.statusLabel}
+    </Text>
+  )
+
+  return (
+    <Section title="Summary" trailing={status}>
+      <Card>
+        {summary.text ? <Text selectable>{summary.text}</Text> : null}
+        <Text variant="meta" tone="quiet">
+          {summary.byline ?? WHAT_IS_SENT.summary}
+        </Text>
+        {summary.problem && <Banner icon="alert-circle" tone="danger" message={summary.problem} />}
+        <View className="flex-row items-center gap-3">
+          <Button
+            label={summary.buttonLabel}
+            icon={summary.status === 'none' ? 'zap' : 'refresh-cw'}
+            variant="secondary"
+            loading={summary.status === 'requested'}
+            disabled={!summary.canSummarize}
+            onPress={summary.summarize}
+          />
+          <Text aria-live="polite" variant="meta" tone="quiet" className="flex-1 text-right">
+            {summary.hint}
+          </Text>
+        </View>
+      </Card>
+    </Section>
+  )
+}
