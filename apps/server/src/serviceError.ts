@@ -8,7 +8,7 @@ export class ServiceError extends ApiError {
   readonly detail: string | undefined
 
   constructor(code: FailureCode, detail?: string, cause?: unknown) {
-    super(503, code, describeFailure(code))
+    super(code === 'youtube-limit' ? 429 : 503, code, describeFailure(code))
     this.detail = detail
     this.cause = cause
   }

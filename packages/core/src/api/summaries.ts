@@ -24,6 +24,7 @@ const FAILURES = {
   'video-unavailable': 'This video is private, restricted or no longer on YouTube.',
   'youtube-blocked': 'YouTube is blocking this server for now.',
   'youtube-failed': 'YouTube gave this server no usable answer.',
+  'youtube-limit': 'You have used up this hour’s look-ups on YouTube.',
   'youtube-off': 'YouTube access is not set up on this server.',
   'model-unreachable': 'The server cannot reach its AI model.',
   'model-busy': 'The AI model is busy. Try again in a moment.',

@@ -2,14 +2,9 @@ import { z } from 'zod'
 import { durationsAgree, videoSchema, youtubeVideoIdSchema } from '../model/video.ts'
 import { foldText } from '../text/fold.ts'
 
-const searchFactsSchema = videoSchema.pick({ title: true, channel: true, durationMs: true })
+export const videoSearchSchema = videoSchema.pick({ title: true, channel: true, durationMs: true })
 
-export const videoSearchSchema = searchFactsSchema.refine(
-  ({ title, channel }) => title !== '' || channel !== '',
-  'This video has no title or channel to search for.'
-)
-
-export const videoMatchSchema = searchFactsSchema.extend({ youtubeVideoId: youtubeVideoIdSchema })
+export const videoMatchSchema = videoSearchSchema.extend({ youtubeVideoId: youtubeVideoIdSchema })
 
 export const videoMatchesSchema = z.object({ matches: z.array(videoMatchSchema) })
 

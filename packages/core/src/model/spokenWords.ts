@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { idSchema, instantSchema, positionSchema, textSchema } from './fields.ts'
+import { isSamePassage, type Passage } from './summary.ts'
 import { youtubeVideoIdSchema } from './video.ts'
 
 /** About an hour and a half of speech. */
@@ -11,7 +12,7 @@ export const spokenWordsSchema = z.object({
   /** Blank when the person cleared the words, or the server found none. */
   text: textSchema('The text of the spoken words', MAX_SPOKEN_WORDS_LENGTH),
   source: z.enum(['captions', 'pasted']),
-  /** Why the server found no words, when it found none. */
+  /** Why the server's last look at the captions gave no words. */
   errorCode: textSchema('An error code', 40).nullable().default(null),
   /** The video and range that the text covers. Pasted words name no video. */
   youtubeVideoId: youtubeVideoIdSchema.nullable().default(null),
@@ -23,6 +24,15 @@ export const spokenWordsSchema = z.object({
 export type SpokenWords = z.infer<typeof spokenWordsSchema>
 
 /** What the person pasted, which captions never replace. Blank if they pasted nothing. */
-export function pastedText(words: SpokenWords | null | undefined): string {
+export function pastedText(words: SpokenWords | null): string {
   return words?.source === 'pasted' ? words.text : ''
+}
+
+/** Whether the server has yet to look at the captions for this passage. */
+export function awaitsCaptions(words: SpokenWords | null, passage: Passage): boolean {
+  if (pastedText(words)) return false
+  if (!words || words.youtubeVideoId !== passage.youtubeVideoId) return true
+  // Any other failure is about the whole video, so a trim changes nothing.
+  const dependsOnRange = [null, 'no-speech', 'too-long'].includes(words.errorCode)
+  return dependsOnRange && !isSamePassage(words, passage)
 }

@@ -1,0 +1,106 @@
+import {
+  awaitsCaptions,
+  MAX_SPOKEN_WORDS_LENGTH,
+  pastedText,
+  upsertOf,
+  type FailureCode,
+  type SpokenWords,
+  type TimeRange
+} from '@cuepin/core'
+import { withUserLock } from '../account/userLock.ts'
+import { ServiceError } from '../serviceError.ts'
+import { writeChanges } from '../sync/libraryRows.ts'
+import { wordsInRange } from '../youtube/wordsInRange.ts'
+import type { Cue } from '../youtube/youtube.ts'
+import { fillVideoFacts } from './fillVideoFacts.ts'
+import {
+  clipIdsOfVideos,
+  linkedClipBatches,
+  readVideosWithLink,
+  type LinkedClip
+} from './linkedClips.ts'
+import type { SummaryParts } from './parts.ts'
+
+/** A failure that says nothing about the video, so that asking again later may work. */
+export function mayPass(code: string | null | undefined): boolean {
+  return code === 'youtube-blocked' || code === 'youtube-failed'
+}
+
+export function needsCaptions({ words, ...passage }: LinkedClip): boolean {
+  return awaitsCaptions(words, passage) || (!pastedText(words) && mayPass(words?.errorCode))
+}
+
+export function wordsOf(
+  cues: Cue[],
+  range: TimeRange
+): { text: string; errorCode: FailureCode | null } {
+  const text = wordsInRange(cues, range)
+  if (text.length > MAX_SPOKEN_WORDS_LENGTH) return { text: '', errorCode: 'too-long' }
+  return { text, errorCode: text ? null : 'no-speech' }
+}
+
+/**
+ * Fetches a video's captions once, and gives each of the user's clips of it its words. If YouTube
+ * gives none, the clips are told why before the failure is thrown.
+ */
+export async function captionVideo(
+  parts: SummaryParts,
+  userId: string,
+  youtubeVideoId: string
+): Promise<Cue[]> {
+  const { db, log, youtube } = parts
+  if (!youtube) throw new ServiceError('youtube-off')
+
+  const outcome = await youtube.captions(youtubeVideoId).catch((err: unknown) => {
+    if (!(err instanceof ServiceError)) throw err
+    if (mayPass(err.code)) log.warn({ err, detail: err.detail }, 'YouTube gave no captions')
+    return err
+  })
+  const hasFailed = outcome instanceof ServiceError
+  if (!hasFailed || outcome.code === 'no-captions')
+    await fillVideoFacts(parts, userId, youtubeVideoId)
+
+  // The clips are read only now, under the lock: any may have been trimmed or deleted meanwhile.
+  await withUserLock(db, userId, async (tx) => {
+    const videos = await readVideosWithLink(tx, userId, youtubeVideoId)
+    const clipIds = await clipIdsOfVideos(tx, userId, videos)
+    for await (const clips of linkedClipBatches(tx, userId, clipIds)) {
+      const rows = hasFailed ? failedRows(clips, outcome.code) : filledRows(clips, outcome)
+      const changes = rows.map((row) => upsertOf('spokenWords', row))
+      await writeChanges(tx, userId, changes)
+    }
+  })
+
+  if (hasFailed) throw outcome
+  return outcome
+}
+
+/** Also fills the clips that had been given up on, since a video can gain captions. */
+function filledRows(clips: LinkedClip[], cues: Cue[]): SpokenWords[] {
+  return clips
+    .filter((clip) => needsCaptions(clip) || (clip.words?.errorCode && !pastedText(clip.words)))
+    .map((clip) => ({ ...blankRow(clip), ...wordsOf(cues, clip) }))
+}
+
+/** The words of an earlier range stay. If the video is gone, they are all that is left of it. */
+function failedRows(clips: LinkedClip[], errorCode: FailureCode): SpokenWords[] {
+  return clips.filter(needsCaptions).map((clip) => {
+    const earlier = clip.words?.youtubeVideoId === clip.youtubeVideoId ? clip.words : null
+    return { ...(earlier ?? blankRow(clip)), errorCode }
+  })
+}
+
+/** `updatedAt` does not move, so words pasted on a device that is still offline will win. */
+function blankRow({ id, youtubeVideoId, startMs, endMs, words }: LinkedClip): SpokenWords {
+  const updatedAt = words?.updatedAt ?? 0
+  return {
+    id,
+    text: '',
+    source: 'captions',
+    errorCode: null,
+    youtubeVideoId,
+    startMs,
+    endMs,
+    updatedAt
+  }
+}

@@ -1,0 +1,30 @@
+import { InputError, parseVideoLink } from '@cuepin/core'
+import { readSettings } from '../settings.ts'
+import { checkSetUp } from './checkSetUp.ts'
+import {
+  createSummarizer,
+  createYouTube,
+  summarySettingsSchema,
+  summaryTimingSchema
+} from './settings.ts'
+
+/** The first video on YouTube, which is likelier than most to stay there. */
+const DEFAULT_LINK = 'https://youtu.be/jNQXAC9IVRw'
+
+try {
+  const { videoId } = parseVideoLink(process.argv[2] ?? DEFAULT_LINK)
+  const settings = readSettings(summarySettingsSchema.and(summaryTimingSchema))
+  const services = {
+    summarizer: createSummarizer(settings),
+    youtube: await createYouTube(settings)
+  }
+
+  const findings = checkSetUp(services, videoId, settings.SUMMARY_TIMEOUT_SECONDS * 1000)
+  for await (const { part, verdict, note } of findings) {
+    console.log(`${part.padEnd(12)} ${verdict.padEnd(7)} ${note}`)
+    if (verdict === 'FAILED') process.exitCode = 1
+  }
+} catch (error) {
+  console.error(error instanceof InputError ? error.message : error)
+  process.exitCode = 1
+}

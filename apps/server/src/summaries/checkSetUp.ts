@@ -1,0 +1,53 @@
+import { countOf, describeFailure } from '@cuepin/core'
+import { ServiceError } from '../serviceError.ts'
+import type { SummaryParts } from './parts.ts'
+
+const PASSAGE =
+  'Water boils at a lower temperature on a mountain because the air presses on it less. ' +
+  'So an egg takes longer to cook there, even though the pot bubbles sooner.'
+
+export interface Finding {
+  part: string
+  verdict: 'ok' | 'off' | 'FAILED'
+  note: string
+}
+
+/** Tries each service once, as a request would. */
+export async function* checkSetUp(
+  { summarizer, youtube }: Pick<SummaryParts, 'summarizer' | 'youtube'>,
+  youtubeVideoId: string,
+  timeoutMs: number
+): AsyncGenerator<Finding> {
+  yield summarizer
+    ? await attempt('Model', () => summarizer.summarize(PASSAGE, AbortSignal.timeout(timeoutMs)))
+    : { part: 'Model', verdict: 'off', note: 'Set SUMMARY_MODEL_URL and SUMMARY_MODEL_NAME.' }
+
+  if (!youtube) {
+    yield { part: 'YouTube', verdict: 'off', note: 'Set YOUTUBE_ACCESS=on.' }
+    return
+  }
+  yield await attempt('Captions', async () =>
+    countOf((await youtube.captions(youtubeVideoId)).length, 'cue')
+  )
+  yield await attempt('Upload date', async () => (await youtube.facts(youtubeVideoId)).uploadedOn)
+  yield await attempt('Search', async () => (await youtube.search('physics lecture'))[0]?.title)
+}
+
+async function attempt(
+  part: string,
+  ask: () => Promise<string | null | undefined>
+): Promise<Finding> {
+  try {
+    const answer = await ask()
+    if (answer) return { part, verdict: 'ok', note: answer }
+    return { part, verdict: 'FAILED', note: describeFailure('youtube-failed') }
+  } catch (error) {
+    return { part, verdict: 'FAILED', note: reasonsOf(error).join(' → ') }
+  }
+}
+
+function reasonsOf(error: unknown): string[] {
+  if (!(error instanceof Error)) return []
+  const detail = error instanceof ServiceError ? error.detail : undefined
+  return [detail ?? error.message, ...reasonsOf(error.cause)]
+}

@@ -1,0 +1,96 @@
+import { fromKysely, PgBoss, type JobResult, type Queue, type WorkOptions } from 'pg-boss'
+import type { Database } from '../database/database.ts'
+import type { Log } from '../log.ts'
+
+/** One request for a summary. `requestedAt` is the `updatedAt` that it gave the summary's row. */
+export interface SummaryJob {
+  userId: string
+  clipId: string
+  requestedAt: number
+}
+
+/** A job holds ids and times, and never anything that a user wrote or watched. */
+interface JobData {
+  summarize: SummaryJob
+  summaryDeadline: SummaryJob
+  fillCaptions: { userId: string }
+}
+
+type QueueName = keyof JobData
+
+const QUEUES: Record<QueueName, Omit<Queue, 'name'>> = {
+  summarize: { retryLimit: 2 },
+  summaryDeadline: { retryLimit: 10, retryDelay: 5, retryBackoff: true },
+  // Stately: however often a user pushes, they have one job waiting and one running.
+  fillCaptions: { policy: 'stately', retryLimit: 6, retryDelay: 60, retryBackoff: true }
+}
+
+const WORKERS: Record<QueueName, WorkOptions> = {
+  summarize: { pollingIntervalSeconds: 1, localConcurrency: 4 },
+  summaryDeadline: { pollingIntervalSeconds: 2, batchSize: 100 },
+  // Most of these find nothing to fetch. Those that do go one after the other.
+  fillCaptions: { pollingIntervalSeconds: 1, batchSize: 20 }
+}
+
+export interface Jobs {
+  /** The job exists only if the transaction commits. */
+  add: <Name extends QueueName>(
+    tx: Database,
+    name: Name,
+    data: JobData[Name],
+    afterSeconds?: number
+  ) => Promise<void>
+  /** `stopping` aborts when the server stops, and the job then goes back to its queue. */
+  work: <Name extends QueueName>(
+    name: Name,
+    handle: (data: JobData[Name], stopping: AbortSignal) => Promise<void>
+  ) => Promise<void>
+  eraseAllOf: (tx: Database, userId: string) => Promise<void>
+  stop: () => Promise<void>
+}
+
+export async function startJobs(connectionString: string, log: Log): Promise<Jobs> {
+  // pg-boss migrates with several statements in one query, which Kysely's connection cannot answer.
+  const boss = new PgBoss({ connectionString, max: 2, schedule: false })
+  boss.on('error', (err) => log.warn({ err }, 'The job queue had a problem'))
+  await boss.start()
+  for (const [name, options] of Object.entries(QUEUES)) {
+    await boss.createQueue(name, { ...options, deleteAfterSeconds: 3600 })
+  }
+
+  return {
+    add: async (tx, name, data, startAfter = 0) => {
+      await boss.send(name, data, { db: fromKysely(tx), singletonKey: data.userId, startAfter })
+    },
+
+    work: async (name, handle) => {
+      const options = { ...WORKERS[name], perJobResults: true }
+      await boss.work<JobData[typeof name]>(name, options, async (jobs) => {
+        // A result carries no error: pg-boss would store it, and a database error can quote a row.
+        const results: JobResult[] = []
+        for (const { id, data, signal } of jobs) {
+          try {
+            signal.throwIfAborted()
+            await handle(data, signal)
+            results.push({ id, status: 'completed' })
+          } catch (err) {
+            log.warn({ err, queue: name }, 'A job did not finish')
+            results.push({ id, status: 'failed' })
+          }
+        }
+        return results
+      })
+    },
+
+    eraseAllOf: async (tx, userId) => {
+      const db = fromKysely(tx)
+      for (const name of Object.keys(QUEUES)) {
+        const jobs = await boss.findJobs(name, { db, where: { singletonKey: userId } })
+        const ids = jobs.map(({ id }) => id)
+        if (ids.length > 0) await boss.deleteJob(name, ids, { db })
+      }
+    },
+
+    stop: () => boss.stop({ graceful: false })
+  }
+}

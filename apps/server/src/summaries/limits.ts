@@ -1,0 +1,66 @@
+import { ApiError, SUMMARIES_PER_DAY, SUMMARY_LIMIT } from '@cuepin/core'
+import { hashOf } from '../auth/secrets.ts'
+import type { Database } from '../database/database.ts'
+import { createRateLimitStore } from '../http/rateLimitStore.ts'
+import { ServiceError } from '../serviceError.ts'
+import type { Store } from 'express-rate-limit'
+
+export const LOOK_UPS_PER_HOUR = 100
+
+function utcDayOf(instant: number): string {
+  return new Date(instant).toISOString().slice(0, 'YYYY-MM-DD'.length)
+}
+
+export async function remainingToday(db: Database, userId: string): Promise<number> {
+  const row = await db
+    .selectFrom('summary_counts')
+    .select('count')
+    .where((eb) => eb.and({ user_id: userId, day: utcDayOf(Date.now()) }))
+    .executeTakeFirst()
+  return SUMMARIES_PER_DAY - (row?.count ?? 0)
+}
+
+/** Takes one of the day's summaries, or throws the 429. */
+export async function countSummary(
+  tx: Database,
+  userId: string,
+  requestedAt: number
+): Promise<void> {
+  await tx
+    .insertInto('summary_counts')
+    .values({ user_id: userId, day: utcDayOf(requestedAt), count: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['user_id', 'day'])
+        .doUpdateSet((eb) => ({ count: eb('summary_counts.count', '+', 1) }))
+        .where('summary_counts.count', '<', SUMMARIES_PER_DAY)
+    )
+    .returning('count')
+    .executeTakeFirstOrThrow(() => new ApiError(429, SUMMARY_LIMIT.code, SUMMARY_LIMIT.message))
+}
+
+export async function uncountSummary(
+  tx: Database,
+  userId: string,
+  requestedAt: number
+): Promise<void> {
+  await tx
+    .updateTable('summary_counts')
+    .set((eb) => ({ count: eb('count', '-', 1) }))
+    .where((eb) => eb.and({ user_id: userId, day: utcDayOf(requestedAt) }))
+    .execute()
+}
+
+function lookUpCounts(db: Database): Store {
+  return createRateLimitStore(db, 'youtube', 3_600_000)
+}
+
+/** Counts a call to YouTube that a user asked for, from whichever of their devices. */
+export async function countLookUp(db: Database, userId: string): Promise<void> {
+  const { totalHits } = await lookUpCounts(db).increment(hashOf(userId))
+  if (totalHits > LOOK_UPS_PER_HOUR) throw new ServiceError('youtube-limit')
+}
+
+export async function forgetLookUps(db: Database, userId: string): Promise<void> {
+  await lookUpCounts(db).resetKey(hashOf(userId))
+}

@@ -1,0 +1,85 @@
+import {
+  ApiError,
+  idSchema,
+  serverFeaturesSchema,
+  summaryAllowanceSchema,
+  summaryReplySchema,
+  videoMatchesSchema,
+  videoSearchSchema
+} from '@cuepin/core'
+import { z } from 'zod'
+import { route, type Route } from '../http/route.ts'
+import { ServiceError } from '../serviceError.ts'
+import { readRows } from '../sync/libraryRows.ts'
+import { findMatches } from '../youtube/findMatches.ts'
+import { countLookUp, remainingToday } from './limits.ts'
+import type { SummaryParts } from './parts.ts'
+import { openRequest } from './requests.ts'
+
+const idParams = z.object({ id: idSchema })
+
+export function summaryRoutes(parts: SummaryParts): Route[] {
+  const { db, summarizer, youtube } = parts
+  return [
+    route({
+      method: 'post',
+      path: '/clips/:id/summary',
+      summary: 'Request a summary of the words spoken in a clip',
+      params: idParams,
+      reply: summaryReplySchema,
+      status: 202,
+      refusals: {
+        404: 'The user has no such clip',
+        409: "The clip's video has no link",
+        429: "The day's summaries are used up",
+        503: 'The server has no model'
+      },
+      // A request that fails is given back, so the daily count alone would not slow a retry loop.
+      perMinute: 60,
+      handle: async ({ userId, params }) => ({
+        summary: await openRequest(parts, userId, params.id),
+        remainingToday: await remainingToday(db, userId)
+      })
+    }),
+    route({
+      method: 'get',
+      path: '/summaries/:id',
+      summary: "Get a summary, which has its clip's id",
+      params: idParams,
+      reply: summaryReplySchema,
+      refusals: { 404: 'The user has no such summary' },
+      handle: async ({ userId, params }) => {
+        const [summary] = await readRows(db, userId, 'summaries', [params.id])
+        if (!summary) throw new ApiError(404, 'no-such-summary', 'The server has no such summary.')
+        return { summary, remainingToday: await remainingToday(db, userId) }
+      }
+    }),
+    route({
+      method: 'get',
+      path: '/summary-allowance',
+      summary: 'Count the summaries that are left until midnight UTC',
+      reply: summaryAllowanceSchema,
+      handle: async ({ userId }) => ({ remainingToday: await remainingToday(db, userId) })
+    }),
+    route({
+      method: 'post',
+      path: '/videos/search',
+      summary: 'Search YouTube for a video that has no link',
+      body: videoSearchSchema,
+      reply: videoMatchesSchema,
+      refusals: { 429: "The hour's look-ups are used up", 503: 'The server cannot search YouTube' },
+      handle: async ({ userId, body }) => {
+        if (!youtube) throw new ServiceError('youtube-off')
+        await countLookUp(db, userId)
+        return { matches: await findMatches(youtube, body) }
+      }
+    }),
+    route({
+      method: 'get',
+      path: '/features',
+      summary: 'Say whether summaries and YouTube access are switched on',
+      reply: serverFeaturesSchema,
+      handle: () => Promise.resolve({ summaries: summarizer !== null, youtube: youtube !== null })
+    })
+  ]
+}

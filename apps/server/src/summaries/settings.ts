@@ -1,0 +1,44 @@
+import { z } from 'zod'
+import type { YouTube } from '../youtube/youtube.ts'
+import { createChatSummarizer } from './chatSummarizer.ts'
+import type { Summarizer } from './summarizer.ts'
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// address' })
+
+/** These apply to whichever summarizer and YouTube the server is handed. */
+export const summaryTimingSchema = z.object({
+  SUMMARY_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(600).default(120),
+  YOUTUBE_PAUSE_SECONDS: z.coerce.number().int().min(0).default(5)
+})
+
+export const summarySettingsSchema = z
+  .object({
+    YOUTUBE_ACCESS: z.stringbool({ error: 'Expected on or off' }).default(false),
+    YOUTUBE_PROXY_URL: webAddress.optional(),
+    SUMMARY_MODEL_URL: webAddress.optional(),
+    SUMMARY_MODEL_NAME: z.string().max(200).optional(),
+    SUMMARY_MODEL_KEY: z.string().optional(),
+    SUMMARY_MODEL_INPUT_BYTES: z.coerce.number().int().min(4000).default(8000)
+  })
+  .refine((settings) => settings.SUMMARY_MODEL_NAME || !settings.SUMMARY_MODEL_URL, {
+    path: ['SUMMARY_MODEL_NAME']
+  })
+
+export type SummaryTiming = z.infer<typeof summaryTimingSchema>
+export type SummarySettings = z.infer<typeof summarySettingsSchema>
+
+/** Null unless the operator has named a model. */
+export function createSummarizer(settings: SummarySettings): Summarizer | null {
+  const { SUMMARY_MODEL_URL: url, SUMMARY_MODEL_NAME: name, SUMMARY_MODEL_KEY: key } = settings
+  if (!url || !name) return null
+  return createChatSummarizer({ url, name, key, inputBytes: settings.SUMMARY_MODEL_INPUT_BYTES })
+}
+
+/** Null unless the operator has switched it on. */
+export async function createYouTube(settings: SummarySettings): Promise<YouTube | null> {
+  if (!settings.YOUTUBE_ACCESS) return null
+  // youtubei.js is slow to load, so a server that does not use it does not load it.
+  const { createInnertube } = await import('../youtube/innertube.ts')
+  const { transportThrough } = await import('../youtube/youtubeFetch.ts')
+  return createInnertube(transportThrough(settings.YOUTUBE_PROXY_URL))
+}

@@ -1,0 +1,42 @@
+import { foldText, searchWords } from '@cuepin/core'
+import { ServiceError } from '@cuepin/server/serviceError'
+import type { YouTube } from '@cuepin/server/youtube/youtube'
+import { captionsOf, sampleVideos, type SampleVideo } from '../sample/videos.ts'
+
+/** Each sample has a shorter copy with no captions, so that "Find link" has a choice to offer. */
+const videos = Object.values<SampleVideo>(sampleVideos).flatMap((video) => [
+  video,
+  {
+    ...video,
+    youtubeVideoId: video.youtubeVideoId.replace('Sample', 'Repost'),
+    title: `${video.title} (highlights)`,
+    channel: 'Best Bits Daily',
+    durationMs: video.durationMs / 2,
+    script: []
+  }
+])
+
+function findVideo(id: string): Promise<SampleVideo> {
+  const video = videos.find(({ youtubeVideoId }) => youtubeVideoId === id)
+  return video ? Promise.resolve(video) : Promise.reject(new ServiceError('video-unavailable'))
+}
+
+/** A YouTube that holds only the sample videos. */
+export const sampleYouTube: YouTube = {
+  facts: findVideo,
+
+  captions: async (id) => {
+    const video = await findVideo(id)
+    if (video.script.length === 0) throw new ServiceError('no-captions')
+    return captionsOf(video)
+  },
+
+  search: (query) => {
+    const words = searchWords(query)
+    const matches = videos.filter(({ title, channel }) => {
+      const text = foldText(`${title} ${channel}`)
+      return words.filter((word) => text.includes(word)).length > words.length / 2
+    })
+    return Promise.resolve(matches.map(({ script, uploadedOn, ...match }) => match))
+  }
+}
