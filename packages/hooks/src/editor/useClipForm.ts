@@ -21,6 +21,7 @@ export interface ClipForm {
   /** News to show above the form: the clip was deleted elsewhere, or unsaved changes came back. */
   notice: string | null
   hasChanges: boolean
+  hasUnsavedTimes: boolean
   canSave: boolean
   save: (onSaved?: () => void) => void
   saveProblem: string | null
@@ -76,6 +77,7 @@ export function useClipForm({ clip, isDeleted, draft }: OpenedClip): ClipForm {
     setBoardId: (chosen) => change({ boardId: chosen }),
     notice: noticeOf({ isDeleted, isResumed: hasChanges && changed === leftUnsaved }),
     hasChanges,
+    hasUnsavedTimes: 'startMs' in changed || 'endMs' in changed,
     canSave,
     save: (onSaved) => {
       if (canSave) saving.mutate(changed, { onSuccess: () => onSaved?.() })

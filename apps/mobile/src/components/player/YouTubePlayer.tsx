@@ -13,9 +13,13 @@ export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
   const webView = useRef<WebView>(null)
 
   // Not `postMessage`, which can arrive twice on Android.
-  useImperativeHandle(ref, () => ({
-    send: (command) => webView.current?.injectJavaScript(commandScript(command))
-  }))
+  useImperativeHandle(
+    ref,
+    () => ({
+      send: (command) => webView.current?.injectJavaScript(commandScript(command))
+    }),
+    []
+  )
 
   function receive({ nativeEvent }: WebViewMessageEvent): void {
     const [, event] = attempt(() => playerEventSchema.parse(JSON.parse(nativeEvent.data)))

@@ -1,0 +1,43 @@
+import { useLinkField } from '@cuepin/hooks/editor'
+import type { ReactNode } from 'react'
+import { Button, IconButton, showError, TextField } from '@/components/ui'
+import { useServices } from '@/services/services'
+
+interface LinkFormProps {
+  clipId: string
+  label: string
+  onSaved?: () => void
+}
+
+export function LinkForm({ clipId, label, onSaved }: LinkFormProps): ReactNode {
+  const { clipboard, lookUpTitle } = useServices()
+  const link = useLinkField(clipId, lookUpTitle)
+  const save = (): void => link.save(onSaved)
+  const paste = (): void => void clipboard.paste().then(link.type, showError)
+
+  return (
+    <>
+      <TextField
+        label={label}
+        placeholder="https://youtu.be/…"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={link.text}
+        error={link.problem}
+        trailing={<IconButton icon="clipboard" label="Paste" tone="accent" onPress={paste} />}
+        onChangeText={link.type}
+        onSubmitEditing={save}
+      />
+      {link.text !== '' && (
+        <Button
+          label="Use this link"
+          variant="secondary"
+          icon="link"
+          loading={link.isSaving}
+          onPress={save}
+        />
+      )}
+    </>
+  )
+}

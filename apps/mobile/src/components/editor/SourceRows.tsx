@@ -1,0 +1,52 @@
+import { citeClip, clipLink, type FullClip } from '@cuepin/core'
+import { useState, type ReactNode } from 'react'
+import { Icon, Row, Rows, Sheet, showError, showToast, Text } from '@/components/ui'
+import { useServices } from '@/services/services'
+import { LinkForm } from './LinkForm'
+
+/** The ways to cite a clip and to reach its video. */
+export function SourceRows({ clip }: { clip: FullClip }): ReactNode {
+  const { browser, clipboard } = useServices()
+  const link = clipLink(clip)
+
+  function copyCitation(): void {
+    clipboard.copy(citeClip(clip)).then(() => showToast('Citation copied'), showError)
+  }
+
+  return (
+    <Rows>
+      <Row icon="copy" title="Copy citation" onPress={copyCitation} />
+      {link && (
+        <>
+          <Row
+            icon="external-link"
+            title="Open in YouTube"
+            onPress={() => void browser.openLink(link).catch(showError)}
+          />
+          <LinkRow clipId={clip.id} link={link} />
+        </>
+      )}
+    </Rows>
+  )
+}
+
+function LinkRow({ clipId, link }: { clipId: string; link: string }): ReactNode {
+  const [isChanging, setIsChanging] = useState(false)
+  const close = (): void => setIsChanging(false)
+
+  return (
+    <>
+      <Row
+        icon="link"
+        title="Video link"
+        detail={link}
+        trailing={<Icon name="edit-2" size={18} />}
+        onPress={() => setIsChanging(true)}
+      />
+      <Sheet title="Change the link" isOpen={isChanging} onClose={close}>
+        <Text tone="quiet">Only this clip moves to the other video. Its times and note stay.</Text>
+        <LinkForm clipId={clipId} label="New link" onSaved={close} />
+      </Sheet>
+    </>
+  )
+}
