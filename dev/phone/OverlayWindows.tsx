@@ -11,18 +11,27 @@ const HIDDEN = { x: 0, y: 0, width: 0, height: 0 }
 /** Draws the overlay's windows where Android would, over whatever its parent shows. */
 export function OverlayWindows({ device }: { device: CaptureStandIn }): ReactNode {
   const isRunning = useStore(device.store, (state) => state.isRunning)
-  const frames = useStore(device.store, (state) => state.frames)
   if (!isRunning) return null
 
-  return WINDOWS.map((name) => {
-    const { x: left, y: top, width, height } = frames[name] ?? HIDDEN
-    return (
-      <View
-        key={name}
-        style={{ position: 'absolute', overflow: 'hidden', left, top, width, height }}
-      >
-        <BubbleRoot window={name} />
-      </View>
-    )
-  })
+  return WINDOWS.map((name) => (
+    <Frame key={name} device={device} name={name}>
+      <BubbleRoot window={name} />
+    </Frame>
+  ))
+}
+
+interface FrameProps {
+  device: CaptureStandIn
+  name: WindowName
+  children: ReactNode
+}
+
+function Frame({ device, name, children }: FrameProps): ReactNode {
+  const frame = useStore(device.store, (state) => state.frames[name])
+  const { x: left, y: top, width, height } = frame ?? HIDDEN
+  return (
+    <View style={{ position: 'absolute', overflow: 'hidden', left, top, width, height }}>
+      {children}
+    </View>
+  )
 }

@@ -61,8 +61,8 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
   })
 
   const android: AndroidCapture = {
-    packageName: 'app.cuepin',
-    listenerComponent: 'app.cuepin/app.cuepin.capture.MediaAccessService',
+    packageName: 'app.cuepin.android',
+    listenerComponent: 'app.cuepin.android/app.cuepin.capture.MediaAccessService',
     readPermissions: () => getState().permissions,
     readMediaSessions: (packageName) => {
       const { playback, permissions } = getState()
