@@ -18,8 +18,6 @@ const BRIDGES = [
   ...TenTapStartKit.filter(({ name }) => NOTE_BRIDGE_NAMES.includes(name))
 ]
 
-const THEME = { webview: { backgroundColor: colors.page } }
-
 /** TipTap in a WebView. */
 export function TentapEditor({
   ref,
@@ -30,7 +28,6 @@ export function TentapEditor({
 }: NoteEditorProps): ReactNode {
   const editor = useEditorBridge({
     bridgeExtensions: BRIDGES,
-    theme: THEME,
     initialContent: initialDocument,
     autofocus: true,
     // Fetched at each change and never at Save, as `getJSON` does not settle once the page is gone.
@@ -41,5 +38,12 @@ export function TentapEditor({
   useEffect(() => onFormatsChange(activeFormats(state)), [state, onFormatsChange])
   useImperativeHandle(ref, () => ({ run: (command) => TENTAP_COMMANDS[command](editor) }))
 
-  return <RichText editor={editor} accessibilityLabel="Note" onRenderProcessGone={onCrash} />
+  return (
+    <RichText
+      editor={editor}
+      style={{ backgroundColor: colors.page }}
+      accessibilityLabel="Note"
+      onRenderProcessGone={onCrash}
+    />
+  )
 }

@@ -10,7 +10,8 @@ const SOURCE = { html: PLAYER_PAGE, baseUrl: `https://${Constants.expoConfig?.an
 
 /** YouTube's embedded player, in a WebView. */
 export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
-  const webView = useRef<WebView>(null)
+  // Without a type argument, WebView's declared props collapse to `never`.
+  const webView = useRef<WebView<object>>(null)
 
   // Not `postMessage`, which can arrive twice on Android.
   useImperativeHandle(
