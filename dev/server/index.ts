@@ -4,6 +4,8 @@ import { openServer } from '@cuepin/server/server'
 import { readSettings, serverSettingsSchema } from '@cuepin/server/settings'
 import express from 'express'
 import { pino } from 'pino'
+import { sampleYouTube } from '../youtube/sampleYouTube.ts'
+import { standInSummarizer } from '../youtube/standInSummarizer.ts'
 import { greeting } from './greeting.ts'
 import { createInbox } from './inbox.ts'
 import { createInboxPage } from './inboxPage.ts'
@@ -16,6 +18,7 @@ const previewReturn = `${previewUrl}/sign-in-return`
 await runUntilStopped(async () => {
   const settings = readSettings(serverSettingsSchema, {
     EXTRA_RETURN_ADDRESSES: `${previewReturn}, ${previewReturn.replace('localhost', '127.0.0.1')}`,
+    YOUTUBE_PAUSE_SECONDS: '1',
     // No mail is sent, and a developer signs in all day.
     MAILS_PER_ADDRESS_PER_HOUR: '10000',
     MAILS_PER_CLIENT_PER_HOUR: '10000',
@@ -28,7 +31,9 @@ await runUntilStopped(async () => {
   const server = await openServer({
     settings,
     log: pino({ level: 'warn' }),
-    mailer: inbox
+    mailer: inbox,
+    summarizer: standInSummarizer,
+    youtube: sampleYouTube
   })
   await seedTestLogin(server)
 

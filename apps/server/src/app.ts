@@ -14,6 +14,7 @@ import { logRequests } from './http/requestLog.ts'
 import { forbidCaching, securityHeaders } from './http/securityHeaders.ts'
 import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
+import type { Summaries } from './summaries/summaries.ts'
 import { syncRoutes } from './sync/routes.ts'
 
 interface AppParts {
@@ -21,14 +22,16 @@ interface AppParts {
   db: Database
   log: Log
   mailer: Mailer
+  summaries: Summaries
 }
 
-export function createApp({ settings, db, log, mailer }: AppParts): Express {
+export function createApp({ settings, db, log, mailer, summaries }: AppParts): Express {
   const routes = [
     healthRoute(db),
     ...authRoutes(db, settings),
-    ...accountRoutes(db, async () => {}),
-    ...syncRoutes(db, async () => {})
+    ...accountRoutes(db, summaries.forgetUser),
+    ...syncRoutes(db, summaries.afterPush),
+    ...summaries.routes
   ]
   const apiDocument = describeApi(routes)
 

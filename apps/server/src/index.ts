@@ -4,13 +4,23 @@ import { createLog } from './log.ts'
 import { runUntilStopped } from './process.ts'
 import { openServer } from './server.ts'
 import { readSettings, serverSettingsSchema } from './settings.ts'
+import { createSummarizer, createYouTube, summarySettingsSchema } from './summaries/settings.ts'
 
-const settingsSchema = serverSettingsSchema.required({ PUBLIC_URL: true }).and(mailSettingsSchema)
+const settingsSchema = serverSettingsSchema
+  .required({ PUBLIC_URL: true })
+  .and(mailSettingsSchema)
+  .and(summarySettingsSchema)
 
 await runUntilStopped(async () => {
   const settings = readSettings(settingsSchema)
   const log = createLog()
-  const server = await openServer({ settings, log, mailer: createSmtpMailer(settings) })
+  const server = await openServer({
+    settings,
+    log,
+    mailer: createSmtpMailer(settings),
+    summarizer: createSummarizer(settings),
+    youtube: await createYouTube(settings)
+  })
   const listener = await listen(server.app, settings)
   log.info({ port: listener.port }, 'Listening')
   return () => listener.close().then(server.close)

@@ -1,4 +1,5 @@
 import { pino, type DestinationStream, type Logger } from 'pino'
+import { ServiceError } from './serviceError.ts'
 
 export type Log = Logger
 
@@ -16,6 +17,7 @@ function withoutUserContent(error: unknown): object {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    detail: error instanceof ServiceError ? error.detail : undefined,
     stack: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm),
     cause: error.cause ? withoutUserContent(error.cause) : undefined
   }

@@ -6,6 +6,9 @@ import { openDatabase, type Database } from './database/database.ts'
 import { migrate } from './database/migrate.ts'
 import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
+import { startSummaries } from './summaries/summaries.ts'
+import type { Summarizer } from './summaries/summarizer.ts'
+import type { YouTube } from './youtube/youtube.ts'
 
 const CLEAR_EXPIRED_EVERY_MS = 10 * 60_000
 
@@ -13,6 +16,10 @@ export interface ServerParts {
   settings: ServerSettings
   log: Log
   mailer: Mailer
+  /** Null switches summaries off. */
+  summarizer: Summarizer | null
+  /** Null switches captions and video search off. */
+  youtube: YouTube | null
 }
 
 export interface Server {
@@ -22,19 +29,23 @@ export interface Server {
 }
 
 /** Migrates the database, starts the background work, and gives the app that answers requests. */
-export async function openServer({ settings, log, mailer }: ServerParts): Promise<Server> {
+export async function openServer(parts: ServerParts): Promise<Server> {
+  const { settings, log, mailer, summarizer, youtube } = parts
   const db = openDatabase(settings, log)
   await migrate(db)
+  const summaries = await startSummaries({ settings, db, log, summarizer, youtube })
+
   await clearExpired(db)
   const clearing = setInterval(() => {
     clearExpired(db).catch((err: unknown) => log.warn({ err }, 'Expired rows were not cleared'))
   }, CLEAR_EXPIRED_EVERY_MS)
 
   return {
-    app: createApp({ settings, db, log, mailer }),
+    app: createApp({ settings, db, log, mailer, summaries }),
     db,
     close: async () => {
       clearInterval(clearing)
+      await summaries.stop()
       await db.destroy()
     }
   }

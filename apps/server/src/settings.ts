@@ -1,6 +1,7 @@
 import { InputError } from '@cuepin/core'
 import { omitBy } from 'es-toolkit'
 import { z } from 'zod'
+import { summaryTimingSchema } from './summaries/settings.ts'
 
 const count = z.coerce.number().int().positive()
 const commaList = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -18,13 +19,14 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** Without it, the sign-in page is offered at whichever address the device called. */
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Expected an https:// address' }).optional(),
   TRUSTED_PROXIES: commaList.pipe(z.array(proxyAddress)).default(['loopback']),
   EXTRA_RETURN_ADDRESSES: commaList.pipe(z.array(z.url())).default([]),
   REQUESTS_PER_MINUTE: count.default(1200),
   SIGN_IN_REQUESTS_PER_MINUTE: count.default(600),
   MAILS_PER_ADDRESS_PER_HOUR: count.default(5),
-  MAILS_PER_CLIENT_PER_HOUR: count.default(100)
+  MAILS_PER_CLIENT_PER_HOUR: count.default(100),
+  ...summaryTimingSchema.shape
 })
 
 export type DatabaseSettings = z.infer<typeof databaseSettingsSchema>

@@ -53,6 +53,8 @@ export async function startTestServer({
     settings,
     log: createLog({ write: (line) => logs.push(line) }),
     mailer: inbox,
+    summarizer: null,
+    youtube: null,
     ...parts
   })
   const listener = await listen(server.app, settings)

@@ -5,21 +5,21 @@ import type { Tables } from '../database/tables.ts'
 import { route, type Route } from '../http/route.ts'
 import { withUserLock } from './userLock.ts'
 
-/** Erases a user's queued jobs, which no foreign key reaches. */
-export type EraseJobs = (tx: Transaction<Tables>, userId: string) => Promise<void>
+/** Erases what others keep of a user where no foreign key reaches, such as queued jobs. */
+export type ForgetUser = (tx: Transaction<Tables>, userId: string) => Promise<void>
 
-export function accountRoutes(db: Database, eraseJobs: EraseJobs): Route[] {
+export function accountRoutes(db: Database, forgetUser: ForgetUser): Route[] {
   return [
     route({
       method: 'delete',
       path: '/account',
       summary: 'Delete the account and everything in it',
-      handle: ({ userId }) => deleteAccount(db, userId, eraseJobs)
+      handle: ({ userId }) => deleteAccount(db, userId, forgetUser)
     })
   ]
 }
 
-function deleteAccount(db: Database, userId: string, eraseJobs: EraseJobs): Promise<void> {
+function deleteAccount(db: Database, userId: string, forgetUser: ForgetUser): Promise<void> {
   return withUserLock(db, userId, async (tx, { email }) => {
     // The token hashes stay, tied to nobody, so a device is told however long it was away.
     const sessions = await tx
@@ -32,7 +32,7 @@ function deleteAccount(db: Database, userId: string, eraseJobs: EraseJobs): Prom
     const subjects = [hashOf(email), ...sessions.map((session) => session.token_hash)]
     await tx.deleteFrom('rate_limits').where('subject', 'in', subjects).execute()
     await tx.deleteFrom('sign_in_attempts').where('email', '=', email).execute()
-    await eraseJobs(tx, userId)
+    await forgetUser(tx, userId)
     // Every other table follows by ON DELETE CASCADE.
     await tx.deleteFrom('users').where('id', '=', userId).execute()
   })

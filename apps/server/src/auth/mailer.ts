@@ -1,9 +1,11 @@
 import { createTransport } from 'nodemailer'
 import { z } from 'zod'
 
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]']
+
 export const mailSettingsSchema = z.object({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@')
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// address' }),
+  MAIL_FROM: z.string().includes('@', 'Expected an email address')
 })
 
 export interface Mail {
@@ -17,19 +19,18 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): Mailer {
-  const transport = createTransport(
+  const transport = createTransport({
+    url: settings.SMTP_URL,
+    // Neither a code nor the mail password may cross a network in the clear.
+    requireTLS: !THIS_MACHINE.includes(new URL(settings.SMTP_URL).hostname),
     // Someone is waiting on the page, so a silent mail server is given up in seconds, not minutes.
-    {
-      url: settings.SMTP_URL,
-      connectionTimeout: 10_000,
-      greetingTimeout: 10_000,
-      socketTimeout: 20_000
-    },
-    { from: settings.MAIL_FROM }
-  )
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 20_000
+  })
   return {
     send: async (mail) => {
-      await transport.sendMail(mail)
+      await transport.sendMail({ ...mail, from: settings.MAIL_FROM })
     }
   }
 }

@@ -3,9 +3,7 @@ import { authenticate, type Session } from '../auth/sessions.ts'
 import type { Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
 import { clientOf, limitRate } from './rateLimit.ts'
-import type { Route } from './route.ts'
-
-const BODY_BYTES = 16 * 1024
+import { BODY_BYTES, type Route } from './route.ts'
 
 const sessionOf = (response: Response): Session => response.locals.session as Session
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash

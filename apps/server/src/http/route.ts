@@ -3,8 +3,10 @@ import type { Request } from 'express'
 import type { z } from 'zod'
 import type { Session } from '../auth/sessions.ts'
 
+export const BODY_BYTES = 16 * 1024
+
 /** What a route takes and gives. Both its validation and the OpenAPI document come from this. */
-export interface Contract<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> {
+interface Contract<Params = unknown, Query = unknown, Body = unknown, Reply = unknown> {
   method: 'get' | 'post' | 'put' | 'delete'
   /** In Express's form: `/clips/:id/summary`. */
   path: string
@@ -18,7 +20,7 @@ export interface Contract<Params = unknown, Query = unknown, Body = unknown, Rep
   status?: number
   /** What a status means, for the refusals that are particular to this route. */
   refusals?: Record<number, string>
-  /** For a body larger than most. */
+  /** The largest body, if not `BODY_BYTES`. */
   bodyBytes?: number
   /** How often one device may call this route, or one network address if the route is public. */
   perMinute?: number

@@ -11,6 +11,7 @@ import { z } from 'zod'
 import type { Database } from '../../database/database.ts'
 import { clientOf, limitRate } from '../../http/rateLimit.ts'
 import { refusalFor } from '../../http/refusals.ts'
+import { BODY_BYTES } from '../../http/route.ts'
 import type { Log } from '../../log.ts'
 import type { ServerSettings } from '../../settings.ts'
 import { expectMailedCode, findAttempt, tryMailedCode, type Attempt } from '../attempts.ts'
@@ -81,7 +82,13 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
 
   const { visits, mails } = createLimits(db, settings)
   return Router({ strict: true })
-    .use('/sign-in', visits, urlencoded({ limit: '4kb' }), loadAttempt, showProblemOn(stoppedView))
+    .use(
+      '/sign-in',
+      visits,
+      urlencoded({ limit: BODY_BYTES }),
+      loadAttempt,
+      showProblemOn(stoppedView)
+    )
     .get('/sign-in/email', show(emailView))
     .post('/sign-in/email', ...mails, mailCode, showProblemOn(emailView))
     .get(['/sign-in/code', '/sign-in/resend'], show(codeView))

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest'
+import { beginSignIn } from '../../test/signInVisit.ts'
+import { startSmtpServer } from '../../test/smtpServer.ts'
+import { serverForTest } from '../../test/useServer.ts'
+import { createSmtpMailer } from './mailer.ts'
+
+const MAIL_FROM = 'Cuepin <cuepin@example.org>'
+
+test('delivers a mail by SMTP, from the operator’s address', async () => {
+  const smtp = await startSmtpServer()
+  const mailer = createSmtpMailer({ SMTP_URL: smtp.url, MAIL_FROM })
+
+  await mailer.send({ to: 'ada@example.org', subject: 'A subject', text: 'Some text\n' })
+
+  expect(smtp.received).toMatchObject([
+    {
+      from: { value: [{ name: 'Cuepin', address: 'cuepin@example.org' }] },
+      to: { text: 'ada@example.org' },
+      subject: 'A subject',
+      text: 'Some text\n'
+    }
+  ])
+})
+
+test('tells the person and the operator when the mail server refuses', async () => {
+  const smtp = await startSmtpServer()
+  const mailer = createSmtpMailer({ SMTP_URL: smtp.url.replace('secret', 'wrong'), MAIL_FROM })
+  const server = await serverForTest({ mailer })
+
+  const { problem } = await (await beginSignIn(server)).enterAddress('ada@example.org')
+
+  expect(problem).toMatch('The email could not be sent')
+  expect(server.logs.join()).toContain('"code":"EAUTH"')
+})

@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { join } from 'node:path'
+import { createTestDatabase } from '@cuepin/server/test/testDatabase'
+import { beginSignIn } from '@cuepin/server/test/signInVisit'
+import { call } from '@cuepin/server/test/useServer'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { TEST_LOGIN } from './testLogin.ts'
+
+async function missingDatabase() {
+  const { url, drop } = await createTestDatabase()
+  await drop()
+  onTestFinished(drop)
+  return url
+}
+
+async function startDevServer(DATABASE_URL) {
+  const child = spawn(process.execPath, [join(import.meta.dirname, 'index.ts')], {
+    env: { ...process.env, DATABASE_URL, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit']
+  })
+  const exited = once(child, 'exit')
+  onTestFinished(() => child.kill() && exited)
+
+  let printed = ''
+  child.stdout.on('data', (text) => (printed += text))
+  const [, url] = await vi.waitUntil(() => /(\S+)\/dev\/inbox/.exec(printed), 50_000)
+  return { url }
+}
+
+async function clipsOfTestLogin(server) {
+  const visit = await beginSignIn(server, { redirectUri: 'http://localhost:8082/sign-in-return' })
+  await visit.enterAddress(TEST_LOGIN)
+  const [{ code }] = (await call(server, 'GET', '/dev/inbox.json')).body
+  const { token } = await visit.exchange((await visit.enterCode(code)).returnCode)
+  const { changes } = (await call(server, 'GET', '/sync/pull?since=0', { token })).body
+  return changes.filter(({ table }) => table === 'clips')
+}
+
+test('makes its database, and gives the test login its sample library once', async () => {
+  const databaseUrl = await missingDatabase()
+
+  const atFirstStart = await clipsOfTestLogin(await startDevServer(databaseUrl))
+  const atSecondStart = await clipsOfTestLogin(await startDevServer(databaseUrl))
+
+  expect(atFirstStart).not.toEqual([])
+  expect(atSecondStart).toEqual(atFirstStart)
+})
