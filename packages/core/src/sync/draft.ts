@@ -19,6 +19,8 @@ export function createDraft(held: HeldRow[]): Draft {
   return {
     get: (key) => rows.get(keyOf(key)),
     put: (change, pulledBack = rows.get(keyOf(change))?.pulledBack) => {
+      // Moved to the end, so that rows are named and stored in the order in which they were sent.
+      rows.delete(keyOf(change))
       rows.set(keyOf(change), { change, pulledBack })
     },
     boards: () =>

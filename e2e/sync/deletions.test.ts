@@ -1,0 +1,107 @@
+import { UNDO_MS } from '@cuepin/library'
+import { expect, test, vi } from 'vitest'
+import { DAY_MS, sync } from './support/device.ts'
+import { dumpOf } from './support/dump.ts'
+import { failure } from './support/failures.ts'
+import { rowsOnDevice, rowsOnServer, summary, words } from './support/rows.ts'
+import { later, storiesOnRealServer } from './support/story.ts'
+
+const twoDevices = await storiesOnRealServer()
+
+async function deleteAndSync(device, id) {
+  await device.library.clips.remove([id])
+  later()
+  await sync(device)
+}
+
+test('a device that was away for a year learns of a deletion', async () => {
+  const { phone, desktop, id } = await twoDevices()
+  await deleteAndSync(phone, id)
+  later(365 * DAY_MS)
+  await sync(desktop)
+  expect(await desktop.notes()).toEqual([])
+})
+
+test('a deletion is not pushed while it can be undone', async () => {
+  const { phone, desktop, id } = await twoDevices()
+  await phone.library.clips.remove([id])
+  later(UNDO_MS)
+  await sync(phone, desktop)
+  expect(await desktop.notes()).toEqual(['First'])
+})
+
+test('a device drops a deleted clip, its summary and its words once the deletion is synced', async () => {
+  const { phone, id, api } = await twoDevices()
+  await api.push({ changes: [summary(id), words(id)] })
+  await sync(phone)
+  await deleteAndSync(phone, id)
+  const left =
+    'SELECT id FROM clips UNION SELECT id FROM summaries UNION SELECT id FROM spokenWords'
+  expect(await phone.sqlite.query(left)).toEqual([])
+})
+
+test("the server keeps no word of a deleted clip's notes, summary or speech", async () => {
+  const { phone, id, api, server } = await twoDevices()
+  await api.push({ changes: [summary(id, { text: 'Private' }), words(id, { text: 'Private' })] })
+  for (const note of ['Private draft', 'Private note']) {
+    await phone.writeNote(id, note)
+    await sync(phone)
+  }
+  expect((await dumpOf(server.databaseUrl)).match(/Private/g)).toHaveLength(4)
+  await deleteAndSync(phone, id)
+  expect(await dumpOf(server.databaseUrl)).not.toContain('Private')
+})
+
+test('an edit earlier than a deletion does not bring the clip back', async () => {
+  const { phone, desktop, id } = await twoDevices()
+  await desktop.writeNote(id, 'Too early')
+  later()
+  await deleteAndSync(phone, id)
+  await sync(desktop)
+  expect(await desktop.notes()).toEqual([])
+})
+
+test('an edit later than a deletion brings the clip back', async () => {
+  const { phone, desktop, id } = await twoDevices()
+  await deleteAndSync(phone, id)
+  await desktop.writeNote(id, 'Still wanted')
+  await sync(desktop, phone)
+  expect(await phone.notes()).toEqual(['Still wanted'])
+})
+
+test('a deletion that loses leaves the clip its summary and words', async () => {
+  const { phone, desktop, id, api } = await twoDevices()
+  await api.push({ changes: [summary(id), words(id)] })
+  await sync(phone)
+  await phone.library.clips.remove([id])
+  later()
+  await desktop.writeNote(id, 'Still wanted')
+  await sync(desktop, phone)
+  expect(await phone.clip(id)).toMatchObject({
+    summary: { text: 'On tides' },
+    spokenWords: { text: 'The moon pulls' }
+  })
+})
+
+test('the device that brings a clip back learns that its summary is gone', async () => {
+  const { phone, desktop, id, api } = await twoDevices()
+  await api.push({ changes: [summary(id)] })
+  await sync(desktop)
+  await deleteAndSync(phone, id)
+  await desktop.writeNote(id, 'Still wanted')
+  await sync(desktop)
+  expect((await desktop.clip(id)).summary).toBeNull()
+  expect(await rowsOnDevice(desktop)).toEqual(await rowsOnServer(api))
+})
+
+test('words pasted before the edit that brings a clip back survive, even in a push of their own', async () => {
+  const { phone, desktop, id, api } = await twoDevices()
+  await deleteAndSync(phone, id)
+  await desktop.library.clips.pasteSpokenWords(id, 'As I heard it')
+  await desktop.writeNote(id, 'Still wanted')
+  vi.spyOn(desktop.api, 'push').mockImplementation((request) =>
+    request.changes.length > 1 ? Promise.reject(failure(413)) : api.push(request)
+  )
+  await sync(desktop, phone)
+  expect((await phone.clip(id)).spokenWords.text).toBe('As I heard it')
+})
