@@ -1,9 +1,9 @@
+import { colors } from '@cuepin/theme'
 import { openURL } from 'expo-linking'
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser'
-import { colors } from '@cuepin/theme'
 
 export interface Browser {
-  /** Where the sign-in page sends the person back to. It leads to the `auth/callback` route. */
+  /** Where the sign-in page sends the person back to. It leads to the `sign-in-return` route. */
   signInReturnUrl: string
   /** Settles once the person is back, whether or not they signed in. */
   openSignIn: (url: string) => Promise<void>
@@ -13,14 +13,13 @@ export interface Browser {
   openLink: (url: string) => Promise<void>
 }
 
-const signInReturnUrl = 'cuepin://auth/callback'
+const signInReturnUrl = 'cuepin://sign-in-return'
 const tab = { toolbarColor: colors.page }
 
 export const androidBrowser: Browser = {
   signInReturnUrl,
   openSignIn: async (url) => {
-    // Kept in recents, or the tab would close when the person leaves to read their mail.
-    await openAuthSessionAsync(url, signInReturnUrl, { ...tab, showInRecents: true })
+    await openAuthSessionAsync(url, signInReturnUrl, tab)
   },
   openPage: async (url) => {
     await openBrowserAsync(url, tab)

@@ -5,7 +5,7 @@ export interface Clipboard {
   paste: () => Promise<string>
 }
 
-export const androidClipboard: Clipboard = {
+export const expoClipboard: Clipboard = {
   copy: async (text) => {
     await setStringAsync(text)
   },

@@ -2,8 +2,9 @@ import type { LookUpTitle } from '@cuepin/backend-client'
 import type { Session } from '@cuepin/session'
 import { createContext, use, type ComponentType } from 'react'
 import type { Capture } from '@/capture/capture'
-import type { NoteEditorProps } from '@/components/note/noteEditor'
-import type { PlayerProps } from '@/components/player/player'
+import type { NoteEditorProps } from '@/components/note/noteEditorProtocol'
+import type { PlayerProps } from '@/components/player/playerProtocol'
+import type { Build } from '@/config/build'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import type { Browser } from './browser'
 import type { Clipboard } from './clipboard'
@@ -12,6 +13,7 @@ import type { Shares } from './shares'
 
 /** All that the screens and the bubble need from the phone. An entry point hands it in. */
 export interface Services {
+  build: Build
   session: Session
   capture: Capture
   flags: DeviceFlagsStore

@@ -1,5 +1,6 @@
 import { createStore, type Mutate, type StoreApi } from 'zustand'
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware'
+import type { Share } from '@/services/shares'
 
 export interface BubblePosition {
   edge: 'left' | 'right'
@@ -12,6 +13,8 @@ export interface DeviceFlags {
   setupDone: boolean
   saveOnTap: boolean
   bubblePosition: BubblePosition
+  /** A share waits here through sign-in, during which Android may end the process. */
+  waitingShare: Share | null
 }
 
 export type DeviceFlagsStore = Mutate<StoreApi<DeviceFlags>, [['zustand/persist', unknown]]>
@@ -19,7 +22,8 @@ export type DeviceFlagsStore = Mutate<StoreApi<DeviceFlags>, [['zustand/persist'
 const FIRST_RUN: DeviceFlags = {
   setupDone: false,
   saveOnTap: false,
-  bubblePosition: { edge: 'right', height: 0.4 }
+  bubblePosition: { edge: 'right', height: 0.4 },
+  waitingShare: null
 }
 
 /** The store holds the first-run values until `persist.rehydrate()` has read the saved ones. */

@@ -1,0 +1,21 @@
+import { describeError } from '@cuepin/core'
+import { useMutation } from '@tanstack/react-query'
+import { useLocalSearchParams } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
+import { LoadingState, Page } from '@/components/ui'
+import { Welcome } from '@/components/welcome/Welcome'
+import { useServices } from '@/services/services'
+
+/** Where the sign-in page returns to. Once the code is exchanged, the guards lead on from here. */
+export default function SignInReturnScreen(): ReactNode {
+  const { code = '', state = '' } = useLocalSearchParams<{ code?: string; state?: string }>()
+  const { mutate: finish, error } = useMutation({ mutationFn: useServices().session.finishSignIn })
+  useEffect(() => finish({ code, state }), [finish, code, state])
+
+  if (error) return <Welcome notice={describeError(error)} />
+  return (
+    <Page>
+      <LoadingState message="Signing you in" />
+    </Page>
+  )
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
+import { AboutSection } from '@/components/settings/AboutSection'
+import { AccountSection } from '@/components/settings/AccountSection'
+import { CaptureSections } from '@/components/settings/CaptureSections'
+import { DeleteAccount } from '@/components/settings/DeleteAccount'
+import { SyncSection } from '@/components/settings/SyncSection'
+import { Page, TopBar } from '@/components/ui'
+
+export default function SettingsScreen(): ReactNode {
+  return (
+    <Page isTab>
+      <TopBar title="Settings" />
+      <ScrollView contentContainerClassName="gap-section px-gutter pb-6 pt-1">
+        <CaptureSections />
+        <SyncSection />
+        <AboutSection />
+        <AccountSection />
+        <DeleteAccount />
+      </ScrollView>
+    </Page>
+  )
+}

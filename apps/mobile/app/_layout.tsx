@@ -1,0 +1,27 @@
+import { hide as hideSplash } from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, type ReactNode } from 'react'
+import { GuardedStack } from '@/components/frame/GuardedStack'
+import { Providers } from '@/components/frame/Providers'
+import { ShareInbox } from '@/components/share/ShareInbox'
+import { useSessionState } from '@/hooks/useSessionState'
+
+export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen'
+
+export default function RootLayout(): ReactNode {
+  const isStarting = useSessionState().phase === 'starting'
+  useEffect(() => {
+    if (!isStarting) hideSplash()
+  }, [isStarting])
+
+  if (isStarting) return null
+  return (
+    <>
+      <StatusBar style="light" />
+      <ShareInbox />
+      <Providers>
+        <GuardedStack />
+      </Providers>
+    </>
+  )
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { PermissionCard } from '@/components/setup/PermissionCard'
+import { PERMISSIONS } from '@/components/setup/permissions'
+import { RestrictedSettingsHelp } from '@/components/setup/RestrictedSettingsHelp'
+import {
+  BackButton,
+  Button,
+  goBack,
+  Page,
+  ScrollingForm,
+  showError,
+  Text,
+  TopBar
+} from '@/components/ui'
+import { useServices } from '@/services/services'
+
+export default function SetupScreen(): ReactNode {
+  const { capture, flags } = useServices()
+  const canCapture = useStore(capture.store, (state) => state.canCapture)
+  const isFirstRun = useStore(flags, ({ setupDone }) => !setupDone)
+
+  function leave(): void {
+    flags.setState({ setupDone: true })
+    goBack()
+  }
+
+  const footer = (
+    <View className="flex-row gap-3">
+      <Button label="Skip" variant="secondary" className="flex-1" onPress={leave} />
+      <Button
+        label="Continue"
+        className="flex-[2]"
+        disabled={!canCapture}
+        onPress={() => void capture.setEnabled(true).then(leave, showError)}
+      />
+    </View>
+  )
+
+  return (
+    <Page>
+      <TopBar title="Set up capture" leading={!isFirstRun && <BackButton />} />
+      <ScrollingForm footer={footer}>
+        <View className="gap-3">
+          <Text tone="quiet">
+            The bubble needs the first two. Without them, you can still share or paste links.
+          </Text>
+          {PERMISSIONS.map((guide) => (
+            <PermissionCard key={guide.permission} {...guide} />
+          ))}
+          {!canCapture && <RestrictedSettingsHelp />}
+        </View>
+      </ScrollingForm>
+    </Page>
+  )
+}

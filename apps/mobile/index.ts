@@ -1,0 +1,24 @@
+import './global.css'
+import { registerRootComponent } from 'expo'
+import { ctx as routes } from 'expo-router/_ctx'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+import { createElement } from 'react'
+import { AppRegistry } from 'react-native'
+import { App } from '@/App'
+import { BUBBLE_ROOT, BubbleRoot, type BubbleRootProps } from '@/components/bubble/BubbleRoot'
+import { createAndroidPhone } from '@/services/androidPhone'
+import { ServicesContext } from '@/services/services'
+import { startServices } from '@/services/startServices'
+
+void preventAutoHideAsync()
+const services = startServices(createAndroidPhone())
+
+registerRootComponent(() => createElement(App, { services, routes }))
+
+AppRegistry.registerComponent(
+  BUBBLE_ROOT,
+  () =>
+    function Overlay(props: BubbleRootProps) {
+      return createElement(ServicesContext, { value: services }, createElement(BubbleRoot, props))
+    }
+)

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { Icon, Row, Rows, Section, showError } from '@/components/ui'
+import { useServices } from '@/services/services'
+
+export function AboutSection(): ReactNode {
+  const { browser, build } = useServices()
+  const { supportUrl, version } = build
+
+  return (
+    <Section title="About">
+      <Rows>
+        {supportUrl ? (
+          <Row
+            icon="heart"
+            title="Support the developer"
+            trailing={<Icon name="external-link" size={18} />}
+            onPress={() => void browser.openPage(supportUrl).catch(showError)}
+          />
+        ) : null}
+        <Row icon="info" title={`Cuepin ${version}`} detail="Free and open source" />
+      </Rows>
+    </Section>
+  )
+}

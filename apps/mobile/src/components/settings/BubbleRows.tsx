@@ -1,0 +1,53 @@
+import type { Settings } from '@cuepin/core'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { Row, Rows, showError } from '@/components/ui'
+import { useServices } from '@/services/services'
+import { BubbleSizeRow } from './BubbleSizeRow'
+import { RowValue } from './RowValue'
+import { SwitchRow } from './SwitchRow'
+
+export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
+  const { capture, flags } = useServices()
+  const { canCapture, permissions } = useStore(capture.store)
+  const saveOnTap = useStore(flags, (state) => state.saveOnTap)
+  const missing = Object.values(permissions).filter((isGranted) => !isGranted).length
+
+  function switchBubble(isOn: boolean): void {
+    if (canCapture) capture.setEnabled(isOn).catch(showError)
+    else router.push('/setup')
+  }
+
+  return (
+    <Rows>
+      <SwitchRow
+        icon="disc"
+        title="Show the bubble"
+        detail={canCapture ? 'Floats over other apps' : 'Needs permissions first'}
+        isOn={canCapture && settings.bubbleEnabled}
+        onChange={switchBubble}
+      />
+      <BubbleSizeRow size={settings.bubbleSize} />
+      <SwitchRow
+        icon="zap"
+        title="Save on tap"
+        detail="Skips the card, and offers Undo"
+        isOn={saveOnTap}
+        onChange={(isOn) => flags.setState({ saveOnTap: isOn })}
+      />
+      <Row
+        icon="shield"
+        title="Permissions"
+        trailing={
+          missing > 0 ? (
+            <RowValue value={`${missing} missing`} tone="warning" />
+          ) : (
+            <RowValue value="All granted" />
+          )
+        }
+        onPress={() => router.push('/setup')}
+      />
+    </Rows>
+  )
+}

@@ -1,0 +1,35 @@
+import { settingsSchema, type Settings } from '@cuepin/core'
+import { useAccount } from '@cuepin/hooks'
+import { capitalize } from 'es-toolkit'
+import { useState, type ReactNode } from 'react'
+import { ChoiceRow, Row, Rows, Sheet, showError } from '@/components/ui'
+import { RowValue } from './RowValue'
+
+export function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): ReactNode {
+  const { library } = useAccount()
+  const [isOpen, setOpen] = useState(false)
+  const close = (): void => setOpen(false)
+
+  return (
+    <>
+      <Row
+        icon="maximize-2"
+        title="Bubble size"
+        trailing={<RowValue value={capitalize(size)} />}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet title="Bubble size" isOpen={isOpen} onClose={close}>
+        <Rows>
+          {settingsSchema.shape.bubbleSize.options.map((bubbleSize) => (
+            <ChoiceRow
+              key={bubbleSize}
+              title={capitalize(bubbleSize)}
+              isChosen={bubbleSize === size}
+              onPress={() => void library.settings.edit({ bubbleSize }).then(close, showError)}
+            />
+          ))}
+        </Rows>
+      </Sheet>
+    </>
+  )
+}

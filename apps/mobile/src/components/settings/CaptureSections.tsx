@@ -1,0 +1,26 @@
+import { useSettings } from '@cuepin/hooks'
+import { CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import type { ReactNode } from 'react'
+import { ErrorState, LoadingState, Rows, Section } from '@/components/ui'
+import { BubbleRows } from './BubbleRows'
+import { SecondsRow } from './SecondsRow'
+
+export function CaptureSections(): ReactNode {
+  const { data: settings, error, refetch } = useSettings()
+  if (error) return <ErrorState error={error} onRetry={() => void refetch()} />
+  if (!settings) return <LoadingState />
+
+  return (
+    <>
+      <Section title="Bubble">
+        <BubbleRows settings={settings} />
+      </Section>
+      <Section title="New clips">
+        <Rows>
+          <SecondsRow icon="clock" setting={CLIP_LENGTH} seconds={settings.defaultLengthSec} />
+          <SecondsRow icon="rewind" setting={PRE_ROLL} seconds={settings.preRollSec} />
+        </Rows>
+      </Section>
+    </>
+  )
+}

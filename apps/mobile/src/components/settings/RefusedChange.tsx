@@ -1,0 +1,42 @@
+import { useAccount } from '@cuepin/hooks'
+import { describeRefusedRow } from '@cuepin/hooks/settings'
+import type { RefusedRow } from '@cuepin/library'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button, Card, ConfirmDialog, showError, Text } from '@/components/ui'
+
+export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
+  const { sync } = useAccount().library
+  const [isAsking, setAsking] = useState(false)
+
+  function discard(): void {
+    setAsking(false)
+    sync.discard(row).catch(showError)
+  }
+
+  return (
+    <Card className="gap-1 pb-1">
+      <Text variant="label" numberOfLines={2}>
+        {describeRefusedRow(row)}
+      </Text>
+      <Text variant="meta" tone="danger">
+        {row.reason}
+      </Text>
+      <View className="-mr-2 flex-row justify-end">
+        <Button label="Discard" variant="plainDanger" onPress={() => setAsking(true)} />
+        <Button
+          label="Retry"
+          variant="plain"
+          onPress={() => void sync.retry(row).catch(showError)}
+        />
+      </View>
+      <ConfirmDialog
+        isOpen={isAsking}
+        title="Discard this change?"
+        message="The server’s version takes its place. If the server has none, it is deleted."
+        actions={[{ label: 'Discard change', variant: 'danger', onPress: discard }]}
+        onCancel={() => setAsking(false)}
+      />
+    </Card>
+  )
+}

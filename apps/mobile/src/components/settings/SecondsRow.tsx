@@ -1,0 +1,77 @@
+import { describeError, parseTime } from '@cuepin/core'
+import { useAccount } from '@cuepin/hooks'
+import type { SecondsSetting } from '@cuepin/hooks/settings'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Button, Chip, Row, Sheet, TextField, type IconName } from '@/components/ui'
+import { RowValue } from './RowValue'
+
+interface SecondsProps {
+  setting: SecondsSetting
+  seconds: number
+}
+
+export function SecondsRow({
+  icon,
+  setting,
+  seconds
+}: SecondsProps & { icon: IconName }): ReactNode {
+  const [isOpen, setOpen] = useState(false)
+  const close = (): void => setOpen(false)
+
+  return (
+    <>
+      <Row
+        icon={icon}
+        title={setting.title}
+        detail={setting.detail}
+        trailing={<RowValue value={`${seconds} s`} />}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet title={setting.title} isOpen={isOpen} onClose={close}>
+        <SecondsForm setting={setting} seconds={seconds} onSaved={close} />
+      </Sheet>
+    </>
+  )
+}
+
+function SecondsForm({
+  setting,
+  seconds,
+  onSaved
+}: SecondsProps & { onSaved: () => void }): ReactNode {
+  const { field, limits, presets } = setting
+  const { library } = useAccount()
+  const [typed, setTyped] = useState(String(seconds))
+  const { mutate: save, error } = useMutation({
+    mutationFn: (time: string) => library.settings.edit({ [field]: parseTime(time) / 1000 }),
+    onSuccess: onSaved
+  })
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-x-2">
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            label={`${preset} s`}
+            selected={String(preset) === typed}
+            onPress={() => save(String(preset))}
+          />
+        ))}
+      </View>
+      <TextField
+        label="Seconds"
+        hint={`From ${limits.min} to ${limits.max}`}
+        inputMode="numeric"
+        selectTextOnFocus
+        value={typed}
+        error={error && describeError(error)}
+        onChangeText={setTyped}
+        onSubmitEditing={() => save(typed)}
+      />
+      <Button label="Save" onPress={() => save(typed)} />
+    </>
+  )
+}

@@ -1,0 +1,38 @@
+import { describeError } from '@cuepin/core'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactNode } from 'react'
+import { Button, Sheet, TextField, type SheetProps } from '@/components/ui'
+import { useSessionState } from '@/hooks/useSessionState'
+import { useServices } from '@/services/services'
+
+export function ServerSheet(props: SheetProps): ReactNode {
+  return (
+    <Sheet title="Choose a server" {...props}>
+      <ServerForm onSaved={props.onClose} />
+    </Sheet>
+  )
+}
+
+function ServerForm({ onSaved }: { onSaved: () => void }): ReactNode {
+  const [address, setAddress] = useState(useSessionState().serverUrl)
+  const choice = useMutation({ mutationFn: useServices().session.chooseServer, onSuccess: onSaved })
+  const save = (): void => choice.mutate(address)
+
+  return (
+    <>
+      <TextField
+        label="Server address"
+        hint="Your account and a copy of your clips live there. Anyone can run a Cuepin server."
+        placeholder="https://cuepin.example.org"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={address}
+        error={choice.error && describeError(choice.error)}
+        onChangeText={setAddress}
+        onSubmitEditing={save}
+      />
+      <Button label="Use this server" onPress={save} />
+    </>
+  )
+}

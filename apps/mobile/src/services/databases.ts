@@ -1,0 +1,16 @@
+import type { SessionServices } from '@cuepin/session'
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+
+export const androidDatabases: SessionServices['databases'] = {
+  open: async (name) => {
+    // Each query finalizes its own statement, and FTS5 must be left to finalize the ones it keeps.
+    const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false })
+    await database.execAsync('PRAGMA journal_mode = WAL')
+    return {
+      exec: (sql) => database.execAsync(sql),
+      query: (sql, params = []) => database.getAllAsync(sql, params),
+      close: () => database.closeAsync()
+    }
+  },
+  remove: (name) => deleteDatabaseAsync(name)
+}

@@ -1,0 +1,31 @@
+import { createSession, type SessionServices } from '@cuepin/session'
+import type { StateStorage } from 'zustand/middleware'
+import { createCapture } from '@/capture/capture'
+import type { CaptureDevice } from '@/capture/device'
+import { createDeviceFlags } from '@/stores/deviceFlags'
+import type { Services } from './services'
+
+/** The parts that differ between a real phone and a stand-in for one. */
+export interface Phone extends Omit<Services, 'session' | 'capture' | 'flags'> {
+  sessionServices: Omit<SessionServices, 'defaultServerUrl'>
+  captureDevice: CaptureDevice
+  flagStorage: StateStorage
+  onForeground: (listener: () => void) => void
+}
+
+/** Runs outside React, since Android can start the bubble with no screen, or drop every screen. */
+export function startServices(phone: Phone): Services {
+  const { sessionServices, captureDevice, flagStorage, onForeground, ...given } = phone
+  const flags = createDeviceFlags(flagStorage)
+  const session = createSession({ ...sessionServices, defaultServerUrl: phone.build.serverUrl })
+  const capture = createCapture({ session, flags, device: captureDevice })
+
+  // The flags come first, as they decide the first screen once the session has started.
+  void Promise.resolve(flags.persist.rehydrate()).then(session.start)
+  onForeground(() => {
+    capture.refresh()
+    void session.resume()
+  })
+
+  return { ...given, flags, session, capture }
+}

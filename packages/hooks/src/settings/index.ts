@@ -1,0 +1,2 @@
+export * from './secondsSettings.ts'
+export * from './syncWording.ts'
