@@ -9,5 +9,10 @@ export default defineConfig({
   workers: 1,
   reporter: 'list',
   use: { launchOptions: { executablePath: chromiumPath() }, screenshot: 'only-on-failure' },
-  projects: ['webviews', 'extension', 'phone'].map((name) => ({ name, testDir: `e2e/${name}` }))
+  projects: [
+    { name: 'webviews', testDir: 'e2e/webviews' },
+    { name: 'extension-build', testDir: 'e2e/extension', testMatch: 'build.setup.ts' },
+    { name: 'extension', testDir: 'e2e/extension', dependencies: ['extension-build'] },
+    { name: 'phone', testDir: 'e2e/phone' }
+  ]
 })

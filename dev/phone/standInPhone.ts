@@ -1,0 +1,47 @@
+import { router } from 'expo-router'
+import type { Phone } from '@/services/startServices'
+import { sampleVideos } from '../sample/videos.ts'
+import { createSwitchableNetwork, type SwitchableNetwork } from '../switchableNetwork.ts'
+import { createCaptureStandIn, type CaptureStandIn } from './captureDevice'
+import { createStandInShares, type StandInShares } from './shares'
+import { StandInNoteEditor } from './StandInNoteEditor'
+import { StandInPlayer } from './StandInPlayer'
+
+export interface StandInPhone extends Pick<
+  Phone,
+  'lookUpTitle' | 'onForeground' | 'Player' | 'NoteEditor'
+> {
+  captureDevice: CaptureStandIn
+  network: SwitchableNetwork
+  shares: StandInShares
+  /** Brings Cuepin to the foreground, as coming back from another app does. */
+  returnToApp: () => void
+}
+
+/** What neither Jest nor a browser has. Screen tests and the preview each add the rest. */
+export function createStandInPhone(): StandInPhone {
+  const network = createSwitchableNetwork()
+  const foregroundListeners: (() => void)[] = []
+
+  function returnToApp(): void {
+    for (const listener of foregroundListeners) listener()
+  }
+
+  return {
+    network,
+    returnToApp,
+    onForeground: (listener) => foregroundListeners.push(listener),
+    captureDevice: createCaptureStandIn((route) => {
+      returnToApp()
+      router.navigate(route)
+    }),
+    lookUpTitle: (id) => {
+      const video = Object.values(sampleVideos).find(({ youtubeVideoId }) => youtubeVideoId === id)
+      const isFound = video && network.isOnline()
+      return Promise.resolve(isFound ? { title: video.title, channel: video.channel } : null)
+    },
+    shares: createStandInShares(),
+    Player: StandInPlayer,
+    NoteEditor: StandInNoteEditor
+  }
+}

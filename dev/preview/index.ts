@@ -1,0 +1,7 @@
+import '../../apps/mobile/global.css'
+import { registerRootComponent } from 'expo'
+import { lazy } from 'react'
+import { Desk, PHONE_WINDOW } from './src/Desk'
+
+// The app runs in a frame of this same page, so that what it measures is a phone-sized window.
+registerRootComponent(window.name === PHONE_WINDOW ? lazy(() => import('./src/PhoneWindow')) : Desk)

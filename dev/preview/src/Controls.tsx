@@ -1,0 +1,65 @@
+import { useState, useSyncExternalStore, type ReactNode } from 'react'
+import { PERMISSIONS } from '@/components/setup/permissions'
+import { sampleVideos } from '../../sample/videos.ts'
+import { PermissionToggle } from './AndroidSettings'
+import { Action, Group, Toggle } from './fields'
+import { phone } from './phone'
+import { Transport } from './Transport'
+import { useYouTube } from './youtube'
+
+const videos = Object.values(sampleVideos)
+
+function openVideo(title: string): void {
+  useYouTube.setState({ video: videos.find((video) => video.title === title), positionMs: 0 })
+}
+
+export function Controls(): ReactNode {
+  const { isInFront, video } = useYouTube()
+  const isOnline = useSyncExternalStore(phone.network.subscribe, phone.network.isOnline)
+  const [isLandscape, setLandscape] = useState(false)
+
+  function turn(toLandscape: boolean): void {
+    frameElement?.toggleAttribute('data-landscape', toLandscape)
+    setLandscape(toLandscape)
+  }
+
+  return (
+    <>
+      <p className="text-quiet">
+        This is the Android app, and these controls play the rest of the phone. Sign in as{' '}
+        <b className="select-all text-ink">demo@cuepin.test</b>, finish Setup, then tap the bubble.
+      </p>
+      <Group title="YouTube">
+        <select
+          aria-label="Video"
+          className="min-h-10 w-full truncate rounded-md border border-line bg-page px-2"
+          value={video?.title ?? ''}
+          onChange={({ target }) => openVideo(target.value)}
+        >
+          {videos.map(({ title }) => (
+            <option key={title}>{title}</option>
+          ))}
+          <option value="">No video</option>
+        </select>
+        <Transport />
+        {isInFront ? (
+          <Action label="Switch to Cuepin" onClick={phone.returnToApp} />
+        ) : (
+          <Action
+            label="Switch to YouTube"
+            onClick={() => useYouTube.setState({ isInFront: true })}
+          />
+        )}
+      </Group>
+      <Group title="Phone">
+        <Toggle label="Network" isOn={isOnline} onChange={phone.network.setOnline} />
+        <Toggle label="Landscape" isOn={isLandscape} onChange={turn} />
+      </Group>
+      <Group title="Permissions">
+        {PERMISSIONS.map((guide) => (
+          <PermissionToggle key={guide.permission} {...guide} />
+        ))}
+      </Group>
+    </>
+  )
+}

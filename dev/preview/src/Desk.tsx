@@ -1,0 +1,29 @@
+import { useEffect, type ReactNode } from 'react'
+
+export const PHONE_WINDOW = 'phone'
+export const CONTROLS_ID = 'controls'
+
+const openedAt = location.pathname + location.search
+
+/** The page around the phone. The phone's window draws the controls, as it holds their state. */
+export function Desk(): ReactNode {
+  // The address was for the phone. A reload must not hand it a used sign-in code again.
+  useEffect(() => history.replaceState(null, '', '/'), [])
+
+  return (
+    <main className="w-full overflow-auto bg-page text-row text-ink [color-scheme:dark] md:flex md:flex-wrap md:items-center md:justify-center md:gap-8 md:p-4">
+      <iframe
+        name={PHONE_WINDOW}
+        title="Phone"
+        src={openedAt}
+        className="box-content h-[calc(100dvh-48px)] w-full shrink-0 border-line data-[landscape]:h-[390px] data-[landscape]:w-[800px] md:max-h-[844px] md:w-[390px] md:rounded-[28px] md:border-4"
+      />
+      <aside className="border-t border-line bg-card px-gutter pb-gutter md:w-80 md:rounded-xl md:border">
+        <a href={`#${CONTROLS_ID}`} className="flex h-control items-center font-semibold">
+          Preview controls<span className="ml-auto md:hidden">↓</span>
+        </a>
+        <div id={CONTROLS_ID} />
+      </aside>
+    </main>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { createPortal } from 'react-dom'
+import { App } from '@/App'
+import { ServicesContext } from '@/services/services'
+import { startServices } from '@/services/startServices'
+import { OverlayWindows } from '../../phone/OverlayWindows'
+import { AndroidSettings } from './AndroidSettings'
+import { browserParts } from './browserParts'
+import { Controls } from './Controls'
+import { CONTROLS_ID } from './Desk'
+import { phone } from './phone'
+import { YouTubeApp } from './YouTubeApp'
+
+const routes = require.context('../../../apps/mobile/app')
+const services = startServices({ ...phone, ...browserParts(phone.network) })
+const controls = parent.document.getElementById(CONTROLS_ID)
+
+export default function PhoneWindow(): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <App services={services} routes={routes} />
+      <YouTubeApp />
+      <AndroidSettings />
+      <OverlayWindows device={phone.captureDevice} />
+      {controls && createPortal(<Controls />, controls)}
+    </ServicesContext>
+  )
+}

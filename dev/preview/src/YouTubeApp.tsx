@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { captionsOf } from '../../sample/videos.ts'
+import { Action } from './fields'
+import { phone } from './phone'
+import { Transport } from './Transport'
+import { useYouTube } from './youtube'
+
+/** What the bubble floats over. In landscape, the video takes the whole screen. */
+export function YouTubeApp(): ReactNode {
+  const { isInFront, video, positionMs } = useYouTube()
+  if (!isInFront) return null
+  const caption = video && captionsOf(video).find(({ endMs }) => endMs >= positionMs)?.text
+
+  return (
+    <div className="absolute inset-0 overflow-auto bg-black text-row text-ink">
+      <div className="flex aspect-video w-full items-end justify-center bg-emerald-950 p-4 landscape:h-full">
+        <p className="bg-black/70 px-2 py-1 text-center">{caption ?? 'No video is open'}</p>
+      </div>
+      <div className="flex flex-col gap-3 p-card">
+        <h1 className="text-section font-semibold">{video?.title}</h1>
+        <p className="text-quiet">{video?.channel}</p>
+        <Transport />
+        <Action label="Switch to Cuepin" onClick={phone.returnToApp} />
+        <p className="text-meta text-quiet">This screen stands in for the YouTube app.</p>
+      </div>
+    </div>
+  )
+}

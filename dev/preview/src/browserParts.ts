@@ -1,0 +1,59 @@
+import { connectBackend } from '@cuepin/backend-client'
+import type { Network } from '@cuepin/library'
+import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm'
+import { getDocumentAsync } from 'expo-document-picker'
+import type { Browser } from '@/services/browser'
+import { expoClipboard } from '@/services/clipboard'
+import { expoCrypto } from '@/services/crypto'
+import type { Files } from '@/services/files'
+import type { Phone } from '@/services/startServices'
+import { browserDatabases } from '../../../apps/extension/src/database/browserDatabases'
+import { behindNetwork } from '../../phone/behindNetwork'
+import type { StandInPhone } from '../../phone/standInPhone'
+
+const openTab = (url: string): Promise<void> => Promise.resolve(void open(url, '_blank'))
+
+const browser: Browser = {
+  signInReturnUrl: `${location.origin}/sign-in-return`,
+  // The sign-in page refuses to show in a frame, so the whole tab goes there and comes back.
+  openSignIn: (url) => Promise.resolve(parent.location.assign(url)),
+  openPage: openTab,
+  openLink: openTab
+}
+
+const files: Files = {
+  share: ({ name, mimeType, text }) => {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
+    const link = Object.assign(document.createElement('a'), { href, download: name })
+    return Promise.resolve(link.click())
+  },
+  pick: async () => (await getDocumentAsync()).assets?.[0]?.file ?? null
+}
+
+/** The parts of a phone for which a browser has something of its own. */
+export function browserParts(network: Network): Omit<Phone, keyof StandInPhone> {
+  return {
+    build: {
+      version: 'preview',
+      serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:4000',
+      supportUrl: 'https://example.org/support'
+    },
+    browser,
+    files,
+    clipboard: expoClipboard,
+    flagStorage: localStorage,
+    sessionServices: {
+      network,
+      allowsPlainHttp: () => true,
+      connect: (connection) => behindNetwork(connectBackend(connection), network),
+      crypto: expoCrypto,
+      // expo-sqlite's build for browsers has no FTS5.
+      databases: browserDatabases(wasmUrl),
+      secrets: {
+        get: (key) => Promise.resolve(localStorage.getItem(key)),
+        set: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
+        remove: (key) => Promise.resolve(localStorage.removeItem(key))
+      }
+    }
+  }
+}
