@@ -16,6 +16,7 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
   const [step, setStep] = useState<'menu' | 'edit' | 'delete' | null>(null)
   const close = (): void => setStep(null)
   const { answers, ...question } = boardDeletion(board)
+  const dangerVariant = answers.length > 1 ? 'plainDanger' : 'danger'
 
   async function remove(clips: 'move' | 'delete'): Promise<void> {
     close()
@@ -53,7 +54,7 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
         onCancel={close}
         actions={answers.map(({ label, clips, isDestructive }) => ({
           label,
-          variant: isDestructive ? 'danger' : 'primary',
+          variant: isDestructive ? dangerVariant : 'primary',
           onPress: () => void remove(clips).catch(showError)
         }))}
       />

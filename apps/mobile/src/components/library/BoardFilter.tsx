@@ -31,6 +31,7 @@ export function BoardFilter({ boards, boardId, onChange }: BoardFilterProps): Re
           <Chip
             key={id ?? name}
             label={name}
+            accessibilityLabel={`Show ${name}`}
             color={color}
             selected={id === boardId}
             onPress={() => onChange(id)}

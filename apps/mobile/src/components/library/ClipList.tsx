@@ -39,6 +39,7 @@ export function ClipList({ list, selection, header, empty }: ClipListProps): Rea
   return (
     <FlashList
       ref={scroller}
+      testID="clips"
       data={list.clips}
       // The list holds its place by these keys, which it must not do from one query to the next.
       keyExtractor={(clip) => queryKey + clip.id}

@@ -1,4 +1,4 @@
-import { formatRange, matchingWords, noteText, onOneLine, videoTitle } from '@cuepin/core'
+import { matchingWords, noteText, onOneLine, videoTitle } from '@cuepin/core'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
@@ -25,7 +25,7 @@ export function ClipRow({ clip, search = '', isSelected, ...presses }: ClipRowPr
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       className={joinClasses(
-        'gap-2.5 rounded-lg border p-3 active:bg-raised',
+        'gap-2 rounded-lg border p-3 active:bg-raised',
         isSelected ? 'border-accent bg-accent/10' : 'border-line bg-card'
       )}
       {...presses}
@@ -33,18 +33,13 @@ export function ClipRow({ clip, search = '', isSelected, ...presses }: ClipRowPr
       <View className="flex-row items-start gap-3">
         <Thumbnail youtubeVideoId={video.youtubeVideoId} lengthMs={clip.endMs - clip.startMs} />
         {isSelecting && <Tick isOn={isSelected} />}
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 gap-1">
           <Text variant="label" numberOfLines={2}>
             {videoTitle(video)}
           </Text>
-          <View className="flex-row gap-2 pt-0.5">
-            <Text variant="meta" tone="accentSoft" tabular className="font-semibold">
-              {formatRange(clip)}
-            </Text>
-            <Text variant="meta" tone="quiet" numberOfLines={1} className="flex-1">
-              {video.channel}
-            </Text>
-          </View>
+          <Text variant="meta" tone="quiet" numberOfLines={1}>
+            {video.channel}
+          </Text>
         </View>
       </View>
       <Excerpt clip={clip} search={search} />

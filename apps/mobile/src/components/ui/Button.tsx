@@ -34,6 +34,7 @@ export function Button({
   return (
     <View className={className}>
       <PaperButton
+        accessibilityLabel={label}
         {...VARIANTS[variant]}
         {...props}
         compact

@@ -20,6 +20,7 @@ export function Chip({ label, selected, icon, color, ...props }: ChipProps): Rea
   return (
     <Pressable
       role="button"
+      accessibilityLabel={label}
       aria-selected={selected}
       className="min-h-control justify-center active:opacity-70"
       {...props}

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react'
 import { View } from 'react-native'
 import { TextInput } from 'react-native-paper'
 import { Text } from './Text'
+import { useAutoFocus } from './useAutoFocus'
 
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'mode'>
 
@@ -23,11 +24,11 @@ export function TextField({
   trailing,
   className,
   style,
+  autoFocus,
   ...props
 }: TextFieldProps): ReactNode {
-  const size = props.multiline
-    ? { minHeight: spacing.control * 2, paddingVertical: 12 }
-    : { height: spacing.control }
+  const input = useAutoFocus(autoFocus)
+  const size = props.multiline ? { minHeight: spacing.control * 2 } : { height: spacing.control }
 
   return (
     <View className={joinClasses('gap-1.5', className)}>
@@ -37,6 +38,7 @@ export function TextField({
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <TextInput
+            ref={input}
             mode="outlined"
             aria-label={label}
             error={Boolean(error)}

@@ -58,7 +58,7 @@ function drawToast({ type, text1, props }: ToastContent): ReactNode {
   }
 
   return (
-    <View className="mx-gutter min-h-control flex-row items-center self-stretch rounded-lg border border-quiet/40 bg-raised pl-card">
+    <View className="mx-3 min-h-control flex-row items-center self-stretch rounded-lg border border-quiet/50 bg-line pl-card">
       <Icon
         name={isError ? 'alert-circle' : 'check'}
         size={18}

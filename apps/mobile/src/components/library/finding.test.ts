@@ -1,0 +1,89 @@
+import { addBoard, addClip } from '@test/clips'
+import { openApp } from '@test/openApp'
+import { act, screen, waitFor } from '@testing-library/react-native'
+
+const button = (name) => screen.findByRole('button', { name })
+
+async function seed(library) {
+  const boardId = await addBoard(library, 'Thesis')
+  await addClip(library, { title: 'Baking', channel: 'Café Crème', youtubeVideoId: 'baking00001' })
+  await addClip(library, { title: 'Algebra', note: '固有値の説明', boardId })
+  const id = await addClip(library, { title: 'Cosmology', note: 'Quote this' })
+  await library.clips.pasteSpokenWords(id, 'The universe is expanding faster')
+}
+
+function expectTitles(titles) {
+  const shown = () =>
+    screen.queryAllByText(/^(Algebra|Baking|Cosmology)$/).map((text) => text.props.children)
+  return waitFor(() => expect(shown()).toEqual(titles))
+}
+
+test.each([
+  ['a title, whatever its case', 'COSMO', 'Cosmology'],
+  ['a channel, without its accents and in any order', 'creme cafe', 'Baking'],
+  ['a two-character Japanese word in a note', '説明', 'Algebra']
+])('search finds %s', async (_what, typed, title) => {
+  const { user } = await openApp({ seed })
+
+  await user.type(await screen.findByLabelText('Search clips'), typed)
+
+  await expectTitles([title])
+})
+
+test('a result shows the spoken words that matched', async () => {
+  const { user } = await openApp({ seed })
+
+  await user.paste(await screen.findByLabelText('Search clips'), 'expanding')
+
+  expect(await screen.findByText('Spoken: The universe is expanding faster')).toBeVisible()
+})
+
+test('a search with no match offers the way back to all clips', async () => {
+  const { user } = await openApp({ seed })
+  await user.paste(await screen.findByLabelText('Search clips'), 'zebra')
+  expect(await screen.findByText('No matches')).toBeVisible()
+
+  await user.press(await button('Show all clips'))
+
+  await expectTitles(['Cosmology', 'Algebra', 'Baking'])
+})
+
+test('Play all plays what the search found', async () => {
+  const { user } = await openApp({ seed })
+  await user.paste(await screen.findByLabelText('Search clips'), 'baking')
+
+  await user.press(await button('Play all'))
+
+  expect(await screen.findByText(/1 of 1/)).toBeVisible()
+})
+
+test.each([
+  ['Thesis', ['Algebra']],
+  ['No board', ['Cosmology', 'Baking']]
+])('the filter "%s" shows only its clips', async (chip, titles) => {
+  const { user } = await openApp({ seed })
+
+  await user.press(await screen.findByLabelText(`Show ${chip}`))
+
+  await expectTitles(titles)
+})
+
+test('the filter ends when its board is deleted', async () => {
+  const { user, library } = await openApp({ seed })
+  await user.press(await screen.findByLabelText('Show Thesis'))
+  const [thesis] = await library.boards.list()
+
+  await act(() => library.boards.remove(thesis.id, 'move'))
+
+  await expectTitles(['Cosmology', 'Algebra', 'Baking'])
+})
+
+test('the newest clip comes first until the sort is by video title', async () => {
+  const { user } = await openApp({ seed })
+  await expectTitles(['Cosmology', 'Algebra', 'Baking'])
+
+  await user.press(await button('Sort'))
+  await user.press(await screen.findByRole('radio', { name: /Video title/ }))
+
+  await expectTitles(['Algebra', 'Baking', 'Cosmology'])
+})

@@ -1,0 +1,119 @@
+import { addBoard, addClip } from '@test/clips'
+import { openApp } from '@test/openApp'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { range } from 'es-toolkit'
+
+const button = (name) => screen.findByRole('button', { name })
+
+test('tells a person with no clips how to make one', async () => {
+  await openApp()
+
+  expect(await screen.findByText('No clips yet')).toBeVisible()
+  expect(screen.getByText('Start the bubble, open a video, tap the bubble.')).toBeVisible()
+})
+
+test('shows a clip with its title, channel, range, length, board and note', async () => {
+  await openApp({
+    seed: async (library) => {
+      const boardId = await addBoard(library, 'Thesis')
+      await addClip(library, {
+        boardId,
+        startMs: 724_000,
+        endMs: 810_000,
+        note: 'The coin\nexample'
+      })
+    }
+  })
+
+  const row = within(await button(/Entropy/))
+  for (const text of ['Open Physics', '12:04–13:30', '1:26', 'Thesis', 'The coin example']) {
+    expect(row.getByText(text)).toBeVisible()
+  }
+})
+
+test('opens the editor on the clip that is tapped', async () => {
+  const { user } = await openApp({ seed: (library) => addClip(library) })
+
+  await user.press(await button(/Entropy/))
+
+  expect(await screen.findByLabelText('End')).toHaveDisplayValue('1:30')
+})
+
+test('shows a clip that is saved while the list is open', async () => {
+  const { library } = await openApp()
+  await screen.findByText('No clips yet')
+
+  await act(() => addClip(library))
+
+  expect(await screen.findByText('Entropy')).toBeVisible()
+})
+
+test('reads the next page as the end of the list comes near', async () => {
+  await openApp({
+    seed: (library) =>
+      addBoard(
+        library,
+        'Course',
+        range(40).map((number) => `Lecture ${number}`)
+      )
+  })
+  await screen.findByText('Lecture 39')
+  expect(screen.queryByText('Lecture 5')).toBeNull()
+
+  await fireEvent.scroll(screen.getByTestId('clips'), {
+    nativeEvent: { contentOffset: { y: 3000 } }
+  })
+
+  expect(await screen.findByText('Lecture 5')).toBeVisible()
+})
+
+test('marks a clip as pending until the network is back', async () => {
+  const { library, network } = await openApp()
+  await act(() => network.setOnline(false))
+  await act(() => addClip(library))
+  expect(await screen.findByText('Pending')).toBeVisible()
+  expect(await screen.findByText(/^Offline/)).toBeVisible()
+
+  await act(() => network.setOnline(true))
+
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull())
+})
+
+test('syncs when the list is pulled down', async () => {
+  const { library, server } = await openApp()
+  await screen.findByText('No clips yet')
+  jest.spyOn(server.sync, 'push').mockRejectedValueOnce(new Error('No answer'))
+  await act(() => addClip(library))
+  await screen.findByText('Cannot sync right now')
+
+  await act(() => screen.getByTestId('clips').props.refreshControl.props.onRefresh())
+
+  await waitFor(async () => expect(await server.rows('clips')).toHaveLength(1), { timeout: 1000 })
+})
+
+test('does not call the library empty while its first pull is under way', async () => {
+  await openApp({ backend: { sync: { pull: () => new Promise(() => {}) } } })
+
+  expect(await screen.findByText('Fetching your clips')).toBeVisible()
+  expect(screen.queryByText('No clips yet')).toBeNull()
+})
+
+test('leads to Setup while a permission is missing', async () => {
+  const { user } = await openApp({ permissions: { overlay: false } })
+  expect(await screen.findByText('Capture is off')).toBeVisible()
+
+  await user.press(await button('Set up'))
+
+  expect(await screen.findByText('Display over other apps')).toBeVisible()
+})
+
+test('starts a bubble that was switched off', async () => {
+  const { user, capture } = await openApp({
+    seed: (_library, app) => app.capture.setEnabled(false)
+  })
+
+  await user.press(await button('Start'))
+
+  await waitFor(() => expect(capture.store.getState().isRunning).toBe(true))
+  expect(screen.queryByText('Capture is off')).toBeNull()
+})

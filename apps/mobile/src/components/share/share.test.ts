@@ -1,0 +1,142 @@
+import { addClip } from '@test/clips'
+import { openApp, restartApp, signIn } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
+import { addDays } from 'date-fns'
+
+const LINK = 'https://youtu.be/entropy0001?si=tracking'
+const QUESTION = 'Which clip is this link for?'
+const FOUND = { lookUpTitle: async () => ({ title: 'Entropy', channel: 'Open Physics' }) }
+
+const button = (name) => screen.findByRole('button', { name, disabled: false })
+
+async function share(sent, { clips = [], ...options } = {}) {
+  const seed = async (library) => {
+    for (const clip of clips) await addClip(library, clip)
+  }
+  const app = await openApp({ seed, ...options })
+  await act(() => app.phone.shares.send(sent))
+  return app
+}
+
+async function linksNewestFirst(library) {
+  return (await library.clips.list({})).map(({ video }) => video.youtubeVideoId)
+}
+
+test('a captured clip shows its shared link, and plays from its start', async () => {
+  const { user } = await share({ text: LINK, title: 'Entropy' }, { clips: [{ startMs: 727_000 }] })
+
+  expect(await screen.findByText(/entropy0001/)).toBeVisible()
+  await user.press(await button('Play clip'))
+  expect(await screen.findByText(/Playing.*12:07/)).toBeVisible()
+})
+
+test.each([
+  ['with its title in a sentence', { title: 'Watch "Entropy" on YouTube' }, {}],
+  ['with no title, which is looked up', {}, FOUND]
+])('a link %s goes to the clip with that title', async (_how, sent, services) => {
+  const clips = [{ title: 'Entropy' }, { title: 'Baking' }]
+  const { library } = await share({ text: LINK, ...sent }, { clips, services })
+
+  await screen.findByText('Link added to 1 clip')
+  expect(await linksNewestFirst(library)).toEqual([null, 'entropy0001'])
+})
+
+test('a link whose title cannot be found goes to the clip that the person picks', async () => {
+  const clips = [{ title: 'Entropy' }, { title: 'Baking' }]
+  const { user, library } = await share({ text: LINK }, { clips })
+  await screen.findByText(QUESTION)
+
+  await user.press(await button(/Entropy/))
+
+  await screen.findByText('Link added to 1 clip')
+  expect(await linksNewestFirst(library)).toEqual([null, 'entropy0001'])
+})
+
+test('asks before linking a clip with the same title from another channel', async () => {
+  const clips = [{ channel: 'Chemistry Club' }]
+  const { library } = await share({ text: LINK }, { clips, services: FOUND })
+
+  expect(await screen.findByText(QUESTION)).toBeVisible()
+  expect(await linksNewestFirst(library)).toEqual([null])
+})
+
+test('"New clip" answers the question without linking any clip', async () => {
+  const { user, library } = await share({ text: LINK }, { clips: [{ title: 'Baking' }] })
+
+  await user.press(await button('New clip'))
+  await user.press(await button('Save'))
+
+  await screen.findByText('Clip saved')
+  expect(await linksNewestFirst(library)).toEqual(['entropy0001', null])
+})
+
+test('does not ask about a clip from last week', async () => {
+  const seed = async (library) => {
+    await addClip(library, { title: 'Baking' })
+    jest.setSystemTime(addDays(Date.now(), 7))
+  }
+  await share({ text: LINK }, { seed })
+
+  expect(await screen.findByText('Add clip')).toBeVisible()
+})
+
+test('a link that belongs to no clip starts a new one at 0:00', async () => {
+  const { user, library } = await share({ text: `${LINK}&t=154`, title: '100% entropy & more' })
+
+  await user.press(await button('Save'))
+
+  await screen.findByText('Clip saved')
+  expect(await library.clips.list({})).toMatchObject([
+    { startMs: 0, endMs: 30_000, source: 'share', video: { title: '100% entropy & more' } }
+  ])
+})
+
+test('offers the time in a shared link as the start', async () => {
+  const { user } = await share({ text: `${LINK}&t=154` })
+
+  await user.press(await button('Start at 2:34'))
+
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('2:34')
+  expect(screen.getByLabelText('End')).toHaveDisplayValue('3:04')
+})
+
+test('names the cause when a share holds no video', async () => {
+  await share({ text: 'https://youtube.com/playlist?list=PL1' })
+
+  expect(await screen.findByText('That is a playlist. Open one video and share it')).toBeVisible()
+})
+
+test('takes the next share while a refusal is still on screen', async () => {
+  const { phone } = await share({ text: 'Hello' })
+  await screen.findByText('Nothing was added')
+
+  await act(() => phone.shares.send({ text: LINK }))
+
+  expect(await screen.findByText('Add clip')).toBeVisible()
+})
+
+test('takes the share that started the app', async () => {
+  await openApp({ seed: (_library, { phone }) => phone.shares.send({ text: LINK }) })
+
+  expect(await screen.findByLabelText('Video link')).toHaveDisplayValue(/entropy0001$/)
+})
+
+test('a share waits through sign-in, even if the app is ended meanwhile', async () => {
+  const app = await restartApp(await share({ text: LINK }, { signedIn: false }))
+
+  await act(() => signIn(app.session))
+
+  expect(await screen.findByLabelText('Video link')).toHaveDisplayValue(/entropy0001$/)
+})
+
+test('a share that Android delivers again does not link a second video of that title', async () => {
+  const sent = { text: LINK, title: 'Entropy' }
+  const ended = await share(sent, { clips: [{ durationMs: 600_000 }, { durationMs: 900_000 }] })
+  await screen.findByText(/entropy0001/)
+  const { phone, library } = await restartApp(ended)
+
+  await act(() => phone.shares.send(sent))
+
+  await screen.findByText(QUESTION)
+  expect(await linksNewestFirst(library)).toEqual(['entropy0001', null])
+})
