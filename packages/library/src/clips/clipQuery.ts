@@ -50,8 +50,10 @@ export function selectClips(query: ClipQuery, cursor?: ClipCursor): Statement {
 
 // CROSS JOIN fixes which table SQLite walks: the one whose index has the order, so it stops early.
 function tables({ sort, ids, videoId, youtubeVideoId }: ClipQuery): string {
-  const walksVideos = !ids && (sort === 'title' || videoId || youtubeVideoId)
-  return walksVideos ? 'videos CROSS JOIN clips INDEXED BY clipsByVideo' : 'clips CROSS JOIN videos'
+  const theirClips = 'CROSS JOIN clips INDEXED BY clipsByVideo'
+  if (videoId || youtubeVideoId) return `videos ${theirClips}`
+  if (sort === 'title' && !ids) return `videos INDEXED BY videosInOrder ${theirClips}`
+  return 'clips CROSS JOIN videos'
 }
 
 function filters({ search = '', boardId, videoId, youtubeVideoId, ids }: ClipQuery): Statement[] {
@@ -59,9 +61,9 @@ function filters({ search = '', boardId, videoId, youtubeVideoId, ids }: ClipQue
   const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
   const match = matchQuery(search)
 
-  where('videos.id = clips.videoId AND clips.deletedAt IS NULL')
   // The plus keeps SQLite on the sort's index. Without it every match is loaded and sorted.
   if (match) where('+clips.searchId IN (SELECT rowid FROM clipSearch(?))', match)
+  where('videos.id = clips.videoId AND clips.deletedAt IS NULL')
   if (ids) where(`clips.id IN ${LIST}`, JSON.stringify(ids))
   if (videoId) where('videos.sortKey = (SELECT sortKey FROM videos WHERE id = ?)', videoId)
   if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)

@@ -18,7 +18,12 @@ export function indexedText(text: string): string {
 export function matchQuery(search: string): string {
   return searchWords(storableText(search))
     .map(spacedTerms)
-    .map((terms) => ([...terms].length < 3 ? GAP + terms : terms))
+    .map(paddedToThree)
     .map((terms) => `"${terms.replaceAll('"', '""')}"`)
     .join(' ')
+}
+
+// Not `padStart`, which counts an emoji as two.
+function paddedToThree(terms: string): string {
+  return ' '.repeat(Math.max(0, 3 - [...terms].length)) + terms
 }
