@@ -33,3 +33,11 @@ test('the order of marks makes no difference', () => {
     noteFromEditor(doc(paragraph('a', [bold, italic])))
   )
 })
+
+test('words that only a dropped mark kept apart are joined', () => {
+  const content = [
+    { type: 'text', text: 'one ' },
+    { type: 'text', text: 'two', marks: [{ type: 'highlight' }] }
+  ]
+  expect(noteFromEditor(doc({ type: 'paragraph', content }))).toBe(noteFromText('one two'))
+})

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit'
 import { z } from 'zod'
 import { storableText } from '../text/characters.ts'
 import { noteText } from './note.ts'
@@ -25,7 +26,7 @@ export function noteFromEditor(json: unknown): string {
 function keepKnown(json: unknown): NoteNode[] {
   const node = editorNodeSchema.parse(json)
   const type = NOTE_NODES.find((known) => known === node.type)
-  const content = node.content.flatMap(keepKnown)
+  const content = joinLikeText(node.content.flatMap(keepKnown))
   if (!type) return content.some(isInline) ? [{ type: 'paragraph', content }] : content
   if (type === 'text' && !node.text) return []
 
@@ -40,6 +41,17 @@ function keepKnown(json: unknown): NoteNode[] {
       text: node.text
     }
   ]
+}
+
+/** Editors join neighbours that have the same marks, and so must we once a mark is left out. */
+function joinLikeText(nodes: NoteNode[]): NoteNode[] {
+  const joined: NoteNode[] = []
+  for (const node of nodes) {
+    const last = joined.at(-1)
+    if (last?.text && node.text && isEqual(last.marks, node.marks)) last.text += node.text
+    else joined.push(node)
+  }
+  return joined
 }
 
 function isInline({ type }: NoteNode): boolean {
