@@ -3,8 +3,6 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios'
 import { z } from 'zod'
 
 const TIMEOUT_MS = 30_000
-const NOT_CUEPIN =
-  'The answer did not come from a Cuepin server. Check the address and your network.'
 
 /** The reply of a call that answers 204. */
 export const NO_CONTENT = z.literal('').transform((): void => {})
@@ -34,8 +32,7 @@ export function createCall({ serverUrl, token, onUnauthorized }: Connection): Ca
     })
 
     const reply = schema.safeParse(response.data)
-    // A Wi-Fi sign-in page answers 200 to anything. That counts as no answer, so sync tries again.
-    if (!reply.success) throw new ApiError(null, 'not-cuepin', NOT_CUEPIN)
+    if (!reply.success) throw notCuepin()
     return reply.data
   }
 }
@@ -50,5 +47,12 @@ function toApiError(cause: unknown): ApiError {
   if (refusal) return new ApiError(status, refusal.code, refusal.message)
   return status >= 500
     ? new ApiError(status, 'unavailable', 'The server is not available. Try again in a moment.')
-    : new ApiError(status, 'not-cuepin', NOT_CUEPIN)
+    : notCuepin()
+}
+
+/** Such as a Wi-Fi sign-in page. It counts as no answer, so it fails no row and signs nobody out. */
+function notCuepin(): ApiError {
+  const message =
+    'The answer did not come from a Cuepin server. Check the address and your network.'
+  return new ApiError(null, 'not-cuepin', message)
 }

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest'
+import { serverAnswering } from '../test/localServer.ts'
+import { createTitleLookUp } from './oembed.ts'
+
+test("a look-up gives the video's title and channel", async () => {
+  const { serverUrl } = await serverAnswering(200, {
+    title: 'Tides',
+    author_name: 'Ocean Lectures',
+    type: 'video'
+  })
+
+  expect(await createTitleLookUp(serverUrl)('Qw8_zX-41aB')).toEqual({
+    title: 'Tides',
+    channel: 'Ocean Lectures'
+  })
+})
+
+test.each([401, 403, 404, 200, 'hang up'])(
+  'an answer of %s with no title gives nothing',
+  async (status) => {
+    const { serverUrl } = await serverAnswering(status, 'Unauthorized')
+
+    expect(await createTitleLookUp(serverUrl)('Qw8_zX-41aB')).toBeNull()
+  }
+)
