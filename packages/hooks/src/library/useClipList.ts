@@ -1,10 +1,8 @@
-import type { ClipCursor, ClipPage, ClipQuery, LibraryClip } from '@cuepin/library'
+import type { ClipQuery, LibraryClip } from '@cuepin/library'
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
-
-/** Pages further off than this are let go, and read again when the person scrolls back. */
-export const PAGES_HELD = 8
+import { clipPagesQuery, type AnsweredPage } from './clipPagesQuery.ts'
 
 export interface ClipList {
   /** Undefined until the first page is read. A new search shows the old rows until it has its own. */
@@ -20,15 +18,9 @@ export interface ClipList {
 export function useClipList(query: ClipQuery): ClipList {
   const { library } = useAccount()
   const pages = useInfiniteQuery({
-    queryKey: ['library', 'clips', query],
-    queryFn: async ({ pageParam }) => ({ ...(await library.clips.page(query, pageParam)), query }),
-    initialPageParam: undefined as ClipCursor | undefined,
-    getNextPageParam: (page) => page.next,
-    getPreviousPageParam: (page) => page.previous,
+    ...clipPagesQuery(library, query),
     select: joinPages,
-    maxPages: PAGES_HELD,
-    placeholderData: keepPreviousData,
-    staleTime: Infinity
+    placeholderData: keepPreviousData
   })
 
   // Without `cancelRefetch: false`, scrolling would cancel the re-read that follows a change.
@@ -46,7 +38,7 @@ export function useClipList(query: ClipQuery): ClipList {
   }
 }
 
-function joinPages({ pages }: { pages: (ClipPage & { query: ClipQuery })[] }): Partial<ClipList> {
+function joinPages({ pages }: { pages: AnsweredPage[] }): Partial<ClipList> {
   const clips = pages.flatMap((page) => page.clips)
   // An edit between the reads of two pages can put one clip on both.
   return { clips: uniqBy(clips, (clip) => clip.id), query: pages[0]?.query }
