@@ -1,0 +1,47 @@
+import { openDrafts, type Drafts } from '@cuepin/hooks/capture'
+import { createSession, type Account, type Session, type SessionServices } from '@cuepin/session'
+
+export interface OpenAccount extends Account {
+  drafts: Drafts
+}
+
+export type Topic = 'session' | 'sync' | 'drafts' | 'library'
+
+/** The browser's one session, library and capture draft, which every page and tab works on. */
+export interface Home {
+  session: Session
+  /** Waits for start-up, since any message may be the one that woke the background. */
+  account: () => Promise<OpenAccount | null>
+  onChange: (listener: (topic: Topic) => void) => void
+}
+
+export function openHome(services: SessionServices): Home {
+  const session = createSession(services)
+  const listeners: ((topic: Topic) => void)[] = []
+  const announce = (topic: Topic): void => listeners.forEach((listener) => listener(topic))
+  let current: Promise<OpenAccount> | null = null
+
+  async function open(account: Account): Promise<OpenAccount> {
+    const { library } = account
+    const drafts = await openDrafts(library, services.crypto.randomUUID)
+    library.subscribe(() => announce('library'))
+    library.sync.status.subscribe(() => announce('sync'))
+    drafts.store.subscribe(() => announce('drafts'))
+    return { ...account, drafts }
+  }
+
+  session.store.subscribe(({ account }, before) => {
+    if (account !== before.account) current = account && open(account)
+    announce('session')
+  })
+  const started = session.start()
+
+  return {
+    session,
+    account: async () => {
+      await started
+      return session.store.getState().phase === 'signedIn' ? current : null
+    },
+    onChange: (listener) => listeners.push(listener)
+  }
+}

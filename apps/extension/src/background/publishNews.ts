@@ -1,0 +1,45 @@
+import { debounce } from 'es-toolkit/compat'
+import { browser, type Browser } from 'wxt/browser'
+import type { News } from '@/messages/news'
+import type { Home, Topic } from './home'
+import { isOwnPage } from './senders'
+
+// A sync that is over sooner than this is never shown, or the status would flicker at each poll.
+const SYNC_NEWS_MS = 400
+
+/** Keeps every open page up to date. */
+export function publishNews(home: Home): void {
+  const pages = new Set<Browser.runtime.Port>()
+  const post = (news: News): void => pages.forEach((page) => page.postMessage(news))
+
+  async function publish(...topics: Topic[]): Promise<void> {
+    const open = await home.account()
+    const { account, ...session } = home.session.store.getState()
+    if (open && topics.includes('sync')) {
+      post({ type: 'sync', state: open.library.sync.status.getState() })
+    }
+    if (open && topics.includes('drafts')) {
+      post({ type: 'drafts', state: open.drafts.store.getState() })
+    }
+    if (open && topics.includes('library')) post({ type: 'libraryChanged' })
+    if (topics.includes('session')) {
+      post({ type: 'session', state: { ...session, user: account?.user ?? null } })
+    }
+  }
+
+  const publishAll = (): void => void publish('sync', 'drafts', 'library', 'session')
+  const publishSync = debounce(() => void publish('sync'), SYNC_NEWS_MS, { maxWait: SYNC_NEWS_MS })
+
+  home.onChange((topic) => {
+    if (topic === 'session') publishAll()
+    else if (topic === 'sync') publishSync()
+    else void publish(topic)
+  })
+
+  browser.runtime.onConnect.addListener((page) => {
+    if (!isOwnPage(page.sender)) return page.disconnect()
+    pages.add(page)
+    page.onDisconnect.addListener(() => pages.delete(page))
+    publishAll()
+  })
+}

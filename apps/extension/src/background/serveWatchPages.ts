@@ -1,0 +1,59 @@
+import { positionSchema, videoSchema, youtubeVideoIdSchema } from '@cuepin/core'
+import { debounce } from 'es-toolkit'
+import { browser } from 'wxt/browser'
+import { z } from 'zod'
+import { messages } from '@/messages/messages'
+import { findYouTubeTabs } from '@/services/youtubeTabs'
+import type { Home } from './home'
+
+const factsSchema = videoSchema.omit({ id: true, createdAt: true, updatedAt: true })
+const playbackSchema = z.object({ positionMs: positionSchema, video: factsSchema })
+
+/** Answers the content script. It shares a process with YouTube, so it can read no one's words. */
+export function serveWatchPages(home: Home): void {
+  messages.onMessage('videoOpened', async ({ data }) => {
+    const video = factsSchema.parse(data)
+    const account = await home.account()
+    // The phone's latest clips may be the ones to link.
+    await account?.library.sync.runDue()
+    await account?.library.videos.linkNamesakes(video)
+  })
+
+  messages.onMessage('startDraft', async ({ data }) => {
+    const playback = playbackSchema.parse(data)
+    const account = await home.account()
+    account?.drafts.start(playback, await account.library.settings.get())
+    return account !== null
+  })
+
+  messages.onMessage('getOverlay', async ({ data }) => {
+    const youtubeVideoId = youtubeVideoIdSchema.nullable().parse(data)
+    const account = await home.account()
+    if (!account) return { marks: [], hasDraft: false }
+
+    const clips = youtubeVideoId ? await account.library.clips.list({ youtubeVideoId }) : []
+    return {
+      marks: clips.map(({ startMs, endMs }) => ({ startMs, endMs })),
+      hasDraft: account.drafts.store.getState().draft !== null
+    }
+  })
+
+  browser.commands.onCommand.addListener((_, tab) => {
+    if (tab?.id) tell(tab.id, 'capture')
+  })
+
+  const refreshSoon = debounce(() => void refreshOverlays(), 30)
+  home.onChange((topic) => {
+    if (topic !== 'sync') refreshSoon()
+  })
+}
+
+// A tab in the background refreshes for itself when it is shown.
+async function refreshOverlays(): Promise<void> {
+  for (const { id } of await findYouTubeTabs({ active: true })) tell(id, 'refreshOverlay')
+}
+
+function tell(tabId: number, message: 'capture' | 'refreshOverlay'): void {
+  // Nobody listens in a tab that is still loading, or that is not YouTube's.
+  messages.sendMessage(message, undefined, tabId).catch(() => {})
+}

@@ -1,0 +1,68 @@
+import { useAccount } from '@cuepin/hooks'
+import { boardDeletion, useMoveBoard } from '@cuepin/hooks/boards'
+import type { CountedBoard } from '@cuepin/library'
+import { ArrowDown, ArrowUp, Ellipsis, Pencil, Trash2 } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import { Button, Dialog, IconButton, Question, showError, showToast } from '@/components/ui'
+import { BoardDialog } from './BoardDialog'
+
+export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
+  const moveBoard = useMoveBoard()
+  const [shown, show] = useState<'menu' | 'edit' | 'delete' | null>(null)
+  const close = (): void => show(null)
+
+  function move(places: number): void {
+    moveBoard({ boardId: board.id, places }).then(showToast, showError)
+  }
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={`Manage ${board.name}`} onClick={() => show('menu')} />
+      {shown === 'menu' && (
+        <Dialog title={board.name} onClose={close}>
+          <div className="grid grid-cols-2 gap-2">
+            <Button icon={Pencil} className="col-span-2" onClick={() => show('edit')}>
+              Name and colour
+            </Button>
+            <Button icon={ArrowUp} onClick={() => move(-1)}>
+              Move up
+            </Button>
+            <Button icon={ArrowDown} onClick={() => move(1)}>
+              Move down
+            </Button>
+          </div>
+          <Button variant="danger" icon={Trash2} onClick={() => show('delete')}>
+            Delete board
+          </Button>
+        </Dialog>
+      )}
+      {shown === 'edit' && <BoardDialog board={board} onClose={close} />}
+      {shown === 'delete' && <DeleteQuestion board={board} onClose={close} />}
+    </>
+  )
+}
+
+function DeleteQuestion({
+  board,
+  onClose
+}: {
+  board: CountedBoard
+  onClose: () => void
+}): ReactNode {
+  const { library } = useAccount()
+  const { answers, ...question } = boardDeletion(board)
+
+  return (
+    <Question {...question} onClose={onClose}>
+      {answers.map(({ label, clips, isDestructive }) => (
+        <Button
+          key={label}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onClick={() => void library.boards.remove(board.id, clips).catch(showError)}
+        >
+          {label}
+        </Button>
+      ))}
+    </Question>
+  )
+}

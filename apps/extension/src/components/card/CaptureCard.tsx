@@ -1,0 +1,66 @@
+import { MAX_NOTE_CHARACTERS, videoTitle } from '@cuepin/core'
+import type { Draft } from '@cuepin/hooks/capture'
+import { RANGE_EDGES } from '@cuepin/hooks/editor'
+import { useEffect, useRef, type ReactNode } from 'react'
+import { BoardSelect } from '@/components/boards/BoardSelect'
+import { Button, Form, Logo } from '@/components/ui'
+import { useBackground } from '@/hooks/useBackground'
+import { messages } from '@/messages/messages'
+import { EdgeSteppers } from './EdgeSteppers'
+
+export function CaptureCard({
+  draft,
+  message
+}: {
+  draft: Draft
+  message: string | null
+}): ReactNode {
+  const { drafts } = useBackground()
+  const noteField = useRef<HTMLInputElement>(null)
+
+  // The page focuses this frame after a capture. A draft that merely comes back takes no keys.
+  useEffect(() => {
+    const focusNote = (): void => noteField.current?.focus()
+    if (document.hasFocus()) focusNote()
+    addEventListener('focus', focusNote)
+    return () => removeEventListener('focus', focusNote)
+  }, [])
+
+  return (
+    <Form
+      className="h-dvh gap-2 bg-card p-3.5"
+      onSubmit={() => void messages.sendMessage('saveDraft')}
+    >
+      <div className="flex items-center gap-2">
+        <Logo size={20} />
+        <h1 className="users-text truncate font-semibold">{videoTitle(draft.video)}</h1>
+      </div>
+      {RANGE_EDGES.map(({ edge, label }) => (
+        <EdgeSteppers key={edge} edge={edge} label={label} positionMs={draft[edge]} />
+      ))}
+      <input
+        ref={noteField}
+        dir="auto"
+        aria-label="Note"
+        placeholder="Add a note"
+        className="field bg-page"
+        maxLength={MAX_NOTE_CHARACTERS}
+        defaultValue={draft.note}
+        onChange={(event) => drafts.setNote(event.target.value)}
+      />
+      <BoardSelect boardId={draft.boardId} onChange={(boardId) => drafts.setBoard(boardId)} />
+      <p role="status" className="-my-1 min-h-0 flex-1 truncate text-meta text-warning">
+        {message}
+      </p>
+      <div className="flex gap-2">
+        <Button variant="plain" className="mr-auto text-quiet" onClick={() => drafts.discard()}>
+          Discard
+        </Button>
+        <Button onClick={() => void messages.sendMessage('endDraftHere')}>End here</Button>
+        <Button type="submit" variant="primary" className="px-7">
+          Save
+        </Button>
+      </div>
+    </Form>
+  )
+}

@@ -1,0 +1,53 @@
+import { citeClip, videoTitle, type FullClip } from '@cuepin/core'
+import { LINK_MISSING } from '@cuepin/hooks/editor'
+import { Play, Quote } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { playClip } from '@/components/library/playClip'
+import { Button, Card, copyText, Hint, Thumbnail } from '@/components/ui'
+import { FindLink } from './FindLink'
+import { LinkForm } from './LinkForm'
+
+/** Which video the clip is from, and what can be done with it. */
+export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
+  const { video } = clip
+  return (
+    <div className="flex flex-col gap-3">
+      <div className="flex items-center gap-3 xl:gap-card">
+        <Thumbnail
+          youtubeVideoId={video.youtubeVideoId}
+          lengthMs={clip.endMs - clip.startMs}
+          className="w-28 self-start xl:w-48"
+        />
+        <div className="min-w-0">
+          <h2 className="users-text text-input font-semibold leading-snug xl:text-sheet">
+            {videoTitle(video)}
+          </h2>
+          <Hint>{video.channel}</Hint>
+        </div>
+      </div>
+      <div className="flex gap-2">
+        <Button
+          icon={Play}
+          className="flex-1"
+          disabled={!video.youtubeVideoId}
+          onClick={() => playClip(clip)}
+        >
+          Play clip
+        </Button>
+        <Button
+          icon={Quote}
+          className="flex-1"
+          onClick={() => copyText('Citation', citeClip(clip))}
+        >
+          Copy citation
+        </Button>
+      </div>
+      {!video.youtubeVideoId && (
+        <Card className="gap-2 border-warning/30 bg-warning/10 p-3">
+          <LinkForm clipId={clip.id} label={LINK_MISSING} />
+          {video.title && <FindLink video={video} />}
+        </Card>
+      )}
+    </div>
+  )
+}

@@ -1,0 +1,58 @@
+import { searchLink, type Video } from '@cuepin/core'
+import { useCanSearch, useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
+import { ExternalLink, Search } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import { browser } from 'wxt/browser'
+import { Banner, Button, Dialog, Hint, showError, Thumbnail } from '@/components/ui'
+
+export function FindLink({ video }: { video: Video }): ReactNode {
+  const canSearch = useCanSearch()
+  const [isOpen, setOpen] = useState(false)
+  const searchYouTube = (): void => void browser.tabs.create({ url: searchLink(video) })
+
+  return (
+    <>
+      <Button icon={Search} onClick={canSearch ? () => setOpen(true) : searchYouTube}>
+        Find link
+      </Button>
+      {isOpen && (
+        <Dialog title="Which video is it?" onClose={() => setOpen(false)}>
+          <Matches video={video} />
+          <Button icon={ExternalLink} onClick={searchYouTube}>
+            Search on YouTube
+          </Button>
+          <Hint>{WHAT_IS_SENT.findLink}</Hint>
+        </Dialog>
+      )}
+    </>
+  )
+}
+
+function Matches({ video }: { video: Video }): ReactNode {
+  const { isSearching, matches, notice, retry, attach } = useFindLink(video)
+  if (isSearching) return <p className="text-quiet">Searching…</p>
+
+  return (
+    <>
+      <Banner>{notice}</Banner>
+      {retry && <Button onClick={retry}>Try again</Button>}
+      {matches.map((match) => (
+        <button
+          key={match.youtubeVideoId}
+          type="button"
+          className="flex items-start gap-3 rounded-lg border bg-card p-3 text-left hover:bg-raised"
+          onClick={() => void attach(match).catch(showError)}
+        >
+          <Thumbnail youtubeVideoId={match.youtubeVideoId} lengthMs={match.durationMs} />
+          <span className="flex min-w-0 flex-col">
+            <span className="users-text line-clamp-2 font-semibold leading-snug">
+              {match.title}
+            </span>
+            <span className="users-text text-meta text-quiet">{match.channel}</span>
+            <span className="text-meta text-success">{match.likeness}</span>
+          </span>
+        </button>
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,35 @@
+import { AccountProvider } from '@cuepin/hooks'
+import type { ReactNode } from 'react'
+import { Outlet } from 'react-router'
+import { ToastHost } from '@/components/ui'
+import { DeletionWaiting } from '@/components/welcome/DeletionWaiting'
+import { Welcome } from '@/components/welcome/Welcome'
+import { useSessionState } from '@/hooks/useBackground'
+import { useSyncWhileOpen } from '@/hooks/useSyncWhileOpen'
+import { Navigation } from './Navigation'
+
+export function Frame(): ReactNode {
+  const { phase, account } = useSessionState()
+  if (phase === 'starting') return null
+  if (phase === 'deleting') return <DeletionWaiting />
+  if (!account) return <Welcome />
+
+  return (
+    <AccountProvider account={account}>
+      <SignedIn />
+    </AccountProvider>
+  )
+}
+
+function SignedIn(): ReactNode {
+  useSyncWhileOpen()
+  return (
+    <div className="flex h-dvh flex-col lg:flex-row">
+      <Navigation />
+      <main className="min-h-0 min-w-0 flex-1">
+        <Outlet />
+      </main>
+      <ToastHost />
+    </div>
+  )
+}

@@ -1,0 +1,49 @@
+import { useClipActions, type Selection } from '@cuepin/hooks/selection'
+import { CheckCheck, FolderInput, Trash2, X } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import { BoardSelect } from '@/components/boards/BoardSelect'
+import { Button, Dialog, Form, IconButton, showError, showToast, showUndo } from '@/components/ui'
+
+export function SelectionTools({ selection }: { selection: Selection }): ReactNode {
+  const { ids, label, clear } = selection
+  const actions = useClipActions({ showToast, showUndo })
+  const [isMoving, setMoving] = useState(false)
+  const [boardId, setBoardId] = useState<string | null>(null)
+  const isEmpty = ids.length === 0
+
+  return (
+    <div className="-mx-2 flex items-center">
+      <IconButton autoFocus icon={X} label="Stop selecting" onClick={clear} />
+      <p role="status" className="flex-1 truncate font-semibold">
+        {label}
+      </p>
+      <IconButton
+        icon={CheckCheck}
+        label="Select all"
+        onClick={() => void selection.selectAll().catch(showError)}
+      />
+      <IconButton
+        icon={FolderInput}
+        label="Move"
+        disabled={isEmpty}
+        onClick={() => setMoving(true)}
+      />
+      <IconButton
+        icon={Trash2}
+        label="Delete"
+        disabled={isEmpty}
+        onClick={() => void actions.remove(ids).then(clear, showError)}
+      />
+      {isMoving && (
+        <Dialog title="Move to a board" onClose={() => setMoving(false)}>
+          <Form onSubmit={() => void actions.move(ids, boardId).then(clear, showError)}>
+            <BoardSelect boardId={boardId} onChange={setBoardId} />
+            <Button type="submit" variant="primary">
+              Move
+            </Button>
+          </Form>
+        </Dialog>
+      )}
+    </div>
+  )
+}

@@ -1,0 +1,47 @@
+import { noteDocument, noteFromEditor } from '@cuepin/core'
+import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
+import { Placeholder } from '@tiptap/extensions'
+import { EditorContent, useEditor } from '@tiptap/react'
+import { useLayoutEffect, useState, type ReactNode } from 'react'
+import { noteExtensions } from './noteExtensions'
+import { NoteToolbar } from './NoteToolbar'
+import './note.css'
+
+const extensions = [...noteExtensions, Placeholder.configure({ placeholder: NOTE_PLACEHOLDER })]
+const editorProps = {
+  attributes: {
+    role: 'textbox',
+    'aria-label': 'Note',
+    'aria-multiline': 'true',
+    class: 'min-h-28 p-3'
+  }
+}
+
+interface NoteEditorProps {
+  note: string
+  onChange: (note: string) => void
+}
+
+export function NoteEditor({ note, onChange }: NoteEditorProps): ReactNode {
+  const [content] = useState(() => noteDocument(note))
+  const editor = useEditor({
+    extensions,
+    editorProps,
+    content,
+    onUpdate: (update) => onChange(noteFromEditor(update.editor.getJSON()))
+  })
+
+  // Sync or a restored version can change the note from outside.
+  useLayoutEffect(() => {
+    const wanted = noteDocument(note)
+    const isShown = noteFromEditor(wanted) === noteFromEditor(editor.getJSON())
+    if (!isShown) editor.commands.setContent(wanted, { emitUpdate: false })
+  }, [editor, note])
+
+  return (
+    <div className="rounded-lg border bg-card has-[.ProseMirror-focused]:border-accentSoft">
+      <NoteToolbar editor={editor} />
+      <EditorContent editor={editor} />
+    </div>
+  )
+}

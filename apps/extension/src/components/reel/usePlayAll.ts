@@ -1,0 +1,15 @@
+import type { ClipQuery } from '@cuepin/library'
+import { useNavigate } from 'react-router'
+import { showError } from '@/components/ui'
+import { handOverToPanel, isInPanel } from '@/services/panel'
+
+/** A reel runs in the side panel, where its notes stay in view beside YouTube's player. */
+export function usePlayAll(): (query: ClipQuery) => void {
+  const navigate = useNavigate()
+
+  return ({ search = '', boardId = '' }) => {
+    const route = `/reel?${new URLSearchParams({ search, boardId })}`
+    if (isInPanel()) void navigate(route)
+    else handOverToPanel(route).catch(showError)
+  }
+}

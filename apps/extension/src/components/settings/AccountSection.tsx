@@ -1,0 +1,38 @@
+import { useAccount } from '@cuepin/hooks'
+import { useSignOut } from '@cuepin/hooks/settings'
+import { LogOut, User } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Button, Card, Question, Row, Section, showError } from '@/components/ui'
+import { useBackground, useSessionState } from '@/hooks/useBackground'
+
+export function AccountSection(): ReactNode {
+  const { user } = useAccount()
+  const { session, drafts } = useBackground()
+  const { serverUrl } = useSessionState()
+  const { signOutOrAsk, question } = useSignOut(session)
+  const { isOpen: isAsking, onCancel, ...wording } = question
+
+  async function signOut(): Promise<void> {
+    // A draft that is open on the capture card would go with the library.
+    await drafts.save()
+    await signOutOrAsk()
+  }
+
+  return (
+    <Section title="Account">
+      <Card>
+        <Row icon={User} title={user.email} detail={serverUrl} />
+        <Button icon={LogOut} onClick={() => void signOut().catch(showError)}>
+          Sign out
+        </Button>
+      </Card>
+      {isAsking && (
+        <Question {...wording} onClose={onCancel}>
+          <Button variant="danger" onClick={() => void session.signOut().catch(showError)}>
+            Sign out anyway
+          </Button>
+        </Question>
+      )}
+    </Section>
+  )
+}

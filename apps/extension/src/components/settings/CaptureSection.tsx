@@ -1,0 +1,31 @@
+import { useSettings } from '@cuepin/hooks'
+import { CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import { Clock, Keyboard, Rewind } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Button, Card, ErrorState, Row, Section } from '@/components/ui'
+import { openShortcutSettings, useShortcut } from '@/hooks/useShortcut'
+import { SecondsRow } from './SecondsRow'
+
+export function CaptureSection(): ReactNode {
+  const shortcut = useShortcut()
+  const { data: settings, error, refetch } = useSettings()
+  if (!settings) return error && <ErrorState error={error} onRetry={() => void refetch()} />
+
+  return (
+    <Section title="New clips">
+      <Card className="gap-card">
+        <Row icon={Keyboard} title="Shortcut" detail="Clips the moment on YouTube">
+          <Button
+            title="Change the shortcut"
+            className="min-w-20"
+            onClick={() => void openShortcutSettings()}
+          >
+            {shortcut || 'Set'}
+          </Button>
+        </Row>
+        <SecondsRow icon={Clock} setting={CLIP_LENGTH} seconds={settings.defaultLengthSec} />
+        <SecondsRow icon={Rewind} setting={PRE_ROLL} seconds={settings.preRollSec} />
+      </Card>
+    </Section>
+  )
+}

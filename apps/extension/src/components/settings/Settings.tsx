@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react'
+import { Screen } from '@/components/ui'
+import { AccountSection } from './AccountSection'
+import { CaptureSection } from './CaptureSection'
+import { DeleteAccount } from './DeleteAccount'
+import { SyncSection } from './SyncSection'
+
+export function Settings(): ReactNode {
+  return (
+    <Screen title="Settings">
+      <SyncSection />
+      <CaptureSection />
+      <AccountSection />
+      <DeleteAccount />
+    </Screen>
+  )
+}

@@ -1,0 +1,44 @@
+import type { FullClip } from '@cuepin/core'
+import { useSummary, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
+import { TextAlignStart } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Button, Card, Hint, Problem, Section } from '@/components/ui'
+
+interface SummarySectionProps {
+  clip: FullClip
+  hasUnsavedTimes: boolean
+}
+
+export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): ReactNode {
+  const summary = useSummary(clip, hasUnsavedTimes)
+
+  return (
+    <Section
+      title="Summary"
+      actions={
+        <span role="status" className="text-meta font-semibold text-quiet">
+          {summary.statusLabel}
+        </span>
+      }
+    >
+      <Card>
+        {summary.text && (
+          <p className="users-text whitespace-pre-line leading-relaxed">{summary.text}</p>
+        )}
+        <Hint>{summary.byline ?? WHAT_IS_SENT.summary}</Hint>
+        <Problem>{summary.problem}</Problem>
+        <div className="flex items-center gap-3">
+          <Button
+            icon={TextAlignStart}
+            isBusy={summary.status === 'requested'}
+            disabled={!summary.canSummarize}
+            onClick={() => summary.summarize()}
+          >
+            {summary.buttonLabel}
+          </Button>
+          <Hint>{summary.hint}</Hint>
+        </div>
+      </Card>
+    </Section>
+  )
+}

@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Hint } from './fields'
+
+interface RowProps {
+  icon: LucideIcon
+  title: ReactNode
+  detail?: ReactNode
+  /** Goes at the end of the row. */
+  children?: ReactNode
+}
+
+export function Row({ icon: Icon, title, detail, children }: RowProps): ReactNode {
+  return (
+    <div className="flex items-center gap-3">
+      <Icon size={20} className="text-accent" />
+      <div className="min-w-0 flex-1">
+        <p className="users-text font-semibold">{title}</p>
+        <Hint>{detail}</Hint>
+      </div>
+      {children}
+    </div>
+  )
+}

@@ -1,0 +1,62 @@
+import { joinClasses } from '@cuepin/theme'
+import { ChevronLeft } from 'lucide-react'
+import type { ComponentProps, ReactNode } from 'react'
+import { IconButton } from './Button'
+
+interface Titled {
+  title: string
+  actions?: ReactNode
+  children: ReactNode
+}
+
+/** A title bar that stays, over one scrolling column. */
+export function Screen({
+  title,
+  actions,
+  onBack,
+  children
+}: Titled & { onBack?: () => void }): ReactNode {
+  return (
+    <section aria-label={title} className="flex size-full min-h-0 flex-col">
+      <header className="mx-auto flex h-header w-full max-w-2xl shrink-0 items-center gap-1 px-card">
+        {onBack && (
+          <IconButton
+            autoFocus
+            icon={ChevronLeft}
+            label="Back"
+            className="-ml-2"
+            onClick={onBack}
+          />
+        )}
+        <h1 className="flex-1 truncate text-header font-bold">{title}</h1>
+        {actions}
+      </header>
+      <div className="relative overflow-y-auto">
+        <div className="mx-auto flex max-w-2xl flex-col gap-section px-card pb-8 pt-1">
+          {children}
+        </div>
+      </div>
+    </section>
+  )
+}
+
+export function Section({ title, actions, children }: Titled): ReactNode {
+  return (
+    <section aria-label={title} className="flex flex-col gap-2">
+      <div className="flex h-8 items-center justify-between gap-2">
+        <h2 className="text-section font-semibold">{title}</h2>
+        {actions}
+      </div>
+      {children}
+    </section>
+  )
+}
+
+export function Card({ className, ...props }: ComponentProps<'div'>): ReactNode {
+  return (
+    <div
+      className={joinClasses('flex flex-col gap-3 rounded-lg border bg-card p-card', className)}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,65 @@
+import { formatTime, thumbnailLink } from '@cuepin/core'
+import { joinClasses, logoPath } from '@cuepin/theme'
+import { Film } from 'lucide-react'
+import type { ReactNode } from 'react'
+
+export function Wordmark({ className }: { className?: string }): ReactNode {
+  return (
+    <p className={joinClasses('flex h-header items-center gap-2 text-header font-bold', className)}>
+      <Logo size={26} />
+      Cuepin
+    </p>
+  )
+}
+
+export function Logo({ size }: { size: number }): ReactNode {
+  return (
+    <svg viewBox="0 0 24 24" width={size} aria-hidden className="shrink-0 fill-accent">
+      <path fillRule="evenodd" d={logoPath} />
+    </svg>
+  )
+}
+
+interface ThumbnailProps {
+  youtubeVideoId: string | null
+  lengthMs: number | null
+  className?: string
+}
+
+/** The picture lies over a plain tile, which shows when there is no link or no network. */
+export function Thumbnail({ youtubeVideoId, lengthMs, className }: ThumbnailProps): ReactNode {
+  return (
+    <span
+      aria-hidden
+      className={joinClasses(
+        'relative grid aspect-video w-24 shrink-0 place-items-center overflow-hidden rounded-md bg-raised',
+        className
+      )}
+    >
+      <Film size={18} className="text-quiet" />
+      {youtubeVideoId && (
+        <span
+          className="absolute inset-0 bg-cover"
+          style={{ backgroundImage: `url(${thumbnailLink(youtubeVideoId)})` }}
+        />
+      )}
+      {lengthMs !== null && (
+        <span className="absolute bottom-1 right-1 rounded-sm bg-page/85 px-1 text-badge font-semibold tabular-nums">
+          {formatTime(lengthMs)}
+        </span>
+      )}
+    </span>
+  )
+}
+
+export function ColorDot({ color }: { color: string }): ReactNode {
+  return <span className="size-2 shrink-0 rounded-full" style={{ backgroundColor: color }} />
+}
+
+export function Keys({ children }: { children: string }): ReactNode {
+  return (
+    <kbd className="rounded-sm border bg-raised px-1.5 py-0.5 font-sans text-meta font-semibold text-ink">
+      {children}
+    </kbd>
+  )
+}

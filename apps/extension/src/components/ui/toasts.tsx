@@ -1,0 +1,32 @@
+import { describeError } from '@cuepin/core'
+import { UNDO_MS } from '@cuepin/library'
+import type { ReactNode } from 'react'
+import { toast, Toaster } from 'sonner'
+
+const classNames = {
+  toast: 'flex min-h-control w-full items-center gap-3 rounded-lg border bg-raised px-card py-1',
+  content: 'users-text flex-1 font-sans',
+  actionButton: '-mr-2 h-10 rounded-md px-3 font-sans font-semibold text-accentSoft hover:bg-line'
+}
+
+export function ToastHost(): ReactNode {
+  return <Toaster expand position="bottom-center" toastOptions={{ unstyled: true, classNames }} />
+}
+
+export function showToast(message: string): void {
+  toast(message)
+}
+
+export function showError(error: unknown): void {
+  toast(describeError(error))
+}
+
+export function showUndo(message: string, undo: () => Promise<void>): void {
+  const action = { label: 'Undo', onClick: () => void undo().catch(showError) }
+  toast(message, { duration: UNDO_MS, action })
+}
+
+/** `what` names the text in the toast, as in "Citation copied". */
+export function copyText(what: string, text: string): void {
+  navigator.clipboard.writeText(text).then(() => showToast(`${what} copied`), showError)
+}

@@ -1,0 +1,58 @@
+import { describeError } from '@cuepin/core'
+import { useState, type ReactNode } from 'react'
+import { Banner, Button, Form, Hint, TextField } from '@/components/ui'
+import { useBackground, useSessionState } from '@/hooks/useBackground'
+import { signIn } from '@/services/signIn'
+
+export function SignInForm(): ReactNode {
+  const { session } = useBackground()
+  const { serverUrl, notice } = useSessionState()
+  const [typedServer, setTypedServer] = useState(serverUrl ? null : '')
+  const [problem, setProblem] = useState<string | null>(null)
+  const [isBusy, setBusy] = useState(false)
+
+  async function submit(): Promise<void> {
+    setProblem(null)
+    setBusy(true)
+    try {
+      if (typedServer !== null) await session.chooseServer(typedServer)
+      await signIn(session)
+    } catch (error) {
+      setProblem(describeError(error))
+    }
+    setBusy(false)
+  }
+
+  return (
+    <Form onSubmit={() => void submit()}>
+      <Banner>{problem ?? notice}</Banner>
+      {typedServer !== null && (
+        <TextField
+          autoFocus
+          label="Server address"
+          placeholder="https://cuepin.example.org"
+          hint="The same one as in the phone app’s Settings."
+          value={typedServer}
+          onType={setTypedServer}
+        />
+      )}
+      <Button
+        type="submit"
+        variant="primary"
+        className="h-control"
+        disabled={isBusy}
+        isBusy={isBusy}
+      >
+        Sign in / Create account
+      </Button>
+      {typedServer === null && (
+        <div className="flex items-center justify-between gap-2">
+          <Hint>{serverUrl}</Hint>
+          <Button variant="plain" onClick={() => setTypedServer(serverUrl)}>
+            Change server
+          </Button>
+        </div>
+      )}
+    </Form>
+  )
+}

@@ -1,0 +1,46 @@
+import { PenLine, Smartphone, Zap } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Logo, Wordmark } from '@/components/ui'
+import { SignInForm } from './SignInForm'
+
+const POINTS = [
+  { icon: Zap, text: 'One key on YouTube, and the video plays on' },
+  { icon: PenLine, text: 'Add a note, a board and a summary' },
+  { icon: Smartphone, text: 'Works offline, and syncs with your phone' }
+]
+
+export function Welcome(): ReactNode {
+  return (
+    <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-5 px-gutter pb-gutter">
+      <Wordmark className="-mb-3" />
+      <PinnedVideo />
+      <h1 className="text-empty font-bold leading-tight">Keep the moment you are watching</h1>
+      <ul className="flex flex-col gap-2.5 text-quiet">
+        {POINTS.map(({ icon: Icon, text }) => (
+          <li key={text} className="flex items-center gap-3">
+            <Icon size={18} className="text-accent" />
+            {text}
+          </li>
+        ))}
+      </ul>
+      <SignInForm />
+    </main>
+  )
+}
+
+function PinnedVideo(): ReactNode {
+  return (
+    <div aria-hidden className="rounded-xl border bg-card px-gutter pb-6 pt-9">
+      <div className="ml-[38%] flex -translate-x-5 items-center gap-1 pb-2">
+        <Logo size={40} />
+        <span className="rounded-sm bg-raised px-2 py-1 text-meta font-semibold tabular-nums">
+          12:07–12:37
+        </span>
+      </div>
+      <div className="flex h-1 items-center rounded-full bg-line">
+        <div className="h-1 w-[38%] rounded-l-full bg-quiet" />
+        <div className="h-2 w-1/5 rounded-full bg-accent" />
+      </div>
+    </div>
+  )
+}

@@ -1,0 +1,24 @@
+import { browser } from 'wxt/browser'
+import { defineBackground } from 'wxt/utils/define-background'
+import { openHome } from '@/background/home'
+import { publishNews } from '@/background/publishNews'
+import { servePages } from '@/background/servePages'
+import { serveWatchPages } from '@/background/serveWatchPages'
+import { sessionServices } from '@/background/sessionServices'
+import { openPanel } from '@/services/panel'
+
+export default defineBackground({
+  type: 'module',
+  main() {
+    const home = openHome(sessionServices)
+    servePages(home)
+    serveWatchPages(home)
+    publishNews(home)
+    browser.action.onClicked.addListener(({ windowId }) => void openPanel(windowId))
+
+    // The browser ends an idle background, retry timers and all. The alarm sends what was left.
+    void browser.alarms.create('sync', { periodInMinutes: 5 })
+    browser.alarms.onAlarm.addListener(() => void home.session.resume())
+    browser.runtime.onStartup.addListener(() => void home.session.resume())
+  }
+})

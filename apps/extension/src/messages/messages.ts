@@ -1,0 +1,45 @@
+import type { TimeRange } from '@cuepin/core'
+import type { Playback } from '@cuepin/hooks/capture'
+import { defineExtensionMessaging } from '@webext-core/messaging'
+import type { RemoteCall } from './remote'
+
+export interface Passage extends TimeRange {
+  youtubeVideoId: string
+}
+
+/** 'left' means that the person moved on before the passage's end. */
+export type PlayOutcome = { type: 'ended' | 'left' } | { type: 'unplayable'; reason: string }
+
+/** All that a YouTube tab is told about the library. */
+export interface Overlay {
+  marks: TimeRange[]
+  hasDraft: boolean
+}
+
+/** To the background, which answers these only for Cuepin's own pages. */
+interface FromOwnPages {
+  call: (call: RemoteCall) => unknown
+  getDeviceValue: (key: string) => unknown
+  saveDraft: () => void
+  endDraftHere: () => void
+}
+
+/** To the background. */
+interface FromWatchPage {
+  videoOpened: (video: Playback['video']) => void
+  /** Answers false if nobody is signed in. */
+  startDraft: (playback: Playback) => boolean
+  getOverlay: (youtubeVideoId: string | null) => Overlay
+}
+
+interface ToWatchPage {
+  capture: () => void
+  refreshOverlay: () => void
+  showNotice: (text: string) => void
+  getVideoId: () => string | null
+  getPlayback: () => Playback | null
+  /** Answers once the passage is over. */
+  play: (passage: Passage) => PlayOutcome
+}
+
+export const messages = defineExtensionMessaging<FromOwnPages & FromWatchPage & ToWatchPage>()

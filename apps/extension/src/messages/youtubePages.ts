@@ -1,0 +1,1 @@
+export const YOUTUBE_PAGES = 'https://www.youtube.com/*'

@@ -1,0 +1,4 @@
+import { CardPage } from '@/components/card/CardPage'
+import { renderPage } from './renderPage'
+
+renderPage(<CardPage />)

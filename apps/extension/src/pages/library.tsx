@@ -1,0 +1,36 @@
+import { createHashRouter, type RouteObject } from 'react-router'
+import { RouterProvider } from 'react-router/dom'
+import { Boards } from '@/components/boards/Boards'
+import { CrashScreen } from '@/components/frame/CrashScreen'
+import { Frame } from '@/components/frame/Frame'
+import { Library } from '@/components/library/Library'
+import { Settings } from '@/components/settings/Settings'
+import { isInPanel, onHandOver } from '@/services/panel'
+import { renderPage } from './renderPage'
+
+// These two screens show notes. TipTap is half of the code, and the list should not wait for it.
+const clipEditor: RouteObject = {
+  path: 'clips/:clipId',
+  lazy: { Component: async () => (await import('@/components/editor/ClipScreen')).ClipScreen }
+}
+const reel: RouteObject = {
+  path: '/reel',
+  lazy: { Component: async () => (await import('@/components/reel/ReelScreen')).ReelScreen }
+}
+
+const router = createHashRouter([
+  {
+    Component: Frame,
+    ErrorBoundary: CrashScreen,
+    HydrateFallback: () => null,
+    children: [
+      { path: '/', Component: Library, children: [clipEditor] },
+      { path: '/boards', Component: Boards },
+      reel,
+      { path: '/settings', Component: Settings }
+    ]
+  }
+])
+
+if (isInPanel()) onHandOver((route) => void router.navigate(route))
+renderPage(<RouterProvider router={router} />)

@@ -1,0 +1,39 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  :root {
+    color-scheme: dark;
+    accent-color: theme(colors.accent);
+    scrollbar-color: theme(colors.line) transparent;
+  }
+
+  * {
+    @apply border-line;
+    scrollbar-width: thin;
+  }
+
+  body {
+    @apply bg-page font-sans text-row text-ink antialiased;
+  }
+
+  :focus-visible {
+    @apply outline outline-2 -outline-offset-1 outline-accentSoft;
+  }
+
+  .lucide {
+    @apply shrink-0;
+  }
+}
+
+@layer components {
+  /* Right-to-left words keep their order and their ellipsis, and still line up at the left. */
+  .users-text {
+    @apply text-left [overflow-wrap:anywhere] [unicode-bidi:plaintext];
+  }
+
+  .field {
+    @apply min-h-10 w-full min-w-0 rounded-md border bg-card px-3 placeholder:text-quiet aria-[invalid=true]:border-danger;
+  }
+}

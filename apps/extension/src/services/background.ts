@@ -1,0 +1,80 @@
+import type { User } from '@cuepin/core'
+import type { Drafts, DraftsState } from '@cuepin/hooks/capture'
+import type { Library, SyncStatus } from '@cuepin/library'
+import type { Account, Session } from '@cuepin/session'
+import { browser } from 'wxt/browser'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import { messages } from '@/messages/messages'
+import type { News } from '@/messages/news'
+import { remoteObject, type RemoteCall } from '@/messages/remote'
+import { network } from './network'
+
+const RECONNECT_MS = 250
+
+/** The background's session and draft, in the shapes that the shared hooks expect. */
+export interface Background {
+  session: Session
+  drafts: Drafts
+}
+
+const send = (call: RemoteCall): Promise<unknown> => messages.sendMessage('call', call)
+
+/** Calls go to the background as messages. Its stores are copied here from the news that it posts. */
+export function connectToBackground(): Background {
+  const session: Session['store'] = createStore(() => ({
+    phase: 'starting',
+    account: null,
+    serverUrl: '',
+    notice: null
+  }))
+  const drafts = createStore<DraftsState>(() => ({ draft: null, notice: null, problem: null }))
+  const syncStatus = createStore<SyncStatus>(() => ({
+    phase: 'idle',
+    problem: null,
+    receivedClips: 0,
+    lastSyncedAt: null
+  }))
+  const changeCount = createStore(() => 0)
+  const library = remoteLibrary(syncStatus, changeCount)
+  const backend = remoteObject<Account['backend']>(send, ['backend'])
+  const accountOf = (user: User): Account => ({ user, library, backend, network })
+
+  listenForNews((news) => {
+    switch (news.type) {
+      case 'session': {
+        const { user, ...state } = news.state
+        return session.setState({ ...state, account: user && accountOf(user) })
+      }
+      case 'sync':
+        return syncStatus.setState(news.state)
+      case 'drafts':
+        return drafts.setState(news.state)
+      case 'libraryChanged':
+        return changeCount.setState((count) => count + 1)
+    }
+  })
+
+  return {
+    session: remoteObject<Session>(send, ['session'], { store: session }),
+    drafts: remoteObject<Drafts>(send, ['drafts'], { store: drafts })
+  }
+}
+
+function remoteLibrary(status: StoreApi<SyncStatus>, changeCount: StoreApi<number>): Library {
+  return remoteObject<Library>(send, ['library'], {
+    subscribe: (listener) => changeCount.subscribe(() => listener('sync')),
+    sync: remoteObject<Library['sync']>(send, ['library', 'sync'], { status }),
+    deviceValues: remoteObject<Library['deviceValues']>(send, ['library', 'deviceValues'], {
+      // A schema cannot travel in a message, so the value is checked on this side.
+      get: async (key, schema) =>
+        schema.safeParse(await messages.sendMessage('getDeviceValue', key)).data ?? null
+    })
+  })
+}
+
+function listenForNews(listener: (news: News) => void): void {
+  const port = browser.runtime.connect()
+  port.onMessage.addListener(listener)
+  // The browser has ended the background. Connecting starts it again.
+  port.onDisconnect.addListener(() => setTimeout(() => listenForNews(listener), RECONNECT_MS))
+}

@@ -1,0 +1,15 @@
+import { InputError } from '@cuepin/core'
+import type { Session } from '@cuepin/session'
+import { browser } from 'wxt/browser'
+
+/** Opens the server's sign-in page in the browser's own window, and trades its code for a token. */
+export async function signIn(session: Session): Promise<void> {
+  const url = await session.beginSignIn(browser.identity.getRedirectURL())
+  const link = await browser.identity
+    .launchWebAuthFlow({ url, interactive: true })
+    .catch(() => null)
+  if (!link) throw new InputError('not-finished', 'Sign-in was not finished. Please try again.')
+
+  const { code = '', state = '' } = Object.fromEntries(new URL(link).searchParams)
+  await session.finishSignIn({ code, state })
+}

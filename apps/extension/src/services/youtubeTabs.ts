@@ -1,0 +1,19 @@
+import { browser, type Browser } from 'wxt/browser'
+import { YOUTUBE_PAGES } from '@/messages/youtubePages'
+import { videoIdIn } from '@/watchPage/youtubePage'
+
+export interface YouTubeTab {
+  id: number
+  isActive: boolean
+  /** Null on a page with no video of its own, such as the home page. */
+  youtubeVideoId: string | null
+}
+
+export async function findYouTubeTabs(filter: Browser.tabs.QueryInfo): Promise<YouTubeTab[]> {
+  const tabs = await browser.tabs.query({ ...filter, url: YOUTUBE_PAGES })
+  return tabs.map(({ id = browser.tabs.TAB_ID_NONE, active, url = '' }) => ({
+    id,
+    isActive: active,
+    youtubeVideoId: videoIdIn(url)
+  }))
+}

@@ -1,0 +1,59 @@
+import { debounce } from 'es-toolkit'
+import { browser } from 'wxt/browser'
+import { findPlayer } from './youtubePage'
+
+const NOTICE_MS = 3500
+
+/** What floats over the page: the capture card, and a line of news. */
+export interface Floating {
+  showCard: () => void
+  focusCard: () => void
+  hideCard: () => void
+  showNotice: (text: string) => void
+}
+
+export function createFloating(): Floating {
+  // In a frame of its own, the card's keys never reach the player, nor its words the page.
+  const card = Object.assign(document.createElement('iframe'), {
+    src: browser.runtime.getURL('/card.html'),
+    title: 'New clip',
+    className: 'cuepin-card',
+    popover: 'manual'
+  })
+  const notice = Object.assign(document.createElement('div'), {
+    role: 'alert',
+    className: 'cuepin-notice',
+    popover: 'manual'
+  })
+  const hideNoticeLater = debounce(() => notice.remove(), NOTICE_MS)
+
+  document.addEventListener('fullscreenchange', () => {
+    if (card.isConnected) raise(card)
+  })
+
+  return {
+    showCard: () => {
+      if (!card.isConnected) raise(card)
+    },
+    focusCard: () => card.focus(),
+    hideCard: () => {
+      if (document.activeElement === card) findPlayer()?.focus({ preventScroll: true })
+      card.remove()
+    },
+    showNotice: (text) => {
+      notice.textContent = text
+      raise(notice)
+      hideNoticeLater()
+    }
+  }
+}
+
+/** Shows a popover above everything. In full screen, only what is inside that element can be used. */
+function raise(popover: HTMLElement): void {
+  const parent = document.fullscreenElement ?? document.body
+  // Unlike `append`, `moveBefore` does not reload a frame.
+  if (popover.isConnected) parent.moveBefore(popover, null)
+  else parent.append(popover)
+  popover.hidePopover()
+  popover.showPopover()
+}
