@@ -7,6 +7,6 @@ export const standInSummarizer: Summarizer = {
   model: 'a stand-in',
   summarize: async (spokenWords, signal) => {
     await setTimeout(1000, null, { signal })
-    return `Stand-in summary, not from an AI model: ${cutAtSentence(spokenWords, 200)}`
+    return `Stand-in summary, not from an AI model:\n${cutAtSentence(spokenWords, 200)}`
   }
 }

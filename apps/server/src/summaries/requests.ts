@@ -1,11 +1,4 @@
-import {
-  ApiError,
-  parseRow,
-  upsertOf,
-  type Change,
-  type FailureCode,
-  type Summary
-} from '@cuepin/core'
+import { ApiError, parseRow, upsertOf, type FailureCode, type Summary } from '@cuepin/core'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { ServiceError } from '../serviceError.ts'
@@ -26,7 +19,7 @@ export type Outcome =
   | ({ status: 'ready' } & Pick<Summary, 'text' | 'model' | 'youtubeVideoId' | 'startMs' | 'endMs'>)
   | { status: 'failed'; errorCode: FailureCode }
 
-export const TIMED_OUT = { status: 'failed', errorCode: 'timed-out' } as const satisfies Outcome
+export const TIMED_OUT: Outcome = { status: 'failed', errorCode: 'timed-out' }
 
 export function openRequest(
   { db, jobs, settings, summarizer }: SummaryParts,
@@ -83,27 +76,12 @@ export function closeRequest(db: Database, job: SummaryJob, outcome: Outcome): P
     const summary = await findOpenRequest(tx, job)
     if (!summary) return
 
-    await writeChanges(tx, job.userId, [closed(summary, outcome)])
+    const closed = { ...summary, ...outcome, updatedAt: stampAfter(summary.updatedAt) }
+    await writeChanges(tx, job.userId, [upsertOf('summaries', parseRow('summaries', closed))])
     if (outcome.status === 'failed' && !FAULTS_OF_THE_CLIP.includes(outcome.errorCode)) {
       await uncountSummary(tx, job.userId, job.requestedAt)
     }
   })
-}
-
-/** A request that a device pushes, as it does after a restore, has no job that would end it. */
-export function closePushedRequests(tx: Database, userId: string, pushed: Change[]): Promise<void> {
-  const changes = pushed
-    .flatMap((change) =>
-      change.table === 'summaries' && change.op === 'upsert' ? change.payload : []
-    )
-    .filter(({ status }) => status === 'requested')
-    .map((summary) => closed(summary, TIMED_OUT))
-  return writeChanges(tx, userId, changes)
-}
-
-function closed(summary: Summary, outcome: Outcome): Change {
-  const row = { ...summary, ...outcome, updatedAt: stampAfter(summary.updatedAt) }
-  return upsertOf('summaries', parseRow('summaries', row))
 }
 
 function stampAfter(previous: number): number {

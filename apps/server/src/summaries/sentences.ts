@@ -1,27 +1,18 @@
-import { firstCharacters, fitsCharacters } from '@cuepin/core'
+import { firstCharacters } from '@cuepin/core'
 
-const GRANULARITIES = ['sentence', 'word', 'grapheme'] as const
-
-function segmentsOf(text: string, granularity: (typeof GRANULARITIES)[number]): string[] {
-  return Array.from(
-    new Intl.Segmenter('en', { granularity }).segment(text),
-    ({ segment }) => segment
-  )
-}
-
-/** Drops the sentence that the text breaks off in, or the word if it has only one sentence. */
-function withoutBrokenEnd(text: string): string {
-  for (const granularity of GRANULARITIES) {
-    const whole = segmentsOf(text, granularity).slice(0, -1).join('')
-    if (whole) return whole
+/** The text before the sentence that holds this place, or before the word if that leaves nothing. */
+function textBefore(text: string, place: number): string {
+  for (const granularity of ['sentence', 'word'] as const) {
+    const start = new Intl.Segmenter('en', { granularity }).segment(text).containing(place)?.index
+    if (start) return text.slice(0, start)
   }
-  return text
+  return text.slice(0, place)
 }
 
 /** As many whole sentences as fit. */
 export function cutAtSentence(text: string, mostCharacters: number): string {
-  if (fitsCharacters(text, mostCharacters)) return text
-  return withoutBrokenEnd(firstCharacters(text, mostCharacters + 1)).trimEnd()
+  const rest = text.slice(firstCharacters(text, mostCharacters).length).trimStart()
+  return textBefore(text, text.length - rest.length).trimEnd()
 }
 
 /** Parts that each end at a sentence where they can, and together are the whole text. */
@@ -30,7 +21,7 @@ export function splitIntoParts(text: string, mostBytes: number): string[] {
   let rest = text
   while (Buffer.byteLength(rest) > mostBytes) {
     const { read: fitting } = new TextEncoder().encodeInto(rest, new Uint8Array(mostBytes))
-    const part = withoutBrokenEnd(rest.slice(0, fitting))
+    const part = textBefore(rest, fitting)
     parts.push(part)
     rest = rest.slice(part.length)
   }

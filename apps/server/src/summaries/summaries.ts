@@ -5,7 +5,7 @@ import { fillCaptions, queueCaptions } from './fillCaptions.ts'
 import { startJobs } from './jobs.ts'
 import { forgetLookUps } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
-import { closePushedRequests, closeRequest, TIMED_OUT } from './requests.ts'
+import { closeRequest, TIMED_OUT } from './requests.ts'
 import { summaryRoutes } from './routes.ts'
 import { summarize } from './summarize.ts'
 
@@ -30,10 +30,7 @@ export async function startSummaries(given: Omit<SummaryParts, 'jobs'>): Promise
 
   return {
     routes: summaryRoutes(parts),
-    afterPush: async (tx, userId, pushed) => {
-      await closePushedRequests(tx, userId, pushed)
-      await queueCaptions(parts, tx, userId, pushed)
-    },
+    afterPush: (tx, userId, pushed) => queueCaptions(parts, tx, userId, pushed),
     forgetUser: async (tx, userId) => {
       await jobs.eraseAllOf(tx, userId)
       await forgetLookUps(tx, userId)

@@ -5,7 +5,7 @@ import type { YouTube } from './youtube.ts'
 const MOST_MATCHES = 5
 
 /** To YouTube's search, "|" means or, and a "-" before a word means without it. */
-const SEARCH_OPERATORS = /["|]|(?<!\S)-+/g
+const SEARCH_OPERATORS = /["|]|(?<![^\s"|])-+/g
 
 /** The results that share most with the video. Among equals, YouTube's order stands. */
 export async function findMatches(youtube: YouTube, video: VideoSearch): Promise<VideoMatch[]> {

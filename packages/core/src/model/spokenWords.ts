@@ -36,3 +36,8 @@ export function awaitsCaptions(words: SpokenWords | null, passage: Passage): boo
   const dependsOnRange = [null, 'no-speech', 'too-long'].includes(words.errorCode)
   return dependsOnRange && !isSamePassage(words, passage)
 }
+
+/** YouTube's transcript is copied with each line's time on a line of its own. */
+export function withoutTranscriptTimes(pasted: string): string {
+  return pasted.replace(/(?:^|\r?\n)\d{1,2}(?::\d\d){1,2}\r?\n/g, ' ').trim()
+}

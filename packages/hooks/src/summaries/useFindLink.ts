@@ -1,5 +1,6 @@
 import {
   describeError,
+  describeFailure,
   fillVideoGaps,
   searchLink,
   sharedFacts,
@@ -40,11 +41,12 @@ export function useCanSearch(): boolean {
 export function useFindLink(video: Video): LinkSearch {
   const { backend, library } = useAccount()
   const isOnline = useIsOnline()
+  const canSearch = useCanSearch()
   const facts = pick(video, ['title', 'channel', 'durationMs'])
   const search = useQuery({
     queryKey: ['videoSearch', facts],
     queryFn: () => backend.videos.search(facts),
-    enabled: isOnline,
+    enabled: isOnline && canSearch,
     staleTime: Infinity
   })
   const matches = search.data ?? []
@@ -52,6 +54,7 @@ export function useFindLink(video: Video): LinkSearch {
   function findNotice(): string | null {
     if (search.isFetching || matches.length > 0) return null
     if (!isOnline) return 'Finding a link needs a connection.'
+    if (!canSearch) return describeFailure('youtube-off')
     return search.error ? describeError(search.error) : 'YouTube found no video like this one.'
   }
 
@@ -59,7 +62,7 @@ export function useFindLink(video: Video): LinkSearch {
     isSearching: search.isFetching,
     matches: matches.map((match) => ({ ...match, likeness: likenessOf(video, match) })),
     notice: findNotice(),
-    retry: search.error && isOnline ? () => void search.refetch() : null,
+    retry: search.error && isOnline && canSearch ? () => void search.refetch() : null,
     youtubeLink: searchLink(video),
     attach: (match) => {
       const linked = fillVideoGaps(video, { ...match, uploadedOn: null })

@@ -4,6 +4,7 @@ import {
   formatRange,
   pastedText,
   quoteClip,
+  withoutTranscriptTimes,
   type FullClip
 } from '@cuepin/core'
 import { useQuery } from '@tanstack/react-query'
@@ -64,7 +65,7 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
     isFetching,
     // The citation names the range that the words are from, even if the clip was trimmed since.
     quote: () => quoteClip({ ...clip, startMs, endMs }),
-    paste: (text) => library.clips.pasteSpokenWords(clip.id, text)
+    paste: (text) => library.clips.pasteSpokenWords(clip.id, withoutTranscriptTimes(text))
   }
 }
 

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest'
+import { createFakeSummarizer } from '../../test/fakeSummarizer.ts'
+import { localYouTube, searchAnswer, VIDEO_ID, videoResult } from '../../test/youtubeAnswers.ts'
+import { readSettings } from '../settings.ts'
+import { checkSetUp } from './checkSetUp.ts'
+import { createSummarizer, createYouTube, summarySettingsSchema } from './settings.ts'
+
+const check = (services) => Array.fromAsync(checkSetUp(services, VIDEO_ID, 30_000))
+
+test('the check says which parts work, and why the others do not', async () => {
+  const { youtube } = await localYouTube({
+    player: { status: 429 },
+    search: searchAnswer(videoResult(VIDEO_ID, 'Entropy', 'Example Lectures'))
+  })
+
+  expect(await check({ summarizer: createFakeSummarizer(), youtube })).toEqual([
+    { part: 'Model', verdict: 'ok', note: expect.stringMatching(/^In short: Water boils/) },
+    { part: 'Captions', verdict: 'FAILED', note: 'YouTube answered with status 429' },
+    { part: 'Upload date', verdict: 'FAILED', note: 'YouTube answered with status 429' },
+    { part: 'Search', verdict: 'ok', note: 'Entropy' }
+  ])
+})
+
+test('with no settings, both services are off', async () => {
+  const settings = readSettings(summarySettingsSchema, {})
+  const findings = await check({
+    summarizer: createSummarizer(settings),
+    youtube: await createYouTube(settings)
+  })
+
+  expect(findings.map(({ verdict }) => verdict)).toEqual(['off', 'off'])
+})
+
+test('a model’s address without its name is refused', () => {
+  const env = { SUMMARY_MODEL_URL: 'http://localhost:11434/v1' }
+  expect(() => readSettings(summarySettingsSchema, env)).toThrow('SUMMARY_MODEL_NAME is not set.')
+})

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto'
+import { UNKNOWN_VIDEO } from '@cuepin/core'
+import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
+import { openLibrary } from '@cuepin/library'
+import { sql } from 'kysely'
+import { onTestFinished, vi } from 'vitest'
+import { createFakeSummarizer } from './fakeSummarizer.ts'
+import { createFakeYouTube } from './fakeYouTube.ts'
+import { startTestServer } from './testServer.ts'
+
+export const waitUntil = (condition) => vi.waitUntil(condition, { timeout: 45_000, interval: 100 })
+
+/** A server with both fakes, and one signed-in device that syncs only when it is told to. */
+export async function setUpSummaries({ env = {}, ...options } = {}) {
+  const summarizer = createFakeSummarizer()
+  const youtube = createFakeYouTube()
+  const server = await startTestServer({
+    env: {
+      YOUTUBE_PAUSE_SECONDS: '0',
+      DATABASE_CONNECTIONS: '4',
+      REQUESTS_PER_MINUTE: '10000',
+      ...env
+    },
+    summarizer,
+    youtube,
+    ...options
+  })
+  onTestFinished(server.close)
+
+  const { backend, token } = await server.signIn()
+  const library = await openLibrary({
+    sqlite: openNodeSqlite(),
+    api: backend.sync,
+    network: { isOnline: () => true, subscribe: () => () => {} },
+    newId: randomUUID
+  })
+
+  async function addClip({ video = {}, ...fields } = {}) {
+    return library.clips.add({
+      video: { ...UNKNOWN_VIDEO, youtubeVideoId: 'Lecture0001', title: 'Entropy', ...video },
+      startMs: 10_000,
+      endMs: 30_000,
+      note: '',
+      boardId: null,
+      source: 'bubble',
+      ...fields
+    })
+  }
+
+  async function synced(id) {
+    await library.sync.run()
+    return library.clips.get(id)
+  }
+
+  async function jobs() {
+    return (await sql`select name, state, data, output from pgboss.job`.execute(server.db)).rows
+  }
+
+  /** Waits until no job of the queue is waiting for its first run, or running. */
+  function workDone(queue) {
+    const isOpen = ({ name, state }) => name === queue && ['created', 'active'].includes(state)
+    return waitUntil(async () => !(await jobs()).some(isOpen))
+  }
+
+  /** The server's reply once the request has ended. */
+  function outcomeOf(id) {
+    return waitUntil(async () => {
+      const reply = await backend.summaries.get(id)
+      return reply.summary.status !== 'requested' && reply
+    })
+  }
+
+  return {
+    server,
+    summarizer,
+    youtube,
+    backend,
+    token,
+    library,
+    addClip,
+    synced,
+    jobs,
+    workDone,
+    outcomeOf,
+    pushClip: async (fields = {}) => (await synced(await addClip(fields))).id,
+    summarize: (id) => backend.summaries.request(id).then(() => outcomeOf(id)),
+    /** Pushes, lets the server fetch what it will, and gives the clip as the device then has it. */
+    captioned: async (id) => {
+      await library.sync.run()
+      await workDone('fillCaptions')
+      return synced(id)
+    }
+  }
+}
