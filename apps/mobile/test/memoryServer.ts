@@ -34,7 +34,9 @@ export function createMemoryServer(overrides = {}) {
     /** The live rows of one table, such as 'clips'. */
     rows: async (table) => {
       const { changes } = await calls.sync.pull({ since: 0 })
-      return changes.flatMap((change) => (change.table === table ? (change.payload ?? []) : []))
+      return changes
+        .filter((change) => change.table === table && change.op === 'upsert')
+        .map(({ payload }) => payload)
     },
 
     connect: ({ onUnauthorized }) =>

@@ -48,8 +48,7 @@ async function start({ phone, server }) {
   const { store } = services.session
   await new Promise((started) => store.subscribe(({ phase }) => phase !== 'starting' && started()))
 
-  return {
-    ...services,
+  const app = {
     services,
     phone,
     server,
@@ -59,6 +58,7 @@ async function start({ phone, server }) {
       return store.getState().account?.library
     }
   }
+  return Object.assign(app, services)
 }
 
 export async function signIn(session) {

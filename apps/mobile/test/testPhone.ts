@@ -1,5 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto'
-import { openNodeSqlite } from '../../../dev/nodeSqlite'
+import { createMemoryDevice } from '../../../dev/memoryDevice'
 import { behindNetwork } from '../../../dev/phone/behindNetwork'
 import { createStandInPhone } from '../../../dev/phone/standInPhone'
 
@@ -7,9 +6,8 @@ import { createStandInPhone } from '../../../dev/phone/standInPhone'
 export function createTestPhone(server) {
   const standIns = createStandInPhone()
   const { network } = standIns
-  const secrets = new Map()
+  const { files: databases, ...device } = createMemoryDevice()
   const flags = new Map()
-  const databases = new Map()
   let copied = ''
 
   return {
@@ -34,26 +32,10 @@ export function createTestPhone(server) {
       removeItem: async (key) => flags.delete(key)
     },
     sessionServices: {
+      ...device,
       network,
       allowsPlainHttp: () => false,
-      connect: (connection) => behindNetwork(server.connect(connection), network),
-      secrets: {
-        get: async (key) => secrets.get(key) ?? null,
-        set: async (key, value) => void secrets.set(key, value),
-        remove: async (key) => void secrets.delete(key)
-      },
-      databases: {
-        open: async (name) => {
-          if (!databases.has(name)) databases.set(name, openNodeSqlite())
-          // Closing a database in memory would erase it, which closing a file does not.
-          return { ...databases.get(name), close: async () => {} }
-        },
-        remove: async (name) => void databases.delete(name)
-      },
-      crypto: {
-        randomUUID,
-        sha256Base64: async (text) => createHash('sha256').update(text).digest('base64')
-      }
+      connect: (connection) => behindNetwork(server.connect(connection), network)
     }
   }
 }

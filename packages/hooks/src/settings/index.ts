@@ -1,2 +1,5 @@
+export * from './questions.ts'
 export * from './secondsSettings.ts'
 export * from './syncWording.ts'
+export * from './useSecondsField.ts'
+export * from './useSignOut.ts'

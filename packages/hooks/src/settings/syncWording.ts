@@ -1,4 +1,4 @@
-import { countOf, type Table } from '@cuepin/core'
+import type { Table } from '@cuepin/core'
 import type { RefusedRow } from '@cuepin/library'
 import { format } from 'date-fns/format'
 import { isToday } from 'date-fns/isToday'
@@ -20,8 +20,4 @@ export function describeLastSync(lastSyncedAt: number | null): string {
   if (lastSyncedAt === null) return 'Not synced yet'
   const day = isToday(lastSyncedAt) ? 'today' : format(lastSyncedAt, 'd MMM yyyy')
   return `Last synced ${day} at ${format(lastSyncedAt, 'HH:mm')}`
-}
-
-export function describeSignOutLoss(unsynced: number): string {
-  return `Signing out removes your library from this device, along with ${countOf(unsynced, 'change')} that the server does not have yet.`
 }

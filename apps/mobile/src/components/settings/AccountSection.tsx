@@ -1,6 +1,6 @@
 import { useAccount } from '@cuepin/hooks'
-import { describeSignOutLoss } from '@cuepin/hooks/settings'
-import { useState, type ReactNode } from 'react'
+import { useSignOut } from '@cuepin/hooks/settings'
+import type { ReactNode } from 'react'
 import { ConfirmDialog, Row, Rows, Section, showError } from '@/components/ui'
 import { useSessionState } from '@/hooks/useSessionState'
 import { useServices } from '@/services/services'
@@ -9,26 +9,22 @@ export function AccountSection(): ReactNode {
   const { session, capture } = useServices()
   const { user, library } = useAccount()
   const { serverUrl } = useSessionState()
-  const [changesAtRisk, setChangesAtRisk] = useState(0)
+  const { signOutOrAsk, question } = useSignOut(session)
 
-  async function signOutOrAsk(): Promise<void> {
-    // A draft that is open on the bubble's card would go with the library.
+  async function signOut(): Promise<void> {
+    // Saved first, so that a draft on the bubble's card is not lost without the question.
     await capture.store.getState().bubble?.drafts.save()
-    const { pending, failed } = await library.sync.unsynced()
-    if (pending + failed > 0) setChangesAtRisk(pending + failed)
-    else await session.signOut()
+    await signOutOrAsk()
   }
 
   return (
     <Section title="Account">
       <Rows>
         <Row icon="user" title={user.email} detail={serverUrl} />
-        <Row icon="log-out" title="Sign out" onPress={() => void signOutOrAsk().catch(showError)} />
+        <Row icon="log-out" title="Sign out" onPress={() => void signOut().catch(showError)} />
       </Rows>
       <ConfirmDialog
-        isOpen={changesAtRisk > 0}
-        title="Sign out before syncing?"
-        message={describeSignOutLoss(changesAtRisk)}
+        {...question}
         actions={[
           {
             label: 'Sign out anyway',
@@ -36,8 +32,6 @@ export function AccountSection(): ReactNode {
             onPress: () => void session.signOut().catch(showError)
           }
         ]}
-        cancelLabel="Stay signed in"
-        onCancel={() => setChangesAtRisk(0)}
       />
     </Section>
   )

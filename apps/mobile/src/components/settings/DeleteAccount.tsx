@@ -1,3 +1,4 @@
+import { DELETE_ACCOUNT } from '@cuepin/hooks/settings'
 import { useState, type ReactNode } from 'react'
 import { Pressable } from 'react-native'
 import { ConfirmDialog, Icon, showError, Text } from '@/components/ui'
@@ -26,8 +27,7 @@ export function DeleteAccount(): ReactNode {
       </Pressable>
       <ConfirmDialog
         isOpen={isAsking}
-        title="Delete your account?"
-        message="Every clip, board, note and summary is erased from the server and from all your devices. This cannot be undone."
+        {...DELETE_ACCOUNT}
         actions={[{ label: 'Delete everything', variant: 'danger', onPress: deleteAccount }]}
         onCancel={() => setAsking(false)}
       />

@@ -1,5 +1,5 @@
 import { useAccount } from '@cuepin/hooks'
-import { describeRefusedRow } from '@cuepin/hooks/settings'
+import { describeRefusedRow, DISCARD_CHANGE } from '@cuepin/hooks/settings'
 import type { RefusedRow } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -32,8 +32,7 @@ export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
       </View>
       <ConfirmDialog
         isOpen={isAsking}
-        title="Discard this change?"
-        message="The server’s version takes its place. If the server has none, it is deleted."
+        {...DISCARD_CHANGE}
         actions={[{ label: 'Discard change', variant: 'danger', onPress: discard }]}
         onCancel={() => setAsking(false)}
       />

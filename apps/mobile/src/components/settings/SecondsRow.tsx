@@ -1,7 +1,4 @@
-import { describeError, parseTime } from '@cuepin/core'
-import { useAccount } from '@cuepin/hooks'
-import type { SecondsSetting } from '@cuepin/hooks/settings'
-import { useMutation } from '@tanstack/react-query'
+import { useSecondsField, type SecondsSetting } from '@cuepin/hooks/settings'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Chip, Row, Sheet, TextField, type IconName } from '@/components/ui'
@@ -41,13 +38,8 @@ function SecondsForm({
   seconds,
   onSaved
 }: SecondsProps & { onSaved: () => void }): ReactNode {
-  const { field, limits, presets } = setting
-  const { library } = useAccount()
-  const [typed, setTyped] = useState(String(seconds))
-  const { mutate: save, error } = useMutation({
-    mutationFn: (time: string) => library.settings.edit({ [field]: parseTime(time) / 1000 }),
-    onSuccess: onSaved
-  })
+  const { limits, presets } = setting
+  const { typed, setTyped, error, save } = useSecondsField(setting, seconds, onSaved)
 
   return (
     <>
@@ -67,7 +59,7 @@ function SecondsForm({
         inputMode="numeric"
         selectTextOnFocus
         value={typed}
-        error={error && describeError(error)}
+        error={error}
         onChangeText={setTyped}
         onSubmitEditing={() => save(typed)}
       />

@@ -1,0 +1,103 @@
+import { ApiError } from '@cuepin/core'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { addBoard } from '@test/clips'
+import { openApp } from '@test/openApp'
+
+const route = '/settings'
+const button = (name) => screen.findByRole('button', { name })
+
+async function addClipOffline() {
+  const app = await openApp({
+    route: '/add-clip',
+    seed: (_, { network }) => network.setOnline(false)
+  })
+  await app.user.paste(await screen.findByLabelText('Video link'), 'https://youtu.be/Sample00001')
+  await app.user.paste(await screen.findByLabelText('Title'), 'Entropy')
+  await app.user.press(await button('Save'))
+  await screen.findByRole('heading', { name: 'Library' })
+  return app
+}
+
+/** The server refuses the board once, and would take it a second time. */
+function openWithRefusedBoard() {
+  return openApp({
+    route,
+    seed: async (library, { server }) => {
+      const reply = await server.sync.push({ changes: [] })
+      const results = [{ outcome: 'refused', reason: 'The library is full' }]
+      jest.spyOn(server.sync, 'push').mockResolvedValueOnce({ ...reply, results })
+      await addBoard(library, 'Thesis')
+      await library.sync.run()
+    }
+  })
+}
+
+test('shows a clip made offline as pending', async () => {
+  const { server } = await addClipOffline()
+
+  expect(await screen.findByText('Pending')).toBeVisible()
+  expect(await server.rows('clips')).toEqual([])
+})
+
+test('syncs a pending clip as soon as the network returns', async () => {
+  const { network, server } = await addClipOffline()
+  await screen.findByText('Pending')
+
+  await act(() => network.setOnline(true))
+
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull())
+  expect(await server.rows('clips')).toHaveLength(1)
+})
+
+test('shows the time of the last sync', async () => {
+  await openApp({ route })
+
+  expect(await button(/Up to date.*Last synced today at \d\d:\d\d/)).toBeVisible()
+})
+
+test('says why sync is failing', async () => {
+  const pull = () => Promise.reject(new ApiError(503, 'unavailable', 'The server is busy.'))
+
+  await openApp({ route, backend: { sync: { pull } } })
+
+  expect(await screen.findByText('The server is busy.')).toBeVisible()
+})
+
+test('offers a retry row once a change has run out of attempts', async () => {
+  const { library, server, user } = await openApp({ route })
+  const push = jest.spyOn(server.sync, 'push').mockRejectedValue(new ApiError(503, 'busy', 'Busy'))
+  await act(() => addBoard(library, 'Thesis'))
+  await act(() => jest.advanceTimersByTimeAsync(60 * 60_000))
+  push.mockRestore()
+
+  await user.press(await button(/Retry 1 change/))
+
+  expect(await button(/Up to date/)).toBeVisible()
+  expect(await server.rows('boards')).toHaveLength(1)
+})
+
+test('shows a refused change with its reason', async () => {
+  await openWithRefusedBoard()
+
+  expect(await screen.findByText('Board: Thesis')).toBeVisible()
+  expect(screen.getByText('The library is full')).toBeVisible()
+})
+
+test('sends a refused change again on Retry', async () => {
+  const { server, user } = await openWithRefusedBoard()
+
+  await user.press(await button('Retry'))
+
+  expect(await button(/Up to date/)).toBeVisible()
+  expect(await server.rows('boards')).toMatchObject([{ name: 'Thesis' }])
+})
+
+test('gives up a refused change on Discard', async () => {
+  const { library, user } = await openWithRefusedBoard()
+
+  await user.press(await button('Discard'))
+  await user.press(await button('Discard change'))
+
+  expect(await button(/Up to date/)).toBeVisible()
+  expect(await library.boards.list()).toEqual([])
+})

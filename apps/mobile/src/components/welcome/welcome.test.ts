@@ -1,0 +1,115 @@
+import { ApiError } from '@cuepin/core'
+import { act, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
+import { openApp, restartApp } from '@test/openApp'
+
+const SIGN_IN = 'Sign in / Create account'
+const button = (name) => screen.findByRole('button', { name })
+const heading = (name) => screen.findByRole('heading', { name })
+
+/** Opens the sign-in page, and gives the link that the page would return through. */
+async function visitSignInPage({ browser, user }, label = SIGN_IN) {
+  await user.press(await button(label))
+  const [page] = browser.openSignIn.mock.lastCall
+  return `/sign-in-return?code=code&state=${new URL(page).searchParams.get('state')}`
+}
+
+const follow = (link) => act(() => router.navigate(link))
+
+async function chooseServer(user, address) {
+  await user.press(await button('Change server'))
+  await user.paste(screen.getByLabelText('Server address'), address)
+  await user.press(await button('Use this server'))
+}
+
+test('leads a first sign-in to Setup', async () => {
+  const app = await openApp({ signedIn: false, flags: { setupDone: false } })
+
+  await follow(await visitSignInPage(app))
+
+  expect(await heading('Set up capture')).toBeVisible()
+})
+
+test('leads a later sign-in to the Library, with nothing to go back to', async () => {
+  const app = await openApp({ signedIn: false })
+
+  await follow(await visitSignInPage(app))
+
+  expect(await heading('Library')).toBeVisible()
+  expect(router.canGoBack()).toBe(false)
+})
+
+test('finishes a sign-in whose link has to start the app again', async () => {
+  const app = await openApp({ signedIn: false })
+
+  await restartApp(app, await visitSignInPage(app))
+
+  expect(await heading('Library')).toBeVisible()
+})
+
+test('exchanges a code once when its link arrives twice', async () => {
+  const app = await openApp({ signedIn: false })
+  const exchange = jest.spyOn(app.server.auth, 'exchange')
+  const link = await visitSignInPage(app)
+
+  await follow(link)
+  await follow(link)
+
+  expect(await heading('Library')).toBeVisible()
+  expect(exchange).toHaveBeenCalledTimes(1)
+})
+
+test('signs in on Retry after the server could not be reached', async () => {
+  const app = await openApp({ signedIn: false })
+  app.network.setOnline(false)
+  await app.user.press(await button(SIGN_IN))
+  await screen.findByText(/The server cannot be reached/)
+  app.network.setOnline(true)
+
+  await follow(await visitSignInPage(app, 'Retry'))
+
+  expect(await heading('Library')).toBeVisible()
+})
+
+test('signs in on Retry after a code was refused', async () => {
+  const app = await openApp({ signedIn: false })
+  const expired = new ApiError(400, 'expired', 'That sign-in has expired.')
+  jest.spyOn(app.server.auth, 'exchange').mockRejectedValueOnce(expired)
+  await follow(await visitSignInPage(app))
+  await screen.findByText(expired.message)
+
+  await follow(await visitSignInPage(app, 'Retry'))
+
+  expect(await heading('Library')).toBeVisible()
+})
+
+test('refuses a sign-in link that this phone did not ask for', async () => {
+  await openApp({ signedIn: false, route: '/sign-in-return?code=code&state=other' })
+
+  expect(await screen.findByText(/was not started here/)).toBeVisible()
+})
+
+test('remembers the chosen server', async () => {
+  const app = await openApp({ signedIn: false })
+  await chooseServer(app.user, ' Clips.Example.com/ ')
+
+  await restartApp(app)
+
+  expect(await screen.findByText('Server: clips.example.com')).toBeVisible()
+})
+
+test('says why a plain HTTP address is refused', async () => {
+  const { user } = await openApp({ signedIn: false })
+
+  await chooseServer(user, 'http://clips.example.com')
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/must start with https/)
+})
+
+test('asks for a server when the build names none', async () => {
+  const { user } = await openApp({ signedIn: false, services: { build: { serverUrl: '' } } })
+
+  await user.press(await button(SIGN_IN))
+
+  expect(await heading('Choose a server')).toBeVisible()
+})

@@ -1,0 +1,10 @@
+export const DELETE_ACCOUNT = {
+  title: 'Delete your account?',
+  message:
+    'Every clip, board, note and summary is erased from the server and from all your devices. This cannot be undone.'
+}
+
+export const DISCARD_CHANGE = {
+  title: 'Discard this change?',
+  message: 'The server’s version takes its place. If the server has none, it is deleted.'
+}
