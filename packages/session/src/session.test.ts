@@ -8,7 +8,7 @@ import { createSession } from './session.ts'
 
 const user = { id: crypto.randomUUID(), email: 'viewer@example.org', createdAt: 1 }
 const noAnswer = new ApiError(null, 'unreachable', 'No answer')
-let device, server, connect
+let device, server, connect, running
 
 beforeEach(() => {
   device = createMemoryDevice()
@@ -25,6 +25,7 @@ beforeEach(() => {
 })
 
 async function launch() {
+  await running?.store.getState().account?.library.close()
   const network = createSwitchableNetwork()
   const session = createSession({
     ...device,
@@ -33,6 +34,7 @@ async function launch() {
     defaultServerUrl: 'https://example.org',
     allowsPlainHttp: () => false
   })
+  running = session
   await session.start()
   return { ...session, network, phase: () => session.store.getState().phase }
 }
