@@ -1,10 +1,21 @@
 import type { Change, HeldRow, Row, RowKey, Table } from '@cuepin/core'
-import { sql } from 'kysely'
+import { sql, type RawBuilder } from 'kysely'
 import type { Database } from '../database/database.ts'
 
 /** A row of `library_rows` in the shape in which it travels. */
 export const AS_CHANGE = sql<Change>`
   json_build_object('table', table_name, 'rowId', id, 'op', op, 'payload', payload)`
+
+/**
+ * Selects the user's rows with these ids. `offset 0` makes it one look-up for each, where
+ * `id = any(…)` lets the planner read the whole of a library that it takes to be small.
+ */
+export function selectByIds(userId: string, ids: string[]): RawBuilder<unknown> {
+  return sql`
+    select found.* from unnest(${[...new Set(ids)]}::uuid[]) as wanted, lateral (
+      select * from library_rows where user_id = ${userId} and id = wanted offset 0
+    ) as found`
+}
 
 /** The server's version of a row, which may be a tombstone. */
 export async function findChange(
@@ -28,8 +39,8 @@ export async function readRows<T extends Table>(
   ids: string[]
 ): Promise<Row<T>[]> {
   const { rows } = await sql<{ payload: Row<T> }>`
-    select payload from library_rows
-    where user_id = ${userId} and id = any(${ids}) and table_name = ${table} and op = 'upsert'
+    select payload from (${selectByIds(userId, ids)}) as found
+    where table_name = ${table} and op = 'upsert'
   `.execute(db)
   return rows.map(({ payload }) => payload)
 }

@@ -13,22 +13,26 @@ export async function pull(
   userId: string,
   { since, until = Number.MAX_SAFE_INTEGER }: PullRequest
 ): Promise<Buffer> {
-  const wanted = sql`library_rows where user_id = ${userId} and stamp <= ${until}`
+  const { changesPerPull, pullBytes } = SYNC_LIMITS
+  // The limit is a subquery, which makes the planner favour a quick start. It then walks the index
+  // and never sorts the rest of the library, however small its statistics say that is.
   const { rows } = await sql<{ reply: string }>`
     with candidates as (
-      select *, sum(bytes) over (order by stamp) - bytes as bytes_before
-      from ${wanted} and stamp > ${since}
-      order by stamp limit ${SYNC_LIMITS.changesPerPull}
+      select *, row_number() over so_far as place, sum(bytes) over so_far - bytes as bytes_before
+      from library_rows
+      where user_id = ${userId} and stamp > 0 and stamp > ${since} and stamp <= ${until}
+      window so_far as (order by stamp rows unbounded preceding)
+      order by stamp limit (select ${changesPerPull} + 1)
     ), page as (
       select json_agg(${AS_CHANGE}) as changes, max(stamp) as last_stamp
-      from candidates where bytes_before < ${SYNC_LIMITS.pullBytes}
+      from candidates where place <= ${changesPerPull} and bytes_before < ${pullBytes}
     )
     select json_build_object(
       'epoch', epoch,
       'serverTime', ${Date.now()}::bigint,
       'changes', coalesce(changes, '[]'),
       'since', coalesce(last_stamp, ${since}),
-      'hasMore', coalesce(last_stamp < (select max(stamp) from ${wanted}), false)
+      'hasMore', exists (select from candidates where stamp > last_stamp)
     )::text as reply
     from page, sync_epoch
   `.execute(db)

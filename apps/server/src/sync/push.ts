@@ -14,7 +14,7 @@ import type { Database } from '../database/database.ts'
 import type { Tables } from '../database/tables.ts'
 import { eraseEarlierNotes, keepEarlierNotes } from './earlierNotes.ts'
 import { readEpoch } from './epoch.ts'
-import { AS_CHANGE, storeRows } from './libraryRows.ts'
+import { AS_CHANGE, selectByIds, storeRows } from './libraryRows.ts'
 
 /** Hears of the rows that a push changed, inside its transaction and under the user's lock. */
 export type AfterPush = (tx: Transaction<Tables>, userId: string, stored: Change[]) => Promise<void>
@@ -49,18 +49,26 @@ export function push(
 
 async function heldRowsFor(tx: Database, userId: string, changes: Change[]): Promise<HeldRow[]> {
   const ids = changes.map(({ rowId }) => rowId)
-  const hasBoard = changes.some(({ table }) => table === 'boards')
+  if (changes.some(({ table }) => table === 'boards')) ids.push(...(await boardIdsOf(tx, userId)))
+
   // Past the limit a row comes as null, so a small push cannot make the server read without end.
   const { rows } = await sql<{ change: Change | null; pulled_back: HeldRow['pulledBack'] | null }>`
     select pulled_back,
       case when sum(bytes) over () <= ${SYNC_LIMITS.mergeBytes} then ${AS_CHANGE} end as change
-    from library_rows
-    where user_id = ${userId}
-      and (id = any(${ids}) or ${hasBoard} and table_name = 'boards' and op = 'upsert')
+    from (${selectByIds(userId, ids)}) as held
   `.execute(tx)
 
   return rows.map(({ change, pulled_back }) => {
     if (!change) throw new ApiError(413, 'too-large', 'That is too much to change in one request.')
     return { change, pulledBack: pulled_back ?? undefined }
   })
+}
+
+async function boardIdsOf(tx: Database, userId: string): Promise<string[]> {
+  const boards = await tx
+    .selectFrom('library_rows')
+    .select('id')
+    .where((eb) => eb.and({ user_id: userId, table_name: 'boards', op: 'upsert' }))
+    .execute()
+  return boards.map(({ id }) => id)
 }

@@ -1,5 +1,6 @@
+import { mapValues, sumBy } from 'es-toolkit'
 import type { Board } from '../model/board.ts'
-import { keyOf, type Change, type RowKey } from './change.ts'
+import { rowSchemas, TABLES, type Change, type RowKey, type Table } from './change.ts'
 import type { HeldRow } from './pullBack.ts'
 
 /** The rows that a push bears on, as they stand while it is merged. */
@@ -13,24 +14,34 @@ export interface Draft {
 }
 
 export function createDraft(held: HeldRow[]): Draft {
-  const original = new Map(held.map((row) => [keyOf(row.change), row]))
-  const rows = new Map(original)
+  const original = byTableAndId(held)
+  const rows = byTableAndId(held)
 
   return {
-    get: (key) => rows.get(keyOf(key)),
-    put: (change, pulledBack = rows.get(keyOf(change))?.pulledBack) => {
-      // Moved to the end, so that rows are named and stored in the order in which they were sent.
-      rows.delete(keyOf(change))
-      rows.set(keyOf(change), { change, pulledBack })
+    get: ({ table, rowId }) => rows[table].get(rowId),
+    put: (change, pulledBack = rows[change.table].get(change.rowId)?.pulledBack) => {
+      // Moved to the end, so that boards are named in the order in which they were sent.
+      rows[change.table].delete(change.rowId)
+      rows[change.table].set(change.rowId, { change, pulledBack })
     },
     boards: () =>
-      [...rows.values()].flatMap(({ change }) =>
+      [...rows.boards.values()].flatMap(({ change }) =>
         change.table === 'boards' && change.op === 'upsert' ? change.payload : []
       ),
-    addedCount: () => rows.size - original.size,
+    addedCount: () => sumBy(TABLES, (table) => rows[table].size - original[table].size),
     changed: () =>
-      [...rows].filter(([key, row]) => !isSameRow(original.get(key), row)).map(([, row]) => row)
+      TABLES.flatMap((table) =>
+        [...rows[table].values()].filter(
+          (row) => !isSameRow(original[table].get(row.change.rowId), row)
+        )
+      )
   }
+}
+
+function byTableAndId(held: HeldRow[]): Record<Table, Map<string, HeldRow>> {
+  const rows = mapValues(rowSchemas, () => new Map<string, HeldRow>())
+  for (const row of held) rows[row.change.table].set(row.change.rowId, row)
+  return rows
 }
 
 function isSameRow(before: HeldRow | undefined, after: HeldRow): boolean {

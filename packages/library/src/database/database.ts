@@ -11,6 +11,16 @@ export interface Sqlite {
   close: () => Promise<void>
 }
 
+/**
+ * For a connection to a file. Ids are random, so one page of sync touches pages all over the
+ * indexes: a larger cache and rarer checkpoints keep those from being written several times.
+ */
+export const FILE_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA temp_store = MEMORY`
+
 export type Work<Result> = (sqlite: Sqlite) => Promise<Result>
 
 export interface Database {

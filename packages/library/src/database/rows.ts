@@ -1,5 +1,9 @@
 import { rowSchemas, type Row, type Table, type Tombstone } from '@cuepin/core'
+import { chunk } from 'es-toolkit'
 import { LIST, type Sqlite, type SqlValue } from './database.ts'
+
+/** SQLite takes 32,766 parameters in one statement. */
+const ROWS_PER_STATEMENT = 1000
 
 /** The tables whose rows a person deletes. Such a row stays, hidden, until its deletion syncs. */
 export function hasSoftDeletes(table: Table): boolean {
@@ -47,17 +51,31 @@ export async function findRow<T extends Table>(
   return row ?? null
 }
 
-/** One statement for all rows, since every call to the phone's SQLite crosses a thread. */
+/** Many rows to a statement, since every call to the phone's SQLite crosses a thread. */
 export async function upsertRows(sqlite: Sqlite, table: Table, rows: Row[]): Promise<void> {
   const columns = columnsOf(table)
+  const placeholders = `(${columns.map(() => '?').join()})`
   const updates = columns.map((column) => `${column} = excluded.${column}`)
   if (hasSoftDeletes(table)) updates.push('deletedAt = NULL')
-  await sqlite.query(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-    [JSON.stringify(rows)]
-  )
+
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
+    await sqlite.query(
+      `INSERT INTO ${table} (${columns.join()}) VALUES ${some.map(() => placeholders).join()}
+       ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+      valuesOf(some, columns)
+    )
+  }
+}
+
+function valuesOf(rows: Record<string, SqlValue | boolean>[], columns: string[]): SqlValue[] {
+  const values: SqlValue[] = []
+  for (const row of rows) {
+    for (const column of columns) {
+      const value = row[column] ?? null
+      values.push(typeof value === 'boolean' ? Number(value) : value)
+    }
+  }
+  return values
 }
 
 export async function deleteRows(

@@ -16,7 +16,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       pulled_back json,
       primary key (user_id, id, table_name)
     );
-    create unique index on library_rows (user_id, stamp);
+    -- Every stamp is above 0. Saying so keeps the planner from using this index to look up an id,
+    -- which it would for a user whose library has grown since the statistics were taken.
+    create unique index on library_rows (user_id, stamp) where stamp > 0;
     create index on library_rows (user_id) where table_name = 'boards' and op = 'upsert';
 
     create table earlier_notes (
