@@ -22,12 +22,12 @@ import {
 import type { SummaryParts } from './parts.ts'
 
 /** A failure that says nothing about the video, so that asking again later may work. */
-export function mayPass(code: string | null | undefined): boolean {
+export function isTemporary(code: string | null | undefined): boolean {
   return code === 'youtube-blocked' || code === 'youtube-failed'
 }
 
 export function needsCaptions({ words, ...passage }: LinkedClip): boolean {
-  return awaitsCaptions(words, passage) || (!pastedText(words) && mayPass(words?.errorCode))
+  return awaitsCaptions(words, passage) || (!pastedText(words) && isTemporary(words?.errorCode))
 }
 
 export function wordsOf(
@@ -53,7 +53,7 @@ export async function captionVideo(
 
   const outcome = await youtube.captions(youtubeVideoId).catch((err: unknown) => {
     if (!(err instanceof ServiceError)) throw err
-    if (mayPass(err.code)) log.warn({ err, detail: err.detail }, 'YouTube gave no captions')
+    if (isTemporary(err.code)) log.warn({ err, detail: err.detail }, 'YouTube gave no captions')
     return err
   })
   const hasFailed = outcome instanceof ServiceError

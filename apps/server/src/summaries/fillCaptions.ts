@@ -3,14 +3,14 @@ import { minBy, union } from 'es-toolkit'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { ServiceError } from '../serviceError.ts'
-import { captionVideo, mayPass, needsCaptions } from './captionVideo.ts'
+import { captionVideo, isTemporary, needsCaptions } from './captionVideo.ts'
 import { clipIdsOfVideos, linkedClipBatches } from './linkedClips.ts'
 import type { SummaryParts } from './parts.ts'
 
 // The server reads a user's changes as a device does, from a cursor, and looks for clips that lack
 // their words. So a push only has to say "look", and a look costs no more than what has changed.
 
-const CHANGES_PER_PAGE = 500
+const CHANGES_PER_PAGE = 200
 
 interface ChangedRow {
   id: string
@@ -19,7 +19,7 @@ interface ChangedRow {
 }
 
 export async function queueCaptions(
-  { jobs, youtube }: SummaryParts,
+  parts: SummaryParts,
   tx: Database,
   userId: string,
   pushed: Change[]
@@ -27,22 +27,24 @@ export async function queueCaptions(
   const mayNeedCaptions = pushed.some(
     ({ op, table }) => op === 'upsert' && ['clips', 'videos', 'spokenWords'].includes(table)
   )
-  if (youtube && mayNeedCaptions) await jobs.add(tx, 'fillCaptions', { userId })
+  if (parts.youtube && mayNeedCaptions) await queueLook(parts, tx, userId)
 }
 
-/** One video to a job, with a pause before the next, so that no user crowds out the others. */
+/** Fetches one video and queues the next look, so that no user crowds out the others. */
 export async function fillCaptions(parts: SummaryParts, userId: string): Promise<void> {
-  const { db, jobs, settings } = parts
-  const youtubeVideoId = await nextVideo(db, userId)
+  const youtubeVideoId = await nextVideo(parts.db, userId)
   if (!youtubeVideoId) return
 
   await captionVideo(parts, userId, youtubeVideoId).catch((error: unknown) => {
     // A job that throws is tried again, after longer and longer waits.
-    if (!(error instanceof ServiceError) || mayPass(error.code)) throw error
+    if (!(error instanceof ServiceError) || isTemporary(error.code)) throw error
   })
-  await withUserLock(db, userId, (tx) =>
-    jobs.add(tx, 'fillCaptions', { userId }, settings.YOUTUBE_PAUSE_SECONDS)
-  )
+  await withUserLock(parts.db, userId, (tx) => queueLook(parts, tx, userId))
+}
+
+/** The pause sets the user's pace, however often they push. */
+function queueLook({ jobs, settings }: SummaryParts, tx: Database, userId: string): Promise<void> {
+  return jobs.add(tx, 'fillCaptions', { userId }, settings.YOUTUBE_PAUSE_SECONDS)
 }
 
 async function nextVideo(db: Database, userId: string): Promise<string | undefined> {

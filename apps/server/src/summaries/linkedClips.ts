@@ -1,7 +1,8 @@
 import type { SpokenWords, TimeRange, Video } from '@cuepin/core'
-import { chunk } from 'es-toolkit'
+import { chunk, keyBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
+import { readRows } from '../sync/libraryRows.ts'
 
 const CLIPS_PER_BATCH = 200
 
@@ -19,20 +20,22 @@ export async function readLinkedClips(
   userId: string,
   ids: string[]
 ): Promise<LinkedClip[]> {
-  const { rows } = await sql<LinkedClip>`
-    select clip.id, clip.payload -> 'startMs' as "startMs", clip.payload -> 'endMs' as "endMs",
-      video.payload ->> 'youtubeVideoId' as "youtubeVideoId",
-      case when words.op = 'upsert' then words.payload end as words,
-      coalesce(words.stamp, 0) as "wordsStamp"
-    from library_rows as clip
-    join library_rows as video on (video.user_id, video.id, video.table_name)
-      = (clip.user_id, (clip.payload ->> 'videoId')::uuid, 'videos')
-    left join library_rows as words on (words.user_id, words.id, words.table_name)
-      = (clip.user_id, clip.id, 'spokenWords')
-    where clip.user_id = ${userId} and clip.id = any(${ids}) and clip.table_name = 'clips'
-      and video.payload ->> 'youtubeVideoId' is not null
+  // Not a join: until it has statistics on a newly imported library, PostgreSQL plans that as one
+  // scan of the library for each clip.
+  const clips = await readRows(db, userId, 'clips', ids)
+  const videoIds = clips.map(({ videoId }) => videoId)
+  const videos = keyBy(await readRows(db, userId, 'videos', videoIds), ({ id }) => id)
+  const { rows } = await sql<{ id: string; words: SpokenWords; wordsStamp: number }>`
+    select id, payload as words, stamp as "wordsStamp" from library_rows
+    where user_id = ${userId} and id = any(${ids}) and table_name = 'spokenWords' and op = 'upsert'
   `.execute(db)
-  return rows
+  const stored = keyBy(rows, ({ id }) => id)
+
+  return clips.flatMap(({ id, videoId, startMs, endMs }) => {
+    const youtubeVideoId = videos[videoId]?.youtubeVideoId
+    if (!youtubeVideoId) return []
+    return { id, youtubeVideoId, startMs, endMs, words: null, wordsStamp: 0, ...stored[id] }
+  })
 }
 
 /** The same in batches, for when there may be too many words to hold at once. */
