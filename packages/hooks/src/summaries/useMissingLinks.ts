@@ -11,8 +11,6 @@ export interface MissingLinks {
   label: string | null
   /** The video to ask about. Linking or skipping it brings the next, until there is none. */
   current: UnlinkedVideo | undefined
-  /** How many come after the current one. */
-  followingCount: number
   skip: () => void
 }
 
@@ -20,7 +18,7 @@ export interface MissingLinks {
 export function useMissingLinks(): MissingLinks {
   const { data: videos = [], isLoading, error, refetch } = useVideosWithoutLink()
   const [skippedIds, setSkippedIds] = useState<string[]>([])
-  const [current, ...following] = videos.filter(({ id }) => !skippedIds.includes(id))
+  const current = videos.find(({ id }) => !skippedIds.includes(id))
   const needing = countOf(videos.length, 'video needs', 'videos need')
 
   return {
@@ -29,7 +27,6 @@ export function useMissingLinks(): MissingLinks {
     retry: () => void refetch(),
     label: videos.length > 0 ? `${needing} a link` : null,
     current,
-    followingCount: following.length,
     skip: () => {
       if (current) setSkippedIds([...skippedIds, current.id])
     }

@@ -19,7 +19,6 @@ const SLOWEST_POLL_MS = 30_000
 export interface SpokenWordsView {
   /** Blank when there are none. */
   text: string
-  isPasted: boolean
   /** Where the text came from and which range it covers. */
   byline: string | null
   /** Why there are no words, or none yet for the clip's current range. */
@@ -43,23 +42,24 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
   // Captions of the video that the clip was linked to before are not shown at all.
   const words =
     isPasted || spokenWords?.youtubeVideoId === video.youtubeVideoId ? spokenWords : null
+  const { startMs, endMs } = words ?? clip
+  const isTrimmedSince = startMs !== clip.startMs || endMs !== clip.endMs
+
   const isAwaited = video.youtubeVideoId !== null && awaitsCaptions(words, { ...video, ...clip })
   const isFetching = isAwaited && features.youtube && canSync
   useSyncWhile(isFetching, [clip.id, clip.updatedAt])
 
   function findNotice(): string | null {
-    if (isPasted) return null
+    if (isPasted) return isTrimmedSince ? 'The clip’s times have changed since.' : null
     if (!video.youtubeVideoId) return 'Add the link to get the captions, or paste the words.'
     if (!isAwaited) return words?.errorCode ? describeFailure(words.errorCode) : null
     if (!features.youtube) return describeFailure('youtube-off')
     return canSync ? 'Getting the captions…' : 'The captions come once this clip can sync.'
   }
 
-  const { startMs, endMs } = words ?? clip
   const origin = isPasted ? 'Pasted by you for' : 'From the captions of'
   return {
     text: words?.text ?? '',
-    isPasted,
     byline: words?.text ? `${origin} ${formatRange(words)}` : null,
     notice: findNotice(),
     isFetching,

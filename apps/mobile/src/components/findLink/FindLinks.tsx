@@ -38,7 +38,7 @@ function Step({ isLoading, error, retry, label, current }: MissingLinks): ReactN
         title={label ? 'That was the last one' : 'All linked'}
         message={
           label
-            ? 'The videos you skipped can be linked any time.'
+            ? 'You can link the skipped videos later.'
             : 'Every clip can now be played and cited.'
         }
         action={{ label: 'Back to Library', onPress: goBack }}
@@ -48,7 +48,7 @@ function Step({ isLoading, error, retry, label, current }: MissingLinks): ReactN
 
   return (
     <ScrollingForm key={current.id}>
-      <Section title={`You have ${countOf(current.clipCount, 'clip')} of`}>
+      <Section title={`Video with ${countOf(current.clipCount, 'clip')}`}>
         <WantedVideo video={current} />
       </Section>
       <Section title="Which video is it?">

@@ -28,7 +28,7 @@ export function LinkMatches({ video }: { video: Video }): ReactNode {
           action={retry ? { label: 'Retry', onPress: retry } : undefined}
         />
       )}
-      {matches.length > 0 && <Text tone="quiet">Tap the match to link every clip of it.</Text>}
+      {matches.length > 0 && <Text tone="quiet">Tap a match to link all clips of this video.</Text>}
       {matches.map((match) => (
         <MatchRow
           key={match.youtubeVideoId}

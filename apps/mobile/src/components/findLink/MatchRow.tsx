@@ -24,9 +24,8 @@ export function MatchRow({ match, onChoose, onWatch }: MatchRowProps): ReactNode
             className="w-24"
           />
           <View className="flex-1 gap-0.5">
-            <Text variant="label" numberOfLines={3}>
-              {match.title}
-            </Text>
+            {/* In full, since two parts of a series may differ only in their last word. */}
+            <Text variant="label">{match.title}</Text>
             <Text variant="meta" tone="quiet" numberOfLines={1}>
               {match.channel}
             </Text>

@@ -25,6 +25,7 @@ export function PasteWordsButton({ savedText, onSave }: PasteWordsButtonProps): 
         label={savedText ? 'Edit words' : 'Paste words'}
         icon={savedText ? 'edit-2' : 'clipboard'}
         variant="secondary"
+        className="grow"
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Spoken words" isOpen={isOpen} onClose={() => setIsOpen(false)}>

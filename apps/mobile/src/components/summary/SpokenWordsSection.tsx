@@ -42,7 +42,13 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
         )}
         <View className="flex-row flex-wrap gap-2">
           {words.text !== '' && (
-            <Button label="Copy quote" icon="copy" variant="secondary" onPress={copyQuote} />
+            <Button
+              label="Copy quote"
+              icon="copy"
+              variant="secondary"
+              className="grow"
+              onPress={copyQuote}
+            />
           )}
           <PasteWordsButton savedText={words.text} onSave={words.paste} />
         </View>

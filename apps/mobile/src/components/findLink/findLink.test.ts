@@ -1,0 +1,100 @@
+import { ApiError } from '@cuepin/core'
+import { addClip } from '@test/clips'
+import { openApp } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
+
+const YOUTUBE_SEARCH = 'https://www.youtube.com/results?search_query=Entropy%20Open%20Physics'
+
+async function findOne({ title, channel }) {
+  return [{ youtubeVideoId: title.padEnd(11, '0'), title, channel, durationMs: 600_000 }]
+}
+
+/** Opens the last of these clips, none of which has a link. */
+async function openUnlinked({
+  titles = ['Entropy'],
+  route,
+  youtube = true,
+  search = findOne
+} = {}) {
+  const app = await openApp({
+    backend: {
+      videos: { search },
+      summaries: { features: async () => ({ summaries: false, youtube }) }
+    },
+    seed: async (library) => {
+      let id
+      for (const title of titles) id = await addClip(library, { title })
+      return route ?? `/clip/${id}`
+    }
+  })
+  return {
+    ...app,
+    press: async (name) => app.user.press(await screen.findByRole('button', { name })),
+    links: async () => (await app.library.clips.list({})).map(({ video }) => video.youtubeVideoId)
+  }
+}
+
+test('one tap on a match links every clip of that video', async () => {
+  const { press, links } = await openUnlinked({ titles: ['Sourdough', 'Entropy', 'Entropy'] })
+
+  await press('Find link')
+  await press(/Same title and channel/)
+
+  expect(await links()).toEqual(['Entropy0000', 'Entropy0000', null])
+})
+
+test('even a lone, exact match waits for the tap', async () => {
+  const { press, links } = await openUnlinked()
+
+  await press('Find link')
+  await screen.findByText('Same title and channel')
+
+  expect(await links()).toEqual([null])
+})
+
+test('on a server that cannot search, the button opens the search in YouTube', async () => {
+  const { press, browser } = await openUnlinked({ youtube: false })
+
+  await press('Find link')
+
+  expect(browser.openLink).toHaveBeenCalledWith(YOUTUBE_SEARCH)
+})
+
+test('a failed search says why, and offers the search in YouTube', async () => {
+  const blocked = new ApiError(503, 'youtube-blocked', 'YouTube is blocking this server for now.')
+  const { press, browser } = await openUnlinked({ search: () => Promise.reject(blocked) })
+
+  await press('Find link')
+  expect(await screen.findByText(blocked.message)).toBeVisible()
+
+  await press('Search in YouTube')
+  expect(browser.openLink).toHaveBeenCalledWith(YOUTUBE_SEARCH)
+})
+
+test('a search that was opened offline runs when the network returns', async () => {
+  const { press, network } = await openUnlinked()
+  await act(() => network.setOnline(false))
+  await press('Find link')
+  expect(await screen.findByText('Finding a link needs a connection.')).toBeVisible()
+
+  await act(() => network.setOnline(true))
+
+  expect(await screen.findByText('Same title and channel')).toBeVisible()
+})
+
+test('the Library counts videos without a link, not clips', async () => {
+  await openUnlinked({ titles: ['Sourdough', 'Entropy', 'Entropy'], route: '/' })
+
+  expect(await screen.findByText('2 videos need a link')).toBeVisible()
+})
+
+test('Find links walks through the videos, and leaves a skipped one alone', async () => {
+  const { press, links } = await openUnlinked({ titles: ['Sourdough', 'Entropy'], route: '/' })
+
+  await press('Find links')
+  await press('Skip')
+  await press(/Same title and channel/)
+
+  expect(await screen.findByText('That was the last one')).toBeVisible()
+  expect(await links()).toEqual([null, 'Sourdough00'])
+})

@@ -1,0 +1,123 @@
+import { ApiError, noteFromText, SUMMARY_LIMIT } from '@cuepin/core'
+import { addClip } from '@test/clips'
+import { openApp } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
+
+const PASSAGE = { youtubeVideoId: 'entropy0001', startMs: 60_000, endMs: 90_000 }
+const READY = { status: 'ready', text: 'Heat moves to the cold side.' }
+
+const button = (name) => screen.findByRole('button', { name })
+const nextPoll = () => act(() => jest.advanceTimersByTimeAsync(1000))
+
+/** Opens a clip, on a server whose requests end with these outcomes in turn. */
+async function openClip({ outcomes = [READY], clip = {}, ...calls } = {}) {
+  let summary = { ...PASSAGE, text: null, model: 'small-model', createdAt: 0, updatedAt: 0 }
+  const reply = (fields) => {
+    summary = { ...summary, errorCode: null, ...fields, updatedAt: summary.updatedAt + 1 }
+    return { summary, remainingToday: 19 }
+  }
+  const summaries = {
+    features: async () => ({ summaries: true, youtube: true }),
+    request: async (id) => reply({ id, status: 'requested', createdAt: Date.now() }),
+    get: async () => reply(Date.now() - summary.createdAt < 1000 ? {} : outcomes.shift()),
+    ...calls
+  }
+  const app = await openApp({
+    backend: { summaries },
+    seed: async (library) => `/clip/${await addClip(library, { ...PASSAGE, ...clip })}`
+  })
+  return { ...app, press: async (name) => app.user.press(await button(name)) }
+}
+
+test('Summarize shows the request, then the text and how many are left', async () => {
+  const { press } = await openClip()
+
+  await press('Summarize')
+  expect(await screen.findByText('Requested')).toBeVisible()
+
+  await nextPoll()
+  expect(await screen.findByText('Ready')).toBeVisible()
+  expect(screen.getByText(READY.text)).toBeVisible()
+  expect(screen.getByText('19 of 20 left today')).toBeVisible()
+})
+
+test('a request over the daily limit shows the limit message', async () => {
+  const refusal = new ApiError(429, SUMMARY_LIMIT.code, SUMMARY_LIMIT.message)
+  const { press } = await openClip({ request: () => Promise.reject(refusal) })
+
+  await press('Summarize')
+
+  expect(await screen.findByText('Daily summary limit reached')).toBeVisible()
+  expect(await button('Summarize')).toBeDisabled()
+})
+
+test('a failure says why, offers Retry and leaves the note unchanged', async () => {
+  const outcomes = [{ status: 'failed', errorCode: 'model-unreachable' }]
+  const { press, library } = await openClip({ outcomes, clip: { note: 'Coins' } })
+
+  await press('Summarize')
+  await nextPoll()
+
+  expect(await screen.findByText('Failed')).toBeVisible()
+  expect(screen.getByText('The server cannot reach its AI model.')).toBeVisible()
+  expect(await button('Retry')).toBeEnabled()
+  expect(await library.clips.list({})).toMatchObject([{ note: noteFromText('Coins') }])
+})
+
+test('Retry asks again', async () => {
+  const { press } = await openClip({
+    outcomes: [{ status: 'failed', errorCode: 'model-busy' }, READY]
+  })
+  await press('Summarize')
+  await nextPoll()
+
+  await press('Retry')
+  await nextPoll()
+
+  expect(await screen.findByText(READY.text)).toBeVisible()
+})
+
+test('a clip that cannot be pushed is not summarized', async () => {
+  const request = jest.fn()
+  const { press, server, library } = await openClip({ request })
+  server.sync.push = () => Promise.reject(new ApiError(503, 'unavailable', 'The server is down.'))
+  const [clip] = await library.clips.list({})
+  await act(() => library.clips.edit(clip, { endMs: 95_000 }))
+
+  await press('Summarize')
+
+  expect(await screen.findByText('The server is down.')).toBeVisible()
+  expect(request).not.toHaveBeenCalled()
+})
+
+test('a trim makes the summary out of date, and it names the range that it covers', async () => {
+  const { press, library } = await openClip()
+  await press('Summarize')
+  await nextPoll()
+
+  const [clip] = await library.clips.list({})
+  await act(() => library.clips.edit(clip, { endMs: 95_000 }))
+
+  expect(await screen.findByText('Out of date')).toBeVisible()
+  expect(screen.getByText(/from the words of 1:00–1:30/)).toBeVisible()
+})
+
+test.each([
+  ['Add link first', { clip: { youtubeVideoId: null } }],
+  ['Not set up on this server', { features: async () => ({ summaries: false, youtube: true }) }],
+  ['Paste the spoken words first', { features: async () => ({ summaries: true, youtube: false }) }]
+])('Summarize is disabled with the hint "%s"', async (hint, options) => {
+  await openClip(options)
+
+  expect(await screen.findByText(hint)).toBeVisible()
+  expect(await button('Summarize')).toBeDisabled()
+})
+
+test('Summarize is disabled offline', async () => {
+  const { network } = await openClip()
+
+  await act(() => network.setOnline(false))
+
+  expect(await screen.findByText('Summaries need a connection')).toBeVisible()
+  expect(await button('Summarize')).toBeDisabled()
+})
