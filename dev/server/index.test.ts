@@ -1,10 +1,9 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
 import { join } from 'node:path'
+import { runEntry } from '@cuepin/server/test/serverProcess'
 import { createTestDatabase } from '@cuepin/server/test/testDatabase'
 import { beginSignIn } from '@cuepin/server/test/signInVisit'
 import { call } from '@cuepin/server/test/useServer'
-import { expect, onTestFinished, test, vi } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { TEST_LOGIN } from './testLogin.ts'
 
 async function missingDatabase() {
@@ -15,17 +14,10 @@ async function missingDatabase() {
 }
 
 async function startDevServer(DATABASE_URL) {
-  const child = spawn(process.execPath, [join(import.meta.dirname, 'index.ts')], {
-    env: { ...process.env, DATABASE_URL, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit']
-  })
-  const exited = once(child, 'exit')
-  onTestFinished(() => child.kill() && exited)
-
-  let printed = ''
-  child.stdout.on('data', (text) => (printed += text))
-  const [, url] = await vi.waitUntil(() => /(\S+)\/dev\/inbox/.exec(printed), 50_000)
-  return { url }
+  const env = { ...process.env, DATABASE_URL, PORT: '0' }
+  const server = await runEntry(join(import.meta.dirname, 'index.ts'), /(\d+)\/dev\/inbox/, env)
+  onTestFinished(() => server.stop())
+  return server
 }
 
 async function clipsOfTestLogin(server) {

@@ -4,8 +4,10 @@ import pg from 'pg'
 
 /** DATABASE_URL, or else a database on this machine, entered as the person who runs the command. */
 export function localDatabaseUrl(): string {
-  const user = encodeURIComponent(process.env.PGUSER || userInfo().username)
-  return process.env.DATABASE_URL || `postgres://${user}@127.0.0.1/cuepin_dev`
+  const url = new URL(process.env.DATABASE_URL || 'postgres://127.0.0.1/cuepin_dev')
+  // pg would take the name from USER, which containers and CI often leave unset.
+  url.username ||= process.env.PGUSER || userInfo().username
+  return url.href
 }
 
 export function withDatabaseName(url: string, name: string): string {

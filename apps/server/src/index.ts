@@ -1,3 +1,5 @@
+// First, because zod compiles only the schemas that are made after it. It speeds up checking a push.
+import 'zod/compile'
 import { createSmtpMailer, mailSettingsSchema } from './auth/mailer.ts'
 import { listen } from './http/listen.ts'
 import { createLog } from './log.ts'

@@ -10,27 +10,33 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>
 }
 
-/** Runs the production entry on a free port. Rejects with what it printed if it does not start. */
-export async function startServerProcess(env: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [join(import.meta.dirname, '../src/index.ts')], {
-    env: {
-      HOST: '127.0.0.1',
-      PORT: '0',
-      PUBLIC_URL: 'https://cuepin.example.org',
-      SMTP_URL: 'smtp://mail.invalid',
-      MAIL_FROM: 'cuepin@example.org',
-      PGPASSWORD: process.env.PGPASSWORD,
-      PGPORT: process.env.PGPORT,
-      ...env
-    }
+/** Runs the production entry on a free port. */
+export function startServerProcess(env: Record<string, string>): Promise<ServerProcess> {
+  return runEntry(join(import.meta.dirname, '../src/index.ts'), /"port":(\d+)/, {
+    PUBLIC_URL: 'https://cuepin.example.org',
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'cuepin@example.org',
+    PGPASSWORD: process.env.PGPASSWORD,
+    PGPORT: process.env.PGPORT,
+    ...env
   })
+}
+
+/** Waits until the entry prints its port. Rejects with its complaint if it does not start. */
+export async function runEntry(
+  entry: string,
+  portPattern: RegExp,
+  env: Record<string, string | undefined>
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [entry], { env: { HOST: '127.0.0.1', PORT: '0', ...env } })
   const exited = once(child, 'exit')
 
-  const port = await new Promise((resolve, reject) => {
+  const port = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('"Listening"')) resolve(JSON.parse(line).port)
+      const printedPort = portPattern.exec(line)?.[1]
+      if (printedPort) resolve(printedPort)
     })
-    text(child.stderr).then((printed) => reject(new Error(printed)))
+    text(child.stderr).then((complaint) => reject(new Error(complaint)))
   })
 
   return {

@@ -21,7 +21,7 @@ export function accountRoutes(db: Database, forgetUser: ForgetUser): Route[] {
 
 function deleteAccount(db: Database, userId: string, forgetUser: ForgetUser): Promise<void> {
   return withUserLock(db, userId, async (tx, { email }) => {
-    // The token hashes stay, tied to nobody, so a device is told however long it was away.
+    // The token hashes stay, tied to nobody, so that each of the account's devices can be told.
     const sessions = await tx
       .updateTable('sessions')
       .set({ user_id: null, expires_at: sql`'infinity'` })

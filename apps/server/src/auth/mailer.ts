@@ -20,9 +20,7 @@ export interface Mailer {
 
 export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): Mailer {
   const transport = createTransport({
-    url: settings.SMTP_URL,
-    // Neither a code nor the mail password may cross a network in the clear.
-    requireTLS: !THIS_MACHINE.includes(new URL(settings.SMTP_URL).hostname),
+    url: requiringTls(settings.SMTP_URL),
     // Someone is waiting on the page, so a silent mail server is given up in seconds, not minutes.
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
@@ -33,4 +31,13 @@ export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): 
       await transport.sendMail({ ...mail, from: settings.MAIL_FROM })
     }
   }
+}
+
+/** Neither a code nor the mail password crosses a network in the clear, unless the address says so. */
+function requiringTls(address: string): string {
+  const url = new URL(address)
+  if (!THIS_MACHINE.includes(url.hostname) && !url.searchParams.has('requireTLS')) {
+    url.searchParams.set('requireTLS', 'true')
+  }
+  return url.href
 }

@@ -41,13 +41,10 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
 }
 
 function answerWith(route: Route): RequestHandler {
+  const { status = 200 } = route
   return async (request, response) => {
     const reply = await route.answer(request, sessionOf(response))
-    if (route.reply)
-      response
-        .status(route.status ?? 200)
-        .type('json')
-        .send(reply)
+    if (route.reply) response.status(status).type('json').send(reply)
     else response.status(204).end()
   }
 }

@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express'
 import { z } from 'zod'
 import type { Log } from '../log.ts'
 
-export interface Refusal {
+interface Refusal {
   status: number
   code: string
   message: string

@@ -2,11 +2,12 @@ import { colors, logoSvg } from '@cuepin/theme'
 import { escapeUTF8 as escape } from 'entities'
 import type { Attempt } from '../attempts.ts'
 import { MAILED_CODE } from '../mailedCode.ts'
+import type { Form } from './form.ts'
 import { stylesheet } from './stylesheet.ts'
 
 interface PageState extends Attempt {
   /** What a refused form held, so that nothing has to be typed again. */
-  typed?: { email: string; code: string }
+  typed?: Form
   problem?: string
   isResent?: boolean
 }
