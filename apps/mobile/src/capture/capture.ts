@@ -49,11 +49,17 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
   }
 
   function updateStatus(): void {
+    const couldNotify = store.getState().permissions.postNotifications
     store.setState(readStatus())
     const { isRunning, permissions } = store.getState()
-    if (isRunning && !permissions.overlay) {
+    if (!isRunning) return
+
+    if (!permissions.overlay) {
       android.stopService()
       void device.setNotice(CAPTURE_IS_OFF)
+    } else if (permissions.postNotifications && !couldNotify) {
+      // Android dropped the service's notification until now. Another start posts it again.
+      android.startService()
     }
   }
 

@@ -80,5 +80,9 @@ function ShakeOnRefusal({ bubble, children }: { bubble: Bubble; children: ReactN
     offset.set(withSequence(...SHAKE.map((x) => withTiming(x, { duration: 60 }))))
   }, [toast, offset])
 
-  return <Animated.View style={[{ flex: 1 }, shaken]}>{children}</Animated.View>
+  return (
+    <Animated.View testID="bubble-circle" style={[{ flex: 1 }, shaken]}>
+      {children}
+    </Animated.View>
+  )
 }

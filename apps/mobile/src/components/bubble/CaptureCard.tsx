@@ -31,11 +31,13 @@ export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactN
   const [isTyping, setIsTyping] = useState(false)
   const warning = toast?.kind === 'refused' ? toast.text : notice
 
-  const actions = (
-    <View className="flex-row gap-2">
-      <Button label="Discard" variant="plainDanger" onPress={drafts.discard} />
-      <Button label="Save" className="min-w-24 grow" onPress={() => void bubble.save()} />
-    </View>
+  const discard = <Button label="Discard" variant="plainDanger" onPress={drafts.discard} />
+  const save = (
+    <Button
+      label="Save"
+      className={isWide ? 'min-w-24' : 'flex-1'}
+      onPress={() => void bubble.save()}
+    />
   )
 
   return (
@@ -59,12 +61,17 @@ export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactN
             {warning ?? videoTitle(draft.video)}
           </Text>
         </View>
+        {isWide && discard}
         <Button label="End here" variant="secondary" onPress={bubble.endHere} />
-        {isWide && actions}
+        {isWide && save}
       </View>
       <FieldError message={problem} />
 
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="gap-1.5">
+      <ScrollView
+        className="grow-0"
+        keyboardShouldPersistTaps="always"
+        contentContainerClassName="gap-1.5"
+      >
         {!isTyping && (
           <View className="flex-row flex-wrap gap-1.5">
             <EdgeSteppers edge="startMs" ms={draft.startMs} onStep={drafts.step} />
@@ -82,7 +89,12 @@ export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactN
           )}
         </View>
       </ScrollView>
-      {!isWide && actions}
+      {!isWide && (
+        <View className="flex-row gap-2">
+          {discard}
+          {save}
+        </View>
+      )}
     </PanelWindow>
   )
 }

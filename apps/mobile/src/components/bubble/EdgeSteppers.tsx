@@ -36,7 +36,7 @@ export function EdgeSteppers({ edge, ms, onStep }: EdgeSteppersProps): ReactNode
       onPress={() => onStep(edge, seconds)}
     >
       <Text variant="label" tone="accentSoft" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {seconds < 0 ? `−${-seconds}s` : `+${seconds}s`}
+        {seconds < 0 ? `−${-seconds} s` : `+${seconds} s`}
       </Text>
     </Touchable>
   )

@@ -28,7 +28,7 @@ export function NoteField({ bubble, note, onTypingChange }: NoteFieldProps): Rea
       placeholder="Add a note"
       placeholderTextColor={colors.quiet}
       cursorColor={colors.accent}
-      className="min-h-control rounded-lg border border-line bg-page px-3 text-input text-ink"
+      className="min-h-control rounded-lg border border-line bg-page px-3 text-input text-ink focus:border-accent"
       value={note}
       maxLength={MAX_NOTE_CHARACTERS}
       enterKeyHint="done"

@@ -13,6 +13,9 @@ export const BUBBLE_SIDES: Record<Settings['bubbleSize'], number> = {
   large: 72
 }
 
+/** The room that is left for a keyboard: enough for a tall one. */
+const KEYBOARD_HEIGHT = 360
+
 export interface Point {
   x: number
   y: number
@@ -41,10 +44,10 @@ export function panelRoom({ side, screen }: Anchor): Size {
   return { width: screen.width - side - MARGIN, height: screen.height - 2 * MARGIN }
 }
 
-/** Beside the bubble, and during typing as far into the upper half of the screen as it fits. */
+/** Beside the bubble, and above the keyboard during typing. */
 export function panelPoint(panel: Size, anchor: Anchor, isTyping: boolean): Point {
   const { edge, side, screen } = anchor
-  const floor = isTyping ? screen.height / 2 : screen.height - MARGIN
+  const floor = screen.height - (isTyping ? KEYBOARD_HEIGHT : MARGIN)
   const centring = Math.max((side - panel.height) / 2, MARGIN)
   return {
     x: edge === 'left' ? side : screen.width - side - panel.width,

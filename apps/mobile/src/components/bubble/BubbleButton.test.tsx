@@ -1,0 +1,177 @@
+import { formatRange } from '@cuepin/core'
+import { UNDO_MS } from '@cuepin/library'
+import { longPressBubble, panel, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { restartApp } from '@test/openApp'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { createGestureController } from 'react-native-gesture-handler/jest-utils'
+import { getAnimatedStyle } from 'react-native-reanimated'
+import { TOAST_MS } from '@/capture/bubble'
+
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
+
+describe('a tap', () => {
+  test('at 12:10 shows 12:07–12:37, and Save puts the clip in the Library', async () => {
+    await watchLecture()
+    await tapBubble()
+    expect(panel().getByText('12:07–12:37')).toBeVisible()
+    expect(panel().getByText('Entropy, part 2')).toBeVisible()
+
+    await pressOnPanel('Save')
+    expect(await screen.findByText('Saved 12:07–12:37')).toBeVisible()
+    expect(await screen.findByRole('button', { name: /Entropy, part 2/ })).toBeVisible()
+  })
+
+  test('captures a paused video too', async () => {
+    const { play } = await watchLecture()
+    play({ state: 'paused' })
+    await tapBubble()
+    expect(panel().getByText('12:07–12:37')).toBeVisible()
+  })
+
+  test('captures a live stream, which has no duration', async () => {
+    const { play } = await watchLecture()
+    play({ positionMs: 0, durationMs: 0 })
+    await tapBubble()
+    expect(panel().getByText('0:00–0:30')).toBeVisible()
+  })
+
+  test.each([
+    ['nothing is playing', null],
+    ['the video is stopped', { state: 'stopped' }],
+    ['the position is unknown', { positionMs: -1 }]
+  ])('asks for a video and makes no draft when %s', async (_, playback) => {
+    const { play } = await watchLecture()
+    play(playback)
+    await tapBubble()
+    expect(panel().getByText('Play a video in YouTube first')).toBeVisible()
+
+    await pass(TOAST_MS)
+    expect(screen.queryByTestId('panel')).toBeNull()
+  })
+
+  test('shakes the bubble when nothing is playing', async () => {
+    const { play } = await watchLecture()
+    play(null)
+    await tapBubble()
+    await pass(50)
+    const { transform } = getAnimatedStyle(screen.getByTestId('bubble-circle'))
+    expect(transform[0].translateX).toBeLessThan(0)
+  })
+
+  test('opens Setup when notification access is missing', async () => {
+    const { device } = await watchLecture()
+    device.setPermissions({ notificationAccess: false })
+    await tapBubble()
+    expect(await screen.findByText('Notification access')).toBeVisible()
+  })
+
+  test('five times in a row keeps five moments', async () => {
+    const { play, savedClips } = await watchLecture()
+    for (const minute of [1, 2, 3, 4, 5]) {
+      play({ positionMs: minute * 60_000 + 3000 })
+      await tapBubble()
+    }
+    await pressOnPanel('Save')
+    await screen.findByText('Saved 5:00–5:30')
+    expect((await savedClips()).map(({ startMs }) => startMs / 60_000)).toEqual([1, 2, 3, 4, 5])
+  })
+
+  test('follows a change of the length and pre-roll', async () => {
+    const { library } = await watchLecture()
+    await act(() => library.settings.edit({ preRollSec: 10, defaultLengthSec: 60 }))
+    await tapBubble()
+    expect(panel().getByText('12:00–13:00')).toBeVisible()
+  })
+})
+
+describe('with Save on tap', () => {
+  const flags = { saveOnTap: true }
+
+  test('one tap saves the clip', async () => {
+    const { savedClips } = await watchLecture({ flags })
+    await tapBubble()
+    await screen.findByText('Saved 12:07–12:37')
+    await pass(UNDO_MS)
+    expect(screen.queryByTestId('panel')).toBeNull()
+    expect((await savedClips()).map(formatRange)).toEqual(['12:07–12:37'])
+  })
+
+  test('Undo removes only the last clip', async () => {
+    const { play, savedClips } = await watchLecture({ flags })
+    await tapBubble()
+    play({ positionMs: 903_000 })
+    await tapBubble()
+    await screen.findByText('Saved 15:00–15:30')
+    await pressOnPanel('Undo')
+    await screen.findByText('Clip removed')
+    expect((await savedClips()).map(formatRange)).toEqual(['12:07–12:37'])
+  })
+})
+
+describe('a long press', () => {
+  test('saves the moment and opens it in the editor', async () => {
+    const { savedClips } = await watchLecture()
+    await longPressBubble()
+    const [clip] = await savedClips()
+    expect(formatRange(clip)).toBe('12:07–12:37')
+    expect(await screen.findByDisplayValue('12:07')).toBeVisible()
+  })
+
+  test('takes an open draft to the editor, and makes no second clip', async () => {
+    const { savedClips } = await watchLecture()
+    await tapBubble()
+    await pressOnPanel('End 5 seconds later')
+    await longPressBubble()
+    expect(await screen.findByDisplayValue('12:42')).toBeVisible()
+    expect(await savedClips()).toHaveLength(1)
+  })
+})
+
+describe('a drag', () => {
+  async function dragBy(x, y) {
+    const drag = createGestureController('bubble-drag')
+    await act(() => {
+      drag.begin({ absoluteX: 330, absoluteY: 260 })
+      drag.activate({ absoluteX: 330, absoluteY: 260 })
+      drag.update({ absoluteX: 330 + x, absoluteY: 260 + y })
+    })
+    return { letGo: () => act(() => drag.end()) }
+  }
+
+  test('moves the window with the finger', async () => {
+    const { frames } = await watchLecture()
+    const { x } = frames().bubble
+    await dragBy(-100, 0)
+    await waitFor(() => expect(frames().bubble.x).toBe(x - 100))
+  })
+
+  test('ends with the bubble at the nearer edge', async () => {
+    const { frames } = await watchLecture()
+    const { letGo } = await dragBy(-200, -1000)
+    await letGo()
+    await waitFor(() => expect(frames().bubble).toMatchObject({ x: 0, y: 0 }))
+  })
+
+  test('is remembered after a restart', async () => {
+    const app = await watchLecture()
+    const { letGo } = await dragBy(-200, -1000)
+    await letGo()
+    await pass(0)
+    await act(() => app.device.android.stopService())
+    await restartApp(app)
+    await waitFor(() => expect(app.frames().bubble).toMatchObject({ x: 0, y: 0 }))
+  })
+})
+
+test('the bubble keeps to its edge after a rotation', async () => {
+  const { frames, rotate } = await watchLecture()
+  await rotate()
+  await waitFor(() => expect(frames().bubble.x + frames().bubble.width).toBe(640))
+})
+
+test('the bubble takes the size that is chosen in Settings', async () => {
+  const { frames, library } = await watchLecture()
+  const { width } = frames().bubble
+  await act(() => library.settings.edit({ bubbleSize: 'large' }))
+  await waitFor(() => expect(frames().bubble.width).toBeGreaterThan(width))
+})

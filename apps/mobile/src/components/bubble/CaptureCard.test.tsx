@@ -1,0 +1,153 @@
+import { noteText } from '@cuepin/core'
+import { measurePanel, panel, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { restartApp } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
+
+async function openCard(options) {
+  const app = await watchLecture(options)
+  await tapBubble()
+  return Object.assign(app, {
+    typeNote: (text, how) => app.user.type(panel().getByLabelText('Note'), text, how)
+  })
+}
+
+const withBoards = {
+  seed: async ({ boards }) => {
+    await boards.add({ name: 'Recipes', color: '#7dddb0' })
+    await boards.add({ name: 'Thesis', color: '#38bdf8' })
+  }
+}
+
+test('Save keeps the stepped range, the note and the board', async () => {
+  const { typeNote, savedClips } = await openCard(withBoards)
+  await pressOnPanel('Start 5 seconds earlier')
+  await pressOnPanel('End 1 second later')
+  await typeNote('The key idea')
+  await pressOnPanel('Thesis')
+  await pressOnPanel('Save')
+
+  const [clip] = await savedClips()
+  expect(noteText(clip.note)).toBe('The key idea')
+  expect(clip).toMatchObject({
+    startMs: 722_000,
+    endMs: 758_000,
+    source: 'bubble',
+    board: { name: 'Thesis' },
+    video: { title: 'Entropy, part 2', channel: 'Example Lectures', youtubeVideoId: null }
+  })
+})
+
+test('a stepper stops at the start of the video and says so', async () => {
+  const { play } = await watchLecture()
+  play({ positionMs: 5000 })
+  await tapBubble()
+  await pressOnPanel('Start 5 seconds earlier')
+  expect(panel().getByText('0:00–0:32')).toBeVisible()
+  expect(panel().getByText('That is the start of the video')).toBeVisible()
+})
+
+test('End here ends the clip where the video is now', async () => {
+  const { play } = await openCard()
+  play({ positionMs: 850_000 })
+  await pressOnPanel('End here')
+  expect(panel().getByText('12:07–14:10')).toBeVisible()
+})
+
+test('a tap after the video has stopped leaves the draft open and says why', async () => {
+  const { play } = await openCard()
+  play(null)
+  await tapBubble()
+  expect(panel().getByText('12:07–12:37')).toBeVisible()
+  expect(panel().getByText('Play a video in YouTube first')).toBeVisible()
+})
+
+test('a draft stays with its video after autoplay, and the next tap gets the new one', async () => {
+  const { play, savedClips } = await openCard()
+  play({ title: 'Entropy, part 3', positionMs: 13_000 })
+  await tapBubble()
+  await pressOnPanel('Save')
+  await screen.findByText('Saved 0:10–0:40')
+  expect(await savedClips()).toMatchObject([
+    { startMs: 727_000, video: { title: 'Entropy, part 2' } },
+    { startMs: 10_000, video: { title: 'Entropy, part 3' } }
+  ])
+})
+
+test('Discard hides the window and saves nothing', async () => {
+  const { frames, savedClips } = await openCard()
+  await measurePanel(292, 330)
+  await pressOnPanel('Discard')
+  expect(frames().panel).toBeNull()
+  expect(await savedClips()).toEqual([])
+})
+
+test('the next card starts on the last board', async () => {
+  await openCard(withBoards)
+  await panel().findByText('Thesis')
+  await pressOnPanel('Thesis')
+  await pressOnPanel('Save')
+  await screen.findByText('Saved 12:07–12:37')
+  await tapBubble()
+  expect(panel().getByRole('button', { name: 'Thesis' })).toBeSelected()
+})
+
+test('a draft outlives the process', async () => {
+  const app = await openCard()
+  await app.typeNote('Half a thou')
+  await restartApp(app)
+  expect(await screen.findByDisplayValue('Half a thou')).toBeVisible()
+  expect(panel().getByText('12:07–12:37')).toBeVisible()
+})
+
+test('a failed save keeps the draft and says so', async () => {
+  const { phone, typeNote } = await openCard()
+  await typeNote('The key idea')
+  const [sqlite] = phone.databases.values()
+  await sqlite.exec('PRAGMA query_only = ON')
+  await pressOnPanel('Save')
+  expect(await screen.findByText(/^Not saved yet/)).toBeVisible()
+  expect(panel().getByDisplayValue('The key idea')).toBeVisible()
+})
+
+test('a rotation keeps the field that is being typed in, and Save above the keyboard', async () => {
+  const { frames, rotate, typeNote } = await openCard()
+  await typeNote('Half a thou', { skipBlur: true })
+  const field = panel().getByLabelText('Note')
+  await rotate()
+  await measurePanel(560, 124)
+  expect(panel().getByDisplayValue('Half a thou')).toBe(field)
+  expect(panel().getByRole('button', { name: 'Save' })).toBeVisible()
+  expect(frames().panel).toMatchObject({ y: 6, takesKeyboard: true })
+})
+
+describe('the window', () => {
+  test('leaves the keyboard, and so the system bars, alone until the note is tapped', async () => {
+    const { frames } = await openCard()
+    await measurePanel(292, 330)
+    expect(frames().panel).toMatchObject({ width: 292, height: 330, takesKeyboard: false })
+  })
+
+  test('gives the keyboard up on Done', async () => {
+    const { frames, typeNote } = await openCard()
+    await measurePanel(292, 330)
+    await typeNote('The key idea', { submitEditing: true })
+    expect(frames().panel.takesKeyboard).toBe(false)
+  })
+
+  test('gives the keyboard up on Back', async () => {
+    const { device, frames, typeNote } = await openCard()
+    await measurePanel(292, 330)
+    await typeNote('The key idea', { skipBlur: true })
+    await act(() => device.emit('typingEnded'))
+    expect(frames().panel.takesKeyboard).toBe(false)
+  })
+
+  test.each([
+    ['left', 62],
+    ['right', 6]
+  ])('stays on screen beside a bubble in the lower %s corner', async (edge, x) => {
+    const { frames } = await openCard({ flags: { bubblePosition: { edge, height: 1 } } })
+    await measurePanel(292, 330)
+    expect(frames().panel).toMatchObject({ x, y: 304 })
+  })
+})

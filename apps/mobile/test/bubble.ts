@@ -1,0 +1,43 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { openApp } from './openApp'
+
+const LECTURE = {
+  state: 'playing',
+  title: 'Entropy, part 2',
+  artist: 'Example Lectures',
+  positionMs: 730_000,
+  durationMs: 2_710_000
+}
+
+/** Opens the app with the bubble over a lecture that is playing at 12:10. */
+export async function watchLecture(options = {}) {
+  const app = await openApp(options)
+  const device = app.phone.captureDevice
+  const play = (changes) =>
+    device.store.setState({ playback: changes && { ...LECTURE, ...changes } })
+  play({})
+  await screen.findByRole('button', { name: 'Capture this moment' })
+
+  return Object.assign(app, {
+    device,
+    play,
+    frames: () => device.store.getState().frames,
+    rotate: () => act(() => device.store.setState({ screen: { width: 640, height: 360 } })),
+    savedClips: async () => (await app.library.clips.page({ sort: 'title' })).clips
+  })
+}
+
+export const tapBubble = () => act(() => fireGestureHandler(getByGestureTestId('bubble-tap')))
+
+export const longPressBubble = () =>
+  act(() => fireGestureHandler(getByGestureTestId('bubble-long-press')))
+
+/** The card or the toast, without the app behind it. */
+export const panel = () => within(screen.getByTestId('panel'))
+
+export const pressOnPanel = (name) => fireEvent.press(panel().getByRole('button', { name }))
+
+/** Jest lays nothing out, so a test says how large the panel came out. */
+export const measurePanel = (width, height) =>
+  fireEvent(screen.getByTestId('panel'), 'layout', { nativeEvent: { layout: { width, height } } })
