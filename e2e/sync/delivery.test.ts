@@ -84,6 +84,14 @@ test('a push whose reply was lost is repeated, and makes nothing twice', async (
   expect(await phone.unsynced()).toEqual({ pending: 0, failed: 0 })
 })
 
+test('when the second batch of a long outbox fails, the first is not sent again', async () => {
+  const { phone, api } = await twoDevices()
+  for (const number of range(1003)) await phone.addClip(`Clip ${number}`)
+  vi.spyOn(phone.api, 'push').mockImplementationOnce(api.push).mockRejectedValueOnce(failure(500))
+  await sync(phone)
+  expect(await phone.unsynced()).toEqual({ pending: 3, failed: 0 })
+})
+
 test('many edits of one clip are one entry in the outbox', async () => {
   const { phone, id } = await twoDevices()
   for (const note of ['Second', 'Third', 'Fourth']) await phone.writeNote(id, note)

@@ -43,14 +43,17 @@ export async function queueChanges(
 }
 
 /** The oldest entries that are due, as many as fit in one push. */
-export async function nextBatch(sqlite: Sqlite, now: number, most: number): Promise<OutboxEntry[]> {
+export async function nextBatch(
+  sqlite: Sqlite,
+  { afterId, most, now }: { afterId: number; most: number; now: number }
+): Promise<OutboxEntry[]> {
   const rows = await sqlite.query<Omit<Change, 'payload'> & { id: number; payload: string }>(
     `SELECT id, "table", rowId, op, payload FROM (
        SELECT id, sum(bytes) OVER (ORDER BY id) - bytes AS bytesBefore FROM (
          SELECT id, octet_length(payload) AS bytes FROM outbox
-         WHERE ${IS_SENDABLE} AND max(nextTryAt, heldUntil) <= ? ORDER BY id LIMIT ?)
-     ) JOIN outbox USING (id) WHERE bytesBefore < ${BATCH_BYTES}`,
-    [now, most]
+         WHERE id > ? AND ${IS_SENDABLE} AND max(nextTryAt, heldUntil) <= ? ORDER BY id LIMIT ?)
+     ) JOIN outbox USING (id) WHERE bytesBefore < ${BATCH_BYTES} ORDER BY id`,
+    [afterId, now, most]
   )
   return rows.map(({ id, table, rowId, op, payload }) => ({
     id,

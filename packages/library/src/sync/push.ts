@@ -1,4 +1,5 @@
-import { ApiError, SYNC_LIMITS, type Change, type PushResult } from '@cuepin/core'
+import { ApiError, SYNC_LIMITS, type Change, type PushReply, type PushResult } from '@cuepin/core'
+import { attemptAsync } from 'es-toolkit'
 import { applyChanges } from '../applyChanges.ts'
 import type { Sqlite } from '../database/database.ts'
 import { postponeDueEntries } from './backoff.ts'
@@ -6,28 +7,44 @@ import { clearEntries, nextBatch, refuseEntry, type OutboxEntry } from './outbox
 import type { Run } from './remote.ts'
 import { takeReply } from './takeReply.ts'
 
-/** Sends every entry that is due. */
-export async function pushOutbox(run: Run): Promise<void> {
+interface Push {
+  batch: OutboxEntry[]
+  outcome: Promise<[error: unknown, reply: PushReply | null]>
+}
+
+/** Sends every entry that is due. Each batch travels while the reply to the last one is stored. */
+export async function pushOutbox(run: Run, most = SYNC_LIMITS.changesPerPush): Promise<void> {
   const { database, device, announce } = run.store
-  let batchSize = SYNC_LIMITS.changesPerPush
+  const readBatch = (afterId = 0): Promise<OutboxEntry[]> =>
+    database.read((sqlite) => nextBatch(sqlite, { afterId, most, now: device.now() }))
 
-  while (!run.signal.aborted) {
-    const batch = await database.read((sqlite) => nextBatch(sqlite, device.now(), batchSize))
-    if (batch.length === 0) return
-
-    try {
-      const reply = await run.api.push({ changes: batch.map(({ change }) => change) }, run.signal)
-      await takeReply(run, reply, (sqlite) => takeResults(sqlite, batch, reply.results))
-      run.pushed.push(reply.written)
-    } catch (error) {
+  let inFlight = send(run, await readBatch())
+  while (inFlight) {
+    const { batch, outcome } = inFlight
+    const following = await readBatch(batch.at(-1)?.id)
+    const [error, reply] = await outcome
+    if (!reply) {
       if (!(error instanceof ApiError)) throw error
       // A proxy in front of the server may allow less than the server does.
-      if (error.status === 413 && batch.length > 1) batchSize = Math.ceil(batch.length / 2)
-      else await takeFailure(run, batch, error)
-    } finally {
-      announce('sync')
+      if (error.status === 413 && batch.length > 1)
+        return pushOutbox(run, Math.ceil(batch.length / 2))
+      await takeFailure(run, batch, error).finally(() => announce('sync'))
+      return pushOutbox(run, most)
     }
+
+    inFlight = send(run, following)
+    await takeReply(run, reply, (sqlite) => takeResults(sqlite, batch, reply.results))
+    run.pushed.push(reply.written)
+    announce('sync')
+    // Entries may have been made meanwhile, or have waited for one that is now cleared.
+    inFlight ??= send(run, await readBatch())
   }
+}
+
+function send({ api, signal }: Run, batch: OutboxEntry[]): Push | null {
+  if (batch.length === 0 || signal.aborted) return null
+  const changes = batch.map(({ change }) => change)
+  return { batch, outcome: attemptAsync(() => api.push({ changes }, signal)) }
 }
 
 async function takeResults(
