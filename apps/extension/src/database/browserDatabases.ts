@@ -11,8 +11,9 @@ const FileSystem = IDBBatchAtomicVFS as unknown as {
   create: (name: string, engine: unknown) => Promise<IDBBatchAtomicVFS>
 }
 
-// Each page that misses the cache costs a trip to IndexedDB, so pages are large and 64 MB are kept.
-const TUNING = 'PRAGMA page_size = 32768; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'
+// Each page that misses the cache costs a trip to IndexedDB, so both are large.
+const PAGE_BYTES = 32 * 1024
+const CACHE_KIB = 64 * 1024
 
 /** SQLite in a browser, with each file in an IndexedDB database of the same name. */
 export function browserDatabases(wasmUrl: string): SessionServices['databases'] {
@@ -47,6 +48,9 @@ async function openSqlite(name: string, wasmUrl: string): Promise<Sqlite> {
     await files.close()
   }
 
-  await exec(TUNING)
+  await exec(`PRAGMA cache_size = -${CACHE_KIB}; PRAGMA temp_store = MEMORY`)
+  // This file system refuses a page size, even the same one, once the file has pages.
+  const [file] = await query<{ page_count: number }>('PRAGMA page_count')
+  if (file?.page_count === 0) await exec(`PRAGMA page_size = ${PAGE_BYTES}`)
   return { exec, query, close }
 }
