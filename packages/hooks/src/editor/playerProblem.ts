@@ -1,4 +1,4 @@
-const EMBEDDING_REFUSED = 'Its owner lets this video play only on YouTube'
+const EMBEDDING_REFUSED = 'This video plays only on YouTube'
 
 const PROBLEMS: Record<number, string> = {
   2: 'YouTube does not know this link',

@@ -21,12 +21,14 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkFiel
   const [text, setText] = useState('')
 
   const saving = useMutation({
-    mutationFn: async (pasted: string) => {
-      const { videoId } = parseVideoLink(pasted)
+    mutationFn: async (onSaved?: () => void) => {
+      const { videoId } = parseVideoLink(text)
       const names = await lookUpTitle(videoId)
       await library.clips.setLink(clipId, { ...names, youtubeVideoId: videoId })
-    },
-    onSuccess: () => setText('')
+      setText('')
+      // Called here, because `mutate` drops its callbacks once the field has made way for a player.
+      onSaved?.()
+    }
   })
 
   return {
@@ -37,6 +39,6 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkFiel
     },
     problem: saving.error && describeError(saving.error),
     isSaving: saving.isPending,
-    save: (onSaved) => saving.mutate(text, { onSuccess: () => onSaved?.() })
+    save: (onSaved) => saving.mutate(onSaved)
   }
 }

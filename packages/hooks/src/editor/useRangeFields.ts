@@ -1,4 +1,5 @@
 import { formatExactTime, moveEdge, type RangeEdge, type TimeRange } from '@cuepin/core'
+import { clamp } from 'es-toolkit'
 import { useState } from 'react'
 import { readRange, type RangeTexts, type TypedRange } from './typedRange.ts'
 
@@ -47,9 +48,11 @@ export function useRangeFields({
     },
     move: (edge, toMs) => {
       if (!typed.times) return null
+      const fromMs = typed.times[edge]
       const moved = moveEdge(typed.times, edge, toMs, durationMs)
-      // A typed end under one second leaves no room for a start before it.
-      const stoppedMs = Math.max(0, moved.range[edge])
+      // Typed times may already cross. Even then an edge never goes the wrong way, or below zero.
+      const stoppedMs =
+        toMs > fromMs ? Math.max(moved.range[edge], fromMs) : clamp(moved.range[edge], 0, fromMs)
       setNotice(moved.notice)
       onChange(edge, formatExactTime(stoppedMs))
       return stoppedMs

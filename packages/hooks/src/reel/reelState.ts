@@ -1,6 +1,6 @@
 export interface SkippedClip {
   id: string
-  /** Such as "Entropy, part 2, 12:04–13:30". */
+  /** Such as "12:04–13:30 · Entropy, part 2". */
   name: string
   reason: string
 }

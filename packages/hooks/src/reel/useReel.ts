@@ -16,7 +16,10 @@ const UP_NEXT_SHOWN = 5
 
 export const REEL_ENDINGS = {
   empty: { title: 'No clips to play', message: 'Add clips here, then play them as one reel.' },
-  finished: { title: 'That was the last clip', message: 'Turn on Repeat to keep a reel going.' },
+  finished: {
+    title: 'That was the last clip',
+    message: 'Play the reel again, or go back to your clips.'
+  },
   unplayable: { title: 'Nothing here can play', message: 'Every clip was skipped. Here is why.' }
 }
 
@@ -97,7 +100,8 @@ function obstacleOf(clip: LibraryClip | null): string | null {
 }
 
 function nameOf(clip: LibraryClip | null | undefined): string {
-  return clip ? `${videoTitle(clip.video)}, ${formatRange(clip)}` : 'A clip'
+  // Without the left-to-right mark, an Arabic title would swap the start and the end.
+  return clip ? `\u200e${formatRange(clip)} · ${videoTitle(clip.video)}` : 'A clip'
 }
 
 function endingOf(ids: string[], skipped: SkippedClip[]): Reel['ending'] {

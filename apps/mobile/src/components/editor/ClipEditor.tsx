@@ -1,9 +1,8 @@
 import { formatRange } from '@cuepin/core'
-import { LINK_MISSING, useClipForm, type OpenedClip } from '@cuepin/hooks/editor'
+import { useClipForm, type OpenedClip } from '@cuepin/hooks/editor'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
 import { BoardField } from '@/components/boards/BoardField'
-import { FindLinkButton } from '@/components/findLink/FindLinkButton'
 import { NoteField } from '@/components/note/NoteField'
 import { NoteWriter } from '@/components/note/NoteWriter'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
@@ -12,7 +11,6 @@ import {
   BackButton,
   Banner,
   Button,
-  Card,
   haptics,
   Page,
   ScrollingForm,
@@ -20,7 +18,7 @@ import {
   TopBar
 } from '@/components/ui'
 import { DeleteClip } from './DeleteClip'
-import { LinkForm } from './LinkForm'
+import { MissingLink } from './MissingLink'
 import { SiblingClips } from './SiblingClips'
 import { SourceRows } from './SourceRows'
 import { Trimmer } from './Trimmer'
@@ -71,12 +69,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
 
           <ScrollingForm>
             <VideoHeading video={clip.video} />
-            {!clip.video.youtubeVideoId && (
-              <Card>
-                <LinkForm clipId={clip.id} label={LINK_MISSING} />
-                <FindLinkButton video={clip.video} />
-              </Card>
-            )}
+            {!clip.video.youtubeVideoId && <MissingLink form={form} />}
             <Trimmer key={clip.video.youtubeVideoId} form={form} isCovered={isWriting} />
             <NoteField form={form} onEdit={() => setIsWriting(true)} />
             <BoardField boardId={form.boardId} onChange={form.setBoardId} />

@@ -1,17 +1,16 @@
-import { useLinkField } from '@cuepin/hooks/editor'
+import type { LinkField } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { Button, IconButton, showError, TextField } from '@/components/ui'
 import { useServices } from '@/services/services'
 
 interface LinkFormProps {
-  clipId: string
+  link: LinkField
   label: string
   onSaved?: () => void
 }
 
-export function LinkForm({ clipId, label, onSaved }: LinkFormProps): ReactNode {
-  const { clipboard, lookUpTitle } = useServices()
-  const link = useLinkField(clipId, lookUpTitle)
+export function LinkForm({ link, label, onSaved }: LinkFormProps): ReactNode {
+  const { clipboard } = useServices()
   const save = (): void => link.save(onSaved)
   const paste = (): void => void clipboard.paste().then(link.type, showError)
 
@@ -30,13 +29,7 @@ export function LinkForm({ clipId, label, onSaved }: LinkFormProps): ReactNode {
         onSubmitEditing={save}
       />
       {link.text !== '' && (
-        <Button
-          label="Use this link"
-          variant="secondary"
-          icon="link"
-          loading={link.isSaving}
-          onPress={save}
-        />
+        <Button label="Use this link" icon="link" loading={link.isSaving} onPress={save} />
       )}
     </>
   )

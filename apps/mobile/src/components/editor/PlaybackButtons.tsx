@@ -56,6 +56,7 @@ function Key({ icon, label, enabled, onPress }: KeyProps): ReactNode {
   return (
     <Pressable
       role="button"
+      aria-label={label}
       disabled={!enabled}
       className={joinClasses(
         'min-h-tab flex-1 items-center justify-center gap-1 p-1 active:bg-raised',

@@ -1,4 +1,5 @@
 import { citeClip, clipLink, type FullClip } from '@cuepin/core'
+import { useLinkField } from '@cuepin/hooks/editor'
 import { useState, type ReactNode } from 'react'
 import { Icon, Row, Rows, Sheet, showError, showToast, Text } from '@/components/ui'
 import { useServices } from '@/services/services'
@@ -45,8 +46,13 @@ function LinkRow({ clipId, link }: { clipId: string; link: string }): ReactNode 
       />
       <Sheet title="Change the link" isOpen={isChanging} onClose={close}>
         <Text tone="quiet">Only this clip moves to the other video. Its times and note stay.</Text>
-        <LinkForm clipId={clipId} label="New link" onSaved={close} />
+        <NewLink clipId={clipId} onSaved={close} />
       </Sheet>
     </>
   )
+}
+
+function NewLink({ clipId, onSaved }: { clipId: string; onSaved: () => void }): ReactNode {
+  const link = useLinkField(clipId, useServices().lookUpTitle)
+  return <LinkForm link={link} label="New link" onSaved={onSaved} />
 }

@@ -59,12 +59,17 @@ export function Trimmer({
           />
         </View>
       )}
-      <TrimTrack
-        range={{ startMs, endMs }}
-        durationMs={durationMs}
-        playback={player.isReady ? player.playback : null}
-        onMove={move}
-      />
+      <View
+        pointerEvents={fields.range ? 'auto' : 'none'}
+        className={fields.range ? 'opacity-100' : 'opacity-40'}
+      >
+        <TrimTrack
+          range={{ startMs, endMs }}
+          durationMs={durationMs}
+          playback={player.isReady ? player.playback : null}
+          onMove={move}
+        />
+      </View>
       <View className="gap-2">
         <TimeFields fields={fields} />
         <EdgeSteppers

@@ -38,7 +38,7 @@ export function UnsavedGuard({ hasChanges, canSave, save, discard }: UnsavedGuar
       title={canSave ? 'Save your changes?' : 'Discard your changes?'}
       message={
         canSave
-          ? 'What you changed has not been saved yet.'
+          ? 'They are lost if you leave without saving.'
           : 'They cannot be saved until the error is fixed.'
       }
       actions={canSave ? [saveAndLeave, discardAndLeave] : [discardAndLeave]}

@@ -1,5 +1,5 @@
-import { NOTE_PLACEHOLDER, type ClipForm } from '@cuepin/hooks/editor'
 import { noteText } from '@cuepin/core'
+import { NOTE_PLACEHOLDER, type ClipForm } from '@cuepin/hooks/editor'
 import { joinClasses } from '@cuepin/theme'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
@@ -32,7 +32,7 @@ export function NoteField({ form, onEdit }: NoteFieldProps): ReactNode {
         <Pressable
           role="button"
           aria-label="Edit note"
-          aria-valuetext={noteText(form.note)}
+          accessibilityValue={{ text: noteText(form.note) }}
           className={joinClasses(
             'min-h-24 flex-row gap-2 rounded-lg border bg-card p-card active:bg-raised',
             form.noteProblem ? 'border-danger' : 'border-line'

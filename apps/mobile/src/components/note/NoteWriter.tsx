@@ -1,8 +1,8 @@
 import { noteDocument, noteFromEditor } from '@cuepin/core'
 import { noteCounter, type ClipForm, type NoteFormat } from '@cuepin/hooks/editor'
-import { useRef, useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Banner, IconButton, Page, TopBar, useBackPress } from '@/components/ui'
 import { useServices } from '@/services/services'
@@ -28,6 +28,8 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
   const [formats, setFormats] = useState<NoteFormat[]>([])
   const { key, ...content } = useEditorContent(form)
   useBackPress(true, onClose)
+  // React Native closes only a keyboard that one of its own fields opened.
+  useEffect(() => () => void KeyboardController.dismiss(), [])
 
   // On its side, a phone has no height to spare for a bar of its own.
   const isSideways = width > height
@@ -55,7 +57,7 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
             icon="alert-circle"
             tone="danger"
             message={form.noteProblem}
-            className="mx-gutter"
+            className="mx-gutter mb-2"
           />
         )}
         <NoteEditor key={key} ref={editor} onFormatsChange={setFormats} {...content} />

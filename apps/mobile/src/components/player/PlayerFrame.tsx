@@ -61,7 +61,7 @@ function PlayerFailure({ player: { status, reload }, link }: PlayerFrameProps): 
           {isOnline ? 'Your clip and note are safe.' : 'The video loads when you are back online.'}
         </Text>
       </View>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-center gap-2">
         {link && (
           <Button
             label="Open in YouTube"

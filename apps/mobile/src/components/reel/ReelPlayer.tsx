@@ -26,18 +26,27 @@ export function ReelPlayer({ reel }: { reel: Reel }): ReactNode {
 
   return (
     <>
-      <ScrollView contentContainerClassName="gap-section px-gutter pb-6 pt-1">
-        <PlayerFrame player={player} link={clip && clipLink(clip)} />
-        {clip && <NowPlaying clip={clip} />}
-        <SkippedClips clips={reel.skipped} />
-        {upNext.length > 0 && (
-          <Section title="Up next">
-            {upNext.map((next) => (
-              <ClipRow key={next.id} clip={next} onPress={() => reel.jumpTo(next.id)} />
-            ))}
-          </Section>
-        )}
-      </ScrollView>
+      <View className="flex-1 gap-3 px-gutter landscape:flex-row">
+        <View className="landscape:w-1/2">
+          <PlayerFrame player={player} link={clip && clipLink(clip)} />
+        </View>
+        <ScrollView
+          key={clip?.id}
+          className="flex-1"
+          contentContainerClassName="gap-section pb-6"
+          showsVerticalScrollIndicator={false}
+        >
+          {clip && <NowPlaying clip={clip} />}
+          <SkippedClips clips={reel.skipped} />
+          {upNext.length > 0 && (
+            <Section title="Up next">
+              {upNext.map((next) => (
+                <ClipRow key={next.id} clip={next} onPress={() => reel.jumpTo(next.id)} />
+              ))}
+            </Section>
+          )}
+        </ScrollView>
+      </View>
       <ReelControls reel={reel} player={player} />
     </>
   )

@@ -1,0 +1,165 @@
+import { noteFromText, noteText } from '@cuepin/core'
+import { addBoard, addClip } from '@test/clips'
+import { button, changeElsewhere, field, openEditor } from '@test/editor'
+import { openApp, restartApp } from '@test/openApp'
+import { pressBack } from '@test/pressBack'
+import { act, screen, waitFor } from '@testing-library/react-native'
+
+const hasLeft = () =>
+  waitFor(() => expect(screen.queryByLabelText('Start', { hidden: true })).toBeNull())
+
+describe('saving', () => {
+  test('files the clip on the board that was picked', async () => {
+    const { library, press, save, saved, user } = await openEditor()
+    await act(() => addBoard(library, 'Thesis'))
+    await press('Board: No board')
+    await user.press(await screen.findByRole('radio', { name: /Thesis/ }))
+    await save()
+    expect((await saved()).board.name).toBe('Thesis')
+  })
+
+  test('leaves nothing more to save', async () => {
+    const { fill, save } = await openEditor()
+    await fill('End', '100')
+    await save()
+    expect(field('End')).toHaveDisplayValue('1:40')
+    expect(button('Save')).toBeDisabled()
+  })
+
+  test('keeps the changes on screen if it fails', async () => {
+    const { fill, phone, press } = await openEditor()
+    const [database] = phone.databases.values()
+    await fill('End', '1:45')
+    await database.query(
+      `CREATE TRIGGER full BEFORE INSERT ON outbox BEGIN SELECT raise(FAIL, 'full'); END`
+    )
+    await press('Save')
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeVisible()
+    expect(field('End')).toHaveDisplayValue('1:45')
+  })
+})
+
+describe('when another device changes the clip', () => {
+  test('an untouched field follows it, and a changed one stays', async () => {
+    const editor = await openEditor()
+    await editor.fill('End', '1:45')
+    await changeElsewhere(editor, { startMs: 50_000, endMs: 80_000 })
+    await waitFor(() => expect(field('Start')).toHaveDisplayValue('0:50'))
+    expect(field('End')).toHaveDisplayValue('1:45')
+  })
+
+  test('saving new times does not undo its note', async () => {
+    const editor = await openEditor({ note: 'First thought' })
+    await editor.fill('End', '1:45')
+    await changeElsewhere(editor, { note: noteFromText('From the desktop') })
+    await editor.save()
+    expect(noteText((await editor.saved()).note)).toBe('From the desktop')
+  })
+
+  test('deleting it does not take the typing along', async () => {
+    const editor = await openEditor()
+    await editor.writeNote('Worth keeping')
+    await changeElsewhere(editor, null)
+    expect(
+      await screen.findByText('This clip has been deleted. Save brings it back.')
+    ).toBeVisible()
+    await editor.save()
+    expect(noteText((await editor.saved()).note)).toBe('Worth keeping')
+  })
+})
+
+describe('leaving', () => {
+  test('asks nothing once a change has been typed back', async () => {
+    const { fill, press } = await openEditor()
+    await fill('End', '1:45')
+    await fill('End', '1:30')
+    await press('Back')
+    await hasLeft()
+  })
+
+  test("with Android's Back button asks about unsaved changes", async () => {
+    const { fill, press } = await openEditor()
+    await fill('End', '1:45')
+    await pressBack()
+    await press('Keep editing')
+    expect(field('End')).toHaveDisplayValue('1:45')
+  })
+
+  test('can save on the way out', async () => {
+    const { fill, press, saved } = await openEditor()
+    await fill('End', '1:45')
+    await press('Back')
+    await screen.findByText('Save your changes?')
+    await press('Save')
+    await hasLeft()
+    expect((await saved()).endMs).toBe(105_000)
+  })
+
+  test('with Discard forgets the changes for good', async () => {
+    const { fill, press } = await openEditor()
+    await fill('End', '1:45')
+    await press('Back')
+    await press('Discard')
+    await press(/Entropy/)
+    expect(await screen.findByLabelText('End')).toHaveDisplayValue('1:30')
+  })
+
+  test('because Android ended the app keeps what was typed', async () => {
+    const editor = await openEditor()
+    await editor.writeNote('Half a thou')
+    await restartApp(editor, `/clip/${editor.id}`)
+    expect(await screen.findByText('Half a thou')).toBeVisible()
+    expect(screen.getByText('Your unsaved changes from last time are back.')).toBeVisible()
+  })
+})
+
+describe('Delete clip', () => {
+  test('can be undone', async () => {
+    const { press, saved } = await openEditor()
+    await press(/Delete clip/)
+    await hasLeft()
+    expect(await saved()).toBeNull()
+    await press('Undo')
+    expect(await screen.findByRole('button', { name: /Entropy/ })).toBeVisible()
+  })
+
+  test('asks first if there are unsaved changes', async () => {
+    const { press, saved, writeNote } = await openEditor()
+    await writeNote('Not saved')
+    await press(/Delete clip/)
+    expect(await saved()).not.toBeNull()
+    await press('Delete')
+    await hasLeft()
+  })
+})
+
+describe('the other clips of the video', () => {
+  async function openWithOthers() {
+    const editor = await openEditor()
+    const video = { youtubeVideoId: 'Sample00001' }
+    await act(() => addClip(editor.library, { ...video, startMs: 10_000 }))
+    await act(() => addClip(editor.library, { ...video, startMs: 300_000 }))
+    await screen.findByText('5:00–5:30')
+    return editor
+  }
+
+  test('are listed by their starts', async () => {
+    await openWithOthers()
+    const rows = screen.getAllByRole('button', { name: /^\d:\d\d–/ })
+    expect(rows).toHaveLength(2)
+    expect(rows[0]).toHaveTextContent(/0:10–0:40/)
+  })
+
+  test('open only after asking about unsaved changes', async () => {
+    const { fill, press } = await openWithOthers()
+    await fill('End', '1:45')
+    await press(/5:00–5:30/)
+    await press('Discard')
+    await waitFor(() => expect(field('Start')).toHaveDisplayValue('5:00'))
+  })
+})
+
+test('a clip that no longer exists says so', async () => {
+  await openApp({ route: '/clip/1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed' })
+  expect(await screen.findByText('This clip is gone')).toBeVisible()
+})

@@ -1,0 +1,62 @@
+import { ApiError, noteFromText } from '@cuepin/core'
+import { changeElsewhere, openEditor } from '@test/editor'
+import { act, screen } from '@testing-library/react-native'
+
+async function openReplacedNote() {
+  const editor = await openEditor({ note: 'First thought' })
+  await changeElsewhere(editor, { note: noteFromText('From the desktop') })
+  await screen.findByText('From the desktop')
+  return editor
+}
+
+test('restores a note that another device replaced', async () => {
+  const { press, save, saved } = await openReplacedNote()
+  await press('Earlier versions')
+  await press('Restore')
+  await save()
+  expect((await saved()).note).toBe(noteFromText('First thought'))
+})
+
+test('asks before a version replaces unsaved typing', async () => {
+  const { press, writeNote } = await openReplacedNote()
+  await writeNote('Not saved')
+  await press('Earlier versions')
+  await press('Restore')
+  expect(await screen.findByText('Replace your unsaved note?')).toBeOnTheScreen()
+})
+
+test("copies a version's words", async () => {
+  const { phone, press } = await openReplacedNote()
+  await press('Earlier versions')
+  await press('Copy')
+  expect(await phone.clipboard.paste()).toBe('First thought')
+})
+
+test('clears the versions from the server, after asking', async () => {
+  const { id, press, server } = await openReplacedNote()
+  await press('Earlier versions')
+  await press('Clear all versions')
+  await press('Clear')
+  expect(await screen.findByText(/None yet/)).toBeVisible()
+  expect(await server.sync.listNoteVersions(id)).toEqual([])
+})
+
+test('says that they need the network, and fetches them when it returns', async () => {
+  const { network, press } = await openReplacedNote()
+  await act(() => network.setOnline(false))
+  await press('Earlier versions')
+  expect(await screen.findByText(/Earlier versions are kept on the server/)).toBeVisible()
+  await act(() => network.setOnline(true))
+  expect(await screen.findByText('First thought')).toBeVisible()
+})
+
+test('can be tried again after the server fails', async () => {
+  const { press, server } = await openReplacedNote()
+  jest
+    .spyOn(server.sync, 'listNoteVersions')
+    .mockRejectedValueOnce(new ApiError(503, 'busy', 'The server is busy'))
+  await press('Earlier versions')
+  expect(await screen.findByText('The server is busy')).toBeVisible()
+  await press('Retry')
+  expect(await screen.findByText('First thought')).toBeVisible()
+})

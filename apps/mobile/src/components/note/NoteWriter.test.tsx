@@ -1,0 +1,54 @@
+import { noteDocument, noteFromText } from '@cuepin/core'
+import { button, changeElsewhere, field, openEditor } from '@test/editor'
+import { pressBack } from '@test/pressBack'
+import { screen, waitFor } from '@testing-library/react-native'
+
+async function startWriting(fields) {
+  const editor = await openEditor(fields)
+  await editor.press('Edit note')
+  return editor
+}
+
+test('saves a note with the format that was chosen on the toolbar', async () => {
+  const { fill, press, save, saved } = await startWriting()
+  await fill('Note', 'Odds, not forces')
+  await press('Quote')
+  expect(button('Quote')).toBeSelected()
+  await save()
+  expect(noteDocument((await saved()).note).content[0].type).toBe('blockquote')
+})
+
+test('counts the characters that a person sees', async () => {
+  const { fill } = await startWriting()
+  await fill('Note', '量子 👩‍🔬')
+  expect(screen.getByText('4 / 5,000')).toBeVisible()
+})
+
+test('blocks Save for a note over the limit, and cuts nothing from it', async () => {
+  const { fill } = await startWriting()
+  await fill('Note', 'a'.repeat(5001))
+  expect(screen.getByText('A note holds at most 5,000 characters')).toBeVisible()
+  expect(screen.getByText('5,001 / 5,000')).toBeVisible()
+  expect(button('Save')).toBeDisabled()
+})
+
+test("Android's Back button returns to the clip with the typing", async () => {
+  const { fill } = await startWriting()
+  await fill('Note', 'Odds, not forces')
+  await pressBack()
+  expect(button('Edit note')).toHaveTextContent(/Odds, not forces/)
+})
+
+test("shows another device's note if nothing has been typed", async () => {
+  const editor = await startWriting({ note: 'First thought' })
+  await changeElsewhere(editor, { note: noteFromText('From the desktop') })
+  await waitFor(() => expect(field('Note')).toHaveDisplayValue('From the desktop'))
+})
+
+test("keeps the typing when another device's note arrives", async () => {
+  const editor = await startWriting({ note: 'First thought' })
+  await editor.fill('Note', 'From the phone')
+  await changeElsewhere(editor, { note: noteFromText('From the desktop') })
+  await editor.save()
+  expect((await editor.saved()).note).toBe(noteFromText('From the phone'))
+})

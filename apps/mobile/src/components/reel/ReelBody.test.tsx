@@ -1,0 +1,96 @@
+import { addBoard, addClip } from '@test/clips'
+import { button } from '@test/editor'
+import { openApp } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
+
+const EARLY = { youtubeVideoId: 'Sample00001', startMs: 60_000, endMs: 70_000, note: 'The odds' }
+const LATE = { youtubeVideoId: 'Sample00001', startMs: 300_000, endMs: 310_000 }
+const OTHER = { youtubeVideoId: 'Sample00003', title: 'J-cuts', startMs: 120_000, endMs: 130_000 }
+const REFUSED = { youtubeVideoId: 'Refused0100', title: 'A private video' }
+const UNLINKED = { title: 'A capture' }
+
+function openReel(clips, { isOnline = true } = {}) {
+  return openApp({
+    seed: async (library, { network }) => {
+      const boardId = await addBoard(library, 'Thesis')
+      for (const clip of clips) await addClip(library, { ...clip, boardId })
+      await addClip(library, { youtubeVideoId: 'Sample00006', title: 'Sourdough', startMs: 0 })
+      network.setOnline(isOnline)
+      return `/reel?boardId=${boardId}`
+    }
+  })
+}
+
+const findPlayingIn = (minute) => screen.findByText(new RegExp(`Playing at ${minute}:0`))
+const playToClipEnd = () => act(() => jest.advanceTimersByTimeAsync(10_000))
+
+test("plays a board's clips through, across videos and by start within one", async () => {
+  await openReel([EARLY, OTHER, LATE])
+  for (const minute of [1, 5, 2]) {
+    expect(await findPlayingIn(minute)).toBeVisible()
+    await playToClipEnd()
+  }
+  expect(await screen.findByText('That was the last clip')).toBeVisible()
+})
+
+test('plays the clips that a search finds', async () => {
+  await openApp({
+    route: '/reel?search=cuts',
+    seed: (library) => Promise.all([addClip(library, EARLY), addClip(library, OTHER)])
+  })
+  expect(await findPlayingIn(2)).toBeVisible()
+  expect(screen.getByText('1 of 1')).toBeVisible()
+})
+
+test('shows the note of the clip that is playing', async () => {
+  await openReel([EARLY])
+  expect(await screen.findByText('The odds')).toBeVisible()
+})
+
+test('goes to the next clip and back', async () => {
+  const { user } = await openReel([EARLY, LATE])
+  await findPlayingIn(1)
+  await user.press(button('Next'))
+  await findPlayingIn(5)
+  await user.press(button('Previous'))
+  expect(await findPlayingIn(1)).toBeVisible()
+})
+
+test('jumps to a clip that is up next', async () => {
+  const { user } = await openReel([EARLY, LATE, OTHER])
+  await user.press(await screen.findByRole('button', { name: /J-cuts/ }))
+  expect(await findPlayingIn(2)).toBeVisible()
+})
+
+test('repeats even a single clip', async () => {
+  const { user } = await openReel([EARLY])
+  await findPlayingIn(1)
+  await user.press(screen.getByRole('switch', { name: 'Repeat' }))
+  await playToClipEnd()
+  expect(await findPlayingIn(1)).toBeVisible()
+})
+
+test('skips the clips that cannot play, with the reasons', async () => {
+  await openReel([UNLINKED, REFUSED, OTHER])
+  expect(await findPlayingIn(2)).toBeVisible()
+  expect(screen.getByText('Its link is missing')).toBeVisible()
+  expect(screen.getByText('This video is private or has been removed')).toBeVisible()
+})
+
+test('stops when nothing can play', async () => {
+  await openReel([UNLINKED, REFUSED])
+  expect(await screen.findByText('Nothing here can play')).toBeVisible()
+  expect(screen.getByText('2 clips skipped')).toBeVisible()
+})
+
+test('waits for the network instead of skipping every clip', async () => {
+  const { network } = await openReel([EARLY, LATE], { isOnline: false })
+  expect(await screen.findByText('You are offline')).toBeVisible()
+  await act(() => network.setOnline(true))
+  expect(await findPlayingIn(1)).toBeVisible()
+})
+
+test('says so when the board has no clips', async () => {
+  await openReel([])
+  expect(await screen.findByText('No clips to play')).toBeVisible()
+})
