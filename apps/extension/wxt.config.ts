@@ -29,7 +29,7 @@ export default defineConfig({
     name: 'Cuepin',
     description: 'Keep the moment you are watching on YouTube as a clip, with one key.',
     action: { default_title: 'Open Cuepin' },
-    permissions: ['alarms', 'identity', 'unlimitedStorage'],
+    permissions: ['alarms', 'identity', 'scripting', 'unlimitedStorage'],
     host_permissions: [YOUTUBE_PAGES],
     commands: { capture: { suggested_key: { default: 'Alt+C' }, description: 'Clip this moment' } },
     web_accessible_resources: [{ resources: ['card.html'], matches: [YOUTUBE_PAGES] }],

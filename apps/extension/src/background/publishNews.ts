@@ -13,7 +13,8 @@ export function publishNews(home: Home): void {
   const post = (news: News): void => pages.forEach((page) => page.postMessage(news))
 
   async function publish(...topics: Topic[]): Promise<void> {
-    const open = await home.account()
+    // If the library cannot be read, the page still opens, and each of its reads says so.
+    const open = await home.account().catch(() => null)
     const { account, ...session } = home.session.store.getState()
     if (open && topics.includes('sync')) {
       post({ type: 'sync', state: open.library.sync.status.getState() })

@@ -42,10 +42,24 @@ export function serveWatchPages(home: Home): void {
     if (tab?.id) tell(tab.id, 'capture')
   })
 
+  if (!import.meta.env.FIREFOX) browser.runtime.onInstalled.addListener(() => void joinOpenTabs())
+
   const refreshSoon = debounce(() => void refreshOverlays(), 30)
   home.onChange((topic) => {
     if (topic !== 'sync') refreshSoon()
   })
+}
+
+// Chromium runs a content script only in pages that load after an install or an update.
+async function joinOpenTabs(): Promise<void> {
+  const [{ js = [], css = [] } = {}] = browser.runtime.getManifest().content_scripts ?? []
+  const tabs = await findYouTubeTabs({ status: 'complete', discarded: false })
+  await Promise.allSettled(
+    tabs.flatMap(({ id: tabId }) => [
+      browser.scripting.insertCSS({ target: { tabId }, files: css }),
+      browser.scripting.executeScript({ target: { tabId }, files: js })
+    ])
+  )
 }
 
 // A tab in the background refreshes for itself when it is shown.

@@ -26,7 +26,20 @@ export function createFloating(): Floating {
     popover: 'manual'
   })
   const hideNoticeLater = debounce(() => notice.remove(), NOTICE_MS)
+  let isLoaded = false
+  let wantsFocus = false
 
+  // A frame cannot hold the focus until it has loaded. Keys typed meanwhile are not for the player.
+  function holdBackKey(event: KeyboardEvent): void {
+    if (wantsFocus && !isLoaded) event.stopImmediatePropagation()
+  }
+
+  addEventListener('keydown', holdBackKey, { capture: true })
+  addEventListener('keyup', holdBackKey, { capture: true })
+  card.addEventListener('load', () => {
+    isLoaded = true
+    if (wantsFocus) card.contentWindow?.focus()
+  })
   document.addEventListener('fullscreenchange', () => {
     if (card.isConnected) raise(card)
   })
@@ -35,10 +48,15 @@ export function createFloating(): Floating {
     showCard: () => {
       if (!card.isConnected) raise(card)
     },
-    focusCard: () => card.focus(),
+    focusCard: () => {
+      wantsFocus = true
+      if (isLoaded) card.contentWindow?.focus()
+    },
     hideCard: () => {
       if (document.activeElement === card) findPlayer()?.focus({ preventScroll: true })
       card.remove()
+      isLoaded = false
+      wantsFocus = false
     },
     showNotice: (text) => {
       notice.textContent = text

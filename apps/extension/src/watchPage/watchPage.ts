@@ -81,6 +81,9 @@ export function startWatchPage(context: ContentScriptContext): void {
 
   context.setInterval(look, LOOK_EVERY_MS)
   context.addEventListener(document, 'visibilitychange', () => void refreshOverlay())
-  context.onInvalidated(floating.hideCard)
+  // After an update, a new copy of this script takes over.
+  context.onInvalidated(() => {
+    for (const part of document.querySelectorAll('[class*="cuepin-"]')) part.remove()
+  })
   look()
 }

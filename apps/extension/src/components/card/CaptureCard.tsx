@@ -49,7 +49,10 @@ export function CaptureCard({
         onChange={(event) => drafts.setNote(event.target.value)}
       />
       <BoardSelect boardId={draft.boardId} onChange={(boardId) => drafts.setBoard(boardId)} />
-      <p role="status" className="-my-1 min-h-0 flex-1 truncate text-meta text-warning">
+      <p
+        role="status"
+        className="-my-1 min-h-0 flex-1 overflow-hidden text-meta leading-snug text-warning"
+      >
         {message}
       </p>
       <div className="flex gap-2">

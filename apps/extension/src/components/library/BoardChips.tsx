@@ -21,7 +21,7 @@ export function BoardChips(): ReactNode {
     <div
       role="group"
       aria-label="Boards"
-      className="-mx-card flex gap-1.5 overflow-x-auto px-card py-1"
+      className="-mx-card flex gap-1.5 overflow-x-auto px-card py-1 md:max-h-32 md:flex-wrap"
     >
       {chips.map((chip) => (
         <button

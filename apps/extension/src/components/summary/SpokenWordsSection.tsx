@@ -7,7 +7,6 @@ import { Button, Card, copyText, Dialog, Form, Hint, Problem, Section } from '@/
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
   const words = useSpokenWords(clip)
-  const [isEditing, setEditing] = useState(false)
 
   return (
     <Section title="Spoken words">
@@ -25,43 +24,50 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
               Copy quote
             </Button>
           )}
-          <Button icon={Pencil} onClick={() => setEditing(true)}>
-            {words.text ? 'Edit words' : 'Paste words'}
-          </Button>
+          <EditWords words={words} />
         </div>
       </Card>
-      {isEditing && <WordsDialog words={words} onClose={() => setEditing(false)} />}
     </Section>
   )
 }
 
-function WordsDialog({
-  words,
-  onClose
-}: {
-  words: SpokenWordsView
-  onClose: () => void
-}): ReactNode {
-  const [text, setText] = useState(words.text)
-  const saving = useMutation({ mutationFn: () => words.paste(text), onSuccess: onClose })
+function EditWords({ words }: { words: SpokenWordsView }): ReactNode {
+  const [isOpen, setOpen] = useState(false)
+  // Held outside the dialog, so that a stray Escape loses nothing.
+  const [typed, setTyped] = useState<string | null>(null)
+  const text = typed ?? words.text
+  const saving = useMutation({
+    mutationFn: () => words.paste(text),
+    onSuccess: () => {
+      setOpen(false)
+      setTyped(null)
+    }
+  })
 
   return (
-    <Dialog title="Spoken words" onClose={onClose}>
-      <Form onSubmit={() => saving.mutate()}>
-        <textarea
-          dir="auto"
-          rows={10}
-          aria-label="Spoken words"
-          className="field py-2"
-          value={text}
-          onChange={(event) => setText(event.target.value)}
-        />
-        <Hint>Leave it blank to go back to the video’s captions.</Hint>
-        <Problem>{saving.error && describeError(saving.error)}</Problem>
-        <Button type="submit" variant="primary" disabled={text === words.text}>
-          Save
-        </Button>
-      </Form>
-    </Dialog>
+    <>
+      <Button icon={Pencil} onClick={() => setOpen(true)}>
+        {words.text ? 'Edit words' : 'Paste words'}
+      </Button>
+      {isOpen && (
+        <Dialog title="Spoken words" onClose={() => setOpen(false)}>
+          <Form onSubmit={() => saving.mutate()}>
+            <textarea
+              dir="auto"
+              rows={10}
+              aria-label="Spoken words"
+              className="field py-2"
+              value={text}
+              onChange={(event) => setTyped(event.target.value)}
+            />
+            <Hint>Leave it blank to go back to the video’s captions.</Hint>
+            <Problem>{saving.error && describeError(saving.error)}</Problem>
+            <Button type="submit" variant="primary" disabled={text === words.text}>
+              Save
+            </Button>
+          </Form>
+        </Dialog>
+      )}
+    </>
   )
 }

@@ -32,7 +32,7 @@ export function Thumbnail({ youtubeVideoId, lengthMs, className }: ThumbnailProp
     <span
       aria-hidden
       className={joinClasses(
-        'relative grid aspect-video w-24 shrink-0 place-items-center overflow-hidden rounded-md bg-raised',
+        'relative grid aspect-video w-24 shrink-0 place-items-center overflow-hidden rounded-md bg-line/60',
         className
       )}
     >

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react'
 import { toast, Toaster } from 'sonner'
 
 const classNames = {
-  toast: 'flex min-h-control w-full items-center gap-3 rounded-lg border bg-raised px-card py-1',
+  toast:
+    'flex min-h-control w-full items-center gap-3 rounded-lg border border-quiet/40 bg-line px-card py-1',
   content: 'users-text flex-1 font-sans',
-  actionButton: '-mr-2 h-10 rounded-md px-3 font-sans font-semibold text-accentSoft hover:bg-line'
+  actionButton: '-mr-2 h-10 rounded-md px-3 font-sans font-semibold text-accentSoft hover:bg-raised'
 }
 
 export function ToastHost(): ReactNode {

@@ -1,0 +1,79 @@
+import { EXTENSION, openPanel } from './support/desktop.ts'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture, watch } from './support/youtube.ts'
+
+const librariesIn = (page) => async () => {
+  const databases = await page.evaluate(() => indexedDB.databases())
+  return databases.filter(({ name }) => name.startsWith('cuepin-'))
+}
+
+test('an account deleted elsewhere signs this browser out and erases its library', async ({
+  panel,
+  phone
+}) => {
+  await expect.poll(librariesIn(panel)).toHaveLength(1)
+
+  await phone.backend.account.remove()
+
+  await expect(panel.getByRole('alert')).toContainText('deleted')
+  await expect(button(panel, 'Sign in / Create account')).toBeVisible()
+  await expect.poll(librariesIn(panel)).toEqual([])
+})
+
+test('deleting the account here ends it for the phone too', async ({ panel, phone }) => {
+  await panel.getByRole('link', { name: 'Settings' }).click()
+  await button(panel, 'Delete account and data').click()
+  await button(panel, 'Delete everything').click()
+
+  await expect(button(panel, 'Sign in / Create account')).toBeVisible()
+  await expect(phone.backend.sync.pull({ since: 0 })).rejects.toMatchObject({ status: 401 })
+})
+
+test('signing out asks first when a change has not synced', async ({ context, panel }) => {
+  await panel.getByRole('link', { name: 'Settings' }).click()
+  await context.setOffline(true)
+  await panel.getByLabel('Pre-roll').fill('8')
+  await button(panel, 'Sign out').click()
+
+  await button(
+    panel.getByRole('dialog', { name: 'Sign out before syncing?' }),
+    'Sign out anyway'
+  ).click()
+
+  await expect.poll(librariesIn(panel)).toEqual([])
+})
+
+test('a server address without encryption is refused, with the reason', async ({ context }) => {
+  const panel = await openPanel(context)
+  await panel.getByLabel('Server address').fill('http://cuepin.example.org')
+  await button(panel, 'Sign in / Create account').click()
+
+  await expect(panel.getByRole('alert')).toContainText('must start with https://')
+})
+
+test('the content script may not call the library', async ({ context, panel, phone }) => {
+  await phone.clip({ text: 'Private' })
+  await expect(rowsOf(panel)).toHaveCount(1)
+  const { page } = await watch(context, lecture)
+  const call = { path: ['library', 'clips', 'list'], args: [{}] }
+  const listClips = `chrome.runtime.sendMessage(${JSON.stringify({ type: 'call', timestamp: 0, data: call })})`
+
+  expect(await panel.evaluate(listClips)).toMatchObject({ res: [{ startMs: 60_000 }] })
+  expect(await runInContentScript(page, listClips)).toEqual({
+    err: expect.objectContaining({ message: expect.stringContaining('own pages') })
+  })
+})
+
+async function runInContentScript(page, expression) {
+  const devTools = await page.context().newCDPSession(page)
+  const worlds = []
+  devTools.on('Runtime.executionContextCreated', ({ context }) => worlds.push(context))
+  await devTools.send('Runtime.enable')
+  const { result } = await devTools.send('Runtime.evaluate', {
+    expression,
+    contextId: worlds.find(({ origin }) => origin === EXTENSION).id,
+    awaitPromise: true,
+    returnByValue: true
+  })
+  return result.value
+}

@@ -1,0 +1,4 @@
+import { test } from '@playwright/test'
+import { buildExtension } from './support/desktop.ts'
+
+test('the extension builds', buildExtension)

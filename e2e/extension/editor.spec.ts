@@ -1,0 +1,105 @@
+import { noteFromText } from '@cuepin/core'
+import { NOTE_WITH_EVERYTHING } from '../webviews/noteWithEverything.ts'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture } from './support/youtube.ts'
+
+const field = (page, name) => page.getByRole('textbox', { name })
+const unlinked = { ...lecture, youtubeVideoId: null, uploadedOn: null }
+
+test("editing a phone's note keeps every kind of formatting in it", async ({ panel, phone }) => {
+  await phone.clip({ note: NOTE_WITH_EVERYTHING })
+  await rowsOf(panel).click()
+  await field(panel, 'Note').press('ControlOrMeta+Home')
+  await panel.keyboard.type('§')
+  await panel.keyboard.press('ControlOrMeta+s')
+
+  const edited = NOTE_WITH_EVERYTHING.replace('"text":"', '"text":"§')
+  await expect.poll(phone.clips).toMatchObject([{ note: edited }])
+})
+
+test('an earlier version of a note can be restored', async ({ panel, phone }) => {
+  await phone.clip({ text: 'First wording' })
+  await rowsOf(panel).click()
+  await field(panel, 'Note').fill('Second wording')
+  await button(panel, 'Save').click()
+
+  await button(panel, 'Earlier versions').click()
+  await button(panel, 'Restore').click()
+
+  await expect(field(panel, 'Note')).toHaveText('First wording')
+})
+
+test('leaving with unsaved words asks first', async ({ panel, phone }) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await field(panel, 'Note').fill('Nearly lost')
+  await button(panel, 'Back').click()
+
+  await button(panel.getByRole('dialog', { name: 'Save your changes?' }), 'Save').click()
+
+  await expect(rowsOf(panel)).toContainText('Nearly lost')
+  await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('Nearly lost') }])
+})
+
+test('an end before the start blocks Save, with the reason', async ({ panel, phone }) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await field(panel, 'End').fill('0:50')
+
+  await expect(field(panel, 'End')).toHaveAccessibleDescription('The end must be after the start')
+  await expect(button(panel, 'Save')).toBeDisabled()
+})
+
+test('Copy citation puts the title, channel, range and timed link on the clipboard', async ({
+  panel,
+  phone
+}) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await button(panel, 'Copy citation').click()
+  await expect(panel.getByText('Citation copied')).toBeVisible()
+
+  await field(panel, 'Note').press('ControlOrMeta+v')
+
+  await expect(field(panel, 'Note')).toHaveText(
+    `${lecture.title} – ${lecture.channel} – 1:00–1:30 – https://youtu.be/Sample00001?t=60`
+  )
+})
+
+test('a pasted link brings the spoken words', async ({ panel, phone }) => {
+  await phone.clip({ video: unlinked })
+  await rowsOf(panel).click()
+  await field(panel, 'Link missing').fill('youtu.be/Sample00001?si=abc')
+  await button(panel, 'Attach').click()
+
+  await expect(panel.getByText('From the captions of 1:00–1:30')).toBeVisible()
+})
+
+test('Find link offers the matching video', async ({ panel, phone }) => {
+  await phone.clip({ video: unlinked })
+  await rowsOf(panel).click()
+  await button(panel, 'Find link').click()
+  await panel.getByRole('button', { name: 'Same title' }).first().click()
+
+  await expect.poll(phone.clips).toMatchObject([{ video: { youtubeVideoId: 'Sample00001' } }])
+})
+
+test('a summary asked for here reaches the phone too', async ({ panel, phone }) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await button(panel, 'Summarize').click()
+
+  await expect(button(panel, 'Regenerate')).toBeVisible()
+  const [{ summary }] = await phone.clips()
+  await expect(panel.getByRole('region', { name: 'Summary' })).toContainText(summary.text)
+})
+
+test('an upload date is read as it is typed', async ({ panel, phone }) => {
+  await phone.clip({ video: unlinked })
+  await rowsOf(panel).click()
+  await button(panel, 'Edit video details').click()
+  await field(panel, 'Upload date').fill('Mar 5, 2024')
+  await panel.keyboard.press('Enter')
+
+  await expect.poll(phone.clips).toMatchObject([{ video: { uploadedOn: '2024-03-05' } }])
+})

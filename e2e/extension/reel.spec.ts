@@ -1,0 +1,72 @@
+import { openLibraryTab } from './support/desktop.ts'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture, watch, workshop } from './support/youtube.ts'
+
+test('three clips from two videos play through in one tab', async ({ context, panel, phone }) => {
+  await phone.clip({ startMs: 100_000, endMs: 101_000 })
+  await phone.clip({ startMs: 200_000, endMs: 201_000 })
+  await phone.clip({ startMs: 300_000, endMs: 301_000, video: workshop })
+  await expect(rowsOf(panel)).toHaveCount(3)
+  const stops = []
+  await context.exposeFunction('notePause', (stop) => stops.push(stop))
+  await context.addInitScript(() => {
+    const note = ({ target }) => window.notePause(Math.floor(target.currentTime / 100) * 100)
+    addEventListener('pause', note, { capture: true })
+  })
+  const youtube = await watch(context, lecture)
+
+  await button(panel, 'Play all').click()
+
+  await expect(panel.getByText('That was the last clip')).toBeVisible()
+  await expect.poll(() => stops).toEqual([100, 200, 300])
+  await expect(youtube.page).toHaveURL(/v=Sample00002/)
+})
+
+test('Next and Previous move through the reel, each clip with its note', async ({
+  context,
+  panel,
+  phone
+}) => {
+  await phone.clip({ text: 'First point', startMs: 0, endMs: 200_000 })
+  await phone.clip({ text: 'Second point', startMs: 300_000, endMs: 500_000 })
+  await expect(rowsOf(panel)).toHaveCount(2)
+  const youtube = await watch(context, lecture)
+  await button(panel, 'Play all').click()
+
+  await button(panel, 'Next').click()
+  await expect(panel.getByRole('note')).toHaveText('Second point')
+  await expect.poll(youtube.seconds).toBeGreaterThanOrEqual(300)
+
+  await button(panel, 'Previous').click()
+  await expect(panel.getByRole('note')).toHaveText('First point')
+  await expect.poll(youtube.seconds).toBeLessThan(300)
+})
+
+test('a clip that cannot play is skipped, with the reason', async ({ context, panel, phone }) => {
+  await phone.clip({ video: { ...lecture, youtubeVideoId: 'Removed0001' } })
+  await phone.clip({ video: { ...workshop, youtubeVideoId: null } })
+  await expect(rowsOf(panel)).toHaveCount(2)
+  await watch(context, lecture)
+
+  await button(panel, 'Play all').click()
+
+  const skipped = panel.getByRole('region', { name: 'Skipped' })
+  await expect(skipped).toContainText('Video unavailable')
+  await expect(skipped).toContainText('Its link is missing')
+})
+
+test("Play all in the library's tab runs the reel in the browser's side panel", async ({
+  context,
+  panel,
+  phone
+}) => {
+  await phone.clip({ startMs: 300_000 })
+  const youtube = await watch(context, lecture)
+  await panel.close()
+  const library = await openLibraryTab(context)
+
+  await button(library, 'Play all').click()
+
+  await expect.poll(youtube.seconds).toBeGreaterThanOrEqual(300)
+  await expect(rowsOf(library)).toHaveCount(1)
+})

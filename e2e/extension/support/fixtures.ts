@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto'
+import { noteFromText } from '@cuepin/core'
+import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
+import { createSwitchableNetwork } from '@cuepin/dev/switchableNetwork'
+import { sampleYouTube } from '@cuepin/dev/youtube/sampleYouTube'
+import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
+import { openLibrary } from '@cuepin/library'
+import { startTestServer } from '@cuepin/server/test/testServer'
+import { test as base } from '@playwright/test'
+import { launchDesktop, openPanel, signIn } from './desktop.ts'
+import { lecture, standInForYouTube } from './youtube.ts'
+
+export { expect } from '@playwright/test'
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
+  server: async ({}, provide) => {
+    const server = await startTestServer({ youtube: sampleYouTube, summarizer: standInSummarizer })
+    await provide(server)
+    await server.close()
+  },
+
+  // It names the server so that the browser closes first.
+  context: async ({ server: _ }, provide) => {
+    const context = await launchDesktop()
+    await standInForYouTube(context)
+    await provide(context)
+    await context.close()
+  },
+
+  /** The same person's other device. */
+  phone: async ({ server }, provide) => {
+    const phone = await openPhone(server)
+    await provide(phone)
+    await phone.library.close()
+  },
+
+  /** The side panel, signed in. */
+  panel: async ({ context, server, phone }, provide) => {
+    const panel = await openPanel(context)
+    await signIn(panel, server, phone.user.email)
+    await provide(panel)
+  }
+})
+
+async function openPhone(server) {
+  const { user, backend } = await server.signIn()
+  const library = await openLibrary({
+    sqlite: openNodeSqlite(),
+    api: backend.sync,
+    network: createSwitchableNetwork(),
+    newId: randomUUID
+  })
+
+  return {
+    user,
+    backend,
+    library,
+    /** Saves a clip and syncs. `text` becomes its note. */
+    clip: async ({ text = '', startMs = 60_000, ...fields } = {}) => {
+      const usual = { video: lecture, endMs: startMs + 30_000, boardId: null, source: 'bubble' }
+      await library.clips.add({ ...usual, startMs, note: noteFromText(text), ...fields })
+      await library.sync.run()
+    },
+    /** Syncs, and gives every clip, the newest first. */
+    clips: async () => {
+      await library.sync.run()
+      return library.clips.list({})
+    }
+  }
+}
+
+export const rowsOf = (page) => page.getByRole('list', { name: 'Clips' }).getByRole('listitem')
+export const button = (within, name) => within.getByRole('button', { name, exact: true })

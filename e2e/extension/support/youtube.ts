@@ -1,0 +1,91 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { watchLink } from '@cuepin/core'
+import { sampleVideos } from '@cuepin/dev/sample/videos'
+import { omit } from 'es-toolkit'
+
+// Made with: ffmpeg -f lavfi -i color=c=0x1f3a52:s=64x36:r=1:d=600 -c:v libvpx -g 60 -b:v 1k
+const FILM = readFileSync(join(import.meta.dirname, 'ten-minutes.webm'))
+
+export const lecture = { ...omit(sampleVideos.entropy, ['script']), durationMs: 600_000 }
+export const workshop = { ...omit(sampleVideos.sampling, ['script']), durationMs: 600_000 }
+
+/** Answers for youtube.com with a small watch page. Any video but the two above is unavailable. */
+export async function standInForYouTube(context) {
+  await context.route('https://www.youtube.com/watch?*', (route) =>
+    route.fulfill({ path: join(import.meta.dirname, 'watch.html') })
+  )
+  await context.route('https://www.youtube.com/description/*', sendDescription)
+  await context.route('https://www.youtube.com/video/*', sendFilm)
+}
+
+function sendDescription(route) {
+  const video = [lecture, workshop].find((each) =>
+    route.request().url().endsWith(each.youtubeVideoId)
+  )
+  if (!video) return route.fulfill({ status: 404 })
+  return route.fulfill({
+    json: {
+      '@type': 'VideoObject',
+      embedUrl: `https://www.youtube.com/embed/${video.youtubeVideoId}`,
+      name: video.title,
+      author: video.channel,
+      uploadDate: `${video.uploadedOn}T20:00:00-08:00`
+    }
+  })
+}
+
+// Chromium seeks only in a video that is served in ranges.
+function sendFilm(route) {
+  const from = Number(/\d+/.exec(route.request().headers().range ?? '0'))
+  return route.fulfill({
+    status: 206,
+    contentType: 'video/webm',
+    headers: {
+      'Accept-Ranges': 'bytes',
+      'Content-Range': `bytes ${from}-${FILM.length - 1}/${FILM.length}`
+    },
+    body: FILM.subarray(from)
+  })
+}
+
+/** Opens a video in a new tab, and gives what a viewer can do and see there. */
+export async function watch(context, { youtubeVideoId }) {
+  const page = await context.newPage()
+  await page.goto(watchLink(youtubeVideoId))
+  const video = page.locator('video')
+  const card = page.frameLocator('iframe[title="New clip"]')
+  const devTools = await context.newCDPSession(page)
+  const untilLoaded = () => page.waitForFunction('document.querySelector("video").readyState > 2')
+  await untilLoaded()
+
+  return {
+    page,
+    video,
+    card,
+    note: card.getByLabel('Note'),
+    start: card.getByLabel('Start', { exact: true }),
+    end: card.getByLabel('End', { exact: true }),
+    seconds: () => video.evaluate((element) => element.currentTime),
+    pauseAt: (seconds) =>
+      video.evaluate((element, time) => {
+        element.pause()
+        element.currentTime = time
+      }, seconds),
+    autoplayNext: async (next) => {
+      await page.evaluate((id) => window.autoplayNext(id), next.youtubeVideoId)
+      await untilLoaded()
+    },
+    pressPin: () => page.getByRole('button', { name: 'Clip this moment' }).click(),
+    // `page.keyboard` stops at the page. A key with its native code goes on to the browser.
+    pressShortcut: () =>
+      devTools.send('Input.dispatchKeyEvent', {
+        type: 'rawKeyDown',
+        modifiers: 1,
+        key: 'c',
+        code: 'KeyC',
+        windowsVirtualKeyCode: 67,
+        nativeVirtualKeyCode: 67
+      })
+  }
+}

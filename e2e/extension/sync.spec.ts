@@ -1,0 +1,78 @@
+import { noteFromText } from '@cuepin/core'
+import { stopServiceWorker } from './support/desktop.ts'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture, watch } from './support/youtube.ts'
+
+test("a phone's clip arrives in an open panel, and an edit goes back", async ({ panel, phone }) => {
+  await expect(panel.getByText('No clips yet')).toBeVisible()
+  await phone.clip({ text: 'From the phone' })
+
+  await rowsOf(panel).click()
+  await panel.getByRole('textbox', { name: 'Note' }).fill('From the desk')
+  await panel.getByRole('textbox', { name: 'End' }).fill('1:45')
+  await button(panel, 'Save').click()
+
+  await expect
+    .poll(phone.clips)
+    .toMatchObject([{ endMs: 105_000, note: noteFromText('From the desk') }])
+})
+
+test('a clip made offline is pending, and syncs when the network returns', async ({
+  context,
+  panel,
+  phone
+}) => {
+  const youtube = await watch(context, lecture)
+  await context.setOffline(true)
+  await youtube.pressPin()
+  await youtube.note.press('Enter')
+  await expect(panel.getByRole('link', { name: 'Offline, 2 changes waiting' })).toBeVisible()
+  await expect(rowsOf(panel)).toContainText('Pending')
+  expect(await phone.clips()).toEqual([])
+
+  await context.setOffline(false)
+
+  await expect(rowsOf(panel)).not.toContainText('Pending')
+  expect(await phone.clips()).toHaveLength(1)
+})
+
+test('a draft is saved although the service worker stopped while it was open', async ({
+  context,
+  panel,
+  phone
+}) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pressPin()
+  await youtube.note.fill('Half a')
+  await stopServiceWorker(panel)
+  await youtube.note.pressSequentially(' thought')
+  await youtube.note.press('Enter')
+
+  await expect(rowsOf(panel)).toContainText('Half a thought')
+  await expect.poll(phone.clips).toHaveLength(1)
+})
+
+test('an open panel goes on receiving clips after the service worker stopped', async ({
+  panel,
+  phone
+}) => {
+  await expect(panel.getByText('No clips yet')).toBeVisible()
+  await stopServiceWorker(panel)
+  await phone.clip({ text: 'Sent afterwards' })
+
+  await expect(rowsOf(panel)).toContainText('Sent afterwards')
+})
+
+test('a draft whose tab was closed comes back on the next watch page', async ({
+  context,
+  panel: _
+}) => {
+  const first = await watch(context, lecture)
+  await first.pressPin()
+  await first.note.fill('Do not lose this')
+  await first.page.close()
+
+  const second = await watch(context, lecture)
+
+  await expect(second.note).toHaveValue('Do not lose this')
+})
