@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore, type ReactNode } from 'react'
 import { PERMISSIONS } from '@/components/setup/permissions'
+import { useServices } from '@/services/services'
 import { sampleVideos } from '../../sample/videos.ts'
 import { PermissionToggle } from './AndroidSettings'
 import { Action, Group, Toggle } from './fields'
@@ -14,6 +15,7 @@ function openVideo(title: string): void {
 }
 
 export function Controls(): ReactNode {
+  const { build } = useServices()
   const { isInFront, video } = useYouTube()
   const isOnline = useSyncExternalStore(phone.network.subscribe, phone.network.isOnline)
   const [isLandscape, setLandscape] = useState(false)
@@ -27,7 +29,11 @@ export function Controls(): ReactNode {
     <>
       <p className="text-quiet">
         This is the Android app, and these controls play the rest of the phone. Sign in as{' '}
-        <b className="select-all text-ink">demo@cuepin.test</b>, finish Setup, then tap the bubble.
+        <b className="select-all text-ink">demo@cuepin.test</b> with the code from the{' '}
+        <a href={`${build.serverUrl}/dev/inbox`} target="_blank" className="text-accent underline">
+          development inbox
+        </a>
+        , finish Setup, then tap the bubble.
       </p>
       <Group title="YouTube">
         <select

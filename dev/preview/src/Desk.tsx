@@ -22,7 +22,10 @@ export function Desk(): ReactNode {
         <a href={`#${CONTROLS_ID}`} className="flex h-control items-center font-semibold">
           Preview controls<span className="ml-auto md:hidden">↓</span>
         </a>
-        <div id={CONTROLS_ID} />
+        <div id={CONTROLS_ID} className="peer" />
+        <p className="hidden text-quiet peer-empty:block">
+          Building the app. The first time takes a minute or two.
+        </p>
       </aside>
     </main>
   )

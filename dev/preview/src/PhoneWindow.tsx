@@ -18,6 +18,8 @@ const controls = parent.document.getElementById(CONTROLS_ID)
 export default function PhoneWindow(): ReactNode {
   return (
     <ServicesContext value={services}>
+      {/* Android draws no ring around a focused field. */}
+      <style>{'input[dir], textarea { outline: none }'}</style>
       <App services={services} routes={routes} />
       <YouTubeApp />
       <AndroidSettings />
