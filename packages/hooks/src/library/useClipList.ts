@@ -10,6 +10,7 @@ export interface ClipList {
   /** The query that `clips` answers, which is the old one for that moment. */
   query: ClipQuery
   error: Error | null
+  hasPrevious: boolean
   retry: () => void
   loadNext: () => void
   loadPrevious: () => void
@@ -28,6 +29,7 @@ export function useClipList(query: ClipQuery): ClipList {
     clips: pages.data?.clips,
     query: pages.data?.query ?? query,
     error: pages.error,
+    hasPrevious: pages.hasPreviousPage,
     retry: () => void pages.refetch(),
     loadNext: () => {
       if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false })
