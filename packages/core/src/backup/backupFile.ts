@@ -1,4 +1,4 @@
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { attempt } from 'es-toolkit'
 import { z } from 'zod'
 import { InputError } from '../errors.ts'

@@ -1,4 +1,4 @@
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import Papa from 'papaparse'
 import { clipLink } from '../citations/citeClip.ts'
 import type { FullClip } from '../model/fullClip.ts'
