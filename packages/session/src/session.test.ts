@@ -100,6 +100,16 @@ test('a token goes only to the server that gave it, whichever is chosen since', 
   })
 })
 
+test('a library kept after a 401 is not opened for the same person on another server', async () => {
+  const app = await signedIn()
+  connect.mock.lastCall[0].onUnauthorized(new ApiError(401, 'signed-out', 'Sign in again'))
+  await expect.poll(app.phase).toBe('signedOut')
+  await app.chooseServer('other.example.org')
+  await app.finishSignIn(await returnLink(app))
+
+  expect(device.files.size).toBe(2)
+})
+
 test('signing out removes the library even when the server is out of reach', async () => {
   server.auth.signOut.mockRejectedValue(noAnswer)
   await (await signedIn()).signOut()

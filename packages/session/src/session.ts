@@ -85,10 +85,11 @@ export function createSession(services: SessionServices): Session {
     library: 'keep' | 'erase',
     notice: string | null
   ): Promise<void> {
+    const name = await databaseName(services, store.getState().serverUrl, account.user)
     store.setState({ phase: 'signedOut', account: null, notice })
     await account.library.close()
     // The token goes last, so a restart in between cannot leave a library that nobody will erase.
-    if (library === 'erase') await services.databases.remove(databaseName(account.user))
+    if (library === 'erase') await services.databases.remove(name)
     await savedCredentials.remove()
   }
 

@@ -2,6 +2,7 @@ import { InputError, signedInSchema } from '@cuepin/core'
 import { z } from 'zod'
 import { secretAt } from './secret.ts'
 import type { SessionServices } from './services.ts'
+import { sha256Base64Url } from './sha256.ts'
 
 /** A token stays beside the address of the server that gave it, and goes to no other. */
 export const credentialsSchema = signedInSchema.extend({
@@ -37,7 +38,7 @@ export function createSignIn(services: SessionServices): SignIn {
     begin: async (serverUrl, redirectUri) => {
       const state = crypto.randomUUID()
       const codeVerifier = crypto.randomUUID() + crypto.randomUUID()
-      const codeChallenge = toBase64Url(await crypto.sha256Base64(codeVerifier))
+      const codeChallenge = await sha256Base64Url(services, codeVerifier)
       const { url } = await connect({ serverUrl }).auth.start({ redirectUri, state, codeChallenge })
       await attempt.set({ serverUrl, state, codeVerifier })
       return url
@@ -57,8 +58,4 @@ export function createSignIn(services: SessionServices): SignIn {
       return { ...signedIn, serverUrl, deletionRequestedAt: null }
     }
   }
-}
-
-function toBase64Url(base64: string): string {
-  return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '')
 }
