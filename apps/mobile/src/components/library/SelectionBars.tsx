@@ -78,6 +78,7 @@ function Action({ icon, label, tone = 'ink', ...props }: ActionProps): ReactNode
   return (
     <Pressable
       role="button"
+      aria-label={label}
       className={joinClasses(
         'min-h-tab flex-1 items-center justify-center gap-1 active:bg-line',
         props.disabled && 'opacity-40'

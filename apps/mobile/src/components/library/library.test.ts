@@ -1,7 +1,12 @@
+import { upsertOf } from '@cuepin/core'
+import { CLIPS_PER_PAGE } from '@cuepin/library'
 import { addBoard, addClip } from '@test/clips'
 import { openApp } from '@test/openApp'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
+
+/** What FlashList's test set-up measures for every row. */
+const ROW_HEIGHT = 100
 
 const button = (name) => screen.findByRole('button', { name })
 
@@ -48,23 +53,31 @@ test('shows a clip that is saved while the list is open', async () => {
   expect(await screen.findByText('Entropy')).toBeVisible()
 })
 
-test('reads the next page as the end of the list comes near', async () => {
-  await openApp({
-    seed: (library) =>
-      addBoard(
-        library,
-        'Course',
-        range(40).map((number) => `Lecture ${number}`)
-      )
-  })
-  await screen.findByText('Lecture 39')
-  expect(screen.queryByText('Lecture 5')).toBeNull()
+test('scrolls through more pages than it holds without skipping a clip', async () => {
+  const titles = range(12 * CLIPS_PER_PAGE).map((number) => `Lecture ${number}`)
+  await openApp({ seed: (library) => addBoard(library, 'Course', titles.toReversed()) })
+  await screen.findByText('Lecture 0')
 
-  await fireEvent.scroll(screen.getByTestId('clips'), {
-    nativeEvent: { contentOffset: { y: 3000 } }
-  })
+  for (const index of range(CLIPS_PER_PAGE, 9 * CLIPS_PER_PAGE, CLIPS_PER_PAGE)) {
+    const contentOffset = { y: (index - 4) * ROW_HEIGHT }
+    await fireEvent.scroll(screen.getByTestId('clips'), { nativeEvent: { contentOffset } })
 
-  expect(await screen.findByText('Lecture 5')).toBeVisible()
+    expect(await screen.findByText(titles[index])).toBeVisible()
+  }
+})
+
+test('badges a clip that has a summary', async () => {
+  const seed = async (library, { server }) => {
+    const { id, startMs, endMs, createdAt } = await library.clips.get(await addClip(library))
+    const text = { status: 'ready', text: 'Disorder is likelier.', model: 'any', errorCode: null }
+    const summary = { id, startMs, endMs, createdAt, updatedAt: createdAt, ...text }
+    const page = await server.sync.pull({ since: 0 })
+    server.sync.pull = async () => ({ ...page, changes: [upsertOf('summaries', summary)] })
+    await library.sync.run()
+  }
+  await openApp({ seed })
+
+  expect(within(await button(/Entropy/)).getByText('Summary')).toBeVisible()
 })
 
 test('marks a clip as pending until the network is back', async () => {
@@ -85,10 +98,12 @@ test('syncs when the list is pulled down', async () => {
   jest.spyOn(server.sync, 'push').mockRejectedValueOnce(new Error('No answer'))
   await act(() => addClip(library))
   await screen.findByText('Cannot sync right now')
+  await screen.findByText('Pending')
 
   await act(() => screen.getByTestId('clips').props.refreshControl.props.onRefresh())
 
-  await waitFor(async () => expect(await server.rows('clips')).toHaveLength(1), { timeout: 1000 })
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull())
+  expect(await server.rows('clips')).toHaveLength(1)
 })
 
 test('does not call the library empty while its first pull is under way', async () => {
