@@ -1,10 +1,10 @@
 import { DatabaseSync } from 'node:sqlite'
-import type { Sqlite, SqlValue } from '@cuepin/library'
+import { FILE_PRAGMAS, type Sqlite, type SqlValue } from '@cuepin/library'
 
 /** Node's SQLite behind the library's interface, for tests, benchmarks and sample data. */
 export function openNodeSqlite(path = ':memory:'): Sqlite {
   const database = new DatabaseSync(path)
-  database.exec('PRAGMA journal_mode = WAL')
+  database.exec(FILE_PRAGMAS)
   const later = <Result>(call: () => Result): Promise<Result> => Promise.resolve().then(call)
 
   return {
