@@ -1,9 +1,6 @@
 import { browser } from 'wxt/browser'
 
-interface Sender {
-  url?: string
-  tab?: { id?: number }
-}
+type Sender = chrome.runtime.MessageSender
 
 /** False for a content script, whose address is that of the web page that it runs in. */
 export function isOwnPage(sender: Sender | undefined): boolean {

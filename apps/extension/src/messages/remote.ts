@@ -24,7 +24,7 @@ export function remoteObject<Shape extends object>(
     send({ path, args: dropRightWhile(args, isUndefined) }).catch(throwWithItsClass)
 
   return new Proxy(call as Shape, {
-    get: (_, key) => {
+    get: (_, key): unknown => {
       if (key in local) return local[key as keyof Shape]
       // With a `then`, `await` would take the object for a promise.
       return typeof key === 'string' && key !== 'then'

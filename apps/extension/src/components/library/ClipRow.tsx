@@ -7,9 +7,12 @@ import { Link } from 'react-router'
 import { ClipBadges } from './ClipBadges'
 import { ClipHeadline } from './ClipHeadline'
 
-const row = cva('relative flex cursor-pointer scroll-my-2 flex-col gap-2 rounded-lg border p-3', {
-  variants: { isChosen: { true: 'border-accent bg-accent/10', false: 'bg-card hover:bg-raised' } }
-})
+const row = cva(
+  'relative flex cursor-pointer scroll-my-2 flex-col gap-2 rounded-lg border p-3 !-outline-offset-2',
+  {
+    variants: { isChosen: { true: 'border-accent bg-accent/10', false: 'bg-card hover:bg-raised' } }
+  }
+)
 
 interface ContentProps {
   clip: LibraryClip
@@ -25,7 +28,8 @@ interface ClipRowProps extends ContentProps {
 export function ClipRow({ clip, search, isOpen, selection }: ClipRowProps): ReactNode {
   const { id } = clip
   return (
-    <li>
+    // Laying out text is most of what a search costs, so rows out of sight wait.
+    <li className="[contain-intrinsic-height:auto_8rem] [content-visibility:auto]">
       {selection.isActive ? (
         <label className={row({ isChosen: selection.has(id) })}>
           <Content clip={clip} search={search} />

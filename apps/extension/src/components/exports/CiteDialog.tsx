@@ -1,0 +1,37 @@
+import type { FullClip } from '@cuepin/core'
+import { useCitation, useCopy, type Citation } from '@cuepin/hooks/exports'
+import { Check, Copy } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Banner, Button, Dialog } from '@/components/ui'
+import { CitationCard } from './CitationCard'
+import { outlets } from './outlets'
+import { StyleRadios } from './StyleRadios'
+
+export function CiteDialog({ clip, onClose }: { clip: FullClip; onClose: () => void }): ReactNode {
+  const citation = useCitation(clip)
+  return (
+    <Dialog title="Cite in a style" onClose={onClose}>
+      <StyleRadios choice={citation} />
+      {citation.parts.map((part) => (
+        <CitationPart key={`${citation.style} ${part.name}`} {...part} />
+      ))}
+      <Banner>{citation.hint}</Banner>
+    </Dialog>
+  )
+}
+
+function CitationPart({ name, paragraphs }: Citation['parts'][number]): ReactNode {
+  const { copy, isCopied } = useCopy(outlets)
+  const label = isCopied ? 'Copied' : 'Copy'
+  const button = (
+    <Button
+      variant="plain"
+      icon={isCopied ? Check : Copy}
+      aria-label={`${label} ${name}`}
+      onClick={() => copy(paragraphs)}
+    >
+      {label}
+    </Button>
+  )
+  return <CitationCard name={name} paragraphs={paragraphs} action={button} />
+}

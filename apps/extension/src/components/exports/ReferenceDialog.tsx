@@ -1,0 +1,50 @@
+import { useCopy, useReferenceList, type ReferenceList } from '@cuepin/hooks/exports'
+import { Check, Copy, Download } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Banner, Button, Card, Dialog, Problem } from '@/components/ui'
+import { CitationCard } from './CitationCard'
+import type { SourceDialogProps } from './ExportDialog'
+import { outlets } from './outlets'
+import { Measure } from './rows'
+import { StyleRadios } from './StyleRadios'
+
+export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNode {
+  const list = useReferenceList(source, outlets)
+  return (
+    <Dialog title="Reference list" onClose={onClose}>
+      <StyleRadios choice={list} />
+      <Problem>{list.problem}</Problem>
+      {list.progress && (
+        <Card className="relative flex-row justify-between overflow-hidden">
+          <p role="status">{list.progress.label}</p>
+          <Measure done={list.progress.done ?? 0} />
+        </Card>
+      )}
+      {list.references.length > 0 && (
+        <>
+          <ListActions key={list.style} list={list} />
+          <Banner>{list.hint}</Banner>
+          <CitationCard name={list.heading} paragraphs={list.shown} />
+        </>
+      )}
+    </Dialog>
+  )
+}
+
+function ListActions({ list }: { list: ReferenceList }): ReactNode {
+  const { copy, isCopied } = useCopy(outlets)
+  return (
+    <div className="grid grid-cols-2 gap-2">
+      <Button
+        variant="primary"
+        icon={isCopied ? Check : Copy}
+        onClick={() => copy(list.references)}
+      >
+        {isCopied ? 'Copied' : 'Copy list'}
+      </Button>
+      <Button icon={Download} onClick={list.save}>
+        Download
+      </Button>
+    </div>
+  )
+}

@@ -1,0 +1,61 @@
+import type { RestoreQuestion, Restoring } from '@cuepin/hooks/exports'
+import { CirclePlus, RotateCcw } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Banner, Button, Card, Dialog, Row } from '@/components/ui'
+
+/** Asks before a restore, or says why it failed. */
+export function RestoreDialog({ restore }: { restore: Restoring }): ReactNode {
+  const { question, failure, start, dismiss } = restore
+  if (failure) {
+    return (
+      <Dialog title={failure.title} onClose={dismiss}>
+        <Banner>{failure.cause}</Banner>
+        <p className="text-quiet">{failure.advice}</p>
+        <Button variant="primary" onClick={start}>
+          Choose a file
+        </Button>
+      </Dialog>
+    )
+  }
+  if (!question) return null
+  return (
+    <Dialog title={question.title} onClose={dismiss}>
+      <p className="text-quiet">{question.message}</p>
+      <Banner>{question.warning}</Banner>
+      {question.hasChoice ? (
+        <Choice {...question} />
+      ) : (
+        <Button variant="primary" onClick={dismiss}>
+          Done
+        </Button>
+      )}
+    </Dialog>
+  )
+}
+
+function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): ReactNode {
+  return (
+    <>
+      <Card>
+        {changes.map((change) => (
+          <Row key={change} icon={CirclePlus} title={change} />
+        ))}
+        {bringBack && (
+          <label className="cursor-pointer">
+            <Row icon={RotateCcw} title={bringBack.title} detail={bringBack.detail}>
+              <input
+                type="checkbox"
+                className="size-4 focus-visible:outline-offset-2"
+                checked={bringBack.isOn}
+                onChange={(event) => bringBack.onChange(event.target.checked)}
+              />
+            </Row>
+          </label>
+        )}
+      </Card>
+      <Button variant="primary" disabled={!canConfirm} onClick={confirm}>
+        Restore backup
+      </Button>
+    </>
+  )
+}

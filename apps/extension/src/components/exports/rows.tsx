@@ -1,0 +1,62 @@
+import type { Progress } from '@cuepin/hooks/exports'
+import { LoaderCircle, type LucideIcon } from 'lucide-react'
+import type { ReactNode } from 'react'
+
+export function ActionRows({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <div className="shrink-0 divide-y overflow-hidden rounded-lg border bg-card">{children}</div>
+  )
+}
+
+interface ActionRowProps {
+  icon: LucideIcon
+  title: string
+  detail: string
+  /** Shown in the row itself, which so keeps the keyboard's focus while it works. */
+  progress?: Progress | null
+  isAvailable?: boolean
+  onClick: () => void
+}
+
+export function ActionRow({
+  icon: Icon,
+  title,
+  detail,
+  progress,
+  isAvailable = true,
+  onClick
+}: ActionRowProps): ReactNode {
+  const isEnabled = isAvailable && !progress
+  return (
+    <button
+      type="button"
+      aria-disabled={!isEnabled}
+      className="relative flex w-full items-center gap-3 px-card py-3 text-left hover:bg-raised focus-visible:rounded-lg focus-visible:-outline-offset-2 aria-disabled:cursor-default aria-disabled:bg-transparent"
+      onClick={isEnabled ? onClick : undefined}
+    >
+      {progress ? (
+        <LoaderCircle size={20} className="animate-spin text-accent" />
+      ) : (
+        <Icon size={20} className={isAvailable ? 'text-accent' : 'text-quiet opacity-50'} />
+      )}
+      <span className="flex min-w-0 flex-1 flex-col">
+        <span className={isAvailable ? 'font-semibold' : 'text-quiet'}>{title}</span>
+        <span aria-live="polite" className="text-meta text-quiet">
+          {progress?.label ?? detail}
+        </span>
+      </span>
+      {progress?.done !== undefined && <Measure done={progress.done} />}
+    </button>
+  )
+}
+
+/** A percentage, with a bar along the foot of its row. */
+export function Measure({ done }: { done: number }): ReactNode {
+  const percent = `${Math.round(done * 100)}%`
+  return (
+    <>
+      <span className="tabular-nums text-quiet">{percent}</span>
+      <span className="absolute bottom-0 left-0 h-0.5 bg-accent" style={{ width: percent }} />
+    </>
+  )
+}
