@@ -75,6 +75,6 @@ test('a pasted web page keeps its words and loses what a note cannot hold', asyn
      <table><tr><td>Cell</td></tr></table>`
   )
   const note = noteFromEditor(await editor.json())
-  expect(noteText(note)).toBe('Red call\nCell')
+  expect(note).toBe(noteFromText('Red call\nCell'))
   expect(noteProblem(note)).toBeNull()
 })

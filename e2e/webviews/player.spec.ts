@@ -101,6 +101,14 @@ test("reports a video's duration with its id", async ({ page }) => {
   ])
 })
 
+test("does not pass a suggested video's duration off as the clip's", async ({ page }) => {
+  const player = await openPlayer(page)
+  await player.send({ type: 'cue', videoId: CLIP.videoId, atMs: 0 })
+  await page.evaluate(() => window.playSuggestion('Suggestion1'))
+  await page.clock.runFor(500)
+  expect(await player.events('duration')).toMatchObject([{ videoId: 'Suggestion1' }])
+})
+
 test("passes on YouTube's error code", async ({ page }) => {
   const player = await openPlayer(page)
   await player.send({ ...CLIP, videoId: 'NoEmbedding' })

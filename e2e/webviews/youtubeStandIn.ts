@@ -34,6 +34,7 @@ export function youtubeStandIn() {
       if (video.seconds >= DURATION_SECONDS) enter('ENDED')
     }, FRAME_MS)
     setTimeout(events.onReady, LAG_MS)
+    window.playSuggestion = (videoId) => load({ videoId, startSeconds: 0 }, 'PLAYING')
 
     return {
       cueVideoById: (request) => load(request, 'CUED'),
@@ -47,6 +48,7 @@ export function youtubeStandIn() {
         }, LAG_MS),
       getCurrentTime: () => video.seconds,
       getDuration: () => (video.id ? DURATION_SECONDS : 0),
+      getVideoUrl: () => `https://www.youtube.com/watch?v=${video.id}`,
       getPlayerState: () => PlayerState[video.state]
     }
   }

@@ -59,10 +59,7 @@ export function Trimmer({
           />
         </View>
       )}
-      <View
-        pointerEvents={fields.range ? 'auto' : 'none'}
-        className={fields.range ? 'opacity-100' : 'opacity-40'}
-      >
+      <View className={fields.range ? 'opacity-100' : 'pointer-events-none opacity-40'}>
         <TrimTrack
           range={{ startMs, endMs }}
           durationMs={durationMs}

@@ -14,10 +14,10 @@ export const PLAYER_PAGE = `<!doctype html>
   const PROGRESS_MS = 100
 
   let player
-  let videoId = null
+  let loadedVideoId = null
   let hasPlayed = false
   let clip = null
-  let lastProgress = {}
+  let reported = {}
 
   const post = (event) => window.ReactNativeWebView.postMessage(JSON.stringify(event))
   const giveUp = () => post({ type: 'unavailable' })
@@ -42,9 +42,15 @@ export const PLAYER_PAGE = `<!doctype html>
   function onStateChange({ data: state }) {
     if (state === YT.PlayerState.PLAYING) {
       hasPlayed = true
-      post({ type: 'duration', videoId, durationMs: Math.round(player.getDuration() * 1000) })
+      reportDuration()
     }
     if (state === YT.PlayerState.ENDED && clip) endClip()
+  }
+
+  // The id is the player's own, since the person can start one of YouTube's suggested videos in it.
+  function reportDuration() {
+    const videoId = new URL(player.getVideoUrl()).searchParams.get('v')
+    post({ type: 'duration', videoId, durationMs: Math.round(player.getDuration() * 1000) })
   }
 
   function onError({ data: code }) {
@@ -70,16 +76,16 @@ export const PLAYER_PAGE = `<!doctype html>
   function reportProgress() {
     if (!hasPlayed) return
     const now = { positionMs: positionMs(), isPlaying: isIn('PLAYING') || isIn('BUFFERING') }
-    if (now.positionMs === lastProgress.positionMs && now.isPlaying === lastProgress.isPlaying) return
-    lastProgress = now
+    if (now.positionMs === reported.positionMs && now.isPlaying === reported.isPlaying) return
+    reported = now
     post({ type: 'progress', ...now })
   }
 
-  // A seek starts a video that has not played yet, so until then it is loaded at the moment instead.
-  const canSeekIn = (id) => id === videoId && hasPlayed
+  // A seek starts a video that has not played yet, so until then it is loaded afresh instead.
+  const canSeekIn = (videoId) => videoId === loadedVideoId && hasPlayed
 
-  function switchTo(id, atMs) {
-    videoId = id
+  function switchTo(videoId, atMs) {
+    loadedVideoId = videoId
     hasPlayed = false
     return { videoId, startSeconds: atMs / 1000 }
   }

@@ -55,7 +55,7 @@ export function ReelPlayer({ reel }: { reel: Reel }): ReactNode {
 function NowPlaying({ clip }: { clip: LibraryClip }): ReactNode {
   return (
     <View className="gap-3">
-      <View className="-mr-3 flex-row items-start gap-1">
+      <View className="flex-row items-start gap-1">
         <View className="flex-1 gap-0.5">
           <Text role="heading" variant="section" numberOfLines={2}>
             {videoTitle(clip.video)}
