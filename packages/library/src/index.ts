@@ -1,4 +1,4 @@
-export type { RestoreBatch, RestorePreview } from './backup/restore.ts'
+export * from './backup/index.ts'
 export type { BoardFields, CountedBoard } from './boards/boards.ts'
 export type { ClipFields, NewClip } from './clips/clipEdits.ts'
 export { NO_BOARD, type ClipCursor, type ClipQuery, type ClipSort } from './clips/clipQuery.ts'

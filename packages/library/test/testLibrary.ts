@@ -43,10 +43,5 @@ export async function testLibrary({ api = testServer(), sqlite = openNodeSqlite(
     (await library.clips.list(query)).map(({ note }) => noteText(note))
   const addBoard = (name) => library.boards.add({ name, color: '#38bdf8' })
 
-  async function restore(backup, options = { bringBackDeleted: false }) {
-    for (const batch of await library.backups.plan(backup, options))
-      await library.backups.restore(batch)
-  }
-
-  return { ...library, addClip, addBoard, notesOf, restore }
+  return { ...library, addClip, addBoard, notesOf }
 }

@@ -2,6 +2,7 @@ import { readBackupFile, upsertOf, writeBackupFile } from '@cuepin/core'
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { testLibrary, testServer } from '../../test/testLibrary.ts'
+import { createBackup, restoreBackup } from './wholeLibrary.ts'
 
 const anyText = fc.oneof(
   fc.string(),
@@ -67,8 +68,8 @@ async function contentOf({ settings, boards, clips }) {
 }
 
 async function restoreThroughAFile(source, target) {
-  const { text } = writeBackupFile(await source.backups.create())
-  await target.restore(await readBackupFile(new Blob([text])))
+  const { text } = writeBackupFile(await createBackup(source))
+  await restoreBackup(target, await readBackupFile(new Blob([text])))
 }
 
 const forAnyLibrary = (check) =>

@@ -1,21 +1,42 @@
 import { boardNameKey, type Backup } from '@cuepin/core'
-import type { Sqlite } from '../database/database.ts'
+import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 
 /** When each clip or board that is now gone was deleted, by its id. */
-export type DeletionTimes = Map<string, number>
+type DeletionTimes = Map<string, number>
 
-export async function readDeletionTimes(sqlite: Sqlite): Promise<DeletionTimes> {
-  const rows = await sqlite.query<{ id: string; deletedAt: number }>(
-    `SELECT id, deletedAt FROM deletedIds
-     WHERE id NOT IN (SELECT id FROM clips) AND id NOT IN (SELECT id FROM boards)
-     UNION ALL SELECT rowId, payload ->> 'updatedAt' FROM outbox WHERE op = 'delete'`
-  )
-  return new Map(rows.map(({ id, deletedAt }) => [id, deletedAt]))
+/** The backup's rows as this library takes them, given its own boards and what was deleted from it. */
+export async function fitToLibrary(
+  sqlite: Sqlite,
+  backup: Backup,
+  bringBackDeleted: boolean
+): Promise<Backup> {
+  const matched = await withBoardsMatchedByName(sqlite, backup)
+  const deleted = await readDeletionTimes(sqlite, matched)
+  return bringBackDeleted
+    ? withDeletedBroughtBack(matched, deleted)
+    : withoutDeleted(matched, deleted)
+}
+
+/** A deletion is in the outbox until it has synced, and among the deleted ids from then on. */
+async function readDeletionTimes(sqlite: Sqlite, backup: Backup): Promise<DeletionTimes> {
+  const times: DeletionTimes = new Map()
+  for (const table of ['clips', 'boards'] as const) {
+    const ids = JSON.stringify(backup[table].map(({ id }) => id))
+    const rows = await sqlite.query<{ id: string; deletedAt: number }>(
+      `SELECT id, deletedAt FROM deletedIds
+       WHERE id IN ${LIST} AND id NOT IN (SELECT id FROM ${table})
+       UNION ALL SELECT rowId, payload ->> 'updatedAt' FROM outbox
+       WHERE "table" = ? AND rowId IN ${LIST} AND op = 'delete'`,
+      [ids, table, ids]
+    )
+    for (const { id, deletedAt } of rows) times.set(id, deletedAt)
+  }
+  return times
 }
 
 /** The backup without the rows that were deleted from this library. */
-export function withoutDeleted(backup: Backup, deleted: DeletionTimes): Backup {
+function withoutDeleted(backup: Backup, deleted: DeletionTimes): Backup {
   const stays = ({ id }: { id: string }): boolean => !deleted.has(id)
   return {
     ...backup,
@@ -27,7 +48,7 @@ export function withoutDeleted(backup: Backup, deleted: DeletionTimes): Backup {
 }
 
 /** The backup with its deleted clips, and their boards, stamped as edits later than the deletion. */
-export function withDeletedBroughtBack(backup: Backup, deleted: DeletionTimes): Backup {
+function withDeletedBroughtBack(backup: Backup, deleted: DeletionTimes): Backup {
   const neededBoards = new Set(
     backup.clips.filter(({ id }) => deleted.has(id)).map(({ boardId }) => boardId)
   )
@@ -43,7 +64,7 @@ export function withDeletedBroughtBack(backup: Backup, deleted: DeletionTimes): 
 }
 
 /** The backup with its "Thesis" filed under the library's own "Thesis", where that is another board. */
-export async function withBoardsMatchedByName(sqlite: Sqlite, backup: Backup): Promise<Backup> {
+async function withBoardsMatchedByName(sqlite: Sqlite, backup: Backup): Promise<Backup> {
   const own = await selectRows(sqlite, 'boards')
   const ownIds = new Set(own.map(({ id }) => id))
   const ownIdsByName = new Map(own.map(({ id, name }) => [boardNameKey(name), id]))

@@ -1,16 +1,9 @@
 import { mergeRow, TABLES, upsertOf, type Backup, type Row, type Table } from '@cuepin/core'
-import { chunk, isEqual } from 'es-toolkit'
+import { isEqual } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
-import {
-  readDeletionTimes,
-  withBoardsMatchedByName,
-  withDeletedBroughtBack,
-  withoutDeleted
-} from './fitToLibrary.ts'
-
-const ROWS_PER_BATCH = 500
+import { fitToLibrary } from './fitToLibrary.ts'
 
 export interface RestorePreview {
   newClips: number
@@ -19,13 +12,13 @@ export interface RestorePreview {
   updatedClips: number
   /** Clips in the backup that were deleted from this library. */
   deletedClips: number
+  changesSettings: boolean
   /** False when the library has it all already, deleted clips aside. */
   changesAnything: boolean
 }
 
-export interface RestoreBatch {
-  table: Table
-  rows: Row[]
+export interface RestoreOptions {
+  bringBackDeleted: boolean
 }
 
 interface Differences {
@@ -33,44 +26,34 @@ interface Differences {
   updated: Row[]
 }
 
-export async function previewRestore(sqlite: Sqlite, backup: Backup): Promise<RestorePreview> {
-  const deleted = await readDeletionTimes(sqlite)
-  const rows = withoutDeleted(await withBoardsMatchedByName(sqlite, backup), deleted)
+export async function previewPart(sqlite: Sqlite, part: Backup): Promise<RestorePreview> {
+  const rows = await fitToLibrary(sqlite, part, false)
   const differences = new Map<Table, Differences>()
-  for (const table of TABLES) differences.set(table, await compare(sqlite, table, rows[table]))
+  for (const table of TABLES) {
+    const found = await compare(sqlite, table, rows[table])
+    if (found.added.length + found.updated.length > 0) differences.set(table, found)
+  }
 
   return {
     newClips: differences.get('clips')?.added.length ?? 0,
     newBoards: differences.get('boards')?.added.length ?? 0,
     updatedClips: differences.get('clips')?.updated.length ?? 0,
-    deletedClips: backup.clips.length - rows.clips.length,
-    changesAnything: [...differences.values()].some(
-      ({ added, updated }) => added.length + updated.length > 0
-    )
+    deletedClips: part.clips.length - rows.clips.length,
+    changesSettings: differences.has('settings'),
+    changesAnything: differences.size > 0
   }
 }
 
-export async function planRestore(
-  sqlite: Sqlite,
-  backup: Backup,
-  bringBackDeleted: boolean
-): Promise<RestoreBatch[]> {
-  const settleDeleted = bringBackDeleted ? withDeletedBroughtBack : withoutDeleted
-  const fitted = settleDeleted(
-    await withBoardsMatchedByName(sqlite, backup),
-    await readDeletionTimes(sqlite)
-  )
-  return TABLES.flatMap((table) =>
-    chunk<Row>(fitted[table], ROWS_PER_BATCH).map((rows) => ({ table, rows }))
-  )
-}
-
-export async function restoreBatch(
+export async function restorePart(
   { sqlite, save }: Edit,
-  { table, rows }: RestoreBatch
+  part: Backup,
+  { bringBackDeleted }: RestoreOptions
 ): Promise<void> {
-  const { added, updated } = await compare(sqlite, table, rows)
-  await save(table, [...added, ...updated])
+  const rows = await fitToLibrary(sqlite, part, bringBackDeleted)
+  for (const table of TABLES) {
+    const { added, updated } = await compare(sqlite, table, rows[table])
+    await save(table, [...added, ...updated])
+  }
 }
 
 /** A backup's row meets the library's by the rule of sync, so it never replaces a newer edit. */

@@ -1,0 +1,2 @@
+export type { RestorePreview } from './restore.ts'
+export * from './wholeLibrary.ts'
