@@ -57,3 +57,8 @@ test('an oversized file is refused unread', async () => {
   const file = { size: 200_000_001, bytes: () => Promise.reject(new Error('read')) }
   await expect(readBackupFile(file)).rejects.toThrow('over 200 MB')
 })
+
+test('a backup that would be too large to restore is not written', () => {
+  const spokenWords = Array(700).fill({ text: '潮'.repeat(100_000) })
+  expect(() => writeBackupFile({ ...backup, spokenWords })).toThrow('over 200 MB')
+})

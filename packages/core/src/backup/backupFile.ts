@@ -8,6 +8,7 @@ import { rowSchemas, type Row, type Table } from '../sync/change.ts'
 const FORMAT = 'cuepin-backup'
 const VERSION = 1
 const MAX_MEGABYTES = 200
+const MAX_BYTES = MAX_MEGABYTES * 1e6
 
 /** Every living row of a library. */
 export type Backup = { [T in Table]: Row<T>[] }
@@ -42,8 +43,17 @@ function listOf<Item extends { id: string }>(schema: z.ZodType<Item>): z.ZodType
     .refine((rows) => new Set(rows.map(({ id }) => id)).size === rows.length, 'An id appears twice')
 }
 
+/** Refuses to write a file that `readBackupFile` would refuse for its size. */
 export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
-  const text = JSON.stringify({ format: FORMAT, version: VERSION, createdAt: now, ...backup })
+  const content = { format: FORMAT, version: VERSION, createdAt: now, ...backup }
+  // This fails only for a text that is longer than any string can be.
+  const [, text] = attempt(() => JSON.stringify(content))
+  if (text === null || new TextEncoder().encode(text).length > MAX_BYTES) {
+    throw new InputError(
+      'too-large',
+      `Your library is over ${MAX_MEGABYTES} MB, the most that a backup holds. You can still export each board`
+    )
+  }
   return {
     name: fileName(`backup ${format(now, 'yyyy-MM-dd')}`, 'json'),
     mimeType: 'application/json',
@@ -53,7 +63,7 @@ export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
 
 /** Checks the whole file, and throws the reason if any of it cannot be restored. */
 export async function readBackupFile(file: ChosenFile): Promise<Backup> {
-  if (file.size > MAX_MEGABYTES * 1e6) {
+  if (file.size > MAX_BYTES) {
     throw new InputError(
       'too-large',
       `That file is over ${MAX_MEGABYTES} MB, the most that Cuepin restores`

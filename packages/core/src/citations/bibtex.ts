@@ -32,7 +32,8 @@ export const bibtex: Style = {
     return [{ text: `@misc{${citationKey(video)},\n  ${fields.filter(Boolean).join(',\n  ')}\n}` }]
   },
   moment: (video, { startMs, endMs }) =>
-    `\\cite[${formatTime(startMs)}--${formatTime(endMs)}]{${citationKey(video)}}`
+    `\\cite[${formatTime(startMs)}--${formatTime(endMs)}]{${citationKey(video)}}`,
+  sortedBy: (video) => [video.channel, videoTitle(video)]
 }
 
 function citationKey({ youtubeVideoId, id }: Video): string {

@@ -65,6 +65,18 @@ test('a reference list has each video once, in alphabetical order', () => {
   expect(authors).toEqual(['Écoles du Nord', 'Ocean Lectures'])
 })
 
+test("APA lists one channel's videos by date, with the undated first", () => {
+  const clips = ['2024-04-01', null, '2024-03-05'].map((uploadedOn) =>
+    fullClip({ video: anotherVideo({ uploadedOn }) })
+  )
+  const dates = asPlainText(referenceList(clips, 'APA 7')).match(/\(.+\)/g)
+  expect(dates).toEqual(['(n.d.)', '(2024, March 5)', '(2024, April 1)'])
+})
+
+test('as HTML each entry of a list is a paragraph of its own', () => {
+  expect(asHtml([[{ text: 'One' }], [{ text: 'Two' }]])).toBe('<p>One</p><p>Two</p>')
+})
+
 test('as HTML a title is italic, and stays text', () => {
   expect(asHtml(references('APA 7', { title: '<b> & tides' }))).toContain(
     '<i>&lt;b&gt; &amp; tides</i>'

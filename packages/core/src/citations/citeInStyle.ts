@@ -1,4 +1,5 @@
 import { sortBy, uniqBy } from 'es-toolkit'
+import { fileName, type TextFile } from '../exports/textFile.ts'
 import type { FullClip } from '../model/fullClip.ts'
 import { foldText } from '../text/fold.ts'
 import { bibtex } from './bibtex.ts'
@@ -11,13 +12,27 @@ export type CitationStyle = keyof typeof STYLES
 
 export const CITATION_STYLES = Object.keys(STYLES) as CitationStyle[]
 
-/** One reference for each video of these clips, in alphabetical order. */
+/** One reference for each video of these clips, in the style's order. */
 export function referenceList(clips: FullClip[], style: CitationStyle): StyledText[] {
   const entries = uniqBy(clips, ({ video }) => video.id).map(({ video }) => {
     const reference = STYLES[style].reference(video)
-    return { reference, order: foldText(asPlainText([reference])).replace(/^"?(an? |the )?/, '') }
+    const keys = STYLES[style].sortedBy?.(video) ?? [asPlainText([reference])]
+    // A line break sorts before any letter, so an earlier key always decides.
+    return { reference, order: keys.map(asSortKey).join('\n') }
   })
   return sortBy(entries, ['order']).map(({ reference }) => reference)
+}
+
+function asSortKey(text: string): string {
+  return foldText(text).replace(/^["']*(an? |the )?/, '')
+}
+
+/** A reference list as a file. `title` says what the clips are, such as a board's name. */
+export function referenceFile(list: StyledText[], style: CitationStyle, title: string): TextFile {
+  const text = `${asPlainText(list)}\n`
+  return style === 'BibTeX'
+    ? { name: fileName(title, 'bib'), mimeType: 'text/x-bibtex', text }
+    : { name: fileName(title, 'references.txt'), mimeType: 'text/plain', text }
 }
 
 /** What points at a clip's moment from the text or a footnote. */

@@ -9,9 +9,9 @@ export function asPlainText(paragraphs: StyledText[]): string {
 
 /** For the clipboard, so that a word processor keeps the italics. */
 export function asHtml(paragraphs: StyledText[]): string {
-  const asTag = ({ text, isItalic }: StyledText[number]): string => {
-    const html = escape(text).replaceAll('\n', '<br>')
-    return isItalic ? `<i>${html}</i>` : html
-  }
-  return paragraphs.map((runs) => runs.map(asTag).join('')).join('<br><br>')
+  const lines = paragraphs.map((runs) =>
+    runs.map(({ text, isItalic }) => (isItalic ? `<i>${escape(text)}</i>` : escape(text))).join('')
+  )
+  // A single one is pasted into the paragraph that the person is writing.
+  return lines.map((line) => (lines.length > 1 ? `<p>${line}</p>` : line)).join('')
 }

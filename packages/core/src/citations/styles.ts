@@ -10,6 +10,8 @@ export interface Style {
   reference: (video: Video) => StyledText
   /** What goes in the text or a footnote to point at one moment. */
   moment: (video: Video, range: TimeRange) => string
+  /** What a list is sorted by, first to last. Without it, the entry's own words. */
+  sortedBy?: (video: Video) => string[]
 }
 
 export const apa: Style = {
@@ -25,7 +27,13 @@ export const apa: Style = {
   moment: (video, { startMs }) => {
     const author = video.channel || videoTitle(video)
     return `(${author}, ${uploadDate(video, 'y') ?? 'n.d.'}, ${formatTime(startMs)})`
-  }
+  },
+  // One channel's videos go by date, with the undated ones first.
+  sortedBy: (video) => [
+    video.channel || videoTitle(video),
+    video.uploadedOn ?? '',
+    videoTitle(video)
+  ]
 }
 
 export const mla: Style = {

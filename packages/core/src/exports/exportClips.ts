@@ -26,13 +26,15 @@ const WRITERS: Record<ExportFormat, Writer> = {
   timeList: { extension: 'txt', mimeType: 'text/plain', needsOneVideo: true, write: asTimeList }
 }
 
-export function canExport(clips: FullClip[], format: ExportFormat): boolean {
-  return !WRITERS[format].needsOneVideo || new Set(clips.map(({ video }) => video.id)).size === 1
+export function needsOneVideo(format: ExportFormat): boolean {
+  return WRITERS[format].needsOneVideo ?? false
 }
 
 /** `title` says what the clips are, such as a board's name. */
 export function exportClips(clips: FullClip[], format: ExportFormat, title: string): TextFile {
-  if (!canExport(clips, format)) throw new InputError('several-videos', 'Choose clips of one video')
+  if (needsOneVideo(format) && new Set(clips.map(({ video }) => video.id)).size > 1) {
+    throw new InputError('several-videos', 'Choose clips of one video')
+  }
   const { extension, mimeType, write } = WRITERS[format]
   return { name: fileName(title, extension), mimeType, text: write(clips, title) }
 }

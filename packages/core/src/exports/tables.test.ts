@@ -36,6 +36,10 @@ describe('a CSV file', () => {
     }
   )
 
+  test('quotes a cell with a semicolon, at which a spreadsheet may also split', () => {
+    expect(asCsv([fullClip({ note: noteFromText('one;=1+1') })])).toContain(',"one;=1+1",')
+  })
+
   test('says so where spoken words are too long for a cell', () => {
     const cell = readBack({ spokenWords: { text: 'word '.repeat(10_000) } })['Spoken words']
     expect(cell).toMatch(/^.{32000}… \[Too long for a cell/)

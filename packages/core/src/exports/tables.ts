@@ -13,8 +13,12 @@ import { byVideo } from './byVideo.ts'
 const BYTE_ORDER_MARK = '\ufeff'
 /** Excel spills a cell of more than 32,767 characters over the next rows. */
 const LONGEST_CELL = 32_000
-/** Papa's own pattern misses a formula that has a line break in it. */
-const CSV_OPTIONS = { escapeFormulae: /^\s*[=+\-@＝＋－＠]|^[\t\r]/ }
+const CSV_OPTIONS = {
+  // Papa's own pattern misses a formula that has a line break in it.
+  escapeFormulae: /^\s*[=+\-@＝＋－＠]|^[\t\r]/,
+  // LibreOffice also splits at these, and what follows one could start a formula.
+  quotes: (cell: unknown) => /[;\t]/.test(String(cell))
+}
 
 // Times are whole milliseconds, because a decimal point or a colon is read differently by locale.
 const COLUMNS: Record<string, (clip: FullClip) => string | number | null | undefined> = {
