@@ -1,6 +1,9 @@
 import { citeClip, clipLink, type FullClip } from '@cuepin/core'
 import { useLinkField } from '@cuepin/hooks/editor'
+import { clipsOf } from '@cuepin/hooks/exports'
 import { useState, type ReactNode } from 'react'
+import { CiteRow } from '@/components/exports/CiteRow'
+import { ExportRow } from '@/components/exports/ExportRow'
 import { Icon, Row, Rows, Sheet, showError, showToast, Text } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { LinkForm } from './LinkForm'
@@ -17,6 +20,8 @@ export function SourceRows({ clip }: { clip: FullClip }): ReactNode {
   return (
     <Rows>
       <Row icon="copy" title="Copy citation" onPress={copyCitation} />
+      <CiteRow clip={clip} />
+      <ExportRow title="Export this video’s clips" source={clipsOf.video(clip.video)} />
       {link && (
         <>
           <Row

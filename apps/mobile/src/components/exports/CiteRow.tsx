@@ -1,0 +1,52 @@
+import type { FullClip } from '@cuepin/core'
+import { useCitation, useCopy, type Citation } from '@cuepin/hooks/exports'
+import { useState, type ReactNode } from 'react'
+import { Banner, Button, Row, Sheet } from '@/components/ui'
+import { CitationCard } from './CitationCard'
+import { StyleChips } from './StyleChips'
+import { useOutlets } from './useOutlets'
+
+export function CiteRow({ clip }: { clip: FullClip }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      <Row
+        icon="book-open"
+        title="Cite in a style"
+        detail="APA, MLA, Chicago or BibTeX"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Cite in a style" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <StyledCitation clip={clip} />
+      </Sheet>
+    </>
+  )
+}
+
+function StyledCitation({ clip }: { clip: FullClip }): ReactNode {
+  const citation = useCitation(clip)
+  return (
+    <>
+      <StyleChips choice={citation} />
+      {citation.parts.map((part) => (
+        <CitationPart key={`${citation.style} ${part.name}`} {...part} />
+      ))}
+      {citation.hint && <Banner icon="info" message={citation.hint} />}
+    </>
+  )
+}
+
+function CitationPart({ name, paragraphs }: Citation['parts'][number]): ReactNode {
+  const { copy, isCopied } = useCopy(useOutlets())
+  const label = isCopied ? 'Copied' : 'Copy'
+  const button = (
+    <Button
+      variant="plain"
+      icon={isCopied ? 'check' : 'copy'}
+      label={label}
+      accessibilityLabel={`${label} ${name}`}
+      onPress={() => copy(paragraphs)}
+    />
+  )
+  return <CitationCard name={name} paragraphs={paragraphs} action={button} />
+}

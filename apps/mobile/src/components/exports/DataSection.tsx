@@ -1,0 +1,35 @@
+import {
+  clipsOf,
+  EXPORT_EVERYTHING,
+  useBackup,
+  useRestore,
+  type DataTask
+} from '@cuepin/hooks/exports'
+import type { ReactNode } from 'react'
+import { Row, Rows, Section, type IconName } from '@/components/ui'
+import { ExportRow } from './ExportRow'
+import { ProgressRow } from './ProgressRow'
+import { RestoreSheet } from './RestoreSheet'
+import { useOutlets } from './useOutlets'
+
+export function DataSection(): ReactNode {
+  const outlets = useOutlets()
+  const backup = useBackup(outlets)
+  const restore = useRestore(outlets)
+
+  return (
+    <Section title="Your data">
+      <Rows>
+        <ExportRow {...EXPORT_EVERYTHING} source={clipsOf.library()} />
+        <TaskRow icon="archive" task={backup} />
+        <TaskRow icon="rotate-ccw" task={restore} />
+      </Rows>
+      <RestoreSheet restore={restore} />
+    </Section>
+  )
+}
+
+function TaskRow({ icon, task }: { icon: IconName; task: DataTask }): ReactNode {
+  if (task.progress) return <ProgressRow {...task.progress} />
+  return <Row icon={icon} title={task.title} detail={task.detail} onPress={task.start} />
+}

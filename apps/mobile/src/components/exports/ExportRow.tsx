@@ -1,0 +1,20 @@
+import type { ClipSource } from '@cuepin/hooks/exports'
+import { useState, type ReactNode } from 'react'
+import { Row } from '@/components/ui'
+import { ExportSheet } from './ExportSheet'
+
+interface ExportRowProps {
+  title: string
+  detail?: string
+  source: ClipSource
+}
+
+export function ExportRow({ source, ...row }: ExportRowProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      <Row icon="share" {...row} onPress={() => setIsOpen(true)} />
+      <ExportSheet source={source} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  )
+}

@@ -1,0 +1,67 @@
+import {
+  useCopy,
+  useReferenceList,
+  type ClipSource,
+  type ReferenceList
+} from '@cuepin/hooks/exports'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Banner, Button, Rows, Sheet, type SheetProps } from '@/components/ui'
+import { CitationCard } from './CitationCard'
+import { ProgressRow } from './ProgressRow'
+import { StyleChips } from './StyleChips'
+import { useOutlets } from './useOutlets'
+
+export function ReferenceSheet({
+  source,
+  ...sheet
+}: SheetProps & { source: ClipSource }): ReactNode {
+  return (
+    <Sheet title="Reference list" {...sheet}>
+      <References source={source} />
+    </Sheet>
+  )
+}
+
+function References({ source }: { source: ClipSource }): ReactNode {
+  const list = useReferenceList(source, useOutlets())
+  return (
+    <>
+      <StyleChips choice={list} />
+      {list.problem && <Banner icon="alert-circle" tone="danger" message={list.problem} />}
+      {list.progress && (
+        <Rows>
+          <ProgressRow {...list.progress} />
+        </Rows>
+      )}
+      {list.references.length > 0 && (
+        <>
+          <ListActions key={list.style} list={list} />
+          {list.hint && <Banner icon="info" message={list.hint} />}
+          <CitationCard name={list.heading} paragraphs={list.shown} />
+        </>
+      )}
+    </>
+  )
+}
+
+function ListActions({ list }: { list: ReferenceList }): ReactNode {
+  const { copy, isCopied } = useCopy(useOutlets())
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        className="flex-1"
+        icon={isCopied ? 'check' : 'copy'}
+        label={isCopied ? 'Copied' : 'Copy list'}
+        onPress={() => copy(list.references)}
+      />
+      <Button
+        className="flex-1"
+        variant="secondary"
+        icon="share"
+        label="Share file"
+        onPress={list.save}
+      />
+    </View>
+  )
+}

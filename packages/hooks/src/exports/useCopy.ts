@@ -1,0 +1,31 @@
+import { asHtml, asPlainText, type StyledText } from '@cuepin/core'
+import { useMutation } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import type { Outlets } from './outlets.ts'
+
+const COPIED_SHOWN_MS = 3000
+
+export interface Copying {
+  copy: (paragraphs: StyledText[]) => void
+  /** True for a moment after a copy. */
+  isCopied: boolean
+}
+
+export function useCopy({ copy, showError }: Outlets): Copying {
+  const { mutate, reset, isSuccess } = useMutation({
+    mutationFn: (paragraphs: StyledText[]) => {
+      // HTML is only for italics: it would cost a BibTeX entry its lines.
+      const hasItalics = paragraphs.flat().some(({ isItalic }) => isItalic)
+      return copy(asPlainText(paragraphs), hasItalics ? asHtml(paragraphs) : undefined)
+    },
+    onError: showError
+  })
+
+  useEffect(() => {
+    if (!isSuccess) return
+    const timer = setTimeout(reset, COPIED_SHOWN_MS)
+    return () => clearTimeout(timer)
+  }, [isSuccess, reset])
+
+  return { copy: mutate, isCopied: isSuccess }
+}

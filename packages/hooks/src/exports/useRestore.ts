@@ -1,0 +1,137 @@
+import { countOf, readBackupFile, type Backup, type ChosenFile } from '@cuepin/core'
+import { previewRestore, restoreBackup, type RestorePreview } from '@cuepin/library'
+import { useState } from 'react'
+import { useStore } from 'zustand'
+import { useAccount } from '../account/AccountProvider.tsx'
+import type { Outlets } from './outlets.ts'
+import { describeChanges, describeRestored } from './restoreWording.ts'
+import type { DataTask } from './useBackup.ts'
+import { useLongWork } from './useLongWork.ts'
+
+const NOT_SYNCED =
+  'Cuepin could not sync first, so these counts leave out what your other devices did since.'
+
+export interface RestoreQuestion {
+  title: string
+  message: string
+  changes: string[]
+  /** Null if none of the backup's clips was deleted since. */
+  bringBack: {
+    title: string
+    detail: string
+    isOn: boolean
+    onChange: (isOn: boolean) => void
+  } | null
+  warning: string | null
+  /** False when the library has all of the backup, so that there is nothing to decide. */
+  hasChoice: boolean
+  canConfirm: boolean
+  confirm: () => void
+}
+
+export interface Restoring extends DataTask {
+  question: RestoreQuestion | null
+  failure: { title: string; cause: string; advice: string } | null
+  /** Ends the question or the failure. */
+  dismiss: () => void
+}
+
+interface Checked {
+  backup: Backup
+  preview: RestorePreview
+}
+
+/** `start` picks and checks a file. Nothing changes until the question is confirmed. */
+export function useRestore({ pickFile, showToast, showError }: Outlets): Restoring {
+  const { library } = useAccount()
+  const isBehind = useStore(
+    library.sync.status,
+    ({ phase }) => phase === 'offline' || phase === 'failing'
+  )
+  const [bringBackDeleted, setBringBackDeleted] = useState(false)
+
+  const checking = useLongWork(async (file: ChosenFile, steps): Promise<Checked> => {
+    await steps.begin('Checking the file…')
+    const backup = await readBackupFile(file)
+    // So that a clip deleted on another device counts as deleted. Offline, this ends at once.
+    await steps.begin('Syncing first…')
+    await library.sync.run()
+    const comparing = steps.measure('Comparing with your library…')
+    return { backup, preview: await previewRestore(library, backup, comparing) }
+  })
+
+  const restoring = useLongWork(async ({ backup, preview }: Checked, steps) => {
+    await restoreBackup(
+      library,
+      backup,
+      { bringBackDeleted },
+      steps.measure('Restoring. Keep Cuepin open…')
+    )
+    const outcome = describeRestored(preview, bringBackDeleted)
+    showToast(outcome)
+    return outcome
+  })
+  const progress = checking.progress ?? restoring.progress
+
+  function dismiss(): void {
+    checking.reset()
+    restoring.reset()
+    setBringBackDeleted(false)
+  }
+
+  function start(): void {
+    if (progress) return
+    dismiss()
+    pickFile().then((file) => file && checking.start(file), showError)
+  }
+
+  function questionAbout({ backup, preview }: Checked): RestoreQuestion {
+    const hasChoice = preview.changesAnything || preview.deletedClips > 0
+    const bringBack = {
+      title: `Bring back ${countOf(preview.deletedClips, 'deleted clip')}`,
+      detail: 'Deleted since this backup was made',
+      isOn: bringBackDeleted,
+      onChange: setBringBackDeleted
+    }
+    return {
+      title: hasChoice ? 'Restore this backup?' : 'Nothing to restore',
+      message: hasChoice
+        ? 'Nothing is removed, and your newer edits stay.'
+        : 'Your library already has everything in this backup.',
+      changes: describeChanges(preview),
+      bringBack: preview.deletedClips > 0 ? bringBack : null,
+      warning: isBehind ? NOT_SYNCED : null,
+      hasChoice,
+      canConfirm: preview.changesAnything || bringBackDeleted,
+      confirm: () => {
+        checking.reset()
+        restoring.start({ backup, preview })
+      }
+    }
+  }
+
+  return {
+    title: 'Restore',
+    detail: restoring.result ?? 'Add the clips of a backup to your library',
+    progress,
+    start,
+    question: checking.result ? questionAbout(checking.result) : null,
+    failure: failureOf(checking.problem, restoring.problem),
+    dismiss
+  }
+}
+
+function failureOf(refusal: string | null, breakdown: string | null): Restoring['failure'] {
+  if (refusal)
+    return {
+      title: 'Cannot restore this file',
+      cause: refusal,
+      advice: 'Nothing in your library was changed.'
+    }
+  if (!breakdown) return null
+  return {
+    title: 'The restore stopped',
+    cause: breakdown,
+    advice: 'What was restored so far is kept. Choose the same file again to finish.'
+  }
+}
