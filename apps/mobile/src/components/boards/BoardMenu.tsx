@@ -1,7 +1,10 @@
 import { useAccount } from '@cuepin/hooks'
 import { boardDeletion } from '@cuepin/hooks/boards'
+import { clipsOf } from '@cuepin/hooks/exports'
 import type { CountedBoard } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
+import { ExportSheet } from '@/components/exports/ExportSheet'
+import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
 import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showToast } from '@/components/ui'
 import { BoardFormFields } from './BoardFormFields'
 
@@ -13,7 +16,9 @@ interface BoardMenuProps {
 /** The button that opens a board's menu, with the sheets and the question that follow from it. */
 export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
   const { library } = useAccount()
-  const [step, setStep] = useState<'menu' | 'edit' | 'delete' | null>(null)
+  const [step, setStep] = useState<'menu' | 'edit' | 'export' | 'references' | 'delete' | null>(
+    null
+  )
   const close = (): void => setStep(null)
   const { answers, ...question } = boardDeletion(board)
   const dangerVariant = answers.length > 1 ? 'plainDanger' : 'danger'
@@ -35,6 +40,12 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
       <Sheet title={board.name} isOpen={step === 'menu'} onClose={close}>
         <Rows>
           <Row icon="edit-2" title="Rename or recolour" onPress={() => setStep('edit')} />
+          {board.clipCount > 0 && (
+            <>
+              <Row icon="share" title="Export" onPress={() => setStep('export')} />
+              <Row icon="book-open" title="Reference list" onPress={() => setStep('references')} />
+            </>
+          )}
         </Rows>
         <Rows isDestructive>
           <Row
@@ -48,6 +59,12 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
       <Sheet title="Edit board" isOpen={step === 'edit'} onClose={close}>
         <BoardFormFields board={board} onSaved={close} />
       </Sheet>
+      <ExportSheet source={clipsOf.board(board)} isOpen={step === 'export'} onClose={close} />
+      <ReferenceSheet
+        source={clipsOf.board(board)}
+        isOpen={step === 'references'}
+        onClose={close}
+      />
       <ConfirmDialog
         {...question}
         isOpen={step === 'delete'}

@@ -1,9 +1,12 @@
+import { clipsOf } from '@cuepin/hooks/exports'
 import { useClipActions, type Selection } from '@cuepin/hooks/selection'
 import { joinClasses } from '@cuepin/theme'
 import { useIsFocused } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { BoardSheet } from '@/components/boards/BoardSheet'
+import { ExportSheet } from '@/components/exports/ExportSheet'
+import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
 import {
   Button,
   Icon,
@@ -38,7 +41,8 @@ export function SelectionTopBar({ selection }: { selection: Selection }): ReactN
 /** What can be done with the selected clips, in reach of a thumb. */
 export function SelectionActions({ selection }: { selection: Selection }): ReactNode {
   const { move, remove } = useClipActions({ showToast, showUndo })
-  const [isMoving, setIsMoving] = useState(false)
+  const [step, setStep] = useState<'move' | 'export' | 'references' | null>(null)
+  const close = (): void => setStep(null)
   const { ids } = selection
   const disabled = ids.length === 0
 
@@ -49,7 +53,14 @@ export function SelectionActions({ selection }: { selection: Selection }): React
 
   return (
     <View className="flex-row border-t border-line bg-raised px-2">
-      <Action icon="folder" label="Move" disabled={disabled} onPress={() => setIsMoving(true)} />
+      <Action icon="folder" label="Move" disabled={disabled} onPress={() => setStep('move')} />
+      <Action icon="share" label="Export" disabled={disabled} onPress={() => setStep('export')} />
+      <Action
+        icon="book-open"
+        label="References"
+        disabled={disabled}
+        onPress={() => setStep('references')}
+      />
       <Action
         icon="trash-2"
         label="Delete"
@@ -57,9 +68,15 @@ export function SelectionActions({ selection }: { selection: Selection }): React
         disabled={disabled}
         onPress={() => finishWith(remove(ids))}
       />
+      <ExportSheet source={clipsOf.selection(ids)} isOpen={step === 'export'} onClose={close} />
+      <ReferenceSheet
+        source={clipsOf.selection(ids)}
+        isOpen={step === 'references'}
+        onClose={close}
+      />
       <BoardSheet
-        isOpen={isMoving}
-        onClose={() => setIsMoving(false)}
+        isOpen={step === 'move'}
+        onClose={close}
         onPick={(boardId) => finishWith(move(ids, boardId))}
       />
     </View>
