@@ -1,15 +1,19 @@
 import { useAccount } from '@cuepin/hooks'
 import { boardDeletion, useMoveBoard } from '@cuepin/hooks/boards'
+import { clipsOf } from '@cuepin/hooks/exports'
 import type { CountedBoard } from '@cuepin/library'
-import { ArrowDown, ArrowUp, Ellipsis, Pencil, Trash2 } from 'lucide-react'
+import { ArrowDown, ArrowUp, BookOpen, Download, Ellipsis, Pencil, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
+import { ExportDialog } from '@/components/exports/ExportDialog'
+import { ReferenceDialog } from '@/components/exports/ReferenceDialog'
 import { Button, Dialog, IconButton, Question, showError, showToast } from '@/components/ui'
 import { BoardDialog } from './BoardDialog'
 
 export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
   const moveBoard = useMoveBoard()
-  const [shown, show] = useState<'menu' | 'edit' | 'delete' | null>(null)
+  const [shown, show] = useState<'menu' | 'edit' | 'export' | 'references' | 'delete' | null>(null)
   const close = (): void => show(null)
+  const isEmpty = board.clipCount === 0
 
   function move(places: number): void {
     moveBoard({ boardId: board.id, places }).then(showToast, showError)
@@ -30,6 +34,12 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
             <Button icon={ArrowDown} onClick={() => move(1)}>
               Move down
             </Button>
+            <Button icon={Download} disabled={isEmpty} onClick={() => show('export')}>
+              Export
+            </Button>
+            <Button icon={BookOpen} disabled={isEmpty} onClick={() => show('references')}>
+              References
+            </Button>
           </div>
           <Button variant="danger" icon={Trash2} onClick={() => show('delete')}>
             Delete board
@@ -37,6 +47,8 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
         </Dialog>
       )}
       {shown === 'edit' && <BoardDialog board={board} onClose={close} />}
+      {shown === 'export' && <ExportDialog source={clipsOf.board(board)} onClose={close} />}
+      {shown === 'references' && <ReferenceDialog source={clipsOf.board(board)} onClose={close} />}
       {shown === 'delete' && <DeleteQuestion board={board} onClose={close} />}
     </>
   )

@@ -2,6 +2,7 @@ import { citeClip, videoTitle, type FullClip } from '@cuepin/core'
 import { LINK_MISSING } from '@cuepin/hooks/editor'
 import { Play, Quote } from 'lucide-react'
 import type { ReactNode } from 'react'
+import { ClipExports } from '@/components/exports/ClipExports'
 import { playClip } from '@/components/library/playClip'
 import { Button, Card, copyText, Hint, Thumbnail } from '@/components/ui'
 import { FindLink } from './FindLink'
@@ -42,6 +43,7 @@ export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
           Copy citation
         </Button>
       </div>
+      <ClipExports clip={clip} />
       {!video.youtubeVideoId && (
         <Card className="gap-2 border-warning/30 bg-warning/10 p-3">
           <LinkForm clipId={clip.id} label={LINK_MISSING} />

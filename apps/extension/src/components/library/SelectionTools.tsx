@@ -2,6 +2,7 @@ import { useClipActions, type Selection } from '@cuepin/hooks/selection'
 import { CheckCheck, FolderInput, Trash2, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { BoardSelect } from '@/components/boards/BoardSelect'
+import { SelectionExports } from '@/components/exports/SelectionExports'
 import { Button, Dialog, Form, IconButton, showError, showToast, showUndo } from '@/components/ui'
 
 export function SelectionTools({ selection }: { selection: Selection }): ReactNode {
@@ -28,6 +29,7 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
         disabled={isEmpty}
         onClick={() => setMoving(true)}
       />
+      <SelectionExports ids={ids} />
       <IconButton
         icon={Trash2}
         label="Delete"

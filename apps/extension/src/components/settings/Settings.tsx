@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { DataSection } from '@/components/exports/DataSection'
 import { Screen } from '@/components/ui'
 import { AccountSection } from './AccountSection'
 import { CaptureSection } from './CaptureSection'
@@ -10,6 +11,7 @@ export function Settings(): ReactNode {
     <Screen title="Settings">
       <SyncSection />
       <CaptureSection />
+      <DataSection />
       <AccountSection />
       <DeleteAccount />
     </Screen>
