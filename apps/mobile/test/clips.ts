@@ -1,6 +1,6 @@
 import { noteFromText, UNKNOWN_VIDEO } from '@cuepin/core'
 
-/** Adds a clip at 1:00–1:30, later than any before it. Other fields, such as `title`, are its video's. */
+/** Adds a clip at 1:00–1:30. Other fields, such as `title`, are its video's. */
 export function addClip(
   library,
   { note = '', boardId = null, startMs = 60_000, endMs = startMs + 30_000, ...video } = {}
@@ -14,6 +14,17 @@ export function addClip(
     boardId,
     source: 'bubble'
   })
+}
+
+/** Adds clips, oldest first, and gives their ids. */
+export async function addClipsInOrder(library, clips) {
+  const ids = []
+  for (const clip of clips) {
+    // A sync in flight would take the step of the clock for a wrong clock, and undo it.
+    await library.sync.run()
+    ids.push(await addClip(library, clip))
+  }
+  return ids
 }
 
 /** Adds a board with a clip for each title, and gives the board's id. */

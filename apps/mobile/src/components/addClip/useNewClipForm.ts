@@ -16,7 +16,7 @@ import { useState } from 'react'
 import { haptics, showError } from '@/components/ui'
 import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo'
 
-/** A time is left out until it is typed. Until then the start follows the link, and the end the start. */
+/** Until a time is typed it is left out: the start follows the link, and the end the start. */
 export interface NewClipFields extends Partial<RangeTexts> {
   link: string
   title: string

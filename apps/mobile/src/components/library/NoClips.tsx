@@ -28,7 +28,7 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
       <BlankState
         icon="folder"
         title="No clips here"
-        message="To file a clip, hold it in the list and choose Move."
+        message="Hold a clip in the list and choose Move to change its board."
         action={showAll}
       />
     )

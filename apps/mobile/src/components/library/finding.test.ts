@@ -1,21 +1,30 @@
-import { addBoard, addClip } from '@test/clips'
+import { addBoard, addClipsInOrder } from '@test/clips'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
+import { sortBy } from 'es-toolkit'
 
 const button = (name) => screen.findByRole('button', { name })
 
 async function seed(library) {
   const boardId = await addBoard(library, 'Thesis')
-  await addClip(library, { title: 'Baking', channel: 'Café Crème', youtubeVideoId: 'baking00001' })
-  await addClip(library, { title: 'Algebra', note: '固有値の説明', boardId })
-  const id = await addClip(library, { title: 'Cosmology', note: 'Quote this' })
-  await library.clips.pasteSpokenWords(id, 'The universe is expanding faster')
+  const ids = await addClipsInOrder(library, [
+    { title: 'Baking', channel: 'Café Crème', youtubeVideoId: 'baking00001' },
+    { title: 'Algebra', note: '固有値の説明', boardId },
+    { title: 'Cosmology', note: 'Quote this' }
+  ])
+  await library.clips.pasteSpokenWords(ids[2], 'The universe is expanding faster')
+}
+
+// The list recycles its rows, so their order in the tree is not their order on screen.
+function topOf(element) {
+  return element.props.style?.top ?? topOf(element.parent)
 }
 
 function expectTitles(titles) {
-  const shown = () =>
-    screen.queryAllByText(/^(Algebra|Baking|Cosmology)$/).map((text) => text.props.children)
-  return waitFor(() => expect(shown()).toEqual(titles))
+  return waitFor(() => {
+    const shown = sortBy(screen.queryAllByText(/^(Algebra|Baking|Cosmology)$/), [topOf])
+    expect(shown.map((text) => text.props.children)).toEqual(titles)
+  })
 }
 
 test.each([

@@ -1,4 +1,4 @@
-import { addClip } from '@test/clips'
+import { addClip, addClipsInOrder } from '@test/clips'
 import { openApp, restartApp, signIn } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 import { addDays } from 'date-fns'
@@ -10,10 +10,7 @@ const FOUND = { lookUpTitle: async () => ({ title: 'Entropy', channel: 'Open Phy
 const button = (name) => screen.findByRole('button', { name, disabled: false })
 
 async function share(sent, { clips = [], ...options } = {}) {
-  const seed = async (library) => {
-    for (const clip of clips) await addClip(library, clip)
-  }
-  const app = await openApp({ seed, ...options })
+  const app = await openApp({ seed: (library) => addClipsInOrder(library, clips), ...options })
   await act(() => app.phone.shares.send(sent))
   return app
 }
@@ -28,6 +25,17 @@ test('a captured clip shows its shared link, and plays from its start', async ()
   expect(await screen.findByText(/entropy0001/)).toBeVisible()
   await user.press(await button('Play clip'))
   expect(await screen.findByText(/Playing.*12:07/)).toBeVisible()
+})
+
+test('returns to an editor that was left open, and opens no second one', async () => {
+  const { user, phone } = await openApp({ seed: (library) => addClip(library) })
+  await user.press(await button(/Entropy/))
+  await act(() => phone.shares.send({ text: LINK, title: 'Entropy' }))
+  await screen.findByText(/entropy0001/)
+
+  await user.press(await button('Back'))
+
+  expect(await screen.findByLabelText('Search clips')).toBeVisible()
 })
 
 test.each([

@@ -2,7 +2,8 @@ import { countOf, timedLink } from '@cuepin/core'
 import { useAccount } from '@cuepin/hooks'
 import type { UnlinkedVideo } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
-import { router } from 'expo-router'
+import { isEqual } from 'es-toolkit'
+import { router, useNavigation } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 import { haptics, showToast } from '@/components/ui'
 import { useServices } from '@/services/services'
@@ -20,6 +21,7 @@ export interface SharedLink {
 export function useSharedLink(share: Share): SharedLink {
   const { library } = useAccount()
   const { lookUpTitle } = useServices()
+  const navigation = useNavigation()
   const placing = useMutation({ mutationFn: () => placeShare(share, library, lookUpTitle) })
   const attaching = useMutation({
     mutationFn: ({ clipId, link, title, channel }: Placement & { clipId: string }) =>
@@ -30,7 +32,10 @@ export function useSharedLink(share: Share): SharedLink {
     const openClip = (): void => {
       haptics.confirm()
       showToast(`Link added to ${countOf(clipCount, 'clip')}`)
-      router.replace(`/clip/${clipId}`)
+      // The person may have left this clip's editor open while they fetched its link.
+      const isOpen = isEqual(navigation.getState()?.routes.at(-2)?.params, { id: clipId })
+      if (isOpen) router.back()
+      else router.replace(`/clip/${clipId}`)
     }
     attaching.mutate({ ...placement, clipId }, { onSuccess: openClip })
   }
