@@ -60,7 +60,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/logo.png', color: colors.accent }],
     ['expo-share-intent', { androidIntentFilters: ['text/*'], disableIOS: true }],
-    '@cuepin/android-capture'
+    '@cuepin/android-capture',
+    './plugins/withLatestIntent'
   ]
 }
 

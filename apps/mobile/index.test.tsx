@@ -47,8 +47,8 @@ beforeEach(() => {
 
 async function returnToAppWith(permissions) {
   kotlin.setPermissions(permissions)
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change')
-  await act(() => listeners.forEach(([, listener]) => listener('active')))
+  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'focus')
+  await act(() => listeners.forEach(([, listener]) => listener()))
 }
 
 test('draws the bubble with no screen of the app mounted', async () => {

@@ -29,10 +29,8 @@ export function createAndroidPhone(): Phone {
     },
     captureDevice: androidDevice,
     flagStorage: AsyncStorage,
-    onForeground: (listener) =>
-      AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener()
-      }),
+    // Not 'change', which also fires each time the bubble wakes React Native over another app.
+    onForeground: (listener) => AppState.addEventListener('focus', listener),
     lookUpTitle: createTitleLookUp(),
     browser: androidBrowser,
     clipboard: expoClipboard,
