@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
+import { DataSection } from '@/components/exports/DataSection'
 import { AboutSection } from '@/components/settings/AboutSection'
 import { AccountSection } from '@/components/settings/AccountSection'
 import { CaptureSections } from '@/components/settings/CaptureSections'
@@ -14,6 +15,7 @@ export default function SettingsScreen(): ReactNode {
       <ScrollView contentContainerClassName="gap-section px-gutter pb-6 pt-1">
         <CaptureSections />
         <SyncSection />
+        <DataSection />
         <AboutSection />
         <AccountSection />
         <DeleteAccount />

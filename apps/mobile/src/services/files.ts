@@ -1,25 +1,13 @@
+import type { ChosenFile, TextFile } from '@cuepin/core'
 import { getDocumentAsync } from 'expo-document-picker'
 import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-
-export interface TextFile {
-  name: string
-  mimeType: string
-  text: string
-}
-
-export interface PickedFile {
-  name: string
-  /** In bytes, so that a file that is too large can be refused unread. */
-  size: number
-  bytes: () => Promise<Uint8Array>
-}
 
 export interface Files {
   /** Offers the file in Android's share sheet. */
   share: (file: TextFile) => Promise<void>
   /** Null if the person picks nothing. */
-  pick: () => Promise<PickedFile | null>
+  pick: () => Promise<ChosenFile | null>
 }
 
 export const androidFiles: Files = {
@@ -33,6 +21,6 @@ export const androidFiles: Files = {
     const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0]
     if (!picked) return null
     const file = new File(picked.uri)
-    return { name: picked.name, size: picked.size ?? file.size, bytes: () => file.bytes() }
+    return { size: picked.size ?? file.size, bytes: () => file.bytes() }
   }
 }

@@ -7,7 +7,7 @@ import { useServices } from '@/services/services'
 
 export function AccountSection(): ReactNode {
   const { session, capture } = useServices()
-  const { user, library } = useAccount()
+  const { user } = useAccount()
   const { serverUrl } = useSessionState()
   const { signOutOrAsk, question } = useSignOut(session)
 
