@@ -6,9 +6,16 @@ const CHROMIUM_PUBLIC_KEY =
   'MIIBIjANBgkqhkiG9w0BAQEFAAOCAQ8AMIIBCgKCAQEAhxa+cdVYq1h/cGyeUEjLFJXF0SAH9NvgvIsB3l5fA7zuV+YWNW8sjU9iuURHeZPnjLajf5bCsoEw2y9d0Zuqy+sI3rQDV8adJIGfrKbIQwMJqQZzQsUWBsFZbD3YogRld3uXc8tpBCF2oHGF0h60AE5oaafl+auAJ8s9tX0EshlcJviKN0QKg1m8zPqiqT0eNokjHM1vFAJzkoftc7c/yHIYZ3tOuYtp0kipT4kIY2pg4c4Eb6pBTWFj783szh/iREHph/wBEOlKgW+GNOMIbMS3HcIpf6qtGZg0S/jfYKJDZ49n19oWwQaErYbAW+9Yc44zRVHAf/8cB5P6dkcReQIDAQAB'
 const FIREFOX_ID = 'extension@cuepin'
 
-const chromium = { key: CHROMIUM_PUBLIC_KEY, minimum_chrome_version: '134' }
+const permissions = ['alarms', 'identity', 'unlimitedStorage']
+
+const chromium = {
+  permissions: [...permissions, 'scripting'],
+  key: CHROMIUM_PUBLIC_KEY,
+  minimum_chrome_version: '134'
+}
 
 const firefox = {
+  permissions,
   browser_specific_settings: {
     gecko: {
       id: FIREFOX_ID,
@@ -29,7 +36,6 @@ export default defineConfig({
     name: 'Cuepin',
     description: 'Keep the moment you are watching on YouTube as a clip, with one key.',
     action: { default_title: 'Open Cuepin' },
-    permissions: ['alarms', 'identity', 'scripting', 'unlimitedStorage'],
     host_permissions: [YOUTUBE_PAGES],
     commands: { capture: { suggested_key: { default: 'Alt+C' }, description: 'Clip this moment' } },
     web_accessible_resources: [{ resources: ['card.html'], matches: [YOUTUBE_PAGES] }],

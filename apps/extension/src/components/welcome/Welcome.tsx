@@ -1,6 +1,7 @@
 import { PenLine, Smartphone, Zap } from 'lucide-react'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { Logo, Wordmark } from '@/components/ui'
+import { resetFilters } from '@/hooks/useFilters'
 import { SignInForm } from './SignInForm'
 
 const POINTS = [
@@ -10,6 +11,9 @@ const POINTS = [
 ]
 
 export function Welcome(): ReactNode {
+  // The next person to sign in must not find the last one's search.
+  useEffect(resetFilters, [])
+
   return (
     <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-5 px-gutter pb-gutter">
       <Wordmark className="-mb-3" />
