@@ -33,6 +33,7 @@ const oneWayImports = Object.entries(layers).map(([workspace, allowed]) => ({
     'no-restricted-imports': [
       'error',
       {
+        paths: [{ name: 'date-fns', message: 'Import date-fns/<function>. Metro keeps the rest.' }],
         patterns: [
           {
             group: ['@cuepin/*', ...allowed.map((name) => `!@cuepin/${name}`)],
