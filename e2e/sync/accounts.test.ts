@@ -13,7 +13,7 @@ async function twoApps() {
   await phone.signIn(email)
   await desktop.signIn(email)
   phone.network.setOnline(false)
-  await phone.addClip('Unsynced')
+  await phone.addClip('From the phone')
   return { phone, desktop, email }
 }
 
@@ -25,6 +25,12 @@ async function loseToken(phone) {
     .execute()
   phone.network.setOnline(true)
   await expect.poll(() => phone.state().phase, PATIENTLY).toBe('signedOut')
+}
+
+async function notesOnNewDevice(email) {
+  const laptop = await installApp(server)
+  await laptop.signIn(email)
+  return laptop.notes()
 }
 
 test('deleting the account on the desktop wipes the phone when it next syncs', async () => {
@@ -42,9 +48,20 @@ test('an unknown token wipes nothing, and the next sign-in sends what was waitin
   const { phone, email } = await twoApps()
   await loseToken(phone)
   await phone.signIn(email)
-  const laptop = await installApp(server)
-  await laptop.signIn(email)
-  expect(await laptop.notes()).toEqual(['Unsynced'])
+  expect(await notesOnNewDevice(email)).toEqual(['From the phone'])
+})
+
+test("an account that a restore has lost is filled again by its phone's next sign-in", async () => {
+  const { phone, email } = await twoApps()
+  const { id } = phone.state().account.user
+  phone.network.setOnline(true)
+  await phone.session.resume()
+  phone.network.setOnline(false)
+  await loseToken(phone)
+  await server.db.deleteFrom('users').where('id', '=', id).execute()
+
+  await phone.signIn(email)
+  expect(await notesOnNewDevice(email)).toEqual(['From the phone'])
 })
 
 test("the next person to sign in on a phone gets none of the last one's unsynced clips", async () => {

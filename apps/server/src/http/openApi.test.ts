@@ -36,8 +36,8 @@ async function askAsStranger({ method, path, requestBody }, id) {
   const { token } = await server.signIn()
   const address = `${path.replace('{table}', 'clips').replace(/{\w+}/, id)}?since=0`
   const reply = await call(server, method, address, { token, body })
-  const { serverTime, written, ...timeless } = reply.body
-  return { status: reply.status, ...timeless }
+  const { epoch, serverTime, written, ...comparable } = reply.body
+  return { status: reply.status, ...comparable }
 }
 
 test('opens only sign-in and the health check to everyone', () => {

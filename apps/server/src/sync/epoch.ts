@@ -1,8 +1,17 @@
 import { randomUUID } from 'node:crypto'
+import { sql, type RawBuilder } from 'kysely'
 import type { Database } from '../database/database.ts'
 
-export async function readEpoch(db: Database): Promise<string> {
-  const { epoch } = await db.selectFrom('sync_epoch').select('epoch').executeTakeFirstOrThrow()
+/** It includes the user's id, because an account that is made again has lost its rows too. */
+export function epochFor(userId: string): RawBuilder<string> {
+  return sql`sync_epoch.epoch || '/' || ${userId}`
+}
+
+export async function readEpoch(db: Database, userId: string): Promise<string> {
+  const { epoch } = await db
+    .selectFrom('sync_epoch')
+    .select(epochFor(userId).as('epoch'))
+    .executeTakeFirstOrThrow()
   return epoch
 }
 

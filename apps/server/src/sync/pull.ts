@@ -2,6 +2,7 @@ import { SYNC_LIMITS, type PullRequest } from '@cuepin/core'
 import { invariant } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
+import { epochFor } from './epoch.ts'
 import { AS_CHANGE } from './libraryRows.ts'
 
 /**
@@ -28,7 +29,7 @@ export async function pull(
       from candidates where place <= ${changesPerPull} and bytes_before < ${pullBytes}
     )
     select json_build_object(
-      'epoch', epoch,
+      'epoch', ${epochFor(userId)},
       'serverTime', ${Date.now()}::bigint,
       'changes', coalesce(changes, '[]'),
       'since', coalesce(last_stamp, ${since}),

@@ -39,7 +39,7 @@ export function push(
     const stored = [...merged.answered, ...merged.knockOn].map(({ change }) => change)
     await afterPush(tx, userId, stored)
     return {
-      epoch: await readEpoch(tx),
+      epoch: await readEpoch(tx, userId),
       serverTime: Date.now(),
       results: merged.results,
       written: { after, through }

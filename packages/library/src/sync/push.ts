@@ -15,8 +15,9 @@ interface Push {
 /** Sends every entry that is due. Each batch travels while the reply to the last one is stored. */
 export async function pushOutbox(run: Run, most = SYNC_LIMITS.changesPerPush): Promise<void> {
   const { database, device, announce } = run.store
+  const now = device.now()
   const readBatch = (afterId = 0): Promise<OutboxEntry[]> =>
-    database.read((sqlite) => nextBatch(sqlite, { afterId, most, now: device.now() }))
+    database.read((sqlite) => nextBatch(sqlite, { afterId, most, now }))
 
   let inFlight = send(run, await readBatch())
   while (inFlight) {
