@@ -1,0 +1,81 @@
+import { addBoard, addClip } from '@test/clips'
+import { button, openEditor } from '@test/editor'
+import { openApp } from '@test/openApp'
+import { screen } from '@testing-library/react-native'
+
+describe('Cite in a style', () => {
+  async function openCitation() {
+    const app = await openEditor({}, { clipboard: { copy: jest.fn(async () => {}) } })
+    await app.press(/Cite in a style/)
+    return app
+  }
+
+  test('copies a reference with its italics', async () => {
+    const { clipboard, press } = await openCitation()
+    await press('Copy Reference')
+
+    expect(clipboard.copy).toHaveBeenCalledWith(
+      'Open Physics. (n.d.). Entropy [Video]. YouTube. https://www.youtube.com/watch?v=Sample00001',
+      expect.stringContaining('<i>Entropy</i>')
+    )
+    expect(await screen.findByText('Copied')).toBeVisible()
+  })
+
+  test('copies the moment in the chosen style', async () => {
+    const { clipboard, press } = await openCitation()
+    await press('MLA 9')
+    await press('Copy In-text citation')
+
+    expect(clipboard.copy).toHaveBeenCalledWith('("Entropy" 00:01:00-00:01:30)', undefined)
+  })
+
+  test('opens on the style that was chosen last', async () => {
+    const { press } = await openCitation()
+    await press('BibTeX')
+    await press('Close')
+    await press(/Cite in a style/)
+
+    expect(await screen.findByRole('button', { name: 'BibTeX', selected: true })).toBeVisible()
+  })
+
+  test('says when the upload date is missing', async () => {
+    await openCitation()
+    expect(screen.getByText(/This video has no upload date\./)).toBeVisible()
+  })
+})
+
+describe("a board's reference list", () => {
+  async function openReferences() {
+    const app = await openApp({
+      route: '/boards',
+      seed: async (library) => {
+        await addBoard(library, 'Thesis', ['Tides', 'Entropy', 'Tides'])
+        await addClip(library, { title: 'Elsewhere' })
+      }
+    })
+    await app.user.press(await screen.findByRole('button', { name: 'Options for Thesis' }))
+    await app.user.press(button(/Reference list/))
+    await screen.findByText('2 references')
+    return app
+  }
+
+  test('has each of its videos once', async () => {
+    const { clipboard, user } = await openReferences()
+    await user.press(button('Copy list'))
+
+    expect((await clipboard.paste()).split('\n\n')).toEqual([
+      'Open Physics. (n.d.). Entropy [Video]. YouTube.',
+      'Open Physics. (n.d.). Tides [Video]. YouTube.'
+    ])
+  })
+
+  test('is shared as a .bib file in BibTeX', async () => {
+    const { files, user } = await openReferences()
+    await user.press(button('BibTeX'))
+    await user.press(button('Share file'))
+
+    expect(files.share.mock.lastCall).toMatchObject([
+      { name: 'Cuepin Thesis.bib', text: expect.stringContaining('title = {{Tides}}') }
+    ])
+  })
+})

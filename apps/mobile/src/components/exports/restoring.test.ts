@@ -1,0 +1,91 @@
+import { tombstoneOf } from '@cuepin/core'
+import { addBoard } from '@test/clips'
+import { button } from '@test/editor'
+import { openApp } from '@test/openApp'
+import { sharedFile } from '@test/sharedFile'
+import { act, screen } from '@testing-library/react-native'
+
+/** Settings, on a library of one board and two clips that has just been backed up. */
+async function backUp() {
+  const app = await openApp({
+    route: '/settings',
+    seed: (library) => addBoard(library, 'Thesis', ['Tides', 'Entropy'])
+  })
+  await app.user.press(await screen.findByRole('button', { name: /Back up/ }))
+  return { app, text: (await sharedFile(app.files)).text }
+}
+
+async function inAnotherAccount() {
+  const { app, text } = await backUp()
+  await app.view.unmount()
+  return { app: await openApp({ route: '/settings' }), text }
+}
+
+async function choose({ files, user }, text) {
+  const bytes = Buffer.from(text)
+  files.pick.mockResolvedValue({ size: bytes.length, bytes: async () => bytes })
+  await user.press(await screen.findByRole('button', { name: /Restore/ }))
+}
+
+test('a restore shows what it will add before it adds anything', async () => {
+  const { app, text } = await inAnotherAccount()
+  await choose(app, text)
+
+  expect(await screen.findByText('Adds 2 clips')).toBeVisible()
+  expect(screen.getByText('Adds 1 board')).toBeVisible()
+  expect(await app.library.clips.ids({})).toEqual([])
+})
+
+test('a confirmed restore fills the library and says what it added', async () => {
+  const { app, text } = await inAnotherAccount()
+  await choose(app, text)
+  await app.user.press(await screen.findByRole('button', { name: 'Restore backup' }))
+
+  expect(await screen.findByRole('button', { name: /Restored 2 clips and 1 board/ })).toBeVisible()
+  expect(await app.library.boards.list()).toMatchObject([{ name: 'Thesis', clipCount: 2 }])
+})
+
+test('a backup that the library already has offers nothing to restore', async () => {
+  const { app, text } = await backUp()
+  await choose(app, text)
+
+  expect(await screen.findByRole('heading', { name: 'Nothing to restore' })).toBeVisible()
+})
+
+test('a clip that another device has just deleted is offered back', async () => {
+  const { app, text } = await backUp()
+  const [id] = await app.library.clips.ids({})
+  await app.server.sync.push({ changes: [tombstoneOf('clips', id, Date.now())] })
+  await choose(app, text)
+
+  await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 deleted clip/ }))
+  await app.user.press(button('Restore backup'))
+
+  expect(await screen.findByRole('button', { name: /Restored 1 clip/ })).toBeVisible()
+  expect(await app.library.clips.ids({})).toContain(id)
+})
+
+test('offline, the question warns that it could not sync first', async () => {
+  const { app, text } = await inAnotherAccount()
+  await act(() => app.network.setOnline(false))
+  await choose(app, text)
+
+  expect(await screen.findByText(/could not sync first/)).toBeVisible()
+  expect(button('Restore backup')).toBeEnabled()
+})
+
+test('the row shows which step is under way', async () => {
+  const { app, text } = await backUp()
+  app.server.sync.pull = () => new Promise(() => {})
+  await choose(app, text)
+
+  expect(await screen.findByRole('progressbar', { name: 'Syncing first…' })).toBeVisible()
+})
+
+test('a damaged file is refused with the cause, and changes nothing', async () => {
+  const { app, text } = await inAnotherAccount()
+  await choose(app, text.slice(0, -40))
+
+  expect(await screen.findByText(/it was cut short/)).toBeVisible()
+  expect(await app.library.boards.list()).toEqual([])
+})
