@@ -41,6 +41,7 @@ test.each([
   ["of another app's JSON", '{"version":1,"clips":[]}', 'not a Cuepin backup'],
   ['saved as UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le'), 'save it as UTF-8'],
   ['that was cut short', text.slice(0, -40), 'cut short'],
+  ['with a broken version', edited({ version: '1' }), 'damaged at version'],
   ['of a later version', edited({ version: 2 }), 'Update Cuepin'],
   [
     'with a broken clip',

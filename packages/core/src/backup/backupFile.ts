@@ -19,7 +19,8 @@ export interface ChosenFile {
   bytes: () => Promise<Uint8Array>
 }
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() })
+const formatSchema = z.object({ format: z.literal(FORMAT) })
+const versionSchema = z.object({ version: z.int().positive() })
 
 const backupSchema: z.ZodType<Backup> = z
   .object({
@@ -48,7 +49,7 @@ export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
   const content = { format: FORMAT, version: VERSION, createdAt: now, ...backup }
   // This fails only for a text that is longer than any string can be.
   const [, text] = attempt(() => JSON.stringify(content))
-  if (text === null || new TextEncoder().encode(text).length > MAX_BYTES) {
+  if (text === null || isTooLarge(text)) {
     throw new InputError(
       'too-large',
       `Your library is over ${MAX_MEGABYTES} MB, the most that a backup holds. You can still export each board`
@@ -61,6 +62,11 @@ export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
   }
 }
 
+function isTooLarge(text: string): boolean {
+  // One unit of a string takes at most three bytes, so few backups need encoding to be measured.
+  return text.length * 3 > MAX_BYTES && new TextEncoder().encode(text).length > MAX_BYTES
+}
+
 /** Checks the whole file, and throws the reason if any of it cannot be restored. */
 export async function readBackupFile(file: ChosenFile): Promise<Backup> {
   if (file.size > MAX_BYTES) {
@@ -71,14 +77,16 @@ export async function readBackupFile(file: ChosenFile): Promise<Backup> {
   }
   const json = parseJson(await file.bytes())
 
-  const header = headerSchema.safeParse(json).data
-  if (!header) throw notABackup()
-  if (header.version > VERSION) {
+  if (!formatSchema.safeParse(json).success) throw notABackup()
+  if (parseOrRefuse(versionSchema, json).version > VERSION) {
     throw new InputError('too-new', 'A newer Cuepin made that backup. Update Cuepin to restore it')
   }
+  return parseOrRefuse(backupSchema, json)
+}
 
-  const { data, error } = backupSchema.safeParse(json)
-  if (data) return data
+function parseOrRefuse<Content>(schema: z.ZodType<Content>, json: unknown): Content {
+  const { success, data, error } = schema.safeParse(json)
+  if (success) return data
   const [where] = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`)
   throw new InputError('damaged', `That backup is damaged at ${where}`)
 }
