@@ -32,25 +32,31 @@ const REFUSALS = {
 
 // Not `URL`: links arrive inside sentences, without a scheme, and with `?` and `&` mixed up.
 const ADDRESS = /((?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,24})(?::\d+)?([/?#][\w\-.~:/?#@!$&*+,;=%]*)?/gi
+const BETWEEN_JOINED_LINKS = /([^=])(?=https?:\/\/)|[,;](?=(?:www\.|m\.)?youtu)/gi
+const WRAPPED_LINK = /=((?:https?(?::|%3A)|\/|%2F)[^&]*)/gi
 const YOUTUBE_HOST = /(?:^|\.)(?:youtube\.com|youtube-nocookie\.com|youtu\.be)$/
 const PLAYLIST = /^\/(?:playlist|embed\/videoseries)\b/i
-const CHANNEL = /^\/(?:@|(?:channel|c|user)\/)/i
+const CHANNEL = /^\/(?:@|(?:channel|c|user)\/|embed\/live_stream\b)/i
 const YOUTUBE_CLIP = /^\/clip\//i
-const ID_IN_SHORT_LINK = /^\/([\w-]+)/
-const ID_IN_LONG_LINK = /(?:^\/(?:shorts|live|embed|v|watch)\/|[?&]v=)([\w-]+)/i
-const START_TIME = /[?&#](?:t|start|time_continue)=([\w:.]+)/i
+const ID_IN_SHORT_LINK = /^\/(?:watch\?v=|shorts\/)?([\w-]+)/
+const ID_IN_LONG_LINK = /(?:^\/(?:shorts|live|embed|e|v|video|watch)\/|[?&]v=)([\w-]+)/i
+/** Of those that a link has, the first counts. */
+const TIME_PARAMETERS = ['t', 'start', 'time_continue'].map(
+  (name) => new RegExp(String.raw`[?&#]${name}=(\d\w*(?:[.:]\d\w*)*)`, 'i')
+)
 
 /** Finds the one YouTube video in pasted or shared text, or throws the reason why there is none. */
 export function parseVideoLink(text: string): VideoLink {
   if (text.length > MAX_TEXT_LENGTH) refuse('too-long')
 
-  const addresses = findAddresses(text)
+  const addresses = findAddresses(text).flatMap(withWrappedLinks)
   const onYouTube = addresses.filter(({ host }) => YOUTUBE_HOST.test(host))
   if (!onYouTube[0]) refuse(addresses.length > 0 ? 'not-youtube' : 'no-link')
 
-  const [link, ...others] = onYouTube.map(readVideoLink).filter((found) => found !== null)
+  const links = onYouTube.map(readVideoLink).filter((found) => found !== null)
+  const link = links.find(({ startMs }) => startMs !== null) ?? links[0]
   if (!link) refuse(whyNoVideo(onYouTube[0]))
-  if (others.some(({ videoId }) => videoId !== link.videoId)) refuse('several-videos')
+  if (links.some(({ videoId }) => videoId !== link.videoId)) refuse('several-videos')
   return link
 }
 
@@ -60,26 +66,42 @@ function refuse(cause: keyof typeof REFUSALS): never {
 
 function findAddresses(text: string): Address[] {
   const unescaped = withoutInvisibles(text.normalize('NFKC'))
-    .replaceAll('&amp;', '&')
+    .replace(/&(?:amp;)+|&#0?38;|\\u0026/g, '&')
     .replace(/\\([_\-?=&/])/g, '$1')
+    .replace(BETWEEN_JOINED_LINKS, '$1 ')
   return [...unescaped.matchAll(ADDRESS)].map(([, host = '', rest = '']) => ({
     host: host.toLowerCase(),
     rest: rest.replace(/[.,;:!?*]{1,8}$/, '')
   }))
 }
 
+/** Search engines, mail services and YouTube's consent page put the real link in a parameter. */
+function withWrappedLinks(address: Address): Address[] {
+  if (YOUTUBE_HOST.test(address.host) && claimedId(address)) return [address]
+  const wrapped = [...address.rest.matchAll(WRAPPED_LINK)].flatMap(([, encoded = '']) => {
+    const link = attempt(() => decodeURIComponent(encoded))[1] ?? ''
+    return findAddresses(link.startsWith('/') ? address.host + link : link)
+  })
+  return [...wrapped, address]
+}
+
 function readVideoLink(address: Address): VideoLink | null {
   const videoId = claimedId(address)
-  if (!videoId || !YOUTUBE_VIDEO_ID.test(videoId)) return null
-
-  // YouTube opens a link with an unreadable time at the start, so that is no reason to refuse it.
-  const [, startMs] = attempt(() => parseTime(START_TIME.exec(address.rest)?.[1] ?? ''))
-  return { videoId, startMs }
+  return videoId && YOUTUBE_VIDEO_ID.test(videoId) ? { videoId, startMs: startOf(address) } : null
 }
 
 function claimedId({ host, rest }: Address): string | undefined {
-  if (PLAYLIST.test(rest)) return undefined
+  // "videoseries" and "live_stream" stand where an id would, and are as long.
+  if (PLAYLIST.test(rest) || CHANNEL.test(rest)) return undefined
   return (host.endsWith('youtu.be') ? ID_IN_SHORT_LINK : ID_IN_LONG_LINK).exec(rest)?.[1]
+}
+
+/** YouTube opens a link with an unreadable time at the start, so that is no reason to refuse it. */
+function startOf({ rest }: Address): number | null {
+  const query = rest.replace(/%3A/gi, ':')
+  const [time = ''] = TIME_PARAMETERS.flatMap((parameter) => parameter.exec(query)?.[1] ?? [])
+  // With its unit, since "1.30" is ambiguous only when a person types it.
+  return attempt(() => parseTime(time.replace(/^[\d.]+$/, '$&s')))[1]
 }
 
 function whyNoVideo(address: Address): keyof typeof REFUSALS {

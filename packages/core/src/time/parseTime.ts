@@ -1,20 +1,21 @@
 import { InputError } from '../errors.ts'
-import { withoutInvisibles } from '../text/fold.ts'
+import { onOneLine } from '../text/characters.ts'
+import { withoutInvisibles, withWesternDigits } from '../text/fold.ts'
 
 const MAX_HOURS = 1000
 
 const SECONDS = /^\d*\.?\d+$/
 const CLOCK = /^(?:(\d+):)?(\d+):(\d{1,2}(?:\.\d+)?)$/
 const DOTS_FOR_COLONS = /^\d+(?:\.[0-5]\d){1,2}$/
+const THOUSANDS_OR_FRACTION = /^[1-9]\d{0,2},\d{3}$/
 const AMOUNT = String.raw`(\d+(?:\.\d+)?)`
+const AFTER_UNIT = String.raw`\.? ?(?:and )?`
 const UNITS = new RegExp(
-  `^(?:${AMOUNT} ?(?:h|hrs?|hours?) ?)?` +
-    `(?:${AMOUNT} ?(?:m|mins?|minutes?) ?)?` +
-    `(?:${AMOUNT} ?(?:s|secs?|seconds?))?$`
+  `^(?:${AMOUNT} ?(?:h|hrs?|hours?|時間|小时)${AFTER_UNIT})?` +
+    `(?:${AMOUNT} ?(?:m|mins?|minutes?|分)${AFTER_UNIT})?` +
+    `(?:${AMOUNT} ?(?:s|secs?|seconds?|秒))?$`
 )
-
-// Arabic-Indic, Persian, Devanagari, Bengali and Thai, whose digits NFKC leaves alone.
-const ZEROS_OF_OTHER_SCRIPTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50]
+const SECONDS_WITHOUT_UNIT = /(?:m[a-z]*|分) ?\d\d?$/
 
 /** Reads a time as people type it ("1:05", "1:02:03.5", "90", "1m30s") and gives milliseconds. */
 export function parseTime(text: string): number {
@@ -24,22 +25,19 @@ export function parseTime(text: string): number {
 }
 
 function tidy(text: string): string {
-  return withoutInvisibles(text.normalize('NFKC'))
-    .replace(/\D/g, asWesternDigit)
-    .replace(/[,\u066b]/g, '.')
-    .replace(/\s+/g, ' ')
-    .replace(/ ?[:\u2236] ?/g, ':')
-    .trim()
+  return onOneLine(withWesternDigits(withoutInvisibles(text.normalize('NFKC'))))
     .toLowerCase()
+    .replace(/^[([]|[)\].,]$/g, '')
+    .replace(/ ?[:\u2236] ?/g, ':')
+    .replace(/^:/, '0:')
+    .replace(SECONDS_WITHOUT_UNIT, '$&s')
 }
 
-function asWesternDigit(character: string): string {
-  const code = character.charCodeAt(0)
-  const zero = ZEROS_OF_OTHER_SCRIPTS.find((first) => code >= first && code <= first + 9)
-  return zero === undefined ? character : String(code - zero)
-}
-
-function readSeconds(time: string): number {
+function readSeconds(typed: string): number {
+  if (THOUSANDS_OR_FRACTION.test(typed)) {
+    throw new InputError('ambiguous', 'Type whole seconds without the comma, or use mm:ss')
+  }
+  const time = typed.replace(/[,\u066b]/g, '.')
   if (time === '') throw new InputError('empty', 'Enter a time, such as 1:05')
   if (/^[-−–]/.test(time)) throw new InputError('negative', 'A time cannot be negative')
   if (DOTS_FOR_COLONS.test(time)) {

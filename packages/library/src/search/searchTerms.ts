@@ -6,12 +6,16 @@ import { foldText, searchWords, storableText } from '@cuepin/core'
 const TERM = /[\da-z\u00c0-\u0dff]+|\S/gu
 const GAP = '  '
 
+// Hebrew and Arabic join "the" and "and" to a word, so one of two letters can be another's ending.
+const JOINED_ENDING = /[\u05d0-\u05ea\u0621-\u064a]{2}(?![\u05d0-\u05ea\u0621-\u064a])/g
+
 function spacedTerms(folded: string): string {
   return (folded.match(TERM) ?? []).join(GAP)
 }
 
 export function indexedText(text: string): string {
-  return GAP + spacedTerms(foldText(text))
+  const folded = foldText(text)
+  return ['', spacedTerms(folded), ...new Set(folded.match(JOINED_ENDING))].join(GAP)
 }
 
 /** The FTS5 query for what a person typed, or '' if that holds no word. Each word is quoted. */
