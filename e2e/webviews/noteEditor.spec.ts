@@ -1,6 +1,6 @@
 import {
   NOTE_NODES,
-  noteDocumentSchema,
+  documentProblem,
   noteFromEditor,
   noteFromText,
   noteProblem,
@@ -29,7 +29,7 @@ for (const { name, label } of NOTE_FORMATS) {
     await expect.poll(editor.formats).toEqual([name])
 
     const json = await editor.json()
-    expect(noteDocumentSchema.safeParse(json).error).toBeUndefined()
+    expect(documentProblem(json)).toBeNull()
     expect(noteFromEditor(json)).toContain(`"type":"${name}"`)
     expect(noteText(noteFromEditor(json))).toBe('Entropy')
   })

@@ -10,9 +10,13 @@ export const instantSchema = z.int().min(0).max(8.64e15)
 /** Milliseconds from the start of a video. */
 export const positionSchema = z.int().min(0)
 
+/** Text past its limit meets no later check, since some are slow on megabytes. */
 export function textSchema(what: string, maxLength: number): z.ZodString {
   return z
     .string()
     .overwrite(storableText)
-    .max(maxLength, `${what} holds at most ${countOf(maxLength, 'character')}`)
+    .max(maxLength, {
+      error: `${what} holds at most ${countOf(maxLength, 'character')}`,
+      abort: true
+    })
 }

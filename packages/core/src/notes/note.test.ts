@@ -28,6 +28,8 @@ test('5,001 characters do not fit', () => {
 test.each([
   ['text that is not JSON', 'plain words'],
   ['an unknown node', noteOf({ type: 'iframe' })],
+  ['a long list of faults', noteOf({ type: 'paragraph', content: Array(90_000).fill(0) })],
+  ['more marks than there are kinds', noteOf(paragraph('a', Array(7).fill({ type: 'bold' })))],
   ['an unknown mark', noteOf(paragraph('a', [{ type: 'blink' }]))],
   ['a script link', noteOf(paragraph('a', [{ type: 'link', attrs: { href: 'javascript:go()' } }]))]
 ])('%s is refused', (_kind, note) => {

@@ -1,13 +1,11 @@
 import { attempt } from 'es-toolkit'
 import { countOf, fitsCharacters, storableText } from '../text/characters.ts'
-import { noteDocumentSchema, type NoteDocument, type NoteNode } from './noteDocument.ts'
+import { documentProblem, type NoteDocument, type NoteNode } from './noteDocument.ts'
 
 // A note is stored and sent as a string: its document's JSON, or '' when there is none.
 
 export const MAX_NOTE_CHARACTERS = 5000
 export const MAX_NOTE_JSON_LENGTH = 200_000
-
-const UNKNOWN_FORMAT = 'The note holds formatting that Cuepin does not know'
 
 /** The document to hand to an editor. */
 export function noteDocument(note: string): NoteDocument {
@@ -18,7 +16,11 @@ export function noteDocument(note: string): NoteDocument {
 
 /** The words of a note, with a line for each paragraph. */
 export function noteText(note: string): string {
-  return noteDocument(note).content.map(textOf).join('\n')
+  return wordsOf(noteDocument(note))
+}
+
+function wordsOf({ content }: NoteDocument): string {
+  return content.map(textOf).join('\n')
 }
 
 function textOf({ type, text, content = [] }: NoteNode): string {
@@ -44,9 +46,9 @@ export function noteProblem(note: string): string | null {
   if (note.length > MAX_NOTE_JSON_LENGTH) return 'The note is too large'
 
   const [, json] = attempt((): unknown => JSON.parse(note))
-  const { data, error } = noteDocumentSchema.safeParse(json, { error: () => UNKNOWN_FORMAT })
-  if (error) return error.issues[0]?.message ?? UNKNOWN_FORMAT
+  const problem = documentProblem(json)
+  if (problem) return problem
 
-  const fits = fitsCharacters(data.content.map(textOf).join('\n'), MAX_NOTE_CHARACTERS)
+  const fits = fitsCharacters(wordsOf(json as NoteDocument), MAX_NOTE_CHARACTERS)
   return fits ? null : `A note holds at most ${countOf(MAX_NOTE_CHARACTERS, 'character')}`
 }

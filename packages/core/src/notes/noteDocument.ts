@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
-export const MAX_NOTE_DEPTH = 24
+const MAX_NOTE_DEPTH = 24
+const MAX_MARKS = 6
+const UNKNOWN_FORMAT = 'The note holds formatting that Cuepin does not know'
 
 export const NOTE_NODES = [
   'paragraph',
@@ -44,19 +46,30 @@ export interface NoteDocument {
   content: NoteNode[]
 }
 
-// One schema for each level, so that checking a document never goes deeper than the limit.
-function nodeSchema(depth: number): z.ZodType<NoteNode> {
-  if (depth > MAX_NOTE_DEPTH) return z.never('The note has too many levels of lists or quotes')
-  return z.object({
-    type: z.enum(NOTE_NODES),
-    attrs: noteAttributesSchema.optional(),
-    content: z.array(nodeSchema(depth + 1)).optional(),
-    marks: z.array(noteMarkSchema).optional(),
-    text: z.string().min(1).optional()
-  })
+// A node is checked without its children, and the walk stops at the first fault. One schema for
+// the whole tree would list every fault, and a single note can hold a hundred thousand.
+const childrenSchema = z.array(z.unknown())
+const documentSchema = z.object({ type: z.literal('doc'), content: childrenSchema })
+const nodeSchema = z.object({
+  type: z.enum(NOTE_NODES),
+  attrs: noteAttributesSchema.optional(),
+  content: childrenSchema.optional(),
+  marks: z.array(z.unknown()).max(MAX_MARKS).pipe(z.array(noteMarkSchema)).optional(),
+  text: z.string().min(1).optional()
+})
+
+/** Why this is not a `NoteDocument`, or null if it is one. */
+export function documentProblem(json: unknown): string | null {
+  const { data } = documentSchema.safeParse(json)
+  return data ? problemAmong(data.content, 1) : UNKNOWN_FORMAT
 }
 
-export const noteDocumentSchema: z.ZodType<NoteDocument> = z.object({
-  type: z.literal('doc'),
-  content: z.array(nodeSchema(1))
-})
+function problemAmong(nodes: unknown[], depth: number): string | null {
+  for (const node of nodes) {
+    if (depth > MAX_NOTE_DEPTH) return 'The note has too many levels of lists or quotes'
+    const { data } = nodeSchema.safeParse(node)
+    const problem = data ? problemAmong(data.content ?? [], depth + 1) : UNKNOWN_FORMAT
+    if (problem) return problem
+  }
+  return null
+}
