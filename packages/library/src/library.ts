@@ -1,6 +1,7 @@
 import { createBackups, type Backups } from './backup/backups.ts'
 import { createBoards, type Boards } from './boards/boards.ts'
 import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
+import { createClipLinks, type ClipLinks } from './clips/clipLinks.ts'
 import { createClipReads, type ClipReads } from './clips/clipReads.ts'
 import { createDatabase, type Sqlite } from './database/database.ts'
 import { migrate } from './database/migrations.ts'
@@ -20,7 +21,7 @@ export interface LibraryOptions extends Remote {
 
 /** One person's clips on one device. Input that breaks a rule is refused with an `InputError`. */
 export interface Library {
-  clips: ClipReads & ClipEdits
+  clips: ClipReads & ClipEdits & ClipLinks
   videos: Videos
   boards: Boards
   settings: AccountSettings
@@ -45,7 +46,7 @@ export async function openLibrary({
   const sync = await createSync(store, { api, network })
 
   return {
-    clips: { ...createClipReads(store), ...createClipEdits(store) },
+    clips: { ...createClipReads(store), ...createClipEdits(store), ...createClipLinks(store) },
     videos: createVideos(store),
     boards: createBoards(store),
     settings: createSettings(store),

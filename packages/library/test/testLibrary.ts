@@ -16,9 +16,9 @@ export const tides = {
 
 export const YOUTUBE_ID = 'Qw8_zX-41aB'
 
-// Each reading is a second after the last, so what a test does later always has the later stamp.
+// Each reading is a little after the last, so what a test does later always has the later stamp.
 let clock = Date.UTC(2026, 0, 1)
-const now = () => (clock += 1000)
+const now = () => (clock += 10)
 
 export const testServer = () => createMemorySyncApi(now)
 

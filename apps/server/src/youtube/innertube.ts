@@ -1,7 +1,7 @@
 import {
   knownDuration,
+  videoFactsSchema,
   videoMatchSchema,
-  videoSchema,
   type VideoFacts,
   type VideoMatch
 } from '@cuepin/core'
@@ -10,8 +10,6 @@ import { ServiceError } from '../serviceError.ts'
 import { fetchCaptions } from './fetchCaptions.ts'
 import type { YouTube } from './youtube.ts'
 import { createYouTubeFetch, type Transport } from './youtubeFetch.ts'
-
-const videoFactsSchema = videoSchema.omit({ id: true, createdAt: true, updatedAt: true })
 
 /** YouTube through the endpoints that its own apps use. Making it sends no request. */
 export async function createInnertube(transport: Transport, timeoutMs = 10_000): Promise<YouTube> {

@@ -1,11 +1,18 @@
-import { describeError, parseVideoLink, type VideoFacts } from '@cuepin/core'
+import { countOf, describeError, parseVideoLink, type VideoFacts } from '@cuepin/core'
+import type { Library } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export const LINK_MISSING = 'Link missing – paste or share link'
 
 type LookUpTitle = (youtubeVideoId: string) => Promise<Pick<VideoFacts, 'title' | 'channel'> | null>
+
+interface Saving {
+  apply: Library['clips']['setLink']
+  onSaved?: () => void
+}
 
 export interface LinkField {
   text: string
@@ -13,6 +20,8 @@ export interface LinkField {
   problem: string | null
   isSaving: boolean
   save: (onSaved?: () => void) => void
+  /** Corrects a wrong link at once. Null unless other clips got that link together with this one. */
+  forAll: { label: string; save: (onSaved?: () => void) => void } | null
 }
 
 /** Gives a clip its first link, or another one. It saves by itself, apart from the clip's form. */
@@ -20,11 +29,13 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkFiel
   const { library } = useAccount()
   const [text, setText] = useState('')
 
+  const linkedCount =
+    useLibraryQuery(['linkedWith', clipId], ({ clips }) => clips.countLinkedWith(clipId)).data ?? 0
+
   const saving = useMutation({
-    mutationFn: async (onSaved?: () => void) => {
+    mutationFn: async ({ apply, onSaved }: Saving) => {
       const { videoId } = parseVideoLink(text)
-      const names = await lookUpTitle(videoId)
-      await library.clips.setLink(clipId, { ...names, youtubeVideoId: videoId })
+      await apply(clipId, { ...(await lookUpTitle(videoId)), youtubeVideoId: videoId })
       setText('')
       // Called here, because `mutate` drops its callbacks once the field has made way for a player.
       onSaved?.()
@@ -39,6 +50,13 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkFiel
     },
     problem: saving.error && describeError(saving.error),
     isSaving: saving.isPending,
-    save: (onSaved) => saving.mutate(onSaved)
+    save: (onSaved) => saving.mutate({ apply: library.clips.setLink, onSaved }),
+    forAll:
+      linkedCount > 1 && text !== ''
+        ? {
+            label: `Use it for all ${countOf(linkedCount, 'clip')}`,
+            save: (onSaved) => saving.mutate({ apply: library.clips.replaceLink, onSaved })
+          }
+        : null
   }
 }

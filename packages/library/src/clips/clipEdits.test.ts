@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { noteFromText } from '@cuepin/core'
 import { expect, test } from 'vitest'
-import { testLibrary, YOUTUBE_ID } from '../../test/testLibrary.ts'
+import { testLibrary } from '../../test/testLibrary.ts'
 
 test('a new clip is pending until it has synced', async () => {
   const { addClip, clips, sync } = await testLibrary()
@@ -94,25 +94,4 @@ test('Undo brings a deleted clip back with its note and spoken words', async () 
   await clips.bringBack(deleted)
 
   expect(await clips.get(id)).toMatchObject({ note, spokenWords: { text: 'The moon pulls.' } })
-})
-
-test('a first link serves every clip of the video', async () => {
-  const { addClip, clips } = await testLibrary()
-  const [first, second] = [await addClip(), await addClip()]
-  await clips.setLink(first.id, { youtubeVideoId: YOUTUBE_ID })
-
-  expect((await clips.get(second.id)).video).toMatchObject({
-    youtubeVideoId: YOUTUBE_ID,
-    title: 'Tides'
-  })
-})
-
-test('a changed link moves only the one clip', async () => {
-  const { addClip, clips } = await testLibrary()
-  const video = { youtubeVideoId: YOUTUBE_ID }
-  const [moved, left] = [await addClip({ video }), await addClip({ video })]
-  await clips.setLink(moved.id, { youtubeVideoId: 'Other000001' })
-
-  expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([left.id])
-  expect(await clips.ids({ youtubeVideoId: 'Other000001' })).toEqual([moved.id])
 })

@@ -1,12 +1,4 @@
-import {
-  fillVideoGaps,
-  InputError,
-  rangeProblem,
-  UNKNOWN_VIDEO,
-  type Clip,
-  type TimeRange,
-  type VideoFacts
-} from '@cuepin/core'
+import { InputError, rangeProblem, type Clip, type TimeRange, type VideoFacts } from '@cuepin/core'
 import { findRow, rowsById } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import type { Store } from '../store.ts'
@@ -31,8 +23,6 @@ export interface ClipEdits {
    */
   edit: (lastSeen: Clip, fields: ClipFields) => Promise<void>
   move: (ids: string[], boardId: string | null) => Promise<void>
-  /** A first link serves every clip of the video. A changed link moves only this clip. */
-  setLink: (id: string, link: Partial<VideoFacts> & { youtubeVideoId: string }) => Promise<void>
   /** Blank text clears the words, which lets the server fill in captions again. */
   pasteSpokenWords: (id: string, text: string) => Promise<void>
   /** Gives the deleted clips, for Undo to hand to `bringBack`. */
@@ -44,7 +34,6 @@ export function createClipEdits(store: Store): ClipEdits {
   return {
     add: (clip) => store.edit((edit) => addClip(edit, clip)),
     edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
-    setLink: (id, link) => store.edit((edit) => setLink(edit, id, link)),
     pasteSpokenWords: (id, text) => store.edit((edit) => pasteSpokenWords(edit, id, text)),
     move: (ids, boardId) =>
       store.edit(async (edit) => edit.update('clips', await findClips(edit, ids), { boardId })),
@@ -74,18 +63,6 @@ async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise
   }
   if (edited.note !== clip.note) edited.noteUpdatedAt = edit.stampAfter(clip.noteUpdatedAt)
   await edit.update('clips', [clip], edited)
-}
-
-async function setLink(edit: Edit, id: string, link: Partial<VideoFacts>): Promise<void> {
-  const clip = await getClip(edit, id)
-  const video = await findRow(edit.sqlite, 'videos', clip.videoId)
-  const facts = { ...UNKNOWN_VIDEO, ...link }
-
-  if (video?.youtubeVideoId === null) {
-    await edit.update('videos', [video], fillVideoGaps(video, facts))
-  } else {
-    await edit.update('clips', [clip], { videoId: await findOrAddVideo(edit, facts) })
-  }
 }
 
 async function pasteSpokenWords(edit: Edit, id: string, text: string): Promise<void> {
@@ -121,7 +98,7 @@ async function findClips({ sqlite }: Edit, ids: string[]): Promise<Clip[]> {
   return [...(await rowsById(sqlite, 'clips', ids)).values()]
 }
 
-async function getClip({ sqlite }: Edit, id: string): Promise<Clip> {
+export async function getClip({ sqlite }: Edit, id: string): Promise<Clip> {
   const clip = await findRow(sqlite, 'clips', id)
   if (!clip) throw new InputError('clip-deleted', 'That clip has been deleted')
   return clip

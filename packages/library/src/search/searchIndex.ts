@@ -7,6 +7,10 @@ import { indexedText } from './searchTerms.ts'
 
 const CLIPS_PER_BATCH = 200
 
+/** A clip may show the title of any row with its video's link, so it is found by each of them. */
+const VIDEOS_AND_TWINS = `videos AS own CROSS JOIN videos AS twin
+  ON twin.id = own.id OR twin.youtubeVideoId = own.youtubeVideoId`
+
 interface SearchableClip {
   searchId: number
   note: string
@@ -15,9 +19,12 @@ interface SearchableClip {
 
 export async function markForIndexing(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
   if (table === 'boards' || table === 'settings') return
+  const isTouched =
+    table === 'videos'
+      ? `videoId IN (SELECT twin.id FROM ${VIDEOS_AND_TWINS} WHERE own.id IN ${LIST})`
+      : `id IN ${LIST}`
   await sqlite.query(
-    `INSERT OR IGNORE INTO clipsToIndex
-     SELECT searchId FROM clips WHERE ${table === 'videos' ? 'videoId' : 'id'} IN ${LIST}`,
+    `INSERT OR IGNORE INTO clipsToIndex SELECT searchId FROM clips WHERE ${isTouched}`,
     [JSON.stringify(ids)]
   )
 }
@@ -37,9 +44,11 @@ async function markedClips(sqlite: Sqlite): Promise<number[]> {
 async function indexBatch(sqlite: Sqlite): Promise<void> {
   const batch = [JSON.stringify(await markedClips(sqlite))]
   const clips = await sqlite.query<SearchableClip>(
-    `SELECT searchId, note, concat_ws(' ', title, channel, summaries.text, spokenWords.text) AS otherText
+    `SELECT searchId, note, concat_ws(' ', summaries.text, spokenWords.text, (
+       SELECT group_concat(twin.title || ' ' || twin.channel, ' ')
+       FROM ${VIDEOS_AND_TWINS} WHERE own.id = clips.videoId
+     )) AS otherText
      FROM clips
-     LEFT JOIN videos ON videos.id = clips.videoId
      LEFT JOIN summaries ON summaries.id = clips.id
      LEFT JOIN spokenWords ON spokenWords.id = clips.id
      WHERE searchId IN ${LIST}`,

@@ -42,9 +42,19 @@ async function findVideo(sqlite: Sqlite, facts: VideoFacts): Promise<Video | und
     return video
   }
 
-  const namesakes = await namesakesOf(sqlite, facts)
+  const namesakes = likeliest(await namesakesOf(sqlite, facts), facts)
   const linked = namesakes.filter((video) => video.youtubeVideoId !== null)
   // Between two different links, either would be a guess.
   const isOneLink = new Set(linked.map((video) => video.youtubeVideoId)).size === 1
   return isOneLink ? linked[0] : namesakes.find((video) => video.youtubeVideoId === null)
+}
+
+/** An unknown length agrees with every other, so it counts only where nothing fits better. */
+function likeliest(namesakes: Video[], { durationMs }: VideoFacts): Video[] {
+  const alike = namesakes.filter((video) => (video.durationMs === null) === (durationMs === null))
+  if (alike.length > 0) return alike
+
+  const firstMs = namesakes[0]?.durationMs ?? null
+  const areOneVideo = namesakes.every((video) => durationsAgree(video.durationMs, firstMs))
+  return areOneVideo ? namesakes : []
 }

@@ -13,6 +13,9 @@ test.each([
   ['the same title and channel', {}, {}],
   ['durations 2 s apart', {}, { durationMs: 602_000 }],
   ['one unknown duration', {}, { durationMs: null }],
+  ['titles that differ in their spaces', { title: 'Neap\u00a0 tides ' }, { title: 'Neap tides' }],
+  ['an accent encoded in two ways', { title: 'Mare\u0301es' }, { title: 'Mar\u00e9es' }],
+  ['direction marks around one channel', {}, { channel: '\u202aOcean Lectures\u202c\u200f' }],
   ['a link on the first only', { youtubeVideoId: YOUTUBE_ID }, {}],
   [
     'one link and two titles',
@@ -40,6 +43,31 @@ test('a capture that fits two linked videos takes neither link', async () => {
   expect((await addClip()).video.youtubeVideoId).toBeNull()
 })
 
+test('a capture goes to the video of its own length, before one whose length is unknown', async () => {
+  const { addClip } = await testLibrary()
+  const { videoId } = await addClip()
+  await addClip({ video: { youtubeVideoId: YOUTUBE_ID, durationMs: null } })
+
+  expect((await addClip()).videoId).toBe(videoId)
+})
+
+test('a live stream does not take the link of one of the recordings with its title', async () => {
+  const { addClip } = await testLibrary()
+  await addClip({ video: { youtubeVideoId: YOUTUBE_ID } })
+  await addClip({ video: { durationMs: 900_000 } })
+
+  expect((await addClip({ video: { durationMs: null } })).video.youtubeVideoId).toBeNull()
+})
+
+test('a tap during an ad does not shorten the video once both are linked', async () => {
+  const { addClip, clips } = await testLibrary()
+  const duringAd = await addClip({ video: { durationMs: 15_000 }, startMs: 0 })
+  const { id } = await addClip({ video: { youtubeVideoId: YOUTUBE_ID } })
+  await clips.setLink(duringAd.id, { youtubeVideoId: YOUTUBE_ID })
+
+  expect((await clips.get(id)).video.durationMs).toBe(600_000)
+})
+
 describe('two rows for one video, made on two devices,', () => {
   async function libraryWithTwins() {
     const api = testServer()
@@ -56,6 +84,11 @@ describe('two rows for one video, made on two devices,', () => {
   test('list their clips together, by start', async () => {
     const { notesOf, videoId } = await libraryWithTwins()
     expect(await notesOf({ videoId, sort: 'title' })).toEqual(['first', 'second', 'third'])
+  })
+
+  test('are both found by the title that they show', async () => {
+    const { clips } = await libraryWithTwins()
+    expect(await clips.ids({ search: 'tides' })).toHaveLength(3)
   })
 
   test('show as one video', async () => {
@@ -91,4 +124,20 @@ test('a watch page fills in the upload date of a video that is already linked', 
   await videos.linkNamesakes({ ...video, uploadedOn: '2024-03-05' })
 
   expect((await clips.get(id)).video.uploadedOn).toBe('2024-03-05')
+})
+
+test('a watch page links a clip although its own title has odd spaces', async () => {
+  const { addClip, clips, videos } = await testLibrary()
+  const { id } = await addClip({ video: { title: 'Neap  tides' } })
+  await videos.linkNamesakes({ ...tides, title: 'Neap  tides', youtubeVideoId: YOUTUBE_ID })
+
+  expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([id])
+})
+
+test("a live stream's watch page does not link the clips of an earlier stream", async () => {
+  const { addClip, clips, videos } = await testLibrary()
+  await addClip()
+  await videos.linkNamesakes({ ...tides, durationMs: null, youtubeVideoId: YOUTUBE_ID })
+
+  expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([])
 })

@@ -1,4 +1,10 @@
-import { fillVideoGaps, type Video, type VideoFacts } from '@cuepin/core'
+import {
+  fillVideoGaps,
+  parseInput,
+  videoFactsSchema,
+  type Video,
+  type VideoFacts
+} from '@cuepin/core'
 import { columnsOf, selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
 import { namesakesOf } from './matchVideo.ts'
@@ -43,12 +49,16 @@ export function createVideos(store: Store): Videos {
         await update('videos', await videosWithTwins(sqlite, [id]), edits)
       }),
 
-    linkNamesakes: (facts) =>
+    linkNamesakes: (given) =>
       store.edit(async ({ sqlite, update }) => {
+        const facts = parseInput(videoFactsSchema, given)
         const linked = await selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [
           facts.youtubeVideoId
         ])
-        const unlinked = (await namesakesOf(sqlite, facts)).filter((video) => !video.youtubeVideoId)
+        // A daily stream keeps its title, so without both lengths a link would be a guess.
+        const unlinked = (await namesakesOf(sqlite, facts)).filter(
+          (video) => !video.youtubeVideoId && video.durationMs && facts.durationMs
+        )
         for (const video of [...linked, ...unlinked]) {
           await update('videos', [video], fillVideoGaps(video, facts))
         }

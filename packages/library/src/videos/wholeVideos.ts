@@ -1,5 +1,5 @@
 import { fillVideoGaps, type Video } from '@cuepin/core'
-import { groupBy, sortBy } from 'es-toolkit'
+import { groupBy, maxBy, sortBy } from 'es-toolkit'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 
@@ -23,8 +23,14 @@ export async function wholeVideos(sqlite: Sqlite, ids: string[]): Promise<Map<st
   const groups = groupBy(oldestFirst, (row) => `video ${row.youtubeVideoId ?? row.id}`)
   return new Map(
     Object.values(groups).flatMap((twins) => {
-      const video = twins.reduce(fillVideoGaps)
+      const video = asOneVideo(twins)
       return twins.map(({ id }) => [id, video] as const)
     })
   )
+}
+
+/** The longest duration counts, because a row that was made during an ad has the ad's. */
+function asOneVideo(twins: Video[]): Video {
+  const longest = maxBy(twins, ({ durationMs }) => durationMs ?? 0)
+  return { ...twins.reduce(fillVideoGaps), durationMs: longest?.durationMs ?? null }
 }

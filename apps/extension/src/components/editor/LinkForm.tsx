@@ -26,6 +26,15 @@ export function LinkForm({ clipId, label, onSaved }: LinkFormProps): ReactNode {
           Attach
         </Button>
       </TextField>
+      {link.forAll && (
+        <Button
+          className="mt-2 w-full"
+          disabled={link.isSaving}
+          onClick={() => link.forAll?.save(onSaved)}
+        >
+          {link.forAll.label}
+        </Button>
+      )}
     </Form>
   )
 }

@@ -53,7 +53,7 @@ export function VideoSection({ clip }: { clip: FullClip }): ReactNode {
       {editing === 'link' && (
         <Dialog title="Change link" onClose={close}>
           <LinkForm clipId={clip.id} label="New link" onSaved={close} />
-          <Hint>Only this clip moves to the other video.</Hint>
+          <Hint>This clip moves to the other video. Its times and note stay.</Hint>
         </Dialog>
       )}
       {editing === 'details' && <DetailsDialog video={clip.video} onClose={close} />}

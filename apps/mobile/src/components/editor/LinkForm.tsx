@@ -11,6 +11,7 @@ interface LinkFormProps {
 
 export function LinkForm({ link, label, onSaved }: LinkFormProps): ReactNode {
   const { clipboard } = useServices()
+  const { forAll } = link
   const save = (): void => link.save(onSaved)
   const paste = (): void => void clipboard.paste().then(link.type, showError)
 
@@ -30,6 +31,14 @@ export function LinkForm({ link, label, onSaved }: LinkFormProps): ReactNode {
       />
       {link.text !== '' && (
         <Button label="Use this link" icon="link" loading={link.isSaving} onPress={save} />
+      )}
+      {forAll && (
+        <Button
+          label={forAll.label}
+          variant="secondary"
+          disabled={link.isSaving}
+          onPress={() => forAll.save(onSaved)}
+        />
       )}
     </>
   )

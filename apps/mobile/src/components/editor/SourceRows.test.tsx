@@ -1,5 +1,6 @@
+import { addClip } from '@test/clips'
 import { openEditor } from '@test/editor'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 test('Copy citation copies the clip as it is on screen, in one tap', async () => {
   const { fill, phone, press } = await openEditor()
@@ -22,4 +23,14 @@ test('another link moves the clip to that video', async () => {
   await fill('New link', 'https://www.youtube.com/watch?v=Sample00003')
   await press('Use this link')
   expect(await screen.findByRole('heading', { name: /J-cuts/ })).toBeVisible()
+})
+
+test('a wrong link can be corrected for all of its clips at once', async () => {
+  const { fill, library, press } = await openEditor()
+  await act(() => addClip(library, { startMs: 120_000 }))
+  await press(/Video link/)
+  await fill('New link', 'https://www.youtube.com/watch?v=Sample00003')
+  await press('Use it for all 2 clips')
+  await screen.findByRole('heading', { name: /J-cuts/ })
+  expect(await library.clips.ids({ youtubeVideoId: 'Sample00003' })).toHaveLength(2)
 })

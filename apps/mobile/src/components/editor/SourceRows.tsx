@@ -50,7 +50,7 @@ function LinkRow({ clipId, link }: { clipId: string; link: string }): ReactNode 
         onPress={() => setIsChanging(true)}
       />
       <Sheet title="Change the link" isOpen={isChanging} onClose={close}>
-        <Text tone="quiet">Only this clip moves to the other video. Its times and note stay.</Text>
+        <Text tone="quiet">This clip moves to the other video. Its times and note stay.</Text>
         <NewLink clipId={clipId} onSaved={close} />
       </Sheet>
     </>
