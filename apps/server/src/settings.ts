@@ -24,7 +24,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   EXTRA_RETURN_ADDRESSES: commaList.pipe(z.array(z.url())).default([]),
   REQUESTS_PER_MINUTE: count.default(1200),
   SIGN_IN_REQUESTS_PER_MINUTE: count.default(600),
-  MAILS_PER_ADDRESS_PER_HOUR: count.default(5),
+  MAILS_PER_ADDRESS_PER_HOUR: count.default(20),
   MAILS_PER_CLIENT_PER_HOUR: count.default(100),
   ...summaryTimingSchema.shape
 })

@@ -30,7 +30,10 @@ function deleteAccount(db: Database, userId: string, forgetUser: ForgetUser): Pr
       .execute()
 
     const subjects = [hashOf(email), ...sessions.map((session) => session.token_hash)]
-    await tx.deleteFrom('rate_limits').where('subject', 'in', subjects).execute()
+    await tx
+      .deleteFrom('rate_limits')
+      .where(sql`split_part(subject, ' ', 1)`, 'in', subjects)
+      .execute()
     await tx.deleteFrom('sign_in_attempts').where('email', '=', email).execute()
     await forgetUser(tx, userId)
     // Every other table follows by ON DELETE CASCADE.

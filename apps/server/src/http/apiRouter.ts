@@ -4,6 +4,7 @@ import type { Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
 import { clientOf, limitRate } from './rateLimit.ts'
 import { BODY_BYTES, type Route } from './route.ts'
+import { createTurns } from './turns.ts'
 
 const sessionOf = (response: Response): Session => response.locals.session as Session
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash
@@ -31,6 +32,20 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
     return [...guards, limitRate(db, { name: path, limit: perMinute, per: 'minute', subjectOf })]
   }
 
+  const inTurn = createTurns()
+
+  function answerWith(route: Route): RequestHandler {
+    const { status = 200 } = route
+    return async (request, response) => {
+      const session = sessionOf(response)
+      const reply = await (route.access === 'public'
+        ? route.answer(request)
+        : inTurn(session.userId, () => route.answer(request, session)))
+      if (route.reply) response.status(status).type('json').send(reply)
+      else response.status(204).end()
+    }
+  }
+
   const router = Router()
   for (const route of routes) {
     // The guards come first, so that only a signed-in device can make the server read a large body.
@@ -38,13 +53,4 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
     router[route.method](route.path, ...guardsOf(route), readBody, answerWith(route))
   }
   return router
-}
-
-function answerWith(route: Route): RequestHandler {
-  const { status = 200 } = route
-  return async (request, response) => {
-    const reply = await route.answer(request, sessionOf(response))
-    if (route.reply) response.status(status).type('json').send(reply)
-    else response.status(204).end()
-  }
 }

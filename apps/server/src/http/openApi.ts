@@ -15,7 +15,7 @@ const refusal = refusalSchema.meta({ id: 'Refusal' })
 
 const SIGNED_IN_REFUSALS = {
   401: `Not signed in. Only the code \`${ACCOUNT_DELETED}\` means that the account is deleted.`,
-  503: 'This device calls too often. Try again after `Retry-After` seconds.'
+  503: 'This device calls too often. Try again later.'
 }
 
 export function describeApi(routes: Route[]): object {

@@ -14,6 +14,8 @@ interface RateRule {
   subjectOf: (request: Request, response: Response) => string
   status?: number
   message?: string
+  /** A request that ends in this status failed for the server's own reasons, and is given back. */
+  uncountedStatus?: number
 }
 
 export function limitRate(
@@ -24,7 +26,8 @@ export function limitRate(
     per,
     subjectOf,
     status = 429,
-    message = 'Too many requests. Try again in a minute.'
+    message = 'Too many requests. Try again in a minute.',
+    uncountedStatus
   }: RateRule
 ): RequestHandler {
   const windowMs = WINDOW_MS[per]
@@ -33,6 +36,9 @@ export function limitRate(
     windowMs,
     keyGenerator: subjectOf,
     store: createRateLimitStore(db, name, windowMs),
+    // Not `skipFailedRequests`, which also gives back a request whose caller hangs up.
+    skipSuccessfulRequests: uncountedStatus !== undefined,
+    requestWasSuccessful: (_request, response) => response.statusCode === uncountedStatus,
     standardHeaders: true,
     legacyHeaders: false,
     handler: (_request, _response, next) => next(new ApiError(status, 'too-many-requests', message))

@@ -7,6 +7,7 @@ import {
   type SpokenWords,
   type TimeRange
 } from '@cuepin/core'
+import { chunk } from 'es-toolkit'
 import { withUserLock } from '../account/userLock.ts'
 import { ServiceError } from '../serviceError.ts'
 import { writeChanges } from '../sync/libraryRows.ts'
@@ -15,7 +16,8 @@ import type { Cue } from '../youtube/youtube.ts'
 import { fillVideoFacts } from './fillVideoFacts.ts'
 import {
   clipIdsOfVideos,
-  linkedClipBatches,
+  CLIPS_PER_BATCH,
+  readLinkedClips,
   readVideosWithLink,
   type LinkedClip
 } from './linkedClips.ts'
@@ -53,23 +55,24 @@ export async function captionVideo(
 
   const outcome = await youtube.captions(youtubeVideoId).catch((err: unknown) => {
     if (!(err instanceof ServiceError)) throw err
-    if (isTemporary(err.code)) log.warn({ err, detail: err.detail }, 'YouTube gave no captions')
+    if (isTemporary(err.code)) log.warn({ err }, 'YouTube gave no captions')
     return err
   })
   const hasFailed = outcome instanceof ServiceError
   if (!hasFailed || outcome.code === 'no-captions')
     await fillVideoFacts(parts, userId, youtubeVideoId)
 
-  // The clips are read only now, under the lock: any may have been trimmed or deleted meanwhile.
-  await withUserLock(db, userId, async (tx) => {
-    const videos = await readVideosWithLink(tx, userId, youtubeVideoId)
-    const clipIds = await clipIdsOfVideos(tx, userId, videos)
-    for await (const clips of linkedClipBatches(tx, userId, clipIds)) {
+  const videos = await readVideosWithLink(db, userId, youtubeVideoId)
+  for (const ids of chunk(await clipIdsOfVideos(db, userId, videos), CLIPS_PER_BATCH)) {
+    // The clips are read only now, under the lock: any may have been trimmed or deleted meanwhile.
+    await withUserLock(db, userId, async (tx) => {
+      const linked = await readLinkedClips(tx, userId, ids)
+      const clips = linked.filter((clip) => clip.youtubeVideoId === youtubeVideoId)
       const rows = hasFailed ? failedRows(clips, outcome.code) : filledRows(clips, outcome)
       const changes = rows.map((row) => upsertOf('spokenWords', row))
       await writeChanges(tx, userId, changes)
-    }
-  })
+    })
+  }
 
   if (hasFailed) throw outcome
   return outcome

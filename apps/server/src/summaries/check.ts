@@ -1,4 +1,5 @@
-import { InputError, parseVideoLink } from '@cuepin/core'
+import { parseVideoLink } from '@cuepin/core'
+import { runCommand } from '../process.ts'
 import { readSettings } from '../settings.ts'
 import { checkSetUp } from './checkSetUp.ts'
 import {
@@ -11,7 +12,7 @@ import {
 /** The first video on YouTube, which is likelier than most to stay there. */
 const DEFAULT_LINK = 'https://youtu.be/jNQXAC9IVRw'
 
-try {
+await runCommand(async () => {
   const { videoId } = parseVideoLink(process.argv[2] ?? DEFAULT_LINK)
   const settings = readSettings(summarySettingsSchema.and(summaryTimingSchema))
   const services = {
@@ -24,7 +25,4 @@ try {
     console.log(`${part.padEnd(12)} ${verdict.padEnd(7)} ${note}`)
     if (verdict === 'FAILED') process.exitCode = 1
   }
-} catch (error) {
-  console.error(error instanceof InputError ? error.message : error)
-  process.exitCode = 1
-}
+})

@@ -29,6 +29,21 @@ test('a library of many pages is filled with one fetch for each video', async ()
   expect(youtube.fetched).toHaveLength(3)
 })
 
+test('a new clip gets its words before the rest of an import', async () => {
+  const { youtube, addClip, pushClip } = await setUpSummaries()
+  const answer = Promise.withResolvers()
+  youtube.answer = () => answer.promise
+  for (const number of range(100, 300))
+    await addClip({ video: { youtubeVideoId: `Imported${number}` } })
+  await pushClip({ video: { youtubeVideoId: 'Imported300' } })
+  await waitUntil(() => youtube.fetched.length === 1)
+
+  await pushClip()
+  answer.resolve(COUNTING)
+
+  expect(await waitUntil(() => youtube.fetched[1])).toBe('Lecture0001')
+})
+
 test('a trim fetches the words of the new range', async () => {
   const { library, addClip, captioned } = await setUpSummaries()
   const clip = await captioned(await addClip())

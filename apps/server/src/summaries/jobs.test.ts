@@ -1,4 +1,5 @@
 import { connectBackend } from '@cuepin/backend-client'
+import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { serveLocally } from '../../test/localHttp.ts'
 import { startServerProcess } from '../../test/serverProcess.ts'
@@ -42,6 +43,23 @@ test('a summary cut off by a crash fails at its deadline, and is not counted', a
     summary: { status: 'failed', errorCode: 'timed-out' },
     remainingToday: 20
   })
+})
+
+test('one user’s slow summaries do not hold up another user’s', async () => {
+  const slow = await setUpSummaries()
+  const answer = Promise.withResolvers()
+  slow.summarizer.answer = async (words) => (words === 'forty' ? 'Done' : answer.promise)
+  for (const _ of range(8)) await slow.backend.summaries.request(await slow.pushClip())
+
+  const other = await setUpSummaries({
+    databaseUrl: slow.server.databaseUrl,
+    summarizer: slow.summarizer
+  })
+  const { summary } = await other.summarize(
+    await other.pushClip({ startMs: 40_000, endMs: 50_000 })
+  )
+
+  expect(summary.text).toBe('Done')
 })
 
 test('neither the jobs nor the log hold what a user watched', async () => {

@@ -26,7 +26,8 @@ const QUEUES: Record<QueueName, Omit<Queue, 'name'>> = {
 }
 
 const WORKERS: Record<QueueName, WorkOptions> = {
-  summarize: { pollingIntervalSeconds: 1, localConcurrency: 4 },
+  // A group is one user, who gets only half of the workers.
+  summarize: { pollingIntervalSeconds: 1, localConcurrency: 4, localGroupConcurrency: 2 },
   summaryDeadline: { pollingIntervalSeconds: 2, batchSize: 100 },
   // Most of these find nothing to fetch. Those that do go one after the other.
   fillCaptions: { pollingIntervalSeconds: 1, batchSize: 20 }
@@ -60,7 +61,8 @@ export async function startJobs(connectionString: string, log: Log): Promise<Job
 
   return {
     add: async (tx, name, data, startAfter = 0) => {
-      await boss.send(name, data, { db: fromKysely(tx), singletonKey: data.userId, startAfter })
+      const byUser = { singletonKey: data.userId, group: { id: data.userId } }
+      await boss.send(name, data, { db: fromKysely(tx), startAfter, ...byUser })
     },
 
     work: async (name, handle) => {

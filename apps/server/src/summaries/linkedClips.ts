@@ -1,10 +1,11 @@
 import type { SpokenWords, TimeRange, Video } from '@cuepin/core'
-import { chunk, keyBy } from 'es-toolkit'
+import { keyBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { readRows } from '../sync/libraryRows.ts'
+import { readRows, selectByIds } from '../sync/libraryRows.ts'
 
-const CLIPS_PER_BATCH = 200
+/** As many clips as can be held at once, however many words each has. */
+export const CLIPS_PER_BATCH = 200
 
 export interface LinkedClip extends TimeRange {
   id: string
@@ -26,8 +27,8 @@ export async function readLinkedClips(
   const videoIds = clips.map(({ videoId }) => videoId)
   const videos = keyBy(await readRows(db, userId, 'videos', videoIds), ({ id }) => id)
   const { rows } = await sql<{ id: string; words: SpokenWords; wordsStamp: number }>`
-    select id, payload as words, stamp as "wordsStamp" from library_rows
-    where user_id = ${userId} and id = any(${ids}) and table_name = 'spokenWords' and op = 'upsert'
+    select id, payload as words, stamp as "wordsStamp" from (${selectByIds(userId, ids)}) as found
+    where table_name = 'spokenWords' and op = 'upsert'
   `.execute(db)
   const stored = keyBy(rows, ({ id }) => id)
 
@@ -36,15 +37,6 @@ export async function readLinkedClips(
     if (!youtubeVideoId) return []
     return { id, youtubeVideoId, startMs, endMs, words: null, wordsStamp: 0, ...stored[id] }
   })
-}
-
-/** The same in batches, for when there may be too many words to hold at once. */
-export async function* linkedClipBatches(
-  db: Database,
-  userId: string,
-  ids: string[]
-): AsyncGenerator<LinkedClip[]> {
-  for (const batch of chunk(ids, CLIPS_PER_BATCH)) yield await readLinkedClips(db, userId, batch)
 }
 
 export async function clipIdsOfVideos(

@@ -25,9 +25,11 @@ export async function summarize(
     (err: unknown): Outcome => {
       stopping.throwIfAborted()
       if (deadline.aborted) return TIMED_OUT
-      const { code, detail } = err instanceof ServiceError ? err : new ServiceError('model-failed')
-      log.warn({ err, detail }, 'A summary failed')
-      return { status: 'failed', errorCode: code }
+      log.warn({ err }, 'A summary failed')
+      return {
+        status: 'failed',
+        errorCode: err instanceof ServiceError ? err.code : 'model-failed'
+      }
     }
   )
   await closeRequest(db, job, outcome)

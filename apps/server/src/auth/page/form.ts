@@ -1,6 +1,5 @@
 import { urlencoded, type Request } from 'express'
 import { z } from 'zod'
-import { BODY_BYTES } from '../../http/route.ts'
 import { parseEmailAddress } from '../emailAddress.ts'
 
 /** A field that is missing or repeated counts as empty. */
@@ -9,7 +8,8 @@ const formSchema = z.object({ email: field, code: field })
 
 export type Form = z.infer<typeof formSchema>
 
-export const readForm = urlencoded({ limit: BODY_BYTES })
+/** Room for the longest address, and little more, since anybody can post here. */
+export const readForm = urlencoded({ limit: 2048 })
 
 export const formOf = (request: Request): Form => formSchema.parse(request.body ?? {})
 export const emailOf = (request: Request): string => parseEmailAddress(formOf(request).email)

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { passTime } from '../../../test/databaseState.ts'
 import { awaitingCode, beginSignIn, newAddress } from '../../../test/signInVisit.ts'
 import { serverForFile, serverForTest } from '../../../test/useServer.ts'
@@ -17,6 +17,23 @@ test('limits the mails to one address, whoever asks and however it is spelt', as
     status: 429,
     problem: 'Too many codes were sent to this address. Try again in an hour.'
   })
+})
+
+test('mails a person although someone elsewhere has used up their own share of the address', async () => {
+  const server = await serverForTest()
+  const email = newAddress()
+  for (let asked = 0; asked < 25; asked++) await askForCode(server, { email, from: '203.0.113.1' })
+
+  expect((await askForCode(server, { email, from: '203.0.113.2' })).status).toBe(200)
+})
+
+test('does not count a mail that could not be sent against its address', async () => {
+  const send = vi.fn(async () => {}).mockRejectedValueOnce(new Error('The mail server is down'))
+  const server = await serverForTest({ env: { MAILS_PER_ADDRESS_PER_HOUR: '1' }, mailer: { send } })
+  const email = newAddress()
+  await askForCode(server, { email })
+
+  expect((await askForCode(server, { email })).status).toBe(200)
 })
 
 test('mails an address again after an hour', async () => {

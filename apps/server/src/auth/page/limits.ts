@@ -5,6 +5,14 @@ import type { ServerSettings } from '../../settings.ts'
 import { hashOf } from '../secrets.ts'
 import { emailOf } from './form.ts'
 
+export const NOT_MAILED_STATUS = 502
+
+const BY_ADDRESS = {
+  per: 'hour',
+  message: 'Too many codes were sent to this address. Try again in an hour.',
+  uncountedStatus: NOT_MAILED_STATUS
+} as const
+
 export function createLimits(
   db: Database,
   settings: ServerSettings
@@ -24,12 +32,18 @@ export function createLimits(
         subjectOf: clientOf,
         message: 'Too many codes were asked for from your network. Try again in an hour.'
       }),
+      // No one client may use up an address's codes, or anybody could keep its owner out.
       limitRate(db, {
+        ...BY_ADDRESS,
+        name: 'mails by address and client',
+        limit: Math.ceil(settings.MAILS_PER_ADDRESS_PER_HOUR / 4),
+        subjectOf: (request) => `${hashOf(emailOf(request))} ${clientOf(request)}`
+      }),
+      limitRate(db, {
+        ...BY_ADDRESS,
         name: 'mails by address',
         limit: settings.MAILS_PER_ADDRESS_PER_HOUR,
-        per: 'hour',
-        subjectOf: (request) => hashOf(emailOf(request)),
-        message: 'Too many codes were sent to this address. Try again in an hour.'
+        subjectOf: (request) => hashOf(emailOf(request))
       })
     ]
   }

@@ -8,7 +8,7 @@ import { expectMailedCode, findAttempt, tryMailedCode, type Attempt } from '../a
 import { mailWithCode, newMailedCode, parseMailedCode } from '../mailedCode.ts'
 import type { Mailer } from '../mailer.ts'
 import { attemptIdOf, emailOf, formOf, readForm } from './form.ts'
-import { createLimits } from './limits.ts'
+import { createLimits, NOT_MAILED_STATUS } from './limits.ts'
 import { codeView, emailView, stoppedView, type View } from './views.ts'
 
 interface PageParts {
@@ -41,7 +41,7 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
     await mailer.send(mailWithCode(email, code)).catch((err: unknown) => {
       log.error({ err }, 'A sign-in code was not mailed')
       throw new ApiError(
-        502,
+        NOT_MAILED_STATUS,
         'not-mailed',
         'The email could not be sent. Check the address and try again.'
       )

@@ -1,0 +1,31 @@
+import { range } from 'es-toolkit'
+import { expect, test } from 'vitest'
+import { stallWrites } from '../../test/databaseState.ts'
+import { call, serverForFile } from '../../test/useServer.ts'
+
+const server = await serverForFile()
+
+/** Gives the first reply to a hundred pushes that one user sends while their writes are stalled. */
+async function flood() {
+  const { token, user } = await server.signIn()
+  const release = await stallWrites(server.db, user.id)
+  const pushes = range(100).map(() =>
+    call(server, 'POST', '/sync/push', { token, body: { changes: [] } })
+  )
+  return { first: await Promise.race(pushes), end: () => release().then(() => Promise.all(pushes)) }
+}
+
+test('serves others while one user’s writes pile up', async () => {
+  const { end } = await flood()
+
+  const { token } = await server.signIn()
+
+  expect((await call(server, 'GET', '/sync/pull', { token }).finally(end)).status).toBe(200)
+})
+
+test('turns away what is too much to wait, with a status that sync retries', async () => {
+  const { first, end } = await flood()
+  await end()
+
+  expect(first.status).toBe(503)
+})
