@@ -32,7 +32,7 @@ describe('the generated Android project', () => {
   const actionsOf = (name) => component(name)['intent-filter'][0].action.map(nameOf)
 
   beforeAll(async () => {
-    for (const name of ['package.json', 'app.config.ts', 'assets']) {
+    for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
       cpSync(join(app, name), join(copy, name), { recursive: true })
     }
     symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'))
@@ -103,6 +103,19 @@ describe('the generated Android project', () => {
       expect(component(name).$['android:exported']).toBe('false')
     }
   )
+
+  test('gives a restored activity the link or share that reopened it', () => {
+    const path = join(copy, 'android/app/src/main/java/app/cuepin/android/MainActivity.kt')
+    expect(readFileSync(path, 'utf8')).toMatch(
+      /^import expo\.modules\.shareintent\..*^class MainActivity.*fun onNewIntent/ms
+    )
+  })
+
+  test('links a share library whose pending intent the activity can set', () => {
+    const { sourceDir } = linked.find(({ name }) => name === 'expo-share-intent')
+    const path = 'src/main/java/expo/modules/shareintent/ExpoShareIntentSingleton.kt'
+    expect(readFileSync(join(sourceDir, path), 'utf8')).toMatch(/^ +var intent: Intent\?/m)
+  })
 
   test("keeps the app's data out of Android's backup", () => {
     expect(application.$['android:allowBackup']).toBe('false')
