@@ -53,11 +53,11 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
     for (const entry of listeners) if (entry.event === event) entry.listener()
   }
 
-  // Like Android, it reports no change of any permission but the overlay.
+  // Like Android, it reports only while the service runs, and of no permission but the overlay.
   store.subscribe((now, before) => {
     const overlayChanged = now.isRunning && now.permissions.overlay !== before.permissions.overlay
     if (overlayChanged || now.isRunning !== before.isRunning) emit('statusChanged')
-    if (now.screen !== before.screen) emit('screenChanged')
+    if (now.isRunning && now.screen !== before.screen) emit('screenChanged')
   })
 
   const android: AndroidCapture = {
@@ -72,9 +72,9 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
     readScreen: () => getState().screen,
     isServiceRunning: () => getState().isRunning,
     startService: () => setState({ isRunning: true }),
-    stopService: () => setState({ isRunning: false, frames: FRESH_INSTALL.frames }),
+    stopService: () => setState({ isRunning: false, isBusy: false, frames: FRESH_INSTALL.frames }),
     placeWindow: (name, frame) => setState({ frames: { ...getState().frames, [name]: frame } }),
-    setBusy: (isBusy) => setState({ isBusy }),
+    setBusy: (isBusy) => setState({ isBusy: isBusy && getState().isRunning }),
     addListener: (event, listener) => {
       const entry = { event, listener }
       listeners.add(entry)

@@ -40,6 +40,7 @@ export type CaptureEvent =
   | 'statusChanged'
   /** The person pressed Stop on the service's notification. */
   | 'stopPressed'
+  /** Sent only while the service runs. */
   | 'screenChanged'
   /** The person pressed Back, or touched another window, while a window had the keyboard. */
   | 'typingEnded'

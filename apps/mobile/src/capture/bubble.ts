@@ -99,9 +99,18 @@ export async function openBubble({ account, flags, device }: BubbleOptions): Pro
     android.setBusy(isShowing || library.sync.status.getState().phase === 'syncing')
   }
 
-  const rotations = android.addListener('screenChanged', () =>
+  function readScreen(): void {
     store.setState({ screen: android.readScreen() })
-  )
+  }
+
+  const listeners = [
+    android.addListener('screenChanged', readScreen),
+    // A service that has just started saw no earlier rotation, and has not heard of an open card.
+    android.addListener('statusChanged', () => {
+      readScreen()
+      reportBusy()
+    })
+  ]
   const subscriptions = [
     library.subscribe(() => void readSettings()),
     ...[store, drafts.store, library.sync.status].map((source) => source.subscribe(reportBusy))
@@ -133,7 +142,7 @@ export async function openBubble({ account, flags, device }: BubbleOptions): Pro
       if (clip) showSaved(clip)
     },
     close: () => {
-      rotations.remove()
+      for (const listener of listeners) listener.remove()
       for (const unsubscribe of subscriptions) unsubscribe()
       show(null)
       android.setBusy(false)

@@ -53,6 +53,23 @@ test('the switch starts a stopped bubble', async () => {
   expect(queryBubble()).toBeVisible()
 })
 
+test('a bubble that was off during a rotation starts at the new edge', async () => {
+  const { capture, frames, rotate } = await watchLecture()
+  await act(() => capture.setEnabled(false))
+  await rotate()
+  await act(() => capture.setEnabled(true))
+  await waitFor(() => expect(frames().bubble.x + frames().bubble.width).toBe(640))
+})
+
+test('a service that starts with a draft open keeps React Native awake for it', async () => {
+  const { capture, device, network } = await watchLecture()
+  await act(() => network.setOnline(false))
+  await tapBubble()
+  await act(() => device.android.stopService())
+  await act(() => capture.refresh())
+  expect(device.store.getState().isBusy).toBe(true)
+})
+
 test('notifications are asked for in place, while Android is still willing to ask', async () => {
   const { capture, device } = await watchLecture({ permissions: { postNotifications: false } })
   device.askToNotify = async () => {
