@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native'
+import { setNotificationHandler } from 'expo-notifications'
 import { AppRegistry, AppState } from 'react-native'
 import { ACCOUNT } from '@test/memoryServer'
 import { createCaptureStandIn } from '../../dev/phone/captureDevice'
@@ -26,7 +27,13 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   setItem: async () => {}
 }))
 jest.mock('react-native-webview', () => ({ WebView: () => null }))
-jest.mock('expo-notifications', () => ({ dismissNotificationAsync: async () => {} }))
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  dismissNotificationAsync: async () => {},
+  scheduleNotificationAsync: async () => {},
+  setNotificationChannelAsync: async () => {},
+  setNotificationHandler: jest.fn()
+}))
 // Metro lists the files of app/ when it bundles, and Jest has to be told.
 jest.mock('expo-router/_ctx', () => ({
   ctx: jest.requireActual('expo-router/testing-library').getMockContext(`${__dirname}/app`)
@@ -70,4 +77,13 @@ test('starts the bubble on a return to the foreground with the permissions grant
   await returnToAppWith({ overlay: true, notificationAccess: true })
 
   expect(kotlin.store.getState().isRunning).toBe(true)
+})
+
+test('lets "Capture is off" show while the app is on screen', async () => {
+  await returnToAppWith({ overlay: true, notificationAccess: true })
+
+  await returnToAppWith({ overlay: false })
+
+  const [handler] = setNotificationHandler.mock.lastCall
+  expect(await handler.handleNotification()).toMatchObject({ shouldShowList: true })
 })

@@ -3,12 +3,15 @@ import { registerRootComponent } from 'expo'
 import { ctx as routes } from 'expo-router/_ctx'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { createElement } from 'react'
-import { AppRegistry } from 'react-native'
+import { AppRegistry, LogBox } from 'react-native'
 import { App } from '@/App'
 import { BUBBLE_ROOT, BubbleRoot, type BubbleRootProps } from '@/components/bubble/BubbleRoot'
 import { createAndroidPhone } from '@/services/androidPhone'
 import { ServicesContext } from '@/services/services'
 import { startServices } from '@/services/startServices'
+
+// NativeWind causes this warning, which a development build would draw over the bubble and its card.
+LogBox.ignoreLogs(['ImageBackground is deprecated'])
 
 void preventAutoHideAsync()
 const services = startServices(createAndroidPhone())

@@ -1,14 +1,21 @@
 import { androidCapture } from '@cuepin/android-capture'
 import { randomUUID } from 'expo-crypto'
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import { openURL } from 'expo-linking'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
+import { haptics } from '@/components/ui/haptics'
 import type { CaptureDevice, SettingsPage } from './device'
 
 const NOTICE = 'capture-notice'
 const ANDROID_11 = 30
+
+const SHOWN: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: false,
+  shouldSetBadge: false
+}
 
 function intentFor(page: SettingsPage): Parameters<typeof startActivityAsync> {
   const { packageName, listenerComponent } = androidCapture
@@ -54,6 +61,8 @@ export const androidDevice: CaptureDevice = {
   setNotice: async (notice) => {
     if (!notice) return Notifications.dismissNotificationAsync(NOTICE)
 
+    // With no handler, the library drops a notification while Cuepin is on screen.
+    Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(SHOWN) })
     await Notifications.setNotificationChannelAsync(NOTICE, {
       name: 'Capture is off',
       importance: Notifications.AndroidImportance.DEFAULT
@@ -66,6 +75,6 @@ export const androidDevice: CaptureDevice = {
   },
 
   openApp: (route) => void openURL(`cuepin:/${route}`),
-  vibrate: () => void impactAsync(ImpactFeedbackStyle.Light),
+  vibrate: haptics.tick,
   newId: randomUUID
 }
