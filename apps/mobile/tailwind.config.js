@@ -4,5 +4,6 @@ module.exports = {
   content: { relative: true, files: ['./{app,src}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { extend: tailwindTheme }
+  // NativeWind's own name for this font, `mono`, is not one that Android knows.
+  theme: { extend: { ...tailwindTheme, fontFamily: { mono: 'monospace' } } }
 }
