@@ -1,6 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config'
 import expo from 'eslint-config-expo/flat.js'
 import typescript from 'typescript-eslint'
+import hermes from './eslint.hermes.js'
 
 const tests = ['**/*.{test,spec}.{ts,tsx}', '**/test/**', 'e2e/**']
 
@@ -83,5 +84,6 @@ export default defineConfig(
       'no-nested-ternary': 'error'
     }
   },
-  oneWayImports
+  oneWayImports,
+  hermes
 )
