@@ -1,7 +1,7 @@
 import { noteText, type NoteVersion } from '@cuepin/core'
 import { CLEAR_NOTE_VERSIONS, NO_NOTE_VERSIONS, useNoteVersions } from '@cuepin/hooks/editor'
 import type { LibraryClip } from '@cuepin/library'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import {

@@ -1,6 +1,6 @@
 import { countOf, videoTitle } from '@cuepin/core'
 import type { UnlinkedVideo } from '@cuepin/library'
-import { formatDistanceToNow } from 'date-fns'
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow'
 import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { VideoCard } from '@/components/addClip/VideoCard'

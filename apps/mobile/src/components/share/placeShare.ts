@@ -8,7 +8,7 @@ import {
   type VideoLink
 } from '@cuepin/core'
 import type { Library, UnlinkedVideo } from '@cuepin/library'
-import { subDays } from 'date-fns'
+import { subDays } from 'date-fns/subDays'
 import { compact, union } from 'es-toolkit'
 import type { Share } from '@/services/shares'
 

@@ -1,7 +1,7 @@
 import { addClip, addClipsInOrder } from '@test/clips'
 import { openApp, restartApp, signIn } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
-import { addDays } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
 
 const LINK = 'https://youtu.be/entropy0001?si=tracking'
 const QUESTION = 'Which clip is this link for?'
