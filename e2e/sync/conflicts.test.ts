@@ -101,3 +101,14 @@ test('words pasted offline outlast captions that were fetched later', async () =
   await sync(phone, desktop)
   expect((await desktop.clip(id)).spokenWords.text).toBe('As I heard it')
 })
+
+test('a clip made under a clock that runs ahead does not stay the newest', async () => {
+  const { phone, desktop } = await twoDevices()
+  phone.clock.errorMs = DAY_MS
+  await phone.addClip('From tomorrow')
+  await sync(phone)
+  later()
+  const newest = await desktop.addClip('Newest')
+  await sync(desktop)
+  expect((await desktop.library.clips.ids({}))[0]).toBe(newest)
+})

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { MAX_SPOKEN_WORDS_LENGTH, SYNC_LIMITS } from '@cuepin/core'
+import { MAX_SPOKEN_WORDS_LENGTH, SYNC_LIMITS, tombstoneOf } from '@cuepin/core'
 import { serverForFile } from '@cuepin/server/test/useServer'
 import { chunk, range } from 'es-toolkit'
 import { expect, test } from 'vitest'
@@ -15,6 +15,22 @@ async function accountWithLargeRows(count) {
   )
   for (const changes of chunk(rows, 10)) await api.push({ changes })
   return { api, rows }
+}
+
+/** An account whose one clip has had more notes, of 1 kB each, than are kept. */
+async function accountWithEarlierNotes() {
+  const account = await server.signIn()
+  const id = randomUUID()
+  const versions = range(60).map((updatedAt) =>
+    clip({ id, updatedAt, text: `${updatedAt}`.padEnd(1000, '.') })
+  )
+  for (const changes of chunk(versions, 20)) await account.backend.sync.push({ changes })
+  return { ...account, rowId: id }
+}
+
+async function bytesOf({ id }) {
+  const counted = server.db.selectFrom('users').select('byte_count').where('id', '=', id)
+  return (await counted.executeTakeFirst()).byte_count
 }
 
 test('a page of large rows ends with the row that takes it past 2 MiB', async () => {
@@ -59,4 +75,39 @@ test("editing a row uses up none of the account's room", async () => {
     await backend.sync.push({ changes: [edited(first, { updatedAt })] })
   const counted = server.db.selectFrom('users').select('row_count').where('id', '=', user.id)
   expect(await counted.execute()).toEqual([{ row_count: 1 }])
+})
+
+test('an account that holds too much text takes deletions, and nothing else', async () => {
+  const { backend, user } = await server.signIn()
+  const [kept, deleted] = [clip(), clip()]
+  await backend.sync.push({ changes: [kept, deleted] })
+  await server.db
+    .updateTable('users')
+    .set({ byte_count: SYNC_LIMITS.bytesPerUser })
+    .where('id', '=', user.id)
+    .execute()
+
+  const { results } = await backend.sync.push({
+    changes: [edited(kept, { updatedAt: 2000 }), tombstoneOf('clips', deleted.rowId, 2000)]
+  })
+
+  expect(results).toEqual([
+    {
+      outcome: 'refused',
+      reason: 'An account holds at most 1 GiB. Delete some clips to make room'
+    },
+    { outcome: 'stored' }
+  ])
+})
+
+test('earlier notes use up the room of an account', async () => {
+  const { user } = await accountWithEarlierNotes()
+  expect(await bytesOf(user)).toBeGreaterThan(SYNC_LIMITS.noteVersionsPerClip * 1000)
+})
+
+test('a deleted clip gives back all of its room but that of its tombstone', async () => {
+  const { backend, user, rowId } = await accountWithEarlierNotes()
+  const deletion = tombstoneOf('clips', rowId, 2000)
+  await backend.sync.push({ changes: [deletion] })
+  expect(await bytesOf(user)).toBe(JSON.stringify(deletion.payload).length)
 })

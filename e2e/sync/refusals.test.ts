@@ -83,3 +83,13 @@ test("a device's batches fit the server's limits even when every row is the larg
   expect(push.mock.settledResults.filter(({ type }) => type === 'rejected')).toEqual([])
   expect(await phone.unsynced()).toEqual({ pending: 0, failed: 0 })
 })
+
+test('Discard does not take a video from under its clips', async () => {
+  const { phone, id } = await twoDevices()
+  await phone.library.clips.setLink(id, { youtubeVideoId: 'Qw8_zX-41aB' })
+  await sync(phone)
+  await phone.library.clips.setLink(id, { youtubeVideoId: 'Lm3-pR_72cD' })
+  const video = (await syncAndBeRefused(phone)).find(({ table }) => table === 'videos')
+
+  await expect(phone.library.sync.discard(video)).rejects.toThrow('its clips first')
+})

@@ -5,6 +5,7 @@ import { DAY_MS } from '../support/device.ts'
 // Each action gets a number, from which it makes its choices among whatever the device has then.
 
 const BOARD_NAMES = ['Thesis', 'thesis', 'Reading']
+const LINKS = ['Qw8_zX-41aB', 'Lm3-pR_72cD']
 
 const choose = (choices, number) => choices[number % choices.length]
 const newNote = (world) => `Note ${++world.notesWritten}`
@@ -44,9 +45,10 @@ export const EDITS = {
     onBoard(({ id }) => step.device.edit(clip.id, { boardId: id }))(step)
   ),
   linkVideo: onClip((clip, { device, number }) =>
-    device.library.clips.setLink(clip.id, {
-      youtubeVideoId: choose(['Qw8_zX-41aB', 'Lm3-pR_72cD'], number)
-    })
+    device.library.clips.setLink(clip.id, { youtubeVideoId: choose(LINKS, number) })
+  ),
+  replaceLink: onClip((clip, { device, number }) =>
+    device.library.clips.replaceLink(clip.id, { youtubeVideoId: choose(LINKS, number) })
   ),
   pasteWords: onClip((clip, { device, number }) =>
     device.library.clips.pasteSpokenWords(clip.id, `Words ${number}`)

@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETED, ApiError } from '@cuepin/core'
+import { ACCOUNT_DELETED, ApiError, SYNC_LIMITS } from '@cuepin/core'
 import type { Selectable, Transaction } from 'kysely'
 import type { Database } from '../database/database.ts'
 import type { Tables } from '../database/tables.ts'
@@ -7,6 +7,10 @@ export type LockedUser = Selectable<Tables['users']>
 
 export function accountDeleted(): ApiError {
   return new ApiError(401, ACCOUNT_DELETED, 'This account has been deleted.')
+}
+
+export function hasRoom(user: LockedUser): boolean {
+  return user.byte_count < SYNC_LIMITS.bytesPerUser
 }
 
 /**

@@ -8,7 +8,7 @@ import {
   type TimeRange
 } from '@cuepin/core'
 import { chunk } from 'es-toolkit'
-import { withUserLock } from '../account/userLock.ts'
+import { hasRoom, withUserLock } from '../account/userLock.ts'
 import { ServiceError } from '../serviceError.ts'
 import { writeChanges } from '../sync/libraryRows.ts'
 import { wordsInRange } from '../youtube/wordsInRange.ts'
@@ -65,7 +65,8 @@ export async function captionVideo(
   const videos = await readVideosWithLink(db, userId, youtubeVideoId)
   for (const ids of chunk(await clipIdsOfVideos(db, userId, videos), CLIPS_PER_BATCH)) {
     // The clips are read only now, under the lock: any may have been trimmed or deleted meanwhile.
-    await withUserLock(db, userId, async (tx) => {
+    await withUserLock(db, userId, async (tx, user) => {
+      if (!hasRoom(user)) return
       const linked = await readLinkedClips(tx, userId, ids)
       const clips = linked.filter((clip) => clip.youtubeVideoId === youtubeVideoId)
       const rows = hasFailed ? failedRows(clips, outcome.code) : filledRows(clips, outcome)

@@ -1,4 +1,4 @@
-import { noteFromText, tombstoneOf } from '@cuepin/core'
+import { noteFromText, SYNC_LIMITS, tombstoneOf } from '@cuepin/core'
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { COUNTING } from '../../test/fakeYouTube.ts'
@@ -149,6 +149,16 @@ test('captions that arrive after the clip was deleted are not stored', async () 
   await workDone('fillCaptions')
 
   expect(await backend.sync.fetchRow({ table: 'spokenWords', rowId })).toBeNull()
+})
+
+test('captions that arrive once the account is full are not stored', async () => {
+  const { server, youtube, pushClip, captioned } = await setUpSummaries()
+  youtube.answer = async () => {
+    await server.db.updateTable('users').set({ byte_count: SYNC_LIMITS.bytesPerUser }).execute()
+    return COUNTING
+  }
+
+  expect((await captioned(await pushClip())).spokenWords).toBeNull()
 })
 
 test('the upload date and duration are filled in, and nothing else about the video changes', async () => {

@@ -1,5 +1,5 @@
 import type { Change } from '@cuepin/core'
-import { withUserLock } from '../account/userLock.ts'
+import { hasRoom, withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { ServiceError } from '../serviceError.ts'
 import { captionVideo, isTemporary } from './captionVideo.ts'
@@ -27,7 +27,9 @@ export async function fillCaptions(parts: SummaryParts, userId: string): Promise
     // A job that throws is tried again, after longer and longer waits.
     if (!(error instanceof ServiceError) || isTemporary(error.code)) throw error
   })
-  await withUserLock(parts.db, userId, (tx) => queueLook(parts, tx, userId))
+  await withUserLock(parts.db, userId, async (tx, user) => {
+    if (hasRoom(user)) await queueLook(parts, tx, userId)
+  })
 }
 
 /** The pause sets the user's pace, however often they push. */

@@ -1,7 +1,15 @@
 import { SYNC_LIMITS, type EarlierNote, type NoteVersion } from '@cuepin/core'
+import { sumBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
 import { readRows } from './libraryRows.ts'
+
+interface Size {
+  bytes: number
+}
+
+const SIZE = sql<number>`octet_length(note)`
+const totalOf = (notes: Size[]): number => sumBy(notes, ({ bytes }) => bytes)
 
 /** Past the limit, the note that arrived first goes: one written long ago may have only just lost. */
 export async function keepEarlierNotes(
@@ -10,16 +18,17 @@ export async function keepEarlierNotes(
   notes: EarlierNote[]
 ): Promise<void> {
   if (notes.length === 0) return
-  await sql`
+  const added = await sql<Size>`
     insert into earlier_notes (user_id, clip_id, note_hash, note, written_at)
     select ${userId}, "clipId", sha256(convert_to(note, 'UTF8')), note, "writtenAt"
     from json_to_recordset(${JSON.stringify(notes)})
       as ("clipId" uuid, note text, "writtenAt" bigint)
     on conflict (user_id, clip_id, note_hash) do update
     set written_at = excluded.written_at, arrival = excluded.arrival
+    returning case when xmax = 0 then ${SIZE} else 0 end as bytes
   `.execute(tx)
 
-  await sql`
+  const dropped = await sql<Size>`
     delete from earlier_notes using (
       select clip_id, note_hash, rank() over (partition by clip_id order by arrival desc)
       from earlier_notes
@@ -27,19 +36,31 @@ export async function keepEarlierNotes(
     ) as ranked
     where user_id = ${userId} and rank > ${SYNC_LIMITS.noteVersionsPerClip}
       and (earlier_notes.clip_id, earlier_notes.note_hash) = (ranked.clip_id, ranked.note_hash)
+    returning ${SIZE} as bytes
   `.execute(tx)
+  await countBytes(tx, userId, totalOf(added.rows) - totalOf(dropped.rows))
 }
 
 export async function eraseEarlierNotes(
-  db: Database,
+  tx: Database,
   userId: string,
   clipIds: string[]
 ): Promise<void> {
   if (clipIds.length === 0) return
-  await db
+  const erased = await tx
     .deleteFrom('earlier_notes')
     .where('user_id', '=', userId)
     .where('clip_id', 'in', clipIds)
+    .returning(SIZE.as('bytes'))
+    .execute()
+  await countBytes(tx, userId, -totalOf(erased))
+}
+
+async function countBytes(tx: Database, userId: string, growth: number): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set((eb) => ({ byte_count: eb('byte_count', '+', growth) }))
+    .where('id', '=', userId)
     .execute()
 }
 

@@ -72,11 +72,16 @@ export async function storeRows(
       on conflict (user_id, id, table_name) do update
       set stamp = excluded.stamp, op = excluded.op, payload = excluded.payload,
         pulled_back = coalesce(excluded.pulled_back, held.pulled_back)
-      returning stamp, xmax = 0 as is_new
+      -- A subquery here still sees the row as it was before this statement.
+      returning stamp, xmax = 0 as is_new, bytes - case when xmax = 0 then 0 else (
+        select bytes from library_rows
+        where (user_id, id, table_name) = (held.user_id, held.id, held.table_name)
+      ) end as growth
     )
     update users
     set last_stamp = (select max(stamp) from stored),
-      row_count = row_count + (select count(*) from stored where is_new)
+      row_count = row_count + (select count(*) from stored where is_new),
+      byte_count = byte_count + (select sum(growth) from stored)
     where id = ${userId}
     returning last_stamp
   `.execute(tx)

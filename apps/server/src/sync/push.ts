@@ -27,9 +27,10 @@ export function push(
 ): Promise<PushReply> {
   const checked = pushed.map(checkChange)
 
-  return withUserLock(db, userId, async (tx, { last_stamp: after, row_count: rowCount }) => {
+  return withUserLock(db, userId, async (tx, user) => {
+    const { last_stamp: after, row_count: rowCount, byte_count: byteCount } = user
     const held = await heldRowsFor(tx, userId, validChanges(checked))
-    const merged = mergePush(checked, { held, rowCount, now: Date.now() })
+    const merged = mergePush(checked, { held, rowCount, byteCount, now: Date.now() })
 
     const through = (await storeRows(tx, userId, merged.answered)) ?? after
     await storeRows(tx, userId, merged.knockOn)

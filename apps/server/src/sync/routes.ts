@@ -10,6 +10,7 @@ import {
   SYNC_LIMITS
 } from '@cuepin/core'
 import { z } from 'zod'
+import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { route, type Route } from '../http/route.ts'
 import { eraseEarlierNotes, listEarlierNotes } from './earlierNotes.ts'
@@ -62,7 +63,8 @@ export function syncRoutes(db: Database, afterPush: AfterPush): Route[] {
       path: '/clips/:id/note-versions',
       summary: "Erase a clip's earlier notes",
       params: clipParams,
-      handle: ({ userId, params }) => eraseEarlierNotes(db, userId, [params.id])
+      handle: ({ userId, params }) =>
+        withUserLock(db, userId, (tx) => eraseEarlierNotes(tx, userId, [params.id]))
     })
   ]
 }

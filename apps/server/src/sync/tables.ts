@@ -2,7 +2,11 @@ import type { Change, HeldRow, Table } from '@cuepin/core'
 import type { Generated, GeneratedAlways } from 'kysely'
 
 export interface SyncTables {
-  users: { row_count: Generated<number> }
+  users: {
+    row_count: Generated<number>
+    /** The size of the user's rows and earlier notes. */
+    byte_count: Generated<number>
+  }
   library_rows: {
     user_id: string
     id: string

@@ -51,6 +51,7 @@ test.each([
   [`https://youtube.com/attribution_link?u=%2Fwatch%3Fv%3D${videoId}%26t%3D154`, 154_000],
   [`https://www.google.com/url?q=https://youtu.be/${videoId}?t%3D154&sa=D`, 154_000],
   [`[youtu.be/${videoId}](https://youtu.be/${videoId}?t=154)`, 154_000],
+  [`_https://youtu.be/${videoId}?t=154_`, 154_000],
   [`It starts at https://youtu.be/${videoId}?t=154.`, 154_000],
   [`看这个https://youtu.be/${videoId}?t=154，很好`, 154_000]
 ])('finds the time in %j', (text, startMs) => {

@@ -42,7 +42,7 @@ const ID_IN_SHORT_LINK = /^\/(?:watch\?v=|shorts\/)?([\w-]+)/
 const ID_IN_LONG_LINK = /(?:^\/(?:shorts|live|embed|e|v|video|watch)\/|[?&]v=)([\w-]+)/i
 /** Of those that a link has, the first counts. */
 const TIME_PARAMETERS = ['t', 'start', 'time_continue'].map(
-  (name) => new RegExp(String.raw`[?&#]${name}=(\d\w*(?:[.:]\d\w*)*)`, 'i')
+  (name) => new RegExp(String.raw`[?&#]${name}=(\d(?:[\da-z]|[.:]\d)*)`, 'i')
 )
 
 /** Finds the one YouTube video in pasted or shared text, or throws the reason why there is none. */

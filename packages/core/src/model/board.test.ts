@@ -1,17 +1,12 @@
 import { expect, test } from 'vitest'
-import { boardNameKey, boardSchema, freeBoardName } from './board.ts'
+import { boardNameKey, boardSchema, numberedBoardName } from './board.ts'
 
 test('names that differ in case, outer spaces or how an accent is encoded are the same', () => {
   expect(boardNameKey(' THE\u0300SE ')).toBe(boardNameKey('thèse'))
 })
 
-test('a taken name gets the first free number', () => {
-  expect(freeBoardName('Thesis', new Set(['thesis', 'thesis (2)']))).toBe('Thesis (3)')
-})
-
 test('a numbered name stays within 40 characters', () => {
-  const name = 'a'.repeat(40)
-  expect(freeBoardName(name, new Set([name]))).toBe(`${'a'.repeat(36)} (2)`)
+  expect(numberedBoardName('a'.repeat(40), 2)).toBe(`${'a'.repeat(36)} (2)`)
 })
 
 test('a name may be 40 emoji', () => {

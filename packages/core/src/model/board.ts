@@ -29,12 +29,8 @@ export function boardNameKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase()
 }
 
-/** `name` if no key in `takenKeys` is its own, or else "name (2)", "name (3)" and so on. */
-export function freeBoardName(name: string, takenKeys: ReadonlySet<string>): string {
-  let candidate = name
-  for (let number = 2; takenKeys.has(boardNameKey(candidate)); number++) {
-    const suffix = ` (${number})`
-    candidate = firstCharacters(name, MAX_BOARD_NAME - suffix.length).trimEnd() + suffix
-  }
-  return candidate
+/** "Thesis (2)", with the name cut short if it would not fit. */
+export function numberedBoardName(name: string, number: number): string {
+  const suffix = ` (${number})`
+  return firstCharacters(name, MAX_BOARD_NAME - suffix.length).trimEnd() + suffix
 }

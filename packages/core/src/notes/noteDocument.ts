@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-const MAX_NOTE_DEPTH = 24
+export const MAX_NOTE_DEPTH = 24
 const MAX_MARKS = 6
 const UNKNOWN_FORMAT = 'The note holds formatting that Cuepin does not know'
 

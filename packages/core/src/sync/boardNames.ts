@@ -1,5 +1,9 @@
 import { partition } from 'es-toolkit'
-import { boardNameKey, freeBoardName, type Board } from '../model/board.ts'
+import { boardNameKey, numberedBoardName, type Board } from '../model/board.ts'
+import { firstCharacters } from '../text/characters.ts'
+
+/** No number is so long that it cuts into this much of a name. */
+const STEM_CHARACTERS = 30
 
 /**
  * The boards that must take a number to keep names unique. A board that already had its name keeps
@@ -13,8 +17,16 @@ export function renameNamesakes(before: Board[], after: Board[]): Board[] {
   )
 
   const takenKeys = new Set(settled.map(({ name }) => boardNameKey(name)))
+  // Each namesake counts on from the last. A thousand that all began at 2 would take seconds.
+  const lastNumbers = new Map<string, number>()
+
   return newlyNamed.flatMap((board) => {
-    const name = freeBoardName(board.name, takenKeys)
+    const stem = boardNameKey(firstCharacters(board.name, STEM_CHARACTERS))
+    let number = lastNumbers.get(stem) ?? 1
+    let { name } = board
+    while (takenKeys.has(boardNameKey(name))) name = numberedBoardName(board.name, ++number)
+
+    lastNumbers.set(stem, number)
     takenKeys.add(boardNameKey(name))
     return name === board.name ? [] : { ...board, name }
   })

@@ -39,6 +39,13 @@ test('namesakes within one push are numbered in the order sent', () => {
   ])
 })
 
+test('a taken name gets the first free number', () => {
+  const held = ['thesis', 'thesis (2)'].map((name) => ({ change: board(name) }))
+  expect(merge(held, [board('Thesis')]).results).toEqual([
+    { outcome: 'merged', change: board('Thesis', 'Thesis (3)') }
+  ])
+})
+
 test('a board past the limit is refused with the limit', () => {
   const held = range(SYNC_LIMITS.boardsPerUser).map((number) => ({ change: board(`${number}`) }))
   expect(merge(held, [board('One more')]).results).toEqual([

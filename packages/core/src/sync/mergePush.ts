@@ -9,13 +9,15 @@ import { SYNC_LIMITS, type NoteVersion, type PushResult } from './protocol.ts'
 import { pullBack, type HeldRow } from './pullBack.ts'
 
 const ACCOUNT_FULL = `An account holds at most ${countOf(SYNC_LIMITS.rowsPerUser, 'item')}`
+const TOO_MUCH_TEXT = `An account holds at most ${SYNC_LIMITS.bytesPerUser / 2 ** 30} GiB. Delete some clips to make room`
 const TOO_MANY_BOARDS = `An account holds at most ${countOf(SYNC_LIMITS.boardsPerUser, 'board')}`
 
 export interface PushContext {
   /** Every row that shares an id with a pushed one and, if a board is pushed, every board. */
   held: HeldRow[]
-  /** How many rows the user has in all. */
+  /** How much the user has in all. */
   rowCount: number
+  byteCount?: number
   now: number
 }
 
@@ -66,8 +68,11 @@ export function mergePush(checked: CheckedChange[], context: PushContext): Merge
   }
 }
 
-function mergeOne(draft: Draft, valid: ValidChange, { rowCount, now }: PushContext): CheckedChange {
+function mergeOne(draft: Draft, valid: ValidChange, context: PushContext): CheckedChange {
+  const { rowCount, byteCount = 0, now } = context
   const { table, op } = valid.change
+  if (op === 'upsert' && byteCount >= SYNC_LIMITS.bytesPerUser) return refusedChange(TOO_MUCH_TEXT)
+
   const held = draft.get(valid.change)
   if (!held && rowCount + draft.addedCount() >= SYNC_LIMITS.rowsPerUser) {
     return refusedChange(ACCOUNT_FULL)

@@ -13,6 +13,8 @@ export const SYNC_LIMITS = {
   mergeBytes: 16 * MEBIBYTE,
   /** Tombstones count. */
   rowsPerUser: 1_000_000,
+  /** Earlier notes count. */
+  bytesPerUser: 1024 * MEBIBYTE,
   boardsPerUser: 2000,
   noteVersionsPerClip: 50
 }

@@ -24,9 +24,18 @@ export function pullBack(change: Change, held: HeldRow | undefined, now: number)
     const taken = remembered?.taken ?? Math.min(sent, latest)
     if (taken === sent) continue
     if (!remembered) pulledBack = [...(pulledBack ?? []), { sent, taken }].slice(-REMEMBERED)
-    change = { ...change, payload: { ...change.payload, [field]: taken } } as Change
+    change = withStamp(change, field, taken)
+  }
+
+  // Or the clip would stay at the top of the newest until that day came.
+  if ('createdAt' in change.payload && change.payload.createdAt > latest) {
+    change = withStamp(change, 'createdAt', change.payload.updatedAt)
   }
   return { change, pulledBack }
+}
+
+function withStamp(change: Change, field: string, stamp: number): Change {
+  return { ...change, payload: { ...change.payload, [field]: stamp } } as Change
 }
 
 function stampsOf(change: Change | undefined): [field: string, stamp: number][] {

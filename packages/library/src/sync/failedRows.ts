@@ -1,6 +1,7 @@
-import { tombstoneOf, type RowKey, type SyncApi } from '@cuepin/core'
+import { InputError, tombstoneOf, type RowKey, type SyncApi } from '@cuepin/core'
 import { applyChanges } from '../applyChanges.ts'
 import type { Sqlite } from '../database/database.ts'
+import { selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
 import { clearEntries, IS_FAILED } from './outbox.ts'
 
@@ -50,6 +51,10 @@ export async function discardRefused(
 ): Promise<void> {
   const change = (await api.fetchRow({ table, rowId })) ?? tombstoneOf(table, rowId, 0)
   await store.database.write(async (sqlite) => {
+    const removesVideo = table === 'videos' && change.op === 'delete'
+    if (removesVideo && (await selectRows(sqlite, 'clips', 'videoId = ?', [rowId])).length > 0) {
+      throw new InputError('has-clips', 'To discard this video, discard or delete its clips first')
+    }
     const cleared = await clearEntries(sqlite, [entryId])
     if (cleared.length > 0) await applyChanges(sqlite, [change])
   })

@@ -94,6 +94,14 @@ test('signs in someone who taps the button twice', async () => {
   expect((await visit.exchange(returnCode)).user.email).toBe(visit.email)
 })
 
+test('gives only one sign-in for a code that is entered twice', async () => {
+  const visit = await awaitingCode(server)
+  const first = await visit.enterCode(visit.code)
+  await visit.exchange((await visit.enterCode(visit.code)).returnCode)
+
+  await expect(visit.exchange(first.returnCode)).rejects.toMatchObject({ code: 'sign-in-ended' })
+})
+
 test('refuses a code that was mailed for another visit', async () => {
   const first = await awaitingCode(server)
   const second = await awaitingCode(server, first.email)

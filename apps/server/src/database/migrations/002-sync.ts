@@ -3,6 +3,7 @@ import { sql, type Kysely } from 'kysely'
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     alter table users add column row_count integer not null default 0;
+    alter table users add column byte_count bigint not null default 0;
 
     -- One table holds every kind of row, so that a pull is one walk along one index.
     create table library_rows (
