@@ -1,6 +1,7 @@
 import { FILE_PRAGMAS } from '@cuepin/library'
 import type { SessionServices } from '@cuepin/session'
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+import { deleteSharedFiles } from './files'
 
 export const androidDatabases: SessionServices['databases'] = {
   open: async (name) => {
@@ -13,5 +14,8 @@ export const androidDatabases: SessionServices['databases'] = {
       close: () => database.closeAsync()
     }
   },
-  remove: (name) => deleteDatabaseAsync(name)
+  remove: async (name) => {
+    await deleteDatabaseAsync(name)
+    deleteSharedFiles()
+  }
 }

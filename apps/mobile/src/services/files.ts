@@ -1,6 +1,6 @@
 import type { ChosenFile, TextFile } from '@cuepin/core'
 import { getDocumentAsync } from 'expo-document-picker'
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
 export interface Files {
@@ -10,9 +10,18 @@ export interface Files {
   pick: () => Promise<ChosenFile | null>
 }
 
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared')
+
+/** The receiving app may read a file long after the share, so files stay until the library goes. */
+export function deleteSharedFiles(): void {
+  const folder = sharedFolder()
+  if (folder.exists) folder.delete()
+}
+
 export const androidFiles: Files = {
   share: async ({ name, mimeType, text }) => {
-    const file = new File(Paths.cache, name)
+    const file = new File(sharedFolder(), name)
+    file.create({ intermediates: true, overwrite: true })
     await file.write(text)
     await shareAsync(file.uri, { mimeType, dialogTitle: name })
   },
