@@ -10,14 +10,14 @@ export function useSyncWhileOpen(): void {
   useEffect(() => {
     function pull(): void {
       // A failing server is left to the backoff.
-      const isFailing = library.sync.status.getState().phase === 'failing'
+      const isFailing = network.isOnline() && library.sync.status.getState().phase === 'failing'
       if (!document.hidden && !isFailing) void library.sync.runDue()
     }
 
     void library.sync.run()
     const timer = setInterval(pull, PULL_EVERY_MS)
     return () => clearInterval(timer)
-  }, [library])
+  }, [library, network])
 
   // Chromium tells pages that the network is back, but not a service worker.
   useEffect(() => network.subscribe(() => void library.sync.run()), [library, network])
