@@ -40,6 +40,14 @@ test('a device drops a deleted clip, its summary and its words once the deletion
   expect(await phone.sqlite.query(left)).toEqual([])
 })
 
+test("a deleted clip's words leave the other device's search index", async () => {
+  const { phone, desktop, id } = await twoDevices()
+  await desktop.notes({ search: 'first' })
+  await deleteAndSync(phone, id)
+  await sync(desktop)
+  await expect.poll(() => desktop.sqlite.query("SELECT rowid FROM clipSearch('first')")).toEqual([])
+})
+
 test("the server keeps no word of a deleted clip's notes, summary or speech", async () => {
   const { phone, id, api, server } = await twoDevices()
   await api.push({ changes: [summary(id, { text: 'Private' }), words(id, { text: 'Private' })] })

@@ -1,7 +1,5 @@
 import type { PushReply, PushRequest } from '@cuepin/core'
 
-export type Ledger = ReturnType<typeof createLedger>
-
 /** What the people in a history did, from which follows what they are owed at its end. */
 export function createLedger() {
   const clips = new Map()

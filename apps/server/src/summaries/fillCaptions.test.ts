@@ -5,8 +5,8 @@ import { COUNTING } from '../../test/fakeYouTube.ts'
 import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
 import { ServiceError } from '../serviceError.ts'
 
-test('once a video has a link, one fetch fills all of its clips and uses up no summary', async () => {
-  const { youtube, backend, library, addClip, captioned, synced } = await setUpSummaries()
+test('once a video has a link, one fetch fills all of its clips', async () => {
+  const { youtube, library, addClip, captioned, synced } = await setUpSummaries()
   const video = { youtubeVideoId: null }
   const first = await addClip({ video })
   const second = await captioned(await addClip({ video, startMs: 40_000, endMs: 60_000 }))
@@ -16,6 +16,12 @@ test('once a video has a link, one fetch fills all of its clips and uses up no s
   expect((await captioned(first)).spokenWords.text).toBe('ten twenty')
   expect((await synced(second.id)).spokenWords.text).toBe('forty fifty')
   expect(youtube.fetched).toEqual(['Lecture0001'])
+})
+
+test('fetching the words uses up no summary', async () => {
+  const { backend, addClip, captioned } = await setUpSummaries()
+  await captioned(await addClip())
+
   expect(await backend.summaries.allowance()).toEqual({ remainingToday: 20 })
 })
 

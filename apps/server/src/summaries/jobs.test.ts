@@ -1,5 +1,4 @@
 import { connectBackend } from '@cuepin/backend-client'
-import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { serveLocally } from '../../test/localHttp.ts'
 import { startServerProcess } from '../../test/serverProcess.ts'
@@ -49,7 +48,9 @@ test('one user’s slow summaries do not hold up another user’s', async () => 
   const slow = await setUpSummaries()
   const answer = Promise.withResolvers()
   slow.summarizer.answer = async (words) => (words === 'forty' ? 'Done' : answer.promise)
-  for (const _ of range(8)) await slow.backend.summaries.request(await slow.pushClip())
+  for (let asked = 0; asked < 8; asked++) {
+    await slow.backend.summaries.request(await slow.pushClip())
+  }
 
   const other = await setUpSummaries({
     databaseUrl: slow.server.databaseUrl,

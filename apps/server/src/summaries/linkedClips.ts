@@ -45,10 +45,12 @@ export async function clipIdsOfVideos(
   videos: { id: string }[]
 ): Promise<string[]> {
   if (videos.length === 0) return []
+  // One look-up for each video, for the reason that `selectByIds` gives.
   const { rows } = await sql<{ id: string }>`
-    select id from library_rows
-    where user_id = ${userId} and table_name = 'clips'
-      and payload ->> 'videoId' = any(${videos.map(({ id }) => id)})
+    select found.id from unnest(${videos.map(({ id }) => id)}::text[]) as wanted, lateral (
+      select id from library_rows
+      where user_id = ${userId} and table_name = 'clips' and payload ->> 'videoId' = wanted offset 0
+    ) as found
   `.execute(db)
   return rows.map(({ id }) => id)
 }

@@ -9,7 +9,7 @@ export const refusalSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() })
 })
 
-export const userSchema = z.object({ id: idSchema, email: z.string(), createdAt: instantSchema })
+const userSchema = z.object({ id: idSchema, email: z.string(), createdAt: instantSchema })
 
 export const signInStartSchema = z.object({
   redirectUri: z.string().max(500),

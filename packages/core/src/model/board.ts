@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { firstCharacters, fitsCharacters, storableText } from '../text/characters.ts'
 import { idSchema, instantSchema } from './fields.ts'
 
-export const MAX_BOARD_NAME = 40
+const MAX_BOARD_NAME = 40
 
 const TOO_LONG = `A board's name holds at most ${MAX_BOARD_NAME} characters`
 

@@ -5,7 +5,7 @@ import { documentProblem, type NoteDocument, type NoteNode } from './noteDocumen
 // A note is stored and sent as a string: its document's JSON, or '' when there is none.
 
 export const MAX_NOTE_CHARACTERS = 5000
-export const MAX_NOTE_JSON_LENGTH = 200_000
+const MAX_NOTE_JSON_LENGTH = 200_000
 
 /** The document to hand to an editor. */
 export function noteDocument(note: string): NoteDocument {

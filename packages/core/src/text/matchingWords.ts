@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit'
 import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import type { FullClip } from '../model/fullClip.ts'
 import { noteText } from '../notes/note.ts'
@@ -35,7 +36,7 @@ export function matchingWords(clip: FullClip, search: string): MatchingWords | n
 function excerpt(text: string, word: string): Omit<MatchingWords, 'source'> {
   // Folding changes lengths, so the match is found in the folded characters and cut from the real.
   const characters = [...splitGraphemes(onOneLine(text))]
-  const folded = characters.map(foldText)
+  const folded = characters.map(memoize(foldText))
   const owners = folded.flatMap((piece, index) => Array<number>(piece.length).fill(index))
   const foldedText = folded.join('')
   const atWordStart = ` ${foldedText}`.indexOf(` ${word}`)

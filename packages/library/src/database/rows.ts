@@ -6,7 +6,7 @@ import { LIST, type Sqlite, type SqlValue } from './database.ts'
 const ROWS_PER_STATEMENT = 1000
 
 /** The tables whose rows a person deletes. Such a row stays, hidden, until its deletion syncs. */
-export function hasSoftDeletes(table: Table): boolean {
+function hasSoftDeletes(table: Table): boolean {
   return table === 'clips' || table === 'boards'
 }
 

@@ -109,10 +109,16 @@ test('refuses a code that was mailed for another visit', async () => {
   expect((await second.enterCode(first.code)).problem).toMatch('not the code')
 })
 
-test('replaces the code when a new one is sent', async () => {
+test('says that a new code was sent', async () => {
   const visit = await awaitingCode(server)
 
   expect((await visit.resend(visit.email)).html).toContain('We sent a new code')
+})
+
+test('replaces the code when a new one is sent', async () => {
+  const visit = await awaitingCode(server)
+  await visit.resend(visit.email)
+
   expect((await visit.enterCode(visit.code)).status).toBe(400)
   expect((await visit.enterCode(server.lastCode(visit.email))).status).toBe(303)
 })
