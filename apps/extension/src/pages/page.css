@@ -22,7 +22,7 @@
     @apply outline outline-2 -outline-offset-1 outline-accentSoft;
   }
 
-  .lucide {
+  svg {
     @apply shrink-0;
   }
 }

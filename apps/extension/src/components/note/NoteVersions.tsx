@@ -1,7 +1,7 @@
 import { noteText } from '@cuepin/core'
 import { CLEAR_NOTE_VERSIONS, NO_NOTE_VERSIONS, useNoteVersions } from '@cuepin/hooks/editor'
 import type { LibraryClip } from '@cuepin/library'
-import { format } from 'date-fns'
+import { format } from 'date-fns/format'
 import { useState, type ReactNode } from 'react'
 import { Banner, Button, Card, copyText, Dialog, Question } from '@/components/ui'
 import { NoteView } from './NoteView'
@@ -44,9 +44,9 @@ export function NoteVersions({ clip, onRestore, onClose }: NoteVersionsProps): R
         <p className="text-quiet">{versions ? NO_NOTE_VERSIONS : 'Loading…'}</p>
       )}
       {versions?.map(({ note, writtenAt }) => (
-        <Card key={note} className="gap-1 pb-1.5 pr-1.5">
+        <Card key={note} className="gap-1 pb-1.5">
           <NoteView note={note} />
-          <div className="flex items-center">
+          <div className="-mr-2.5 flex items-center">
             <p className="flex-1 text-meta text-quiet">{format(writtenAt, 'd MMM y, HH:mm')}</p>
             <Button variant="plain" onClick={() => copyText('Note', noteText(note))}>
               Copy
