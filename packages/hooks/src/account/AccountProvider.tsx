@@ -1,6 +1,7 @@
 import type { Account } from '@cuepin/session'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { createContext, use, useEffect, useState, type ReactNode } from 'react'
+import { followLibrary } from './followLibrary.ts'
 
 const AccountContext = createContext<Account | null>(null)
 
@@ -18,14 +19,7 @@ export function AccountProvider(props: AccountProviderProps): ReactNode {
 function AccountScope({ account, children }: AccountProviderProps): ReactNode {
   const [queries] = useState(createQueryClient)
 
-  useEffect(() => {
-    // Cancelled first, or a first read that began before the change would be kept as current.
-    const readAgain = async (): Promise<void> => {
-      await queries.cancelQueries({ queryKey: ['library'] })
-      await queries.invalidateQueries({ queryKey: ['library'] })
-    }
-    return account.library.subscribe(() => void readAgain())
-  }, [account, queries])
+  useEffect(() => followLibrary(account.library, queries), [account, queries])
 
   return (
     <AccountContext value={account}>

@@ -1,0 +1,60 @@
+import { setImmediate as settle } from 'node:timers/promises'
+import { QueryClient, QueryObserver } from '@tanstack/react-query'
+import { expect, test } from 'vitest'
+import { createStore } from 'zustand/vanilla'
+import { followLibrary } from './followLibrary.ts'
+
+/** A screen that shows a count, each read of which lasts until the test finishes it. */
+function openScreen() {
+  const count = createStore(() => 0)
+  const queries = new QueryClient()
+  const reads = []
+  const screen = new QueryObserver(queries, {
+    queryKey: ['library', 'count'],
+    queryFn: () => {
+      const seen = count.getState()
+      return new Promise((resolve) => reads.push(() => resolve(seen)))
+    }
+  })
+  screen.subscribe(() => {})
+  followLibrary(count, queries)
+
+  return {
+    reads,
+    shown: () => screen.getCurrentResult().data,
+    change: () => settle(count.setState((before) => before + 1)),
+    finishRead: () => settle(reads.at(-1)())
+  }
+}
+
+test('reads again when a change comes during the first read', async () => {
+  const { change, finishRead, shown } = openScreen()
+
+  await change()
+  await finishRead()
+  await finishRead()
+
+  expect(shown()).toBe(1)
+})
+
+test('answers a burst of changes with one more read', async () => {
+  const { change, finishRead, reads, shown } = openScreen()
+  await finishRead()
+
+  for (let step = 0; step < 50; step++) await change()
+  await finishRead()
+  await finishRead()
+
+  expect({ shown: shown(), reads: reads.length }).toEqual({ shown: 50, reads: 3 })
+})
+
+test('shows what it has read while changes keep coming', async () => {
+  const { change, finishRead, shown } = openScreen()
+  await finishRead()
+
+  await change()
+  await change()
+  await finishRead()
+
+  expect(shown()).toBe(1)
+})
