@@ -1,13 +1,13 @@
 import { describeError, noteDocument, noteFromEditor, noteProblem } from '@cuepin/core'
 import type { ClipFields, LibraryClip } from '@cuepin/library'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
-import { omitBy, pickBy } from 'es-toolkit'
+import { pickBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { isBlank, type ClipDraft } from './clipDraft.ts'
 import { rangeTexts } from './typedRange.ts'
-import type { OpenedClip } from './useOpenedClip.ts'
+import { differences, DRAFT_IS_BACK, isBlank } from './useKeptDraft.ts'
+import type { ClipDraft, OpenedClip } from './useOpenedClip.ts'
 import { useRangeFields, type RangeFields } from './useRangeFields.ts'
 
 export interface ClipForm {
@@ -87,10 +87,6 @@ export function useClipForm({ clip, isDeleted, draft }: OpenedClip): ClipForm {
   }
 }
 
-function differences(draft: ClipDraft, from: ClipDraft): ClipDraft {
-  return omitBy(draft, (value, field) => value === from[field])
-}
-
 /** An editor reports the note that it was given, in its own spelling, before anyone has typed. */
 function isSameNote(fromEditor: string, stored: string): boolean {
   return fromEditor === noteFromEditor(noteDocument(stored))
@@ -98,5 +94,5 @@ function isSameNote(fromEditor: string, stored: string): boolean {
 
 function noticeOf(state: { isDeleted: boolean; isResumed: boolean }): string | null {
   if (state.isDeleted) return 'This clip has been deleted. Save brings it back.'
-  return state.isResumed ? 'Your unsaved changes from last time are back.' : null
+  return state.isResumed ? DRAFT_IS_BACK : null
 }

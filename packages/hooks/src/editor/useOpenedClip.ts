@@ -1,16 +1,26 @@
 import type { LibraryClip } from '@cuepin/library'
-import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
-import type { StoreApi } from 'zustand'
-import { useAccount } from '../account/AccountProvider.tsx'
+import { z } from 'zod'
 import { useClip } from '../library/useLibraryQuery.ts'
-import { openClipDraft, type ClipDraft } from './clipDraft.ts'
+import { useKeptDraft, type KeptDraft } from './useKeptDraft.ts'
+
+const clipDraftSchema = z
+  .object({
+    startMs: z.string(),
+    endMs: z.string(),
+    note: z.string(),
+    boardId: z.string().nullable()
+  })
+  .partial()
+
+/** Its times are as they were typed. */
+export type ClipDraft = z.infer<typeof clipDraftSchema>
 
 export interface OpenedClip {
   /** As the library has it, or as it was last seen if it has been deleted since it was opened. */
   clip: LibraryClip
   isDeleted: boolean
-  draft: StoreApi<ClipDraft>
+  draft: KeptDraft<ClipDraft>
 }
 
 export interface OpeningClip {
@@ -22,13 +32,8 @@ export interface OpeningClip {
 
 /** Loads what `useClipForm` needs. */
 export function useOpenedClip(id: string): OpeningClip {
-  const { library } = useAccount()
   const stored = useClip(id)
-  const draft = useQuery({
-    queryKey: ['clipDraft', id],
-    queryFn: () => openClipDraft(library, id),
-    staleTime: Infinity
-  })
+  const draft = useKeptDraft<ClipDraft>(`clipDraft:${id}`, clipDraftSchema)
 
   const [lastSeen, setLastSeen] = useState<LibraryClip | null>(null)
   if (stored.data && stored.data !== lastSeen) setLastSeen(stored.data)

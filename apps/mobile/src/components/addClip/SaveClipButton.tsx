@@ -5,13 +5,12 @@ import type { NewClipForm } from './useNewClipForm'
 
 /** Saves and leaves. Any other way out asks first, if something was typed. */
 export function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
-  const [phase, setPhase] = useState<'editing' | 'asking' | 'leaving'>('editing')
-  const allowLeaving = usePreventRemove(form.hasChanges && phase !== 'leaving', () =>
-    setPhase('asking')
-  )
+  const [isAsking, setIsAsking] = useState(false)
+  const allowLeaving = usePreventRemove(form.hasChanges, () => setIsAsking(true))
 
   function leave(): void {
-    setPhase('leaving')
+    setIsAsking(false)
+    form.clear()
     allowLeaving()
     goBack()
   }
@@ -26,12 +25,12 @@ export function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
     <>
       <Button label="Save" loading={form.isBusy} onPress={() => form.save(leaveSaved)} />
       <ConfirmDialog
-        isOpen={phase === 'asking'}
+        isOpen={isAsking}
         title="Discard this clip?"
         message="What you entered has not been saved."
         actions={[{ label: 'Discard', variant: 'danger', onPress: leave }]}
         cancelLabel="Keep editing"
-        onCancel={() => setPhase('editing')}
+        onCancel={() => setIsAsking(false)}
       />
     </>
   )

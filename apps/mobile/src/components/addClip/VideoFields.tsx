@@ -1,31 +1,18 @@
 import type { ReactNode } from 'react'
-import { Button, showError, TextField } from '@/components/ui'
-import { useServices } from '@/services/services'
+import { LinkInput } from '@/components/editor/LinkInput'
+import { TextField } from '@/components/ui'
 import type { NewClipForm } from './useNewClipForm'
 import { VideoCard } from './VideoCard'
 
 /** The link, and then the video that it leads to, or fields for a title that was not found. */
 export function VideoFields({ form }: { form: NewClipForm }): ReactNode {
-  const { clipboard } = useServices()
-
-  async function paste(): Promise<void> {
-    form.change({ link: await clipboard.paste() })
-  }
-
   return (
     <>
-      <TextField
+      <LinkInput
         label="Video link"
-        placeholder="https://youtu.be/…"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         value={form.fields.link}
         error={form.problems.link}
         onChangeText={(link) => form.change({ link })}
-        trailing={
-          <Button label="Paste" variant="secondary" onPress={() => void paste().catch(showError)} />
-        }
       />
       <VideoNames form={form} />
     </>
@@ -35,9 +22,9 @@ export function VideoFields({ form }: { form: NewClipForm }): ReactNode {
 function VideoNames({ form: { video, fields, change } }: { form: NewClipForm }): ReactNode {
   const { link, facts, isLookingUp } = video
   if (!link) return null
-  if (isLookingUp) return <VideoCard youtubeVideoId={link.videoId} title="Looking up the video" />
-  if (facts)
-    return <VideoCard youtubeVideoId={link.videoId} title={facts.title} detail={facts.channel} />
+  if (isLookingUp || facts) {
+    return <VideoCard {...facts} youtubeVideoId={link.videoId} placeholder="Looking up the video" />
+  }
 
   return (
     <>

@@ -1,6 +1,6 @@
 import { noteFromText } from '@cuepin/core'
 import { addBoard, addClip } from '@test/clips'
-import { openApp } from '@test/openApp'
+import { openApp, restartApp } from '@test/openApp'
 import { screen } from '@testing-library/react-native'
 
 const VIDEO = { youtubeVideoId: 'entropy0001', title: 'Entropy', channel: 'Open Physics' }
@@ -115,4 +115,32 @@ test('leaves without saving when the person discards what was typed', async () =
   await user.press(await button('Discard'))
 
   expect(await screen.findByText('No clips yet')).toBeVisible()
+})
+
+test('brings back what was typed after Android ends the app', async () => {
+  const app = await openForm()
+  await app.user.paste(await field('Note'), 'Half a thought')
+
+  await restartApp(app, '/add-clip')
+
+  expect(await field('Note')).toHaveDisplayValue('Half a thought')
+})
+
+test('keeps what was typed for one video out of the form for a shared one', async () => {
+  const app = await openForm()
+  await app.user.paste(await field('Note'), 'Half a thought')
+
+  await restartApp(app, `/add-clip?sharedLink=${encodeURIComponent(LINK)}`)
+
+  expect(await field('Note')).toHaveDisplayValue('')
+})
+
+test('starts blank after a clip was saved', async () => {
+  const app = await openForm()
+  await fillAndSave(app.user, { 'Video link': LINK })
+  await screen.findByText('Clip saved')
+
+  await restartApp(app, '/add-clip')
+
+  expect(await field('Video link')).toHaveDisplayValue('')
 })

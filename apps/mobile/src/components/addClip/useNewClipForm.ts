@@ -9,41 +9,52 @@ import {
   type Clip
 } from '@cuepin/core'
 import { useAccount, useSettings } from '@cuepin/hooks'
-import { useRangeFields, type RangeFields, type RangeTexts } from '@cuepin/hooks/editor'
+import {
+  differences,
+  isBlank,
+  useRangeFields,
+  type RangeFields,
+  type RangeTexts
+} from '@cuepin/hooks/editor'
 import { useMutation } from '@tanstack/react-query'
-import { attempt, isEqual } from 'es-toolkit'
+import { attempt } from 'es-toolkit'
 import { useState } from 'react'
+import { useStore } from 'zustand'
 import { haptics, showError } from '@/components/ui'
 import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo'
-
-/** Until a time is typed it is left out: the start follows the link, and the end the start. */
-export interface NewClipFields extends Partial<RangeTexts> {
-  link: string
-  title: string
-  channel: string
-  note: string
-  boardId: string | null
-}
+import type { NewClipDraft, NewClipFields } from './useNewClipDraft'
 
 export interface NewClipForm {
   fields: NewClipFields
   change: (fields: Partial<NewClipFields>) => void
   hasChanges: boolean
+  /** The form shows what was left unsaved last time. */
+  isResumed: boolean
   video: LinkedVideo
   times: RangeFields
   problems: Record<'link' | 'note', string | null>
   isBusy: boolean
   save: (onSaved: () => void) => void
+  clear: () => void
 }
 
 const BLANK: NewClipFields = { link: '', title: '', channel: '', note: '', boardId: null }
 
-export function useNewClipForm(given: Partial<NewClipFields>, source: Clip['source']): NewClipForm {
+export function useNewClipForm(
+  draft: NewClipDraft,
+  given: Partial<NewClipFields>,
+  source: Clip['source']
+): NewClipForm {
   const { library } = useAccount()
   const initial = { ...BLANK, ...given }
-  const [fields, setFields] = useState(initial)
+  const typed = useStore(draft)
+  const fields = { ...initial, ...typed }
+  const [leftUnsaved] = useState(typed)
   const [hasTriedToSave, setHasTriedToSave] = useState(false)
-  const change: NewClipForm['change'] = (changed) => setFields({ ...fields, ...changed })
+
+  function change(changed: Partial<NewClipFields>): void {
+    draft.setState((current) => differences({ ...current, ...changed }, initial), true)
+  }
 
   const video = useLinkedVideo(fields.link)
   const times = useTimes(fields, video, change)
@@ -67,12 +78,14 @@ export function useNewClipForm(given: Partial<NewClipFields>, source: Clip['sour
   return {
     fields,
     change,
-    hasChanges: !isEqual(fields, initial),
+    hasChanges: !isBlank(typed),
+    isResumed: !isBlank(typed) && typed === leftUnsaved,
     video,
     times,
     problems,
     isBusy: video.isLookingUp || saving.isPending || saving.isSuccess,
-    save
+    save,
+    clear: () => draft.setState({}, true)
   }
 }
 

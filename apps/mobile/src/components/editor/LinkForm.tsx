@@ -1,7 +1,7 @@
 import type { LinkField } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
-import { Button, IconButton, showError, TextField } from '@/components/ui'
-import { useServices } from '@/services/services'
+import { Button } from '@/components/ui'
+import { LinkInput } from './LinkInput'
 
 interface LinkFormProps {
   link: LinkField
@@ -10,22 +10,15 @@ interface LinkFormProps {
 }
 
 export function LinkForm({ link, label, onSaved }: LinkFormProps): ReactNode {
-  const { clipboard } = useServices()
   const { forAll } = link
   const save = (): void => link.save(onSaved)
-  const paste = (): void => void clipboard.paste().then(link.type, showError)
 
   return (
     <>
-      <TextField
+      <LinkInput
         label={label}
-        placeholder="https://youtu.be/…"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         value={link.text}
         error={link.problem}
-        trailing={<IconButton icon="clipboard" label="Paste" tone="accent" onPress={paste} />}
         onChangeText={link.type}
         onSubmitEditing={save}
       />

@@ -21,8 +21,9 @@ export function WhichClip({ placement, onChoose, onNewClip }: WhichClipProps): R
     >
       <VideoCard
         youtubeVideoId={link.videoId}
-        title={title || 'The video you shared'}
-        detail={channel}
+        title={title}
+        channel={channel}
+        placeholder="The video you shared"
       />
       <Section title="Which clip is this link for?">
         <Text tone="quiet">These clips have no link yet.</Text>

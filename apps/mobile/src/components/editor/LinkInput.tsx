@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { Button, showError, TextField } from '@/components/ui'
+import { useServices } from '@/services/services'
+
+interface LinkInputProps {
+  label: string
+  value: string
+  error: string | null
+  onChangeText: (text: string) => void
+  onSubmitEditing?: () => void
+}
+
+export function LinkInput(props: LinkInputProps): ReactNode {
+  const { clipboard } = useServices()
+  const paste = (): void => void clipboard.paste().then(props.onChangeText, showError)
+
+  return (
+    <TextField
+      placeholder="https://youtu.be/…"
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={<Button label="Paste" variant="secondary" onPress={paste} />}
+      {...props}
+    />
+  )
+}
