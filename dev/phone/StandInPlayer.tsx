@@ -1,19 +1,20 @@
 import { formatTime } from '@cuepin/core'
 import { useAccount } from '@cuepin/hooks'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Image, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { PlayerProps } from '@/components/player/playerProtocol'
 import { IconButton, Text } from '@/components/ui'
 import { createPlaybackClock } from './playbackClock'
+import { samplePicture } from './samplePictures'
 
 const JUMP_MS = 10_000
 
-/** Stands in for YouTube's player: a clock with no picture. Offline, it fails to load. */
+/** Stands in for YouTube's player: a clock over a still picture. Offline, it fails to load. */
 export function StandInPlayer({ ref, onEvent }: PlayerProps): ReactNode {
   const { network } = useAccount()
   const [clock] = useState(createPlaybackClock)
-  const { positionMs, isPlaying } = useStore(clock.playback)
+  const { videoId, positionMs, isPlaying } = useStore(clock.playback)
   const report = useEffectEvent(onEvent)
 
   useImperativeHandle(ref, () => clock)
@@ -23,14 +24,17 @@ export function StandInPlayer({ ref, onEvent }: PlayerProps): ReactNode {
   }, [clock, network])
 
   return (
-    <View className="flex-1 items-center justify-center gap-1">
-      <Text variant="meta" tone="quiet">
-        Stand-in for the YouTube player
-      </Text>
-      <Text variant="header" tabular>
-        {isPlaying ? 'Playing' : 'Paused'} at {formatTime(positionMs)}
-      </Text>
-      <View className="flex-row">
+    <View className="flex-1 justify-end">
+      <Image source={{ uri: samplePicture(videoId) }} style={StyleSheet.absoluteFill} />
+      <View className="flex-row items-center bg-black/80 pl-3">
+        <View className="flex-1">
+          <Text variant="label" tabular>
+            {isPlaying ? 'Playing' : 'Paused'} at {formatTime(positionMs)}
+          </Text>
+          <Text variant="meta" tone="quiet">
+            Stand-in player
+          </Text>
+        </View>
         <IconButton icon="rewind" label="Rewind 10 s" onPress={() => clock.jump(-JUMP_MS)} />
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}

@@ -8,6 +8,7 @@ const TICK_MS = 250
 const REFUSED_ID = /^Refused(\d{4})$/
 
 interface Playback {
+  videoId: string
   positionMs: number
   isPlaying: boolean
 }
@@ -20,7 +21,7 @@ export interface PlaybackClock extends PlayerHandle {
 }
 
 export function createPlaybackClock(): PlaybackClock {
-  const playback = createStore<Playback>(() => ({ positionMs: 0, isPlaying: false }))
+  const playback = createStore<Playback>(() => ({ videoId: '', positionMs: 0, isPlaying: false }))
   let report: ((event: PlayerEvent) => void) | undefined
   let clipEndMs = Infinity
 
@@ -44,7 +45,7 @@ export function createPlaybackClock(): PlaybackClock {
     const video = Object.values(sampleVideos).find((sample) => sample.youtubeVideoId === videoId)
     if (video) report?.({ type: 'duration', videoId, durationMs: video.durationMs })
     clipEndMs = endMs
-    update({ positionMs: startMs, isPlaying: true })
+    update({ videoId, positionMs: startMs, isPlaying: true })
   }
 
   function send(command: PlayerCommand): void {
@@ -53,7 +54,7 @@ export function createPlaybackClock(): PlaybackClock {
         return playClip(command.videoId, command.startMs, command.endMs)
       case 'cue':
         clipEndMs = Infinity
-        return update({ positionMs: command.atMs, isPlaying: false })
+        return update({ videoId: command.videoId, positionMs: command.atMs, isPlaying: false })
       default:
         return update({ isPlaying: command.type === 'resume' })
     }

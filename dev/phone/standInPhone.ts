@@ -3,13 +3,14 @@ import type { Phone } from '@/services/startServices'
 import { sampleVideos } from '../sample/videos.ts'
 import { createSwitchableNetwork, type SwitchableNetwork } from '../switchableNetwork.ts'
 import { createCaptureStandIn, type CaptureStandIn } from './captureDevice'
+import { samplePicture } from './samplePictures'
 import { createStandInShares, type StandInShares } from './shares'
 import { StandInNoteEditor } from './StandInNoteEditor'
 import { StandInPlayer } from './StandInPlayer'
 
 export interface StandInPhone extends Pick<
   Phone,
-  'lookUpTitle' | 'onForeground' | 'Player' | 'NoteEditor'
+  'lookUpTitle' | 'thumbnailLink' | 'onForeground' | 'Player' | 'NoteEditor'
 > {
   captureDevice: CaptureStandIn
   network: SwitchableNetwork
@@ -40,6 +41,7 @@ export function createStandInPhone(): StandInPhone {
       const isFound = video && network.isOnline()
       return Promise.resolve(isFound ? { title: video.title, channel: video.channel } : null)
     },
+    thumbnailLink: samplePicture,
     shares: createStandInShares(),
     Player: StandInPlayer,
     NoteEditor: StandInNoteEditor

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { samplePicture } from '../../phone/samplePictures'
 import { captionsOf } from '../../sample/videos.ts'
 import { Action } from './fields'
 import { phone } from './phone'
@@ -13,7 +14,10 @@ export function YouTubeApp(): ReactNode {
 
   return (
     <div className="absolute inset-0 overflow-auto bg-black text-row text-ink">
-      <div className="flex aspect-video w-full items-end justify-center bg-emerald-950 p-4 landscape:h-full">
+      <div
+        className="flex aspect-video w-full items-end justify-center bg-card bg-cover bg-center p-2 landscape:h-full"
+        style={video && { backgroundImage: `url("${samplePicture(video.youtubeVideoId)}")` }}
+      >
         <p className="bg-black/70 px-2 py-1 text-center">{caption ?? 'No video is open'}</p>
       </div>
       <div className="flex flex-col gap-3 p-card">

@@ -1,4 +1,5 @@
 import { connectBackend, createTitleLookUp } from '@cuepin/backend-client'
+import { thumbnailLink } from '@cuepin/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
 import { AppState } from 'react-native'
@@ -32,6 +33,7 @@ export function createAndroidPhone(): Phone {
     // Not 'change', which also fires each time the bubble wakes React Native over another app.
     onForeground: (listener) => AppState.addEventListener('focus', listener),
     lookUpTitle: createTitleLookUp(),
+    thumbnailLink,
     browser: androidBrowser,
     clipboard: expoClipboard,
     files: androidFiles,

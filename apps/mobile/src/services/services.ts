@@ -18,6 +18,7 @@ export interface Services {
   capture: Capture
   flags: DeviceFlagsStore
   lookUpTitle: LookUpTitle
+  thumbnailLink: (youtubeVideoId: string) => string
   browser: Browser
   clipboard: Clipboard
   files: Files

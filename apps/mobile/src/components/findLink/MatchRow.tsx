@@ -18,11 +18,7 @@ export function MatchRow({ match, onChoose, onWatch }: MatchRowProps): ReactNode
         onPress={onChoose}
       >
         <View className="flex-row items-start gap-3">
-          <Thumbnail
-            youtubeVideoId={match.youtubeVideoId}
-            lengthMs={match.durationMs}
-            className="w-24"
-          />
+          <Thumbnail video={match} lengthMs={match.durationMs} className="w-24" />
           <View className="flex-1 gap-0.5">
             {/* In full, since two parts of a series may differ only in their last word. */}
             <Text variant="label">{match.title}</Text>

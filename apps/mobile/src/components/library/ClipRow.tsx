@@ -31,7 +31,7 @@ export function ClipRow({ clip, search = '', isSelected, ...presses }: ClipRowPr
       {...presses}
     >
       <View className="flex-row items-start gap-3">
-        <Thumbnail youtubeVideoId={video.youtubeVideoId} lengthMs={clip.endMs - clip.startMs} />
+        <Thumbnail video={video} lengthMs={clip.endMs - clip.startMs} />
         {isSelecting && <Tick isOn={isSelected} />}
         <View className="flex-1 gap-1">
           <Text variant="label" numberOfLines={2}>

@@ -1,12 +1,14 @@
-import { formatTime, thumbnailLink } from '@cuepin/core'
-import { joinClasses } from '@cuepin/theme'
+import { formatTime, type VideoFacts } from '@cuepin/core'
+import { boardColors, joinClasses } from '@cuepin/theme'
+import { sumBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
+import { useServices } from '@/services/services'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
 interface ThumbnailProps {
-  youtubeVideoId: string | null
+  video: Pick<VideoFacts, 'youtubeVideoId' | 'title'>
   /** Shown in the corner. */
   lengthMs?: number | null
   /** For another width. The height follows. */
@@ -14,17 +16,15 @@ interface ThumbnailProps {
 }
 
 /** The picture covers a drawn tile, which shows while it loads, if it fails and if there is none. */
-export function Thumbnail({ youtubeVideoId, lengthMs, className }: ThumbnailProps): ReactNode {
+export function Thumbnail({ video, lengthMs, className }: ThumbnailProps): ReactNode {
+  const { thumbnailLink } = useServices()
+  const { youtubeVideoId, title } = video
+
   return (
     <View
-      className={joinClasses(
-        'aspect-video w-28 items-center justify-center overflow-hidden rounded-md bg-raised',
-        className
-      )}
+      className={joinClasses('aspect-video w-28 overflow-hidden rounded-md bg-page', className)}
     >
-      <View className="h-8 w-8 items-center justify-center rounded-full bg-accent/15">
-        <Icon name="film" size={16} tone="accent" />
-      </View>
+      <TitleTile title={title} />
       {youtubeVideoId && (
         // The key keeps a recycled list row from showing its last video's picture.
         <Image
@@ -40,6 +40,35 @@ export function Thumbnail({ youtubeVideoId, lengthMs, className }: ThumbnailProp
           </Text>
         </View>
       ) : null}
+    </View>
+  )
+}
+
+const DISC_PLACES = ['-right-6 -top-12', '-bottom-12 -right-4', '-left-9 -top-4']
+
+/** The title decides the initial, colour and disc, so that one video's clips are told at a glance. */
+function TitleTile({ title }: { title: string }): ReactNode {
+  const seed = sumBy([...title], (character) => character.charCodeAt(0))
+  const color = boardColors[seed % boardColors.length]?.value
+  const initial = /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase()
+
+  return (
+    <View aria-hidden className="absolute inset-0 justify-center pl-4">
+      <View className="absolute inset-0 opacity-20" style={{ backgroundColor: color }} />
+      <View
+        className={joinClasses(
+          'absolute h-24 w-24 rounded-full opacity-15',
+          DISC_PLACES[seed % DISC_PLACES.length]
+        )}
+        style={{ backgroundColor: color }}
+      />
+      {initial ? (
+        <Text variant="empty" allowFontScaling={false} style={{ color }}>
+          {initial}
+        </Text>
+      ) : (
+        <Icon name="film" size={24} color={color} />
+      )}
     </View>
   )
 }
