@@ -3,7 +3,7 @@ import { useBoardForm } from '@cuepin/hooks/boards'
 import { boardColors } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { Button, haptics, Icon, Text, TextField } from '@/components/ui'
+import { Button, haptics, Icon, Text, TextField, useAskBeforeClosing } from '@/components/ui'
 
 interface BoardFormFieldsProps {
   /** The board to edit. Without one, a new board is made. */
@@ -20,6 +20,7 @@ export function BoardFormFields({ board, onSaved }: BoardFormFieldsProps): React
       onSaved(boardId)
     }
   })
+  useAskBeforeClosing(form.name !== (board?.name ?? ''))
 
   return (
     <>

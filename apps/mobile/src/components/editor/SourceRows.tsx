@@ -4,7 +4,16 @@ import { clipsOf } from '@cuepin/hooks/exports'
 import { useState, type ReactNode } from 'react'
 import { CiteRow } from '@/components/exports/CiteRow'
 import { ExportRow } from '@/components/exports/ExportRow'
-import { Icon, Row, Rows, Sheet, showError, showToast, Text } from '@/components/ui'
+import {
+  Icon,
+  Row,
+  Rows,
+  Sheet,
+  showError,
+  showToast,
+  Text,
+  useAskBeforeClosing
+} from '@/components/ui'
 import { useServices } from '@/services/services'
 import { LinkForm } from './LinkForm'
 
@@ -59,5 +68,6 @@ function LinkRow({ clipId, link }: { clipId: string; link: string }): ReactNode 
 
 function NewLink({ clipId, onSaved }: { clipId: string; onSaved: () => void }): ReactNode {
   const link = useLinkField(clipId, useServices().lookUpTitle)
+  useAskBeforeClosing(link.text !== '')
   return <LinkForm link={link} label="New link" onSaved={onSaved} />
 }

@@ -2,7 +2,15 @@ import { formatUploadDate, videoTitle, type Video } from '@cuepin/core'
 import { useVideoDetails, VIDEO_DETAILS } from '@cuepin/hooks/editor'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, FieldError, IconButton, Sheet, Text, TextField } from '@/components/ui'
+import {
+  Button,
+  FieldError,
+  IconButton,
+  Sheet,
+  Text,
+  TextField,
+  useAskBeforeClosing
+} from '@/components/ui'
 
 export function VideoHeading({ video }: { video: Video }): ReactNode {
   const [isEditing, setIsEditing] = useState(false)
@@ -36,6 +44,8 @@ export function VideoHeading({ video }: { video: Video }): ReactNode {
 
 function DetailsForm({ video, onSaved }: { video: Video; onSaved: () => void }): ReactNode {
   const details = useVideoDetails(video)
+  useAskBeforeClosing(details.hasChanges)
+
   return (
     <>
       <Text tone="quiet">Used in the citations of every clip of this video.</Text>

@@ -1,23 +1,15 @@
 import { describeError } from '@cuepin/core'
 import { useState, type ReactNode } from 'react'
-import { Button, ConfirmDialog, Sheet, TextField } from '@/components/ui'
+import { Button, Sheet, TextField, useAskBeforeClosing } from '@/components/ui'
 
-interface PasteWordsButtonProps {
+interface WordsProps {
   savedText: string
   onSave: (text: string) => Promise<void>
 }
 
-export function PasteWordsButton({ savedText, onSave }: PasteWordsButtonProps): ReactNode {
+export function PasteWordsButton({ savedText, onSave }: WordsProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
-  // Null until the person types. It outlives the sheet, which a stray swipe can close.
-  const [draft, setDraft] = useState<string | null>(null)
-  const isChanged = draft !== null && draft !== savedText
-
-  async function save(): Promise<void> {
-    if (isChanged) await onSave(draft)
-    setDraft(null)
-    setIsOpen(false)
-  }
+  const close = (): void => setIsOpen(false)
 
   return (
     <>
@@ -28,30 +20,24 @@ export function PasteWordsButton({ savedText, onSave }: PasteWordsButtonProps): 
         className="grow"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title="Spoken words" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <WordsForm initialText={draft ?? savedText} onChange={setDraft} onSave={save} />
+      <Sheet title="Spoken words" isOpen={isOpen} onClose={close}>
+        <WordsForm savedText={savedText} onSave={onSave} onDone={close} />
       </Sheet>
-      <ConfirmDialog
-        isOpen={!isOpen && isChanged}
-        title="Discard these words?"
-        message="Your changes to the spoken words are not saved."
-        actions={[{ label: 'Discard', variant: 'danger', onPress: () => setDraft(null) }]}
-        cancelLabel="Keep editing"
-        onCancel={() => setIsOpen(true)}
-      />
     </>
   )
 }
 
-interface WordsFormProps {
-  initialText: string
-  onChange: (text: string) => void
-  onSave: () => Promise<void>
-}
-
-function WordsForm({ initialText, onChange, onSave }: WordsFormProps): ReactNode {
-  const [text, setText] = useState(initialText)
+function WordsForm({ savedText, onSave, onDone }: WordsProps & { onDone: () => void }): ReactNode {
+  // Null until the person types, so that captions which arrive meanwhile still show.
+  const [typed, setTyped] = useState<string | null>(null)
   const [problem, setProblem] = useState<string | null>(null)
+  const text = typed ?? savedText
+  useAskBeforeClosing(text !== savedText)
+
+  function save(): void {
+    if (text === savedText) return onDone()
+    onSave(text).then(onDone, (error: unknown) => setProblem(describeError(error)))
+  }
 
   return (
     <>
@@ -63,16 +49,12 @@ function WordsForm({ initialText, onChange, onSave }: WordsFormProps): ReactNode
         error={problem}
         style={{ maxHeight: 160 }}
         value={text}
-        onChangeText={(typed) => {
-          setText(typed)
+        onChangeText={(changed) => {
+          setTyped(changed)
           setProblem(null)
-          onChange(typed)
         }}
       />
-      <Button
-        label="Save words"
-        onPress={() => void onSave().catch((error: unknown) => setProblem(describeError(error)))}
-      />
+      <Button label="Save words" onPress={save} />
     </>
   )
 }

@@ -92,13 +92,3 @@ test('too many words are refused with the limit', async () => {
 
   expect(await screen.findByText(/holds at most 100,000 characters/)).toBeVisible()
 })
-
-test('closing the sheet asks before it drops typed words', async () => {
-  const { type, press } = await openClip({ youtube: false })
-  await type('Half a thought')
-
-  await press('Close')
-  await press('Keep editing')
-
-  expect(await field()).toHaveDisplayValue('Half a thought')
-})

@@ -4,13 +4,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps
 } from '@gorhom/bottom-sheet'
-import { useState, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ConfirmDialog } from './ConfirmDialog'
 import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
 import { Text } from './Text'
+import { ReportUnsaved } from './useAskBeforeClosing'
 import { IsSlidingIn } from './useAutoFocus'
 import { useBackPress } from './useBackPress'
 
@@ -36,14 +38,25 @@ export function Sheet({ isOpen, ...panel }: SheetProps & PanelProps): ReactNode 
 
 function Panel({ title, onClose, children }: PanelProps): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets()
+  const sheet = useRef<BottomSheet>(null)
   const [isSlidingIn, setIsSlidingIn] = useState(true)
-  useBackPress(true, onClose)
+  const [hasUnsaved, setHasUnsaved] = useState(false)
+  const [isAsking, setIsAsking] = useState(false)
+  const closeOrAsk = hasUnsaved ? () => setIsAsking(true) : onClose
+  useBackPress(true, closeOrAsk)
+
+  function keepEditing(): void {
+    setIsAsking(false)
+    // A swipe, or a tap beside the sheet, has already slid it away.
+    sheet.current?.expand()
+  }
 
   // The sheet's frame shrinks with the keyboard, so any text field can go in it.
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <View className="flex-1">
         <BottomSheet
+          ref={sheet}
           accessible={false}
           enablePanDownToClose
           android_keyboardInputMode="adjustResize"
@@ -52,7 +65,7 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
           backgroundStyle={{ backgroundColor: colors.card, borderRadius: radii.sheet }}
           handleIndicatorStyle={{ backgroundColor: colors.line, width: 40 }}
           onChange={() => setIsSlidingIn(false)}
-          onClose={onClose}
+          onClose={closeOrAsk}
         >
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
@@ -66,14 +79,24 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
               <Text role="heading" variant="sheet" numberOfLines={2} className="flex-1">
                 {title}
               </Text>
-              <IconButton icon="x" label="Close" tone="quiet" onPress={onClose} />
+              <IconButton icon="x" label="Close" tone="quiet" onPress={closeOrAsk} />
             </View>
             <View className="gap-section px-gutter pb-gutter">
-              <IsSlidingIn value={isSlidingIn}>{children}</IsSlidingIn>
+              <IsSlidingIn value={isSlidingIn}>
+                <ReportUnsaved value={setHasUnsaved}>{children}</ReportUnsaved>
+              </IsSlidingIn>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      <ConfirmDialog
+        isOpen={isAsking}
+        title="Discard your changes?"
+        message="What you typed has not been saved."
+        actions={[{ label: 'Discard', variant: 'danger', onPress: onClose }]}
+        cancelLabel="Keep editing"
+        onCancel={keepEditing}
+      />
     </KeyboardAvoidingView>
   )
 }
