@@ -6,9 +6,9 @@ import express from 'express'
 import { pino } from 'pino'
 import { sampleYouTube } from '../youtube/sampleYouTube.ts'
 import { standInSummarizer } from '../youtube/standInSummarizer.ts'
+import { createDevPages } from './devPages.ts'
 import { greeting } from './greeting.ts'
 import { createInbox } from './inbox.ts'
-import { createInboxPage } from './inboxPage.ts'
 import { createDatabaseIfMissing, localDatabaseUrl } from './localDatabase.ts'
 import { seedTestLogin } from './testLogin.ts'
 
@@ -37,7 +37,7 @@ await runUntilStopped(async () => {
   })
   await seedTestLogin(server)
 
-  const listener = await listen(express().use(createInboxPage(inbox), server.app), settings)
+  const listener = await listen(express().use(createDevPages(inbox), server.app), settings)
   console.log(greeting(listener.port, previewUrl))
   return () => listener.close().then(server.close)
 })

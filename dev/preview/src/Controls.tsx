@@ -3,7 +3,9 @@ import { PERMISSIONS } from '@/components/setup/permissions'
 import { useServices } from '@/services/services'
 import { sampleVideos } from '../../sample/videos.ts'
 import { PermissionToggle } from './AndroidSettings'
+import { pressBack } from './backButton'
 import { Action, Group, Toggle } from './fields'
+import { Notifications } from './Notifications'
 import { phone } from './phone'
 import { Transport } from './Transport'
 import { useYouTube } from './youtube'
@@ -38,7 +40,7 @@ export function Controls(): ReactNode {
       <Group title="YouTube">
         <select
           aria-label="Video"
-          className="min-h-10 w-full truncate rounded-md border border-line bg-page px-2"
+          className="min-h-9 w-full truncate rounded-md border border-line bg-page px-2"
           value={video?.title ?? ''}
           onChange={({ target }) => openVideo(target.value)}
         >
@@ -60,11 +62,15 @@ export function Controls(): ReactNode {
       <Group title="Phone">
         <Toggle label="Network" isOn={isOnline} onChange={phone.network.setOnline} />
         <Toggle label="Landscape" isOn={isLandscape} onChange={turn} />
+        <Action label="Press Back" onClick={pressBack} />
       </Group>
       <Group title="Permissions">
         {PERMISSIONS.map((guide) => (
           <PermissionToggle key={guide.permission} {...guide} />
         ))}
+      </Group>
+      <Group title="Notifications">
+        <Notifications />
       </Group>
     </>
   )

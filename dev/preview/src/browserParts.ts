@@ -36,7 +36,7 @@ export function browserParts(network: Network): Omit<Phone, keyof StandInPhone> 
     build: {
       version: 'preview',
       serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:4000',
-      supportUrl: 'https://example.org/support'
+      supportUrl: '/dev/support'
     },
     browser,
     files,

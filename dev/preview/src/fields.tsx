@@ -8,7 +8,7 @@ interface ToggleProps {
 
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   return (
-    <label className="flex min-h-9 cursor-pointer items-center justify-between gap-3">
+    <label className="flex min-h-7 cursor-pointer items-center justify-between gap-3">
       {label}
       <input
         type="checkbox"
@@ -23,7 +23,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
 export function Action({ label, onClick }: { label: string; onClick: () => void }): ReactNode {
   return (
     <button
-      className="min-h-10 rounded-md border border-line bg-raised px-3 font-semibold hover:border-quiet"
+      className="min-h-9 rounded-md border border-line bg-raised px-3 font-semibold hover:border-quiet"
       onClick={onClick}
     >
       {label}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 import { Icon, Row, Rows, Section, showError } from '@/components/ui'
+import { useSessionState } from '@/hooks/useSessionState'
 import { useServices } from '@/services/services'
 
 export function AboutSection(): ReactNode {
   const { browser, build } = useServices()
+  const { serverUrl } = useSessionState()
   const { supportUrl, version } = build
 
   return (
@@ -14,7 +16,9 @@ export function AboutSection(): ReactNode {
             icon="heart"
             title="Support the developer"
             trailing={<Icon name="external-link" size={18} />}
-            onPress={() => void browser.openPage(supportUrl).catch(showError)}
+            onPress={() =>
+              void browser.openPage(new URL(supportUrl, serverUrl).href).catch(showError)
+            }
           />
         ) : null}
         <Row icon="info" title={`Cuepin ${version}`} detail="Free and open source" />

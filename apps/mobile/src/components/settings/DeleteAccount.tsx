@@ -1,7 +1,6 @@
 import { DELETE_ACCOUNT } from '@cuepin/hooks/settings'
 import { useState, type ReactNode } from 'react'
-import { Pressable } from 'react-native'
-import { ConfirmDialog, Icon, showError, Text } from '@/components/ui'
+import { ConfirmDialog, Row, Rows, showError } from '@/components/ui'
 import { useServices } from '@/services/services'
 
 export function DeleteAccount(): ReactNode {
@@ -14,23 +13,19 @@ export function DeleteAccount(): ReactNode {
   }
 
   return (
-    <>
-      <Pressable
-        role="button"
-        className="min-h-row flex-row items-center gap-3 rounded-lg border border-danger/30 bg-danger/10 px-card active:bg-danger/20"
+    <Rows isDestructive>
+      <Row
+        isDestructive
+        icon="trash-2"
+        title="Delete account and data"
         onPress={() => setAsking(true)}
-      >
-        <Icon name="trash-2" tone="danger" />
-        <Text variant="label" tone="danger" className="flex-1">
-          Delete account and data
-        </Text>
-      </Pressable>
+      />
       <ConfirmDialog
         isOpen={isAsking}
         {...DELETE_ACCOUNT}
         actions={[{ label: 'Delete everything', variant: 'danger', onPress: deleteAccount }]}
         onCancel={() => setAsking(false)}
       />
-    </>
+    </Rows>
   )
 }
