@@ -1,8 +1,12 @@
-import type { Backup } from '@cuepin/core'
+import type { Backup, Clip } from '@cuepin/core'
 import { chunk, uniq, uniqBy } from 'es-toolkit'
 
-/** Even with the longest spoken words, this many clips fit in one of the extension's 64 MB messages. */
-export const CLIPS_PER_PART = 100
+// A part must fit in one of the extension's messages, which hold 64 MB.
+const MAX_PART_LENGTH = 20_000_000
+/** This many fit even with the longest spoken words. */
+export const CLIPS_PER_SMALL_PART = 100
+/** Writing is much faster in few transactions. */
+export const CLIPS_PER_LARGE_PART = 500
 
 /** First the settings and boards. Then the clips, each in one part with every row that it needs. */
 export function splitBackup(backup: Backup): Backup[] {
@@ -12,17 +16,21 @@ export function splitBackup(backup: Backup): Backup[] {
   const findSummaries = finderOf(backup.summaries)
   const findSpokenWords = finderOf(backup.spokenWords)
 
-  return [
-    { settings, boards, videos: [], clips: [], summaries: [], spokenWords: [] },
-    ...chunk(backup.clips, CLIPS_PER_PART).map((clips) => ({
-      settings: [],
-      videos: findVideos(clips.map(({ videoId }) => videoId)),
-      boards: findBoards(clips.flatMap(({ boardId }) => boardId ?? [])),
-      clips,
-      summaries: findSummaries(clips.map(({ id }) => id)),
-      spokenWords: findSpokenWords(clips.map(({ id }) => id))
-    }))
-  ]
+  const partOf = (clips: Clip[]): Backup => ({
+    settings: [],
+    videos: findVideos(clips.map(({ videoId }) => videoId)),
+    boards: findBoards(clips.flatMap(({ boardId }) => boardId ?? [])),
+    clips,
+    summaries: findSummaries(clips.map(({ id }) => id)),
+    spokenWords: findSpokenWords(clips.map(({ id }) => id))
+  })
+
+  const clipParts = chunk(backup.clips, CLIPS_PER_LARGE_PART).flatMap((clips) => {
+    const part = partOf(clips)
+    const fits = JSON.stringify(part).length <= MAX_PART_LENGTH
+    return fits ? [part] : chunk(clips, CLIPS_PER_SMALL_PART).map(partOf)
+  })
+  return [{ ...partOf([]), settings, boards }, ...clipParts]
 }
 
 export function joinBackup(parts: Backup[]): Backup {

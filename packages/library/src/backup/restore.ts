@@ -67,8 +67,11 @@ async function compare(sqlite: Sqlite, table: Table, rows: Row[]): Promise<Diffe
     added: rows.filter(({ id }) => !ownRows.has(id)),
     updated: rows.flatMap((row) => {
       const own = ownRows.get(row.id)
-      const merged = own && mergeRow(upsertOf(table, own), upsertOf(table, row))
-      return merged?.op === 'upsert' && !isEqual(merged.payload, own) ? merged.payload : []
+      if (!own) return []
+      // Sync prefers pasted words to captions at any age, which would undo their clearing.
+      if (table === 'spokenWords' && own.updatedAt > row.updatedAt) return []
+      const merged = mergeRow(upsertOf(table, own), upsertOf(table, row))
+      return merged.op === 'upsert' && !isEqual(merged.payload, own) ? merged.payload : []
     })
   }
 }

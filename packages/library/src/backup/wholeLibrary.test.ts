@@ -1,8 +1,8 @@
-import { noteFromText } from '@cuepin/core'
+import { noteFromText, upsertOf } from '@cuepin/core'
 import { range } from 'es-toolkit'
 import { describe, expect, test } from 'vitest'
 import { testLibrary, testServer } from '../../test/testLibrary.ts'
-import { CLIPS_PER_PART } from './parts.ts'
+import { CLIPS_PER_LARGE_PART } from './parts.ts'
 import { createBackup, previewRestore, readAllClips, restoreBackup } from './wholeLibrary.ts'
 
 async function backedUpLibrary(options) {
@@ -27,6 +27,26 @@ test('a restore never replaces a newer edit', async () => {
   await restoreBackup(library, backup)
 
   expect(await library.notesOf()).toEqual(['newer'])
+})
+
+test('pasted words that were cleared do not replace the captions that followed', async () => {
+  const api = testServer()
+  const { library, backup } = await backedUpLibrary({ api })
+  await library.sync.run()
+  const [pasted] = backup.spokenWords
+  const cleared = { ...pasted, text: '', updatedAt: pasted.updatedAt + 1 }
+  const captions = {
+    ...pasted,
+    text: 'Fetched',
+    source: 'captions',
+    updatedAt: pasted.updatedAt + 2
+  }
+  for (const row of [cleared, captions]) await api.push({ changes: [upsertOf('spokenWords', row)] })
+  await library.sync.run()
+
+  await restoreBackup(library, backup)
+
+  expect(await library.clips.list({})).toMatchObject([{ spokenWords: { text: 'Fetched' } }])
 })
 
 test("a backup's later edit replaces the library's earlier one", async () => {
@@ -109,7 +129,7 @@ describe('on a new device, a clip deleted with its board since the backup', () =
 })
 
 describe('a library of several parts', () => {
-  const clipCount = CLIPS_PER_PART * 2 + 1
+  const clipCount = CLIPS_PER_LARGE_PART + 1
 
   async function largeLibrary() {
     const library = await testLibrary()

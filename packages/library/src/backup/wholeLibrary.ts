@@ -5,7 +5,7 @@ import { chunk, sumBy } from 'es-toolkit'
 import type { ClipQuery } from '../clips/clipQuery.ts'
 import type { LibraryClip } from '../clips/loadClips.ts'
 import type { Library } from '../library.ts'
-import { CLIPS_PER_PART, joinBackup, splitBackup } from './parts.ts'
+import { CLIPS_PER_SMALL_PART, joinBackup, splitBackup } from './parts.ts'
 import type { RestoreOptions, RestorePreview } from './restore.ts'
 
 /** Told how much is done, from 0 to 1. */
@@ -16,7 +16,7 @@ export async function readAllClips(
   query: ClipQuery,
   onProgress?: OnProgress
 ): Promise<LibraryClip[]> {
-  const parts = chunk(await clips.ids(query), CLIPS_PER_PART)
+  const parts = chunk(await clips.ids(query), CLIPS_PER_SMALL_PART)
   return (await inTurn(parts, (ids) => clips.list({ ids, sort: query.sort }), onProgress)).flat()
 }
 
@@ -25,7 +25,7 @@ export async function createBackup(
   onProgress?: OnProgress
 ): Promise<Backup> {
   // The empty part brings the settings and boards of a library that has no clips.
-  const parts = [[], ...chunk(await clips.ids({}), CLIPS_PER_PART)]
+  const parts = [[], ...chunk(await clips.ids({}), CLIPS_PER_SMALL_PART)]
   return joinBackup(await inTurn(parts, (ids) => backups.readPart(ids), onProgress))
 }
 
