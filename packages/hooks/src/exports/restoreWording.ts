@@ -2,17 +2,25 @@ import { countOf } from '@cuepin/core'
 import type { RestorePreview } from '@cuepin/library'
 import { compact } from 'es-toolkit'
 
-/** One line for each kind of change that restoring would make, deleted clips aside. */
-export function describeChanges(preview: RestorePreview): string[] {
+export interface RestoreChange {
+  isAddition: boolean
+  text: string
+}
+
+const adds = (what: string): RestoreChange => ({ isAddition: true, text: `Adds ${what}` })
+const updates = (what: string): RestoreChange => ({ isAddition: false, text: `Updates ${what}` })
+
+/** Each kind of change that restoring would make, deleted clips aside. */
+export function describeChanges(preview: RestorePreview): RestoreChange[] {
   const { newClips, newBoards, updatedClips, changesSettings, changesAnything } = preview
-  const lines = compact([
-    newClips > 0 && `Adds ${countOf(newClips, 'clip')}`,
-    newBoards > 0 && `Adds ${countOf(newBoards, 'board')}`,
-    updatedClips > 0 && `Updates ${countOf(updatedClips, 'clip')} with later edits`,
-    changesSettings && 'Updates your capture settings'
+  const changes = compact([
+    newClips > 0 && adds(countOf(newClips, 'clip')),
+    newBoards > 0 && adds(countOf(newBoards, 'board')),
+    updatedClips > 0 && updates(`${countOf(updatedClips, 'clip')} with later edits`),
+    changesSettings && updates('your capture settings')
   ])
-  if (lines.length > 0 || !changesAnything) return lines
-  return ['Updates boards, video details, summaries or spoken words']
+  if (changes.length > 0 || !changesAnything) return changes
+  return [updates('boards, video details, summaries or spoken words')]
 }
 
 export function describeRestored(preview: RestorePreview, broughtBackDeleted: boolean): string {

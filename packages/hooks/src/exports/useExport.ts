@@ -18,15 +18,15 @@ const FORMATS: { format: ExportFormat; name: string; purpose: string }[] = [
   {
     format: 'markdown',
     name: 'Markdown',
-    purpose: 'Notes with timed links, for Obsidian or Notion'
+    purpose: 'For Obsidian or Notion'
   },
-  { format: 'csv', name: 'CSV', purpose: 'One row for each clip, for a spreadsheet' },
+  { format: 'csv', name: 'CSV', purpose: 'For a spreadsheet' },
   {
     format: 'losslessCut',
     name: 'LosslessCut segments',
-    purpose: 'Cuts the clips out of your copy of the video'
+    purpose: 'For cutting your own video file'
   },
-  { format: 'timeList', name: 'List of times', purpose: 'For a description or a comment' }
+  { format: 'timeList', name: 'List of times', purpose: 'For a description or comment' }
 ]
 
 export interface FormatChoice {

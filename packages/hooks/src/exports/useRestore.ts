@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
 import type { Outlets } from './outlets.ts'
-import { describeChanges, describeRestored } from './restoreWording.ts'
+import { describeChanges, describeRestored, type RestoreChange } from './restoreWording.ts'
 import type { DataTask } from './useBackup.ts'
 import { useLongWork } from './useLongWork.ts'
 
@@ -14,7 +14,7 @@ const NOT_SYNCED =
 export interface RestoreQuestion {
   title: string
   message: string
-  changes: string[]
+  changes: RestoreChange[]
   /** Null if none of the backup's clips was deleted since. */
   bringBack: {
     title: string

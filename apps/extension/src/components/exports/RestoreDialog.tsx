@@ -1,5 +1,5 @@
 import type { RestoreQuestion, Restoring } from '@cuepin/hooks/exports'
-import { CirclePlus, RotateCcw } from 'lucide-react'
+import { CirclePlus, RefreshCw, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, Dialog, Row } from '@/components/ui'
 
@@ -37,8 +37,8 @@ function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): R
   return (
     <>
       <Card>
-        {changes.map((change) => (
-          <Row key={change} icon={CirclePlus} title={change} />
+        {changes.map(({ isAddition, text }) => (
+          <Row key={text} icon={isAddition ? CirclePlus : RefreshCw} title={text} />
         ))}
         {bringBack && (
           <label className="cursor-pointer">

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react'
 import { Text as Span, View } from 'react-native'
 import { Text } from '@/components/ui'
 
+/** Keeps a reference's parts in order when it starts with an Arabic or Hebrew name. */
+const LEFT_TO_RIGHT_MARK = '\u200e'
+
 interface CitationCardProps {
   name: string
   paragraphs: StyledText[]
@@ -21,6 +24,7 @@ export function CitationCard({ name, paragraphs, action }: CitationCardProps): R
       <View className="gap-3 px-card pb-card">
         {paragraphs.map((runs, line) => (
           <Text key={line}>
+            {LEFT_TO_RIGHT_MARK}
             {runs.map(({ text, isItalic }, index) =>
               isItalic ? (
                 <Span key={index} className="italic">

@@ -25,13 +25,14 @@ export function CiteRow({ clip }: { clip: FullClip }): ReactNode {
 
 function StyledCitation({ clip }: { clip: FullClip }): ReactNode {
   const citation = useCitation(clip)
+  // The chips come last, so they stay under the thumb while the sheet's height follows the style.
   return (
     <>
-      <StyleChips choice={citation} />
       {citation.parts.map((part) => (
         <CitationPart key={`${citation.style} ${part.name}`} {...part} />
       ))}
       {citation.hint && <Banner icon="info" message={citation.hint} />}
+      <StyleChips choice={citation} />
     </>
   )
 }

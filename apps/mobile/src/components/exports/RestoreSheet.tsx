@@ -29,8 +29,8 @@ function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): R
   return (
     <>
       <Rows>
-        {changes.map((change) => (
-          <Row key={change} icon="plus-circle" title={change} />
+        {changes.map(({ isAddition, text }) => (
+          <Row key={text} icon={isAddition ? 'plus-circle' : 'refresh-cw'} title={text} />
         ))}
         {bringBack && <SwitchRow icon="rotate-ccw" {...bringBack} />}
       </Rows>
