@@ -109,3 +109,14 @@ test('deleting a board can keep its clips', async ({ panel, phone }) => {
   await expect(panel.getByText('Create a board to group clips.')).toBeVisible()
   await expect.poll(phone.clips).toMatchObject([{ boardId: null }])
 })
+
+test('a board moves down while its menu stays open', async ({ panel, phone }) => {
+  await phone.library.boards.add({ name: 'Thesis', color: SKY })
+  await phone.clip({ boardId: await phone.library.boards.add({ name: 'Exam', color: SKY }) })
+  await panel.getByRole('link', { name: 'Boards' }).click()
+  await button(panel, 'Manage Thesis').click()
+  await button(panel, 'Move down').click()
+
+  await expect(panel.getByRole('listitem')).toContainText(['Exam', 'Thesis'])
+  await expect(panel.locator(':modal')).toBeVisible()
+})

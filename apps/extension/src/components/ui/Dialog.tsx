@@ -1,5 +1,6 @@
 import { X } from 'lucide-react'
 import { useLayoutEffect, useRef, type ReactNode } from 'react'
+import { createPortal } from 'react-dom'
 import { Button, IconButton } from './Button'
 
 interface DialogProps {
@@ -17,7 +18,8 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
     return () => dialog?.close()
   }, [])
 
-  return (
+  // Left inside a list's row, it would stop being modal when that row moved.
+  return createPortal(
     <dialog
       ref={ref}
       aria-label={title}
@@ -29,7 +31,8 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       <h2 className="users-text pr-9 text-sheet font-semibold">{title}</h2>
       {children}
       <IconButton icon={X} label="Close" className="absolute right-3 top-3.5" onClick={onClose} />
-    </dialog>
+    </dialog>,
+    document.body
   )
 }
 
