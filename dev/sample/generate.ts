@@ -1,5 +1,6 @@
 import {
   noteFromText,
+  timeOrderedId,
   upsertOf,
   type Board,
   type Change,
@@ -93,7 +94,7 @@ function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Cl
 
 function newRow(faker: Faker, minute: number): Pick<Clip, 'id' | 'createdAt' | 'updatedAt'> {
   const createdAt = FIRST_DAY + minute * 60_000
-  return { id: faker.string.uuid(), createdAt, updatedAt: createdAt }
+  return { id: timeOrderedId(createdAt, faker.string.uuid()), createdAt, updatedAt: createdAt }
 }
 
 function speech(faker: Faker, wordCount: number): string {

@@ -112,3 +112,13 @@ test('a clip made under a clock that runs ahead does not stay the newest', async
   await sync(desktop)
   expect((await desktop.library.clips.ids({}))[0]).toBe(newest)
 })
+
+test('a clip is saved although the clock has been reset to 1970', async () => {
+  const { phone, desktop } = await twoDevices()
+  phone.clock.errorMs = DAY_MS
+  await sync(phone)
+  phone.clock.errorMs = -Date.now()
+  await phone.addClip('Second')
+  await sync(phone, desktop)
+  expect(await desktop.notes()).toEqual(['First', 'Second'])
+})

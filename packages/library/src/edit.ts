@@ -1,4 +1,4 @@
-import { parseRow, tombstoneOf, upsertOf, type Row, type Table } from '@cuepin/core'
+import { parseRow, timeOrderedId, tombstoneOf, upsertOf, type Row, type Table } from '@cuepin/core'
 import { isEqual } from 'es-toolkit'
 import { applyChanges } from './applyChanges.ts'
 import { LIST, type Sqlite } from './database/database.ts'
@@ -26,7 +26,8 @@ export interface Edit {
 
 export async function beginEdit(sqlite: Sqlite, device: Device): Promise<Edit> {
   const { clockOffsetMs } = await readProgress(sqlite)
-  const now = device.now() + clockOffsetMs
+  // A clock that was ahead and has since been reset would otherwise give a time before 1970.
+  const now = Math.max(0, device.now() + clockOffsetMs)
   const stampAfter = (previous: number): number => Math.max(now, previous + 1)
 
   const save: Edit['save'] = async (table, rows) => {
@@ -39,7 +40,7 @@ export async function beginEdit(sqlite: Sqlite, device: Device): Promise<Edit> {
     sqlite,
     stampAfter,
     save,
-    newRow: () => ({ id: device.newId(), createdAt: now, updatedAt: now }),
+    newRow: () => ({ id: timeOrderedId(now, device.newId()), createdAt: now, updatedAt: now }),
 
     update: (table, rows, fields) =>
       save(

@@ -20,8 +20,6 @@ export const YOUTUBE_ID = 'Qw8_zX-41aB'
 let clock = Date.UTC(2026, 0, 1)
 const now = () => (clock += 10)
 
-export const letUndoExpire = () => (clock += 60_000)
-
 export const testServer = () => createMemorySyncApi(now)
 
 /** A library on real SQLite, which syncs only when the test says so. */

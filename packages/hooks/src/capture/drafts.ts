@@ -4,6 +4,7 @@ import {
   idSchema,
   moveEdge,
   noteFromText,
+  timeOrderedId,
   type RangeEdge,
   type Settings
 } from '@cuepin/core'
@@ -47,6 +48,7 @@ export async function openDrafts(
 ): Promise<Drafts> {
   let lastBoardId = await library.deviceValues.get('lastBoard', idSchema)
   let unsaved = await restoreDrafts(library, key)
+  const writes = new WeakMap<Draft, Promise<void>>()
   const store = createStore<DraftsState>(() => ({
     draft: unsaved.at(-1) ?? null,
     notice: null,
@@ -75,16 +77,31 @@ export async function openDrafts(
 
   function draftOf({ positionMs, video }: Playback, settings: Settings): Draft {
     const range = captureRange({ positionMs, durationMs: video.durationMs }, settings)
-    return { id: newId(), video, ...range, note: '', boardId: lastBoardId }
+    return {
+      id: timeOrderedId(Date.now(), newId()),
+      video,
+      ...range,
+      note: '',
+      boardId: lastBoardId
+    }
+  }
+
+  /** A tap or a Save that comes while a draft is being written joins that write. */
+  function writeOnce(draft: Draft): Promise<void> {
+    const clip = { ...draft, note: noteFromText(draft.note), source: 'bubble' } as const
+    const write =
+      writes.get(draft) ?? library.clips.add(clip).then(() => setUnsaved(without(draft)))
+    writes.set(draft, write)
+    return write
   }
 
   /** Saves in order, and gives the last. It stops at a failure, and keeps what is left as drafts. */
   async function saveAll(drafts: Draft[]): Promise<Draft | null> {
     for (const [index, draft] of drafts.entries()) {
       try {
-        await library.clips.add({ ...draft, note: noteFromText(draft.note), source: 'bubble' })
-        setUnsaved(without(draft))
+        await writeOnce(draft)
       } catch (error) {
+        writes.delete(draft)
         const left = unionBy(unsaved, drafts.slice(index), ({ id }) => id)
         setUnsaved(left, { problem: `Not saved yet. ${describeError(error)}` })
         return null

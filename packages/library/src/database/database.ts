@@ -12,8 +12,8 @@ export interface Sqlite {
 }
 
 /**
- * For a connection to a file. Ids are random, so one page of sync touches pages all over the
- * indexes: a larger cache and rarer checkpoints keep those from being written several times.
+ * For a connection to a file. Each page of sync adds to many places in the indexes: a larger cache
+ * and rarer checkpoints keep those from being written several times.
  */
 export const FILE_PRAGMAS = `
   PRAGMA journal_mode = WAL;
