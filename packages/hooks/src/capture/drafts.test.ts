@@ -46,6 +46,15 @@ test('five taps that outrun the database make five clips', async () => {
   expect(await savedStarts()).toEqual([1, 2, 3, 4, 5])
 })
 
+test('taps that outrun the database write each clip once', async () => {
+  const { drafts, library } = await setUp()
+  const origins = []
+  library.subscribe((origin) => origins.push(origin))
+  for (const seconds of [1, 2, 3, 4, 5]) drafts.start(at(seconds), settings)
+  await drafts.save()
+  expect(origins.filter((origin) => origin === 'edit')).toHaveLength(5)
+})
+
 test('pressing Save twice makes one clip', async () => {
   const { drafts, savedStarts } = await setUp()
   drafts.start(at(60), settings)
