@@ -4,15 +4,16 @@ import type { ReactNode } from 'react'
 import { ReelBody } from '@/components/reel/ReelBody'
 import { BackButton, Page, TopBar } from '@/components/ui'
 
-type ReelParams = { search?: string; boardId?: string; videoId?: string }
+type ReelParams = { search?: string; boardId?: string }
 
 export default function ReelRoute(): ReactNode {
-  const { search, boardId, videoId } = useLocalSearchParams<ReelParams>()
-  const reel = useReel({ search, boardId, videoId })
+  const { search, boardId } = useLocalSearchParams<ReelParams>()
+  const reel = useReel({ search, boardId })
+  const skipped = reel.skipped.length > 0 ? ` · ${reel.skipped.length} skipped` : ''
 
   return (
     <Page>
-      <TopBar title="Reel" subtitle={reel.place} leading={<BackButton />} />
+      <TopBar title="Reel" subtitle={reel.place && reel.place + skipped} leading={<BackButton />} />
       <ReelBody reel={reel} />
     </Page>
   )

@@ -1,9 +1,9 @@
-import { formatRange, videoTitle } from '@cuepin/core'
 import type { ClipQuery, LibraryClip } from '@cuepin/library'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useReducer } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useClip, useLibraryQuery } from '../library/useLibraryQuery.ts'
+import { readQueue, skippedFor, type ReelQueue } from './reelQueue.ts'
 import {
   advanceReel,
   REEL_START,
@@ -41,21 +41,20 @@ export interface Reel {
   next: () => void
   previous: () => void
   jumpTo: (clipId: string) => void
-  /** For when the player cannot play the clip. One with no link is skipped without being asked. */
+  /** For when the player cannot play the clip. */
   skip: (reason: string) => void
   restart: () => void
 }
 
-/** Plays through the clips of a query, video by video, and within a video by their starts. */
 export function useReel(query: ClipQuery): Reel {
   const { library } = useAccount()
   // Read once, so that a sync cannot reorder the queue while it plays.
   const queue = useQuery({
     queryKey: ['reel', query],
-    queryFn: () => library.clips.ids({ ...query, sort: 'title' }),
+    queryFn: () => readQueue(library, query),
     staleTime: Infinity
   })
-  const ids = queue.data ?? []
+  const { ids = [], unlinked = [] } = queue.data ?? {}
   const [{ index, turn, skipped, isRepeating }, dispatch] = useReducer(
     (state: ReelState, action: ReelAction) => advanceReel(ids, state, action),
     REEL_START
@@ -67,44 +66,35 @@ export function useReel(query: ClipQuery): Reel {
     clips.list({ ids: laterIds, sort: 'title' })
   )
 
-  const obstacle = id && clip !== undefined ? obstacleOf(clip) : null
+  const isDeleted = id !== '' && clip === null
   useEffect(() => {
-    if (obstacle) dispatch({ type: 'skip', clip: { id, name: nameOf(clip), reason: obstacle } })
-  }, [id, clip, obstacle])
+    if (isDeleted)
+      dispatch({ type: 'skip', clip: { id, name: 'A clip', reason: 'It has been deleted' } })
+  }, [id, isDeleted])
 
   const youtubeVideoId = clip?.video.youtubeVideoId
   return {
-    clip: youtubeVideoId && !obstacle ? { ...clip, youtubeVideoId } : null,
+    clip: youtubeVideoId ? { ...clip, youtubeVideoId } : null,
     turn,
     place: id && index !== null ? `${index + 1} of ${ids.length}` : '',
-    ending: queue.data && !id ? endingOf(ids, skipped) : null,
+    ending: queue.data && !id ? endingOf(queue.data, skipped) : null,
     error: queue.error ?? error,
     upNext: (later.data ?? []).filter((next) => !skipped.some((gone) => gone.id === next.id)),
-    skipped,
+    skipped: [...unlinked, ...skipped],
     isRepeating,
     toggleRepeat: () => dispatch({ type: 'toggleRepeat' }),
     next: () => dispatch({ type: 'next' }),
     previous: () => dispatch({ type: 'previous' }),
     jumpTo: (clipId) => dispatch({ type: 'jump', id: clipId }),
-    skip: (reason) => dispatch({ type: 'skip', clip: { id, name: nameOf(clip), reason } }),
-    restart: () => {
-      if (queue.isError) void queue.refetch()
-      dispatch({ type: 'restart' })
-    }
+    skip: (reason) => {
+      if (clip) dispatch({ type: 'skip', clip: skippedFor(reason, clip) })
+    },
+    // Read afresh, so that a clip which was linked meanwhile plays too.
+    restart: () => void queue.refetch().then(() => dispatch({ type: 'restart' }))
   }
 }
 
-function obstacleOf(clip: LibraryClip | null): string | null {
-  if (!clip) return 'It has been deleted'
-  return clip.video.youtubeVideoId ? null : 'Its link is missing'
-}
-
-function nameOf(clip: LibraryClip | null | undefined): string {
-  // Without the left-to-right mark, an Arabic title would swap the start and the end.
-  return clip ? `\u200e${formatRange(clip)} · ${videoTitle(clip.video)}` : 'A clip'
-}
-
-function endingOf(ids: string[], skipped: SkippedClip[]): Reel['ending'] {
-  if (ids.length === 0) return 'empty'
+function endingOf({ ids, unlinked }: ReelQueue, skipped: SkippedClip[]): Reel['ending'] {
+  if (ids.length + unlinked.length === 0) return 'empty'
   return skipped.length === ids.length ? 'unplayable' : 'finished'
 }

@@ -14,6 +14,7 @@ export interface ClipQuery {
   /** The clips of this video and of any other row with its link. */
   videoId?: string
   youtubeVideoId?: string
+  hasLink?: boolean
   ids?: string[]
   sort?: ClipSort
 }
@@ -56,7 +57,8 @@ function tables({ sort, ids, videoId, youtubeVideoId }: ClipQuery): string {
   return 'clips CROSS JOIN videos'
 }
 
-function filters({ search = '', boardId, videoId, youtubeVideoId, ids }: ClipQuery): Statement[] {
+function filters(query: ClipQuery): Statement[] {
+  const { search = '', boardId, videoId, youtubeVideoId, hasLink, ids } = query
   const conditions: Statement[] = []
   const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
   const match = matchQuery(search)
@@ -67,6 +69,7 @@ function filters({ search = '', boardId, videoId, youtubeVideoId, ids }: ClipQue
   if (ids) where(`clips.id IN ${LIST}`, JSON.stringify(ids))
   if (videoId) where('videos.sortKey = (SELECT sortKey FROM videos WHERE id = ?)', videoId)
   if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)
+  if (hasLink !== undefined) where(`videos.youtubeVideoId IS ${hasLink ? 'NOT NULL' : 'NULL'}`)
   if (boardId === NO_BOARD) {
     where(`ifnull(clips.boardId, '') NOT IN (SELECT id FROM boards WHERE deletedAt IS NULL)`)
   } else if (boardId) {

@@ -11,8 +11,8 @@ interface PlayAllButtonProps extends Pick<ButtonProps, 'variant'> {
 /** Heads a list that has clips, and plays them one after another. */
 export function PlayAllButton({ list, variant }: PlayAllButtonProps): ReactNode {
   if (!list.clips?.length) return null
-  const { search, boardId, sort } = list.query
-  const params = pickBy({ search, boardId, sort }, Boolean)
+  const { search, boardId } = list.query
+  const params = pickBy({ search, boardId }, Boolean)
 
   return (
     <Button

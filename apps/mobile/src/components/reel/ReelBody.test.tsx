@@ -77,6 +77,20 @@ test('skips the clips that cannot play, with the reasons', async () => {
   expect(screen.getByText('This video is private or has been removed')).toBeVisible()
 })
 
+test('leaves out every clip with no link before it starts', async () => {
+  await openReel([EARLY, { title: 'Zebras' }, { title: 'Zeolites' }])
+  expect(await screen.findByText('1 of 1 · 2 skipped')).toBeVisible()
+})
+
+test('plays a clip that was linked meanwhile when it starts again', async () => {
+  const { library, user } = await openReel([UNLINKED])
+  await screen.findByText('Nothing here can play')
+  const [id] = await library.clips.ids({ hasLink: false })
+  await act(() => library.clips.setLink(id, { youtubeVideoId: 'Sample00001' }))
+  await user.press(button('Try again'))
+  expect(await findPlayingIn(1)).toBeVisible()
+})
+
 test('stops when nothing can play', async () => {
   await openReel([UNLINKED, REFUSED])
   expect(await screen.findByText('Nothing here can play')).toBeVisible()

@@ -37,7 +37,6 @@ export function ReelPlayer({ reel }: { reel: Reel }): ReactNode {
           showsVerticalScrollIndicator={false}
         >
           {clip && <NowPlaying clip={clip} />}
-          <SkippedClips clips={reel.skipped} />
           {upNext.length > 0 && (
             <Section title="Up next">
               {upNext.map((next) => (
@@ -45,6 +44,7 @@ export function ReelPlayer({ reel }: { reel: Reel }): ReactNode {
               ))}
             </Section>
           )}
+          <SkippedClips clips={reel.skipped} />
         </ScrollView>
       </View>
       <ReelControls reel={reel} player={player} />

@@ -1,0 +1,23 @@
+import { formatRange, videoTitle } from '@cuepin/core'
+import { readAllClips, type ClipQuery, type Library, type LibraryClip } from '@cuepin/library'
+import type { SkippedClip } from './reelState.ts'
+
+export interface ReelQueue {
+  /** The clips to play, video by video, and within a video by their starts. */
+  ids: string[]
+  /** Left out from the start. */
+  unlinked: SkippedClip[]
+}
+
+export async function readQueue(library: Library, query: ClipQuery): Promise<ReelQueue> {
+  const unlinked = await readAllClips(library, { ...query, sort: 'title', hasLink: false })
+  return {
+    ids: await library.clips.ids({ ...query, sort: 'title', hasLink: true }),
+    unlinked: unlinked.map((clip) => skippedFor('Its link is missing', clip))
+  }
+}
+
+export function skippedFor(reason: string, clip: LibraryClip): SkippedClip {
+  // Without the left-to-right mark, an Arabic title would swap the start and the end.
+  return { id: clip.id, name: `\u200e${formatRange(clip)} · ${videoTitle(clip.video)}`, reason }
+}
