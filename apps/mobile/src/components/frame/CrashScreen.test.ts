@@ -1,0 +1,33 @@
+import { addClip } from '@test/clips'
+import { openApp } from '@test/openApp'
+import { screen } from '@testing-library/react-native'
+
+function BrokenPlayer() {
+  throw new Error('The player is broken')
+}
+
+async function crashInTheEditor() {
+  const app = await openApp({
+    services: { Player: BrokenPlayer },
+    seed: (library) => addClip(library, { youtubeVideoId: 'Sample00001' })
+  })
+  await app.user.press(await screen.findByRole('button', { name: /Entropy/ }))
+  return app
+}
+
+// React logs each error that a boundary catches.
+beforeAll(() => jest.spyOn(console, 'error').mockImplementation(() => {}))
+
+test('a screen that crashes says that the clips are safe', async () => {
+  await crashInTheEditor()
+
+  expect(await screen.findByText('Your saved clips are safe on this phone.')).toBeVisible()
+})
+
+test('Try again leads to the Library, not back into the screen that crashed', async () => {
+  const { user } = await crashInTheEditor()
+
+  await user.press(await screen.findByRole('button', { name: 'Try again' }))
+
+  expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible()
+})
