@@ -74,8 +74,8 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
             <NoteField form={form} onEdit={() => setIsWriting(true)} />
             <BoardField boardId={form.boardId} onChange={form.setBoardId} />
             <SourceRows clip={trimmed} />
-            <SpokenWordsSection clip={clip} />
             <SummarySection clip={clip} hasUnsavedTimes={form.hasUnsavedTimes} />
+            <SpokenWordsSection clip={clip} />
             <SiblingClips clip={clip} />
             <DeleteClip form={form} />
           </ScrollingForm>
