@@ -1,5 +1,5 @@
 import { formatTime, type VideoFacts } from '@cuepin/core'
-import { boardColors, joinClasses } from '@cuepin/theme'
+import { boardColors, colors, joinClasses } from '@cuepin/theme'
 import { sumBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
@@ -44,12 +44,13 @@ export function Thumbnail({ video, lengthMs, className }: ThumbnailProps): React
   )
 }
 
+const TINTS = boardColors.filter(({ value }) => value !== colors.quiet)
 const DISC_PLACES = ['-right-6 -top-12', '-bottom-12 -right-4', '-left-9 -top-4']
 
 /** The title decides the initial, colour and disc, so that one video's clips are told at a glance. */
 function TitleTile({ title }: { title: string }): ReactNode {
   const seed = sumBy([...title], (character) => character.charCodeAt(0))
-  const color = boardColors[seed % boardColors.length]?.value
+  const color = TINTS[seed % TINTS.length]?.value
   const initial = /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase()
 
   return (
