@@ -19,6 +19,8 @@ interface BoardFormOptions {
 
 export interface BoardForm extends BoardFields {
   error: string | null
+  /** A name was typed. A colour alone is one tap, and not worth a question. */
+  hasChanges: boolean
   isSaving: boolean
   change: (fields: Partial<BoardFields>) => void
   save: () => void
@@ -45,6 +47,7 @@ export function useBoardForm({ board, palette, onSaved }: BoardFormOptions): Boa
     name,
     color,
     error: saving.error && describeError(saving.error),
+    hasChanges: name !== (board?.name ?? ''),
     isSaving: saving.isPending,
     change: (fields) => {
       saving.reset()

@@ -1,5 +1,6 @@
 export * from './noteFormats.ts'
 export * from './playerProblem.ts'
+export * from './questions.ts'
 export * from './typedRange.ts'
 export * from './useClipForm.ts'
 export * from './useKeptDraft.ts'

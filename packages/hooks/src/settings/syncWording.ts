@@ -3,6 +3,9 @@ import type { RefusedRow } from '@cuepin/library'
 import { format } from 'date-fns/format'
 import { isToday } from 'date-fns/isToday'
 
+/** A server that refuses one row may refuse thousands. The rest move up as these are settled. */
+export const REFUSED_SHOWN = 5
+
 const KINDS: Record<Table, string> = {
   settings: 'Settings',
   videos: 'Video',

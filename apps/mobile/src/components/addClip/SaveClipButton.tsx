@@ -1,3 +1,4 @@
+import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
 import { usePreventRemove } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Button, ConfirmDialog, goBack, haptics, showToast } from '@/components/ui'
@@ -26,10 +27,10 @@ export function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
       <Button label="Save" loading={form.isBusy} onPress={() => form.save(leaveSaved)} />
       <ConfirmDialog
         isOpen={isAsking}
+        {...DISCARD_CHANGES}
         title="Discard this clip?"
-        message="What you entered has not been saved."
         actions={[{ label: 'Discard', variant: 'danger', onPress: leave }]}
-        cancelLabel="Keep editing"
+
         onCancel={() => setIsAsking(false)}
       />
     </>

@@ -20,7 +20,7 @@ export function BoardFormFields({ board, onSaved }: BoardFormFieldsProps): React
       onSaved(boardId)
     }
   })
-  useAskBeforeClosing(form.name !== (board?.name ?? ''))
+  useAskBeforeClosing(form.hasChanges)
 
   return (
     <>

@@ -1,12 +1,9 @@
 import { countOf } from '@cuepin/core'
 import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/hooks'
-import { describeLastSync } from '@cuepin/hooks/settings'
+import { describeLastSync, REFUSED_SHOWN } from '@cuepin/hooks/settings'
 import type { ReactNode } from 'react'
 import { Banner, Icon, Row, Rows, Section } from '@/components/ui'
 import { RefusedChange } from './RefusedChange'
-
-/** A server that refuses one row may refuse thousands. The rest move up as these are settled. */
-const REFUSED_SHOWN = 5
 
 export function SyncSection(): ReactNode {
   const { sync } = useAccount().library

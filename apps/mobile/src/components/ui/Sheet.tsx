@@ -1,3 +1,4 @@
+import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
 import { colors, radii, spacing } from '@cuepin/theme'
 import BottomSheet, {
   BottomSheetBackdrop,
@@ -91,10 +92,9 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
       </View>
       <ConfirmDialog
         isOpen={isAsking}
-        title="Discard your changes?"
-        message="What you typed has not been saved."
+        {...DISCARD_CHANGES}
         actions={[{ label: 'Discard', variant: 'danger', onPress: onClose }]}
-        cancelLabel="Keep editing"
+
         onCancel={keepEditing}
       />
     </KeyboardAvoidingView>
