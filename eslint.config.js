@@ -84,6 +84,7 @@ export default defineConfig(
       'no-nested-ternary': 'error'
     }
   },
+  { files: ['**/*.mts'], extends: [typescript.configs.recommended] },
   oneWayImports,
   hermes
 )
