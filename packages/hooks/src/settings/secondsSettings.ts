@@ -19,7 +19,7 @@ export const CLIP_LENGTH: SecondsSetting = {
 export const PRE_ROLL: SecondsSetting = {
   field: 'preRollSec',
   title: 'Pre-roll',
-  detail: 'How far before the tap it starts',
+  detail: 'How much earlier a clip starts',
   limits: PRE_ROLL_SEC,
   presets: [0, 3, 10, 20]
 }
