@@ -77,6 +77,16 @@ test('an edit later than a deletion brings the clip back', async () => {
   expect(await phone.notes()).toEqual(['Still wanted'])
 })
 
+test('a deletion that loses does not cost the clip a note that was not sent yet', async () => {
+  const { phone, desktop, id } = await twoDevices()
+  await phone.writeNote(id, 'Second')
+  await phone.library.clips.remove([id])
+  later()
+  await desktop.edit(id, { endMs: 5000 })
+  await sync(desktop, phone, desktop)
+  expect(await desktop.notes()).toEqual(['Second'])
+})
+
 test('a deletion that loses leaves the clip its summary and words', async () => {
   const { phone, desktop, id, api } = await twoDevices()
   await api.push({ changes: [summary(id), words(id)] })

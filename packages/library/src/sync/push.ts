@@ -1,11 +1,10 @@
-import { ApiError, SYNC_LIMITS, type Change, type PushReply, type PushResult } from '@cuepin/core'
+import { ApiError, SYNC_LIMITS, type PushReply } from '@cuepin/core'
 import { attemptAsync } from 'es-toolkit'
-import { applyChanges } from '../applyChanges.ts'
-import type { Sqlite } from '../database/database.ts'
 import { postponeDueEntries } from './backoff.ts'
 import { clearEntries, nextBatch, refuseEntry, type OutboxEntry } from './outbox.ts'
 import type { Run } from './remote.ts'
 import { takeReply } from './takeReply.ts'
+import { takeResults } from './takeResults.ts'
 
 interface Push {
   batch: OutboxEntry[]
@@ -46,32 +45,6 @@ function send({ api, signal }: Run, batch: OutboxEntry[]): Push | null {
   if (batch.length === 0 || signal.aborted) return null
   const changes = batch.map(({ change }) => change)
   return { batch, outcome: attemptAsync(() => api.push({ changes }, signal)) }
-}
-
-async function takeResults(
-  sqlite: Sqlite,
-  batch: OutboxEntry[],
-  results: PushResult[]
-): Promise<void> {
-  const acceptedIds: number[] = []
-  const toApply = new Map<number, Change>()
-  for (const [index, { id, change }] of batch.entries()) {
-    const result = results[index] ?? { outcome: 'refused', reason: 'The server gave no answer' }
-    if (result.outcome === 'refused') {
-      await refuseEntry(sqlite, id, result.reason)
-      continue
-    }
-    acceptedIds.push(id)
-    if (result.outcome === 'merged') toApply.set(id, result.change)
-    // A deleted row was only hidden until now.
-    else if (change.op === 'delete') toApply.set(id, change)
-  }
-
-  const clearedIds = await clearEntries(sqlite, acceptedIds)
-  await applyChanges(
-    sqlite,
-    clearedIds.flatMap((id) => toApply.get(id) ?? [])
-  )
 }
 
 /** Fails the rows of a batch that was refused whole. Any other failure ends the push. */
