@@ -1,5 +1,4 @@
 import { connectBackend } from '@cuepin/backend-client'
-import type { Sqlite } from '@cuepin/library'
 import type { SessionServices } from '@cuepin/session'
 import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm?url'
 import { del, get, set } from 'idb-keyval'
@@ -8,8 +7,6 @@ import { network } from '@/services/network'
 
 const THIS_COMPUTER = ['localhost', '127.0.0.1', '[::1]']
 
-const databases = browserDatabases(wasmUrl)
-
 export const sessionServices: SessionServices = {
   defaultServerUrl: import.meta.env.WXT_SERVER_URL ?? '',
   allowsPlainHttp: (hostname) => THIS_COMPUTER.includes(hostname),
@@ -17,15 +14,8 @@ export const sessionServices: SessionServices = {
   network,
   // The extension's own IndexedDB. Unlike `storage.local`, no content script can read it.
   secrets: { get: async (key) => (await get<string>(key)) ?? null, set, remove: del },
-  databases: { ...databases, open: openAlone },
+  databases: browserDatabases(wasmUrl),
   crypto: { randomUUID: () => crypto.randomUUID(), sha256Base64 }
-}
-
-/** Only the background opens the library, so it keeps the lock and saves taking it for each query. */
-async function openAlone(name: string): Promise<Sqlite> {
-  const sqlite = await databases.open(name)
-  await sqlite.exec('PRAGMA locking_mode = EXCLUSIVE')
-  return sqlite
 }
 
 async function sha256Base64(text: string): Promise<string> {

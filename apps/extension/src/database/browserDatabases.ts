@@ -52,5 +52,8 @@ async function openSqlite(name: string, wasmUrl: string): Promise<Sqlite> {
   // This file system refuses a page size, even the same one, once the file has pages.
   const [file] = await query<{ page_count: number }>('PRAGMA page_count')
   if (file?.page_count === 0) await exec(`PRAGMA page_size = ${PAGE_BYTES}`)
+  // The one connection keeps its lock, which spares each read a trip to IndexedDB. With no
+  // unlocking to wait for, only FULL makes a commit wait for its writes.
+  await exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL')
   return { exec, query, close }
 }
