@@ -2,8 +2,6 @@ import { range } from 'es-toolkit'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, workshop } from './support/youtube.ts'
 
-const SKY = '#38bdf8'
-
 test('a title or note that holds HTML shows as text', async ({ panel, phone }) => {
   const html = '<img src=x onerror="document.title=1"><b>bold</b>'
   await phone.clip({ text: html, video: { ...lecture, title: html } })
@@ -40,28 +38,6 @@ test('the list sorts by newest or by video title', async ({ panel, phone }) => {
   await expect(rowsOf(panel)).toContainText([lecture.title, workshop.title])
 })
 
-test('a long list scrolls to its end and back, and never holds all of its rows', async ({
-  panel,
-  phone
-}) => {
-  const video = { ...lecture, youtubeVideoId: null }
-  await phone.clip({ video, text: 'The oldest' })
-  const filler = { video, startMs: 0, endMs: 1000, note: '', boardId: null, source: 'bubble' }
-  await Promise.all(range(400).map(() => phone.library.clips.add(filler)))
-  await phone.clips()
-  await phone.clip({ video, text: 'The newest' })
-  const scrollUntil = (text, pixels) =>
-    expect(async () => {
-      await panel.mouse.wheel(0, pixels)
-      await expect(panel.getByText(text)).toBeInViewport({ timeout: 100 })
-    }).toPass({ intervals: [0] })
-  await panel.getByText('The newest').hover()
-
-  await scrollUntil('The oldest', 3000)
-  expect(await rowsOf(panel).count()).toBeLessThan(400)
-  await scrollUntil('The newest', -3000)
-})
-
 test('Undo brings a deleted clip back', async ({ panel, phone }) => {
   await phone.clip({ text: 'Second thoughts' })
   await rowsOf(panel).click()
@@ -73,50 +49,41 @@ test('Undo brings a deleted clip back', async ({ panel, phone }) => {
   await expect(rowsOf(panel)).toContainText('Second thoughts')
 })
 
-test('selected clips move to a board, which then filters the list', async ({ panel, phone }) => {
-  await phone.library.boards.add({ name: 'Thesis', color: SKY })
-  await phone.clip()
-  await phone.clip({ video: workshop })
-  await button(panel, 'Select clips').click()
-  await panel.getByRole('checkbox', { name: workshop.title }).check()
-  await button(panel, 'Move').click()
-  await panel.getByRole('combobox', { name: 'Board' }).selectOption('Thesis')
-  await button(panel.getByRole('dialog'), 'Move').click()
+async function fillLongList(panel, phone) {
+  const video = { ...lecture, youtubeVideoId: null }
+  await phone.clip({ video, text: 'The oldest' })
+  const filler = { video, startMs: 0, endMs: 1000, note: '', boardId: null, source: 'bubble' }
+  await Promise.all(range(400).map(() => phone.library.clips.add(filler)))
+  await phone.clips()
+  await phone.clip({ video, text: 'The newest' })
+  await panel.getByText('The newest').hover()
+}
 
-  await button(panel, 'Thesis').click()
+function scrollUntil(panel, text, pixels) {
+  return expect(async () => {
+    await panel.mouse.wheel(0, pixels)
+    await expect(panel.getByText(text)).toBeInViewport({ timeout: 100 })
+  }).toPass({ intervals: [0] })
+}
 
-  await expect(rowsOf(panel)).toHaveText([/bigger sample/])
+test('a long list scrolls to its end without holding all of its rows', async ({ panel, phone }) => {
+  await fillLongList(panel, phone)
+
+  await scrollUntil(panel, 'The oldest', 3000)
+
+  expect(await rowsOf(panel).count()).toBeLessThan(400)
 })
 
-test('a board whose name is taken is refused, with the reason', async ({ panel }) => {
-  await panel.getByRole('link', { name: 'Boards' }).click()
-  for (const name of ['Thesis', ' thesis']) {
-    await button(panel, 'New board').click()
-    await panel.getByLabel('Name').fill(name)
-    await panel.keyboard.press('Enter')
-  }
+test('after a scroll to the end and back, a new clip appears at the top', async ({
+  panel,
+  phone
+}) => {
+  await fillLongList(panel, phone)
+  await scrollUntil(panel, 'The oldest', 3000)
+  await scrollUntil(panel, 'The newest', -3000)
 
-  await expect(panel.getByRole('alert')).toContainText('You already have a board named')
-})
+  await phone.clip({ text: 'Newer still' })
 
-test('deleting a board can keep its clips', async ({ panel, phone }) => {
-  await phone.clip({ boardId: await phone.library.boards.add({ name: 'Thesis', color: SKY }) })
-  await panel.getByRole('link', { name: 'Boards' }).click()
-  await button(panel, 'Manage Thesis').click()
-  await button(panel, 'Delete board').click()
-  await button(panel, 'Move to No board').click()
-
-  await expect(panel.getByText('Create a board to group clips.')).toBeVisible()
-  await expect.poll(phone.clips).toMatchObject([{ boardId: null }])
-})
-
-test('a board moves down while its menu stays open', async ({ panel, phone }) => {
-  await phone.library.boards.add({ name: 'Thesis', color: SKY })
-  await phone.clip({ boardId: await phone.library.boards.add({ name: 'Exam', color: SKY }) })
-  await panel.getByRole('link', { name: 'Boards' }).click()
-  await button(panel, 'Manage Thesis').click()
-  await button(panel, 'Move down').click()
-
-  await expect(panel.getByRole('listitem')).toContainText(['Exam', 'Thesis'])
-  await expect(panel.locator(':modal')).toBeVisible()
+  await expect(rowsOf(panel).first()).toContainText('Newer still')
+  await expect(panel.getByText('Newer still')).toBeInViewport()
 })

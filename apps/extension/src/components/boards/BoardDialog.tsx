@@ -2,14 +2,31 @@ import type { Board } from '@cuepin/core'
 import { useBoardForm } from '@cuepin/hooks/boards'
 import { boardColors } from '@cuepin/theme'
 import type { ReactNode } from 'react'
-import { Button, Dialog, Form, TextField } from '@/components/ui'
+import { Button, Form, FormDialog, TextField } from '@/components/ui'
 
-/** Edits the board, or makes a new one if there is none. */
-export function BoardDialog({ board, onClose }: { board?: Board; onClose: () => void }): ReactNode {
-  const form = useBoardForm({ board, palette: boardColors, onSaved: onClose })
+interface BoardDialogProps {
+  /** The board to edit. Without one, the dialog makes a new board. */
+  board?: Board
+  onSaved?: (boardId: string) => void
+  onClose: () => void
+}
+
+export function BoardDialog({ board, onSaved, onClose }: BoardDialogProps): ReactNode {
+  const form = useBoardForm({
+    board,
+    palette: boardColors,
+    onSaved: (boardId) => {
+      onSaved?.(boardId)
+      onClose()
+    }
+  })
 
   return (
-    <Dialog title={board ? 'Edit board' : 'New board'} onClose={onClose}>
+    <FormDialog
+      title={board ? 'Edit board' : 'New board'}
+      hasChanges={form.hasChanges}
+      onClose={onClose}
+    >
       <Form onSubmit={form.save}>
         <TextField
           label="Name"
@@ -36,6 +53,6 @@ export function BoardDialog({ board, onClose }: { board?: Board; onClose: () => 
           {board ? 'Save' : 'Create board'}
         </Button>
       </Form>
-    </Dialog>
+    </FormDialog>
   )
 }

@@ -2,9 +2,9 @@ import { useClipForm, type OpenedClip } from '@cuepin/hooks/editor'
 import { useClipActions } from '@cuepin/hooks/selection'
 import { Trash2 } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { useHotkeys } from 'react-hotkeys-hook'
+import { useHotkeys, type Options } from 'react-hotkeys-hook'
 import { useNavigate } from 'react-router'
-import { BoardSelect } from '@/components/boards/BoardSelect'
+import { BoardField } from '@/components/boards/BoardField'
 import { NoteSection } from '@/components/note/NoteSection'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
 import { SummarySection } from '@/components/summary/SummarySection'
@@ -14,7 +14,13 @@ import { LeaveQuestion, WITHOUT_ASKING } from './LeaveQuestion'
 import { TimeFields } from './TimeFields'
 import { VideoSection } from './VideoSection'
 
-const WHILE_TYPING = { enableOnFormTags: true, enableOnContentEditable: true, preventDefault: true }
+const FROM_THE_NOTE: Options = {
+  enableOnFormTags: ['textbox'],
+  enableOnContentEditable: true,
+  preventDefault: true,
+  ignoreEventWhen: (event: KeyboardEvent) => event.isComposing
+}
+const FROM_ANY_FIELD = { ...FROM_THE_NOTE, enableOnFormTags: true }
 
 export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const navigate = useNavigate()
@@ -22,16 +28,16 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const form = useClipForm(opened)
   const { clip } = form
   const { range } = form.rangeFields
-  const hasUnsavedTimes = range?.startMs !== clip.startMs || range.endMs !== clip.endMs
 
   const save = (): void => form.save(() => showToast('Saved'))
   const close = (): void => void navigate('/')
-  useHotkeys('mod+s', save, WHILE_TYPING)
-  useHotkeys('escape', close)
+  useHotkeys('mod+s', save, FROM_ANY_FIELD)
+  useHotkeys('escape', close, FROM_THE_NOTE)
 
   async function remove(): Promise<void> {
     await navigate('/', { state: WITHOUT_ASKING })
     await actions.remove([clip.id])
+    form.discard()
   }
 
   return (
@@ -49,9 +55,9 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
       <TimeFields fields={form.rangeFields} youtubeVideoId={clip.video.youtubeVideoId} />
       <NoteSection form={form} />
       <Section title="Board">
-        <BoardSelect boardId={form.boardId} onChange={form.setBoardId} />
+        <BoardField boardId={form.boardId} onChange={form.setBoardId} />
       </Section>
-      <SummarySection clip={clip} hasUnsavedTimes={hasUnsavedTimes} />
+      <SummarySection clip={clip} hasUnsavedTimes={form.hasUnsavedTimes} />
       <SpokenWordsSection clip={clip} />
       <VideoSection clip={clip} />
       <Button

@@ -1,12 +1,10 @@
 import { citeClip, videoTitle, type FullClip } from '@cuepin/core'
-import { LINK_MISSING } from '@cuepin/hooks/editor'
 import { Play, Quote } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ClipExports } from '@/components/exports/ClipExports'
 import { playClip } from '@/components/library/playClip'
-import { Button, Card, copyText, Hint, Thumbnail } from '@/components/ui'
-import { FindLink } from './FindLink'
-import { LinkForm } from './LinkForm'
+import { Button, copyText, Hint, Thumbnail } from '@/components/ui'
+import { MissingLink } from './linkForms'
 
 /** Which video the clip is from, and what can be done with it. */
 export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
@@ -44,12 +42,7 @@ export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
         </Button>
       </div>
       <ClipExports clip={clip} />
-      {!video.youtubeVideoId && (
-        <Card className="gap-2 border-warning/30 bg-warning/10 p-3">
-          <LinkForm clipId={clip.id} label={LINK_MISSING} />
-          {video.title && <FindLink video={video} />}
-        </Card>
-      )}
+      {!video.youtubeVideoId && <MissingLink clip={clip} />}
     </div>
   )
 }

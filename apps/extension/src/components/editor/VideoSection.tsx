@@ -1,20 +1,9 @@
-import { clipLink, formatUploadDate, type FullClip, type Video } from '@cuepin/core'
-import { useVideoDetails, VIDEO_DETAILS } from '@cuepin/hooks/editor'
+import { clipLink, formatUploadDate, type FullClip } from '@cuepin/core'
 import { Calendar, Link2, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import {
-  Button,
-  Card,
-  Dialog,
-  Form,
-  Hint,
-  IconButton,
-  Problem,
-  Row,
-  Section,
-  TextField
-} from '@/components/ui'
-import { LinkForm } from './LinkForm'
+import { Card, IconButton, Row, Section } from '@/components/ui'
+import { DetailsDialog } from './DetailsDialog'
+import { ChangeLinkDialog } from './linkForms'
 
 export function VideoSection({ clip }: { clip: FullClip }): ReactNode {
   const [editing, setEditing] = useState<'link' | 'details' | null>(null)
@@ -50,38 +39,8 @@ export function VideoSection({ clip }: { clip: FullClip }): ReactNode {
           />
         </Row>
       </Card>
-      {editing === 'link' && (
-        <Dialog title="Change link" onClose={close}>
-          <LinkForm clipId={clip.id} label="New link" onSaved={close} />
-          <Hint>This clip moves to the other video. Its times and note stay.</Hint>
-        </Dialog>
-      )}
+      {editing === 'link' && <ChangeLinkDialog clipId={clip.id} onClose={close} />}
       {editing === 'details' && <DetailsDialog video={clip.video} onClose={close} />}
     </Section>
-  )
-}
-
-function DetailsDialog({ video, onClose }: { video: Video; onClose: () => void }): ReactNode {
-  const details = useVideoDetails(video)
-  return (
-    <Dialog title="Video details" onClose={onClose}>
-      <Form onSubmit={() => details.save(onClose)}>
-        {VIDEO_DETAILS.map(({ name, label, placeholder }) => (
-          <TextField
-            key={name}
-            label={label}
-            placeholder={placeholder}
-            value={details.texts[name]}
-            problem={details.problems[name]}
-            onType={(text) => details.type(name, text)}
-          />
-        ))}
-        <Hint>These serve every clip of this video.</Hint>
-        <Problem>{details.saveProblem}</Problem>
-        <Button type="submit" variant="primary">
-          Save
-        </Button>
-      </Form>
-    </Dialog>
   )
 }

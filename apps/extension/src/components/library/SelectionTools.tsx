@@ -1,7 +1,8 @@
 import { useClipActions, type Selection } from '@cuepin/hooks/selection'
 import { CheckCheck, FolderInput, Trash2, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { BoardSelect } from '@/components/boards/BoardSelect'
+import { useHotkeys } from 'react-hotkeys-hook'
+import { BoardField } from '@/components/boards/BoardField'
 import { SelectionExports } from '@/components/exports/SelectionExports'
 import { Button, Dialog, Form, IconButton, showError, showToast, showUndo } from '@/components/ui'
 
@@ -11,6 +12,7 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
   const [isMoving, setMoving] = useState(false)
   const [boardId, setBoardId] = useState<string | null>(null)
   const isEmpty = ids.length === 0
+  useHotkeys('escape', clear, { enableOnFormTags: true })
 
   return (
     <div className="-mx-2 flex items-center">
@@ -39,7 +41,7 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
       {isMoving && (
         <Dialog title="Move to a board" onClose={() => setMoving(false)}>
           <Form onSubmit={() => void actions.move(ids, boardId).then(clear, showError)}>
-            <BoardSelect boardId={boardId} onChange={setBoardId} />
+            <BoardField boardId={boardId} onChange={setBoardId} />
             <Button type="submit" variant="primary">
               Move
             </Button>

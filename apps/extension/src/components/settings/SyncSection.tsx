@@ -1,12 +1,10 @@
 import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/hooks'
-import { describeLastSync } from '@cuepin/hooks/settings'
+import { describeLastSync, REFUSED_SHOWN } from '@cuepin/hooks/settings'
 import { useMutation } from '@tanstack/react-query'
 import { Cloud, CloudOff } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, Row, Section, showError } from '@/components/ui'
 import { RefusedChange } from './RefusedChange'
-
-const REFUSED_SHOWN = 5
 
 export function SyncSection(): ReactNode {
   const { sync } = useAccount().library

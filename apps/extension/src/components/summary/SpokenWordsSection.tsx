@@ -1,12 +1,13 @@
-import { describeError, type FullClip } from '@cuepin/core'
-import { useSpokenWords, WHAT_IS_SENT, type SpokenWordsView } from '@cuepin/hooks/summaries'
-import { useMutation } from '@tanstack/react-query'
+import type { FullClip } from '@cuepin/core'
+import { useSpokenWords, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
 import { Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { Button, Card, copyText, Dialog, Form, Hint, Problem, Section } from '@/components/ui'
+import { Button, Card, copyText, Hint, Section } from '@/components/ui'
+import { WordsDialog } from './WordsDialog'
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
   const words = useSpokenWords(clip)
+  const [isEditing, setEditing] = useState(false)
 
   return (
     <Section title="Spoken words">
@@ -24,50 +25,12 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
               Copy quote
             </Button>
           )}
-          <EditWords words={words} />
+          <Button icon={Pencil} onClick={() => setEditing(true)}>
+            {words.text ? 'Edit words' : 'Paste words'}
+          </Button>
         </div>
       </Card>
+      {isEditing && <WordsDialog words={words} onClose={() => setEditing(false)} />}
     </Section>
-  )
-}
-
-function EditWords({ words }: { words: SpokenWordsView }): ReactNode {
-  const [isOpen, setOpen] = useState(false)
-  // Held outside the dialog, so that a stray Escape loses nothing.
-  const [typed, setTyped] = useState<string | null>(null)
-  const text = typed ?? words.text
-  const saving = useMutation({
-    mutationFn: () => words.paste(text),
-    onSuccess: () => {
-      setOpen(false)
-      setTyped(null)
-    }
-  })
-
-  return (
-    <>
-      <Button icon={Pencil} onClick={() => setOpen(true)}>
-        {words.text ? 'Edit words' : 'Paste words'}
-      </Button>
-      {isOpen && (
-        <Dialog title="Spoken words" onClose={() => setOpen(false)}>
-          <Form onSubmit={() => saving.mutate()}>
-            <textarea
-              dir="auto"
-              rows={10}
-              aria-label="Spoken words"
-              className="field py-2"
-              value={text}
-              onChange={(event) => setTyped(event.target.value)}
-            />
-            <Hint>Leave it blank to go back to the video’s captions.</Hint>
-            <Problem>{saving.error && describeError(saving.error)}</Problem>
-            <Button type="submit" variant="primary" disabled={text === words.text}>
-              Save
-            </Button>
-          </Form>
-        </Dialog>
-      )}
-    </>
   )
 }

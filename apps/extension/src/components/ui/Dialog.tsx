@@ -1,5 +1,13 @@
+import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
 import { X } from 'lucide-react'
-import { useLayoutEffect, useRef, type ReactNode } from 'react'
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type ReactNode,
+  type SyntheticEvent
+} from 'react'
 import { createPortal } from 'react-dom'
 import { Button, IconButton } from './Button'
 
@@ -18,15 +26,27 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
     return () => dialog?.close()
   }, [])
 
+  // Left to itself, the browser closes the dialog even when `onClose` wants it to stay.
+  function askToClose(event: SyntheticEvent): void {
+    event.preventDefault()
+    event.stopPropagation()
+    onClose()
+  }
+
+  function onKeyDown(event: KeyboardEvent): void {
+    // The screen behind has shortcuts of its own.
+    event.stopPropagation()
+    if (event.key === 'Escape' && !event.nativeEvent.isComposing) askToClose(event)
+  }
+
   // Left inside a list's row, it would stop being modal when that row moved.
   return createPortal(
     <dialog
       ref={ref}
       aria-label={title}
       className="w-[26rem] flex-col gap-3 rounded-xl border bg-page p-gutter text-ink backdrop:bg-black/70 open:flex"
-      onCancel={onClose}
-      // The screen behind has shortcuts of its own, Escape among them.
-      onKeyDown={(event) => event.stopPropagation()}
+      onCancel={askToClose}
+      onKeyDown={onKeyDown}
     >
       <h2 className="users-text pr-9 text-sheet font-semibold">{title}</h2>
       {children}
@@ -58,5 +78,27 @@ export function Question({
         <div className="flex flex-col gap-2">{children}</div>
       </div>
     </Dialog>
+  )
+}
+
+/** A dialog that asks before it drops what was typed in it. */
+export function FormDialog({
+  hasChanges,
+  onClose,
+  ...dialog
+}: DialogProps & { hasChanges: boolean }): ReactNode {
+  const [isAsking, setAsking] = useState(false)
+  return (
+    <>
+      {/* The question comes first so that it closes first, and the focus finds its way back. */}
+      {isAsking && (
+        <Question {...DISCARD_CHANGES} onClose={() => setAsking(false)}>
+          <Button variant="danger" onClick={onClose}>
+            Discard
+          </Button>
+        </Question>
+      )}
+      <Dialog {...dialog} onClose={hasChanges ? () => setAsking(true) : onClose} />
+    </>
   )
 }

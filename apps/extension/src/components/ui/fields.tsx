@@ -13,6 +13,8 @@ export function Form({ onSubmit, className, ...props }: FormProps): ReactNode {
       className={joinClasses('flex flex-col gap-3', className)}
       onSubmit={(event) => {
         event.preventDefault()
+        // React would pass it from a dialog to the form that opened it.
+        event.stopPropagation()
         onSubmit()
       }}
       {...props}

@@ -1,0 +1,35 @@
+import type { Video } from '@cuepin/core'
+import { useVideoDetails, VIDEO_DETAILS } from '@cuepin/hooks/editor'
+import type { ReactNode } from 'react'
+import { Button, Form, FormDialog, Hint, Problem, TextField } from '@/components/ui'
+
+export function DetailsDialog({
+  video,
+  onClose
+}: {
+  video: Video
+  onClose: () => void
+}): ReactNode {
+  const details = useVideoDetails(video)
+  return (
+    <FormDialog title="Video details" hasChanges={details.hasChanges} onClose={onClose}>
+      <Form onSubmit={() => details.save(onClose)}>
+        {VIDEO_DETAILS.map(({ name, label, placeholder }) => (
+          <TextField
+            key={name}
+            label={label}
+            placeholder={placeholder}
+            value={details.texts[name]}
+            problem={details.problems[name]}
+            onType={(text) => details.type(name, text)}
+          />
+        ))}
+        <Hint>These serve every clip of this video.</Hint>
+        <Problem>{details.saveProblem}</Problem>
+        <Button type="submit" variant="primary">
+          Save
+        </Button>
+      </Form>
+    </FormDialog>
+  )
+}
