@@ -41,6 +41,23 @@ test('an edit made offline syncs when the network returns', async ({ context, pa
   expect(await phone.clips()).toMatchObject([{ note: noteFromText('On the train') }])
 })
 
+test('with the panel closed, a capture made offline syncs when the network returns', async ({
+  context,
+  panel,
+  phone
+}) => {
+  const youtube = await watch(context, lecture)
+  await context.setOffline(true)
+  await youtube.pressPin()
+  await youtube.note.press('Enter')
+  await expect(panel.getByRole('link', { name: 'Offline, 2 changes waiting' })).toBeVisible()
+  await panel.close()
+
+  await context.setOffline(false)
+
+  await expect.poll(phone.clips).toHaveLength(1)
+})
+
 test('a draft is saved although the service worker stopped while it was open', async ({
   context,
   panel,
@@ -66,18 +83,4 @@ test('an open panel goes on receiving clips after the service worker stopped', a
   await phone.clip({ text: 'Sent afterwards' })
 
   await expect(rowsOf(panel)).toContainText('Sent afterwards')
-})
-
-test('a draft whose tab was closed comes back on the next watch page', async ({
-  context,
-  panel: _
-}) => {
-  const first = await watch(context, lecture)
-  await first.pressPin()
-  await first.note.fill('Do not lose this')
-  await first.page.close()
-
-  const second = await watch(context, lecture)
-
-  await expect(second.note).toHaveValue('Do not lose this')
 })

@@ -8,7 +8,8 @@
       background: #0f0f0f;
       color: white;
     }
-    #movie_player {
+    #movie_player,
+    #shorts-player {
       position: relative;
       width: 896px;
       aspect-ratio: 16 / 9;
@@ -36,6 +37,7 @@
     }
   </style>
 
+  <div id="inline-preview-player" hidden><video></video></div>
   <div id="movie_player" tabindex="-1">
     <video muted autoplay></video>
     <div class="ytp-error-content-wrap-reason"></div>
@@ -46,7 +48,7 @@
 
   <script>
     const player = document.querySelector('#movie_player')
-    const video = document.querySelector('video')
+    const video = player.querySelector('video')
 
     async function load(id, seconds = 0) {
       const reply = await fetch(`/description/${id}`)
@@ -57,12 +59,21 @@
       const description = await reply.json()
       video.src = `/video/${id}#t=${seconds}`
       document.title = `(3) ${description.name} - YouTube`
-      document.querySelector('#microformat script').textContent = JSON.stringify(description)
+      navigator.mediaSession.metadata = new MediaMetadata({
+        title: description.name,
+        artist: description.author,
+        artwork: [{ src: `https://i.ytimg.com/vi/${id}/hqdefault.jpg` }]
+      })
+      if (location.pathname.startsWith('/shorts/')) player.id = 'shorts-player'
+      else describe(description)
     }
 
-    function autoplayNext(id) {
-      history.pushState(null, '', `/watch?v=${id}`)
-      return load(id)
+    const policy = trustedTypes.createPolicy('page', { createScript: (text) => text })
+
+    function describe(fields) {
+      const script = document.querySelector('#microformat script')
+      const description = { ...JSON.parse(script.text || '{}'), ...fields }
+      script.text = policy.createScript(JSON.stringify(description))
     }
 
     const keys = {

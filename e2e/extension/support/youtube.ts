@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { watchLink } from '@cuepin/core'
 import { sampleVideos } from '@cuepin/dev/sample/videos'
+import { expect } from '@playwright/test'
 import { omit } from 'es-toolkit'
 
 // Made with: ffmpeg -f lavfi -i color=c=0x1f3a52:s=64x36:r=1:d=600 -c:v libvpx -g 60 -b:v 1k
@@ -13,7 +14,10 @@ export const workshop = { ...omit(sampleVideos.sampling, ['script']), durationMs
 /** Answers for youtube.com with a small watch page. Any video but the two above is unavailable. */
 export async function standInForYouTube(context) {
   await context.route('https://www.youtube.com/watch?*', (route) =>
-    route.fulfill({ path: join(import.meta.dirname, 'watch.html') })
+    route.fulfill({
+      path: join(import.meta.dirname, 'watch.html'),
+      headers: { 'Content-Security-Policy': "require-trusted-types-for 'script'; frame-src 'self'" }
+    })
   )
   await context.route('https://www.youtube.com/description/*', sendDescription)
   await context.route('https://www.youtube.com/video/*', sendFilm)
@@ -30,6 +34,7 @@ function sendDescription(route) {
       embedUrl: `https://www.youtube.com/embed/${video.youtubeVideoId}`,
       name: video.title,
       author: video.channel,
+      duration: 'PT601S',
       uploadDate: `${video.uploadedOn}T20:00:00-08:00`
     }
   })
@@ -53,10 +58,17 @@ function sendFilm(route) {
 export async function watch(context, { youtubeVideoId }) {
   const page = await context.newPage()
   await page.goto(watchLink(youtubeVideoId))
-  const video = page.locator('video')
+  const video = page.locator('video[autoplay]')
   const card = page.frameLocator('iframe[title="New clip"]')
   const devTools = await context.newCDPSession(page)
-  const untilLoaded = () => page.waitForFunction('document.querySelector("video").readyState > 2')
+  const untilLoaded = () =>
+    expect.poll(() => video.evaluate((element) => element.readyState)).toBeGreaterThan(2)
+  const changeAddress = (path) => page.evaluate((to) => history.pushState(null, '', to), path)
+  const playNext = async (path, next) => {
+    await changeAddress(`${path}${next.youtubeVideoId}`)
+    await page.evaluate((id) => window.load(id), next.youtubeVideoId)
+    await untilLoaded()
+  }
   await untilLoaded()
 
   return {
@@ -72,10 +84,10 @@ export async function watch(context, { youtubeVideoId }) {
         element.pause()
         element.currentTime = time
       }, seconds),
-    autoplayNext: async (next) => {
-      await page.evaluate((id) => window.autoplayNext(id), next.youtubeVideoId)
-      await untilLoaded()
-    },
+    changeAddress,
+    autoplayNext: (next) => playNext('/watch?v=', next),
+    openAsShort: (next) => playNext('/shorts/', next),
+    describe: (fields) => page.evaluate((changed) => window.describe(changed), fields),
     pressPin: () => page.getByRole('button', { name: 'Clip this moment' }).click(),
     // `page.keyboard` stops at the page. A key with its native code goes on to the browser.
     pressShortcut: () =>

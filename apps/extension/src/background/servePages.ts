@@ -32,6 +32,13 @@ export function servePages(home: Home): void {
     await messages.sendMessage('showNotice', `Saved ${formatRange(saved)}`, tabOf(sender))
   })
 
+  for (const type of ['isHoldingKeys', 'takeKeys'] as const) {
+    messages.onMessage(type, ({ sender }) => {
+      checkIsOwnPage(sender)
+      return messages.sendMessage(type, undefined, tabOf(sender))
+    })
+  }
+
   messages.onMessage('endDraftHere', async ({ sender }) => {
     checkIsOwnPage(sender)
     const playback = await messages.sendMessage('getPlayback', undefined, tabOf(sender))

@@ -38,6 +38,8 @@ export function serveWatchPages(home: Home): void {
     }
   })
 
+  messages.onMessage('backOnline', async () => (await home.account())?.library.sync.run())
+
   browser.commands.onCommand.addListener((_, tab) => {
     if (tab?.id) tell(tab.id, 'capture')
   })

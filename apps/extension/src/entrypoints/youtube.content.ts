@@ -5,6 +5,8 @@ import '@/watchPage/watchPage.css'
 
 export default defineContentScript({
   matches: [YOUTUBE_PAGES],
-  runAt: 'document_end',
+  // To hold keys back from the player, its listener has to come before any of the page's.
+  runAt: 'document_start',
+  noScriptStartedPostMessage: true,
   main: startWatchPage
 })

@@ -16,6 +16,12 @@ export interface Overlay {
   hasDraft: boolean
 }
 
+/** What was typed on the page before the capture card was ready. */
+export interface EarlyTyping {
+  text: string
+  isEntered: boolean
+}
+
 /** To the background, which answers these only for Cuepin's own pages. */
 interface FromOwnPages {
   call: (call: RemoteCall) => unknown
@@ -29,6 +35,7 @@ interface FromWatchPage {
   videoOpened: (video: Playback['video']) => void
   /** Answers false if nobody is signed in. */
   startDraft: (playback: Playback) => boolean
+  backOnline: () => void
   getOverlay: (youtubeVideoId: string | null) => Overlay
 }
 
@@ -42,4 +49,13 @@ interface ToWatchPage {
   play: (passage: Passage) => PlayOutcome
 }
 
-export const messages = defineExtensionMessaging<FromOwnPages & FromWatchPage & ToWatchPage>()
+/** To the watch page that holds the card, by way of the background. */
+interface FromCard {
+  /** False for a draft that merely comes back, as in another tab. */
+  isHoldingKeys: () => boolean
+  takeKeys: () => EarlyTyping | null
+}
+
+export const messages = defineExtensionMessaging<
+  FromOwnPages & FromWatchPage & ToWatchPage & FromCard
+>()

@@ -75,6 +75,10 @@ function remoteLibrary(status: StoreApi<SyncStatus>, changeCount: StoreApi<numbe
 function listenForNews(listener: (news: News) => void): void {
   const port = browser.runtime.connect()
   port.onMessage.addListener(listener)
-  // The browser has ended the background. Connecting starts it again.
-  port.onDisconnect.addListener(() => setTimeout(() => listenForNews(listener), RECONNECT_MS))
+  // The browser has ended the background. Connecting starts it again, which a hidden page puts off.
+  port.onDisconnect.addListener(() => {
+    const reconnect = (): void => listenForNews(listener)
+    if (document.hidden) document.addEventListener('visibilitychange', reconnect, { once: true })
+    else setTimeout(reconnect, RECONNECT_MS)
+  })
 }

@@ -26,20 +26,7 @@ export function createFloating(): Floating {
     popover: 'manual'
   })
   const hideNoticeLater = debounce(() => notice.remove(), NOTICE_MS)
-  let isLoaded = false
-  let wantsFocus = false
 
-  // A frame cannot hold the focus until it has loaded. Keys typed meanwhile are not for the player.
-  function holdBackKey(event: KeyboardEvent): void {
-    if (wantsFocus && !isLoaded) event.stopImmediatePropagation()
-  }
-
-  addEventListener('keydown', holdBackKey, { capture: true })
-  addEventListener('keyup', holdBackKey, { capture: true })
-  card.addEventListener('load', () => {
-    isLoaded = true
-    if (wantsFocus) card.contentWindow?.focus()
-  })
   document.addEventListener('fullscreenchange', () => {
     if (card.isConnected) raise(card)
   })
@@ -49,14 +36,11 @@ export function createFloating(): Floating {
       if (!card.isConnected) raise(card)
     },
     focusCard: () => {
-      wantsFocus = true
-      if (isLoaded) card.contentWindow?.focus()
+      if (document.activeElement !== card) card.contentWindow?.focus()
     },
     hideCard: () => {
       if (document.activeElement === card) findPlayer()?.focus({ preventScroll: true })
       card.remove()
-      isLoaded = false
-      wantsFocus = false
     },
     showNotice: (text) => {
       notice.textContent = text
@@ -68,7 +52,7 @@ export function createFloating(): Floating {
 
 /** Shows a popover above everything. In full screen, only what is inside that element can be used. */
 function raise(popover: HTMLElement): void {
-  const parent = document.fullscreenElement ?? document.body
+  const parent = document.fullscreenElement ?? document.documentElement
   // Unlike `append`, `moveBefore` does not reload a frame.
   if (popover.isConnected) parent.moveBefore(popover, null)
   else parent.append(popover)

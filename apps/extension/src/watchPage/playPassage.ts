@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit'
 import type { Passage, PlayOutcome } from '@/messages/messages'
-import { findVideo, isAdShowing, readRefusal, videoIdIn } from './youtubePage'
+import { findVideo, readPlayback, readRefusal, readVideoId } from './youtubePage'
 
 // `timeupdate` comes only four times a second, which would overshoot the end.
 const CHECK_EVERY_MS = 25
@@ -14,15 +14,16 @@ export async function playPassage(
 ): Promise<PlayOutcome> {
   let hasStarted = false
 
-  while (!signal.aborted && videoIdIn(location.href) === youtubeVideoId) {
+  while (!signal.aborted && readVideoId() === youtubeVideoId) {
     const reason = readRefusal()
     if (reason) return { type: 'unplayable', reason }
 
     const video = findVideo()
-    if (video?.readyState && !isAdShowing()) {
-      const pastEndMs = video.currentTime * 1000 - endMs
+    const playback = readPlayback()
+    if (video && playback) {
+      const pastEndMs = playback.positionMs - endMs
       if (!hasStarted) {
-        if (startMs >= video.duration * 1000) {
+        if (startMs >= (playback.video.durationMs ?? Infinity)) {
           return { type: 'unplayable', reason: 'The video ends before the clip starts' }
         }
         hasStarted = true

@@ -1,11 +1,13 @@
-import type { TimeRange } from '@cuepin/core'
+import type { TimeRange, VideoFacts } from '@cuepin/core'
+import { isEqual } from 'es-toolkit'
 import type { ContentScriptContext } from 'wxt/utils/content-script-context'
 import { messages } from '@/messages/messages'
 import { createCaptureButton } from './captureButton'
+import { createEarlyKeys } from './earlyKeys'
 import { createFloating } from './floating'
 import { createMarks } from './marks'
 import { playPassage } from './playPassage'
-import { isAdShowing, isDescribed, readPlayback, videoIdIn } from './youtubePage'
+import { isAdShowing, readPlayback, readVideoId } from './youtubePage'
 
 const LOOK_EVERY_MS = 500
 
@@ -17,27 +19,33 @@ const REFUSALS = {
 }
 
 export function startWatchPage(context: ContentScriptContext): void {
+  const earlyKeys = createEarlyKeys()
   const floating = createFloating()
   const placeButton = createCaptureButton(() => void capture())
   const drawMarks = createMarks()
   let videoId: string | null = null
-  let isIntroduced = false
+  let introduced: VideoFacts | null = null
   let marks: TimeRange[] = []
   let playing = new AbortController()
 
   async function capture(): Promise<void> {
     const playback = readPlayback()
-    if (!playback) return floating.showNotice(isAdShowing() ? REFUSALS.ad : REFUSALS.noVideo)
+    if (!playback) return refuse(isAdShowing() ? REFUSALS.ad : REFUSALS.noVideo)
+    earlyKeys.hold()
     try {
       const isSignedIn = await messages.sendMessage('startDraft', playback)
-      if (!isSignedIn) return floating.showNotice(REFUSALS.signedOut)
+      if (!isSignedIn) return refuse(REFUSALS.signedOut)
       floating.showCard()
-      floating.focusCard()
       // The phone may have clipped this video since it was opened here.
-      isIntroduced = false
+      introduced = null
     } catch {
-      floating.showNotice(REFUSALS.failed)
+      refuse(REFUSALS.failed)
     }
+  }
+
+  function refuse(reason: string): void {
+    earlyKeys.release()
+    floating.showNotice(reason)
   }
 
   async function refreshOverlay(): Promise<void> {
@@ -52,9 +60,10 @@ export function startWatchPage(context: ContentScriptContext): void {
   // YouTube changes videos and rebuilds its player without loading a page, and its events for that
   // are private. Looking twice a second follows it whatever they are called.
   function look(): void {
-    if (videoId !== videoIdIn(location.href)) {
-      videoId = videoIdIn(location.href)
-      isIntroduced = false
+    const shownId = readVideoId()
+    if (videoId !== shownId) {
+      videoId = shownId
+      introduced = null
       marks = []
       void refreshOverlay()
     }
@@ -62,8 +71,9 @@ export function startWatchPage(context: ContentScriptContext): void {
     const video = readPlayback()?.video
     placeButton()
     drawMarks(marks, video?.durationMs ?? null)
-    if (video && videoId && !isIntroduced && isDescribed(videoId)) {
-      isIntroduced = true
+    // With no channel, the page has not described this video yet.
+    if (video?.channel && !isEqual(video, introduced)) {
+      introduced = video
       void messages.sendMessage('videoOpened', video)
     }
   }
@@ -71,7 +81,12 @@ export function startWatchPage(context: ContentScriptContext): void {
   messages.onMessage('capture', capture)
   messages.onMessage('refreshOverlay', refreshOverlay)
   messages.onMessage('showNotice', ({ data }) => floating.showNotice(data))
-  messages.onMessage('getVideoId', () => videoIdIn(location.href))
+  messages.onMessage('getVideoId', readVideoId)
+  messages.onMessage('isHoldingKeys', earlyKeys.isHolding)
+  messages.onMessage('takeKeys', () => {
+    floating.focusCard()
+    return earlyKeys.release()
+  })
   messages.onMessage('getPlayback', readPlayback)
   messages.onMessage('play', ({ data }) => {
     playing.abort()
@@ -81,6 +96,8 @@ export function startWatchPage(context: ContentScriptContext): void {
 
   context.setInterval(look, LOOK_EVERY_MS)
   context.addEventListener(document, 'visibilitychange', () => void refreshOverlay())
+  // Chromium tells pages that the network is back, but not a service worker.
+  context.addEventListener(window, 'online', () => void messages.sendMessage('backOnline'))
   // After an update, a new copy of this script takes over.
   context.onInvalidated(() => {
     for (const part of document.querySelectorAll('[class*="cuepin-"]')) part.remove()

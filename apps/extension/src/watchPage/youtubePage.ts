@@ -1,5 +1,5 @@
 // All that Cuepin knows of YouTube's page. A capture needs only the address and a video element.
-import { knownDuration, parseVideoLink } from '@cuepin/core'
+import { durationsAgree, knownDuration, parseVideoLink, type VideoFacts } from '@cuepin/core'
 import type { Playback } from '@cuepin/hooks/capture'
 import { attempt } from 'es-toolkit'
 import * as z from 'zod/mini'
@@ -7,14 +7,14 @@ import * as z from 'zod/mini'
 export const PLAYER_BUTTON_CLASS = 'ytp-button'
 
 /** The schema.org VideoObject that the page keeps for search engines. */
-const descriptionSchema = z.object({
+const videoObjectSchema = z.object({
   embedUrl: z.string(),
   name: z.string(),
   author: z.catch(z.string(), ''),
+  /** Such as "PT212S", or "PT0S" during a live stream. */
+  duration: z.catch(z.string(), ''),
   uploadDate: z.catch(z.string(), '')
 })
-
-type Description = z.infer<typeof descriptionSchema>
 
 export function videoIdIn(address: string): string | null {
   // The search page can have a video's link in its query.
@@ -23,17 +23,18 @@ export function videoIdIn(address: string): string | null {
   return link?.videoId ?? null
 }
 
+/** Not the players of hover previews and channel trailers, which the page may hold too. */
 export function findPlayer(): HTMLElement | null {
-  const isShort = location.pathname.startsWith('/shorts/')
-  return document.getElementById(isShort ? 'shorts-player' : 'movie_player')
+  return document.getElementById(isShort() ? 'shorts-player' : 'movie_player')
 }
 
 export function findVideo(): HTMLVideoElement | null {
-  return findPlayer()?.querySelector('video') ?? document.querySelector('video')
+  return (findPlayer() ?? document).querySelector('video')
 }
 
 export function findControls(): Element | null {
-  return findPlayer()?.querySelector('.ytp-right-controls') ?? null
+  const controls = findPlayer()?.querySelector('.ytp-right-controls')
+  return controls?.querySelector('.ytp-right-controls-left') ?? controls ?? null
 }
 
 export function findProgressBar(): Element | null {
@@ -42,7 +43,7 @@ export function findProgressBar(): Element | null {
 
 /** An ad plays in the video's own element, with its own time and duration. */
 export function isAdShowing(): boolean {
-  return findPlayer()?.classList.contains('ad-showing') ?? false
+  return findPlayer()?.matches('.ad-showing, .ad-interrupting') ?? false
 }
 
 /** YouTube's words for why the video will not play, such as "Video unavailable". */
@@ -53,39 +54,79 @@ export function readRefusal(): string | null {
   return [...reasons].find((reason) => reason.checkVisibility())?.textContent.trim() || null
 }
 
-/** After an in-page navigation, the page goes on describing the previous video for a moment. */
-export function isDescribed(youtubeVideoId: string): boolean {
-  return readDescription()?.embedUrl.includes(youtubeVideoId) ?? false
+/** The video in the player. Null when the address has moved on and the player has yet to. */
+export function readVideoId(): string | null {
+  const inAddress = videoIdIn(location.href)
+  const described = readDescription()?.youtubeVideoId
+  if (!described || described !== readMediaSession()?.youtubeVideoId) return inAddress
+  if (inAddress) return inAddress === described ? inAddress : null
+  // The miniplayer and a channel's live page play with no video in the address.
+  return findPlayer()?.checkVisibility() ? described : null
 }
 
 /** Null when no video is loaded, and during an ad. */
 export function readPlayback(): Playback | null {
-  const youtubeVideoId = videoIdIn(location.href)
+  const youtubeVideoId = readVideoId()
   const element = findVideo()
   if (!youtubeVideoId || !element?.readyState || isAdShowing()) return null
 
-  const description = isDescribed(youtubeVideoId) ? readDescription() : null
-  const isLive = Boolean(findPlayer()?.querySelector('.ytp-time-display.ytp-live'))
   return {
     positionMs: Math.round(element.currentTime * 1000),
-    video: {
-      youtubeVideoId,
-      title: description?.name ?? readTabTitle(),
-      channel: description?.author ?? '',
-      durationMs: isLive ? null : knownDuration(element.duration * 1000),
-      uploadedOn: z.iso.date().safeParse(description?.uploadDate.slice(0, 10)).data ?? null
-    }
+    video: readFacts(youtubeVideoId, isLive() ? null : knownDuration(element.duration * 1000))
   }
 }
 
-function readDescription(): Description | null {
-  const script = document.querySelector('#microformat script[type="application/ld+json"]')
-  const [, json] = attempt((): unknown => JSON.parse(script?.textContent ?? ''))
-  return descriptionSchema.safeParse(json).data ?? null
+// After an in-page navigation each source catches up in its own time, so each must name the video.
+function readFacts(youtubeVideoId: string, durationMs: number | null): VideoFacts {
+  const description = readDescription()
+  if (description?.youtubeVideoId === youtubeVideoId) {
+    // The element's length is the finer one, unless it is still that of an ad or the last video.
+    const isOwnLength = durationsAgree(durationMs, description.durationMs)
+    return isOwnLength ? { ...description, durationMs } : description
+  }
+
+  const session = readMediaSession()
+  if (session?.youtubeVideoId === youtubeVideoId) return { ...session, durationMs }
+
+  const [, tabTitle = ''] = /^(?:\(\d+\+?\) )?(.*) - YouTube$/.exec(document.title) ?? []
+  const isBehind = [description?.title, session?.title].includes(tabTitle)
+  const bare = { youtubeVideoId, title: '', channel: '', durationMs: null, uploadedOn: null }
+  return isBehind ? bare : { ...bare, title: tabTitle, durationMs }
 }
 
-/** From "(3) Entropy - YouTube". Blank rather than the previous video's title. */
-function readTabTitle(): string {
-  const [, title = ''] = /^(?:\(\d+\) )?(.*) - YouTube$/.exec(document.title) ?? []
-  return title === readDescription()?.name ? '' : title
+/** A Short has none: the one in the page is left from the last watch page. */
+function readVideoObject(): z.infer<typeof videoObjectSchema> | null {
+  const script = document.querySelector('#microformat script[type="application/ld+json"]')
+  const [, json] = attempt((): unknown => JSON.parse(script?.textContent ?? ''))
+  return isShort() ? null : (videoObjectSchema.safeParse(json).data ?? null)
+}
+
+function readDescription(): VideoFacts | null {
+  const data = readVideoObject()
+  if (!data) return null
+  return {
+    youtubeVideoId: videoIdIn(data.embedUrl),
+    title: data.name,
+    channel: data.author,
+    durationMs: knownDuration(Number(/^PT(\d+)S$/.exec(data.duration)?.[1] ?? 0) * 1000),
+    uploadedOn: z.iso.date().safeParse(data.uploadDate.slice(0, 10)).data ?? null
+  }
+}
+
+/** What the player tells the system's media controls. Its picture's address holds the id. */
+function readMediaSession(): VideoFacts | null {
+  const { title = '', artist = '', artwork = [] } = navigator.mediaSession.metadata ?? {}
+  const [, youtubeVideoId] = /\/vi(?:_\w+)?\/([\w-]{11})\//.exec(artwork[0]?.src ?? '') ?? []
+  if (!youtubeVideoId) return null
+  return { youtubeVideoId, title, channel: artist, durationMs: null, uploadedOn: null }
+}
+
+/** A live stream's element has a duration too, which grows. */
+function isLive(): boolean {
+  const badge = findPlayer()?.querySelector('.ytp-time-display.ytp-live')
+  return Boolean(badge) || readVideoObject()?.duration === 'PT0S'
+}
+
+function isShort(): boolean {
+  return location.pathname.startsWith('/shorts/')
 }

@@ -1,12 +1,13 @@
 import { MAX_NOTE_CHARACTERS, videoTitle } from '@cuepin/core'
 import type { Draft } from '@cuepin/hooks/capture'
 import { RANGE_EDGES } from '@cuepin/hooks/editor'
-import { useEffect, useRef, type ReactNode } from 'react'
+import type { KeyboardEvent, ReactNode } from 'react'
 import { BoardSelect } from '@/components/boards/BoardSelect'
 import { Button, Form, Logo } from '@/components/ui'
 import { useBackground } from '@/hooks/useBackground'
 import { messages } from '@/messages/messages'
 import { EdgeSteppers } from './EdgeSteppers'
+import { useNoteField } from './useNoteField'
 
 export function CaptureCard({
   draft,
@@ -16,20 +17,18 @@ export function CaptureCard({
   message: string | null
 }): ReactNode {
   const { drafts } = useBackground()
-  const noteField = useRef<HTMLInputElement>(null)
+  const { field, save } = useNoteField(draft)
 
-  // The page focuses this frame after a capture. A draft that merely comes back takes no keys.
-  useEffect(() => {
-    const focusNote = (): void => noteField.current?.focus()
-    if (document.hasFocus()) focusNote()
-    addEventListener('focus', focusNote)
-    return () => removeEventListener('focus', focusNote)
-  }, [])
+  // Typed words take a press on Discard.
+  function discardIfBlank({ key, nativeEvent }: KeyboardEvent): void {
+    if (key === 'Escape' && !nativeEvent.isComposing && !field.current?.value) drafts.discard()
+  }
 
   return (
     <Form
       className="h-dvh gap-2 bg-card p-3.5"
-      onSubmit={() => void messages.sendMessage('saveDraft')}
+      onSubmit={() => void save()}
+      onKeyDown={discardIfBlank}
     >
       <div className="flex items-center gap-2">
         <Logo size={20} />
@@ -39,7 +38,7 @@ export function CaptureCard({
         <EdgeSteppers key={edge} edge={edge} label={label} positionMs={draft[edge]} />
       ))}
       <input
-        ref={noteField}
+        ref={field}
         dir="auto"
         aria-label="Note"
         placeholder="Add a note"

@@ -1,0 +1,127 @@
+import { noteFromText } from '@cuepin/core'
+import { EXTENSION } from './support/desktop.ts'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture, watch, workshop } from './support/youtube.ts'
+
+test('the card saves its range and its note, and says so', async ({ context, panel, phone }) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pauseAt(130)
+  await youtube.pressPin()
+  await expect(youtube.start).toHaveText('2:07')
+  await button(youtube.card, 'End 5 seconds later').click()
+  await youtube.note.fill('The fridge example')
+  await button(youtube.card, 'Save').click()
+
+  await expect(youtube.page.getByRole('alert')).toHaveText('Saved 2:07–2:42')
+  await expect(rowsOf(panel)).toContainText('The fridge example')
+  await expect
+    .poll(phone.clips)
+    .toMatchObject([{ startMs: 127_000, endMs: 162_000, note: noteFromText('The fridge example') }])
+})
+
+async function typeBeforeTheCard(context, text) {
+  const youtube = await watch(context, lecture)
+  const typed = Promise.withResolvers()
+  await context.route(`${EXTENSION}/chunks/card-*`, (route) =>
+    typed.promise.then(() => route.continue())
+  )
+  await youtube.pressPin()
+  await youtube.page.keyboard.type(text)
+  await expect(youtube.note).toHaveCount(0)
+  typed.resolve()
+  return youtube
+}
+
+test('words typed before the card appears begin its note', async ({ context, panel: _ }) => {
+  const youtube = await typeBeforeTheCard(context, 'Half a')
+  await expect(youtube.note).toHaveValue('Half a')
+  await expect(youtube.note).toBeFocused()
+
+  await youtube.page.keyboard.type(' thought')
+
+  await expect(youtube.note).toHaveValue('Half a thought')
+})
+
+test('keys typed before the card appears do not drive the player', async ({
+  context,
+  panel: _
+}) => {
+  const youtube = await typeBeforeTheCard(context, 'k m')
+
+  await expect(youtube.video).toHaveJSProperty('paused', false)
+  await expect(youtube.video).toHaveJSProperty('muted', true)
+})
+
+test('Enter before the card appears saves the clip', async ({ context, panel }) => {
+  await typeBeforeTheCard(context, 'Quick one\n')
+
+  await expect(rowsOf(panel)).toContainText('Quick one')
+})
+
+test('Escape discards a draft with no note', async ({ context, panel }) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pressPin()
+  await youtube.note.press('Escape')
+
+  await expect(youtube.page.locator('iframe')).toHaveCount(0)
+  await expect(panel.getByText('No clips yet')).toBeVisible()
+})
+
+test('Escape leaves a draft that has a note', async ({ context, panel }) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pressPin()
+  await youtube.note.fill('Still wanted')
+  await youtube.note.press('Escape')
+  await youtube.note.press('Enter')
+
+  await expect(rowsOf(panel)).toContainText('Still wanted')
+})
+
+test('"End here" ends the clip where the video has got to', async ({ context, panel: _ }) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pauseAt(130)
+  await youtube.pressPin()
+  await youtube.pauseAt(200)
+  await button(youtube.card, 'End here').click()
+
+  await expect(youtube.end).toHaveText('3:20')
+})
+
+test('a card that is open when full screen begins stays usable', async ({ context, panel }) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pressPin()
+  await youtube.note.fill('Before')
+  await youtube.video.click()
+  await youtube.page.keyboard.press('f')
+  await youtube.page.locator(':fullscreen').waitFor()
+
+  await button(youtube.card, 'Save').click()
+
+  await expect(rowsOf(panel)).toContainText('Before')
+})
+
+test('a draft whose tab was closed comes back on the next watch page', async ({
+  context,
+  panel: _
+}) => {
+  const first = await watch(context, lecture)
+  await first.pressPin()
+  await first.note.fill('Do not lose this')
+  await first.page.close()
+
+  const second = await watch(context, lecture)
+
+  await expect(second.note).toHaveValue('Do not lose this')
+})
+
+test('a note typed in one window shows on the card in another', async ({ context, panel: _ }) => {
+  const first = await watch(context, lecture)
+  await first.pressPin()
+  await first.note.fill('Begun here')
+  await first.video.click()
+
+  const second = await watch(context, workshop)
+  await second.note.fill('Begun here, ended there')
+
+  await expect(first.note).toHaveValue('Begun here, ended there')
+})
