@@ -80,6 +80,18 @@ test('a pull that failed is tried again after 5 s', async () => {
   expect(await phone.notes()).toEqual(['Second'])
 })
 
+test('failures on an earlier network do not lengthen the wait on the next', async () => {
+  const { phone, desktop, id, pull } = await twoDevices()
+  await desktop.writeNote(id, 'Second')
+  pull.mockRejectedValueOnce(failure(null)).mockRejectedValueOnce(failure(null))
+  await sync(desktop, phone)
+  phone.network.setOnline(false)
+  await pass()
+  phone.network.setOnline(true)
+  await pass(5000)
+  expect(await phone.notes()).toEqual(['Second'])
+})
+
 test("a push that always fails does not keep the other device's changes out", async () => {
   const { phone, desktop, push } = await twoDevices()
   push.mockRejectedValue(failure(500, 'The server had a problem'))

@@ -1,7 +1,7 @@
 import { ApiError, SYNC_LIMITS, type PushReply } from '@cuepin/core'
 import { attemptAsync } from 'es-toolkit'
 import { postponeDueEntries } from './backoff.ts'
-import { clearEntries, nextBatch, refuseEntry, type OutboxEntry } from './outbox.ts'
+import { nextBatch, refuseEntry, type OutboxEntry } from './outbox.ts'
 import type { Run } from './remote.ts'
 import { takeReply } from './takeReply.ts'
 import { takeResults } from './takeResults.ts'

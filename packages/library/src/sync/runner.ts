@@ -49,7 +49,11 @@ export async function createRunner(
   async function runOnce(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return
     waitingRun = null
-    if (!remote.network.isOnline()) return status.setState({ phase: 'offline', problem: null })
+    if (!remote.network.isOnline()) {
+      // The next network starts afresh, since its first request often fails too.
+      failures = 0
+      return status.setState({ phase: 'offline', problem: null })
+    }
 
     status.setState({ phase: 'syncing', receivedClips: 0 })
     try {
