@@ -26,13 +26,18 @@ test('a capture works offline', async ({ context, panel }) => {
   await expect(rowsOf(panel)).toContainText('Pending')
 })
 
-test('an edit made offline syncs when the network returns', async ({ context, panel, phone }) => {
+// Not through the card: once that has come and gone, the emulation can report "online" again.
+async function editOffline({ context, panel, phone }) {
   await phone.clip()
   await rowsOf(panel).click()
-  await context.setOffline(true)
   await panel.getByRole('textbox', { name: 'Note' }).fill('On the train')
+  await context.setOffline(true)
   await button(panel, 'Save').click()
   await expect(panel.getByRole('link', { name: 'Offline, 1 change waiting' })).toBeVisible()
+}
+
+test('an edit made offline syncs when the network returns', async ({ context, panel, phone }) => {
+  await editOffline({ context, panel, phone })
   expect(await phone.clips()).toMatchObject([{ note: '' }])
 
   await context.setOffline(false)
@@ -41,21 +46,37 @@ test('an edit made offline syncs when the network returns', async ({ context, pa
   expect(await phone.clips()).toMatchObject([{ note: noteFromText('On the train') }])
 })
 
-test('with the panel closed, a capture made offline syncs when the network returns', async ({
+test('with only YouTube open, an edit made offline syncs when the network returns', async ({
   context,
   panel,
   phone
 }) => {
-  const youtube = await watch(context, lecture)
-  await context.setOffline(true)
-  await youtube.pressPin()
-  await youtube.note.press('Enter')
-  await expect(panel.getByRole('link', { name: 'Offline, 2 changes waiting' })).toBeVisible()
+  await watch(context, lecture)
+  await editOffline({ context, panel, phone })
   await panel.close()
 
   await context.setOffline(false)
 
-  await expect.poll(phone.clips).toHaveLength(1)
+  await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('On the train') }])
+})
+
+test("a refused change shows the server's reason, and Retry sends it again", async ({
+  context,
+  panel,
+  phone
+}) => {
+  await editOffline({ context, panel, phone })
+  await context.route('**/sync/push', (route) =>
+    route.fulfill({ status: 400, json: { error: { code: 'refused', message: 'Not today' } } })
+  )
+  await context.setOffline(false)
+  await panel.getByRole('link', { name: '1 change could not sync' }).click()
+  await expect(panel.getByRole('alert')).toHaveText('Not today')
+
+  await context.unroute('**/sync/push')
+  await button(panel, 'Retry').last().click()
+
+  await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('On the train') }])
 })
 
 test('a draft is saved although the service worker stopped while it was open', async ({

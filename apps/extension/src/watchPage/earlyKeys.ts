@@ -28,7 +28,7 @@ export function createEarlyKeys(): EarlyKeys {
 
   return {
     hold: () => {
-      typing ??= { text: '', isEntered: false }
+      if (!typing || Date.now() > holdUntil) typing = { text: '', isEntered: false }
       holdUntil = Date.now() + HOLD_LIMIT_MS
     },
     isHolding: () => typing !== null,

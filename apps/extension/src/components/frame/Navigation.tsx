@@ -1,8 +1,9 @@
 import { useSyncStatus } from '@cuepin/hooks'
-import { Cloud, CloudAlert, CloudOff, Film, Folder, Maximize2, Settings } from 'lucide-react'
+import { Film, Folder, Maximize2, Settings } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Link, useLocation } from 'react-router'
 import { browser } from 'wxt/browser'
+import { syncIcon } from '@/components/settings/syncIcon'
 import { IconButton, Wordmark } from '@/components/ui'
 import { isInPanel } from '@/services/panel'
 
@@ -45,18 +46,17 @@ export function Navigation(): ReactNode {
 }
 
 function SyncLink(): ReactNode {
-  const { label, phase, failed } = useSyncStatus()
-  const isInTrouble = failed > 0 || phase === 'failing'
-  const Icon = phase === 'offline' ? CloudOff : Cloud
+  const status = useSyncStatus()
+  const { Icon, isWarning } = syncIcon(status)
 
   return (
     <Link
       to="/settings"
-      title={label}
+      title={status.label}
       className="flex min-h-10 items-center gap-3 rounded-md text-meta text-quiet hover:bg-raised max-lg:ml-auto max-lg:w-10 max-lg:justify-center lg:mt-auto lg:px-2.5"
     >
-      {isInTrouble ? <CloudAlert size={18} className="text-warning" /> : <Icon size={18} />}
-      <span className="max-lg:sr-only">{label}</span>
+      <Icon size={18} className={isWarning ? 'text-warning' : undefined} />
+      <span className="max-lg:sr-only">{status.label}</span>
     </Link>
   )
 }

@@ -1,14 +1,15 @@
 import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/hooks'
 import { describeLastSync, REFUSED_SHOWN } from '@cuepin/hooks/settings'
 import { useMutation } from '@tanstack/react-query'
-import { Cloud, CloudOff } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, Row, Section, showError } from '@/components/ui'
 import { RefusedChange } from './RefusedChange'
+import { syncIcon } from './syncIcon'
 
 export function SyncSection(): ReactNode {
   const { sync } = useAccount().library
-  const { label, phase, problem, failed, lastSyncedAt } = useSyncStatus()
+  const status = useSyncStatus()
+  const { label, phase, problem, failed, lastSyncedAt } = status
   const { data: refused = [] } = useRefusedRows()
   const syncing = useMutation({
     mutationFn: () => Promise.all([...refused.map((row) => sync.retry(row)), sync.run()]),
@@ -18,11 +19,7 @@ export function SyncSection(): ReactNode {
   return (
     <Section title="Sync">
       <Card>
-        <Row
-          icon={phase === 'offline' ? CloudOff : Cloud}
-          title={label}
-          detail={describeLastSync(lastSyncedAt)}
-        >
+        <Row icon={syncIcon(status).Icon} title={label} detail={describeLastSync(lastSyncedAt)}>
           <Button isBusy={syncing.isPending} onClick={() => syncing.mutate()}>
             {failed > 0 || phase === 'failing' ? 'Retry' : 'Sync now'}
           </Button>
