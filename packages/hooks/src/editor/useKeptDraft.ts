@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { omitBy } from 'es-toolkit'
+import { pickBy } from 'es-toolkit'
 import type { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
@@ -32,6 +32,9 @@ export function isBlank(draft: object): boolean {
   return Object.keys(draft).length === 0
 }
 
-export function differences<Fields extends object>(draft: Fields, from: Fields): Partial<Fields> {
-  return omitBy(draft, (value, field) => value === from[field])
+export function differences<Fields extends object>(
+  draft: Fields,
+  from: Record<string, unknown>
+): Partial<Fields> {
+  return pickBy(draft, (value, field) => value !== from[field])
 }
