@@ -1,4 +1,5 @@
 import '../../apps/mobile/global.css'
+import './src/quietAnimations'
 import { registerRootComponent } from 'expo'
 import { lazy } from 'react'
 import { Desk, PHONE_WINDOW } from './src/Desk'

@@ -49,15 +49,16 @@ export function Controls(): ReactNode {
           ))}
           <option value="">No video</option>
         </select>
-        <Transport />
-        {isInFront ? (
-          <Action label="Switch to Cuepin" onClick={phone.returnToApp} />
-        ) : (
-          <Action
-            label="Switch to YouTube"
-            onClick={() => useYouTube.setState({ isInFront: true })}
-          />
-        )}
+        <Transport>
+          {isInFront ? (
+            <Action label="Switch to Cuepin" onClick={phone.returnToApp} />
+          ) : (
+            <Action
+              label="Switch to YouTube"
+              onClick={() => useYouTube.setState({ isInFront: true })}
+            />
+          )}
+        </Transport>
       </Group>
       <Group title="Phone">
         <Toggle label="Network" isOn={isOnline} onChange={phone.network.setOnline} />

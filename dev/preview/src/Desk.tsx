@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 
 export const PHONE_WINDOW = 'phone'
 export const CONTROLS_ID = 'controls'
@@ -9,6 +9,15 @@ const openedAt = location.pathname + location.search
 export function Desk(): ReactNode {
   // The address was for the phone. A reload must not hand it a used sign-in code again.
   useEffect(() => history.replaceState(null, '', '/'), [])
+
+  const hasMoved = useHasMovedToAnotherTab()
+  if (hasMoved) {
+    return (
+      <main className="grid w-full place-items-center bg-page p-gutter text-input text-ink">
+        The preview is open in another tab. Reload to bring it back here.
+      </main>
+    )
+  }
 
   return (
     <main className="w-full overflow-auto bg-page text-row text-ink [color-scheme:dark] md:flex md:flex-wrap md:items-center md:justify-center md:gap-8 md:p-4">
@@ -29,4 +38,14 @@ export function Desk(): ReactNode {
       </aside>
     </main>
   )
+}
+
+/** A browser has one phone, whose database one tab can hold. The newest tab takes it. */
+function useHasMovedToAnotherTab(): boolean {
+  const [hasMoved, setHasMoved] = useState(false)
+  useEffect(() => {
+    const forever = (): Promise<never> => new Promise(() => {})
+    navigator.locks.request(PHONE_WINDOW, { steal: true }, forever).catch(() => setHasMoved(true))
+  }, [])
+  return hasMoved
 }

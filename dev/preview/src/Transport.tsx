@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import { Action } from './fields'
 import { shareToCuepin, useYouTube } from './youtube'
 
-/** Play, seek and share, for the video that is open. */
-export function Transport(): ReactNode {
+/** Play, seek and share, for the video that is open. The children go beside Share. */
+export function Transport({ children }: { children: ReactNode }): ReactNode {
   const { video, positionMs, isPlaying } = useYouTube()
-  if (!video) return null
+  if (!video) return children
 
   return (
     <>
@@ -26,7 +26,10 @@ export function Transport(): ReactNode {
         />
         <span className="tabular-nums">{formatTime(positionMs)}</span>
       </div>
-      <Action label="Share this video to Cuepin" onClick={() => shareToCuepin(video)} />
+      <div className="grid grid-cols-2 gap-2">
+        <Action label="Share to Cuepin" onClick={() => shareToCuepin(video)} />
+        {children}
+      </div>
     </>
   )
 }

@@ -23,7 +23,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
 export function Action({ label, onClick }: { label: string; onClick: () => void }): ReactNode {
   return (
     <button
-      className="min-h-9 rounded-md border border-line bg-raised px-3 font-semibold hover:border-quiet"
+      className="min-h-9 rounded-md border border-line bg-raised px-2 text-meta font-semibold hover:border-quiet"
       onClick={onClick}
     >
       {label}
