@@ -13,7 +13,8 @@ import { LibraryTopBar } from './LibraryTopBar'
 import { NoClips } from './NoClips'
 import { PlayAllButton } from './PlayAllButton'
 import { SearchField } from './SearchField'
-import { SelectionActions, SelectionTopBar } from './SelectionBars'
+import { SelectionActions } from './SelectionActions'
+import { SelectionTopBar } from './SelectionTopBar'
 import { SortButton } from './SortButton'
 
 export function Library(): ReactNode {

@@ -7,8 +7,8 @@ import { RowValue } from './RowValue'
 
 export function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): ReactNode {
   const { library } = useAccount()
-  const [isOpen, setOpen] = useState(false)
-  const close = (): void => setOpen(false)
+  const [isOpen, setIsOpen] = useState(false)
+  const close = (): void => setIsOpen(false)
 
   return (
     <>
@@ -16,7 +16,7 @@ export function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): React
         icon="maximize-2"
         title="Bubble size"
         trailing={<RowValue value={capitalize(size)} />}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet title="Bubble size" isOpen={isOpen} onClose={close}>
         <Rows>

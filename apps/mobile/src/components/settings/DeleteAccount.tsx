@@ -5,10 +5,10 @@ import { useServices } from '@/services/services'
 
 export function DeleteAccount(): ReactNode {
   const { session } = useServices()
-  const [isAsking, setAsking] = useState(false)
+  const [isAsking, setIsAsking] = useState(false)
 
   function deleteAccount(): void {
-    setAsking(false)
+    setIsAsking(false)
     session.deleteAccount().catch(showError)
   }
 
@@ -18,13 +18,13 @@ export function DeleteAccount(): ReactNode {
         isDestructive
         icon="trash-2"
         title="Delete account and data"
-        onPress={() => setAsking(true)}
+        onPress={() => setIsAsking(true)}
       />
       <ConfirmDialog
         isOpen={isAsking}
         {...DELETE_ACCOUNT}
         actions={[{ label: 'Delete everything', variant: 'danger', onPress: deleteAccount }]}
-        onCancel={() => setAsking(false)}
+        onCancel={() => setIsAsking(false)}
       />
     </Rows>
   )

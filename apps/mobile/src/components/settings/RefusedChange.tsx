@@ -7,10 +7,10 @@ import { Button, Card, ConfirmDialog, showError, Text } from '@/components/ui'
 
 export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
   const { sync } = useAccount().library
-  const [isAsking, setAsking] = useState(false)
+  const [isAsking, setIsAsking] = useState(false)
 
   function discard(): void {
-    setAsking(false)
+    setIsAsking(false)
     sync.discard(row).catch(showError)
   }
 
@@ -23,7 +23,7 @@ export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
         {row.reason}
       </Text>
       <View className="-mr-2 flex-row justify-end">
-        <Button label="Discard" variant="plainDanger" onPress={() => setAsking(true)} />
+        <Button label="Discard" variant="plainDanger" onPress={() => setIsAsking(true)} />
         <Button
           label="Retry"
           variant="plain"
@@ -34,7 +34,7 @@ export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
         isOpen={isAsking}
         {...DISCARD_CHANGE}
         actions={[{ label: 'Discard change', variant: 'danger', onPress: discard }]}
-        onCancel={() => setAsking(false)}
+        onCancel={() => setIsAsking(false)}
       />
     </Card>
   )

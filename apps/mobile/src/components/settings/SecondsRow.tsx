@@ -14,8 +14,8 @@ export function SecondsRow({
   setting,
   seconds
 }: SecondsProps & { icon: IconName }): ReactNode {
-  const [isOpen, setOpen] = useState(false)
-  const close = (): void => setOpen(false)
+  const [isOpen, setIsOpen] = useState(false)
+  const close = (): void => setIsOpen(false)
 
   return (
     <>
@@ -24,7 +24,7 @@ export function SecondsRow({
         title={setting.title}
         detail={setting.detail}
         trailing={<RowValue value={`${seconds} s`} />}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet title={setting.title} isOpen={isOpen} onClose={close}>
         <SecondsForm setting={setting} seconds={seconds} onSaved={close} />

@@ -12,7 +12,7 @@ const STEPS = [
 
 export function RestrictedSettingsHelp(): ReactNode {
   const { capture } = useServices()
-  const [isOpen, setOpen] = useState(false)
+  const [isOpen, setIsOpen] = useState(false)
 
   return (
     <>
@@ -20,9 +20,9 @@ export function RestrictedSettingsHelp(): ReactNode {
         label="Is the switch greyed out?"
         icon="help-circle"
         variant="plain"
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
-      <Sheet title="Restricted settings" isOpen={isOpen} onClose={() => setOpen(false)}>
+      <Sheet title="Restricted settings" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Text tone="quiet">
           Android locks these switches for an app that did not come from a store. To unlock them:
         </Text>

@@ -16,7 +16,7 @@ interface WelcomeProps {
 export function Welcome({ notice }: WelcomeProps): ReactNode {
   const { session, browser } = useServices()
   const { serverUrl } = useSessionState()
-  const [isChoosingServer, setChoosingServer] = useState(false)
+  const [isChoosingServer, setIsChoosingServer] = useState(false)
   const signIn = useMutation({
     mutationFn: async () => browser.openSignIn(await session.beginSignIn(browser.signInReturnUrl))
   })
@@ -24,7 +24,7 @@ export function Welcome({ notice }: WelcomeProps): ReactNode {
 
   function chooseServer(): void {
     signIn.reset()
-    setChoosingServer(true)
+    setIsChoosingServer(true)
   }
 
   return (
@@ -57,7 +57,7 @@ export function Welcome({ notice }: WelcomeProps): ReactNode {
           />
         </View>
       </View>
-      <ServerSheet isOpen={isChoosingServer} onClose={() => setChoosingServer(false)} />
+      <ServerSheet isOpen={isChoosingServer} onClose={() => setIsChoosingServer(false)} />
     </Page>
   )
 }

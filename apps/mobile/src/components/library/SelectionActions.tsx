@@ -1,42 +1,20 @@
 import { clipsOf } from '@cuepin/hooks/exports'
 import { useClipActions, type Selection } from '@cuepin/hooks/selection'
 import { joinClasses } from '@cuepin/theme'
-import { useIsFocused } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { BoardSheet } from '@/components/boards/BoardSheet'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
 import {
-  Button,
   Icon,
-  IconButton,
   showError,
   showToast,
   showUndo,
   Text,
-  TopBar,
-  useBackPress,
   type IconName,
   type Tone
 } from '@/components/ui'
-
-/** Takes the top bar's place while clips are being selected. */
-export function SelectionTopBar({ selection }: { selection: Selection }): ReactNode {
-  useBackPress(useIsFocused(), selection.clear)
-  return (
-    <TopBar
-      title={selection.label}
-      leading={<IconButton icon="x" label="Stop selecting" onPress={selection.clear} />}
-    >
-      <Button
-        label="Select all"
-        variant="plain"
-        onPress={() => void selection.selectAll().catch(showError)}
-      />
-    </TopBar>
-  )
-}
 
 /** What can be done with the selected clips, in reach of a thumb. */
 export function SelectionActions({ selection }: { selection: Selection }): ReactNode {
