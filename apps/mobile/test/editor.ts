@@ -1,10 +1,8 @@
 import { tombstoneOf, upsertOf } from '@cuepin/core'
 import { act, screen } from '@testing-library/react-native'
 import { addClip } from './clips'
+import { fill, findField, press } from './controls'
 import { openApp } from './openApp'
-
-export const button = (name) => screen.getByRole('button', { name })
-export const field = (label) => screen.getByLabelText(label)
 
 /** Opens the editor from the Library, on a clip at 1:00–1:30 whose video has a link. */
 export async function openEditor(fields = {}, services = {}) {
@@ -15,16 +13,11 @@ export async function openEditor(fields = {}, services = {}) {
       id = await addClip(library, { youtubeVideoId: 'Sample00001', ...fields })
     }
   })
-  await app.user.press(await screen.findByRole('button', { name: /Entropy/ }))
-  await screen.findByLabelText('Start')
-
-  const press = async (name) => app.user.press(await screen.findByRole('button', { name }))
-  const fill = async (label, text) => app.user.paste(await screen.findByLabelText(label), text)
+  await press(/Entropy/)
+  await findField('Start')
 
   return Object.assign(app, {
     id,
-    press,
-    fill,
     saved: () => app.library.clips.get(id),
     save: async () => {
       await press('Save')

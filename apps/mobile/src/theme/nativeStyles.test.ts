@@ -16,7 +16,10 @@ beforeAll(async () => {
   const config = jest.requireActual('../../tailwind.config')
   const compiler = postcss(tailwind({ ...config, content: [`${__dirname}/../../{app,src}/**`] }))
   css = (await compiler.process('@tailwind utilities', { from: undefined })).css
+  // NativeWind touches ImageBackground here, which React Native warns is deprecated.
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {})
   setupAllComponents()
+  warn.mockRestore()
 })
 
 beforeEach(() => registerCSS(css, { inlineRem: 16 }))

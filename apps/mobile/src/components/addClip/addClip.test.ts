@@ -1,30 +1,28 @@
 import { noteFromText } from '@cuepin/core'
 import { addBoard, addClip } from '@test/clips'
+import { fill, findField, press } from '@test/controls'
 import { openApp, restartApp } from '@test/openApp'
 import { screen } from '@testing-library/react-native'
 
 const VIDEO = { youtubeVideoId: 'entropy0001', title: 'Entropy', channel: 'Open Physics' }
 const LINK = 'https://youtu.be/entropy0001'
 
-const button = (name) => screen.findByRole('button', { name, disabled: false })
-const field = (label) => screen.findByLabelText(label)
-
 async function openForm(options) {
   const lookUpTitle = async () => ({ title: VIDEO.title, channel: VIDEO.channel })
   const app = await openApp({ services: { lookUpTitle }, ...options })
-  await app.user.press(await button('Add a clip'))
+  await press('Add a clip')
   return app
 }
 
-async function fillAndSave(user, texts) {
-  for (const [label, text] of Object.entries(texts)) await user.paste(await field(label), text)
-  await user.press(await button('Save'))
+async function fillAndSave(texts) {
+  for (const [label, text] of Object.entries(texts)) await fill(label, text)
+  await press('Save')
 }
 
 test('saves a link, times and a note under the title that was looked up', async () => {
-  const { user, library } = await openForm()
+  const { library } = await openForm()
 
-  await fillAndSave(user, { 'Video link': LINK, Start: '12:04', End: '13:30', Note: 'Coins' })
+  await fillAndSave({ 'Video link': LINK, Start: '12:04', End: '13:30', Note: 'Coins' })
 
   expect(await screen.findByText('12:04–13:30')).toBeVisible()
   expect(await library.clips.list({})).toMatchObject([
@@ -33,29 +31,29 @@ test('saves a link, times and a note under the title that was looked up', async 
 })
 
 test('a pasted link with a time fills in the start, and the end after it', async () => {
-  const { user, clipboard } = await openForm()
+  const { clipboard } = await openForm()
   await clipboard.copy(`${LINK}?t=154`)
 
-  await user.press(await button('Paste'))
+  await press('Paste')
 
   await screen.findByText('Entropy')
-  expect(await field('Start')).toHaveDisplayValue('2:34')
-  expect(await field('End')).toHaveDisplayValue('3:04')
+  expect(await findField('Start')).toHaveDisplayValue('2:34')
+  expect(await findField('End')).toHaveDisplayValue('3:04')
 })
 
 test('a typed end stays when the start changes', async () => {
-  const { user } = await openForm()
+  await openForm()
 
-  await user.paste(await field('End'), '5:00')
-  await user.paste(await field('Start'), '1:00')
+  await fill('End', '5:00')
+  await fill('Start', '1:00')
 
-  expect(await field('End')).toHaveDisplayValue('5:00')
+  expect(await findField('End')).toHaveDisplayValue('5:00')
 })
 
 test('takes a typed title and channel when they cannot be looked up', async () => {
-  const { user, library } = await openForm({ services: { lookUpTitle: async () => null } })
+  const { library } = await openForm({ services: { lookUpTitle: async () => null } })
 
-  await fillAndSave(user, { 'Video link': LINK, Title: 'Lecture 7', Channel: 'My course' })
+  await fillAndSave({ 'Video link': LINK, Title: 'Lecture 7', Channel: 'My course' })
 
   await screen.findByText('Clip saved')
   expect(await library.clips.list({})).toMatchObject([
@@ -68,79 +66,79 @@ test.each([
   ['a playlist', { 'Video link': 'youtube.com/playlist?list=PL1' }, /That is a playlist/],
   ['an end before the start', { 'Video link': LINK, Start: '1:00', End: '0:50' }, /must be after/]
 ])('refuses %s and says why', async (_what, texts, reason) => {
-  const { user, library } = await openForm()
+  const { library } = await openForm()
 
-  await fillAndSave(user, texts)
+  await fillAndSave(texts)
 
   expect(await screen.findByText(reason)).toBeVisible()
   expect(await library.clips.ids({})).toEqual([])
 })
 
 test('refuses an end past the length of a video that the library knows', async () => {
-  const { user } = await openForm({
+  await openForm({
     seed: (library) => addClip(library, { ...VIDEO, durationMs: 600_000 })
   })
 
-  await fillAndSave(user, { 'Video link': LINK, End: '10:01' })
+  await fillAndSave({ 'Video link': LINK, End: '10:01' })
 
   expect(await screen.findByText('The video ends at 10:00')).toBeVisible()
 })
 
 test('a clip that is added from a board goes on that board', async () => {
-  const { user, library } = await openForm({
+  const { library } = await openForm({
     seed: async (library) => `/board/${await addBoard(library, 'Thesis')}`
   })
 
-  await fillAndSave(user, { 'Video link': LINK })
+  await fillAndSave({ 'Video link': LINK })
 
   await screen.findByText('Clip saved')
   expect(await library.clips.list({})).toMatchObject([{ board: { name: 'Thesis' } }])
 })
 
 test('keeps what was typed when the person decides against leaving', async () => {
-  const { user } = await openForm()
-  await user.paste(await field('Note'), 'Half a thought')
+  await openForm()
+  await fill('Note', 'Half a thought')
 
-  await user.press(await button('Back'))
-  await user.press(await button('Keep editing'))
+  await press('Back')
+  await press('Keep editing')
 
-  expect(await field('Note')).toHaveDisplayValue('Half a thought')
+  expect(await findField('Note')).toHaveDisplayValue('Half a thought')
 })
 
 test('leaves without saving when the person discards what was typed', async () => {
-  const { user } = await openForm()
-  await user.paste(await field('Video link'), LINK)
+  await openForm()
+  await fill('Video link', LINK)
 
-  await user.press(await button('Back'))
-  await user.press(await button('Discard'))
+  await press('Back')
+  await press('Discard')
 
   expect(await screen.findByText('No clips yet')).toBeVisible()
 })
 
 test('brings back what was typed after Android ends the app', async () => {
   const app = await openForm()
-  await app.user.paste(await field('Note'), 'Half a thought')
+  await fill('Note', 'Half a thought')
 
   await restartApp(app, '/add-clip')
 
-  expect(await field('Note')).toHaveDisplayValue('Half a thought')
+  expect(await findField('Note')).toHaveDisplayValue('Half a thought')
 })
 
 test('keeps what was typed for one video out of the form for a shared one', async () => {
   const app = await openForm()
-  await app.user.paste(await field('Note'), 'Half a thought')
+  await fill('Note', 'Half a thought')
 
   await restartApp(app, `/add-clip?sharedLink=${encodeURIComponent(LINK)}`)
 
-  expect(await field('Note')).toHaveDisplayValue('')
+  expect(await findField('Note')).toHaveDisplayValue('')
 })
 
 test('starts blank after a clip was saved', async () => {
   const app = await openForm()
-  await fillAndSave(app.user, { 'Video link': LINK })
+  await fillAndSave({ 'Video link': LINK })
   await screen.findByText('Clip saved')
 
   await restartApp(app, '/add-clip')
 
-  expect(await field('Video link')).toHaveDisplayValue('')
+  expect(await findField('Video link')).toHaveDisplayValue('')
 })

@@ -1,17 +1,18 @@
 import { addBoard, addClip } from '@test/clips'
-import { button, openEditor } from '@test/editor'
+import { press } from '@test/controls'
+import { openEditor } from '@test/editor'
 import { openApp } from '@test/openApp'
 import { screen } from '@testing-library/react-native'
 
 describe('Cite in a style', () => {
   async function openCitation() {
     const app = await openEditor({}, { clipboard: { copy: jest.fn(async () => {}) } })
-    await app.press(/Cite in a style/)
+    await press(/Cite in a style/)
     return app
   }
 
   test('copies a reference with its italics', async () => {
-    const { clipboard, press } = await openCitation()
+    const { clipboard } = await openCitation()
     await press('Copy Reference')
 
     expect(clipboard.copy).toHaveBeenCalledWith(
@@ -22,7 +23,7 @@ describe('Cite in a style', () => {
   })
 
   test('copies the moment in the chosen style', async () => {
-    const { clipboard, press } = await openCitation()
+    const { clipboard } = await openCitation()
     await press('MLA 9')
     await press('Copy In-text citation')
 
@@ -30,7 +31,7 @@ describe('Cite in a style', () => {
   })
 
   test('opens on the style that was chosen last', async () => {
-    const { press } = await openCitation()
+    await openCitation()
     await press('BibTeX')
     await press('Close')
     await press(/Cite in a style/)
@@ -53,15 +54,15 @@ describe("a board's reference list", () => {
         await addClip(library, { title: 'Elsewhere' })
       }
     })
-    await app.user.press(await screen.findByRole('button', { name: 'Options for Thesis' }))
-    await app.user.press(button(/Reference list/))
+    await press('Options for Thesis')
+    await press(/Reference list/)
     await screen.findByText('2 references')
     return app
   }
 
   test('has each of its videos once', async () => {
-    const { clipboard, user } = await openReferences()
-    await user.press(button('Copy list'))
+    const { clipboard } = await openReferences()
+    await press('Copy list')
 
     expect((await clipboard.paste()).split('\n\n')).toEqual([
       'Open Physics. (n.d.). Entropy [Video]. YouTube.',
@@ -70,9 +71,9 @@ describe("a board's reference list", () => {
   })
 
   test('is shared as a .bib file in BibTeX', async () => {
-    const { files, user } = await openReferences()
-    await user.press(button('BibTeX'))
-    await user.press(button('Share file'))
+    const { files } = await openReferences()
+    await press('BibTeX')
+    await press('Share file')
 
     expect(files.share.mock.lastCall).toMatchObject([
       { name: 'Cuepin Thesis.bib', text: expect.stringContaining('title = {{Tides}}') }

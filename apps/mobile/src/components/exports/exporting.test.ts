@@ -1,25 +1,24 @@
 import { addBoard, addClip } from '@test/clips'
-import { button, openEditor } from '@test/editor'
+import { button, press } from '@test/controls'
+import { openEditor } from '@test/editor'
 import { openApp } from '@test/openApp'
 import { sharedFile } from '@test/sharedFile'
 import { act, screen } from '@testing-library/react-native'
 
-async function openLibraryAt(route) {
-  const app = await openApp({
+function openLibraryAt(route) {
+  return openApp({
     route,
     seed: async (library) => {
       await addBoard(library, 'Thesis', ['Tides', 'Entropy'])
       await addClip(library, { title: 'Optics' })
     }
   })
-  const press = async (name) => app.user.press(await screen.findByRole('button', { name }))
-  return Object.assign(app, { press })
 }
 
 const headingsOf = ({ text }) => text.match(/^##? .*/gm)
 
 test('a board exports as Markdown, video by video', async () => {
-  const { files, press } = await openLibraryAt('/boards')
+  const { files } = await openLibraryAt('/boards')
   await press('Options for Thesis')
   await press(/Export/)
   await press(/Markdown/)
@@ -28,7 +27,7 @@ test('a board exports as Markdown, video by video', async () => {
 })
 
 test('a selection exports only the selected clips', async () => {
-  const { files, press, user } = await openLibraryAt('/')
+  const { files, user } = await openLibraryAt('/')
   await user.longPress(await screen.findByRole('button', { name: /Optics/ }))
   await press('Export')
   await press(/Markdown/)
@@ -37,7 +36,7 @@ test('a selection exports only the selected clips', async () => {
 })
 
 test('everything exports as CSV with no network', async () => {
-  const { files, network, press } = await openLibraryAt('/settings')
+  const { files, network } = await openLibraryAt('/settings')
   await act(() => network.setOnline(false))
   await press(/Export everything/)
   await press(/spreadsheet/)
@@ -50,7 +49,7 @@ test('everything exports as CSV with no network', async () => {
 })
 
 test('a format for one video says why clips of several cannot have it', async () => {
-  const { press } = await openLibraryAt('/settings')
+  await openLibraryAt('/settings')
   await press(/Export everything/)
   await screen.findByText('3 clips from several videos')
 
@@ -59,7 +58,7 @@ test('a format for one video says why clips of several cannot have it', async ()
 })
 
 test("the editor copies the list of a video's times", async () => {
-  const { clipboard, press } = await openEditor({ note: 'The second law' })
+  const { clipboard } = await openEditor({ note: 'The second law' })
   await press(/Export this video/)
   await press('Copy List of times')
 
@@ -68,14 +67,14 @@ test("the editor copies the list of a video's times", async () => {
 })
 
 test('an empty library says that there is nothing to export', async () => {
-  const { user } = await openApp({ route: '/settings' })
-  await user.press(await screen.findByRole('button', { name: /Export everything/ }))
+  await openApp({ route: '/settings' })
+  await press(/Export everything/)
 
   expect(await screen.findByText('There are no clips to export yet.')).toBeVisible()
 })
 
 test('a file that cannot be written is reported', async () => {
-  const { files, press } = await openLibraryAt('/settings')
+  const { files } = await openLibraryAt('/settings')
   files.share.mockRejectedValue(new Error('No space left'))
   await press(/Export everything/)
   await press(/spreadsheet/)

@@ -1,6 +1,6 @@
 import { tombstoneOf } from '@cuepin/core'
 import { addBoard } from '@test/clips'
-import { button } from '@test/editor'
+import { button, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { sharedFile } from '@test/sharedFile'
 import { act, screen } from '@testing-library/react-native'
@@ -11,7 +11,7 @@ async function backUp() {
     route: '/settings',
     seed: (library) => addBoard(library, 'Thesis', ['Tides', 'Entropy'])
   })
-  await app.user.press(await screen.findByRole('button', { name: /Back up/ }))
+  await press(/Back up/)
   return { app, text: (await sharedFile(app.files)).text }
 }
 
@@ -21,10 +21,10 @@ async function inAnotherAccount() {
   return { app: await openApp({ route: '/settings' }), text }
 }
 
-async function choose({ files, user }, text) {
+async function choose({ files }, text) {
   const bytes = Buffer.from(text)
   files.pick.mockResolvedValue({ size: bytes.length, bytes: async () => bytes })
-  await user.press(await screen.findByRole('button', { name: /Restore/ }))
+  await press(/Restore/)
 }
 
 test('a restore shows what it will add before it adds anything', async () => {
@@ -39,7 +39,7 @@ test('a restore shows what it will add before it adds anything', async () => {
 test('a confirmed restore fills the library and says what it added', async () => {
   const { app, text } = await inAnotherAccount()
   await choose(app, text)
-  await app.user.press(await screen.findByRole('button', { name: 'Restore backup' }))
+  await press('Restore backup')
 
   expect(await screen.findByRole('button', { name: /Restored 2 clips and 1 board/ })).toBeVisible()
   expect(await app.library.boards.list()).toMatchObject([{ name: 'Thesis', clipCount: 2 }])
@@ -59,7 +59,7 @@ test('a clip that another device has just deleted is offered back', async () => 
   await choose(app, text)
 
   await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 deleted clip/ }))
-  await app.user.press(button('Restore backup'))
+  await press('Restore backup')
 
   expect(await screen.findByRole('button', { name: /Restored 1 clip/ })).toBeVisible()
   expect(await app.library.clips.ids({})).toContain(id)

@@ -1,5 +1,6 @@
 import { ApiError } from '@cuepin/core'
 import { addClip } from '@test/clips'
+import { press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
@@ -29,13 +30,12 @@ async function openUnlinked({
   })
   return {
     ...app,
-    press: async (name) => app.user.press(await screen.findByRole('button', { name })),
     links: async () => (await app.library.clips.list({})).map(({ video }) => video.youtubeVideoId)
   }
 }
 
 test('one tap on a match links every clip of that video', async () => {
-  const { press, links } = await openUnlinked({ titles: ['Sourdough', 'Entropy', 'Entropy'] })
+  const { links } = await openUnlinked({ titles: ['Sourdough', 'Entropy', 'Entropy'] })
 
   await press('Find link')
   await press(/Same title and channel/)
@@ -44,7 +44,7 @@ test('one tap on a match links every clip of that video', async () => {
 })
 
 test('even a lone, exact match waits for the tap', async () => {
-  const { press, links } = await openUnlinked()
+  const { links } = await openUnlinked()
 
   await press('Find link')
   await screen.findByText('Same title and channel')
@@ -53,7 +53,7 @@ test('even a lone, exact match waits for the tap', async () => {
 })
 
 test('on a server that cannot search, the button opens the search in YouTube', async () => {
-  const { press, browser } = await openUnlinked({ youtube: false })
+  const { browser } = await openUnlinked({ youtube: false })
 
   await press('Find link')
 
@@ -62,7 +62,7 @@ test('on a server that cannot search, the button opens the search in YouTube', a
 
 test('a failed search says why, and offers the search in YouTube', async () => {
   const blocked = new ApiError(503, 'youtube-blocked', 'YouTube is blocking this server for now.')
-  const { press, browser } = await openUnlinked({ search: () => Promise.reject(blocked) })
+  const { browser } = await openUnlinked({ search: () => Promise.reject(blocked) })
 
   await press('Find link')
   expect(await screen.findByText(blocked.message)).toBeVisible()
@@ -72,7 +72,7 @@ test('a failed search says why, and offers the search in YouTube', async () => {
 })
 
 test('a search that was opened offline runs when the network returns', async () => {
-  const { press, network } = await openUnlinked()
+  const { network } = await openUnlinked()
   await act(() => network.setOnline(false))
   await press('Find link')
   expect(await screen.findByText('Finding a link needs a connection.')).toBeVisible()
@@ -89,7 +89,7 @@ test('the Library counts videos without a link, not clips', async () => {
 })
 
 test('Find links walks through the videos, and leaves a skipped one alone', async () => {
-  const { press, links } = await openUnlinked({ titles: ['Sourdough', 'Entropy'], route: '/' })
+  const { links } = await openUnlinked({ titles: ['Sourdough', 'Entropy'], route: '/' })
 
   await press('Find links')
   await press('Skip')

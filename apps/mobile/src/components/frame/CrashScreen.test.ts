@@ -1,4 +1,5 @@
 import { addClip } from '@test/clips'
+import { press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { screen } from '@testing-library/react-native'
 
@@ -11,7 +12,7 @@ async function crashInTheEditor() {
     services: { Player: BrokenPlayer },
     seed: (library) => addClip(library, { youtubeVideoId: 'Sample00001' })
   })
-  await app.user.press(await screen.findByRole('button', { name: /Entropy/ }))
+  await press(/Entropy/)
   return app
 }
 
@@ -25,9 +26,9 @@ test('a screen that crashes says that the clips are safe', async () => {
 })
 
 test('Try again leads to the Library, not back into the screen that crashed', async () => {
-  const { user } = await crashInTheEditor()
+  await crashInTheEditor()
 
-  await user.press(await screen.findByRole('button', { name: 'Try again' }))
+  await press('Try again')
 
   expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible()
 })

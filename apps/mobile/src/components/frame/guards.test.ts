@@ -1,6 +1,7 @@
 import { ApiError } from '@cuepin/core'
 import { act, screen } from '@testing-library/react-native'
 import { addBoard, addClip } from '@test/clips'
+import { press } from '@test/controls'
 import { openApp, signIn } from '@test/openApp'
 
 const EXPIRED = new ApiError(401, 'expired', 'Your sign-in has ended.')
@@ -36,7 +37,7 @@ test.each([
 
 test('closes an open sheet when the token expires', async () => {
   const app = await openApp({ route: '/settings' })
-  await app.user.press(await screen.findByRole('button', { name: /Pre-roll/ }))
+  await press(/Pre-roll/)
 
   await expireToken(app)
 

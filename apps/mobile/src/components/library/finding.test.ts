@@ -1,9 +1,8 @@
 import { addBoard, addClipsInOrder } from '@test/clips'
+import { fill, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { sortBy } from 'es-toolkit'
-
-const button = (name) => screen.findByRole('button', { name })
 
 async function seed(library) {
   const boardId = await addBoard(library, 'Thesis')
@@ -40,28 +39,28 @@ test.each([
 })
 
 test('a result shows the spoken words that matched', async () => {
-  const { user } = await openApp({ seed })
+  await openApp({ seed })
 
-  await user.paste(await screen.findByLabelText('Search clips'), 'expanding')
+  await fill('Search clips', 'expanding')
 
   expect(await screen.findByText('Spoken: The universe is expanding faster')).toBeVisible()
 })
 
 test('a search with no match offers the way back to all clips', async () => {
-  const { user } = await openApp({ seed })
-  await user.paste(await screen.findByLabelText('Search clips'), 'zebra')
+  await openApp({ seed })
+  await fill('Search clips', 'zebra')
   expect(await screen.findByText('No matches')).toBeVisible()
 
-  await user.press(await button('Show all clips'))
+  await press('Show all clips')
 
   await expectTitles(['Cosmology', 'Algebra', 'Baking'])
 })
 
 test('Play all plays what the search found', async () => {
-  const { user } = await openApp({ seed })
-  await user.paste(await screen.findByLabelText('Search clips'), 'baking')
+  await openApp({ seed })
+  await fill('Search clips', 'baking')
 
-  await user.press(await button('Play all'))
+  await press('Play all')
 
   expect(await screen.findByText(/1 of 1/)).toBeVisible()
 })
@@ -91,7 +90,7 @@ test('the newest clip comes first until the sort is by video title', async () =>
   const { user } = await openApp({ seed })
   await expectTitles(['Cosmology', 'Algebra', 'Baking'])
 
-  await user.press(await button('Sort'))
+  await press('Sort')
   await user.press(await screen.findByRole('radio', { name: /Video title/ }))
 
   await expectTitles(['Algebra', 'Baking', 'Cosmology'])

@@ -1,10 +1,9 @@
 import { addBoard } from '@test/clips'
+import { fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { pressBack } from '@test/pressBack'
 import { screen, waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
-
-const button = (name) => screen.findByRole('button', { name })
 
 async function openWithTwoOfThreeSelected() {
   const app = await openApp({
@@ -13,7 +12,7 @@ async function openWithTwoOfThreeSelected() {
       await addBoard(library, 'Thesis')
     }
   })
-  await app.user.longPress(await button(/Algebra/))
+  await app.user.longPress(await findButton(/Algebra/))
   await app.user.press(await screen.findByRole('checkbox', { name: /Baking/ }))
   await screen.findByText('2 selected')
   return app
@@ -22,7 +21,7 @@ async function openWithTwoOfThreeSelected() {
 test('moves the selected clips to a board', async () => {
   const { user, library } = await openWithTwoOfThreeSelected()
 
-  await user.press(await button('Move'))
+  await press('Move')
   await user.press(await screen.findByRole('radio', { name: /Thesis/ }))
 
   expect(await screen.findByText('2 clips moved to Thesis')).toBeVisible()
@@ -30,31 +29,31 @@ test('moves the selected clips to a board', async () => {
 })
 
 test('moves the selected clips to a board that is made on the way', async () => {
-  const { user } = await openWithTwoOfThreeSelected()
+  await openWithTwoOfThreeSelected()
 
-  await user.press(await button('Move'))
-  await user.press(await button(/New board/))
-  await user.paste(await screen.findByLabelText('Name'), 'Exam')
-  await user.press(await button('Create board'))
+  await press('Move')
+  await press(/New board/)
+  await fill('Name', 'Exam')
+  await press('Create board')
 
   expect(await screen.findByText('2 clips moved to Exam')).toBeVisible()
 })
 
 test('deletes the selected clips and no others', async () => {
-  const { user } = await openWithTwoOfThreeSelected()
+  await openWithTwoOfThreeSelected()
 
-  await user.press(await button('Delete'))
+  await press('Delete')
 
   await waitFor(() => expect(screen.queryAllByText(/Algebra|Baking/)).toHaveLength(0))
   expect(screen.getByText('Cosmology')).toBeVisible()
 })
 
 test('Undo brings deleted clips back', async () => {
-  const { user, library } = await openWithTwoOfThreeSelected()
-  await user.press(await button('Delete'))
+  const { library } = await openWithTwoOfThreeSelected()
+  await press('Delete')
   await screen.findByText('2 clips deleted')
 
-  await user.press(await button('Undo'))
+  await press('Undo')
 
   expect(await screen.findByText('Algebra')).toBeVisible()
   expect(await library.clips.ids({})).toHaveLength(3)
@@ -69,8 +68,8 @@ test('Back ends the selection', async () => {
 })
 
 test('Back closes the board sheet and keeps the selection', async () => {
-  const { user } = await openWithTwoOfThreeSelected()
-  await user.press(await button('Move'))
+  await openWithTwoOfThreeSelected()
+  await press('Move')
   await screen.findByText('Choose a board')
 
   await pressBack()
@@ -80,20 +79,20 @@ test('Back closes the board sheet and keeps the selection', async () => {
 })
 
 test('a new search ends the selection, so no hidden clip can be deleted', async () => {
-  const { user } = await openWithTwoOfThreeSelected()
+  await openWithTwoOfThreeSelected()
 
-  await user.paste(screen.getByLabelText('Search clips'), 'cosmology')
+  await fill('Search clips', 'cosmology')
 
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
 })
 
 test('Select all reaches past the clips that have been read', async () => {
   const titles = range(35).map((number) => `Lecture ${number}`)
-  const { user } = await openApp({ seed: (library) => addBoard(library, 'Course', titles) })
+  await openApp({ seed: (library) => addBoard(library, 'Course', titles) })
   await screen.findByText('Lecture 34')
 
-  await user.press(await button('Select clips'))
-  await user.press(await button('Select all'))
+  await press('Select clips')
+  await press('Select all')
 
   expect(await screen.findByText('35 selected')).toBeVisible()
 })

@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
 import { addBoard } from '@test/clips'
+import { findButton, press } from '@test/controls'
 import { openApp, restartApp } from '@test/openApp'
-
-const button = (name) => screen.findByRole('button', { name })
-const welcome = () => button('Sign in / Create account')
+const welcome = () => findButton('Sign in / Create account')
 
 function openSettings({ isOnline }) {
   return openApp({
@@ -16,16 +15,16 @@ function openSettings({ isOnline }) {
   })
 }
 
-async function deleteAccount({ user }) {
-  await user.press(await button(/Delete account and data/))
-  await user.press(await button('Delete everything'))
+async function deleteAccount() {
+  await press(/Delete account and data/)
+  await press('Delete everything')
 }
 
 describe('signing out', () => {
   test('removes a synced library from the phone, and leaves it on the server', async () => {
-    const { phone, server, user } = await openSettings({ isOnline: true })
+    const { phone, server } = await openSettings({ isOnline: true })
 
-    await user.press(await button(/Sign out/))
+    await press(/Sign out/)
 
     expect(await welcome()).toBeVisible()
     expect(phone.databases.size).toBe(0)
@@ -33,21 +32,21 @@ describe('signing out', () => {
   })
 
   test('asks first when a change is not synced', async () => {
-    const { library, phone, user } = await openSettings({ isOnline: false })
+    const { library, phone } = await openSettings({ isOnline: false })
     await act(() => addBoard(library, 'Exam'))
 
-    await user.press(await button(/Sign out/))
+    await press(/Sign out/)
 
     expect(await screen.findByText(/1 change that the server does not have/)).toBeOnTheScreen()
     expect(phone.databases.size).toBe(1)
   })
 
   test('goes ahead offline once the person agrees', async () => {
-    const { library, user } = await openSettings({ isOnline: false })
+    const { library } = await openSettings({ isOnline: false })
     await act(() => addBoard(library, 'Exam'))
 
-    await user.press(await button(/Sign out/))
-    await user.press(await button('Sign out anyway'))
+    await press(/Sign out/)
+    await press('Sign out anyway')
 
     expect(await welcome()).toBeVisible()
   })
@@ -57,7 +56,7 @@ describe('deleting the account', () => {
   test('erases the rows on the server and the phone, and shows Welcome', async () => {
     const app = await openSettings({ isOnline: true })
 
-    await deleteAccount(app)
+    await deleteAccount()
 
     expect(await welcome()).toBeVisible()
     expect(await app.server.rows('clips')).toEqual([])
@@ -66,10 +65,10 @@ describe('deleting the account', () => {
   })
 
   test('erases nothing on Cancel', async () => {
-    const { server, user } = await openSettings({ isOnline: true })
+    const { server } = await openSettings({ isOnline: true })
 
-    await user.press(await button(/Delete account and data/))
-    await user.press(await button('Cancel'))
+    await press(/Delete account and data/)
+    await press('Cancel')
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible()
     expect(await server.rows('clips')).toHaveLength(2)
@@ -77,18 +76,18 @@ describe('deleting the account', () => {
 
   test('blocks edits while it waits for the network, also after a restart', async () => {
     const app = await openSettings({ isOnline: false })
-    await deleteAccount(app)
+    await deleteAccount()
 
     await restartApp(app, '/add-clip')
 
     expect(await screen.findByRole('heading', { name: 'Deletion is waiting' })).toBeVisible()
-    expect(screen.getAllByRole('button')).toEqual([await button('Try now')])
+    expect(screen.getAllByRole('button')).toEqual([await findButton('Try now')])
   })
 
   test('finishes by itself when the network returns', async () => {
     const app = await openSettings({ isOnline: false })
-    await deleteAccount(app)
-    await button('Try now')
+    await deleteAccount()
+    await findButton('Try now')
 
     await act(() => app.network.setOnline(true))
 

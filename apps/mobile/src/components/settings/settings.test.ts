@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native'
+import { findButton, press } from '@test/controls'
 import { openApp, restartApp } from '@test/openApp'
 
 const route = '/settings'
-const button = (name) => screen.findByRole('button', { name })
 const toggle = (name) => screen.findByRole('switch', { name })
 
 async function typeSeconds(user, row, text) {
-  await user.press(await button(row))
+  await press(row)
   await user.clear(screen.getByLabelText('Seconds'))
   await user.type(screen.getByLabelText('Seconds'), text)
-  await user.press(await button('Save'))
+  await press('Save')
 }
 
 test('takes the bubble off the screen when it is switched off', async () => {
   const { user } = await openApp({ route })
-  await button('Capture this moment')
+  await findButton('Capture this moment')
 
   await user.press(await toggle(/Show the bubble/))
 
@@ -31,9 +31,9 @@ test('leads to Setup when the bubble is switched on without its permissions', as
 })
 
 test('links the permission status to Setup', async () => {
-  const { user } = await openApp({ route, permissions: { postNotifications: false } })
+  await openApp({ route, permissions: { postNotifications: false } })
 
-  await user.press(await button(/1 missing/))
+  await press(/1 missing/)
 
   expect(await screen.findByLabelText('Post notifications: Missing')).toBeVisible()
 })
@@ -41,10 +41,10 @@ test('links the permission status to Setup', async () => {
 test('changes the size of the bubble', async () => {
   const { library, user } = await openApp({ route })
 
-  await user.press(await button(/Bubble size/))
+  await press(/Bubble size/)
   await user.press(screen.getByRole('radio', { name: 'Large' }))
 
-  expect(await button(/Bubble size.*Large/)).toBeVisible()
+  expect(await findButton(/Bubble size.*Large/)).toBeVisible()
   expect(await library.settings.get()).toMatchObject({ bubbleSize: 'large' })
 })
 
@@ -62,16 +62,16 @@ test('takes a typed clip length', async () => {
 
   await typeSeconds(user, /Default clip length/, ' 45 ')
 
-  expect(await button(/Default clip length.*45 s/)).toBeVisible()
+  expect(await findButton(/Default clip length.*45 s/)).toBeVisible()
 })
 
 test('takes a common pre-roll in one tap', async () => {
-  const { user } = await openApp({ route })
+  await openApp({ route })
 
-  await user.press(await button(/Pre-roll/))
-  await user.press(await button('10 s'))
+  await press(/Pre-roll/)
+  await press('10 s')
 
-  expect(await button(/Pre-roll.*10 s/)).toBeVisible()
+  expect(await findButton(/Pre-roll.*10 s/)).toBeVisible()
 })
 
 test('refuses a pre-roll past its limit, with the reason', async () => {
@@ -84,9 +84,18 @@ test('refuses a pre-roll past its limit, with the reason', async () => {
 })
 
 test('opens the support page that the build names', async () => {
-  const { browser, build, user } = await openApp({ route })
+  const { browser, build } = await openApp({ route })
 
-  await user.press(await button(/Support the developer/))
+  await press(/Support the developer/)
 
   expect(browser.openPage).toHaveBeenCalledWith(build.supportUrl)
+})
+
+test('takes a support page that is only a path as one on the server', async () => {
+  const build = { serverUrl: 'https://cuepin.example.org', supportUrl: '/donate' }
+  const { browser } = await openApp({ route, services: { build } })
+
+  await press(/Support the developer/)
+
+  expect(browser.openPage).toHaveBeenCalledWith('https://cuepin.example.org/donate')
 })

@@ -1,19 +1,19 @@
 import { ApiError } from '@cuepin/core'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { addBoard } from '@test/clips'
+import { fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 
 const route = '/settings'
-const button = (name) => screen.findByRole('button', { name })
 
 async function addClipOffline() {
   const app = await openApp({
     route: '/add-clip',
     seed: (_, { network }) => network.setOnline(false)
   })
-  await app.user.paste(await screen.findByLabelText('Video link'), 'https://youtu.be/Sample00001')
-  await app.user.paste(await screen.findByLabelText('Title'), 'Entropy')
-  await app.user.press(await button('Save'))
+  await fill('Video link', 'https://youtu.be/Sample00001')
+  await fill('Title', 'Entropy')
+  await press('Save')
   await screen.findByRole('heading', { name: 'Library' })
   return app
 }
@@ -52,7 +52,7 @@ test('syncs a pending clip as soon as the network returns', async () => {
 test('shows the time of the last sync', async () => {
   await openApp({ route })
 
-  expect(await button(/Up to date.*Last synced today at \d\d:\d\d/)).toBeVisible()
+  expect(await findButton(/Up to date.*Last synced today at \d\d:\d\d/)).toBeVisible()
 })
 
 test('says why sync is failing', async () => {
@@ -64,15 +64,15 @@ test('says why sync is failing', async () => {
 })
 
 test('offers a retry row once a change has run out of attempts', async () => {
-  const { library, server, user } = await openApp({ route })
+  const { library, server } = await openApp({ route })
   const push = jest.spyOn(server.sync, 'push').mockRejectedValue(new ApiError(503, 'busy', 'Busy'))
   await act(() => addBoard(library, 'Thesis'))
   await act(() => jest.advanceTimersByTimeAsync(60 * 60_000))
   push.mockRestore()
 
-  await user.press(await button(/Retry 1 change/))
+  await press(/Retry 1 change/)
 
-  expect(await button(/Up to date/)).toBeVisible()
+  expect(await findButton(/Up to date/)).toBeVisible()
   expect(await server.rows('boards')).toHaveLength(1)
 })
 
@@ -84,20 +84,20 @@ test('shows a refused change with its reason', async () => {
 })
 
 test('sends a refused change again on Retry', async () => {
-  const { server, user } = await openWithRefusedBoard()
+  const { server } = await openWithRefusedBoard()
 
-  await user.press(await button('Retry'))
+  await press('Retry')
 
-  expect(await button(/Up to date/)).toBeVisible()
+  expect(await findButton(/Up to date/)).toBeVisible()
   expect(await server.rows('boards')).toMatchObject([{ name: 'Thesis' }])
 })
 
 test('gives up a refused change on Discard', async () => {
-  const { library, user } = await openWithRefusedBoard()
+  const { library } = await openWithRefusedBoard()
 
-  await user.press(await button('Discard'))
-  await user.press(await button('Discard change'))
+  await press('Discard')
+  await press('Discard change')
 
-  expect(await button(/Up to date/)).toBeVisible()
+  expect(await findButton(/Up to date/)).toBeVisible()
   expect(await library.boards.list()).toEqual([])
 })

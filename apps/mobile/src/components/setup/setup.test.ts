@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native'
+import { button, press } from '@test/controls'
 import { openApp, restartApp } from '@test/openApp'
 
 const FRESH_INSTALL = {
   flags: { setupDone: false },
   permissions: { overlay: false, notificationAccess: false, postNotifications: false }
 }
-
-const button = (name) => screen.getByRole('button', { name })
 
 async function grantBothAndReturn(phone) {
   phone.captureDevice.setPermissions({ overlay: true, notificationAccess: true })
@@ -37,43 +36,43 @@ test.each([
   ['Notification access', 'notificationAccess'],
   ['Post notifications', 'postNotifications']
 ])('opens the system page for "%s"', async (title, page) => {
-  const { phone, user } = await openApp(FRESH_INSTALL)
+  const { phone } = await openApp(FRESH_INSTALL)
 
-  await user.press(button(`Allow: ${title}`))
+  await press(`Allow: ${title}`)
 
   expect(phone.captureDevice.store.getState().settingsPage).toBe(page)
 })
 
 test('leads from a greyed-out switch to App info', async () => {
-  const { phone, user } = await openApp(FRESH_INSTALL)
+  const { phone } = await openApp(FRESH_INSTALL)
 
-  await user.press(button(/Is the switch greyed out/))
-  await user.press(button('Open App info'))
+  await press(/Is the switch greyed out/)
+  await press('Open App info')
 
   expect(phone.captureDevice.store.getState().settingsPage).toBe('appInfo')
 })
 
 test('starts the bubble and opens the Library on Continue', async () => {
-  const { phone, user } = await openApp(FRESH_INSTALL)
+  const { phone } = await openApp(FRESH_INSTALL)
   await grantBothAndReturn(phone)
 
-  await user.press(button('Continue'))
+  await press('Continue')
 
   expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible()
   expect(phone.captureDevice.store.getState().isRunning).toBe(true)
 })
 
 test('opens the Library with capture off on Skip', async () => {
-  const { user } = await openApp(FRESH_INSTALL)
+  await openApp(FRESH_INSTALL)
 
-  await user.press(button('Skip'))
+  await press('Skip')
 
   expect(await screen.findByText(/Capture is off/)).toBeVisible()
 })
 
 test('does not come back by itself after the first run', async () => {
   const app = await openApp(FRESH_INSTALL)
-  await app.user.press(button('Skip'))
+  await press('Skip')
 
   await restartApp(app)
 

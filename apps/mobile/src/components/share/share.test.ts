@@ -1,4 +1,5 @@
 import { addClip, addClipsInOrder } from '@test/clips'
+import { press } from '@test/controls'
 import { openApp, restartApp, signIn } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 import { addDays } from 'date-fns/addDays'
@@ -6,8 +7,6 @@ import { addDays } from 'date-fns/addDays'
 const LINK = 'https://youtu.be/entropy0001?si=tracking'
 const QUESTION = 'Which clip is this link for?'
 const FOUND = { lookUpTitle: async () => ({ title: 'Entropy', channel: 'Open Physics' }) }
-
-const button = (name) => screen.findByRole('button', { name, disabled: false })
 
 async function share(sent, { clips = [], ...options } = {}) {
   const app = await openApp({ seed: (library) => addClipsInOrder(library, clips), ...options })
@@ -20,20 +19,20 @@ async function linksNewestFirst(library) {
 }
 
 test('a captured clip shows its shared link, and plays from its start', async () => {
-  const { user } = await share({ text: LINK, title: 'Entropy' }, { clips: [{ startMs: 727_000 }] })
+  await share({ text: LINK, title: 'Entropy' }, { clips: [{ startMs: 727_000 }] })
 
   expect(await screen.findByText(/entropy0001/)).toBeVisible()
-  await user.press(await button('Play clip'))
+  await press('Play clip')
   expect(await screen.findByText(/Playing.*12:07/)).toBeVisible()
 })
 
 test('returns to an editor that was left open, and opens no second one', async () => {
-  const { user, phone } = await openApp({ seed: (library) => addClip(library) })
-  await user.press(await button(/Entropy/))
+  const { phone } = await openApp({ seed: (library) => addClip(library) })
+  await press(/Entropy/)
   await act(() => phone.shares.send({ text: LINK, title: 'Entropy' }))
   await screen.findByText(/entropy0001/)
 
-  await user.press(await button('Back'))
+  await press('Back')
 
   expect(await screen.findByLabelText('Search clips')).toBeVisible()
 })
@@ -51,10 +50,10 @@ test.each([
 
 test('a link whose title cannot be found goes to the clip that the person picks', async () => {
   const clips = [{ title: 'Entropy' }, { title: 'Baking' }]
-  const { user, library } = await share({ text: LINK }, { clips })
+  const { library } = await share({ text: LINK }, { clips })
   await screen.findByText(QUESTION)
 
-  await user.press(await button(/Entropy/))
+  await press(/Entropy/)
 
   await screen.findByText('Link added to 1 clip')
   expect(await linksNewestFirst(library)).toEqual([null, 'entropy0001'])
@@ -69,10 +68,10 @@ test('asks before linking a clip with the same title from another channel', asyn
 })
 
 test('"New clip" answers the question without linking any clip', async () => {
-  const { user, library } = await share({ text: LINK }, { clips: [{ title: 'Baking' }] })
+  const { library } = await share({ text: LINK }, { clips: [{ title: 'Baking' }] })
 
-  await user.press(await button('New clip'))
-  await user.press(await button('Save'))
+  await press('New clip')
+  await press('Save')
 
   await screen.findByText('Clip saved')
   expect(await linksNewestFirst(library)).toEqual(['entropy0001', null])
@@ -89,9 +88,9 @@ test('does not ask about a clip from last week', async () => {
 })
 
 test('a link that belongs to no clip starts a new one at 0:00', async () => {
-  const { user, library } = await share({ text: `${LINK}&t=154`, title: '100% entropy & more' })
+  const { library } = await share({ text: `${LINK}&t=154`, title: '100% entropy & more' })
 
-  await user.press(await button('Save'))
+  await press('Save')
 
   await screen.findByText('Clip saved')
   expect(await library.clips.list({})).toMatchObject([
@@ -100,9 +99,9 @@ test('a link that belongs to no clip starts a new one at 0:00', async () => {
 })
 
 test('offers the time in a shared link as the start', async () => {
-  const { user } = await share({ text: `${LINK}&t=154` })
+  await share({ text: `${LINK}&t=154` })
 
-  await user.press(await button('Start at 2:34'))
+  await press('Start at 2:34')
 
   expect(screen.getByLabelText('Start')).toHaveDisplayValue('2:34')
   expect(screen.getByLabelText('End')).toHaveDisplayValue('3:04')

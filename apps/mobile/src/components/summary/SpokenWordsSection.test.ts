@@ -1,5 +1,6 @@
 import { upsertOf } from '@cuepin/core'
 import { addClip } from '@test/clips'
+import { fill, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
@@ -7,15 +8,12 @@ const PASSAGE = { youtubeVideoId: 'entropy0001', startMs: 60_000, endMs: 90_000 
 const QUOTE =
   '“Heat flows.”\nEntropy – Open Physics – 1:00–1:30 – https://youtu.be/entropy0001?t=60'
 
-const field = () => screen.findByLabelText('What is said in this clip')
-
 async function openClip({ youtube = true } = {}) {
   const app = await openApp({
     backend: { summaries: { features: async () => ({ summaries: true, youtube }) } },
     seed: async (library) => `/clip/${await addClip(library, PASSAGE)}`
   })
   const [clip] = await app.library.clips.list({})
-  const press = async (name) => app.user.press(await screen.findByRole('button', { name }))
 
   async function serverFinds(found) {
     const words = { ...PASSAGE, id: clip.id, source: 'captions', text: '', updatedAt: 0, ...found }
@@ -25,10 +23,10 @@ async function openClip({ youtube = true } = {}) {
 
   async function type(text) {
     await press('Paste words')
-    await app.user.paste(await field(), text)
+    await fill('What is said in this clip', text)
   }
 
-  return { ...app, clip, press, serverFinds, type }
+  return { ...app, clip, serverFinds, type }
 }
 
 test('the captions appear by themselves once the server has them', async () => {
@@ -55,7 +53,7 @@ test('a server with no YouTube access says so', async () => {
 })
 
 test('a quote cites the range that its words are from, even after a trim', async () => {
-  const { serverFinds, press, library, clip, clipboard } = await openClip()
+  const { serverFinds, library, clip, clipboard } = await openClip()
   await serverFinds({ text: 'Heat flows.' })
   await act(() => library.clips.edit(clip, { startMs: 80_000 }))
 
@@ -76,7 +74,7 @@ test('a changed link hides the words of the old video', async () => {
 })
 
 test('a pasted transcript is saved without its times', async () => {
-  const { type, press } = await openClip({ youtube: false })
+  const { type } = await openClip({ youtube: false })
 
   await type('1:00\nWatch the dough\n1:04\nnot the clock')
   await press('Save words')
@@ -85,7 +83,7 @@ test('a pasted transcript is saved without its times', async () => {
 })
 
 test('too many words are refused with the limit', async () => {
-  const { type, press } = await openClip({ youtube: false })
+  const { type } = await openClip({ youtube: false })
 
   await type('word '.repeat(20_001))
   await press('Save words')

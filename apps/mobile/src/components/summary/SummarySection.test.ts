@@ -1,12 +1,11 @@
 import { ApiError, noteFromText, SUMMARY_LIMIT } from '@cuepin/core'
 import { addClip } from '@test/clips'
+import { findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
 const PASSAGE = { youtubeVideoId: 'entropy0001', startMs: 60_000, endMs: 90_000 }
 const READY = { status: 'ready', text: 'Heat moves to the cold side.' }
-
-const button = (name) => screen.findByRole('button', { name })
 const nextPoll = () => act(() => jest.advanceTimersByTimeAsync(1000))
 
 /** Opens a clip, on a server whose requests end with these outcomes in turn. */
@@ -22,15 +21,14 @@ async function openClip({ outcomes = [READY], clip = {}, ...calls } = {}) {
     get: async () => reply(Date.now() - summary.createdAt < 1000 ? {} : outcomes.shift()),
     ...calls
   }
-  const app = await openApp({
+  return openApp({
     backend: { summaries },
     seed: async (library) => `/clip/${await addClip(library, { ...PASSAGE, ...clip })}`
   })
-  return { ...app, press: async (name) => app.user.press(await button(name)) }
 }
 
 test('Summarize shows the request, then the text and how many are left', async () => {
-  const { press } = await openClip()
+  await openClip()
 
   await press('Summarize')
   expect(await screen.findByText('Requested')).toBeVisible()
@@ -43,29 +41,29 @@ test('Summarize shows the request, then the text and how many are left', async (
 
 test('a request over the daily limit shows the limit message', async () => {
   const refusal = new ApiError(429, SUMMARY_LIMIT.code, SUMMARY_LIMIT.message)
-  const { press } = await openClip({ request: () => Promise.reject(refusal) })
+  await openClip({ request: () => Promise.reject(refusal) })
 
   await press('Summarize')
 
   expect(await screen.findByText('Daily summary limit reached')).toBeVisible()
-  expect(await button('Summarize')).toBeDisabled()
+  expect(await findButton('Summarize')).toBeDisabled()
 })
 
 test('a failure says why, offers Retry and leaves the note unchanged', async () => {
   const outcomes = [{ status: 'failed', errorCode: 'model-unreachable' }]
-  const { press, library } = await openClip({ outcomes, clip: { note: 'Coins' } })
+  const { library } = await openClip({ outcomes, clip: { note: 'Coins' } })
 
   await press('Summarize')
   await nextPoll()
 
   expect(await screen.findByText('Failed')).toBeVisible()
   expect(screen.getByText('The server cannot reach its AI model.')).toBeVisible()
-  expect(await button('Retry')).toBeEnabled()
+  expect(await findButton('Retry')).toBeEnabled()
   expect(await library.clips.list({})).toMatchObject([{ note: noteFromText('Coins') }])
 })
 
 test('Retry asks again', async () => {
-  const { press } = await openClip({
+  await openClip({
     outcomes: [{ status: 'failed', errorCode: 'model-busy' }, READY]
   })
   await press('Summarize')
@@ -79,7 +77,7 @@ test('Retry asks again', async () => {
 
 test('a clip that cannot be pushed is not summarized', async () => {
   const request = jest.fn()
-  const { press, server, library } = await openClip({ request })
+  const { server, library } = await openClip({ request })
   server.sync.push = () => Promise.reject(new ApiError(503, 'unavailable', 'The server is down.'))
   const [clip] = await library.clips.list({})
   await act(() => library.clips.edit(clip, { endMs: 95_000 }))
@@ -91,7 +89,7 @@ test('a clip that cannot be pushed is not summarized', async () => {
 })
 
 test('a trim makes the summary out of date, and it names the range that it covers', async () => {
-  const { press, library } = await openClip()
+  const { library } = await openClip()
   await press('Summarize')
   await nextPoll()
 
@@ -110,7 +108,7 @@ test.each([
   await openClip(options)
 
   expect(await screen.findByText(hint)).toBeVisible()
-  expect(await button('Summarize')).toBeDisabled()
+  expect(await findButton('Summarize')).toBeDisabled()
 })
 
 test('Summarize is disabled offline', async () => {
@@ -119,5 +117,5 @@ test('Summarize is disabled offline', async () => {
   await act(() => network.setOnline(false))
 
   expect(await screen.findByText('Summaries need a connection')).toBeVisible()
-  expect(await button('Summarize')).toBeDisabled()
+  expect(await findButton('Summarize')).toBeDisabled()
 })

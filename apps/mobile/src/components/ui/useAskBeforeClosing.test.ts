@@ -1,4 +1,5 @@
-import { field, openEditor } from '@test/editor'
+import { field, fill, press } from '@test/controls'
+import { openEditor } from '@test/editor'
 import { pressBack } from '@test/pressBack'
 import { screen } from '@testing-library/react-native'
 
@@ -8,7 +9,7 @@ test.each([
   ['What is said in this clip', ['Paste words']],
   ['Name', ['Board: No board', /New board/]]
 ])('a sheet asks before it drops what was typed in "%s"', async (label, buttons) => {
-  const { fill, press } = await openEditor()
+  await openEditor()
   for (const name of buttons) await press(name)
   await fill(label, 'Half a thought')
 
@@ -19,7 +20,7 @@ test.each([
 })
 
 test('Back closes a sheet with typed text once the person discards it', async () => {
-  const { fill, press } = await openEditor()
+  await openEditor()
   await press('Edit video details')
   await fill('Title', 'Half a thought')
 
@@ -30,7 +31,7 @@ test('Back closes a sheet with typed text once the person discards it', async ()
 })
 
 test('a sheet closes at once if nothing was typed', async () => {
-  const { press } = await openEditor()
+  await openEditor()
   await press('Edit video details')
 
   await press('Close')

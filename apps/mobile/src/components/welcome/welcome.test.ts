@@ -1,25 +1,25 @@
 import { ApiError } from '@cuepin/core'
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { fill, press } from '@test/controls'
 import { openApp, restartApp } from '@test/openApp'
 
 const SIGN_IN = 'Sign in / Create account'
-const button = (name) => screen.findByRole('button', { name })
 const heading = (name) => screen.findByRole('heading', { name })
 
 /** Opens the sign-in page, and gives the link that the page would return through. */
-async function visitSignInPage({ browser, user }, label = SIGN_IN) {
-  await user.press(await button(label))
+async function visitSignInPage({ browser }, label = SIGN_IN) {
+  await press(label)
   const [page] = browser.openSignIn.mock.lastCall
   return `/sign-in-return?code=code&state=${new URL(page).searchParams.get('state')}`
 }
 
 const follow = (link) => act(() => router.navigate(link))
 
-async function chooseServer(user, address) {
-  await user.press(await button('Change server'))
-  await user.paste(screen.getByLabelText('Server address'), address)
-  await user.press(await button('Use this server'))
+async function chooseServer(address) {
+  await press('Change server')
+  await fill('Server address', address)
+  await press('Use this server')
 }
 
 test('leads a first sign-in to Setup', async () => {
@@ -62,7 +62,7 @@ test('exchanges a code once when its link arrives twice', async () => {
 test('signs in on Retry after the server could not be reached', async () => {
   const app = await openApp({ signedIn: false })
   app.network.setOnline(false)
-  await app.user.press(await button(SIGN_IN))
+  await press(SIGN_IN)
   await screen.findByText(/The server cannot be reached/)
   app.network.setOnline(true)
 
@@ -91,7 +91,7 @@ test('refuses a sign-in link that this phone did not ask for', async () => {
 
 test('remembers the chosen server', async () => {
   const app = await openApp({ signedIn: false })
-  await chooseServer(app.user, ' Clips.Example.com/ ')
+  await chooseServer(' Clips.Example.com/ ')
 
   await restartApp(app)
 
@@ -99,17 +99,17 @@ test('remembers the chosen server', async () => {
 })
 
 test('says why a plain HTTP address is refused', async () => {
-  const { user } = await openApp({ signedIn: false })
+  await openApp({ signedIn: false })
 
-  await chooseServer(user, 'http://clips.example.com')
+  await chooseServer('http://clips.example.com')
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/must start with https/)
 })
 
 test('asks for a server when the build names none', async () => {
-  const { user } = await openApp({ signedIn: false, services: { build: { serverUrl: '' } } })
+  await openApp({ signedIn: false, services: { build: { serverUrl: '' } } })
 
-  await user.press(await button(SIGN_IN))
+  await press(SIGN_IN)
 
   expect(await heading('Choose a server')).toBeVisible()
 })

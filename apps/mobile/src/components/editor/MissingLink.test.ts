@@ -1,10 +1,11 @@
-import { field, openEditor } from '@test/editor'
+import { field, fill, press } from '@test/controls'
+import { openEditor } from '@test/editor'
 import { screen } from '@testing-library/react-native'
 
 const LINK_MISSING = 'Link missing – paste or share link'
 
 test('a pasted link makes a captured clip playable from its own start', async () => {
-  const { phone, press } = await openEditor({ youtubeVideoId: null })
+  const { phone } = await openEditor({ youtubeVideoId: null })
   await phone.clipboard.copy('https://youtu.be/Sample00001?si=tracking&t=5')
   await press('Paste')
   await press('Use this link')
@@ -14,7 +15,7 @@ test('a pasted link makes a captured clip playable from its own start', async ()
 })
 
 test('a link that is no video is refused with the reason, and stays in the field', async () => {
-  const { fill, press } = await openEditor({ youtubeVideoId: null })
+  await openEditor({ youtubeVideoId: null })
   await fill(LINK_MISSING, 'youtube.com/playlist?list=PL1')
   await press('Use this link')
   expect(await screen.findByText('That is a playlist. Open one video and share it')).toBeVisible()
@@ -22,7 +23,7 @@ test('a link that is no video is refused with the reason, and stays in the field
 })
 
 test('leaving with a link that was never used offers to save it', async () => {
-  const { fill, press, saved } = await openEditor({ youtubeVideoId: null })
+  const { saved } = await openEditor({ youtubeVideoId: null })
   await fill(LINK_MISSING, 'youtu.be/Sample00001')
   await press('Back')
   await screen.findByText('Save your changes?')

@@ -1,4 +1,5 @@
 import { ApiError, noteFromText } from '@cuepin/core'
+import { press } from '@test/controls'
 import { changeElsewhere, openEditor } from '@test/editor'
 import { act, screen } from '@testing-library/react-native'
 
@@ -10,7 +11,7 @@ async function openReplacedNote() {
 }
 
 test('restores a note that another device replaced', async () => {
-  const { press, save, saved } = await openReplacedNote()
+  const { save, saved } = await openReplacedNote()
   await press('Earlier versions')
   await press('Restore')
   await save()
@@ -18,7 +19,7 @@ test('restores a note that another device replaced', async () => {
 })
 
 test('asks before a version replaces unsaved typing', async () => {
-  const { press, writeNote } = await openReplacedNote()
+  const { writeNote } = await openReplacedNote()
   await writeNote('Not saved')
   await press('Earlier versions')
   await press('Restore')
@@ -26,14 +27,14 @@ test('asks before a version replaces unsaved typing', async () => {
 })
 
 test("copies a version's words", async () => {
-  const { phone, press } = await openReplacedNote()
+  const { phone } = await openReplacedNote()
   await press('Earlier versions')
   await press('Copy')
   expect(await phone.clipboard.paste()).toBe('First thought')
 })
 
 test('clears the versions from the server, after asking', async () => {
-  const { id, press, server } = await openReplacedNote()
+  const { id, server } = await openReplacedNote()
   await press('Earlier versions')
   await press('Clear all versions')
   await press('Clear')
@@ -42,7 +43,7 @@ test('clears the versions from the server, after asking', async () => {
 })
 
 test('says that they need the network, and fetches them when it returns', async () => {
-  const { network, press } = await openReplacedNote()
+  const { network } = await openReplacedNote()
   await act(() => network.setOnline(false))
   await press('Earlier versions')
   expect(await screen.findByText(/Earlier versions are kept on the server/)).toBeVisible()
@@ -51,7 +52,7 @@ test('says that they need the network, and fetches them when it returns', async 
 })
 
 test('can be tried again after the server fails', async () => {
-  const { press, server } = await openReplacedNote()
+  const { server } = await openReplacedNote()
   jest
     .spyOn(server.sync, 'listNoteVersions')
     .mockRejectedValueOnce(new ApiError(503, 'busy', 'The server is busy'))

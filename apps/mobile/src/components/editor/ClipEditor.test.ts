@@ -1,6 +1,7 @@
 import { noteFromText, noteText } from '@cuepin/core'
 import { addBoard, addClip } from '@test/clips'
-import { button, changeElsewhere, field, openEditor } from '@test/editor'
+import { button, field, fill, press } from '@test/controls'
+import { changeElsewhere, openEditor } from '@test/editor'
 import { openApp, restartApp } from '@test/openApp'
 import { pressBack } from '@test/pressBack'
 import { act, screen, waitFor } from '@testing-library/react-native'
@@ -10,7 +11,7 @@ const hasLeft = () =>
 
 describe('saving', () => {
   test('files the clip on the board that was picked', async () => {
-    const { library, press, save, saved, user } = await openEditor()
+    const { library, save, saved, user } = await openEditor()
     await act(() => addBoard(library, 'Thesis'))
     await press('Board: No board')
     await user.press(await screen.findByRole('radio', { name: /Thesis/ }))
@@ -19,7 +20,7 @@ describe('saving', () => {
   })
 
   test('leaves nothing more to save', async () => {
-    const { fill, save } = await openEditor()
+    const { save } = await openEditor()
     await fill('End', '100')
     await save()
     expect(field('End')).toHaveDisplayValue('1:40')
@@ -27,7 +28,7 @@ describe('saving', () => {
   })
 
   test('keeps the changes on screen if it fails', async () => {
-    const { fill, phone, press } = await openEditor()
+    const { phone } = await openEditor()
     const [database] = phone.databases.values()
     await fill('End', '1:45')
     await database.query(
@@ -42,7 +43,7 @@ describe('saving', () => {
 describe('when another device changes the clip', () => {
   test('an untouched field follows it, and a changed one stays', async () => {
     const editor = await openEditor()
-    await editor.fill('End', '1:45')
+    await fill('End', '1:45')
     await changeElsewhere(editor, { startMs: 50_000, endMs: 80_000 })
     await waitFor(() => expect(field('Start')).toHaveDisplayValue('0:50'))
     expect(field('End')).toHaveDisplayValue('1:45')
@@ -50,7 +51,7 @@ describe('when another device changes the clip', () => {
 
   test('saving new times does not undo its note', async () => {
     const editor = await openEditor({ note: 'First thought' })
-    await editor.fill('End', '1:45')
+    await fill('End', '1:45')
     await changeElsewhere(editor, { note: noteFromText('From the desktop') })
     await editor.save()
     expect(noteText((await editor.saved()).note)).toBe('From the desktop')
@@ -70,7 +71,7 @@ describe('when another device changes the clip', () => {
 
 describe('leaving', () => {
   test('asks nothing once a change has been typed back', async () => {
-    const { fill, press } = await openEditor()
+    await openEditor()
     await fill('End', '1:45')
     await fill('End', '1:30')
     await press('Back')
@@ -78,7 +79,7 @@ describe('leaving', () => {
   })
 
   test("with Android's Back button asks about unsaved changes", async () => {
-    const { fill, press } = await openEditor()
+    await openEditor()
     await fill('End', '1:45')
     await pressBack()
     await press('Keep editing')
@@ -86,7 +87,7 @@ describe('leaving', () => {
   })
 
   test('can save on the way out', async () => {
-    const { fill, press, saved } = await openEditor()
+    const { saved } = await openEditor()
     await fill('End', '1:45')
     await press('Back')
     await screen.findByText('Save your changes?')
@@ -96,7 +97,7 @@ describe('leaving', () => {
   })
 
   test('with Discard forgets the changes for good', async () => {
-    const { fill, press } = await openEditor()
+    await openEditor()
     await fill('End', '1:45')
     await press('Back')
     await press('Discard')
@@ -115,7 +116,7 @@ describe('leaving', () => {
 
 describe('Delete clip', () => {
   test('can be undone', async () => {
-    const { press, saved } = await openEditor()
+    const { saved } = await openEditor()
     await press(/Delete clip/)
     await hasLeft()
     expect(await saved()).toBeNull()
@@ -124,7 +125,7 @@ describe('Delete clip', () => {
   })
 
   test('asks first if there are unsaved changes', async () => {
-    const { press, saved, writeNote } = await openEditor()
+    const { saved, writeNote } = await openEditor()
     await writeNote('Not saved')
     await press(/Delete clip/)
     expect(await saved()).not.toBeNull()
@@ -151,7 +152,7 @@ describe('the other clips of the video', () => {
   })
 
   test('open only after asking about unsaved changes', async () => {
-    const { fill, press } = await openWithOthers()
+    await openWithOthers()
     await fill('End', '1:45')
     await press(/5:00–5:30/)
     await press('Discard')

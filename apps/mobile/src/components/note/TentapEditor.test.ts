@@ -1,5 +1,6 @@
 import { noteDocument, noteFromText } from '@cuepin/core'
-import { button, openEditor } from '@test/editor'
+import { button, press } from '@test/controls'
+import { openEditor } from '@test/editor'
 import { toPage } from '@test/webView'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { TentapEditor } from './TentapEditor'
@@ -14,7 +15,7 @@ const fromPage = (type, payload) =>
 
 async function startWriting() {
   const editor = await openEditor({ note: 'First thought' }, { NoteEditor: TentapEditor })
-  await editor.press('Edit note')
+  await press('Edit note')
   return editor
 }
 

@@ -1,5 +1,5 @@
 import { addBoard, addClip } from '@test/clips'
-import { button } from '@test/editor'
+import { press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
@@ -48,17 +48,17 @@ test('shows the note of the clip that is playing', async () => {
 })
 
 test('goes to the next clip and back', async () => {
-  const { user } = await openReel([EARLY, LATE])
+  await openReel([EARLY, LATE])
   await findPlayingIn(1)
-  await user.press(button('Next'))
+  await press('Next')
   await findPlayingIn(5)
-  await user.press(button('Previous'))
+  await press('Previous')
   expect(await findPlayingIn(1)).toBeVisible()
 })
 
 test('jumps to a clip that is up next', async () => {
-  const { user } = await openReel([EARLY, LATE, OTHER])
-  await user.press(await screen.findByRole('button', { name: /J-cuts/ }))
+  await openReel([EARLY, LATE, OTHER])
+  await press(/J-cuts/)
   expect(await findPlayingIn(2)).toBeVisible()
 })
 
@@ -83,11 +83,11 @@ test('leaves out every clip with no link before it starts', async () => {
 })
 
 test('plays a clip that was linked meanwhile when it starts again', async () => {
-  const { library, user } = await openReel([UNLINKED])
+  const { library } = await openReel([UNLINKED])
   await screen.findByText('Nothing here can play')
   const [id] = await library.clips.ids({ hasLink: false })
   await act(() => library.clips.setLink(id, { youtubeVideoId: 'Sample00001' }))
-  await user.press(button('Try again'))
+  await press('Try again')
   expect(await findPlayingIn(1)).toBeVisible()
 })
 

@@ -1,16 +1,17 @@
 import { noteDocument, noteFromText } from '@cuepin/core'
-import { button, changeElsewhere, field, openEditor } from '@test/editor'
+import { button, field, fill, press } from '@test/controls'
+import { changeElsewhere, openEditor } from '@test/editor'
 import { pressBack } from '@test/pressBack'
 import { screen, waitFor } from '@testing-library/react-native'
 
 async function startWriting(fields) {
   const editor = await openEditor(fields)
-  await editor.press('Edit note')
+  await press('Edit note')
   return editor
 }
 
 test('saves a note with the format that was chosen on the toolbar', async () => {
-  const { fill, press, save, saved } = await startWriting()
+  const { save, saved } = await startWriting()
   await fill('Note', 'Odds, not forces')
   await press('Quote')
   expect(button('Quote')).toBeSelected()
@@ -19,13 +20,13 @@ test('saves a note with the format that was chosen on the toolbar', async () => 
 })
 
 test('counts the characters that a person sees', async () => {
-  const { fill } = await startWriting()
+  await startWriting()
   await fill('Note', '量子 👩‍🔬')
   expect(screen.getByText('4 / 5,000')).toBeVisible()
 })
 
 test('blocks Save for a note over the limit, and cuts nothing from it', async () => {
-  const { fill } = await startWriting()
+  await startWriting()
   await fill('Note', 'a'.repeat(5001))
   expect(screen.getByText('A note holds at most 5,000 characters')).toBeVisible()
   expect(screen.getByText('5,001 / 5,000')).toBeVisible()
@@ -33,7 +34,7 @@ test('blocks Save for a note over the limit, and cuts nothing from it', async ()
 })
 
 test("Android's Back button returns to the clip with the typing", async () => {
-  const { fill } = await startWriting()
+  await startWriting()
   await fill('Note', 'Odds, not forces')
   await pressBack()
   expect(button('Edit note')).toHaveTextContent(/Odds, not forces/)
@@ -47,7 +48,7 @@ test("shows another device's note if nothing has been typed", async () => {
 
 test("keeps the typing when another device's note arrives", async () => {
   const editor = await startWriting({ note: 'First thought' })
-  await editor.fill('Note', 'From the phone')
+  await fill('Note', 'From the phone')
   await changeElsewhere(editor, { note: noteFromText('From the desktop') })
   await editor.save()
   expect((await editor.saved()).note).toBe(noteFromText('From the phone'))

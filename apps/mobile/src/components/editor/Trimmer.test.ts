@@ -1,10 +1,11 @@
-import { button, field, openEditor } from '@test/editor'
+import { button, field, fill, press } from '@test/controls'
+import { openEditor } from '@test/editor'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 
 describe('typed times', () => {
   test('an end of 0:50 on a clip at 1:00–1:30 blocks Save, with the reason', async () => {
-    const { fill } = await openEditor()
+    await openEditor()
     await fill('End', '0:50')
     expect(screen.getByRole('alert')).toHaveTextContent('The end must be after the start')
     expect(field('End')).toHaveDisplayValue('0:50')
@@ -12,7 +13,7 @@ describe('typed times', () => {
   })
 
   test('are saved exactly', async () => {
-    const { fill, save, saved } = await openEditor()
+    const { save, saved } = await openEditor()
     await fill('End', '1:02:03.5')
     await save()
     expect(await saved()).toMatchObject({ startMs: 60_000, endMs: 3_723_500 })
@@ -21,14 +22,14 @@ describe('typed times', () => {
 
 describe('steppers', () => {
   test('go down to a tenth of a second', async () => {
-    const { press } = await openEditor()
+    await openEditor()
     await press('Step by 0.1 s')
     await press('Start 0.1 s later')
     expect(field('Start')).toHaveDisplayValue('1:00.1')
   })
 
   test('stop before the edges cross, and say so', async () => {
-    const { press } = await openEditor({ endMs: 63_000 })
+    await openEditor({ endMs: 63_000 })
     await press('Step by 5 s')
     await press('End 5 s earlier')
     expect(field('End')).toHaveDisplayValue('1:01')
@@ -36,14 +37,14 @@ describe('steppers', () => {
   })
 
   test('do not throw the start back to an end that was mistyped', async () => {
-    const { fill, press } = await openEditor()
+    await openEditor()
     await fill('End', '0:05')
     await press('Start 1 s later')
     expect(field('Start')).toHaveDisplayValue('1:00')
   })
 
   test('show the moment that they land on', async () => {
-    const { press } = await openEditor()
+    await openEditor()
     await press('End 1 s later')
     expect(screen.getByText('Paused at 1:31')).toBeVisible()
   })
@@ -81,7 +82,7 @@ describe('the player', () => {
   })
 
   test('plays the clip as it is typed, and stops at its end', async () => {
-    const { fill, press } = await openEditor()
+    await openEditor()
     await fill('Start', '1:28')
     await press('Play clip')
     expect(screen.getByText('Playing at 1:28')).toBeVisible()
@@ -90,7 +91,7 @@ describe('the player', () => {
   })
 
   test('gives its position to Set start here and Set end here, past the old end too', async () => {
-    const { press, save, saved } = await openEditor({ endMs: 65_000 })
+    const { save, saved } = await openEditor({ endMs: 65_000 })
     await press('Forward 10 s')
     await press('Set start here')
     await press('Forward 10 s')
@@ -100,14 +101,14 @@ describe('the player', () => {
   })
 
   test('replaces the stored duration with its own', async () => {
-    const { fill, press } = await openEditor({ durationMs: 95_000 })
+    await openEditor({ durationMs: 95_000 })
     await press('Play clip')
     await fill('End', '50:00')
     expect(await screen.findByText('The video ends at 45:10')).toBeVisible()
   })
 
   test('offers YouTube for a video that may not be embedded', async () => {
-    const { press, phone, user } = await openEditor({ youtubeVideoId: 'Refused0150' })
+    const { phone, user } = await openEditor({ youtubeVideoId: 'Refused0150' })
     await press('Play clip')
     expect(screen.getByText('This video plays only on YouTube')).toBeVisible()
     await user.press(screen.getAllByRole('button', { name: 'Open in YouTube' })[0])
@@ -115,7 +116,7 @@ describe('the player', () => {
   })
 
   test('loads by itself when the network returns', async () => {
-    const { network, press } = await openEditor()
+    const { network } = await openEditor()
     await press('Back')
     await act(() => network.setOnline(false))
     await press(/Entropy/)
@@ -125,7 +126,7 @@ describe('the player', () => {
   })
 
   test('pauses when the note covers it', async () => {
-    const { press } = await openEditor()
+    await openEditor()
     await press('Play clip')
     await press('Edit note')
     await press('Back to the clip')

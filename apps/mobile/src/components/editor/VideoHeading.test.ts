@@ -1,8 +1,9 @@
+import { fill, press } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { screen } from '@testing-library/react-native'
 
 test('saves a typed title and upload date', async () => {
-  const { fill, press, saved } = await openEditor()
+  const { saved } = await openEditor()
   await press('Edit video details')
   await fill('Title', 'Entropy, part 2')
   await fill('Upload date', 'Mar 5, 2024')
@@ -16,7 +17,7 @@ test('saves a typed title and upload date', async () => {
 })
 
 test('refuses an upload date that could be two days', async () => {
-  const { fill, press, saved } = await openEditor()
+  const { saved } = await openEditor()
   await press('Edit video details')
   await fill('Upload date', '03/05/2024')
   await press('Save details')

@@ -1,0 +1,16 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+export const button = (name) => screen.getByRole('button', { name })
+export const field = (label) => screen.getByLabelText(label)
+export const findButton = (name) => screen.findByRole('button', { name })
+export const findField = (label) => screen.findByLabelText(label)
+
+/** Presses a button as soon as it is there and enabled. */
+export async function press(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }))
+}
+
+/** Replaces what a field holds. */
+export async function fill(label, text) {
+  await userEvent.paste(await findField(label), text)
+}
