@@ -16,8 +16,12 @@ export async function readAllClips(
   query: ClipQuery,
   onProgress?: OnProgress
 ): Promise<LibraryClip[]> {
-  const parts = chunk(await clips.ids(query), CLIPS_PER_SMALL_PART)
-  return (await inTurn(parts, (ids) => clips.list({ ids, sort: query.sort }), onProgress)).flat()
+  const inOrder = await clips.ids(query)
+  // Ids rise with time, as the rows do on disk, so reading by id passes over the file only once.
+  const parts = chunk([...inOrder].sort(), CLIPS_PER_SMALL_PART)
+  const read = await inTurn(parts, (ids) => clips.list({ ids }), onProgress)
+  const byId = new Map(read.flat().map((clip) => [clip.id, clip]))
+  return inOrder.flatMap((id) => byId.get(id) ?? [])
 }
 
 export async function createBackup(
