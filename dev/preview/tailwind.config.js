@@ -1,4 +1,4 @@
 module.exports = {
-  ...require('../../apps/mobile/tailwind.config'),
+  ...require('@cuepin/mobile/tailwind.config'),
   content: ['../../apps/mobile/{app,src}/**/*.{ts,tsx}', '../phone/*.tsx', './src/*.tsx']
 }
