@@ -41,6 +41,23 @@ test('leaving with unsaved words asks first', async ({ panel, phone }) => {
   await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('Nearly lost') }])
 })
 
+test('leaving with a link that is typed and not attached asks first', async ({ panel, phone }) => {
+  await phone.clip({ video: unlinked })
+  await rowsOf(panel).click()
+  await field(panel, 'Link missing').fill('youtu.be/Sample00001')
+  await button(panel, 'Back').click()
+
+  await expect(panel.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible()
+})
+
+test('Escape closes the clip from inside its note', async ({ panel, phone }) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await field(panel, 'Note').press('Escape')
+
+  await expect(rowsOf(panel).getByRole('link')).toBeFocused()
+})
+
 test('an end before the start blocks Save, with the reason', async ({ panel, phone }) => {
   await phone.clip()
   await rowsOf(panel).click()

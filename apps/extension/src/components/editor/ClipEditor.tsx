@@ -9,8 +9,10 @@ import { NoteSection } from '@/components/note/NoteSection'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
 import { SummarySection } from '@/components/summary/SummarySection'
 import { Banner, Button, Screen, Section, showError, showToast, showUndo } from '@/components/ui'
+import { useLink } from '@/hooks/useLink'
 import { ClipOverview } from './ClipOverview'
 import { LeaveQuestion, WITHOUT_ASKING } from './LeaveQuestion'
+import { MissingLink } from './linkForms'
 import { TimeFields } from './TimeFields'
 import { VideoSection } from './VideoSection'
 
@@ -28,6 +30,8 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const form = useClipForm(opened)
   const { clip } = form
   const { range } = form.rangeFields
+  const link = useLink(clip.id)
+  const isLinkMissing = !clip.video.youtubeVideoId
 
   const save = (): void => form.save(() => showToast('Saved'))
   const close = (): void => void navigate('/')
@@ -52,6 +56,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
     >
       <Banner>{form.saveProblem ?? form.notice}</Banner>
       <ClipOverview clip={{ ...clip, ...range }} />
+      {isLinkMissing && <MissingLink link={link} video={clip.video} />}
       <TimeFields fields={form.rangeFields} youtubeVideoId={clip.video.youtubeVideoId} />
       <NoteSection form={form} />
       <Section title="Board">
@@ -68,7 +73,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
       >
         Delete clip
       </Button>
-      <LeaveQuestion form={form} />
+      <LeaveQuestion form={form} hasTypedLink={isLinkMissing && link.text !== ''} />
     </Screen>
   )
 }

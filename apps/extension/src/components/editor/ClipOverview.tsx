@@ -4,7 +4,6 @@ import type { ReactNode } from 'react'
 import { ClipExports } from '@/components/exports/ClipExports'
 import { playClip } from '@/components/library/playClip'
 import { Button, copyText, Hint, Thumbnail } from '@/components/ui'
-import { MissingLink } from './linkForms'
 
 /** Which video the clip is from, and what can be done with it. */
 export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
@@ -42,7 +41,6 @@ export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
         </Button>
       </div>
       <ClipExports clip={clip} />
-      {!video.youtubeVideoId && <MissingLink clip={clip} />}
     </div>
   )
 }

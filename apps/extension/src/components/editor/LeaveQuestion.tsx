@@ -1,4 +1,4 @@
-import type { ClipForm } from '@cuepin/hooks/editor'
+import { DISCARD_CHANGES, type ClipForm } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { useBlocker } from 'react-router'
 import { Button, Problem, Question } from '@/components/ui'
@@ -6,10 +6,22 @@ import { Button, Problem, Question } from '@/components/ui'
 /** As a navigation's state, this lets it pass even with unsaved changes. */
 export const WITHOUT_ASKING = 'withoutAsking'
 
-export function LeaveQuestion({ form }: { form: ClipForm }): ReactNode {
+const SAVE_CHANGES = {
+  title: 'Save your changes?',
+  message: 'This clip has changes that are not saved yet.',
+  cancelLabel: 'Keep editing'
+}
+
+interface LeaveQuestionProps {
+  form: ClipForm
+  /** A link has its own button, so Save would not keep it. */
+  hasTypedLink: boolean
+}
+
+export function LeaveQuestion({ form, hasTypedLink }: LeaveQuestionProps): ReactNode {
   const { proceed, reset } = useBlocker(
     ({ currentLocation, nextLocation }) =>
-      form.hasChanges &&
+      (form.hasChanges || hasTypedLink) &&
       nextLocation.pathname !== currentLocation.pathname &&
       nextLocation.state !== WITHOUT_ASKING
   )
@@ -21,16 +33,13 @@ export function LeaveQuestion({ form }: { form: ClipForm }): ReactNode {
   }
 
   return (
-    <Question
-      title="Save your changes?"
-      message="This clip has changes that are not saved yet."
-      cancelLabel="Keep editing"
-      onClose={reset}
-    >
+    <Question {...(hasTypedLink ? DISCARD_CHANGES : SAVE_CHANGES)} onClose={reset}>
       <Problem>{form.saveProblem}</Problem>
-      <Button variant="primary" disabled={!form.canSave} onClick={() => form.save(proceed)}>
-        Save
-      </Button>
+      {!hasTypedLink && (
+        <Button variant="primary" disabled={!form.canSave} onClick={() => form.save(proceed)}>
+          Save
+        </Button>
+      )}
       <Button variant="danger" onClick={discard}>
         Discard changes
       </Button>

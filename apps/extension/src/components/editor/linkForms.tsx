@@ -1,14 +1,11 @@
-import { createTitleLookUp } from '@cuepin/backend-client'
-import type { FullClip } from '@cuepin/core'
-import { LINK_MISSING, useLinkField, type LinkField } from '@cuepin/hooks/editor'
+import type { Video } from '@cuepin/core'
+import { LINK_MISSING, type LinkField } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { Button, Card, Form, FormDialog, Hint, TextField } from '@/components/ui'
+import { useLink } from '@/hooks/useLink'
 import { FindLink } from './FindLink'
 
-const lookUpTitle = createTitleLookUp()
-
-export function MissingLink({ clip: { id, video } }: { clip: FullClip }): ReactNode {
-  const link = useLinkField(id, lookUpTitle)
+export function MissingLink({ link, video }: { link: LinkField; video: Video }): ReactNode {
   return (
     <Card className="gap-2 border-warning/30 bg-warning/10 p-3">
       <LinkForm link={link} label={LINK_MISSING} />
@@ -24,11 +21,11 @@ export function ChangeLinkDialog({
   clipId: string
   onClose: () => void
 }): ReactNode {
-  const link = useLinkField(clipId, lookUpTitle)
+  const link = useLink(clipId)
   return (
     <FormDialog title="Change link" hasChanges={link.text !== ''} onClose={onClose}>
       <LinkForm link={link} label="New link" onSaved={onClose} />
-      <Hint>This clip moves to the other video. Its times and note stay.</Hint>
+      <Hint>Attach moves only this clip to the other video. Its times and note stay.</Hint>
     </FormDialog>
   )
 }
