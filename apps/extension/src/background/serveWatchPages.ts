@@ -3,6 +3,7 @@ import { debounce } from 'es-toolkit'
 import { browser } from 'wxt/browser'
 import { z } from 'zod'
 import { messages } from '@/messages/messages'
+import { untilOnlineHere } from '@/services/network'
 import { findYouTubeTabs } from '@/services/youtubeTabs'
 import type { Home } from './home'
 
@@ -38,7 +39,11 @@ export function serveWatchPages(home: Home): void {
     }
   })
 
-  messages.onMessage('backOnline', async () => (await home.account())?.library.sync.run())
+  messages.onMessage('backOnline', async () => {
+    await untilOnlineHere()
+    const account = await home.account()
+    await account?.library.sync.run()
+  })
 
   browser.commands.onCommand.addListener((_, tab) => {
     if (tab?.id) tell(tab.id, 'capture')

@@ -1,4 +1,8 @@
 import type { Network } from '@cuepin/library'
+import { delay } from 'es-toolkit'
+
+const CATCH_UP_LIMIT_MS = 10_000
+const CATCH_UP_POLL_MS = 250
 
 export const network: Network = {
   isOnline: () => navigator.onLine,
@@ -8,4 +12,10 @@ export const network: Network = {
     addEventListener('offline', listener, { signal: subscription.signal })
     return () => subscription.abort()
   }
+}
+
+/** The browser's processes learn one after another that the network is back. */
+export async function untilOnlineHere(): Promise<void> {
+  const deadline = Date.now() + CATCH_UP_LIMIT_MS
+  while (!network.isOnline() && Date.now() < deadline) await delay(CATCH_UP_POLL_MS)
 }
