@@ -12,7 +12,7 @@ export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
     <div className="flex flex-col gap-3">
       <div className="flex items-center gap-3 xl:gap-card">
         <Thumbnail
-          youtubeVideoId={video.youtubeVideoId}
+          video={video}
           lengthMs={clip.endMs - clip.startMs}
           className="w-28 self-start xl:w-48"
         />

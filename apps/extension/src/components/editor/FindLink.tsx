@@ -43,7 +43,7 @@ function Matches({ video }: { video: Video }): ReactNode {
           className="flex items-start gap-3 rounded-lg border bg-card p-3 text-left hover:bg-raised"
           onClick={() => void attach(match).catch(showError)}
         >
-          <Thumbnail youtubeVideoId={match.youtubeVideoId} lengthMs={match.durationMs} />
+          <Thumbnail video={match} lengthMs={match.durationMs} />
           <span className="flex min-w-0 flex-col">
             <span className="users-text line-clamp-2 font-semibold leading-snug">
               {match.title}

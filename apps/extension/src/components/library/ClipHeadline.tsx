@@ -6,7 +6,7 @@ export function ClipHeadline({ clip }: { clip: FullClip }): ReactNode {
   const { video } = clip
   return (
     <span className="flex items-start gap-3">
-      <Thumbnail youtubeVideoId={video.youtubeVideoId} lengthMs={clip.endMs - clip.startMs} />
+      <Thumbnail video={video} lengthMs={clip.endMs - clip.startMs} />
       <span className="flex min-w-0 flex-col gap-0.5">
         <span className="users-text line-clamp-2 font-semibold leading-snug">
           {videoTitle(video)}

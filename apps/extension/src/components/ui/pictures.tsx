@@ -1,5 +1,5 @@
-import { formatTime, thumbnailLink } from '@cuepin/core'
-import { joinClasses, logoPath } from '@cuepin/theme'
+import { formatTime, thumbnailLink, type VideoFacts } from '@cuepin/core'
+import { joinClasses, logoPath, titleTile } from '@cuepin/theme'
 import { Film } from 'lucide-react'
 import type { ReactNode } from 'react'
 
@@ -21,22 +21,28 @@ export function Logo({ size }: { size: number }): ReactNode {
 }
 
 interface ThumbnailProps {
-  youtubeVideoId: string | null
+  video: Pick<VideoFacts, 'youtubeVideoId' | 'title'>
   lengthMs: number | null
   className?: string
 }
 
-/** The picture lies over a plain tile, which shows when there is no link or no network. */
-export function Thumbnail({ youtubeVideoId, lengthMs, className }: ThumbnailProps): ReactNode {
+/** The picture lies over a drawn tile, which shows when there is no link or no network. */
+export function Thumbnail({ video, lengthMs, className }: ThumbnailProps): ReactNode {
+  const { youtubeVideoId, title } = video
+  const { initial, color, discPlace } = titleTile(title)
+
   return (
     <span
       aria-hidden
       className={joinClasses(
-        'relative grid aspect-video w-24 shrink-0 place-items-center overflow-hidden rounded-md bg-line/60',
+        'relative flex aspect-video w-24 shrink-0 items-center overflow-hidden rounded-md bg-page pl-4',
         className
       )}
+      style={{ color }}
     >
-      <Film size={18} className="text-quiet" />
+      <span className="absolute inset-0 bg-current opacity-20" />
+      <span className="absolute size-24 rounded-full bg-current opacity-15" style={discPlace} />
+      <span className="text-empty font-bold">{initial ?? <Film size={24} />}</span>
       {youtubeVideoId && (
         <span
           className="absolute inset-0 bg-cover"
@@ -44,7 +50,7 @@ export function Thumbnail({ youtubeVideoId, lengthMs, className }: ThumbnailProp
         />
       )}
       {lengthMs !== null && (
-        <span className="absolute bottom-1 right-1 rounded-sm bg-page/85 px-1 text-badge font-semibold tabular-nums">
+        <span className="absolute bottom-1 right-1 rounded-sm bg-page/85 px-1 text-badge font-semibold tabular-nums text-ink">
           {formatTime(lengthMs)}
         </span>
       )}

@@ -1,6 +1,5 @@
 import { formatTime, type VideoFacts } from '@cuepin/core'
-import { boardColors, colors, joinClasses } from '@cuepin/theme'
-import { sumBy } from 'es-toolkit'
+import { joinClasses, titleTile } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useServices } from '@/services/services'
@@ -44,24 +43,15 @@ export function Thumbnail({ video, lengthMs, className }: ThumbnailProps): React
   )
 }
 
-const TINTS = boardColors.filter(({ value }) => value !== colors.quiet)
-const DISC_PLACES = ['-right-6 -top-12', '-bottom-12 -right-4', '-left-9 -top-4']
-
-/** The title decides the initial, colour and disc, so that one video's clips are told at a glance. */
 function TitleTile({ title }: { title: string }): ReactNode {
-  const seed = sumBy([...title], (character) => character.charCodeAt(0))
-  const color = TINTS[seed % TINTS.length]?.value
-  const initial = /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase()
+  const { initial, color, discPlace } = titleTile(title)
 
   return (
     <View aria-hidden className="absolute inset-0 justify-center pl-4">
       <View className="absolute inset-0 opacity-20" style={{ backgroundColor: color }} />
       <View
-        className={joinClasses(
-          'absolute h-24 w-24 rounded-full opacity-15',
-          DISC_PLACES[seed % DISC_PLACES.length]
-        )}
-        style={{ backgroundColor: color }}
+        className="absolute h-24 w-24 rounded-full opacity-15"
+        style={{ ...discPlace, backgroundColor: color }}
       />
       {initial ? (
         <Text variant="empty" allowFontScaling={false} style={{ color }}>
