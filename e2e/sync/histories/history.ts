@@ -44,6 +44,8 @@ async function play(world: World, steps) {
   for (const step of steps) await takeStep(world, step)
 
   for (const sendLate of world.delayed) await sendLate()
+  // A device with nothing to send may yet meet a new epoch, and then it sends everything.
+  await syncAll()
   for (const device of world.devices) await emptyOutbox(world, device)
   await syncAll()
   await checkPromises(world)
