@@ -17,6 +17,8 @@ import { keepDrafts, restoreDrafts } from './keptDrafts.ts'
 export interface DraftsState {
   /** What the card shows: the newest draft that is neither saved nor discarded. */
   draft: Draft | null
+  /** The board that the next draft starts on. */
+  lastBoardId: string | null
   /** Why an edge did not go where it was sent. */
   notice: string | null
   /** Why the last save failed. */
@@ -46,11 +48,12 @@ export async function openDrafts(
   newId: () => string,
   key = 'drafts'
 ): Promise<Drafts> {
-  let lastBoardId = await library.deviceValues.get('lastBoard', idSchema)
+  const lastBoardId = await library.deviceValues.get('lastBoard', idSchema)
   let unsaved = await restoreDrafts(library, key)
   const writes = new WeakMap<Draft, Promise<void>>()
   const store = createStore<DraftsState>(() => ({
     draft: unsaved.at(-1) ?? null,
+    lastBoardId,
     notice: null,
     problem: null
   }))
@@ -82,7 +85,7 @@ export async function openDrafts(
       video,
       ...range,
       note: '',
-      boardId: lastBoardId
+      boardId: store.getState().lastBoardId
     }
   }
 
@@ -132,7 +135,7 @@ export async function openDrafts(
     },
     setNote: (note) => edit({ note }),
     setBoard: (boardId) => {
-      lastBoardId = boardId
+      store.setState({ lastBoardId: boardId })
       edit({ boardId })
       // A storage fault would cost only this convenience, and the save will report it.
       library.deviceValues.set('lastBoard', boardId).catch(() => {})

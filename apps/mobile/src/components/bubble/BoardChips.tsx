@@ -1,19 +1,22 @@
 import type { Board } from '@cuepin/core'
 import { sortBy } from 'es-toolkit'
-import { useState, type ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { Chip } from '@/components/ui/Chip'
 
 interface BoardChipsProps {
   boards: Board[]
+  firstId: string | null
   boardId: string | null
   onPick: (boardId: string | null) => void
 }
 
-export function BoardChips({ boards, boardId, onPick }: BoardChipsProps): ReactNode {
-  // The remembered board comes first, where it is seen. A new choice stays under the finger.
-  const [rememberedId] = useState(boardId)
-
+export const BoardChips = memo(function BoardChips({
+  boards,
+  firstId,
+  boardId,
+  onPick
+}: BoardChipsProps): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -26,7 +29,7 @@ export function BoardChips({ boards, boardId, onPick }: BoardChipsProps): ReactN
         selected={!boards.some((board) => board.id === boardId)}
         onPress={() => onPick(null)}
       />
-      {sortBy(boards, [({ id }) => (id === rememberedId ? 0 : 1)]).map(({ id, name, color }) => (
+      {sortBy(boards, [({ id }) => (id === firstId ? 0 : 1)]).map(({ id, name, color }) => (
         <Chip
           key={id}
           label={name}
@@ -37,4 +40,4 @@ export function BoardChips({ boards, boardId, onPick }: BoardChipsProps): ReactN
       ))}
     </ScrollView>
   )
-}
+})

@@ -11,6 +11,11 @@ async function openCard(options) {
   })
 }
 
+const boardNames = () =>
+  panel()
+    .getAllByText(/^(Recipes|Thesis)$/)
+    .map(({ props }) => props.children)
+
 const withBoards = {
   seed: async ({ boards }) => {
     await boards.add({ name: 'Recipes', color: '#7dddb0' })
@@ -91,6 +96,16 @@ test('the next card starts on the last board', async () => {
   expect(panel().getByRole('button', { name: 'Thesis' })).toBeSelected()
 })
 
+test('the next card lists the last board before the others', async () => {
+  await openCard(withBoards)
+  await panel().findByText('Thesis')
+  const [, second] = boardNames()
+  await pressOnPanel(second)
+  await pressOnPanel('Discard')
+  await tapBubble()
+  expect(boardNames()[0]).toBe(second)
+})
+
 test('a draft outlives the process', async () => {
   const app = await openCard()
   await app.typeNote('Half a thou')
@@ -132,6 +147,16 @@ describe('the window', () => {
     await measurePanel(292, 330)
     await typeNote('The key idea', { submitEditing: true })
     expect(frames().panel.takesKeyboard).toBe(false)
+  })
+
+  test('opens without the keyboard after a card that was saved while typing', async () => {
+    const { frames, typeNote } = await openCard()
+    await measurePanel(292, 330)
+    await typeNote('The key idea', { skipBlur: true })
+    await pressOnPanel('Save')
+    await screen.findByText('Saved 12:07–12:37')
+    await tapBubble()
+    expect(frames().panel).toMatchObject({ width: 292, takesKeyboard: false })
   })
 
   test('gives the keyboard up on Back', async () => {

@@ -1,7 +1,7 @@
-import { formatRange, videoTitle, type Board } from '@cuepin/core'
-import type { Draft } from '@cuepin/hooks/capture'
+import { formatRange, UNKNOWN_VIDEO, videoTitle } from '@cuepin/core'
+import { useBoards } from '@cuepin/hooks'
 import { joinClasses } from '@cuepin/theme'
-import { useState, type ReactNode } from 'react'
+import { memo, useCallback, useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { Bubble } from '@/capture/bubble'
@@ -13,36 +13,41 @@ import { EdgeSteppers } from './EdgeSteppers'
 import { NoteField } from './NoteField'
 import { PanelWindow } from './PanelWindow'
 
-interface CaptureCardProps {
-  bubble: Bubble
-  draft: Draft
-  boards: Board[]
-}
+const NO_DRAFT = { startMs: 0, endMs: 0, video: UNKNOWN_VIDEO, note: '' }
+
+const CardButton = memo(Button)
 
 /**
  * Tall in portrait and wide in landscape, where Save moves to the top to stay clear of the keyboard.
  * Both are one tree, so that a rotation leaves the note's field focused.
+ *
+ * Mounting it takes more than a frame, so it waits hidden, and a tap redraws only what has changed.
  */
-export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactNode {
+export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
   const { drafts } = bubble
-  const { notice, problem } = useStore(drafts.store)
+  const { draft: openDraft, lastBoardId, notice, problem } = useStore(drafts.store)
+  const draft = openDraft ?? { ...NO_DRAFT, boardId: lastBoardId }
+  const { data: boards = [] } = useBoards()
   const toast = useStore(bubble.store, (state) => state.toast)
   const isWide = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
   const [isTyping, setIsTyping] = useState(false)
-  const warning = toast?.kind === 'refused' ? toast.text : notice
+  // The remembered board comes first, where it is seen. A new choice stays under the finger.
+  const [firstBoardId, setFirstBoardId] = useState(draft.boardId)
+  const saveDraft = useCallback(() => void bubble.save(), [bubble])
 
-  const discard = <Button label="Discard" variant="plainDanger" onPress={drafts.discard} />
+  if (!openDraft && isTyping) setIsTyping(false)
+  if (!openDraft && firstBoardId !== lastBoardId) setFirstBoardId(lastBoardId)
+
+  const warning = toast?.kind === 'refused' ? toast.text : notice
+  const discard = <CardButton label="Discard" variant="plainDanger" onPress={drafts.discard} />
   const save = (
-    <Button
-      label="Save"
-      className={isWide ? 'min-w-24' : 'flex-1'}
-      onPress={() => void bubble.save()}
-    />
+    <CardButton label="Save" className={isWide ? 'min-w-24' : 'flex-1'} onPress={saveDraft} />
   )
 
   return (
     <PanelWindow
       bubble={bubble}
+      isShown={openDraft !== null}
       takesKeyboard={isTyping}
       className={joinClasses('gap-1.5 rounded-xl p-2.5', isWide ? 'w-[560px]' : 'w-80')}
     >
@@ -62,7 +67,7 @@ export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactN
           </Text>
         </View>
         {isWide && discard}
-        <Button label="End here" variant="secondary" onPress={bubble.endHere} />
+        <CardButton label="End here" variant="secondary" onPress={bubble.endHere} />
         {isWide && save}
       </View>
       <FieldError message={problem} />
@@ -80,11 +85,20 @@ export function CaptureCard({ bubble, draft, boards }: CaptureCardProps): ReactN
         )}
         <View className="flex-row flex-wrap gap-x-1.5">
           <View className="grow basis-56">
-            <NoteField bubble={bubble} note={draft.note} onTypingChange={setIsTyping} />
+            {/* A hidden field would keep its focus. */}
+            {openDraft && (
+              <NoteField bubble={bubble} note={draft.note} onTypingChange={setIsTyping} />
+            )}
           </View>
           {boards.length > 0 && (
             <View className="grow basis-56">
-              <BoardChips boards={boards} boardId={draft.boardId} onPick={drafts.setBoard} />
+              <BoardChips
+                key={firstBoardId}
+                firstId={firstBoardId}
+                boards={boards}
+                boardId={draft.boardId}
+                onPick={drafts.setBoard}
+              />
             </View>
           )}
         </View>

@@ -1,7 +1,7 @@
 import { formatTime, type RangeEdge } from '@cuepin/core'
 import { stepLabel, STEPS_SEC } from '@cuepin/hooks/capture'
 import { colors, radii, spacing } from '@cuepin/theme'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View, type ViewStyle } from 'react-native'
 import { Touchable } from 'react-native-gesture-handler'
 import { Text } from '@/components/ui/Text'
@@ -25,20 +25,7 @@ interface EdgeSteppersProps {
 
 export function EdgeSteppers({ edge, ms, onStep }: EdgeSteppersProps): ReactNode {
   const stepper = (seconds: number): ReactNode => (
-    <Touchable
-      key={seconds}
-      accessible
-      role="button"
-      accessibilityLabel={stepLabel(edge, seconds)}
-      underlayColor={colors.accent}
-      activeUnderlayOpacity={0.25}
-      style={STEPPER}
-      onPress={() => onStep(edge, seconds)}
-    >
-      <Text variant="label" tone="accentSoft" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {seconds < 0 ? `−${-seconds} s` : `+${seconds} s`}
-      </Text>
-    </Touchable>
+    <Stepper key={seconds} edge={edge} seconds={seconds} onStep={onStep} />
   )
 
   return (
@@ -56,3 +43,23 @@ export function EdgeSteppers({ edge, ms, onStep }: EdgeSteppersProps): ReactNode
     </View>
   )
 }
+
+type StepperProps = Omit<EdgeSteppersProps, 'ms'> & { seconds: number }
+
+const Stepper = memo(function Stepper({ edge, seconds, onStep }: StepperProps): ReactNode {
+  return (
+    <Touchable
+      accessible
+      role="button"
+      accessibilityLabel={stepLabel(edge, seconds)}
+      underlayColor={colors.accent}
+      activeUnderlayOpacity={0.25}
+      style={STEPPER}
+      onPress={() => onStep(edge, seconds)}
+    >
+      <Text variant="label" tone="accentSoft" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {seconds < 0 ? `−${-seconds} s` : `+${seconds} s`}
+      </Text>
+    </Touchable>
+  )
+})

@@ -1,4 +1,3 @@
-import { useBoards } from '@cuepin/hooks'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import type { Bubble } from '@/capture/bubble'
@@ -7,11 +6,13 @@ import { CaptureCard } from './CaptureCard'
 
 /** The window beside the bubble: the card while there is a draft, or else a toast, or nothing. */
 export function Panel({ bubble }: { bubble: Bubble }): ReactNode {
-  const draft = useStore(bubble.drafts.store, (state) => state.draft)
+  const hasDraft = useStore(bubble.drafts.store, (state) => state.draft !== null)
   const toast = useStore(bubble.store, (state) => state.toast)
-  // Read while the card is closed too, so that it opens complete.
-  const { data: boards = [] } = useBoards()
 
-  if (draft) return <CaptureCard bubble={bubble} draft={draft} boards={boards} />
-  return toast && <BubbleToast bubble={bubble} toast={toast} />
+  return (
+    <>
+      <CaptureCard bubble={bubble} />
+      {!hasDraft && toast && <BubbleToast bubble={bubble} toast={toast} />}
+    </>
+  )
 }

@@ -8,6 +8,7 @@ import { useAnchor } from './useAnchor'
 
 interface PanelWindowProps {
   bubble: Bubble
+  isShown?: boolean
   takesKeyboard?: boolean
   className: string
   children: ReactNode
@@ -16,6 +17,7 @@ interface PanelWindowProps {
 /** Fits the window to its content, since any spare part would swallow touches meant for YouTube. */
 export function PanelWindow({
   bubble,
+  isShown = true,
   takesKeyboard = false,
   className,
   children
@@ -26,16 +28,21 @@ export function PanelWindow({
   const [size, setSize] = useState<Size | null>(null)
 
   useLayoutEffect(() => {
-    if (!size) return
+    if (!isShown || !size?.width) return
     const point = panelPoint(size, anchor, takesKeyboard)
     android.placeWindow('panel', { ...size, ...point, takesKeyboard })
-  }, [android, anchor, size, takesKeyboard])
+  }, [android, anchor, isShown, size, takesKeyboard])
 
-  useLayoutEffect(() => () => android.placeWindow('panel', null), [android])
+  useLayoutEffect(() => {
+    if (isShown) return () => android.placeWindow('panel', null)
+  }, [android, isShown])
 
   // The outer view is absolute, so that the window's present size does not limit the content.
   return (
-    <View className="absolute items-start" style={{ width: room.width }}>
+    <View
+      className="absolute items-start"
+      style={{ width: room.width, display: isShown ? 'flex' : 'none' }}
+    >
       <View
         testID="panel"
         className={joinClasses('max-w-full border border-line bg-card', className)}
