@@ -48,7 +48,7 @@ function listOf<Item extends { id: string }>(schema: z.ZodType<Item>): z.ZodType
 export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
   const content = { format: FORMAT, version: VERSION, createdAt: now, ...backup }
   // This fails only for a text that is longer than any string can be.
-  const [, text] = attempt(() => JSON.stringify(content))
+  const [, text] = attempt(() => jsonWithARowPerLine(content))
   if (text === null || isTooLarge(text)) {
     throw new InputError(
       'too-large',
@@ -60,6 +60,15 @@ export function writeBackupFile(backup: Backup, now = new Date()): TextFile {
     mimeType: 'application/json',
     text
   }
+}
+
+/** An editor can open this, and for a large library it is quicker than one `JSON.stringify`. */
+function jsonWithARowPerLine(content: Record<string, unknown>): string {
+  const fields = Object.entries(content).map(([name, value]) => {
+    if (!Array.isArray(value)) return `"${name}":${JSON.stringify(value)}`
+    return `"${name}":[\n${value.map((row) => JSON.stringify(row)).join(',\n')}\n]`
+  })
+  return `{\n${fields.join(',\n')}\n}\n`
 }
 
 function isTooLarge(text: string): boolean {

@@ -14,10 +14,12 @@ export interface Sqlite {
 /**
  * For a connection to a file. Each page of sync adds to many places in the indexes: a larger cache
  * and rarer checkpoints keep those from being written several times.
+ * Mapping the file keeps reads quick in a library that is larger than that cache.
  */
 export const FILE_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA cache_size = -16000;
+  PRAGMA mmap_size = 268435456;
   PRAGMA wal_autocheckpoint = 8000;
   PRAGMA temp_store = MEMORY`
 
