@@ -27,7 +27,12 @@ export function connectToBackground(): Background {
     serverUrl: '',
     notice: null
   }))
-  const drafts = createStore<DraftsState>(() => ({ draft: null, notice: null, problem: null }))
+  const drafts = createStore<DraftsState>(() => ({
+    draft: null,
+    lastBoardId: null,
+    notice: null,
+    problem: null
+  }))
   const syncStatus = createStore<SyncStatus>(() => ({
     phase: 'idle',
     problem: null,
