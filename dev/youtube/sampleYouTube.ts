@@ -1,4 +1,4 @@
-import { foldText, searchWords } from '@cuepin/core'
+import { searchWords } from '@cuepin/core'
 import { ServiceError } from '@cuepin/server/serviceError'
 import type { YouTube } from '@cuepin/server/youtube/youtube'
 import { captionsOf, sampleVideos, type SampleVideo } from '../sample/videos.ts'
@@ -34,7 +34,7 @@ export const sampleYouTube: YouTube = {
   search: (query) => {
     const words = searchWords(query)
     const matches = videos.filter(({ title, channel }) => {
-      const text = foldText(`${title} ${channel}`)
+      const text = searchWords(`${title} ${channel}`).join(' ')
       return words.filter((word) => text.includes(word)).length > words.length / 2
     })
     return Promise.resolve(matches.map(({ script, uploadedOn, ...match }) => match))

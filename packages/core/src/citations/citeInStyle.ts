@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit'
 import { fileName, type TextFile } from '../exports/textFile.ts'
 import type { FullClip } from '../model/fullClip.ts'
-import { foldText } from '../text/fold.ts'
+import { titleSortKey } from '../text/titleSortKey.ts'
 import { bibtex } from './bibtex.ts'
 import { asPlainText, type StyledText } from './styledText.ts'
 import { apa, chicago, mla } from './styles.ts'
@@ -23,8 +23,9 @@ export function referenceList(clips: FullClip[], style: CitationStyle): StyledTe
   return sortBy(entries, ['order']).map(({ reference }) => reference)
 }
 
+/** The styles also skip a leading article, and any marks that follow it. */
 function asSortKey(text: string): string {
-  return foldText(text).replace(/^["']*(an? |the )?/, '')
+  return titleSortKey(text).replace(/^(an?|the) [^\p{L}\p{N}]*/u, '')
 }
 
 /** A reference list as a file. `title` says what the clips are, such as a board's name. */

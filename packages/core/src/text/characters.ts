@@ -21,6 +21,10 @@ export function firstCharacters(text: string, most: number): string {
   return text.length <= most ? text : [...splitGraphemes(text)].slice(0, most).join('')
 }
 
+export function lastCharacters(text: string, most: number): string {
+  return text.length <= most ? text : [...splitGraphemes(text)].slice(-most).join('')
+}
+
 /** "1 clip", "2,500 clips". */
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { foldText, searchWords } from './fold.ts'
+import { foldText } from './fold.ts'
 
 test.each([
   ['Crème Brûlée', 'creme brulee'],
@@ -18,19 +18,19 @@ test.each([
   ['\u2764', '\u2764\ufe0f'],
   ['ＡＩ入門', 'ai入門'],
   ['ｶﾞｲﾄﾞ', 'ガイド'],
-  ['Newton’s', "newton's"]
+  ['Newton’s', "newton's"],
+  ['don´t', "don't"],
+  ['памʼять', "пам'ять"],
+  ['ٱلْقَمَرُ', 'القمر'],
+  ['クジラ', 'くじら'],
+  ['ज़मीन', 'जमीन']
 ])('%s is found by typing %s', (stored, typed) => {
   expect(foldText(stored)).toBe(foldText(typed))
 })
 
 test.each([
   ['ばん', 'はん'],
-  ['किताब', 'कताब'],
-  ['한', '하']
+  ['किताब', 'कताब']
 ])('%s is not found by typing %s', (stored, typed) => {
   expect(foldText(stored)).not.toContain(foldText(typed))
-})
-
-test('a search is split at any kind of space', () => {
-  expect(searchWords('  量子\u3000Entropy\u00a0law ')).toEqual(['量子', 'entropy', 'law'])
 })

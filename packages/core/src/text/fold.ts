@@ -1,6 +1,15 @@
-// Only marks that people leave out when they type. Those of Indic scripts and kana change the word.
-const OPTIONAL_MARKS =
-  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0670|\u0640|\ufe0f/g
+// Only marks that people leave out when they type. Indic vowel signs and kana's marks change the word.
+const OPTIONAL_MARKS = new RegExp(
+  [
+    '[\u0300-\u036f]', // Accents
+    '[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7]', // Hebrew points
+    '[\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed]', // Arabic vowel and recitation marks
+    '\u0640', // The stroke that stretches an Arabic word
+    '[\u093c\u09bc\u0a3c\u0abc\u0b3c\u0cbc]', // The nukta of each Indic script
+    '\ufe0f' // The request to draw a symbol as an emoji
+  ].join('|'),
+  'g'
+)
 const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
 // What people type in more than one way, and Unicode does not split into a plain form and a mark.
@@ -17,10 +26,7 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ى: 'ي',
   ی: 'ي',
   ک: 'ك',
-  '–': '-',
-  '—': '-',
-  '‘': "'",
-  '’': "'",
+  ٱ: 'ا',
   '“': '"',
   '”': '"'
 }
@@ -30,8 +36,11 @@ const RESPELT = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g')
 const OTHER_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯๐๑๒๓๔๕๖๗๘๙'
 const OTHER_DIGIT = new RegExp(`[${OTHER_DIGITS}]`, 'g')
 
-const BETWEEN_WORDS = /[\s,、。،]+/
-const AROUND_A_WORD = /^["'(«「¿¡]+|["')»」.?!:;]+$/g
+const APOSTROPHES = /[‘’`´′\u02b9\u02bb\u02bc\u05f3]/g
+const HYPHENS = /[\u2010-\u2015\u2212\u05be\u30fb]/g
+
+const KATAKANA = /[\u30a1-\u30f6]/g
+const KATAKANA_TO_HIRAGANA = -0x60
 
 export function withWesternDigits(text: string): string {
   return text.replace(OTHER_DIGIT, (digit) => String(OTHER_DIGITS.indexOf(digit) % 10))
@@ -42,20 +51,15 @@ export function withoutInvisibles(text: string): string {
   return text.replace(INVISIBLE, '')
 }
 
-/** The form in which search compares text: no case, accents or width. */
+/** Text without what people type in more than one way: case, accents, width and the kind of kana. */
 export function foldText(text: string): string {
   return withWesternDigits(withoutInvisibles(text))
+    .replace(APOSTROPHES, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
+    .replace(HYPHENS, '-')
     .replace(RESPELT, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
     .normalize('NFC')
-}
-
-/** The folded words of a search. A clip matches when it holds all of them, in any order. */
-export function searchWords(search: string): string[] {
-  return foldText(search)
-    .split(BETWEEN_WORDS)
-    .filter(Boolean)
-    .map((word) => word.replace(AROUND_A_WORD, '') || word)
 }

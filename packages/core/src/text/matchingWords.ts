@@ -1,24 +1,20 @@
-import { memoize } from 'es-toolkit'
-import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import type { FullClip } from '../model/fullClip.ts'
 import { noteText } from '../notes/note.ts'
-import { onOneLine } from './characters.ts'
-import { foldText, searchWords } from './fold.ts'
+import { firstCharacters, lastCharacters, onOneLine } from './characters.ts'
+import { findMatches, searchableText, searchWords, wordPattern } from './search.ts'
 
 const CHARACTERS_BEFORE = 20
 const CHARACTERS_AFTER = 120
 
 export interface MatchingWords {
   source: 'Note' | 'Spoken' | 'Summary'
-  before: string
-  match: string
-  after: string
+  text: string
 }
 
 /** The passage that made a clip match a search, or null if only its title or channel did. */
 export function matchingWords(clip: FullClip, search: string): MatchingWords | null {
-  const words = searchWords(search).sort((a, b) => b.length - a.length)
-  if (words.length === 0) return null
+  const longestFirst = searchWords(search).sort((a, b) => b.length - a.length)
+  if (longestFirst.length === 0) return null
 
   const passages = [
     { source: 'Note', text: noteText(clip.note) },
@@ -26,29 +22,19 @@ export function matchingWords(clip: FullClip, search: string): MatchingWords | n
     { source: 'Summary', text: clip.summary?.text ?? '' }
   ] as const
 
-  for (const word of words) {
-    const passage = passages.find(({ text }) => foldText(text).includes(word))
-    if (passage) return { source: passage.source, ...excerpt(passage.text, word) }
+  for (const word of longestFirst) {
+    const passage = passages.find(({ text }) => wordPattern(word).test(searchableText(text)))
+    if (passage) return { source: passage.source, text: excerpt(onOneLine(passage.text), word) }
   }
   return null
 }
 
-function excerpt(text: string, word: string): Omit<MatchingWords, 'source'> {
-  // Folding changes lengths, so the match is found in the folded characters and cut from the real.
-  const characters = [...splitGraphemes(onOneLine(text))]
-  const folded = characters.map(memoize(foldText))
-  const owners = folded.flatMap((piece, index) => Array<number>(piece.length).fill(index))
-  const foldedText = folded.join('')
-  const atWordStart = ` ${foldedText}`.indexOf(` ${word}`)
-  const at = atWordStart >= 0 ? atWordStart : foldedText.indexOf(word)
+function excerpt(text: string, word: string): string {
+  const start = findMatches(text, [word])[0]?.start ?? 0
+  const before = lastCharacters(text.slice(0, start), CHARACTERS_BEFORE)
+  const after = firstCharacters(text.slice(start), CHARACTERS_AFTER)
 
-  const start = owners[at] ?? 0
-  const end = (owners[at + word.length - 1] ?? 0) + 1
-  const before = characters.slice(Math.max(0, start - CHARACTERS_BEFORE), start).join('')
-  const after = characters.slice(end, end + CHARACTERS_AFTER).join('')
-  return {
-    before: start > CHARACTERS_BEFORE ? `…${before.replace(/^\S* /, '')}` : before,
-    match: characters.slice(start, end).join(''),
-    after: end + CHARACTERS_AFTER < characters.length ? `${after}…` : after
-  }
+  const opening = before.length < start ? `…${before.replace(/^\S* /, '')}` : before
+  const ending = start + after.length < text.length ? '…' : ''
+  return opening + after + ending
 }

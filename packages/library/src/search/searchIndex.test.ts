@@ -37,10 +37,29 @@ test.each([
   ['ไทย', 'ภาษาไทยง่าย'],
   ['🌊', 'big🌊wave'],
   ['100%', 'Sure, 100%'],
-  ['"go"', 'She said "go"']
+  ['"go"', 'She said "go"'],
+  ['wont', 'It won’t converge'],
+  ["won't", 'It wont converge'],
+  ['xray', 'An X-ray of it'],
+  ['x-ray', 'An xray of it'],
+  ['x-', 'An X-ray of it'],
+  ['covid 19', 'After COVID-19'],
+  ["м'яч", 'червоний мʼяч'],
+  ['الشمس', 'وَٱلشَّمْسُ'],
+  ['いるか', 'イルカの声'],
+  ['イルカ', 'いるかの声'],
+  ['फिल्म', 'यह फ़िल्म देखो'],
+  ['차', '녹차 만들기']
 ])('%j finds %j', async (search, note) => {
   expect(await isFound(search, { note })).toBe(true)
 })
+
+test.each(['ㄱ', '고', '과', '관', '괁', '관저', '관점'])(
+  '%j, on the way to a Korean word, finds that word',
+  async (search) => {
+    expect(await isFound(search, { note: '새로운 관점' })).toBe(true)
+  }
+)
 
 test.each([
   'paragraph',

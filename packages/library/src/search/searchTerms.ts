@@ -1,21 +1,37 @@
-import { foldText, searchWords, storableText } from '@cuepin/core'
+import { searchableText, searchWords, storableText, withoutJoiners } from '@cuepin/core'
 
 // The index finds any run of three characters or more. To find shorter ones, every term is stored
 // after two spaces, which makes "a" and "ai" three characters long at the start of a word. A term
 // is a word of an alphabet, or one character of any other script, so "量子" is found mid-sentence.
-const TERM = /[\da-z\u00c0-\u0dff]+|\S/gu
+const TERM = /[\da-z\u00c0-\u0dff\u1100-\u11ff]+|\S/gu
 const GAP = '  '
 
 // Hebrew and Arabic join "the" and "and" to a word, so one of two letters can be another's ending.
 const JOINED_ENDING = /[\u05d0-\u05ea\u0621-\u064a]{2}(?![\u05d0-\u05ea\u0621-\u064a])/g
+
+// Korean is stored letter by letter, and a syllable of two letters can be anywhere in a word.
+const SHORT_SYLLABLE = /[\u1100-\u1112][\u1161-\u1175]/g
 
 function spacedTerms(folded: string): string {
   return (folded.match(TERM) ?? []).join(GAP)
 }
 
 export function indexedText(text: string): string {
-  const folded = foldText(text)
-  return ['', spacedTerms(folded), ...new Set(folded.match(JOINED_ENDING))].join(GAP)
+  const folded = searchableText(text)
+  const extraTerms = new Set([
+    ...(folded.match(JOINED_ENDING) ?? []),
+    ...(folded.match(SHORT_SYLLABLE) ?? []),
+    ...joinedWords(folded).map(spacedTerms)
+  ])
+  return ['', spacedTerms(folded), ...extraTerms].join(GAP)
+}
+
+/** "gpt-4" is also stored as "gpt4", so that it is found whole as well as by each of its parts. */
+function joinedWords(folded: string): string[] {
+  return folded
+    .split(/\s+/)
+    .filter((word) => word.includes('-') || word.includes("'"))
+    .map(withoutJoiners)
 }
 
 /** The FTS5 query for what a person typed, or '' if that holds no word. Each word is quoted. */

@@ -1,4 +1,4 @@
-import { foldText, videoTitle, type Video } from '@cuepin/core'
+import { titleSortKey, videoTitle, type Video } from '@cuepin/core'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { wholeVideos } from './wholeVideos.ts'
 
@@ -19,7 +19,5 @@ export async function updateSortKeys(sqlite: Sqlite, ids: string[]): Promise<voi
 }
 
 function sortKey(video: Video): string {
-  // Padded numbers put "Lecture 2" before "Lecture 10".
-  const title = foldText(videoTitle(video)).replace(/\d+/g, (digits) => digits.padStart(6, '0'))
-  return `${title}\t${video.id}`
+  return `${titleSortKey(videoTitle(video))}\t${video.id}`
 }

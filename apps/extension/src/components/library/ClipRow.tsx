@@ -4,6 +4,7 @@ import type { LibraryClip } from '@cuepin/library'
 import { cva } from 'class-variance-authority'
 import { memo, type ReactNode } from 'react'
 import { Link } from 'react-router'
+import { MarkedText } from '@/components/ui'
 import { ClipBadges } from './ClipBadges'
 import { ClipHeadline } from './ClipHeadline'
 
@@ -70,9 +71,7 @@ function Excerpt({ clip, search }: ContentProps): ReactNode {
   if (words) {
     return (
       <span className="users-text line-clamp-2 text-quiet">
-        {words.source}: {words.before}
-        <mark className="bg-transparent font-semibold text-accentSoft">{words.match}</mark>
-        {words.after}
+        {words.source}: <MarkedText text={words.text} search={search} />
       </span>
     )
   }

@@ -3,7 +3,7 @@ import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { Icon, Text, Thumbnail } from '@/components/ui'
+import { Icon, MarkedText, Text, Thumbnail } from '@/components/ui'
 import { ClipBadges } from './ClipBadges'
 
 interface ClipRowProps {
@@ -66,11 +66,7 @@ function Excerpt({ clip, search }: { clip: LibraryClip; search: string }): React
   if (words) {
     return (
       <Text tone="quiet" numberOfLines={2}>
-        {words.source}: {words.before}
-        <Text variant="label" tone="accentSoft">
-          {words.match}
-        </Text>
-        {words.after}
+        {words.source}: <MarkedText text={words.text} search={search} />
       </Text>
     )
   }

@@ -1,0 +1,92 @@
+import { disassemble } from 'es-hangul'
+import { escapeRegExp, memoize } from 'es-toolkit'
+import { graphemeSegments } from 'unicode-segmenter/grapheme'
+import { foldText } from './fold.ts'
+
+const BETWEEN_WORDS = /[\s,、。،]+/
+const AROUND_A_WORD = /^["'(«「¿¡]+|["')»」.?!:;]+$/g
+const JOINER = /(?<=[\p{L}\p{M}\p{N}])['-](?=[\p{L}\p{N}])/gu
+const KOREAN_SYLLABLE = /[\uac00-\ud7a3]/g
+
+/** One or two digits, or letters of the Latin, Greek, Cyrillic or Armenian alphabet. */
+const SHORT_WORD = /^[\da-z\u00c0-\u058f]{1,2}$/
+
+/** A stretch of a text, as indexes into the string. */
+interface Span {
+  start: number
+  end: number
+}
+
+export interface TextPiece {
+  text: string
+  isMatch: boolean
+}
+
+// NFKD gives the letters in the form that `foldText` gives to one that is typed alone.
+const keysOfSyllable = memoize((syllable: string) => disassemble(syllable).normalize('NFKD'))
+
+/**
+ * The form in which search compares text. A Korean syllable changes with each key that is pressed
+ * for it, so it is spelt out as those keys.
+ */
+export function searchableText(text: string): string {
+  return foldText(text).replace(KOREAN_SYLLABLE, (syllable) => keysOfSyllable(syllable))
+}
+
+const searchableCharacter = memoize(searchableText)
+
+/** Removes the apostrophes and hyphens inside words, which people often leave out. */
+export function withoutJoiners(text: string): string {
+  return text.replace(JOINER, '')
+}
+
+/** The words of a search. A text matches when it holds all of them, in any order. */
+export function searchWords(search: string): string[] {
+  return withoutJoiners(searchableText(search))
+    .split(BETWEEN_WORDS)
+    .filter(Boolean)
+    .map((word) => word.replace(AROUND_A_WORD, '') || word)
+}
+
+/** Finds one of `searchWords` in a `searchableText`. A short word is found only at a word's start. */
+export function wordPattern(word: string): RegExp {
+  const letters = [...word].map(escapeRegExp).join("['-]?")
+  return new RegExp(SHORT_WORD.test(word) ? `(?<![\\da-z\\u00c0-\\u058f])${letters}` : letters)
+}
+
+/** Where these search words are in a text as it was written. */
+export function findMatches(text: string, words: string[]): Span[] {
+  const longestFirst = [...words].sort((a, b) => b.length - a.length)
+  const anyWord = new RegExp(longestFirst.map((word) => wordPattern(word).source).join('|'), 'g')
+
+  // Folding changes lengths, so each folded position remembers the character that it came from.
+  let folded = ''
+  const origins: Span[] = []
+  for (const { segment, index } of graphemeSegments(text)) {
+    folded += searchableCharacter(segment)
+    const origin = { start: index, end: index + segment.length }
+    while (origins.length < folded.length) origins.push(origin)
+  }
+
+  return [...folded.matchAll(anyWord)].map((match) => ({
+    start: origins[match.index]?.start ?? 0,
+    end: origins[match.index + match[0].length - 1]?.end ?? 0
+  }))
+}
+
+/** Splits a text into the pieces that a search matches and the pieces between them. */
+export function markMatches(text: string, search: string): TextPiece[] {
+  const words = search ? searchWords(search) : []
+  if (words.length === 0) return [{ text, isMatch: false }]
+
+  const pieces: TextPiece[] = []
+  let position = 0
+  for (const { start, end } of findMatches(text, words)) {
+    pieces.push({ text: text.slice(position, start), isMatch: false })
+    // Two matches can share a character that folds to several, such as a Korean syllable.
+    pieces.push({ text: text.slice(Math.max(position, start), end), isMatch: true })
+    position = end
+  }
+  pieces.push({ text: text.slice(position), isMatch: false })
+  return pieces.filter((piece) => piece.text !== '')
+}
