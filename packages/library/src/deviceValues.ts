@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import type { Database } from './database/database.ts'
 
-/** What must outlive the process, such as a draft, but never syncs and goes with the library. */
+/** Choices that stay on this device, such as the citation style. They go with the library. */
 export interface DeviceValues {
   /** Null if there is no value, or none that fits the schema. */
   get: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>

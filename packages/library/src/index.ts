@@ -5,6 +5,7 @@ export { NO_BOARD, type ClipCursor, type ClipQuery, type ClipSort } from './clip
 export { CLIPS_PER_PAGE, type ClipPage } from './clips/clipReads.ts'
 export type { LibraryClip } from './clips/loadClips.ts'
 export { FILE_PRAGMAS, type Sqlite, type SqlValue } from './database/database.ts'
+export { withDraft, type DraftStore, type StoredDraft } from './drafts.ts'
 export { openLibrary, type Library } from './library.ts'
 export type { SettingsFields } from './settings.ts'
 export type { RefusedRow, Unsynced } from './sync/failedRows.ts'

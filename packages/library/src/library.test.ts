@@ -10,13 +10,11 @@ test('a library opens again with its clips', async () => {
   expect(await (await testLibrary({ sqlite })).notesOf()).toEqual(['kept'])
 })
 
-test('a library opens again with its drafts', async () => {
+test('a library opens again with its device values', async () => {
   const sqlite = openNodeSqlite()
-  await (await testLibrary({ sqlite })).deviceValues.set('draft', 'half a note')
+  await (await testLibrary({ sqlite })).deviceValues.set('style', 'mla')
 
-  expect(await (await testLibrary({ sqlite })).deviceValues.get('draft', z.string())).toBe(
-    'half a note'
-  )
+  expect(await (await testLibrary({ sqlite })).deviceValues.get('style', z.string())).toBe('mla')
 })
 
 test('a library that a newer Cuepin saved is refused', async () => {

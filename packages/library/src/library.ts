@@ -6,6 +6,7 @@ import { createClipReads, type ClipReads } from './clips/clipReads.ts'
 import { createDatabase, type Sqlite } from './database/database.ts'
 import { migrate } from './database/migrations.ts'
 import { createDeviceValues, type DeviceValues } from './deviceValues.ts'
+import { openDraftStore, type DraftStore } from './drafts.ts'
 import { createSettings, type AccountSettings } from './settings.ts'
 import { createStore, type Store } from './store.ts'
 import type { Remote } from './sync/remote.ts'
@@ -26,6 +27,7 @@ export interface Library {
   boards: Boards
   settings: AccountSettings
   deviceValues: DeviceValues
+  drafts: DraftStore
   backups: Backups
   sync: Sync
   /** Calls the listener after each change, whether the person made it or sync brought it. */
@@ -51,6 +53,7 @@ export async function openLibrary({
     boards: createBoards(store),
     settings: createSettings(store),
     deviceValues: createDeviceValues(database),
+    drafts: await openDraftStore(database),
     backups: createBackups(store),
     sync,
     subscribe: store.subscribe,

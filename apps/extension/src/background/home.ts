@@ -5,7 +5,7 @@ export interface OpenAccount extends Account {
   drafts: Drafts
 }
 
-export type Topic = 'session' | 'sync' | 'drafts' | 'library'
+export type Topic = 'session' | 'sync' | 'card' | 'drafts' | 'library'
 
 /** The browser's one session, library and capture draft, which every page and tab works on. */
 export interface Home {
@@ -26,7 +26,8 @@ export function openHome(services: SessionServices): Home {
     const drafts = await openDrafts(library, services.crypto.randomUUID)
     library.subscribe(() => announce('library'))
     library.sync.status.subscribe(() => announce('sync'))
-    drafts.store.subscribe(() => announce('drafts'))
+    library.drafts.store.subscribe(() => announce('drafts'))
+    drafts.store.subscribe(() => announce('card'))
     return { ...account, drafts }
   }
 

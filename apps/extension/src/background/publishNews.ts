@@ -19,16 +19,17 @@ export function publishNews(home: Home): void {
     if (open && topics.includes('sync')) {
       post({ type: 'sync', state: open.library.sync.status.getState() })
     }
-    if (open && topics.includes('drafts')) {
-      post({ type: 'drafts', state: open.drafts.store.getState() })
+    if (open && topics.includes('card')) {
+      post({ type: 'card', state: open.drafts.store.getState() })
     }
+    if (open && topics.includes('drafts')) post({ type: 'draftsChanged' })
     if (open && topics.includes('library')) post({ type: 'libraryChanged' })
     if (topics.includes('session')) {
       post({ type: 'session', state: { ...session, user: account?.user ?? null } })
     }
   }
 
-  const publishAll = (): void => void publish('sync', 'drafts', 'library', 'session')
+  const publishAll = (): void => void publish('sync', 'card', 'drafts', 'library', 'session')
   const publishSync = debounce(() => void publish('sync'), SYNC_NEWS_MS, { maxWait: SYNC_NEWS_MS })
 
   home.onChange((topic) => {

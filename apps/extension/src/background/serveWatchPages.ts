@@ -53,7 +53,7 @@ export function serveWatchPages(home: Home): void {
 
   const refreshSoon = debounce(() => void refreshOverlays(), 30)
   home.onChange((topic) => {
-    if (topic !== 'sync') refreshSoon()
+    if (topic !== 'sync' && topic !== 'drafts') refreshSoon()
   })
 }
 

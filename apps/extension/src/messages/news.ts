@@ -11,5 +11,6 @@ export interface SessionView extends Omit<SessionState, 'account'> {
 export type News =
   | { type: 'session'; state: SessionView }
   | { type: 'sync'; state: SyncStatus }
-  | { type: 'drafts'; state: DraftsState }
+  | { type: 'card'; state: DraftsState }
+  | { type: 'draftsChanged' }
   | { type: 'libraryChanged' }

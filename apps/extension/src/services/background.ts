@@ -1,6 +1,6 @@
 import type { User } from '@cuepin/core'
 import type { Drafts, DraftsState } from '@cuepin/hooks/capture'
-import type { Library, SyncStatus } from '@cuepin/library'
+import type { DraftStore, Library, SyncStatus } from '@cuepin/library'
 import type { Account, Session } from '@cuepin/session'
 import { browser } from 'wxt/browser'
 import { createStore, type StoreApi } from 'zustand/vanilla'
@@ -8,6 +8,7 @@ import { messages } from '@/messages/messages'
 import type { News } from '@/messages/news'
 import { remoteObject, type RemoteCall } from '@/messages/remote'
 import { network } from './network'
+import { copyDrafts } from './remoteDrafts'
 
 const RECONNECT_MS = 250
 
@@ -27,7 +28,7 @@ export function connectToBackground(): Background {
     serverUrl: '',
     notice: null
   }))
-  const drafts = createStore<DraftsState>(() => ({
+  const card = createStore<DraftsState>(() => ({
     draft: null,
     lastBoardId: null,
     notice: null,
@@ -40,7 +41,8 @@ export function connectToBackground(): Background {
     lastSyncedAt: null
   }))
   const changeCount = createStore(() => 0)
-  const library = remoteLibrary(syncStatus, changeCount)
+  const drafts = copyDrafts(remoteObject<DraftStore>(send, ['library', 'drafts']))
+  const library = remoteLibrary(syncStatus, changeCount, drafts)
   const backend = remoteObject<Account['backend']>(send, ['backend'])
   const accountOf = (user: User): Account => ({ user, library, backend, network })
 
@@ -48,12 +50,15 @@ export function connectToBackground(): Background {
     switch (news.type) {
       case 'session': {
         const { user, ...state } = news.state
+        if (!user) drafts.clear()
         return session.setState({ ...state, account: user && accountOf(user) })
       }
       case 'sync':
         return syncStatus.setState(news.state)
-      case 'drafts':
-        return drafts.setState(news.state)
+      case 'card':
+        return card.setState(news.state)
+      case 'draftsChanged':
+        return void drafts.refresh()
       case 'libraryChanged':
         return changeCount.setState((count) => count + 1)
     }
@@ -61,14 +66,19 @@ export function connectToBackground(): Background {
 
   return {
     session: remoteObject<Session>(send, ['session'], { store: session }),
-    drafts: remoteObject<Drafts>(send, ['drafts'], { store: drafts })
+    drafts: remoteObject<Drafts>(send, ['drafts'], { store: card })
   }
 }
 
-function remoteLibrary(status: StoreApi<SyncStatus>, changeCount: StoreApi<number>): Library {
+function remoteLibrary(
+  status: StoreApi<SyncStatus>,
+  changeCount: StoreApi<number>,
+  drafts: DraftStore
+): Library {
   return remoteObject<Library>(send, ['library'], {
     subscribe: (listener) => changeCount.subscribe(() => listener('sync')),
     sync: remoteObject<Library['sync']>(send, ['library', 'sync'], { status }),
+    drafts,
     deviceValues: remoteObject<Library['deviceValues']>(send, ['library', 'deviceValues'], {
       // A schema cannot travel in a message, so the value is checked on this side.
       get: async (key, schema) =>

@@ -2,12 +2,12 @@ import { describeError, noteDocument, noteFromEditor, noteProblem } from '@cuepi
 import type { ClipFields, LibraryClip } from '@cuepin/library'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { pickBy } from 'es-toolkit'
-import { useMemo, useState } from 'react'
-import { useStore } from 'zustand'
+import { useMemo } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import type { DraftFields } from '../drafts/draftKinds.ts'
+import { DRAFT_IS_BACK, useDraft } from '../drafts/useDraft.ts'
 import { rangeTexts } from './typedRange.ts'
-import { differences, DRAFT_IS_BACK, isBlank } from './useKeptDraft.ts'
-import type { ClipDraft, OpenedClip } from './useOpenedClip.ts'
+import type { OpenedClip } from './useOpenedClip.ts'
 import { useRangeFields, type RangeFields } from './useRangeFields.ts'
 
 export interface ClipForm {
@@ -29,18 +29,14 @@ export interface ClipForm {
 }
 
 /** A field shows the stored clip, and so follows sync, until the person changes it. */
-export function useClipForm({ clip, isDeleted, draft }: OpenedClip): ClipForm {
+export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
   const { library } = useAccount()
   const queries = useQueryClient()
-  const changed = useStore(draft)
-  const [leftUnsaved] = useState(changed)
 
   const stored = { ...rangeTexts(clip), note: clip.note, boardId: clip.board?.id ?? null }
-  const { note, boardId, ...texts } = { ...stored, ...changed }
-
-  function change(fields: ClipDraft): void {
-    draft.setState((current) => differences({ ...current, ...fields }, stored), true)
-  }
+  const draft = useDraft('clip', clip.id, stored)
+  const { changes, hasChanges, change } = draft
+  const { note, boardId, ...texts } = draft.values
 
   const rangeFields = useRangeFields({
     texts,
@@ -50,7 +46,7 @@ export function useClipForm({ clip, isDeleted, draft }: OpenedClip): ClipForm {
   })
 
   const saving = useMutation({
-    mutationFn: async (sent: ClipDraft) => {
+    mutationFn: async (sent: DraftFields<'clip'>) => {
       const values: ClipFields = { ...rangeFields.range, note, boardId }
       await library.clips.edit(
         clip,
@@ -58,12 +54,11 @@ export function useClipForm({ clip, isDeleted, draft }: OpenedClip): ClipForm {
       )
       // The clip is read before the draft goes, so that no field shows its old value in between.
       queries.setQueryData(['library', 'clip', clip.id], await library.clips.get(clip.id))
-      draft.setState((current) => differences(current, sent), true)
+      draft.markSaved(sent)
     }
   })
 
   const problem = useMemo(() => noteProblem(note), [note])
-  const hasChanges = !isBlank(changed)
   const isValid = rangeFields.range !== null && problem === null
   const canSave = (hasChanges || isDeleted) && isValid && !saving.isPending
 
@@ -75,15 +70,15 @@ export function useClipForm({ clip, isDeleted, draft }: OpenedClip): ClipForm {
     setNote: (typed) => change({ note: isSameNote(typed, clip.note) ? clip.note : typed }),
     boardId,
     setBoardId: (chosen) => change({ boardId: chosen }),
-    notice: noticeOf({ isDeleted, isResumed: hasChanges && changed === leftUnsaved }),
+    notice: noticeOf({ isDeleted, isResumed: draft.isResumed }),
     hasChanges,
-    hasUnsavedTimes: 'startMs' in changed || 'endMs' in changed,
+    hasUnsavedTimes: 'startMs' in changes || 'endMs' in changes,
     canSave,
     save: (onSaved) => {
-      if (canSave) saving.mutate(changed, { onSuccess: () => onSaved?.() })
+      if (canSave) saving.mutate(changes, { onSuccess: () => onSaved?.() })
     },
     saveProblem: saving.error && describeError(saving.error),
-    discard: () => draft.setState({}, true)
+    discard: draft.discard
   }
 }
 

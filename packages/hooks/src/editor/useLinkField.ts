@@ -1,8 +1,8 @@
 import { countOf, describeError, parseVideoLink, type VideoFacts } from '@cuepin/core'
 import type { Library } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { useDraft } from '../drafts/useDraft.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export const LINK_MISSING = 'Link missing – paste or share link'
@@ -17,6 +17,7 @@ interface Saving {
 export interface LinkField {
   text: string
   type: (text: string) => void
+  discard: () => void
   problem: string | null
   isSaving: boolean
   save: (onSaved?: () => void) => void
@@ -27,7 +28,8 @@ export interface LinkField {
 /** Gives a clip its first link, or another one. It saves by itself, apart from the clip's form. */
 export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkField {
   const { library } = useAccount()
-  const [text, setText] = useState('')
+  const draft = useDraft('link', clipId, { text: '' })
+  const { text } = draft.values
 
   const linkedCount =
     useLibraryQuery(['linkedWith', clipId], ({ clips }) => clips.countLinkedWith(clipId)).data ?? 0
@@ -36,7 +38,7 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkFiel
     mutationFn: async ({ apply, onSaved }: Saving) => {
       const { videoId } = parseVideoLink(text)
       await apply(clipId, { ...(await lookUpTitle(videoId)), youtubeVideoId: videoId })
-      setText('')
+      draft.markSaved({ text })
       // Called here, because `mutate` drops its callbacks once the field has made way for a player.
       onSaved?.()
     }
@@ -46,8 +48,9 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle): LinkFiel
     text,
     type: (typed) => {
       if (saving.isError) saving.reset()
-      setText(typed)
+      draft.change({ text: typed })
     },
+    discard: draft.discard,
     problem: saving.error && describeError(saving.error),
     isSaving: saving.isPending,
     save: (onSaved) => saving.mutate({ apply: library.clips.setLink, onSaved }),

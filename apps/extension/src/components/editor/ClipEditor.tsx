@@ -73,7 +73,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
       >
         Delete clip
       </Button>
-      <LeaveQuestion form={form} hasTypedLink={isLinkMissing && link.text !== ''} />
+      <LeaveQuestion form={form} link={link} />
     </Screen>
   )
 }

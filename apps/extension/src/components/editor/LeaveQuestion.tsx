@@ -1,4 +1,4 @@
-import { DISCARD_CHANGES, type ClipForm } from '@cuepin/hooks/editor'
+import { DISCARD_CHANGES, type ClipForm, type LinkField } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { useBlocker } from 'react-router'
 import { Button, Problem, Question } from '@/components/ui'
@@ -15,10 +15,11 @@ const SAVE_CHANGES = {
 interface LeaveQuestionProps {
   form: ClipForm
   /** A link has its own button, so Save would not keep it. */
-  hasTypedLink: boolean
+  link: LinkField
 }
 
-export function LeaveQuestion({ form, hasTypedLink }: LeaveQuestionProps): ReactNode {
+export function LeaveQuestion({ form, link }: LeaveQuestionProps): ReactNode {
+  const hasTypedLink = link.text !== ''
   const { proceed, reset } = useBlocker(
     ({ currentLocation, nextLocation }) =>
       (form.hasChanges || hasTypedLink) &&
@@ -29,6 +30,7 @@ export function LeaveQuestion({ form, hasTypedLink }: LeaveQuestionProps): React
 
   const discard = (): void => {
     form.discard()
+    link.discard()
     proceed()
   }
 

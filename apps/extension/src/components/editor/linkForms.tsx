@@ -23,7 +23,12 @@ export function ChangeLinkDialog({
 }): ReactNode {
   const link = useLink(clipId)
   return (
-    <FormDialog title="Change link" hasChanges={link.text !== ''} onClose={onClose}>
+    <FormDialog
+      title="Change link"
+      hasChanges={link.text !== ''}
+      onDiscard={link.discard}
+      onClose={onClose}
+    >
       <LinkForm link={link} label="New link" onSaved={onClose} />
       <Hint>Attach moves only this clip to the other video. Its times and note stay.</Hint>
     </FormDialog>

@@ -1,4 +1,5 @@
 import type { FullClip } from '@cuepin/core'
+import { useHasDraft } from '@cuepin/hooks/drafts'
 import { useSpokenWords, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
 import { Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
@@ -7,7 +8,7 @@ import { WordsDialog } from './WordsDialog'
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
   const words = useSpokenWords(clip)
-  const [isEditing, setEditing] = useState(false)
+  const [isEditing, setEditing] = useState(useHasDraft('words', clip.id))
 
   return (
     <Section title="Spoken words">
@@ -30,7 +31,9 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
           </Button>
         </div>
       </Card>
-      {isEditing && <WordsDialog words={words} onClose={() => setEditing(false)} />}
+      {isEditing && (
+        <WordsDialog clipId={clip.id} words={words} onClose={() => setEditing(false)} />
+      )}
     </Section>
   )
 }

@@ -81,19 +81,32 @@ export function Question({
   )
 }
 
+interface FormDialogProps extends DialogProps {
+  hasChanges: boolean
+  /** For a form that keeps a draft. */
+  onDiscard?: () => void
+}
+
 /** A dialog that asks before it drops what was typed in it. */
 export function FormDialog({
   hasChanges,
+  onDiscard,
   onClose,
   ...dialog
-}: DialogProps & { hasChanges: boolean }): ReactNode {
+}: FormDialogProps): ReactNode {
   const [isAsking, setAsking] = useState(false)
+
+  function discard(): void {
+    onDiscard?.()
+    onClose()
+  }
+
   return (
     <>
       {/* The question comes first so that it closes first, and the focus finds its way back. */}
       {isAsking && (
         <Question {...DISCARD_CHANGES} onClose={() => setAsking(false)}>
-          <Button variant="danger" onClick={onClose}>
+          <Button variant="danger" onClick={discard}>
             Discard
           </Button>
         </Question>

@@ -1,26 +1,25 @@
 import { formatTime, watchLink, type VideoLink } from '@cuepin/core'
-import { DRAFT_IS_BACK, NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
+import { DRAFT_IS_BACK } from '@cuepin/hooks/drafts'
+import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { BoardField } from '@/components/boards/BoardField'
 import { TimeFields } from '@/components/editor/TimeFields'
 import { Banner, Chip, ScrollingForm, TextField } from '@/components/ui'
 import { SaveClipButton } from './SaveClipButton'
-import type { NewClipDraft } from './useNewClipDraft'
 import { useNewClipForm } from './useNewClipForm'
 import { VideoFields } from './VideoFields'
 
 interface AddClipProps {
-  draft: NewClipDraft
   /** A link from the share sheet. Its clip starts at 0:00, and its time is only offered. */
   shared: VideoLink | null
   title: string
   boardId: string | null
 }
 
-export function AddClip({ draft, shared, title, boardId }: AddClipProps): ReactNode {
+export function AddClip({ shared, title, boardId }: AddClipProps): ReactNode {
   const link = shared ? watchLink(shared.videoId) : ''
-  const form = useNewClipForm(draft, { link, title, boardId }, shared ? 'share' : 'manual')
+  const form = useNewClipForm({ link, title, boardId }, shared?.videoId)
   const offeredStart = shared?.startMs ? formatTime(shared.startMs) : null
 
   return (

@@ -5,24 +5,19 @@ import {
   noteProblem,
   parseTime,
   rangeFrom,
-  UNKNOWN_VIDEO,
-  type Clip
+  UNKNOWN_VIDEO
 } from '@cuepin/core'
 import { useAccount, useSettings } from '@cuepin/hooks'
-import {
-  differences,
-  isBlank,
-  useRangeFields,
-  type RangeFields,
-  type RangeTexts
-} from '@cuepin/hooks/editor'
+import { useDraft, type DraftFields } from '@cuepin/hooks/drafts'
+import { useRangeFields, type RangeFields, type RangeTexts } from '@cuepin/hooks/editor'
 import { useMutation } from '@tanstack/react-query'
 import { attempt } from 'es-toolkit'
 import { useState } from 'react'
-import { useStore } from 'zustand'
 import { haptics, showError } from '@/components/ui'
 import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo'
-import type { NewClipDraft, NewClipFields } from './useNewClipDraft'
+
+// Until a time is typed it is left out: the start follows the link, and the end the start.
+type NewClipFields = Omit<Required<DraftFields<'newClip'>>, keyof RangeTexts> & Partial<RangeTexts>
 
 export interface NewClipForm {
   fields: NewClipFields
@@ -40,21 +35,13 @@ export interface NewClipForm {
 
 const BLANK: NewClipFields = { link: '', title: '', channel: '', note: '', boardId: null }
 
-export function useNewClipForm(
-  draft: NewClipDraft,
-  given: Partial<NewClipFields>,
-  source: Clip['source']
-): NewClipForm {
+/** A shared video has a draft of its own, so it never takes what was typed for another video. */
+export function useNewClipForm(given: Partial<NewClipFields>, sharedVideoId = ''): NewClipForm {
   const { library } = useAccount()
-  const initial = { ...BLANK, ...given }
-  const typed = useStore(draft)
-  const fields = { ...initial, ...typed }
-  const [leftUnsaved] = useState(typed)
+  const draft = useDraft('newClip', sharedVideoId, { ...BLANK, ...given })
+  const { values: fields, change } = draft
+  const source = sharedVideoId ? 'share' : 'manual'
   const [hasTriedToSave, setHasTriedToSave] = useState(false)
-
-  function change(changed: Partial<NewClipFields>): void {
-    draft.setState((current) => differences({ ...current, ...changed }, initial), true)
-  }
 
   const video = useLinkedVideo(fields.link)
   const times = useTimes(fields, video, change)
@@ -78,14 +65,14 @@ export function useNewClipForm(
   return {
     fields,
     change,
-    hasChanges: !isBlank(typed),
-    isResumed: !isBlank(typed) && typed === leftUnsaved,
+    hasChanges: draft.hasChanges,
+    isResumed: draft.isResumed,
     video,
     times,
     problems,
     isBusy: video.isLookingUp || saving.isPending || saving.isSuccess,
     save,
-    clear: () => draft.setState({}, true)
+    clear: draft.discard
   }
 }
 

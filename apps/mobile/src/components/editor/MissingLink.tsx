@@ -19,7 +19,7 @@ export function MissingLink({ form: { clip, hasChanges } }: { form: ClipForm }):
         hasChanges={link.text !== '' && !hasChanges}
         canSave={!link.problem}
         save={link.save}
-        discard={() => link.type('')}
+        discard={link.discard}
       />
     </Card>
   )

@@ -68,6 +68,6 @@ function LinkRow({ clipId, link }: { clipId: string; link: string }): ReactNode 
 
 function NewLink({ clipId, onSaved }: { clipId: string; onSaved: () => void }): ReactNode {
   const link = useLinkField(clipId, useServices().lookUpTitle)
-  useAskBeforeClosing(link.text !== '')
+  useAskBeforeClosing(link.text !== '', link.discard)
   return <LinkForm link={link} label="New link" onSaved={onSaved} />
 }

@@ -1,14 +1,16 @@
 import { describeError } from '@cuepin/core'
+import { useDraft, useHasDraft } from '@cuepin/hooks/drafts'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, TextField, useAskBeforeClosing } from '@/components/ui'
 
 interface WordsProps {
+  clipId: string
   savedText: string
   onSave: (text: string) => Promise<void>
 }
 
-export function PasteWordsButton({ savedText, onSave }: WordsProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false)
+export function PasteWordsButton({ clipId, savedText, onSave }: WordsProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(useHasDraft('words', clipId))
   const close = (): void => setIsOpen(false)
 
   return (
@@ -21,22 +23,31 @@ export function PasteWordsButton({ savedText, onSave }: WordsProps): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       <Sheet title="Spoken words" isOpen={isOpen} onClose={close}>
-        <WordsForm savedText={savedText} onSave={onSave} onDone={close} />
+        <WordsForm clipId={clipId} savedText={savedText} onSave={onSave} onDone={close} />
       </Sheet>
     </>
   )
 }
 
-function WordsForm({ savedText, onSave, onDone }: WordsProps & { onDone: () => void }): ReactNode {
-  // Null until the person types, so that captions which arrive meanwhile still show.
-  const [typed, setTyped] = useState<string | null>(null)
+function WordsForm({
+  clipId,
+  savedText,
+  onSave,
+  onDone
+}: WordsProps & { onDone: () => void }): ReactNode {
+  const draft = useDraft('words', clipId, { text: savedText })
   const [problem, setProblem] = useState<string | null>(null)
-  const text = typed ?? savedText
-  useAskBeforeClosing(text !== savedText)
+  const { text } = draft.values
+  useAskBeforeClosing(draft.hasChanges, draft.discard)
 
-  function save(): void {
-    if (text === savedText) return onDone()
-    onSave(text).then(onDone, (error: unknown) => setProblem(describeError(error)))
+  async function save(): Promise<void> {
+    try {
+      if (draft.hasChanges) await onSave(text)
+      draft.markSaved({ text })
+      onDone()
+    } catch (error) {
+      setProblem(describeError(error))
+    }
   }
 
   return (
@@ -50,11 +61,11 @@ function WordsForm({ savedText, onSave, onDone }: WordsProps & { onDone: () => v
         style={{ maxHeight: 160 }}
         value={text}
         onChangeText={(changed) => {
-          setTyped(changed)
+          draft.change({ text: changed })
           setProblem(null)
         }}
       />
-      <Button label="Save words" onPress={save} />
+      <Button label="Save words" onPress={() => void save()} />
     </>
   )
 }

@@ -50,7 +50,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
               onPress={copyQuote}
             />
           )}
-          <PasteWordsButton savedText={words.text} onSave={words.paste} />
+          <PasteWordsButton clipId={clip.id} savedText={words.text} onSave={words.paste} />
         </View>
       </Card>
     </Section>

@@ -13,7 +13,7 @@ import { ConfirmDialog } from './ConfirmDialog'
 import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
 import { Text } from './Text'
-import { ReportUnsaved } from './useAskBeforeClosing'
+import { SheetFormContext, type SheetForm } from './useAskBeforeClosing'
 import { IsSlidingIn } from './useAutoFocus'
 import { useBackPress } from './useBackPress'
 
@@ -40,11 +40,20 @@ export function Sheet({ isOpen, ...panel }: SheetProps & PanelProps): ReactNode 
 function Panel({ title, onClose, children }: PanelProps): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets()
   const sheet = useRef<BottomSheet>(null)
+  const form = useRef<SheetForm>(null)
   const [isSlidingIn, setIsSlidingIn] = useState(true)
-  const [hasUnsaved, setHasUnsaved] = useState(false)
   const [isAsking, setIsAsking] = useState(false)
-  const closeOrAsk = hasUnsaved ? () => setIsAsking(true) : onClose
   useBackPress(true, closeOrAsk)
+
+  function closeOrAsk(): void {
+    if (form.current?.hasChanges) setIsAsking(true)
+    else onClose()
+  }
+
+  function discard(): void {
+    form.current?.discard()
+    onClose()
+  }
 
   function keepEditing(): void {
     setIsAsking(false)
@@ -84,7 +93,7 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
             </View>
             <View className="gap-section px-gutter pb-gutter">
               <IsSlidingIn value={isSlidingIn}>
-                <ReportUnsaved value={setHasUnsaved}>{children}</ReportUnsaved>
+                <SheetFormContext value={form}>{children}</SheetFormContext>
               </IsSlidingIn>
             </View>
           </BottomSheetScrollView>
@@ -93,8 +102,7 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
       <ConfirmDialog
         isOpen={isAsking}
         {...DISCARD_CHANGES}
-        actions={[{ label: 'Discard', variant: 'danger', onPress: onClose }]}
-
+        actions={[{ label: 'Discard', variant: 'danger', onPress: discard }]}
         onCancel={keepEditing}
       />
     </KeyboardAvoidingView>

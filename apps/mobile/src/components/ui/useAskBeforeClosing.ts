@@ -1,14 +1,18 @@
 import { noop } from 'es-toolkit'
-import { createContext, use, useEffect } from 'react'
+import { createContext, use, useImperativeHandle, type Ref } from 'react'
 
-export const ReportUnsaved = createContext<(hasUnsaved: boolean) => void>(noop)
+/** What a sheet knows of the form inside it. */
+export interface SheetForm {
+  hasChanges: boolean
+  discard: () => void
+}
 
-/** For a form in a sheet: while it has changes, every way of closing the sheet asks first. */
-export function useAskBeforeClosing(hasChanges: boolean): void {
-  const report = use(ReportUnsaved)
+export const SheetFormContext = createContext<Ref<SheetForm>>(null)
 
-  useEffect(() => {
-    report(hasChanges)
-    return () => report(false)
-  }, [report, hasChanges])
+/**
+ * For a form in a sheet: while it has changes, every way of closing the sheet asks first.
+ * A form that keeps a draft passes the function that discards it.
+ */
+export function useAskBeforeClosing(hasChanges: boolean, discard: () => void = noop): void {
+  useImperativeHandle(use(SheetFormContext), () => ({ hasChanges, discard }))
 }

@@ -1,0 +1,2 @@
+export type { DraftFields, DraftKind } from './draftKinds.ts'
+export * from './useDraft.ts'

@@ -1,0 +1,71 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { Database } from './database/database.ts'
+
+/** What a person has typed in one form and not saved. It stays on the device, and never syncs. */
+export interface StoredDraft {
+  /** Which form it was typed in. */
+  kind: string
+  /** What the form was about, such as a clip's id. */
+  subject: string
+  fields: Record<string, unknown>
+}
+
+/** The one owner of a device's drafts. Every form, in every page, shows what it holds. */
+export interface DraftStore {
+  /** All drafts, with the one that changed last at the end. */
+  store: StoreApi<StoredDraft[]>
+  list: () => Promise<StoredDraft[]>
+  /**
+   * Replaces a draft, or removes it if it has no fields. The store changes at once, and keeps the
+   * change even if writing it to the disk then fails.
+   */
+  put: (draft: StoredDraft) => Promise<void>
+}
+
+export async function openDraftStore(database: Database): Promise<DraftStore> {
+  const stored = await readDrafts(database)
+  const store = createStore(() => stored)
+
+  return {
+    store,
+    list: () => Promise.resolve(store.getState()),
+    put: (draft) => {
+      store.setState((drafts) => withDraft(drafts, draft), true)
+      return writeDraft(database, draft)
+    }
+  }
+}
+
+/** The list as `put` leaves it. */
+export function withDraft(drafts: StoredDraft[], draft: StoredDraft): StoredDraft[] {
+  const others = drafts.filter(
+    ({ kind, subject }) => kind !== draft.kind || subject !== draft.subject
+  )
+  return isBlank(draft) ? others : [...others, draft]
+}
+
+function isBlank({ fields }: StoredDraft): boolean {
+  return Object.keys(fields).length === 0
+}
+
+async function readDrafts(database: Database): Promise<StoredDraft[]> {
+  const rows = await database.read((sqlite) =>
+    sqlite.query<{ key: string; json: string }>(
+      `SELECT key, json FROM deviceValues WHERE key LIKE '%:%' ORDER BY rowid`
+    )
+  )
+  return rows.map(({ key, json }) => {
+    const [prefix = '', subject = ''] = key.split(':')
+    const fields = JSON.parse(json) as StoredDraft['fields']
+    return { kind: prefix === 'clipDraft' ? 'clip' : prefix, subject, fields }
+  })
+}
+
+async function writeDraft(database: Database, draft: StoredDraft): Promise<void> {
+  const key = `${draft.kind === 'clip' ? 'clipDraft' : draft.kind}:${draft.subject}`
+  await database.write((sqlite) =>
+    isBlank(draft)
+      ? sqlite.query('DELETE FROM deviceValues WHERE key = ?', [key])
+      : sqlite.query('REPLACE INTO deviceValues VALUES (?, ?)', [key, JSON.stringify(draft.fields)])
+  )
+}
