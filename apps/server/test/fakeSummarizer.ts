@@ -10,6 +10,7 @@ export interface FakeSummarizer extends Summarizer {
 export function createFakeSummarizer(): FakeSummarizer {
   const fake: FakeSummarizer = {
     model: 'fake-model',
+    inputBytes: 8000,
     passages: [],
     answer: async (words) => `In short: ${words}`,
     summarize: (words, signal) => {

@@ -27,7 +27,12 @@ export async function setUpSummaries({ env = {}, ...options } = {}) {
   })
   onTestFinished(server.close)
 
-  const { backend, token } = await server.signIn()
+  const addUser = (email?) => signInDevice(server, email)
+  return { server, summarizer, youtube, addUser, ...(await addUser()) }
+}
+
+async function signInDevice(server, email) {
+  const { backend, token, user } = await server.signIn(email)
   const library = await openLibrary({
     sqlite: openNodeSqlite(),
     api: backend.sync,
@@ -71,9 +76,7 @@ export async function setUpSummaries({ env = {}, ...options } = {}) {
   }
 
   return {
-    server,
-    summarizer,
-    youtube,
+    user,
     backend,
     token,
     library,

@@ -5,7 +5,7 @@ import type { Database } from '../database/database.ts'
 
 export interface RateLimitTables {
   rate_limits: {
-    /** Who is counted: the hash of a token, a user, a mail address, a client, or of the last two. */
+    /** What is counted: a UTC day, or hashes of a token, a user, a mail address or a client. */
     subject: string
     rule: string
     hits: number

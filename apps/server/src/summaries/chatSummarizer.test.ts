@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { serveLocally } from '../../test/localHttp.ts'
 import { createChatSummarizer } from './chatSummarizer.ts'
@@ -56,24 +55,6 @@ test('words that look like instructions stay inside the quoted passage', async (
 
   expect(model.passages()).toEqual([words])
   expect(JSON.parse(model.requests[0].body).messages[0].content).not.toContain('verse')
-})
-
-test('a long passage is sent whole, in parts, and then their summaries are summarized', async () => {
-  const words = range(400)
-    .map((index) => `This is sentence ${index}.`)
-    .join(' ')
-  const model = await localModel(completion('A summary.'))
-  await model.summarize(words)
-
-  expect(model.passages().slice(0, -1).join('')).toBe(words)
-  expect(model.passages().at(-1)).toBe('A summary.\nA summary.\nA summary.')
-})
-
-test('a model that never gets shorter fails, and is not asked for ever', async () => {
-  const model = await localModel(completion('On and on. '.repeat(400)))
-  await expect(model.summarize('Heat flows. '.repeat(500))).rejects.toMatchObject({
-    code: 'model-failed'
-  })
 })
 
 test.each([

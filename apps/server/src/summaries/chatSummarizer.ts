@@ -1,6 +1,5 @@
 import { z } from 'zod'
 import { ServiceError } from '../serviceError.ts'
-import { splitIntoParts } from './sentences.ts'
 import type { Summarizer } from './summarizer.ts'
 
 const INSTRUCTIONS = `You summarize a passage from a video for the person who saved it.
@@ -31,27 +30,16 @@ export interface ChatModel {
   url: string
   name: string
   key?: string
-  /** The most text to send at once, in UTF-8 bytes, which follow tokens better than letters do. */
   inputBytes: number
 }
 
 /** Summarizes with any server that speaks the OpenAI-compatible chat protocol. */
 export function createChatSummarizer(model: ChatModel): Summarizer {
-  // A server may drop what does not fit without a word, so long text goes in parts.
-  async function summarize(passage: string, signal: AbortSignal): Promise<string> {
-    const parts = splitIntoParts(passage, model.inputBytes)
-    if (parts.length === 1) return ask(model, passage, signal)
-
-    const summaries: string[] = []
-    for (const part of parts) summaries.push(await ask(model, part, signal))
-    const joined = summaries.join('\n')
-    if (Buffer.byteLength(joined) >= Buffer.byteLength(passage)) {
-      throw new ServiceError('model-failed', 'The summaries were no shorter than the text')
-    }
-    return summarize(joined, signal)
+  return {
+    model: model.name,
+    inputBytes: model.inputBytes,
+    summarize: (passage, signal) => ask(model, passage, signal)
   }
-
-  return { model: model.name, summarize }
 }
 
 async function ask(model: ChatModel, passage: string, signal: AbortSignal): Promise<string> {

@@ -26,8 +26,9 @@ const QUEUES: Record<QueueName, Omit<Queue, 'name'>> = {
 }
 
 const WORKERS: Record<QueueName, WorkOptions> = {
-  // A group is one user, who gets only half of the workers.
-  summarize: { pollingIntervalSeconds: 1, localConcurrency: 4, localGroupConcurrency: 2 },
+  // A group is one user. Each has one call at the model at a time, so users take turns call by
+  // call, and a short summary does not wait for the end of a long one.
+  summarize: { localConcurrency: 16, localGroupConcurrency: 1, notifyPollingIntervalSeconds: 10 },
   summaryDeadline: { pollingIntervalSeconds: 2, batchSize: 100 },
   // Most of these find nothing to fetch. Those that do go one after the other.
   fillCaptions: { pollingIntervalSeconds: 1, batchSize: 20 }
@@ -52,12 +53,15 @@ export interface Jobs {
 
 export async function startJobs(connectionString: string, log: Log): Promise<Jobs> {
   // pg-boss migrates with several statements in one query, which Kysely's connection cannot answer.
-  const boss = new PgBoss({ connectionString, max: 2, schedule: false })
+  const boss = new PgBoss({ connectionString, max: 2, schedule: false, useListenNotify: true })
   boss.on('error', (err) => log.warn({ err }, 'The job queue had a problem'))
   await boss.start()
   for (const [name, options] of Object.entries(QUEUES)) {
     await boss.createQueue(name, { ...options, deleteAfterSeconds: 3600 })
   }
+  // A new summary wakes the workers, so they need not poll often. This is an update because
+  // `createQueue` leaves an existing queue as it is.
+  await boss.updateQueue('summarize', { notify: true })
 
   return {
     add: async (tx, name, data, startAfter = 0) => {

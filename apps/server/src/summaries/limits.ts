@@ -7,6 +7,9 @@ import { ServiceError } from '../serviceError.ts'
 
 export const LOOK_UPS_PER_HOUR = 100
 
+const MODEL_CALLS_RULE = 'model calls'
+const DAY_MS = 86_400_000
+
 function utcDayOf(instant: number): string {
   return new Date(instant).toISOString().slice(0, 'YYYY-MM-DD'.length)
 }
@@ -49,6 +52,25 @@ export async function uncountSummary(
     .set((eb) => ({ count: eb('count', '-', 1) }))
     .where((eb) => eb.and({ user_id: userId, day: utcDayOf(requestedAt) }))
     .execute()
+}
+
+/**
+ * Counts one call to the model, and throws if it is over the whole server's cap for the day. The
+ * count belongs to no user, so deleting an account gives none of it back.
+ */
+export async function countModelCall(db: Database, callsPerDay: number): Promise<void> {
+  const counts = createRateLimitStore(db, MODEL_CALLS_RULE, DAY_MS)
+  const { totalHits } = await counts.increment(utcDayOf(Date.now()))
+  if (totalHits > callsPerDay) throw new ServiceError('model-limit')
+}
+
+export async function modelCallsToday(db: Database): Promise<number> {
+  const row = await db
+    .selectFrom('rate_limits')
+    .select('hits')
+    .where((eb) => eb.and({ subject: utcDayOf(Date.now()), rule: MODEL_CALLS_RULE }))
+    .executeTakeFirst()
+  return row?.hits ?? 0
 }
 
 function lookUpCounts(db: Database): Store {

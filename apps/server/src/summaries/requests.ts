@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts'
 import { ServiceError } from '../serviceError.ts'
 import { readRows, writeChanges } from '../sync/libraryRows.ts'
 import type { SummaryJob } from './jobs.ts'
-import { countSummary, uncountSummary } from './limits.ts'
+import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
 
 /** Every other failure is for the server's own reasons, and does not count as one of the day's. */
@@ -14,6 +14,9 @@ const FAULTS_OF_THE_CLIP: FailureCode[] = [
   'too-long',
   'video-unavailable'
 ]
+
+/** A running job gets this long after its deadline to record why it failed. */
+const GRACE_SECONDS = 3
 
 export type Outcome =
   | ({ status: 'ready' } & Pick<Summary, 'text' | 'model' | 'youtubeVideoId' | 'startMs' | 'endMs'>)
@@ -36,6 +39,9 @@ export function openRequest(
     const [earlier] = await readRows(tx, userId, 'summaries', [clipId])
     const requestedAt = stampAfter(earlier?.updatedAt ?? 0)
     await countSummary(tx, userId, requestedAt)
+    if ((await modelCallsToday(tx)) >= settings.SUMMARY_MODEL_CALLS_PER_DAY) {
+      throw new ServiceError('model-limit')
+    }
 
     const summary: Summary = {
       id: clipId,
@@ -55,7 +61,7 @@ export function openRequest(
     const job = { userId, clipId, requestedAt }
     await jobs.add(tx, 'summarize', job)
     // This one ends the request if the other is never run, or the server dies while running it.
-    await jobs.add(tx, 'summaryDeadline', job, settings.SUMMARY_TIMEOUT_SECONDS)
+    await jobs.add(tx, 'summaryDeadline', job, settings.SUMMARY_TIMEOUT_SECONDS + GRACE_SECONDS)
     return summary
   })
 }

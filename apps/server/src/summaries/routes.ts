@@ -32,7 +32,7 @@ export function summaryRoutes(parts: SummaryParts): Route[] {
         404: 'The user has no such clip',
         409: "The clip's video has no link",
         429: "The day's summaries are used up",
-        503: 'The server has no model'
+        503: "The server has no model, or has used up the day's calls to it"
       },
       // A request that fails is given back, so the daily count alone would not slow a retry loop.
       perMinute: 60,

@@ -2,6 +2,8 @@
 export interface Summarizer {
   /** Shown beside each summary. */
   model: string
-  /** Plain text, in the language of the words, however many there are. */
-  summarize: (spokenWords: string, signal: AbortSignal) => Promise<string>
+  /** The most text that one call takes, in UTF-8 bytes, which follow tokens better than letters. */
+  inputBytes: number
+  /** Makes one call to the model, and gives plain text in the language of the passage. */
+  summarize: (passage: string, signal: AbortSignal) => Promise<string>
 }

@@ -29,6 +29,7 @@ const FAILURES = {
   'model-unreachable': 'The server cannot reach its AI model.',
   'model-busy': 'The AI model is busy. Try again in a moment.',
   'model-failed': 'The AI model gave no usable answer.',
+  'model-limit': 'This server has used up today’s summaries. Try again after midnight UTC.',
   'model-off': 'Summaries are not set up on this server.',
   'timed-out': 'The summary was not finished in time.'
 }
