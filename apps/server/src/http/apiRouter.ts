@@ -1,7 +1,9 @@
-import { json, Router, type RequestHandler, type Response } from 'express'
+import { finished } from 'node:stream'
+import { Router, type RequestHandler, type Response } from 'express'
 import { authenticate, type Session } from '../auth/sessions.ts'
 import type { Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
+import { createBodyReader } from './jsonBody.ts'
 import { clientOf, limitRate } from './rateLimit.ts'
 import { BODY_BYTES, type Route } from './route.ts'
 import { createTurns } from './turns.ts'
@@ -35,22 +37,41 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
   const inTurn = createTurns()
 
   function answerWith(route: Route): RequestHandler {
-    const { status = 200 } = route
+    const { status = 200, bodyBytes = BODY_BYTES } = route
+    const readBody = createBodyReader(bodyBytes)
+
     return async (request, response) => {
       const session = sessionOf(response)
-      const reply = await (route.access === 'public'
-        ? route.answer(request)
-        : inTurn(session.userId, () => route.answer(request, session)))
-      if (route.reply) response.status(status).type('json').send(reply)
-      else response.status(204).end()
+      const signal = hangUpSignal(response)
+      // The body is read in the user's turn, so that waiting requests take up no memory.
+      const answer = async (): Promise<unknown> => {
+        await readBody(request, response)
+        if (route.access === 'public') return route.answer(request)
+        return route.answer(request, { ...session, signal })
+      }
+
+      try {
+        const takesTurn = route.access === 'signedIn' && !route.takesNoTurn
+        const reply = await (takesTurn ? inTurn(session.userId, answer) : answer())
+        if (route.reply) response.status(status).type('json').send(reply)
+        else response.status(204).end()
+      } catch (error) {
+        const isHangUp = signal.aborted && error instanceof Error && error.name === 'AbortError'
+        if (!isHangUp) throw error
+      }
     }
   }
 
   const router = Router()
-  for (const route of routes) {
-    // The guards come first, so that only a signed-in device can make the server read a large body.
-    const readBody = json({ limit: route.bodyBytes ?? BODY_BYTES })
-    router[route.method](route.path, ...guardsOf(route), readBody, answerWith(route))
-  }
+  for (const route of routes)
+    router[route.method](route.path, ...guardsOf(route), answerWith(route))
   return router
+}
+
+function hangUpSignal(response: Response): AbortSignal {
+  const controller = new AbortController()
+  finished(response, () => {
+    if (!response.writableEnded) controller.abort()
+  })
+  return controller.signal
 }

@@ -24,6 +24,14 @@ interface Contract<Params = unknown, Query = unknown, Body = unknown, Reply = un
   bodyBytes?: number
   /** How often one device may call this route, or one network address if the route is public. */
   perMinute?: number
+  /** For a route that mostly waits. It must hold no database connection while it does. */
+  takesNoTurn?: boolean
+}
+
+/** The signed-in device that made a request. */
+export interface Caller extends Session {
+  /** Aborts if the device hangs up before it has its reply. */
+  signal: AbortSignal
 }
 
 interface Input<Params, Query, Body> {
@@ -34,7 +42,7 @@ interface Input<Params, Query, Body> {
 
 export type Route = Contract &
   (
-    | { access: 'signedIn'; answer: (request: Request, session: Session) => Promise<unknown> }
+    | { access: 'signedIn'; answer: (request: Request, caller: Caller) => Promise<unknown> }
     | { access: 'public'; answer: (request: Request) => Promise<unknown> }
   )
 
@@ -43,12 +51,12 @@ export function route<Params, Query, Body, Reply = void>({
   handle,
   ...contract
 }: Contract<Params, Query, Body, Reply> & {
-  handle: (input: Input<Params, Query, Body> & Session) => Promise<NoInfer<Reply> | Buffer>
+  handle: (input: Input<Params, Query, Body> & Caller) => Promise<NoInfer<Reply> | Buffer>
 }): Route {
   return {
     ...contract,
     access: 'signedIn',
-    answer: (request, session) => handle({ ...readInput(contract, request), ...session })
+    answer: (request, caller) => handle({ ...readInput(contract, request), ...caller })
   }
 }
 
