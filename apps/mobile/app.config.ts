@@ -1,6 +1,7 @@
 import { colors } from '@cuepin/theme'
 import type { ExpoConfig } from 'expo/config'
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins'
+import rootPackage from '../../package.json' with { type: 'json' }
 
 /** Libraries ask for these, for features that Cuepin does not use. */
 const UNUSED_PERMISSIONS = [
@@ -31,10 +32,18 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE'
 ]
 
+/** Android takes an update only if this number has not fallen. Version 1.2.3 gives 1002003. */
+function versionCodeOf(version: string): number {
+  const parts = /^(\d{1,3})\.(\d{1,3})\.(\d{1,3})$/.exec(version)
+  if (!parts) throw new Error(`The version must be three numbers under 1000, not "${version}"`)
+  const [, major, minor, patch] = parts
+  return Number(major) * 1_000_000 + Number(minor) * 1000 + Number(patch)
+}
+
 const config: ExpoConfig = {
   name: 'Cuepin',
   slug: 'cuepin',
-  version: '0.1.0',
+  version: rootPackage.version,
   scheme: 'cuepin',
   platforms: ['android'],
   icon: './assets/icon.png',
@@ -43,6 +52,7 @@ const config: ExpoConfig = {
   primaryColor: colors.accent,
   android: {
     package: 'app.cuepin.android',
+    versionCode: versionCodeOf(rootPackage.version),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -62,6 +72,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/logo.png', color: colors.accent }],
     ['expo-share-intent', { androidIntentFilters: ['text/*'], disableIOS: true }],
     '@cuepin/android-capture',
+    './plugins/withGradleMemory',
     './plugins/withLatestIntent'
   ]
 }

@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process'
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync
+} from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { logoPath } from '@cuepin/theme'
@@ -10,10 +18,12 @@ const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest
 
 const root = join(import.meta.dirname, '../..')
 const app = join(root, 'apps/mobile')
-const copy = mkdtempSync(join(tmpdir(), 'cuepin-prebuild-'))
+const rootCopy = mkdtempSync(join(tmpdir(), 'cuepin-prebuild-'))
+const copy = join(rootCopy, 'apps/mobile')
 
 const nameOf = (element) => element.$['android:name']
 const source = (path) => readFileSync(join(import.meta.dirname, path), 'utf8')
+const generated = (path) => readFileSync(join(copy, 'android', path), 'utf8')
 const kotlin = (name) => source(`android/src/main/java/${name.replaceAll('.', '/')}.kt`)
 const namesIn = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort()
 
@@ -35,6 +45,7 @@ describe('the generated Android project', () => {
     for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
       cpSync(join(app, name), join(copy, name), { recursive: true })
     }
+    writeFileSync(join(rootCopy, 'package.json'), JSON.stringify({ version: '1.20.3' }))
     symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'))
     run(copy, 'expo', 'prebuild', '--platform', 'android', '--no-install')
 
@@ -46,7 +57,7 @@ describe('the generated Android project', () => {
     linked = JSON.parse(resolved).modules.flatMap(({ projects = [] }) => projects)
   }, 300_000)
 
-  afterAll(() => rmSync(copy, { recursive: true }))
+  afterAll(() => rmSync(rootCopy, { recursive: true }))
 
   test('links the capture module', () => {
     const classes = linked.flatMap(({ modules }) => modules).map(({ classifier }) => classifier)
@@ -105,8 +116,7 @@ describe('the generated Android project', () => {
   )
 
   test('gives a restored activity the link or share that reopened it', () => {
-    const path = join(copy, 'android/app/src/main/java/app/cuepin/android/MainActivity.kt')
-    expect(readFileSync(path, 'utf8')).toMatch(
+    expect(generated('app/src/main/java/app/cuepin/android/MainActivity.kt')).toMatch(
       /^import expo\.modules\.shareintent\..*^class MainActivity.*fun onNewIntent/ms
     )
   })
@@ -130,8 +140,15 @@ describe('the generated Android project', () => {
   })
 
   test('needs Android 8, the first with overlay windows for apps', () => {
-    const properties = readFileSync(join(copy, 'android/gradle.properties'), 'utf8')
-    expect(properties).toMatch(/^android\.minSdkVersion=26$/m)
+    expect(generated('gradle.properties')).toMatch(/^android\.minSdkVersion=26$/m)
+  })
+
+  test("takes its version's name and code from the root package", () => {
+    expect(generated('app/build.gradle')).toMatch(/versionCode 1020003\s+versionName "1\.20\.3"/)
+  })
+
+  test('gives Gradle 4 GB of memory', () => {
+    expect(generated('gradle.properties')).toMatch(/^org\.gradle\.jvmargs=-Xmx4g /m)
   })
 })
 
