@@ -1,3 +1,5 @@
+import { errorDetails } from './errorDetails.ts'
+
 /** Something that a person gave us cannot be used. The message tells them why. */
 export class InputError extends Error {
   override name = 'InputError'
@@ -22,8 +24,27 @@ export class ApiError extends Error {
   }
 }
 
-/** The words to show a person for any error. */
+/** Cuepin throws these on purpose, with a message that is written for the person. */
+function isExpected(error: unknown): error is InputError | ApiError {
+  return error instanceof InputError || error instanceof ApiError
+}
+
+/** One error may pass several handlers, and a screen describes it each time that it draws. */
+const loggedErrors = new WeakSet<object>()
+
+/** Writes an unexpected error to the platform's log, once. Nothing is sent anywhere. */
+export function logError(error: unknown): void {
+  if (isExpected(error)) return
+  if (typeof error === 'object' && error !== null) {
+    if (loggedErrors.has(error)) return
+    loggedErrors.add(error)
+  }
+  console.error(`Cuepin: ${errorDetails(error)}`)
+}
+
+/** The words to show a person for any error. One that they cannot explain is logged. */
 export function describeError(error: unknown): string {
-  if (error instanceof InputError || error instanceof ApiError) return error.message
+  if (isExpected(error)) return error.message
+  logError(error)
   return 'Something went wrong. Please try again.'
 }
