@@ -6,6 +6,7 @@ import type { Account } from '@cuepin/session'
 import { createStore, type StoreApi } from 'zustand'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import type { CaptureDevice } from './device'
+import type { KeepAwake } from './keepAwake'
 import { readPlayback } from './playback'
 
 export const TOAST_MS = 2500
@@ -42,9 +43,15 @@ interface BubbleOptions {
   account: Account
   flags: DeviceFlagsStore
   device: CaptureDevice
+  keepAwake: KeepAwake
 }
 
-export async function openBubble({ account, flags, device }: BubbleOptions): Promise<Bubble> {
+export async function openBubble({
+  account,
+  flags,
+  device,
+  keepAwake
+}: BubbleOptions): Promise<Bubble> {
   const { library } = account
   const { android } = device
   const drafts = await openDrafts(library, device.newId)
@@ -54,6 +61,7 @@ export async function openBubble({ account, flags, device }: BubbleOptions): Pro
     screen: android.readScreen(),
     toast: null
   }))
+  let letRest: (() => void) | undefined
   let toastTimer: ReturnType<typeof setTimeout> | undefined
 
   function show(toast: Toast | null): void {
@@ -96,7 +104,10 @@ export async function openBubble({ account, flags, device }: BubbleOptions): Pro
 
   function reportBusy(): void {
     const isShowing = drafts.store.getState().draft !== null || store.getState().toast !== null
-    android.setBusy(isShowing || library.sync.status.getState().phase === 'syncing')
+    const isBusy = isShowing || library.sync.status.getState().phase === 'syncing'
+    const releaseLastHold = letRest
+    letRest = isBusy ? keepAwake.hold() : undefined
+    releaseLastHold?.()
   }
 
   function readScreen(): void {
@@ -105,11 +116,8 @@ export async function openBubble({ account, flags, device }: BubbleOptions): Pro
 
   const listeners = [
     android.addListener('screenChanged', readScreen),
-    // A service that has just started saw no earlier rotation, and has not heard of an open card.
-    android.addListener('statusChanged', () => {
-      readScreen()
-      reportBusy()
-    })
+    // A service that has just started saw no earlier rotation.
+    android.addListener('statusChanged', readScreen)
   ]
   const subscriptions = [
     library.subscribe(() => void readSettings()),
@@ -145,7 +153,7 @@ export async function openBubble({ account, flags, device }: BubbleOptions): Pro
       for (const listener of listeners) listener.remove()
       for (const unsubscribe of subscriptions) unsubscribe()
       show(null)
-      android.setBusy(false)
+      letRest?.()
     }
   }
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import { openBubble, type Bubble } from './bubble'
 import type { CaptureDevice, Notice, SettingsPage } from './device'
+import { createKeepAwake, type KeepAwake } from './keepAwake'
 
 export interface CaptureState {
   permissions: Permissions
@@ -17,6 +18,7 @@ export interface CaptureState {
 
 export interface Capture {
   store: StoreApi<CaptureState>
+  keepAwake: KeepAwake
   /** Reads the permissions again, and starts or stops the bubble to match. */
   refresh: () => void
   /** Takes the person to where a permission is granted, and settles once they are back. */
@@ -40,6 +42,7 @@ const CAPTURE_IS_OFF: Notice = {
 export function createCapture({ session, flags, device }: CaptureOptions): Capture {
   const { android } = device
   const store = createStore<CaptureState>(() => ({ ...readStatus(), bubble: null }))
+  const keepAwake = createKeepAwake(android)
   let account: Account | null = null
 
   function readStatus(): Omit<CaptureState, 'bubble'> {
@@ -88,7 +91,7 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
     store.setState({ bubble: null })
     if (!next) return refresh()
 
-    const bubble = await openBubble({ account: next, flags, device })
+    const bubble = await openBubble({ account: next, flags, device, keepAwake })
     if (account !== next) return bubble.close()
     bubble.store.subscribe(({ settings }, before) => {
       if (settings.bubbleEnabled !== before.settings.bubbleEnabled) refresh()
@@ -118,5 +121,5 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
   session.store.subscribe(() => void followSession())
   void followSession()
 
-  return { store, refresh, openSettings, setEnabled }
+  return { store, keepAwake, refresh, openSettings, setEnabled }
 }

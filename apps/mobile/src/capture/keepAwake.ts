@@ -1,0 +1,47 @@
+import type { AndroidCapture } from '@cuepin/android-capture'
+
+/** Work that nobody sees may hang, and must not drain the battery while it does. */
+export const MAX_BACKGROUND_MS = 30_000
+
+/**
+ * Over another app, React Native rests between touches: it draws nothing and runs no timer. This
+ * keeps it awake for as long as anyone needs it.
+ */
+export interface KeepAwake {
+  /** Until the function that it returns is called. */
+  hold: () => () => void
+  /** Until the work settles, or for `MAX_BACKGROUND_MS`. Its errors are left to the caller. */
+  during: (work: Promise<unknown>) => void
+}
+
+export function createKeepAwake(android: AndroidCapture): KeepAwake {
+  const holds = new Set<symbol>()
+
+  function report(): void {
+    android.setBusy(holds.size > 0)
+  }
+
+  function hold(): () => void {
+    const id = Symbol()
+    holds.add(id)
+    report()
+    return () => {
+      if (holds.delete(id)) report()
+    }
+  }
+
+  function during(work: Promise<unknown>): void {
+    const release = hold()
+    const timer = setTimeout(release, MAX_BACKGROUND_MS)
+    const finish = (): void => {
+      clearTimeout(timer)
+      release()
+    }
+    work.then(finish, finish)
+  }
+
+  // A service that has just started has not heard of earlier holds.
+  android.addListener('statusChanged', report)
+
+  return { hold, during }
+}
