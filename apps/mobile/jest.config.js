@@ -3,7 +3,7 @@ const preset = require('jest-expo/android/jest-preset')
 // Packages that ship only source or ES modules, beyond those that the preset knows.
 const UNTRANSPILED = [
   'toastify-react-native|@shopify/flash-list|@10play|uuid',
-  'mdast-|micromark|unist-|zwitch|longest-streak|devlop|decode-named-|character-entities'
+  'mdast-|micromark|unist-|zwitch|longest-streak|devlop|decode-named-|character-entities|entities'
 ].join('|')
 
 module.exports = {

@@ -1,0 +1,32 @@
+import { InputError } from '../errors.ts'
+import { countOf } from '../text/characters.ts'
+import { copiedLines } from './copiedPanel.ts'
+import { linesOfCues } from './cues.ts'
+import { inSpokenOrder, type TranscriptLine } from './lines.ts'
+import { isSubtitleFile, subtitleCues } from './subtitleFile.ts'
+
+/** The words of one video: about 24 hours of speech. */
+export const MAX_TRANSCRIPT_LENGTH = 1_500_000
+
+/** Automatic VTT times each word and repeats each line, which makes it ten times its words. */
+export const MAX_TRANSCRIPT_FILE_BYTES = 20_000_000
+
+export function transcriptTooLong(): InputError {
+  const limit = countOf(MAX_TRANSCRIPT_LENGTH, 'character')
+  return new InputError('transcript-too-long', `A transcript holds at most ${limit}`)
+}
+
+/**
+ * Reads a transcript that was copied from YouTube, or an SRT or VTT file, into its lines in spoken
+ * order. Text with no times gives none.
+ */
+export function readTranscript(text: string): TranscriptLine[] {
+  return inSpokenOrder([...eachTranscriptLine(text)])
+}
+
+/** The same lines one by one, as they are written, for a caller that must pause in a long text. */
+export function eachTranscriptLine(text: string): Iterable<TranscriptLine> {
+  if (text.length > MAX_TRANSCRIPT_FILE_BYTES) throw transcriptTooLong()
+  const rows = text.split(/\r\n|[\r\n\u2028]/)
+  return isSubtitleFile(rows) ? linesOfCues(subtitleCues(rows)) : copiedLines(rows)
+}
