@@ -17,7 +17,8 @@ export function serveWatchPages(home: Home): void {
     const account = await home.account()
     // The phone's latest clips may be the ones to link.
     await account?.library.sync.runDue()
-    await account?.library.videos.linkNamesakes(video)
+    const { youtubeVideoId } = video
+    if (youtubeVideoId) await account?.library.videos.saveFacts({ ...video, youtubeVideoId })
   })
 
   messages.onMessage('startDraft', async ({ data }) => {

@@ -1,5 +1,6 @@
 import { watchLink } from '../links/youtubeLinks.ts'
-import { videoTitle, type Video } from '../model/video.ts'
+import { videoTitle } from '../model/video.ts'
+import type { ShownVideo } from '../videos/shownVideo.ts'
 import { formatTime } from '../time/formatTime.ts'
 import { formatUploadDate } from '../time/uploadDate.ts'
 import type { Style } from './styles.ts'
@@ -36,7 +37,7 @@ export const bibtex: Style = {
   sortedBy: (video) => [video.channel, videoTitle(video)]
 }
 
-function citationKey({ youtubeVideoId, id }: Video): string {
+function citationKey({ youtubeVideoId, id }: ShownVideo): string {
   return `youtube:${youtubeVideoId ?? id}`
 }
 

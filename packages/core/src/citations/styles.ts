@@ -1,5 +1,6 @@
 import { watchLink } from '../links/youtubeLinks.ts'
-import { videoTitle, type Video } from '../model/video.ts'
+import { videoTitle } from '../model/video.ts'
+import type { ShownVideo } from '../videos/shownVideo.ts'
 import { formatPaddedTime, formatTime } from '../time/formatTime.ts'
 import { formatRange, type TimeRange } from '../time/range.ts'
 import { formatUploadDate } from '../time/uploadDate.ts'
@@ -7,11 +8,11 @@ import type { StyledText } from './styledText.ts'
 
 export interface Style {
   /** The video's entry in a reference list. */
-  reference: (video: Video) => StyledText
+  reference: (video: ShownVideo) => StyledText
   /** What goes in the text or a footnote to point at one moment. */
-  moment: (video: Video, range: TimeRange) => string
+  moment: (video: ShownVideo, range: TimeRange) => string
   /** What a list is sorted by, first to last. Without it, the entry's own words. */
-  sortedBy?: (video: Video) => string[]
+  sortedBy?: (video: ShownVideo) => string[]
 }
 
 export const apa: Style = {
@@ -74,20 +75,20 @@ function shortMonth(month: string): string {
   return month === 'September' ? 'Sept.' : `${month.slice(0, 3)}.`
 }
 
-function chicagoDate(video: Video): string {
+function chicagoDate(video: ShownVideo): string {
   return uploadDate(video, 'MMMM d, y') ?? 'n.d.'
 }
 
-function uploadDate({ uploadedOn }: Video, pattern: string): string | null {
+function uploadDate({ uploadedOn }: ShownVideo, pattern: string): string | null {
   return uploadedOn && formatUploadDate(uploadedOn, pattern)
 }
 
-function link({ youtubeVideoId }: Video): string | null {
+function link({ youtubeVideoId }: ShownVideo): string | null {
   return youtubeVideoId && watchLink(youtubeVideoId)
 }
 
 /** Quotation marks inside the title turn single, and the closing mark goes inside the quotes. */
-function quotedTitle(video: Video, mark: string): string {
+function quotedTitle(video: ShownVideo, mark: string): string {
   return `"${closed(videoTitle(video).replace(/["“”]/g, "'"), mark)}"`
 }
 

@@ -1,17 +1,22 @@
-import { groupBy, sortBy, uniqBy } from 'es-toolkit'
+import { sortBy } from 'es-toolkit'
 import type { FullClip } from '../model/fullClip.ts'
-import type { Video } from '../model/video.ts'
+import type { ShownVideo } from '../videos/shownVideo.ts'
 
 export interface VideoClips {
-  video: Video
+  video: ShownVideo
   clips: FullClip[]
 }
 
 /** The videos in the order in which they first appear, each with its clips by start. */
 export function byVideo(clips: FullClip[]): VideoClips[] {
-  const groups = groupBy(clips, ({ video }) => video.id)
-  return uniqBy(clips, ({ video }) => video.id).map(({ video }) => ({
-    video,
-    clips: sortBy(groups[video.id] ?? [], ['startMs', 'endMs'])
+  const groups = new Map<string, VideoClips>()
+  for (const clip of clips) {
+    const group = groups.get(clip.video.id) ?? { video: clip.video, clips: [] }
+    group.clips.push(clip)
+    groups.set(clip.video.id, group)
+  }
+  return [...groups.values()].map((group) => ({
+    video: group.video,
+    clips: sortBy(group.clips, ['startMs', 'endMs'])
   }))
 }

@@ -4,7 +4,7 @@ import {
   parseInput,
   parseUploadDate,
   videoSchema,
-  type Video
+  type ShownVideo
 } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
 import { attempt, mapValues, pickBy } from 'es-toolkit'
@@ -37,7 +37,7 @@ export interface VideoDetails {
 }
 
 /** Edits a video for all of its clips. Only the details that were typed in are saved. */
-export function useVideoDetails(video: Video): VideoDetails {
+export function useVideoDetails(video: ShownVideo): VideoDetails {
   const { library } = useAccount()
   const [typed, setTyped] = useState<Partial<Record<Detail, string>>>({})
   const stored = {
@@ -55,7 +55,7 @@ export function useVideoDetails(video: Video): VideoDetails {
         channel: READERS.channel(texts.channel),
         uploadedOn: READERS.uploadedOn(texts.uploadedOn)
       }
-      await library.videos.edit(
+      await library.videos.correct(
         video.id,
         pickBy(facts, (_, detail) => isChanged(detail))
       )

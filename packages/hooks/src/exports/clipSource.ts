@@ -1,4 +1,4 @@
-import { videoTitle, type Board, type Video } from '@cuepin/core'
+import { videoTitle, type Board, type ShownVideo } from '@cuepin/core'
 import type { ClipQuery } from '@cuepin/library'
 
 /** Which clips to export or list, and what to call them in a heading and a file's name. */
@@ -15,6 +15,6 @@ const source = (title: string, query: ClipQuery): ClipSource => ({
 export const clipsOf = {
   library: (): ClipSource => source('All clips', {}),
   board: ({ id, name }: Board): ClipSource => source(name, { boardId: id }),
-  video: (video: Video): ClipSource => source(videoTitle(video), { videoId: video.id }),
+  video: (video: ShownVideo): ClipSource => source(videoTitle(video), { videoId: video.id }),
   selection: (ids: string[]): ClipSource => source('Selected clips', { ids })
 }

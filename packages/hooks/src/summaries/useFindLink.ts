@@ -1,10 +1,9 @@
 import {
   describeError,
   describeFailure,
-  fillVideoGaps,
   searchLink,
   sharedFacts,
-  type Video,
+  type ShownVideo,
   type VideoMatch
 } from '@cuepin/core'
 import { useQuery } from '@tanstack/react-query'
@@ -38,7 +37,7 @@ export function useCanSearch(): boolean {
 }
 
 /** Searches as soon as it is mounted, so mount it only once the person has asked. */
-export function useFindLink(video: Video): LinkSearch {
+export function useFindLink(video: ShownVideo): LinkSearch {
   const { backend, library } = useAccount()
   const isOnline = useIsOnline()
   const canSearch = useCanSearch()
@@ -64,15 +63,14 @@ export function useFindLink(video: Video): LinkSearch {
     notice: findNotice(),
     retry: search.error && isOnline && canSearch ? () => void search.refetch() : null,
     youtubeLink: searchLink(video),
-    attach: (match) => {
-      const linked = fillVideoGaps(video, { ...match, uploadedOn: null })
-      const edits = pick(linked, ['youtubeVideoId', 'title', 'channel', 'durationMs'])
-      return library.videos.edit(video.id, edits)
+    attach: async (match) => {
+      const [clipId] = await library.clips.ids({ videoId: video.id })
+      if (clipId) await library.clips.setLink(clipId, match)
     }
   }
 }
 
-function likenessOf(video: Video, match: VideoMatch): string | null {
+function likenessOf(video: ShownVideo, match: VideoMatch): string | null {
   const facts = sharedFacts(video, match)
   const last = facts.pop()
   if (!last) return null

@@ -37,7 +37,7 @@ test('a range cannot be edited past the end of the video', async () => {
 test('a note can be edited after the video turned out shorter than the clip', async () => {
   const { addClip, clips, videos, notesOf } = await testLibrary()
   const clip = await addClip()
-  await videos.edit(clip.videoId, { durationMs: 30_000 })
+  await videos.correct(clip.videoId, { durationMs: 30_000 })
   await clips.edit(clip, { note: noteFromText('still mine') })
 
   expect(await notesOf()).toEqual(['still mine'])

@@ -1,5 +1,6 @@
 import { LIST, type SqlValue } from '../database/database.ts'
 import { matchQuery } from '../search/searchTerms.ts'
+import { IS_ROW_OF_VIDEO } from '../videos/loadVideos.ts'
 
 /** The board filter for clips on no board, or on one that is gone. */
 export const NO_BOARD = 'none'
@@ -11,7 +12,7 @@ export interface ClipQuery {
   search?: string
   /** A board's id, or `NO_BOARD`. */
   boardId?: string
-  /** The clips of this video and of any other row with its link. */
+  /** A clip's `video.id`. */
   videoId?: string
   youtubeVideoId?: string
   hasLink?: boolean
@@ -67,7 +68,7 @@ function filters(query: ClipQuery): Statement[] {
   if (match) where('+clips.searchId IN (SELECT rowid FROM clipSearch(?))', match)
   where('videos.id = clips.videoId AND clips.deletedAt IS NULL')
   if (ids) where(`clips.id IN ${LIST}`, JSON.stringify(ids))
-  if (videoId) where('videos.sortKey = (SELECT sortKey FROM videos WHERE id = ?)', videoId)
+  if (videoId) where(IS_ROW_OF_VIDEO, videoId, videoId, videoId)
   if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)
   if (hasLink !== undefined) where(`videos.youtubeVideoId IS ${hasLink ? 'NOT NULL' : 'NULL'}`)
   if (boardId === NO_BOARD) {

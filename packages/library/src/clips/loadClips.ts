@@ -2,7 +2,7 @@ import type { FullClip } from '@cuepin/core'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
 import { syncStatesOf, type SyncState } from '../sync/outbox.ts'
-import { wholeVideos } from '../videos/wholeVideos.ts'
+import { loadVideos } from '../videos/loadVideos.ts'
 
 export interface LibraryClip extends FullClip {
   syncState: SyncState
@@ -13,7 +13,7 @@ export async function loadClips(sqlite: Sqlite, ids: string[]): Promise<LibraryC
   const clipsById = await rowsById(sqlite, 'clips', ids)
   const clips = ids.flatMap((id) => clipsById.get(id) ?? [])
 
-  const videos = await wholeVideos(
+  const videos = await loadVideos(
     sqlite,
     clips.map(({ videoId }) => videoId)
   )

@@ -97,7 +97,7 @@ test("a clip is found by its video's new title", async () => {
   const { addClip, clips, videos } = await testLibrary()
   const clip = await addClip()
   await clips.ids({ search: 'tides' })
-  await videos.edit(clip.videoId, { title: 'Currents' })
+  await videos.correct(clip.videoId, { title: 'Currents' })
 
   expect(await clips.ids({ search: 'currents' })).toEqual([clip.id])
 })

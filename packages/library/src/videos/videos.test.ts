@@ -92,8 +92,8 @@ describe('two rows for one video, made on two devices,', () => {
   })
 
   test('show as one video', async () => {
-    const { clips, videoId } = await libraryWithTwins()
-    expect((await clips.list({})).map(({ video }) => video.id)).toEqual([videoId, videoId, videoId])
+    const { clips } = await libraryWithTwins()
+    expect((await clips.list({})).map(({ video }) => video.id)).toEqual(Array(3).fill(YOUTUBE_ID))
   })
 })
 
@@ -113,7 +113,7 @@ test("a watch page links the bubble's clips that have its title, channel and len
   const { addClip, clips, videos } = await testLibrary()
   const { id } = await addClip()
   await addClip({ video: { durationMs: 900_000 } })
-  await videos.linkNamesakes({ ...tides, youtubeVideoId: YOUTUBE_ID })
+  await videos.saveFacts({ ...tides, youtubeVideoId: YOUTUBE_ID })
 
   expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([id])
 })
@@ -121,7 +121,7 @@ test("a watch page links the bubble's clips that have its title, channel and len
 test('a watch page fills in the upload date of a video that is already linked', async () => {
   const { addClip, clips, videos } = await testLibrary()
   const { id, video } = await addClip({ video: { youtubeVideoId: YOUTUBE_ID } })
-  await videos.linkNamesakes({ ...video, uploadedOn: '2024-03-05' })
+  await videos.saveFacts({ ...video, uploadedOn: '2024-03-05' })
 
   expect((await clips.get(id)).video.uploadedOn).toBe('2024-03-05')
 })
@@ -129,7 +129,7 @@ test('a watch page fills in the upload date of a video that is already linked', 
 test('a watch page links a clip although its own title has odd spaces', async () => {
   const { addClip, clips, videos } = await testLibrary()
   const { id } = await addClip({ video: { title: 'Neap  tides' } })
-  await videos.linkNamesakes({ ...tides, title: 'Neap  tides', youtubeVideoId: YOUTUBE_ID })
+  await videos.saveFacts({ ...tides, title: 'Neap  tides', youtubeVideoId: YOUTUBE_ID })
 
   expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([id])
 })
@@ -137,7 +137,7 @@ test('a watch page links a clip although its own title has odd spaces', async ()
 test("a live stream's watch page does not link the clips of an earlier stream", async () => {
   const { addClip, clips, videos } = await testLibrary()
   await addClip()
-  await videos.linkNamesakes({ ...tides, durationMs: null, youtubeVideoId: YOUTUBE_ID })
+  await videos.saveFacts({ ...tides, durationMs: null, youtubeVideoId: YOUTUBE_ID })
 
   expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([])
 })

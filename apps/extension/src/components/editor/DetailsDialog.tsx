@@ -1,4 +1,4 @@
-import type { Video } from '@cuepin/core'
+import type { ShownVideo } from '@cuepin/core'
 import { useVideoDetails, VIDEO_DETAILS } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { Button, Form, FormDialog, Hint, Problem, TextField } from '@/components/ui'
@@ -7,7 +7,7 @@ export function DetailsDialog({
   video,
   onClose
 }: {
-  video: Video
+  video: ShownVideo
   onClose: () => void
 }): ReactNode {
   const details = useVideoDetails(video)

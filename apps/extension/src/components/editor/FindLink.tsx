@@ -1,11 +1,11 @@
-import { searchLink, type Video } from '@cuepin/core'
+import { searchLink, type ShownVideo } from '@cuepin/core'
 import { useCanSearch, useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
 import { ExternalLink, Search } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { browser } from 'wxt/browser'
 import { Banner, Button, Dialog, Hint, showError, Thumbnail } from '@/components/ui'
 
-export function FindLink({ video }: { video: Video }): ReactNode {
+export function FindLink({ video }: { video: ShownVideo }): ReactNode {
   const canSearch = useCanSearch()
   const [isOpen, setOpen] = useState(false)
   const searchYouTube = (): void => void browser.tabs.create({ url: searchLink(video) })
@@ -28,7 +28,7 @@ export function FindLink({ video }: { video: Video }): ReactNode {
   )
 }
 
-function Matches({ video }: { video: Video }): ReactNode {
+function Matches({ video }: { video: ShownVideo }): ReactNode {
   const { isSearching, matches, notice, retry, attach } = useFindLink(video)
   if (isSearching) return <p className="text-quiet">Searching…</p>
 

@@ -1,11 +1,11 @@
-import type { Video } from '@cuepin/core'
+import type { ShownVideo } from '@cuepin/core'
 import { LINK_MISSING, type LinkField } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { Button, Card, Form, FormDialog, Hint, TextField } from '@/components/ui'
 import { useLink } from '@/hooks/useLink'
 import { FindLink } from './FindLink'
 
-export function MissingLink({ link, video }: { link: LinkField; video: Video }): ReactNode {
+export function MissingLink({ link, video }: { link: LinkField; video: ShownVideo }): ReactNode {
   return (
     <Card className="gap-2 border-warning/30 bg-warning/10 p-3">
       <LinkForm link={link} label={LINK_MISSING} />

@@ -1,4 +1,4 @@
-import { formatUploadDate, videoTitle, type Video } from '@cuepin/core'
+import { formatUploadDate, videoTitle, type ShownVideo } from '@cuepin/core'
 import { useVideoDetails, VIDEO_DETAILS } from '@cuepin/hooks/editor'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -12,7 +12,7 @@ import {
   useAskBeforeClosing
 } from '@/components/ui'
 
-export function VideoHeading({ video }: { video: Video }): ReactNode {
+export function VideoHeading({ video }: { video: ShownVideo }): ReactNode {
   const [isEditing, setIsEditing] = useState(false)
   const close = (): void => setIsEditing(false)
 
@@ -42,7 +42,7 @@ export function VideoHeading({ video }: { video: Video }): ReactNode {
   )
 }
 
-function DetailsForm({ video, onSaved }: { video: Video; onSaved: () => void }): ReactNode {
+function DetailsForm({ video, onSaved }: { video: ShownVideo; onSaved: () => void }): ReactNode {
   const details = useVideoDetails(video)
   useAskBeforeClosing(details.hasChanges)
 

@@ -1,4 +1,4 @@
-import { searchLink, type Video } from '@cuepin/core'
+import { searchLink, type ShownVideo } from '@cuepin/core'
 import { useCanSearch } from '@cuepin/hooks/summaries'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, showError } from '@/components/ui'
@@ -6,7 +6,7 @@ import { useServices } from '@/services/services'
 import { LinkMatches } from './LinkMatches'
 import { WantedVideo } from './WantedVideo'
 
-export function FindLinkButton({ video }: { video: Video }): ReactNode {
+export function FindLinkButton({ video }: { video: ShownVideo }): ReactNode {
   const { browser } = useServices()
   const canSearch = useCanSearch()
   const [isOpen, setIsOpen] = useState(false)

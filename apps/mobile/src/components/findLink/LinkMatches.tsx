@@ -1,4 +1,4 @@
-import { watchLink, type Video, type VideoMatch } from '@cuepin/core'
+import { watchLink, type ShownVideo, type VideoMatch } from '@cuepin/core'
 import { useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -7,7 +7,7 @@ import { Banner, Button, haptics, showError, showToast, Text } from '@/component
 import { useServices } from '@/services/services'
 import { MatchRow } from './MatchRow'
 
-export function LinkMatches({ video }: { video: Video }): ReactNode {
+export function LinkMatches({ video }: { video: ShownVideo }): ReactNode {
   const { browser } = useServices()
   const { isSearching, matches, notice, retry, youtubeLink, attach } = useFindLink(video)
   const open = (link: string): void => void browser.openLink(link).catch(showError)

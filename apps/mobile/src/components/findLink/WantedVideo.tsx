@@ -1,10 +1,10 @@
-import { formatTime, videoTitle, type Video } from '@cuepin/core'
+import { formatTime, videoTitle, type ShownVideo } from '@cuepin/core'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text } from '@/components/ui'
 
 /** What the bubble saw of a video, for the person to hold the matches against. */
-export function WantedVideo({ video }: { video: Video }): ReactNode {
+export function WantedVideo({ video }: { video: ShownVideo }): ReactNode {
   return (
     <View className="gap-1 rounded-lg bg-raised p-3">
       <Text variant="label">{videoTitle(video)}</Text>

@@ -1,4 +1,4 @@
-import { knownDuration, type Video } from '@cuepin/core'
+import { knownDuration, type ShownVideo } from '@cuepin/core'
 import { useAccount } from '@cuepin/hooks'
 import { playerProblem } from '@cuepin/hooks/editor'
 import { useIsFocused } from 'expo-router'
@@ -18,7 +18,7 @@ type PlayerStatus =
 
 interface PlayerOptions {
   /** The video that is on. The player's duration replaces its stored one. */
-  video: Video | undefined
+  video: ShownVideo | undefined
   /** Something of ours is drawn over the player. */
   isCovered?: boolean
   onClipEnded?: () => void
@@ -60,7 +60,7 @@ export function usePlayer({
   function keepDuration(videoId: string, reportedMs: number): void {
     const durationMs = knownDuration(reportedMs)
     if (videoId !== video?.youtubeVideoId || !durationMs || durationMs === video.durationMs) return
-    library.videos.edit(video.id, { durationMs }).catch(showError)
+    library.videos.saveFacts({ youtubeVideoId: videoId, durationMs }).catch(showError)
   }
 
   function receive(event: PlayerEvent): void {
