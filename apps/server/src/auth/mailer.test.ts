@@ -6,8 +6,11 @@ import { createSmtpMailer } from './mailer.ts'
 
 const MAIL_FROM = 'Cuepin <cuepin@example.org>'
 
-test('delivers a mail by SMTP, from the operator’s address', async () => {
-  const smtp = await startSmtpServer()
+test.each([
+  ['a self-signed certificate', {}],
+  ['no TLS', { disabledCommands: ['STARTTLS'] }]
+])('delivers through a mail server on this machine that has %s', async (_kind, options) => {
+  const smtp = await startSmtpServer(options)
   const mailer = createSmtpMailer({ SMTP_URL: smtp.url, MAIL_FROM })
 
   await mailer.send({ to: 'ada@example.org', subject: 'A subject', text: 'Some text\n' })
@@ -31,4 +34,14 @@ test('tells the person and the operator when the mail server refuses', async () 
 
   expect(problem).toMatch('The email could not be sent')
   expect(server.logs.join()).toContain('"code":"EAUTH"')
+})
+
+test('logs why a certificate was refused', async () => {
+  const smtp = await startSmtpServer()
+  const SMTP_URL = `${smtp.url}?tls.rejectUnauthorized=true`
+  const server = await serverForTest({ mailer: createSmtpMailer({ SMTP_URL, MAIL_FROM }) })
+
+  await (await beginSignIn(server)).enterAddress('ada@example.org')
+
+  expect(server.logs.join()).toMatch(/"code":"ESOCKET","message":"[^"]*certificate/)
 })

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer'
 import { z } from 'zod'
 
-const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]']
+const THIS_MACHINE = /^(localhost|127(\.\d+){3}|\[::1\])$/i
 
 export const mailSettingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// address' }),
@@ -20,7 +20,7 @@ export interface Mailer {
 
 export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): Mailer {
   const transport = createTransport({
-    url: requiringTls(settings.SMTP_URL),
+    url: withTlsDefaults(settings.SMTP_URL),
     // Someone is waiting on the page, so a silent mail server is given up in seconds, not minutes.
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
@@ -33,11 +33,15 @@ export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): 
   }
 }
 
-/** Neither a code nor the mail password crosses a network in the clear, unless the address says so. */
-function requiringTls(address: string): string {
+/**
+ * Mail that crosses a network needs TLS with a trusted certificate. Mail to this machine needs
+ * neither, and a stock Postfix offers only a self-signed one. The address's own options come first.
+ */
+function withTlsDefaults(address: string): string {
   const url = new URL(address)
-  if (!THIS_MACHINE.includes(url.hostname) && !url.searchParams.has('requireTLS')) {
-    url.searchParams.set('requireTLS', 'true')
-  }
+  const defaults: Record<string, string> = THIS_MACHINE.test(url.hostname)
+    ? { 'tls.rejectUnauthorized': 'false' }
+    : { requireTLS: 'true' }
+  url.search = String(new URLSearchParams({ ...defaults, ...Object.fromEntries(url.searchParams) }))
   return url.href
 }
