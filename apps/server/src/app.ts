@@ -27,7 +27,7 @@ interface AppParts {
 
 export function createApp({ settings, db, log, mailer, summaries }: AppParts): Express {
   const routes = [
-    healthRoute(db),
+    healthRoute(db, log),
     ...authRoutes(db, settings),
     ...accountRoutes(db, summaries.forgetUser),
     ...syncRoutes(db, summaries.afterPush),

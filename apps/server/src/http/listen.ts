@@ -6,6 +6,13 @@ import type { ServerSettings } from '../settings.ts'
 
 const FINISH_WITHIN_MS = 8000
 
+const TIMEOUTS = {
+  // Longer than a proxy keeps an idle connection, so it never reuses one that is being closed.
+  keepAliveTimeout: 125_000,
+  // An upload that stalls holds one of its user's turns, and by now the apps have given it up.
+  requestTimeout: 120_000
+}
+
 export interface Listener {
   port: number
   /** Takes no new request, and gives those under way a few seconds to finish. */
@@ -16,8 +23,7 @@ export async function listen(
   app: RequestListener,
   { HOST, PORT }: Pick<ServerSettings, 'HOST' | 'PORT'>
 ): Promise<Listener> {
-  // Longer than a proxy keeps an idle connection, so it never reuses one that is being closed.
-  const http = createServer({ keepAliveTimeout: 125_000 }, app)
+  const http = createServer(TIMEOUTS, app)
   // Once closing has begun, a connection is not kept alive past its reply.
   http.on('request', (_request, response) => {
     response.on('close', () => {
