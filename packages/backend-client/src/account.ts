@@ -1,10 +1,21 @@
+import { ACCOUNT_DELETED } from '@cuepin/core'
+import { z } from 'zod'
 import { NO_CONTENT, type Call } from './http.ts'
 
+const alreadyDeletedSchema = z.object({ error: z.object({ code: z.literal(ACCOUNT_DELETED) }) })
+
 export interface AccountCalls {
-  /** Erases the account and all of its rows. */
+  /** Erases the account and all of its rows. It succeeds only once the server has confirmed that. */
   remove: () => Promise<void>
 }
 
 export function accountCalls(call: Call): AccountCalls {
-  return { remove: () => call(NO_CONTENT, { method: 'DELETE', url: '/account' }) }
+  return {
+    remove: async () => {
+      const request = { method: 'DELETE', url: '/account' }
+      await call(NO_CONTENT, request)
+      // Any proxy can give an empty answer. Only Cuepin says, when asked again, that it is done.
+      await call(alreadyDeletedSchema, { ...request, validateStatus: (status) => status === 401 })
+    }
+  }
 }

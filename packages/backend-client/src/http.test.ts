@@ -49,6 +49,12 @@ test('a Wi-Fi sign-in page does not pass for a deleted account', async () => {
   await expect(connectBackend(server).account.remove()).rejects.toMatchObject({ status: null })
 })
 
+test('an empty 200 does not pass for a call that is done', async () => {
+  const server = await serverAnswering(200, '')
+
+  await expect(connectBackend(server).auth.signOut()).rejects.toMatchObject({ code: 'not-cuepin' })
+})
+
 test('a 401 is told to whoever signed in', async () => {
   const { serverUrl } = await serverAnswering(401, {
     error: { code: 'signed-out', message: 'Sign in again' }

@@ -32,7 +32,8 @@ export function createCall({ serverUrl, token, onUnauthorized }: Connection): Ca
     })
 
     const reply = schema.safeParse(response.data)
-    if (!reply.success) throw notCuepin()
+    const isUnexpectedlyEmpty = response.data === '' && response.status !== 204
+    if (!reply.success || isUnexpectedlyEmpty) throw notCuepin()
     return reply.data
   }
 }
@@ -45,6 +46,14 @@ function toApiError(cause: unknown): ApiError {
   const { status, data } = cause.response
   const refusal = refusalSchema.safeParse(data).data?.error
   if (refusal) return new ApiError(status, refusal.code, refusal.message)
+  // A proxy words this in its own way, but a smaller request is still the cure.
+  if (status === 413) {
+    return new ApiError(
+      status,
+      'too-large',
+      'That is too large for the proxy in front of the server.'
+    )
+  }
   return status >= 500
     ? new ApiError(status, 'unavailable', 'The server is not available. Try again in a moment.')
     : notCuepin()
