@@ -17,6 +17,7 @@ const previewReturn = `${previewUrl}/sign-in-return`
 
 await runUntilStopped(async () => {
   const settings = readSettings(serverSettingsSchema, {
+    ALLOWED_SIGN_UPS: 'everyone',
     EXTRA_RETURN_ADDRESSES: `${previewReturn}, ${previewReturn.replace('localhost', '127.0.0.1')}`,
     YOUTUBE_PAUSE_SECONDS: '1',
     // No mail is sent, and a developer signs in all day.

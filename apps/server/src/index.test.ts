@@ -34,6 +34,15 @@ test('names every missing setting, and does not start', async () => {
   )
 })
 
+test('does not start if it has no accounts and nobody may make one', async () => {
+  const { url: DATABASE_URL, drop } = await createTestDatabase()
+  onTestFinished(drop)
+
+  await expect(start({ DATABASE_URL, ALLOWED_SIGN_UPS: '' })).rejects.toThrow(
+    /^ALLOWED_SIGN_UPS is not set, and this server has no accounts/
+  )
+})
+
 test('says in one line that its port is in use', async () => {
   const { port } = new URL(copy.url)
 

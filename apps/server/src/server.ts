@@ -1,6 +1,7 @@
 import type { RequestListener } from 'node:http'
 import { createApp } from './app.ts'
 import type { Mailer } from './auth/mailer.ts'
+import { checkSomebodyCanSignIn } from './auth/signUps.ts'
 import { clearExpired } from './database/clearExpired.ts'
 import { openDatabase, type Database } from './database/database.ts'
 import { migrate } from './database/migrate.ts'
@@ -33,6 +34,7 @@ export async function openServer(parts: ServerParts): Promise<Server> {
   const { settings, log, mailer, summarizer, youtube } = parts
   const db = openDatabase(settings, log)
   await migrate(db)
+  await checkSomebodyCanSignIn(db, settings.ALLOWED_SIGN_UPS)
   const summaries = await startSummaries({ settings, db, log, summarizer, youtube })
 
   await clearExpired(db)

@@ -24,3 +24,18 @@ test('names a wrong setting without repeating its value, which may hold a passwo
 test('refuses "true" as the trusted proxies', () => {
   expect(() => read({ TRUSTED_PROXIES: 'true' })).toThrow('TRUSTED_PROXIES is not valid')
 })
+
+test.each([
+  ['Everyone', ['everyone']],
+  ['Ada@Example.org; <grace@example.org>', ['ada@example.org', 'grace@example.org']],
+  ['a.example, @B.example, *@c.example', ['@a.example', '@b.example', '@c.example']],
+  ['bücher.example', ['@xn--bcher-kva.example']]
+])('reads "%s" as who may sign up', (ALLOWED_SIGN_UPS, entries) => {
+  expect(read({ ALLOWED_SIGN_UPS }).ALLOWED_SIGN_UPS).toEqual(entries)
+})
+
+test.each(['true', '*', '*.example.org', 'ada@'])('refuses "%s" as who may sign up', (entry) => {
+  expect(() => read({ ALLOWED_SIGN_UPS: `ada@example.org, ${entry}` })).toThrow(
+    `ALLOWED_SIGN_UPS is not valid. Expected addresses, domains or "everyone", and found "${entry}".`
+  )
+})

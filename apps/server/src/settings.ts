@@ -1,10 +1,11 @@
 import { InputError } from '@cuepin/core'
 import { omitBy } from 'es-toolkit'
 import { z } from 'zod'
+import { signUpEntrySchema } from './auth/signUps.ts'
 import { summaryTimingSchema } from './summaries/settings.ts'
 
 const count = z.coerce.number().int().positive()
-const commaList = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean))
+const commaList = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean))
 const proxyAddress = z.union(
   [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'Expected addresses or subnets, such as 10.0.0.0/8'
@@ -20,6 +21,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** Without it, the sign-in page is offered at whichever address the device called. */
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'Expected an https:// address' }).optional(),
+  ALLOWED_SIGN_UPS: commaList.pipe(z.array(signUpEntrySchema)).default([]),
   TRUSTED_PROXIES: commaList.pipe(z.array(proxyAddress)).default(['loopback']),
   EXTRA_RETURN_ADDRESSES: commaList.pipe(z.array(z.url())).default([]),
   REQUESTS_PER_MINUTE: count.default(1200),

@@ -16,6 +16,7 @@ export function startServerProcess(env: Record<string, string>): Promise<ServerP
     PUBLIC_URL: 'https://cuepin.example.org',
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'cuepin@example.org',
+    ALLOWED_SIGN_UPS: 'everyone',
     PGPASSWORD: process.env.PGPASSWORD,
     PGPORT: process.env.PGPORT,
     ...env

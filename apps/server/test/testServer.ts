@@ -45,6 +45,7 @@ export async function startTestServer({
     DATABASE_URL: database.url,
     HOST: '127.0.0.1',
     PORT: '0',
+    ALLOWED_SIGN_UPS: 'everyone',
     ...env
   })
   const logs: string[] = []

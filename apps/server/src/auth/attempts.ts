@@ -11,6 +11,7 @@ import type { Database } from '../database/database.ts'
 import { MAILED_CODE } from './mailedCode.ts'
 import { hashOf, newSecret } from './secrets.ts'
 import { openSession } from './sessions.ts'
+import { maySignIn } from './signUps.ts'
 
 // A sign-in has two codes. The mailed code proves to the page who owns an address. The return code
 // carries that proof to the app, and is of use only with the PKCE verifier that the app kept.
@@ -72,8 +73,12 @@ export async function expectMailedCode(
     .execute()
 }
 
-/** Gives the link back to the app, if `code` is the one that was mailed. */
-export async function tryMailedCode(db: Database, id: string, code: string): Promise<string> {
+/** If `code` is the one that was mailed, gives the address that it proves and the link to the app. */
+export async function tryMailedCode(
+  db: Database,
+  id: string,
+  code: string
+): Promise<{ email: string; returnLink: string }> {
   // The try is spent before the code is compared, so guesses that arrive together gain nothing.
   const { tries_left: triesLeft } = await db
     .updateTable('sign_in_attempts')
@@ -95,17 +100,22 @@ export async function tryMailedCode(db: Database, id: string, code: string): Pro
     })
     .where('id_hash', '=', hashOf(id))
     .where('mailed_code_hash', '=', hashOfMailedCode(id, code))
-    .returning(['return_address', 'state'])
+    .returning(['email', 'return_address', 'state'])
+    .$narrowType<{ email: string }>()
     .executeTakeFirstOrThrow(() => wrongCode(triesLeft))
 
   const link = new URL(attempt.return_address)
   link.searchParams.set('code', returnCode)
   link.searchParams.set('state', attempt.state)
-  return link.href
+  return { email: attempt.email, returnLink: link.href }
 }
 
 /** Ends the attempt, which uses up both of its codes, and signs the device in. */
-export function exchangeReturnCode(db: Database, exchange: CodeExchange): Promise<SignedIn> {
+export function exchangeReturnCode(
+  db: Database,
+  exchange: CodeExchange,
+  allowedSignUps: string[]
+): Promise<SignedIn> {
   return db.transaction().execute(async (tx) => {
     const attempt = await tx
       .deleteFrom('sign_in_attempts')
@@ -115,6 +125,8 @@ export function exchangeReturnCode(db: Database, exchange: CodeExchange): Promis
       .returning('email')
       .executeTakeFirst()
     if (!attempt?.email) throw attemptEnded()
+    // The page has checked this too, but the account may have been deleted since.
+    if (!(await maySignIn(tx, allowedSignUps, attempt.email))) throw attemptEnded()
     return openSession(tx, attempt.email)
   })
 }

@@ -45,7 +45,7 @@ export function authRoutes(db: Database, settings: ServerSettings): Route[] {
       reply: signedInSchema,
       refusals: { 400: 'The code is wrong, expired or used, or the verifier does not match' },
       perMinute: settings.SIGN_IN_REQUESTS_PER_MINUTE,
-      handle: ({ body }) => exchangeReturnCode(db, body)
+      handle: ({ body }) => exchangeReturnCode(db, body, settings.ALLOWED_SIGN_UPS)
     }),
 
     route({

@@ -8,7 +8,7 @@ import {
 import { ACCOUNT_DELETED, refusalSchema } from '@cuepin/core'
 import { mapValues } from 'es-toolkit'
 import type { z } from 'zod'
-import manifest from '../../package.json' with { type: 'json' }
+import manifest from '../../../../package.json' with { type: 'json' }
 import type { Route } from './route.ts'
 
 const refusal = refusalSchema.meta({ id: 'Refusal' })

@@ -7,9 +7,10 @@ import type { ServerSettings } from '../../settings.ts'
 import { expectMailedCode, findAttempt, tryMailedCode, type Attempt } from '../attempts.ts'
 import { mailWithCode, newMailedCode, parseMailedCode } from '../mailedCode.ts'
 import type { Mailer } from '../mailer.ts'
+import { maySignIn } from '../signUps.ts'
 import { attemptIdOf, emailOf, formOf, readForm } from './form.ts'
 import { createLimits, NOT_MAILED_STATUS } from './limits.ts'
-import { codeView, emailView, stoppedView, type View } from './views.ts'
+import { codeView, emailView, noAccountView, stoppedView, type View } from './views.ts'
 
 interface PageParts {
   settings: ServerSettings
@@ -52,7 +53,10 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
 
   const returnToApp: RequestHandler = async (request, response) => {
     const code = parseMailedCode(formOf(request).code)
-    response.redirect(303, await tryMailedCode(db, attemptOf(response).id, code))
+    const { id } = attemptOf(response)
+    const { email, returnLink } = await tryMailedCode(db, id, code)
+    if (await maySignIn(db, settings.ALLOWED_SIGN_UPS, email)) response.redirect(303, returnLink)
+    else response.status(403).send(noAccountView({ id, email }))
   }
 
   const showProblemOn =

@@ -19,7 +19,8 @@ export type View = (state: PageState) => string
 export const emailView: View = ({ id, email, typed, problem }) =>
   layout(
     'Sign in to Cuepin',
-    `<p>We email you a code, so there is no password. If you are new, this makes your account.</p>
+    `<p>We email you a code, so there is no password. If you are new and this server lets you
+      join, this makes your account.</p>
     <form method="post" action="email?attempt=${id}" novalidate>
       <label for="email">Email address</label>
       <input id="email" name="email" type="email" value="${escape(typed?.email ?? email ?? '')}"
@@ -50,6 +51,14 @@ export const codeView: View = (state) => {
     </form>`
   )
 }
+
+export const noAccountView: View = ({ id, email }) =>
+  layout(
+    'This server is private',
+    `<p role="alert">There is no account for <strong>${escape(email ?? '')}</strong>, and this
+      address is not allowed to make one. Ask whoever runs the server to add it.</p>
+    <nav class="other-ways"><a href="email?attempt=${id}">Use another address</a></nav>`
+  )
 
 export const stoppedView: View = ({ problem = '' }) =>
   layout('Sign-in stopped', `<p role="alert">${escape(problem)}</p>`)
