@@ -1,4 +1,5 @@
 import { defineConfig } from 'wxt'
+import rootPackage from '../../package.json' with { type: 'json' }
 import { YOUTUBE_PAGES } from './src/messages/youtubePages.ts'
 
 // The ids are fixed because the server's allow-list of sign-in return addresses is made from them.
@@ -31,9 +32,10 @@ export default defineConfig({
   manifestVersion: 3,
   modules: ['@wxt-dev/module-react'],
   webExt: { disabled: true },
-  zip: { name: 'cuepin', zipSources: false },
+  zip: { artifactTemplate: 'cuepin-{{version}}-{{browser}}.zip', zipSources: false },
   manifest: ({ browser }) => ({
     name: 'Cuepin',
+    version: rootPackage.version,
     description: 'Keep the moment you are watching on YouTube as a clip, with one key.',
     action: { default_title: 'Open Cuepin' },
     host_permissions: [YOUTUBE_PAGES],
