@@ -1,4 +1,4 @@
-import { EXTENSION, openPanel } from './support/desktop.ts'
+import { askForCode, EXTENSION, openPanel, stopServiceWorker } from './support/desktop.ts'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, watch } from './support/youtube.ts'
 
@@ -40,7 +40,78 @@ test('signing out asks first when a change has not synced', async ({ context, pa
     'Sign out anyway'
   ).click()
 
+  await button(panel, 'Sign in / Create account').waitFor()
   await expect.poll(librariesIn(panel)).toEqual([])
+})
+
+test('a sign-in finishes though the panel was closed while the code was fetched', async ({
+  context,
+  server
+}) => {
+  const panel = await openPanel(context)
+  await panel.getByLabel('Server address').fill(server.url)
+  const enterCode = await askForCode(panel, server, 'patient@example.org')
+  await panel.close()
+
+  await enterCode()
+
+  await expect((await openPanel(context)).getByRole('navigation')).toBeVisible()
+})
+
+test('the next person to sign in starts in the library', async ({ panel, server }) => {
+  await panel.getByRole('link', { name: 'Settings' }).click()
+  await button(panel, 'Sign out').click()
+
+  const enterCode = await askForCode(panel, server, 'next@example.org')
+  await enterCode()
+
+  await expect(panel.getByText('No clips yet')).toBeVisible()
+})
+
+test('Welcome erases the library of a sign-in that has ended', async ({ panel, server }) => {
+  await server.db.deleteFrom('sessions').execute()
+  await panel.reload({ waitUntil: 'commit' })
+
+  await button(panel, 'Erase it').click()
+  await button(panel, 'Erase from this device').click()
+
+  await expect.poll(librariesIn(panel)).toEqual([])
+})
+
+/** Runs in a page. wa-sqlite keeps each page of a file as a record in IndexedDB. */
+async function overwriteEveryPage(name) {
+  const done = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)))
+  const database = await done(indexedDB.open(name))
+  const pages = database.transaction('blocks', 'readwrite').objectStore('blocks')
+  for (const page of await done(pages.getAll())) {
+    await done(pages.put({ ...page, data: page.data.fill(0xff) }))
+  }
+  database.close()
+}
+
+test.describe('a damaged library', () => {
+  test.beforeEach(async ({ panel, phone }) => {
+    await phone.clip({ text: 'Safe on the server' })
+    await expect(rowsOf(panel)).toHaveCount(1)
+    const [{ name }] = await librariesIn(panel)()
+    await panel.evaluate(overwriteEveryPage, name)
+    await stopServiceWorker(panel)
+  })
+
+  test('can be downloaded again', async ({ panel }) => {
+    await button(panel, 'Download it again').click()
+
+    await expect(rowsOf(panel)).toContainText('Safe on the server')
+  })
+
+  test('can be signed out of', async ({ panel }) => {
+    await button(panel, 'Sign out').click()
+    await button(panel, 'Sign out anyway').click()
+
+    await button(panel, 'Sign in / Create account').waitFor()
+    await expect.poll(librariesIn(panel)).toEqual([])
+  })
 })
 
 test('a server address without encryption is refused, with the reason', async ({ context }) => {

@@ -51,7 +51,7 @@ test('an unknown token wipes nothing, and the next sign-in sends what was waitin
   expect(await notesOnNewDevice(email)).toEqual(['From the phone'])
 })
 
-test("an account that a restore has lost is filled again by its phone's next sign-in", async () => {
+test("an account that a restore has lost is filled again from its phone's library, on request", async () => {
   const { phone, email } = await twoApps()
   const { id } = phone.state().account.user
   phone.network.setOnline(true)
@@ -61,6 +61,8 @@ test("an account that a restore has lost is filled again by its phone's next sig
   await server.db.deleteFrom('users').where('id', '=', id).execute()
 
   await phone.signIn(email)
+  await phone.session.settleEarlierLibrary('add')
+  await phone.session.resume()
   expect(await notesOnNewDevice(email)).toEqual(['From the phone'])
 })
 

@@ -16,7 +16,8 @@ export function createTestPhone(server) {
     build: {
       version: '1.2.3',
       serverUrl: 'https://cuepin.example.org',
-      supportUrl: 'https://cuepin.example.org/support'
+      supportUrl: 'https://cuepin.example.org/support',
+      docsUrl: 'https://git.example.org/cuepin/docs'
     },
     browser: {
       signInReturnUrl: 'cuepin://sign-in-return',

@@ -36,7 +36,8 @@ export function browserParts(network: Network): Omit<Phone, keyof StandInPhone> 
     build: {
       version: 'preview',
       serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:4000',
-      supportUrl: '/dev/support'
+      supportUrl: '/dev/support',
+      docsUrl: process.env.EXPO_PUBLIC_DOCS_URL
     },
     browser,
     files,

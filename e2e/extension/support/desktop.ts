@@ -45,6 +45,13 @@ export async function openPanel(context: BrowserContext) {
 /** From Welcome, through the server's page and the mailed code, to the library. */
 export async function signIn(page: Page, server: TestServer, email: string) {
   await page.getByLabel('Server address').fill(server.url)
+  const enterCode = await askForCode(page, server, email)
+  await enterCode()
+  await page.getByRole('navigation').waitFor()
+}
+
+/** From Welcome to the mailed code. Gives the step that enters it. */
+export async function askForCode(page: Page, server: TestServer, email: string) {
   const opening = page.context().waitForEvent('page')
   await page.getByRole('button', { name: 'Sign in / Create account' }).click()
 
@@ -52,9 +59,10 @@ export async function signIn(page: Page, server: TestServer, email: string) {
   await hosted.getByLabel('Email address').fill(email)
   await hosted.getByRole('button', { name: 'Send code' }).click()
   await hosted.getByLabel('Code').waitFor()
-  await hosted.getByLabel('Code').fill(server.lastCode(email) ?? '')
-  await hosted.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true })
-  await page.getByRole('navigation').waitFor()
+  return async () => {
+    await hosted.getByLabel('Code').fill(server.lastCode(email) ?? '')
+    await hosted.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true })
+  }
 }
 
 /** Ends the background, as the browser does whenever it has been idle. */

@@ -1,9 +1,7 @@
 import type { Backend } from '@cuepin/backend-client'
-import type { ApiError, User } from '@cuepin/core'
-import { openLibrary, type Library, type Network } from '@cuepin/library'
+import { storageFaultOf, type User } from '@cuepin/core'
+import { openLibrary, type Library, type Network, type Sqlite } from '@cuepin/library'
 import type { SessionServices } from './services.ts'
-import { sha256Base64Url } from './sha256.ts'
-import type { Credentials } from './signIn.ts'
 
 /** All that a screen needs of the person who is signed in. */
 export interface Account {
@@ -13,30 +11,44 @@ export interface Account {
   network: Network
 }
 
-/** Not by the user's id, which changes if the server is restored to before their account was made. */
-export async function databaseName(
-  services: SessionServices,
-  serverUrl: string,
-  { email }: User
-): Promise<string> {
-  const hash = await sha256Base64Url(services, `${serverUrl} ${email}`)
-  // Shortened, because SQLite in the browser takes paths of at most 64 bytes.
-  return `cuepin-${hash.slice(0, 24)}.db`
+interface AccountOptions extends Pick<Account, 'user' | 'backend'> {
+  sqlite: Sqlite
+  /** SQLite finds damage only when it reads the damaged page, so any query may call this. */
+  onDamage: (error: unknown) => void
 }
 
 export async function openAccount(
-  services: SessionServices,
-  { serverUrl, token, user }: Credentials,
-  onUnauthorized: (error: ApiError) => void
+  { crypto, network }: SessionServices,
+  { user, backend, sqlite, onDamage }: AccountOptions
 ): Promise<Account> {
-  const { connect, crypto, databases, network } = services
-  const backend = connect({ serverUrl, token, onUnauthorized })
-  const sqlite = await databases.open(await databaseName(services, serverUrl, user))
-  const library = await openLibrary({
-    sqlite,
-    api: backend.sync,
-    network,
-    newId: crypto.randomUUID
-  })
-  return { user, library, backend, network }
+  try {
+    const library = await openLibrary({
+      sqlite: reportingDamage(sqlite, onDamage),
+      api: backend.sync,
+      network,
+      newId: crypto.randomUUID
+    })
+    return { user, library, backend, network }
+  } catch (error) {
+    // A file that is still open cannot be erased.
+    await sqlite.close()
+    throw error
+  }
+}
+
+function reportingDamage(sqlite: Sqlite, onDamage: (error: unknown) => void): Sqlite {
+  async function watch<Result>(call: Promise<Result>): Promise<Result> {
+    try {
+      return await call
+    } catch (error) {
+      if (storageFaultOf(error)?.kind === 'damaged') onDamage(error)
+      throw error
+    }
+  }
+
+  return {
+    ...sqlite,
+    exec: (sql) => watch(sqlite.exec(sql)),
+    query: (sql, params) => watch(sqlite.query(sql, params))
+  }
 }

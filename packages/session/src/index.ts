@@ -1,4 +1,6 @@
 export type { Account } from './account.ts'
 export type { SessionServices } from './services.ts'
-export { createSession, type Session, type SessionState } from './session.ts'
+export { createSession } from './session.ts'
+export * from './sessionState.ts'
 export type { SignInReturn } from './signIn.ts'
+export type { StoredLibrary } from './storedLibraries.ts'

@@ -14,7 +14,9 @@ export interface SessionServices {
     remove: (key: string) => Promise<void>
   }
   databases: {
+    /** If it fails, it leaves the file closed. */
     open: (name: string) => Promise<Sqlite>
+    /** Does nothing if there is no such file. */
     remove: (name: string) => Promise<void>
   }
   crypto: {

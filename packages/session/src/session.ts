@@ -1,149 +1,210 @@
-import { ACCOUNT_DELETED, describeError, type ApiError } from '@cuepin/core'
+import type { Backend } from '@cuepin/backend-client'
+import { ACCOUNT_DELETED, describeError, storageFaultOf, type ApiError } from '@cuepin/core'
 import { Mutex } from 'async-mutex'
+import { debounce } from 'es-toolkit'
 import { z } from 'zod'
-import { createStore, type StoreApi } from 'zustand/vanilla'
-import { databaseName, openAccount, type Account } from './account.ts'
+import { createStore } from 'zustand/vanilla'
+import { openAccount, type Account } from './account.ts'
 import { secretAt } from './secret.ts'
 import { parseServerAddress } from './serverAddress.ts'
 import type { SessionServices } from './services.ts'
+import { STARTING, type Session, type SessionState } from './sessionState.ts'
 import { createSignIn, credentialsSchema, type Credentials, type SignInReturn } from './signIn.ts'
+import { createStoredLibraries, type StoredLibrary } from './storedLibraries.ts'
 
-export interface SessionState {
-  /** While 'deleting', the account's deletion waits for the server and nothing may be edited. */
-  phase: 'starting' | 'signedOut' | 'signedIn' | 'deleting'
-  /** Null while starting or signed out. */
-  account: Account | null
-  serverUrl: string
-  /** Why the person was signed out, or why their deletion is still waiting. */
-  notice: string | null
-}
-
-export interface Session {
-  store: StoreApi<SessionState>
-  /** Opens the library of whoever was signed in, and starts its sync. */
-  start: () => Promise<void>
-  /** Takes an address as typed. Only while signed out. */
-  chooseServer: (address: string) => Promise<void>
-  /** Gives the address of the page to open. */
-  beginSignIn: (redirectUri: string) => Promise<string>
-  /** Safe to call twice with one link, which Android can deliver twice. */
-  finishSignIn: (link: SignInReturn) => Promise<void>
-  /** For a return to the foreground: syncs, or tries a waiting deletion again. */
-  resume: () => Promise<void>
-  /** Removes the library from this device. Ask first if any of it is unsynced. */
-  signOut: () => Promise<void>
-  deleteAccount: () => Promise<void>
-}
-
-const NOT_DELETED =
+const DELETION_RETRY_MS = 10_000
+const ENDED_BEFORE_DELETION =
   'Your account was not deleted, because your sign-in had ended. Sign in to delete it.'
+const ERASED_HERE_ONLY =
+  'Your library is off this device, but your account was not deleted. Sign in to delete it.'
 
 export function createSession(services: SessionServices): Session {
-  const store = createStore<SessionState>(() => ({
-    phase: 'starting',
-    account: null,
-    serverUrl: services.defaultServerUrl,
-    notice: null
-  }))
+  const store = createStore(() => ({ ...STARTING, serverUrl: services.defaultServerUrl }))
   const savedCredentials = secretAt(services, 'credentials', credentialsSchema)
   const chosenServer = secretAt(services, 'serverUrl', z.string())
+  const libraries = createStoredLibraries(services)
   const signIn = createSignIn(services)
+  const retryDeletionLater = debounce(() => void sendDeletion(), DELETION_RETRY_MS)
   const transitions = new Mutex()
-  const inTurn = (step: () => Promise<void>): Promise<void> => transitions.runExclusive(step)
+  const transition = (step: () => Promise<void>): Promise<void> => transitions.runExclusive(step)
+  const isIn = (phase: SessionState['phase']): boolean => store.getState().phase === phase
+  let credentials: Credentials | null = null
 
   async function start(): Promise<void> {
+    services.network.subscribe(() => void sendDeletion())
     try {
       store.setState({ serverUrl: (await chosenServer.get()) ?? services.defaultServerUrl })
-      const credentials = await savedCredentials.get()
-      if (credentials) await enter(credentials)
-      else store.setState({ phase: 'signedOut' })
+      const saved = await savedCredentials.get()
+      if (saved) await enter(saved)
+      else store.setState({ phase: 'signedOut', keptLibraries: await libraries.list() })
     } catch (error) {
-      store.setState({ phase: 'signedOut', notice: describeError(error) })
+      await closeAccount('signedOut', describeError(error))
     }
-    services.network.subscribe(() => void inTurn(sendDeletion))
-    void inTurn(sendDeletion)
+    void sendDeletion()
   }
 
   async function finishSignIn(link: SignInReturn): Promise<void> {
-    if (store.getState().account) return
-    const credentials = await signIn.finish(link)
-    await savedCredentials.set(credentials)
-    await enter(credentials)
+    if (credentials) return
+    try {
+      const granted = await signIn.finish(link)
+      await savedCredentials.set(granted)
+      await enter(granted)
+    } catch (error) {
+      // The screen that began the sign-in may have closed, so the next one says what happened.
+      store.setState({ notice: describeError(error), offersRetry: true })
+      throw error
+    }
   }
 
-  async function enter(credentials: Credentials): Promise<void> {
-    const account: Account = await openAccount(services, credentials, (error) => {
-      void inTurn(() => leaveRefused(account, error))
+  async function enter(given: Credentials): Promise<void> {
+    credentials = given
+    store.setState({ serverUrl: given.serverUrl, offersRetry: false, keptLibraries: [] })
+    if (given.deletionRequestedAt) await closeAccount('deleting')
+    else await openLibraryOf(given).catch(blockLibrary)
+  }
+
+  async function openLibraryOf(given: Credentials): Promise<void> {
+    const stored = await libraries.find(given)
+    const account = await openAccount(services, {
+      user: given.user,
+      backend: connect(given),
+      sqlite: await libraries.open(stored),
+      onDamage: (error) => void ifStillCurrent(given, () => blockLibrary(error))
     })
-    const phase = credentials.deletionRequestedAt ? 'deleting' : 'signedIn'
-    store.setState({ phase, account, serverUrl: credentials.serverUrl, notice: null })
-    if (phase === 'signedIn') account.library.sync.start()
+    if (isOtherAccounts(stored, account)) {
+      await account.library.close()
+      return closeAccount('otherAccount')
+    }
+    // If a full disk refuses this, the library is still of use, and the next launch records it.
+    await libraries.save({ ...stored, userId: given.user.id }).catch(() => {})
+    store.setState({ phase: 'signedIn', account, notice: null })
+    account.library.sync.start()
   }
 
-  async function leave(
-    account: Account,
-    library: 'keep' | 'erase',
-    notice: string | null
+  function blockLibrary(error: unknown): Promise<void> {
+    const isDamaged = storageFaultOf(error)?.kind === 'damaged'
+    return closeAccount(isDamaged ? 'damaged' : 'unopened', describeError(error))
+  }
+
+  function connect(given: Credentials): Backend {
+    const onUnauthorized = (error: ApiError): void =>
+      void ifStillCurrent(given, () => leaveRefused(error))
+    return services.connect({ serverUrl: given.serverUrl, token: given.token, onUnauthorized })
+  }
+
+  /** For the outcome of a call, which may arrive after its sign-in has ended. */
+  function ifStillCurrent({ token }: Credentials, step: () => Promise<void>): Promise<void> {
+    return transition(async () => {
+      if (credentials?.token === token) await step()
+    })
+  }
+
+  async function closeAccount(
+    phase: SessionState['phase'],
+    notice: string | null = null
   ): Promise<void> {
-    const name = await databaseName(services, store.getState().serverUrl, account.user)
-    store.setState({ phase: 'signedOut', account: null, notice })
-    await account.library.close()
-    // The token goes last, so a restart in between cannot leave a library that nobody will erase.
-    if (library === 'erase') await services.databases.remove(name)
-    await savedCredentials.remove()
+    const { account } = store.getState()
+    store.setState({ phase, account: null, notice })
+    // A damaged or full file may refuse even this, which must not hold the person here.
+    await account?.library.close().catch(() => {})
   }
 
-  async function leaveRefused(account: Account, error: ApiError): Promise<void> {
-    const { phase, account: current } = store.getState()
-    if (current !== account) return
-    if (error.code === ACCOUNT_DELETED) await leave(account, 'erase', error.message)
-    else await leave(account, 'keep', phase === 'deleting' ? NOT_DELETED : error.message)
+  async function leave(library: 'keep' | 'erase', notice: string | null): Promise<void> {
+    const leaving = credentials
+    credentials = null
+    retryDeletionLater.cancel()
+    await closeAccount('signedOut', notice)
+    // The token goes last, so a restart in between cannot leave a library that nobody will erase.
+    if (leaving && library === 'erase') await libraries.erase(await libraries.find(leaving))
+    await savedCredentials.remove()
+    store.setState({ offersRetry: library === 'keep', keptLibraries: await libraries.list() })
+  }
+
+  function leaveRefused(error: ApiError): Promise<void> {
+    if (error.code === ACCOUNT_DELETED) return leave('erase', error.message)
+    return leave('keep', isIn('deleting') ? ENDED_BEFORE_DELETION : error.message)
   }
 
   async function signOut(): Promise<void> {
-    const { account } = store.getState()
-    if (!account) return
-    // Signing out works offline too. The token is forgotten here, and expires on the server.
-    account.backend.auth.signOut().catch(() => {})
-    await leave(account, 'erase', null)
-  }
-
-  async function deleteAccount(): Promise<void> {
-    const credentials = await savedCredentials.get()
     if (!credentials) return
-    await savedCredentials.set({ ...credentials, deletionRequestedAt: Date.now() })
-    store.getState().account?.library.sync.stop()
-    store.setState({ phase: 'deleting' })
-    await sendDeletion()
+    // Signing out works offline too. The token is forgotten here, and expires on the server.
+    const { auth } = connect(credentials)
+    auth.signOut().catch(() => {})
+    await leave('erase', isIn('deleting') ? ERASED_HERE_ONLY : null)
   }
 
+  async function requestDeletion(): Promise<void> {
+    if (!credentials) return
+    const deleting = { ...credentials, deletionRequestedAt: Date.now() }
+    await savedCredentials.set(deleting)
+    await enter(deleting)
+  }
+
+  // Not a transition, so that a server that hangs cannot hold up erasing this device.
   async function sendDeletion(): Promise<void> {
-    const { phase, account } = store.getState()
-    if (phase !== 'deleting' || !account) return
-    store.setState({ notice: null })
+    const deleting = credentials
+    if (!deleting || !isIn('deleting')) return
     try {
-      await account.backend.account.remove()
-      await leave(account, 'erase', null)
+      await connect(deleting).account.remove()
+      await ifStillCurrent(deleting, () => leave('erase', null))
     } catch (error) {
+      if (!isIn('deleting')) return
       store.setState({ notice: describeError(error) })
+      retryDeletionLater()
     }
+  }
+
+  async function openAgain(): Promise<void> {
+    if (credentials && isIn('unopened')) await enter(credentials)
+  }
+
+  async function downloadAgain(): Promise<void> {
+    if (!credentials || !isIn('damaged')) return
+    const stored = await libraries.find(credentials)
+    await libraries.save({ ...stored, userId: null, damagedFiles: stored.damagedFiles + 1 })
+    await enter(credentials)
+  }
+
+  async function settleEarlierLibrary(choice: 'add' | 'erase'): Promise<void> {
+    if (!credentials || !isIn('otherAccount')) return
+    const stored = await libraries.find(credentials)
+    if (choice === 'erase') await libraries.erase(stored)
+    else await libraries.save({ ...stored, userId: credentials.user.id })
+    await enter(credentials)
+  }
+
+  async function eraseKeptLibrary(library: StoredLibrary): Promise<void> {
+    if (credentials) return
+    await libraries.erase(library)
+    store.setState({ notice: null, keptLibraries: await libraries.list() })
   }
 
   return {
     store,
-    start: () => inTurn(start),
+    start: () => transition(start),
     chooseServer: async (address) => {
       const serverUrl = parseServerAddress(address, services.allowsPlainHttp)
       await chosenServer.set(serverUrl)
       store.setState({ serverUrl, notice: null })
     },
     beginSignIn: (redirectUri) => signIn.begin(store.getState().serverUrl, redirectUri),
-    finishSignIn: (link) => inTurn(() => finishSignIn(link)),
+    finishSignIn: (link) => transition(() => finishSignIn(link)),
     resume: async () => {
-      const { phase, account } = store.getState()
-      await (phase === 'signedIn' ? account?.library.sync.run() : inTurn(sendDeletion))
+      if (isIn('unopened')) await transition(openAgain)
+      else if (isIn('deleting')) await sendDeletion()
+      else await store.getState().account?.library.sync.run()
     },
-    signOut: () => inTurn(signOut),
-    deleteAccount: () => inTurn(deleteAccount)
+    signOut: () => transition(signOut),
+    deleteAccount: () => transition(requestDeletion).then(sendDeletion),
+    downloadAgain: () => transition(downloadAgain),
+    settleEarlierLibrary: (choice) => transition(() => settleEarlierLibrary(choice)),
+    eraseKeptLibrary: (library) => transition(() => eraseKeptLibrary(library))
   }
+}
+
+function isOtherAccounts({ userId }: StoredLibrary, { user, library }: Account): boolean {
+  if (userId) return userId !== user.id
+  // With no record of its account, a library that last synced before this one was made is not its.
+  const { lastSyncedAt } = library.sync.status.getState()
+  return lastSyncedAt !== null && lastSyncedAt < user.createdAt
 }

@@ -41,7 +41,7 @@ export function openHome(services: SessionServices): Home {
     session,
     account: async () => {
       await started
-      return session.store.getState().phase === 'signedIn' ? current : null
+      return current
     },
     onChange: (listener) => listeners.push(listener)
   }

@@ -4,6 +4,7 @@ import { messages } from '@/messages/messages'
 import { answerCall } from '@/messages/remote'
 import type { Home, OpenAccount } from './home'
 import { checkIsOwnPage, tabOf } from './senders'
+import { signIn } from './signIn'
 
 /** Answers the side panel, the library's tab and the capture card. */
 export function servePages(home: Home): void {
@@ -18,6 +19,12 @@ export function servePages(home: Home): void {
     if (call.path[0] !== 'session') return answerCall(await signedInAccount(), call)
     await home.account()
     return answerCall({ session: home.session }, call)
+  })
+
+  messages.onMessage('signIn', async ({ sender }) => {
+    checkIsOwnPage(sender)
+    await home.account()
+    await signIn(home.session)
   })
 
   messages.onMessage('getDeviceValue', async ({ data: key, sender }) => {

@@ -48,6 +48,17 @@ async function openSqlite(name: string, wasmUrl: string): Promise<Sqlite> {
     await files.close()
   }
 
+  const opened = { exec, query, close }
+  try {
+    await configure(opened)
+  } catch (error) {
+    await close()
+    throw error
+  }
+  return opened
+}
+
+async function configure({ exec, query }: Sqlite): Promise<void> {
   await exec(`PRAGMA cache_size = -${CACHE_KIB}; PRAGMA temp_store = MEMORY`)
   // This file system refuses a page size, even the same one, once the file has pages.
   const [file] = await query<{ page_count: number }>('PRAGMA page_count')
@@ -55,5 +66,4 @@ async function openSqlite(name: string, wasmUrl: string): Promise<Sqlite> {
   // The one connection keeps its lock, which spares each read a trip to IndexedDB. With no
   // unlocking to wait for, only FULL makes a commit wait for its writes.
   await exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL')
-  return { exec, query, close }
 }

@@ -13,7 +13,3 @@ export const useFilters = create<Filters>(() => ({ search: '', sort: 'newest' })
 export function setFilters(filters: Partial<Filters>): void {
   useFilters.setState(filters)
 }
-
-export function resetFilters(): void {
-  useFilters.setState(useFilters.getInitialState(), true)
-}

@@ -25,6 +25,7 @@ export interface EarlyTyping {
 /** To the background, which answers these only for Cuepin's own pages. */
 interface FromOwnPages {
   call: (call: RemoteCall) => unknown
+  signIn: () => void
   getDeviceValue: (key: string) => unknown
   saveDraft: () => void
   endDraftHere: () => void

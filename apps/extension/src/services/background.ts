@@ -1,12 +1,12 @@
 import type { User } from '@cuepin/core'
 import type { Drafts, DraftsState } from '@cuepin/hooks/capture'
 import type { DraftStore, Library, SyncStatus } from '@cuepin/library'
-import type { Account, Session } from '@cuepin/session'
+import { STARTING, type Account, type Session } from '@cuepin/session'
 import { browser } from 'wxt/browser'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { messages } from '@/messages/messages'
 import type { News } from '@/messages/news'
-import { remoteObject, type RemoteCall } from '@/messages/remote'
+import { remoteObject, throwWithItsClass, type RemoteCall } from '@/messages/remote'
 import { network } from './network'
 import { copyDrafts } from './remoteDrafts'
 
@@ -16,18 +16,14 @@ const RECONNECT_MS = 250
 export interface Background {
   session: Session
   drafts: Drafts
+  signIn: () => Promise<void>
 }
 
 const send = (call: RemoteCall): Promise<unknown> => messages.sendMessage('call', call)
 
 /** Calls go to the background as messages. Its stores are copied here from the news that it posts. */
 export function connectToBackground(): Background {
-  const session: Session['store'] = createStore(() => ({
-    phase: 'starting',
-    account: null,
-    serverUrl: '',
-    notice: null
-  }))
+  const session = createStore(() => STARTING)
   const card = createStore<DraftsState>(() => ({
     draft: null,
     lastBoardId: null,
@@ -50,7 +46,9 @@ export function connectToBackground(): Background {
     switch (news.type) {
       case 'session': {
         const { user, ...state } = news.state
-        if (!user) drafts.clear()
+        const shownUser = session.getState().account?.user
+        // Loading the page afresh leaves the next person no screen, search or draft of this one's.
+        if (shownUser && shownUser.id !== user?.id) return location.replace(location.pathname)
         return session.setState({ ...state, account: user && accountOf(user) })
       }
       case 'sync':
@@ -66,7 +64,8 @@ export function connectToBackground(): Background {
 
   return {
     session: remoteObject<Session>(send, ['session'], { store: session }),
-    drafts: remoteObject<Drafts>(send, ['drafts'], { store: card })
+    drafts: remoteObject<Drafts>(send, ['drafts'], { store: card }),
+    signIn: () => messages.sendMessage('signIn').catch(throwWithItsClass)
   }
 }
 

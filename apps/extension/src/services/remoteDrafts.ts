@@ -5,8 +5,6 @@ import { createStore } from 'zustand/vanilla'
 export interface RemoteDrafts extends DraftStore {
   /** Call it whenever the background's drafts may have changed. */
   refresh: () => Promise<void>
-  /** Empties the copy, so that the next person to sign in sees nothing of it. */
-  clear: () => void
 }
 
 /**
@@ -31,10 +29,5 @@ export function copyDrafts(background: Pick<DraftStore, 'list' | 'put'>): Remote
     if (!isEqual(drafts, store.getState())) store.setState(drafts, true)
   }
 
-  function clear(): void {
-    unconfirmed.clear()
-    store.setState([], true)
-  }
-
-  return { store, list: background.list, put, refresh, clear }
+  return { store, list: background.list, put, refresh }
 }

@@ -1,4 +1,3 @@
-import { describeError } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
@@ -12,7 +11,7 @@ export default function SignInReturnScreen(): ReactNode {
   const { mutate: finish, error } = useMutation({ mutationFn: useServices().session.finishSignIn })
   useEffect(() => finish({ code, state }), [finish, code, state])
 
-  if (error) return <Welcome notice={describeError(error)} />
+  if (error) return <Welcome />
   return (
     <Page>
       <LoadingState message="Signing you in" />

@@ -5,6 +5,8 @@ export interface Build {
   /** Empty if the build names no server, in which case Welcome asks for one. */
   serverUrl: string
   supportUrl: string | undefined
+  /** Where the pages of the project's `docs` folder can be read. */
+  docsUrl: string | undefined
 }
 
 const DEV_SERVER_PORT = 4000
@@ -18,5 +20,6 @@ function serverBesideMetro(): string {
 export const build: Build = {
   version: Constants.expoConfig?.version ?? '',
   serverUrl: process.env.EXPO_PUBLIC_SERVER_URL || serverBesideMetro(),
-  supportUrl: process.env.EXPO_PUBLIC_SUPPORT_URL
+  supportUrl: process.env.EXPO_PUBLIC_SUPPORT_URL,
+  docsUrl: process.env.EXPO_PUBLIC_DOCS_URL
 }

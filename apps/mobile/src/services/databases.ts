@@ -1,13 +1,19 @@
 import { FILE_PRAGMAS } from '@cuepin/library'
 import type { SessionServices } from '@cuepin/session'
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+import { File } from 'expo-file-system'
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
 import { deleteSharedFiles } from './files'
 
 export const androidDatabases: SessionServices['databases'] = {
   open: async (name) => {
     // Each query finalizes its own statement, and FTS5 must be left to finalize the ones it keeps.
     const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false })
-    await database.execAsync(FILE_PRAGMAS)
+    try {
+      await database.execAsync(FILE_PRAGMAS)
+    } catch (error) {
+      await database.closeAsync()
+      throw error
+    }
     return {
       exec: (sql) => database.execAsync(sql),
       query: (sql, params = []) => database.getAllAsync(sql, params),
@@ -15,7 +21,8 @@ export const androidDatabases: SessionServices['databases'] = {
     }
   },
   remove: async (name) => {
-    await deleteDatabaseAsync(name)
+    const file = new File(`file://${defaultDatabaseDirectory}`, name)
+    if (file.exists) await deleteDatabaseAsync(name)
     deleteSharedFiles()
   }
 }

@@ -20,6 +20,12 @@ export function startServices(phone: Phone): Services {
   const session = createSession({ ...sessionServices, defaultServerUrl: phone.build.serverUrl })
   const capture = createCapture({ session, flags, device: captureDevice })
 
+  // A share that was waiting for one person must not open for the next.
+  session.store.subscribe(({ phase }, before) => {
+    const wasSignedIn = before.phase !== 'starting' && before.phase !== 'signedOut'
+    if (wasSignedIn && phase === 'signedOut') flags.setState({ waitingShare: null })
+  })
+
   // The flags come first, as they decide the first screen once the session has started.
   void Promise.resolve(flags.persist.rehydrate()).then(session.start)
   onForeground(() => {

@@ -1,8 +1,9 @@
 import { AccountProvider } from '@cuepin/hooks'
+import { isBlocked } from '@cuepin/session'
 import type { ReactNode } from 'react'
 import { Outlet } from 'react-router'
 import { ToastHost } from '@/components/ui'
-import { DeletionWaiting } from '@/components/welcome/DeletionWaiting'
+import { Blocked } from '@/components/welcome/Blocked'
 import { Welcome } from '@/components/welcome/Welcome'
 import { useSessionState } from '@/hooks/useBackground'
 import { useSyncWhileOpen } from '@/hooks/useSyncWhileOpen'
@@ -11,7 +12,7 @@ import { Navigation } from './Navigation'
 export function Frame(): ReactNode {
   const { phase, account } = useSessionState()
   if (phase === 'starting') return null
-  if (phase === 'deleting') return <DeletionWaiting />
+  if (isBlocked(phase)) return <Blocked phase={phase} />
   if (!account) return <Welcome />
 
   return (

@@ -2,10 +2,9 @@ import { describeError } from '@cuepin/core'
 import { useState, type ReactNode } from 'react'
 import { Banner, Button, Form, Hint, TextField } from '@/components/ui'
 import { useBackground, useSessionState } from '@/hooks/useBackground'
-import { signIn } from '@/services/signIn'
 
 export function SignInForm(): ReactNode {
-  const { session } = useBackground()
+  const { session, signIn } = useBackground()
   const { serverUrl, notice } = useSessionState()
   const [typedServer, setTypedServer] = useState(serverUrl ? null : '')
   const [problem, setProblem] = useState<string | null>(null)
@@ -16,7 +15,7 @@ export function SignInForm(): ReactNode {
     setBusy(true)
     try {
       if (typedServer !== null) await session.chooseServer(typedServer)
-      await signIn(session)
+      await signIn()
     } catch (error) {
       setProblem(describeError(error))
     }

@@ -1,7 +1,10 @@
+import { describeKeptLibrary } from '@cuepin/hooks/session'
+import type { StoredLibrary } from '@cuepin/session'
 import { PenLine, Smartphone, Zap } from 'lucide-react'
-import { useEffect, type ReactNode } from 'react'
-import { Logo, Wordmark } from '@/components/ui'
-import { resetFilters } from '@/hooks/useFilters'
+import type { ReactNode } from 'react'
+import { Card, Hint, Logo, Wordmark } from '@/components/ui'
+import { useBackground, useSessionState } from '@/hooks/useBackground'
+import { SessionActionButton } from './SessionActionButton'
 import { SignInForm } from './SignInForm'
 
 const POINTS = [
@@ -11,8 +14,7 @@ const POINTS = [
 ]
 
 export function Welcome(): ReactNode {
-  // The next person to sign in must not find the last one's search.
-  useEffect(resetFilters, [])
+  const { keptLibraries } = useSessionState()
 
   return (
     <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-5 px-gutter pb-gutter">
@@ -28,7 +30,20 @@ export function Welcome(): ReactNode {
         ))}
       </ul>
       <SignInForm />
+      {keptLibraries.map((library) => (
+        <KeptLibrary key={`${library.serverUrl} ${library.email}`} library={library} />
+      ))}
     </main>
+  )
+}
+
+function KeptLibrary({ library }: { library: StoredLibrary }): ReactNode {
+  const { message, erase } = describeKeptLibrary(library, useBackground().session)
+  return (
+    <Card className="flex-row items-center justify-between p-3">
+      <Hint>{message}</Hint>
+      <SessionActionButton action={erase} />
+    </Card>
   )
 }
 

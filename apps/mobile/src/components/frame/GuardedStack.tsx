@@ -1,4 +1,4 @@
-import type { SessionState } from '@cuepin/session'
+import { isBlocked, type SessionState } from '@cuepin/session'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
@@ -27,8 +27,8 @@ export function GuardedStack(): ReactNode {
         <Stack.Protected guard={phase === 'signedIn'} redirectTo={home}>
           <Stack.Screen name="setup" />
         </Stack.Protected>
-        <Stack.Protected guard={phase === 'deleting'} redirectTo={home}>
-          <Stack.Screen name="deleting" />
+        <Stack.Protected guard={isBlocked(phase)} redirectTo={home}>
+          <Stack.Screen name="blocked" />
         </Stack.Protected>
         <Stack.Protected guard={phase === 'signedOut'} redirectTo={home}>
           <Stack.Screen name="(auth)/welcome" />
@@ -42,7 +42,7 @@ export function GuardedStack(): ReactNode {
 
 function homeRoute(phase: SessionState['phase'], setupDone: boolean): string {
   if (phase === 'signedIn') return setupDone ? '(tabs)' : 'setup'
-  return phase === 'deleting' ? 'deleting' : '(auth)/welcome'
+  return isBlocked(phase) ? 'blocked' : '(auth)/welcome'
 }
 
 function WaitingShareOpener(): null {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { Icon, Row, Rows, Section, showError } from '@/components/ui'
+import { useGuide } from '@/hooks/useGuide'
 import { useSessionState } from '@/hooks/useSessionState'
 import { useServices } from '@/services/services'
 
@@ -7,10 +8,18 @@ export function AboutSection(): ReactNode {
   const { browser, build } = useServices()
   const { serverUrl } = useSessionState()
   const { supportUrl, version } = build
+  const openGuide = useGuide('extension.md')
 
   return (
     <Section title="About">
       <Rows>
+        <Row
+          icon="monitor"
+          title="Cuepin on your desktop"
+          detail="Sign in to the extension for Chrome or Firefox, with the same server and address"
+          trailing={openGuide && <Icon name="external-link" size={18} />}
+          onPress={openGuide}
+        />
         {supportUrl ? (
           <Row
             icon="heart"

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { addBoard } from '@test/clips'
 import { findButton, press } from '@test/controls'
-import { openApp, restartApp } from '@test/openApp'
+import { openApp, restartApp, signIn } from '@test/openApp'
 const welcome = () => findButton('Sign in / Create account')
 
 function openSettings({ isOnline }) {
@@ -80,8 +80,31 @@ describe('deleting the account', () => {
 
     await restartApp(app, '/add-clip')
 
-    expect(await screen.findByRole('heading', { name: 'Deletion is waiting' })).toBeVisible()
-    expect(screen.getAllByRole('button')).toEqual([await findButton('Try now')])
+    expect(await screen.findByRole('heading', { name: 'Deleting your account' })).toBeVisible()
+    expect(screen.queryByRole('heading', { name: 'Add clip' })).toBeNull()
+  })
+
+  test('can erase this phone alone, and says that the account is still there', async () => {
+    const { phone } = await openSettings({ isOnline: false })
+    await deleteAccount()
+
+    await press('Erase this device only')
+    await press('Erase this device')
+
+    expect(await screen.findByText(/your account was not deleted/)).toBeVisible()
+    expect(phone.databases.size).toBe(0)
+  })
+
+  test('keeps no link that was shared meanwhile for the next person', async () => {
+    const app = await openSettings({ isOnline: false })
+    await deleteAccount()
+    await act(() => app.shares.send({ text: 'https://youtu.be/Sample00001' }))
+    await act(() => app.network.setOnline(true))
+    await welcome()
+
+    await act(() => signIn(app.session))
+
+    expect(await screen.findByRole('heading', { name: 'No clips yet' })).toBeVisible()
   })
 
   test('finishes by itself when the network returns', async () => {

@@ -1,7 +1,8 @@
 import { describeError } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
-import { Button, Sheet, TextField, type SheetProps } from '@/components/ui'
+import { Button, Sheet, Text, TextField, type SheetProps } from '@/components/ui'
+import { useGuide } from '@/hooks/useGuide'
 import { useSessionState } from '@/hooks/useSessionState'
 import { useServices } from '@/services/services'
 
@@ -17,12 +18,13 @@ function ServerForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const [address, setAddress] = useState(useSessionState().serverUrl)
   const choice = useMutation({ mutationFn: useServices().session.chooseServer, onSuccess: onSaved })
   const save = (): void => choice.mutate(address)
+  const openGuide = useGuide('server.md')
 
   return (
     <>
       <TextField
         label="Server address"
-        hint="Your account and a copy of your clips live there. Anyone can run a Cuepin server."
+        hint="Your account and a copy of your clips live there."
         placeholder="https://cuepin.example.org"
         inputMode="url"
         autoCapitalize="none"
@@ -33,6 +35,18 @@ function ServerForm({ onSaved }: { onSaved: () => void }): ReactNode {
         onSubmitEditing={save}
       />
       <Button label="Use this server" onPress={save} />
+      {openGuide ? (
+        <Button
+          label="How to run your own"
+          icon="external-link"
+          variant="plain"
+          onPress={openGuide}
+        />
+      ) : (
+        <Text variant="meta" tone="quiet">
+          To run your own, follow docs/server.md in Cuepin’s source code.
+        </Text>
+      )}
     </>
   )
 }

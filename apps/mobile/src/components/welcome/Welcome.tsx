@@ -1,4 +1,6 @@
 import { describeError } from '@cuepin/core'
+import { describeKeptLibrary } from '@cuepin/hooks/session'
+import type { StoredLibrary } from '@cuepin/session'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -7,20 +9,18 @@ import { useSessionState } from '@/hooks/useSessionState'
 import { useServices } from '@/services/services'
 import { Introduction } from './Introduction'
 import { ServerSheet } from './ServerSheet'
+import { SessionActionButton } from './SessionActionButton'
 
-interface WelcomeProps {
-  /** Why the last sign-in failed or ended. */
-  notice: string | null
-}
-
-export function Welcome({ notice }: WelcomeProps): ReactNode {
+export function Welcome(): ReactNode {
   const { session, browser } = useServices()
-  const { serverUrl } = useSessionState()
+  const { serverUrl, notice, offersRetry, keptLibraries } = useSessionState()
   const [isChoosingServer, setIsChoosingServer] = useState(false)
   const signIn = useMutation({
     mutationFn: async () => browser.openSignIn(await session.beginSignIn(browser.signInReturnUrl))
   })
   const problem = signIn.error ? describeError(signIn.error) : notice
+  const retry = { label: 'Retry', onPress: () => signIn.mutate() }
+  const canRetry = signIn.isError || offersRetry
 
   function chooseServer(): void {
     signIn.reset()
@@ -34,12 +34,15 @@ export function Welcome({ notice }: WelcomeProps): ReactNode {
         {problem && !signIn.isPending ? (
           <Banner
             icon="alert-circle"
-            tone="danger"
+            tone={canRetry ? 'danger' : 'accent'}
             message={problem}
-            action={{ label: 'Retry', onPress: () => signIn.mutate() }}
+            action={canRetry ? retry : undefined}
             className="mb-3"
           />
         ) : null}
+        {keptLibraries.map((library) => (
+          <KeptLibrary key={`${library.serverUrl} ${library.email}`} library={library} />
+        ))}
         <Button
           label="Sign in / Create account"
           loading={signIn.isPending}
@@ -59,5 +62,17 @@ export function Welcome({ notice }: WelcomeProps): ReactNode {
       </View>
       <ServerSheet isOpen={isChoosingServer} onClose={() => setIsChoosingServer(false)} />
     </Page>
+  )
+}
+
+function KeptLibrary({ library }: { library: StoredLibrary }): ReactNode {
+  const { message, erase } = describeKeptLibrary(library, useServices().session)
+  return (
+    <View className="mb-3 flex-row items-center rounded-lg border border-line bg-card pl-3">
+      <Text variant="meta" tone="quiet" className="flex-1 py-2">
+        {message}
+      </Text>
+      <SessionActionButton action={erase} />
+    </View>
   )
 }

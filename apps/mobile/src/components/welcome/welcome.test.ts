@@ -1,7 +1,9 @@
-import { ApiError } from '@cuepin/core'
+import { ACCOUNT_DELETED, ApiError } from '@cuepin/core'
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { addClip } from '@test/clips'
 import { fill, press } from '@test/controls'
+import { ACCOUNT } from '@test/memoryServer'
 import { openApp, restartApp } from '@test/openApp'
 
 const SIGN_IN = 'Sign in / Create account'
@@ -112,4 +114,47 @@ test('asks for a server when the build names none', async () => {
   await press(SIGN_IN)
 
   expect(await heading('Choose a server')).toBeVisible()
+})
+
+test('links to the guide for running a server', async () => {
+  const { browser } = await openApp({ signedIn: false })
+  await press('Change server')
+
+  await press('How to run your own')
+
+  expect(browser.openPage).toHaveBeenCalledWith('https://git.example.org/cuepin/docs/server.md')
+})
+
+/** Opens a library of one clip, and has the server refuse its next sync with a 401. */
+async function endSignIn(code, message) {
+  const app = await openApp({ seed: (library) => addClip(library).then(library.sync.run) })
+  jest.spyOn(app.server.sync, 'pull').mockRejectedValueOnce(new ApiError(401, code, message))
+  await act(() => app.session.resume())
+  await screen.findByText(message)
+  return app
+}
+
+test('offers no Retry for an account that has been deleted', async () => {
+  await endSignIn(ACCOUNT_DELETED, 'This account has been deleted.')
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull()
+})
+
+test('erases the library of a sign-in that has ended, on request', async () => {
+  const { phone } = await endSignIn('signed-out', 'Your sign-in has ended.')
+
+  await press('Erase it')
+  await press('Erase from this device')
+
+  expect(phone.databases.size).toBe(0)
+})
+
+test('asks before an earlier account’s library joins a new one', async () => {
+  const app = await endSignIn('signed-out', 'Your sign-in has ended.')
+  const user = { ...ACCOUNT, id: '00000000-0000-4000-8000-000000000002' }
+  app.server.auth.exchange = async () => ({ token: 'second', user })
+
+  await follow(await visitSignInPage(app))
+
+  expect(await heading('Keep the earlier library?')).toBeVisible()
 })

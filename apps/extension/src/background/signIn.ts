@@ -2,7 +2,10 @@ import { InputError } from '@cuepin/core'
 import type { Session } from '@cuepin/session'
 import { browser } from 'wxt/browser'
 
-/** Opens the server's sign-in page in the browser's own window, and trades its code for a token. */
+/**
+ * Opens the server's sign-in page in the browser's own window, and trades its code for a token.
+ * The background does this, because the panel may be closed while the person fetches their code.
+ */
 export async function signIn(session: Session): Promise<void> {
   const url = await session.beginSignIn(browser.identity.getRedirectURL())
   const link = await browser.identity

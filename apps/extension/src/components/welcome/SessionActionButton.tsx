@@ -1,0 +1,28 @@
+import { useSessionAction, type SessionAction } from '@cuepin/hooks/session'
+import type { ReactNode } from 'react'
+import { Button, Problem, Question } from '@/components/ui'
+
+export function SessionActionButton({ action }: { action: SessionAction }): ReactNode {
+  const { press, isBusy, problem, question } = useSessionAction(action)
+
+  return (
+    <>
+      <Button
+        variant={action.confirmation ? 'danger' : 'primary'}
+        disabled={isBusy}
+        isBusy={isBusy}
+        onClick={press}
+      >
+        {action.label}
+      </Button>
+      <Problem>{problem}</Problem>
+      {question && (
+        <Question title={question.title} message={question.message} onClose={question.cancel}>
+          <Button variant="danger" onClick={question.confirm}>
+            {question.confirmLabel}
+          </Button>
+        </Question>
+      )}
+    </>
+  )
+}
