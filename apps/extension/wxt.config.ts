@@ -39,7 +39,8 @@ export default defineConfig({
     description: 'Keep the moment you are watching on YouTube as a clip, with one key.',
     action: { default_title: 'Open Cuepin' },
     host_permissions: [YOUTUBE_PAGES],
-    commands: { capture: { suggested_key: { default: 'Alt+C' }, description: 'Clip this moment' } },
+    // The page hears Alt+C itself. This command is for whoever wants other keys.
+    commands: { capture: { description: 'Clip this moment, in place of Alt+C' } },
     web_accessible_resources: [{ resources: ['card.html'], matches: [YOUTUBE_PAGES] }],
     content_security_policy: {
       extension_pages: "script-src 'self' 'wasm-unsafe-eval'; object-src 'self'"

@@ -77,6 +77,18 @@ test('Escape leaves a draft that has a note', async ({ context, panel }) => {
   await expect(rowsOf(panel)).toContainText('Still wanted')
 })
 
+test('Enter after a click on a stepper saves', async ({ context, panel: _ }) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pauseAt(130)
+  await youtube.pressPin()
+  await expect(youtube.note).toBeFocused()
+  await button(youtube.card, 'Start 5 seconds earlier').click()
+
+  await youtube.page.keyboard.press('Enter')
+
+  await expect(youtube.page.getByRole('alert')).toHaveText('Saved 2:02–2:37')
+})
+
 test('"End here" ends the clip where the video has got to', async ({ context, panel: _ }) => {
   const youtube = await watch(context, lecture)
   await youtube.pauseAt(130)

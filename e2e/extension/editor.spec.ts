@@ -1,4 +1,5 @@
 import { noteFromText } from '@cuepin/core'
+import { pasteHtml, TABLE } from '../support/paste.ts'
 import { NOTE_WITH_EVERYTHING } from '../webviews/noteWithEverything.ts'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture } from './support/youtube.ts'
@@ -50,12 +51,33 @@ test('leaving with a link that is typed and not attached asks first', async ({ p
   await expect(panel.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible()
 })
 
-test('Escape closes the clip from inside its note', async ({ panel, phone }) => {
+for (const name of ['Note', 'Start']) {
+  test(`Escape closes the clip from inside its ${name} field`, async ({ panel, phone }) => {
+    await phone.clip()
+    await rowsOf(panel).click()
+    await field(panel, name).press('Escape')
+
+    await expect(rowsOf(panel).getByRole('link')).toBeFocused()
+  })
+}
+
+test('a pasted table keeps its cells apart', async ({ panel, phone }) => {
   await phone.clip()
   await rowsOf(panel).click()
-  await field(panel, 'Note').press('Escape')
+  await pasteHtml(field(panel, 'Note'), TABLE)
 
-  await expect(rowsOf(panel).getByRole('link')).toBeFocused()
+  await expect(field(panel, 'Note').getByRole('paragraph')).toHaveText(['a1 | b1', '12 | 34'])
+})
+
+test('a link in a note opens in a new tab', async ({ context, panel, phone }) => {
+  const address = 'https://www.youtube.com/watch?v=Sample00002'
+  await phone.clip()
+  await rowsOf(panel).click()
+  await pasteHtml(field(panel, 'Note'), `<a href="${address}">The sequel</a>`)
+
+  await field(panel, 'Note').getByText('The sequel').click()
+
+  await expect.poll(() => context.pages().map((page) => page.url())).toContain(address)
 })
 
 test('an end before the start blocks Save, with the reason', async ({ panel, phone }) => {

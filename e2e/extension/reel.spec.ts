@@ -1,3 +1,4 @@
+import { noteText } from '@cuepin/core'
 import { openLibraryTab } from './support/desktop.ts'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, watch, workshop } from './support/youtube.ts'
@@ -20,6 +21,26 @@ test('three clips from two videos play through in one tab', async ({ context, pa
   await expect(panel.getByText('That was the last clip')).toBeVisible()
   await expect.poll(() => stops).toEqual([100, 200, 300])
   await expect(youtube.page).toHaveURL(/v=Sample00002/)
+})
+
+test('the next video waits for a note that is being typed', async ({ context, panel, phone }) => {
+  await phone.clip({ startMs: 100_000, endMs: 200_000 })
+  await phone.clip({ video: workshop })
+  await expect(rowsOf(panel)).toHaveCount(2)
+  const youtube = await watch(context, lecture)
+  await button(panel, 'Play all').click()
+  await expect.poll(youtube.seconds).toBeGreaterThanOrEqual(100)
+  await youtube.pressShortcut()
+  await youtube.page.keyboard.type('Begun in one video')
+
+  await youtube.pauseAt(200)
+  await expect(youtube.page.getByRole('alert')).toContainText('The next video starts when')
+  await youtube.page.keyboard.type(', and finished\n')
+
+  await expect(youtube.page).toHaveURL(/v=Sample00002/)
+  await expect
+    .poll(async () => noteText((await phone.clips())[0].note))
+    .toBe('Begun in one video, and finished')
 })
 
 test('Next and Previous move through the reel, each clip with its note', async ({

@@ -8,16 +8,9 @@ import {
 } from '@cuepin/core'
 import { NOTE_FORMATS } from '@cuepin/hooks/editor'
 import { expect, test } from '@playwright/test'
+import { pasteHtml, TABLE } from '../support/paste.ts'
 import { NOTE_WITH_EVERYTHING } from './noteWithEverything.ts'
 import { openNoteEditor } from './tentapPage.ts'
-
-function paste(editor, html) {
-  return editor.surface.evaluate((surface, pasted) => {
-    const clipboardData = new DataTransfer()
-    clipboardData.setData('text/html', pasted)
-    surface.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }))
-  }, html)
-}
 
 for (const { name, label } of NOTE_FORMATS) {
   test(`the ${label} button lights up and writes what the note schema accepts`, async ({
@@ -69,12 +62,25 @@ test('a typed address becomes a link', async ({ page }) => {
 
 test('a pasted web page keeps its words and loses what a note cannot hold', async ({ page }) => {
   const editor = await openNoteEditor(page)
-  await paste(
-    editor,
+  await pasteHtml(
+    editor.surface,
     `<p><span style="color: red">Red</span> <a href="tel:123">call</a><img src="x.png"></p>
      <table><tr><td>Cell</td></tr></table>`
   )
   const note = noteFromEditor(await editor.json())
   expect(note).toBe(noteFromText('Red call\nCell'))
   expect(noteProblem(note)).toBeNull()
+})
+
+test('a pasted table keeps its cells apart', async ({ page }) => {
+  const editor = await openNoteEditor(page)
+  await editor.surface.pressSequentially('Results\n')
+  await pasteHtml(editor.surface, TABLE)
+  expect(noteText(noteFromEditor(await editor.json()))).toBe('Results\na1 | b1\n12 | 34')
+})
+
+test('a pasted table whose cells are paragraphs gives each cell a line', async ({ page }) => {
+  const editor = await openNoteEditor(page)
+  await pasteHtml(editor.surface, '<table><tr><td><p>a1</p></td><td><p>b1</p></td></tr></table>')
+  expect(noteText(noteFromEditor(await editor.json()))).toBe('a1\nb1')
 })

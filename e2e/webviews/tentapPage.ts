@@ -5,6 +5,7 @@ import {
   activeFormats,
   NOTE_BRIDGE_NAMES,
   NOTE_CSS,
+  PASTE_SCRIPT,
   TENTAP_COMMANDS
 } from '../../apps/mobile/src/components/note/tentapSetup.ts'
 import { postedMessages, showInWebView } from './webView.ts'
@@ -39,6 +40,8 @@ export async function openNoteEditor(page, note = '') {
   })
 
   const surface = page.locator('.ProseMirror')
+  await surface.waitFor()
+  await page.evaluate(PASTE_SCRIPT)
   await surface.click()
 
   const send = (payload) =>

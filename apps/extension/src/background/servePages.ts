@@ -39,7 +39,7 @@ export function servePages(home: Home): void {
     await messages.sendMessage('showNotice', `Saved ${formatRange(saved)}`, tabOf(sender))
   })
 
-  for (const type of ['isHoldingKeys', 'takeKeys'] as const) {
+  for (const type of ['isHoldingKeys', 'takeKeys', 'captureAgain'] as const) {
     messages.onMessage(type, ({ sender }) => {
       checkIsOwnPage(sender)
       return messages.sendMessage(type, undefined, tabOf(sender))

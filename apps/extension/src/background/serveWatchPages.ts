@@ -4,8 +4,11 @@ import { browser } from 'wxt/browser'
 import { z } from 'zod'
 import { messages } from '@/messages/messages'
 import { untilOnlineHere } from '@/services/network'
+import { readOwnShortcut } from '@/services/shortcut'
 import { findYouTubeTabs } from '@/services/youtubeTabs'
 import type { Home } from './home'
+
+const KEY_REPEAT_DELAY_MS = 700
 
 const factsSchema = videoSchema.omit({ id: true, createdAt: true, updatedAt: true })
 const playbackSchema = z.object({ positionMs: positionSchema, video: factsSchema })
@@ -46,8 +49,14 @@ export function serveWatchPages(home: Home): void {
     await account?.library.sync.run()
   })
 
+  messages.onMessage('hasOwnShortcut', async () => (await readOwnShortcut()) !== '')
+
+  // The browser sends a command again and again for as long as its keys are held.
+  const captureIn = debounce((tabId: number) => tell(tabId, 'capture'), KEY_REPEAT_DELAY_MS, {
+    edges: ['leading']
+  })
   browser.commands.onCommand.addListener((_, tab) => {
-    if (tab?.id) tell(tab.id, 'capture')
+    if (tab?.id) captureIn(tab.id)
   })
 
   if (!import.meta.env.FIREFOX) browser.runtime.onInstalled.addListener(() => void joinOpenTabs())

@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query'
 import { browser } from 'wxt/browser'
 import { firefox } from '@/services/firefox'
+import { readOwnShortcut } from '@/services/shortcut'
 
-/** The keys that capture, such as "Alt+C". Blank if none are set, as when another extension has them. */
+/** The keys that capture. */
 export function useShortcut(): string {
-  const { data: commands } = useQuery({
-    queryKey: ['commands'],
-    queryFn: () => browser.commands.getAll(),
+  const { data: ownShortcut } = useQuery({
+    queryKey: ['ownShortcut'],
+    queryFn: readOwnShortcut,
     refetchOnWindowFocus: true
   })
-  return commands?.find(({ name }) => name === 'capture')?.shortcut ?? ''
+  return ownShortcut || 'Alt+C'
 }
 
 export async function openShortcutSettings(): Promise<void> {

@@ -36,6 +36,8 @@ interface FromWatchPage {
   videoOpened: (video: Playback['video']) => void
   /** Answers false if nobody is signed in. */
   startDraft: (playback: Playback) => boolean
+  /** Whether the person has set a shortcut in the browser, in place of Alt+C. */
+  hasOwnShortcut: () => boolean
   backOnline: () => void
   getOverlay: (youtubeVideoId: string | null) => Overlay
 }
@@ -46,6 +48,8 @@ interface ToWatchPage {
   showNotice: (text: string) => void
   getVideoId: () => string | null
   getPlayback: () => Playback | null
+  /** Answers once nobody is typing on the card, which loading another video would cut off. */
+  waitForTyping: () => void
   /** Answers once the passage is over. */
   play: (passage: Passage) => PlayOutcome
 }
@@ -55,6 +59,8 @@ interface FromCard {
   /** False for a draft that merely comes back, as in another tab. */
   isHoldingKeys: () => boolean
   takeKeys: () => EarlyTyping | null
+  /** A capture during which the card keeps the keyboard. Answers false if it was refused. */
+  captureAgain: () => boolean
 }
 
 export const messages = defineExtensionMessaging<

@@ -6,6 +6,8 @@ import { Frame } from '@/components/frame/Frame'
 import { Library } from '@/components/library/Library'
 import { Settings } from '@/components/settings/Settings'
 import { isInPanel, onHandOver } from '@/services/panel'
+import { captureInFrontTab } from '@/services/shortcut'
+import { onShortcut } from '@/watchPage/shortcut'
 import { renderPage } from './renderPage'
 
 // These two screens show notes. TipTap is half of the code, and the list should not wait for it.
@@ -32,5 +34,8 @@ const router = createHashRouter([
   }
 ])
 
-if (isInPanel()) onHandOver((route) => void router.navigate(route))
+if (isInPanel()) {
+  onHandOver((route) => void router.navigate(route))
+  onShortcut(() => void captureInFrontTab())
+}
 renderPage(<RouterProvider router={router} />)

@@ -16,7 +16,7 @@ export interface PlayerTab {
 export function createPlayerTab(): PlayerTab {
   let ownTabId: number | undefined
 
-  async function open({ youtubeVideoId, startMs }: Passage): Promise<number> {
+  async function open({ youtubeVideoId, startMs }: Passage, signal?: AbortSignal): Promise<number> {
     const url = `${watchLink(youtubeVideoId)}&t=${Math.floor(startMs / 1000)}`
     const tabs = await findYouTubeTabs({ currentWindow: true })
     const tab =
@@ -26,7 +26,11 @@ export function createPlayerTab(): PlayerTab {
     if (!tab) return (await browser.tabs.create({ url })).id ?? browser.tabs.TAB_ID_NONE
 
     if (tab.id !== ownTabId) await browser.tabs.update(tab.id, { active: true })
-    if (!(await shows(tab.id, youtubeVideoId))) await browser.tabs.update(tab.id, { url })
+    if (await shows(tab.id, youtubeVideoId)) return tab.id
+
+    // A tab that is still loading gives no answer, and has no card either.
+    await messages.sendMessage('waitForTyping', undefined, tab.id).catch(() => {})
+    if (!signal?.aborted) await browser.tabs.update(tab.id, { url })
     return tab.id
   }
 
@@ -34,7 +38,7 @@ export function createPlayerTab(): PlayerTab {
     play: async (clip, signal) => {
       // A whole clip also fits the type, and its note must not reach YouTube's process.
       const passage = pick(clip, ['youtubeVideoId', 'startMs', 'endMs'])
-      const tabId = await open(passage)
+      const tabId = await open(passage, signal)
       ownTabId = tabId
 
       const deadline = Date.now() + LOAD_LIMIT_MS

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { withKey } from './earlyKeys'
+import { isAltC, withKey } from './earlyKeys'
 
 const typed = (...keys) => keys.reduce(withKey, { text: '', isEntered: false })
 
@@ -13,4 +13,16 @@ test('Backspace takes back one whole character', () => {
 
 test('Enter ends the note', () => {
   expect(typed('a', 'Enter', 'k')).toEqual({ text: 'a', isEntered: true })
+})
+
+test.each([
+  ['a Mac', 'ç', 'KeyC'],
+  ['a Cyrillic layout', 'с', 'KeyC'],
+  ['Dvorak', 'c', 'KeyI']
+])('Alt+C is heard on %s', (_, key, code) => {
+  expect(isAltC({ altKey: true, key, code })).toBe(true)
+})
+
+test('AltGr+C, which types ć in Polish, is not the shortcut', () => {
+  expect(isAltC({ altKey: true, ctrlKey: true, key: 'ć', code: 'KeyC' })).toBe(false)
 })

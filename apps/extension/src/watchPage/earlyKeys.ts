@@ -16,7 +16,8 @@ export function createEarlyKeys(): EarlyKeys {
   let holdUntil = 0
 
   function onKey(event: KeyboardEvent): void {
-    const isCommand = event.metaKey || (event.ctrlKey && !event.getModifierState('AltGraph'))
+    const isCommand =
+      isAltC(event) || event.metaKey || (event.ctrlKey && !event.getModifierState('AltGraph'))
     if (!typing || !event.isTrusted || isCommand || Date.now() > holdUntil) return
     event.preventDefault()
     event.stopImmediatePropagation()
@@ -45,4 +46,10 @@ export function withKey(typing: EarlyTyping, key: string): EarlyTyping {
   if (key === 'Backspace') return { ...typing, text: typing.text.replace(/.$/u, '') }
   // Any other key with a name, such as "Shift", types nothing.
   return /^.$/u.test(key) ? { ...typing, text: typing.text + key } : typing
+}
+
+export function isAltC({ altKey, ctrlKey, metaKey, shiftKey, key, code }: KeyboardEvent): boolean {
+  // Where the key gives no Latin letter, as on a Mac or a Cyrillic layout, its place decides.
+  const isC = /^[a-z]$/i.test(key) ? key.toLowerCase() === 'c' : code === 'KeyC'
+  return isC && altKey && !ctrlKey && !metaKey && !shiftKey
 }

@@ -8,6 +8,9 @@ const NOTICE_MS = 3500
 export interface Floating {
   showCard: () => void
   focusCard: () => void
+  isCardFocused: () => boolean
+  /** Gives the keyboard back to the player. */
+  blurCard: () => void
   hideCard: () => void
   showNotice: (text: string) => void
 }
@@ -31,15 +34,23 @@ export function createFloating(): Floating {
     if (card.isConnected) raise(card)
   })
 
+  const isCardFocused = (): boolean => document.activeElement === card
+
+  function blurCard(): void {
+    if (isCardFocused()) findPlayer()?.focus({ preventScroll: true })
+  }
+
   return {
     showCard: () => {
       if (!card.isConnected) raise(card)
     },
     focusCard: () => {
-      if (document.activeElement !== card) card.contentWindow?.focus()
+      if (!isCardFocused()) card.contentWindow?.focus()
     },
+    isCardFocused,
+    blurCard,
     hideCard: () => {
-      if (document.activeElement === card) findPlayer()?.focus({ preventScroll: true })
+      blurCard()
       card.remove()
     },
     showNotice: (text) => {

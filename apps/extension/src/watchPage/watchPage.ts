@@ -1,5 +1,5 @@
 import type { TimeRange, VideoFacts } from '@cuepin/core'
-import { isEqual } from 'es-toolkit'
+import { delay, isEqual } from 'es-toolkit'
 import type { ContentScriptContext } from 'wxt/utils/content-script-context'
 import { messages } from '@/messages/messages'
 import { createCaptureButton } from './captureButton'
@@ -7,6 +7,7 @@ import { createEarlyKeys } from './earlyKeys'
 import { createFloating } from './floating'
 import { createMarks } from './marks'
 import { playPassage } from './playPassage'
+import { onShortcut } from './shortcut'
 import { isAdShowing, readPlayback, readVideoId } from './youtubePage'
 
 const LOOK_EVERY_MS = 500
@@ -29,23 +30,37 @@ export function startWatchPage(context: ContentScriptContext): void {
   let playing = new AbortController()
 
   async function capture(): Promise<void> {
+    earlyKeys.hold()
+    floating.blurCard()
+    if (!(await startDraft())) earlyKeys.release()
+  }
+
+  /** Gives false, and says why, if the moment could not be captured. */
+  async function startDraft(): Promise<boolean> {
     const playback = readPlayback()
     if (!playback) return refuse(isAdShowing() ? REFUSALS.ad : REFUSALS.noVideo)
-    earlyKeys.hold()
     try {
       const isSignedIn = await messages.sendMessage('startDraft', playback)
       if (!isSignedIn) return refuse(REFUSALS.signedOut)
       floating.showCard()
       // The phone may have clipped this video since it was opened here.
       introduced = null
+      return true
     } catch {
-      refuse(REFUSALS.failed)
+      return refuse(REFUSALS.failed)
     }
   }
 
-  function refuse(reason: string): void {
-    earlyKeys.release()
+  function refuse(reason: string): false {
     floating.showNotice(reason)
+    return false
+  }
+
+  async function waitForTyping(): Promise<void> {
+    const isTyping = (): boolean =>
+      document.hasFocus() && (earlyKeys.isHolding() || floating.isCardFocused())
+    if (isTyping()) floating.showNotice('The next video starts when you have finished this clip')
+    while (isTyping()) await delay(LOOK_EVERY_MS)
   }
 
   async function refreshOverlay(): Promise<void> {
@@ -78,7 +93,10 @@ export function startWatchPage(context: ContentScriptContext): void {
     }
   }
 
+  onShortcut(() => void capture(), context.signal)
   messages.onMessage('capture', capture)
+  messages.onMessage('captureAgain', startDraft)
+  messages.onMessage('waitForTyping', waitForTyping)
   messages.onMessage('refreshOverlay', refreshOverlay)
   messages.onMessage('showNotice', ({ data }) => floating.showNotice(data))
   messages.onMessage('getVideoId', readVideoId)

@@ -1,7 +1,7 @@
 import { MAX_NOTE_CHARACTERS, videoTitle } from '@cuepin/core'
 import type { Draft } from '@cuepin/hooks/capture'
 import { RANGE_EDGES } from '@cuepin/hooks/editor'
-import type { KeyboardEvent, ReactNode } from 'react'
+import type { KeyboardEvent, MouseEvent, ReactNode } from 'react'
 import { BoardSelect } from '@/components/boards/BoardSelect'
 import { Button, Form, Logo } from '@/components/ui'
 import { useBackground } from '@/hooks/useBackground'
@@ -24,11 +24,17 @@ export function CaptureCard({
     if (key === 'Escape' && !nativeEvent.isComposing && !field.current?.value) drafts.discard()
   }
 
+  // Enter would otherwise press the clicked button again. A click made with a key counts no clicks.
+  function backToNote({ target, detail: clickCount }: MouseEvent): void {
+    if (target instanceof HTMLButtonElement && clickCount > 0) field.current?.focus()
+  }
+
   return (
     <Form
       className="h-dvh gap-2 bg-card p-3.5"
       onSubmit={() => void save()}
       onKeyDown={discardIfBlank}
+      onClick={backToNote}
     >
       <div className="flex items-center gap-2">
         <Logo size={20} />

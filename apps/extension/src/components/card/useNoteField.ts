@@ -1,7 +1,9 @@
 import type { Draft } from '@cuepin/hooks/capture'
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react'
 import { useBackground } from '@/hooks/useBackground'
-import { messages } from '@/messages/messages'
+import { messages, type EarlyTyping } from '@/messages/messages'
+import { createEarlyKeys } from '@/watchPage/earlyKeys'
+import { onShortcut } from '@/watchPage/shortcut'
 
 interface NoteField {
   field: RefObject<HTMLInputElement | null>
@@ -9,29 +11,56 @@ interface NoteField {
   save: () => Promise<void>
 }
 
-/** The card's note, which takes over the keyboard from the page with what was typed there so far. */
+/** What is typed in this frame between the shortcut and the next card. It outlives each card. */
+const keysForNextCard = createEarlyKeys()
+
+/** The card's note, which begins with whatever was typed between the capture and the card. */
 export function useNoteField({ note }: Draft): NoteField {
   const { drafts } = useBackground()
   const field = useRef<HTMLInputElement>(null)
   const handOver = useRef<Promise<void>>(null)
 
-  const takeKeyboard = useEffectEvent(async () => {
+  function insert({ text, isEntered }: EarlyTyping, place: 'start' | 'end'): void {
+    const input = field.current
+    if (!input) return
+    if (text) input.value = place === 'start' ? text + input.value : input.value + text
+    drafts.setNote(input.value)
+    if (isEntered) input.form?.requestSubmit()
+  }
+
+  const takeKeysFromPage = useEffectEvent(async () => {
     if (!(await messages.sendMessage('isHoldingKeys'))) return
     // The focus moves before the page lets go, so that no key falls between the two.
     field.current?.focus()
     const early = await messages.sendMessage('takeKeys')
-    if (!early || !field.current) return
-    if (early.text) field.current.value = early.text + field.current.value
-    drafts.setNote(field.current.value)
-    if (early.isEntered) field.current.form?.requestSubmit()
+    if (early) insert(early, 'start')
   })
+
+  const takeKeysFromFrame = useEffectEvent(() => {
+    const early = keysForNextCard.release()
+    if (early) insert(early, 'end')
+  })
+
+  const captureAgain = useEffectEvent(async () => {
+    keysForNextCard.hold()
+    const isCaptured = await messages.sendMessage('captureAgain').catch(() => false)
+    if (!isCaptured) takeKeysFromFrame()
+  })
+
+  // A layout effect, so that no key can arrive between one card's going and the next one's coming.
+  useLayoutEffect(() => {
+    const shown = new AbortController()
+    onShortcut(() => void captureAgain(), shown.signal)
+    return () => shown.abort()
+  }, [])
 
   useEffect(() => {
     const focusNote = (): void => field.current?.focus()
     if (document.hasFocus()) focusNote()
     addEventListener('focus', focusNote)
+    takeKeysFromFrame()
     // Should the background stop meanwhile, the card must still save.
-    handOver.current ??= takeKeyboard().catch(() => {})
+    handOver.current ??= takeKeysFromPage().catch(() => {})
     return () => removeEventListener('focus', focusNote)
   }, [])
 

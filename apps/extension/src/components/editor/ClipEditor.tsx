@@ -16,13 +16,18 @@ import { MissingLink } from './linkForms'
 import { TimeFields } from './TimeFields'
 import { VideoSection } from './VideoSection'
 
-const FROM_THE_NOTE: Options = {
-  enableOnFormTags: ['textbox'],
+const FROM_ANY_FIELD: Options = {
+  enableOnFormTags: true,
   enableOnContentEditable: true,
   preventDefault: true,
   ignoreEventWhen: (event: KeyboardEvent) => event.isComposing
 }
-const FROM_ANY_FIELD = { ...FROM_THE_NOTE, enableOnFormTags: true }
+// In the search field beside the editor, Escape clears the search.
+const OUTSIDE_SEARCH: Options = {
+  ...FROM_ANY_FIELD,
+  ignoreEventWhen: ({ isComposing, target }: KeyboardEvent) =>
+    isComposing || (target instanceof HTMLInputElement && target.type === 'search')
+}
 
 export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const navigate = useNavigate()
@@ -36,7 +41,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const save = (): void => form.save(() => showToast('Saved'))
   const close = (): void => void navigate('/')
   useHotkeys('mod+s', save, FROM_ANY_FIELD)
-  useHotkeys('escape', close, FROM_THE_NOTE)
+  useHotkeys('escape', close, OUTSIDE_SEARCH)
 
   async function remove(): Promise<void> {
     await navigate('/', { state: WITHOUT_ASKING })

@@ -35,12 +35,15 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
     return <BlankState icon={CloudDownload} title="Fetching your clips" message={message} />
   }
 
-  const key = shortcut ? <Keys>{shortcut}</Keys> : 'the pin in the player'
   return (
     <BlankState
       icon={Film}
       title="No clips yet"
-      message={<>Play a video on YouTube and press {key} to keep the moment.</>}
+      message={
+        <>
+          Play a video on YouTube and press <Keys>{shortcut}</Keys> to keep the moment.
+        </>
+      }
     />
   )
 }

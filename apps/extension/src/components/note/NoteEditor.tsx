@@ -1,4 +1,4 @@
-import { noteDocument, noteFromEditor } from '@cuepin/core'
+import { noteDocument, noteFromEditor, tablesAsLines } from '@cuepin/core'
 import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
 import { Placeholder } from '@tiptap/extensions'
 import { EditorContent, useEditor } from '@tiptap/react'
@@ -9,6 +9,7 @@ import './note.css'
 
 const extensions = [...noteExtensions, Placeholder.configure({ placeholder: NOTE_PLACEHOLDER })]
 const editorProps = {
+  transformPastedHTML: tablesAsLines,
   attributes: {
     role: 'textbox',
     'aria-label': 'Note',

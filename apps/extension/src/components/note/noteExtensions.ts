@@ -8,7 +8,7 @@ export const noteExtensions = [
     codeBlock: false,
     horizontalRule: false,
     trailingNode: false,
-    link: { openOnClick: false, isAllowedUri: (address) => SAFE_NOTE_LINK.test(address) }
+    link: { isAllowedUri: (address) => SAFE_NOTE_LINK.test(address) }
   }),
   TaskList,
   TaskItem.configure({ nested: true })

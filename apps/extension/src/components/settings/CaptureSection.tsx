@@ -20,7 +20,7 @@ export function CaptureSection(): ReactNode {
             className="min-w-20"
             onClick={() => void openShortcutSettings()}
           >
-            {shortcut || 'Set'}
+            {shortcut}
           </Button>
         </Row>
         <SecondsRow icon={Clock} setting={CLIP_LENGTH} seconds={settings.defaultLengthSec} />

@@ -8,9 +8,15 @@ import {
 } from '@10play/tentap-editor'
 import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
 import { colors } from '@cuepin/theme'
-import { useEffect, useImperativeHandle, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode } from 'react'
 import type { NoteEditorProps } from './noteEditorProtocol'
-import { activeFormats, NOTE_BRIDGE_NAMES, NOTE_CSS, TENTAP_COMMANDS } from './tentapSetup'
+import {
+  activeFormats,
+  NOTE_BRIDGE_NAMES,
+  NOTE_CSS,
+  PASTE_SCRIPT,
+  TENTAP_COMMANDS
+} from './tentapSetup'
 
 const BRIDGES = [
   CoreBridge.configureCSS(NOTE_CSS),
@@ -35,6 +41,10 @@ export function TentapEditor({
   })
   const state = useBridgeState(editor)
 
+  const setUpPasting = useEffectEvent(() => editor.injectJS(PASTE_SCRIPT))
+  useEffect(() => {
+    if (state.isReady) setUpPasting()
+  }, [state.isReady])
   useEffect(() => onFormatsChange(activeFormats(state)), [state, onFormatsChange])
   useImperativeHandle(ref, () => ({ run: (command) => TENTAP_COMMANDS[command](editor) }))
 

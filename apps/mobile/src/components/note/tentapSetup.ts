@@ -1,4 +1,5 @@
 import type { BridgeState, EditorBridge } from '@10play/tentap-editor'
+import { PASTED_TABLE_RULES } from '@cuepin/core'
 import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/hooks/editor'
 import { colors, fontSizes, radii, spacing } from '@cuepin/theme'
 import type { NoteCommand } from './noteEditorProtocol'
@@ -38,6 +39,18 @@ export function activeFormats(state: BridgeState): NoteFormat[] {
   }
   return FORMAT_NAMES.filter((name) => isActive[name])
 }
+
+/**
+ * Does what `tablesAsLines` does, inside tentap's page, once its editor is ready. tentap takes
+ * options only as JSON, and Hermes cannot turn a function into text, so this is written as text.
+ */
+export const PASTE_SCRIPT = `
+  document.querySelector('.ProseMirror').editor.view.setProps({
+    transformPastedHTML: (pasted) => ${JSON.stringify(PASTED_TABLE_RULES)}.reduce(
+      (html, [pattern, replacement]) => html.replace(new RegExp(pattern, 'gi'), replacement),
+      pasted
+    )
+  })`
 
 // The id outweighs tentap's own rules, which are for a white page.
 export const NOTE_CSS = `

@@ -1,0 +1,51 @@
+import { noteText } from '@cuepin/core'
+import { stopServiceWorker } from './support/desktop.ts'
+import { expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture, watch } from './support/youtube.ts'
+
+const notesOn = (phone) => async () => (await phone.clips()).map(({ note }) => noteText(note))
+
+test('words typed at once after Alt+C on an open card go to the new note', async ({
+  context,
+  panel: _,
+  phone
+}) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pressShortcut()
+  await expect(youtube.note).toBeFocused()
+  await youtube.page.keyboard.type('first')
+
+  await youtube.pressShortcut()
+  await youtube.page.keyboard.type('second\n')
+
+  await expect.poll(notesOn(phone)).toEqual(['second', 'first'])
+})
+
+test('every key after Alt+C reaches the note while the background sleeps', async ({
+  context,
+  panel
+}) => {
+  const youtube = await watch(context, lecture)
+  await panel.close()
+  await stopServiceWorker(youtube.page)
+
+  await youtube.pressShortcut()
+  await youtube.page.keyboard.type('k means')
+
+  await expect(youtube.note).toHaveValue('k means')
+  await expect(youtube.video).toHaveJSProperty('paused', false)
+})
+
+test('holding Alt+C makes one clip', async ({ context, panel }) => {
+  const { page, note } = await watch(context, lecture)
+  await page.keyboard.down('Alt')
+  for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('c')
+  await expect(note).toBeFocused()
+  for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('c')
+  await page.keyboard.up('c')
+  await page.keyboard.up('Alt')
+
+  await page.keyboard.type('Only one\n')
+
+  await expect(rowsOf(panel)).toHaveText([/Only one/])
+})
