@@ -1,4 +1,5 @@
 import { errorDetails } from './errorDetails.ts'
+import { storageFaultOf } from './storageFaults.ts'
 
 /** Something that a person gave us cannot be used. The message tells them why. */
 export class InputError extends Error {
@@ -46,5 +47,5 @@ export function logError(error: unknown): void {
 export function describeError(error: unknown): string {
   if (isExpected(error)) return error.message
   logError(error)
-  return 'Something went wrong. Please try again.'
+  return storageFaultOf(error)?.message ?? 'Something went wrong. Please try again.'
 }
