@@ -46,6 +46,8 @@ export function logError(error: unknown): void {
 /** The words to show a person for any error. One that they cannot explain is logged. */
 export function describeError(error: unknown): string {
   if (isExpected(error)) return error.message
+  const fault = storageFaultOf(error)
+  if (fault) return fault.message
   logError(error)
-  return storageFaultOf(error)?.message ?? 'Something went wrong. Please try again.'
+  return 'Something went wrong. Please try again.'
 }

@@ -1,5 +1,6 @@
 export * from './account/AccountProvider.tsx'
 export * from './account/useIsOnline.ts'
 export * from './library/useClipList.ts'
+export * from './library/useFirstSync.ts'
 export * from './library/useLibraryQuery.ts'
 export * from './library/useSyncStatus.ts'

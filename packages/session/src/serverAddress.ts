@@ -1,4 +1,5 @@
 import { InputError, withoutInvisibles } from '@cuepin/core'
+import { trimEnd } from 'es-toolkit'
 
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*|\[[\da-f:]+\])(:\d{1,5})?(\/[\w./~%-]*)?$/i
 
@@ -19,5 +20,5 @@ export function parseServerAddress(
       'The address must start with https://, to keep your clips private'
     )
   }
-  return `${scheme.toLowerCase()}://${hostname}${port}${path.replace(/\/+$/, '')}`
+  return `${scheme.toLowerCase()}://${hostname}${port}${trimEnd(path, '/')}`
 }

@@ -1,16 +1,9 @@
 import { useOpenedClip } from '@cuepin/hooks/editor'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
+import { GoneClip } from '@/components/drafts/GoneClip'
 import { ClipEditor } from '@/components/editor/ClipEditor'
-import {
-  BackButton,
-  BlankState,
-  ErrorState,
-  goBack,
-  LoadingState,
-  Page,
-  TopBar
-} from '@/components/ui'
+import { BackButton, ErrorState, LoadingState, Page, TopBar } from '@/components/ui'
 
 export default function ClipRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
@@ -22,14 +15,7 @@ export default function ClipRoute(): ReactNode {
       <TopBar title="Clip" leading={<BackButton />} />
       {error && <ErrorState error={error} onRetry={retry} />}
       {!error && opened === undefined && <LoadingState />}
-      {!error && opened === null && (
-        <BlankState
-          icon="film"
-          title="This clip is gone"
-          message="It was deleted, here or on another of your devices."
-          action={{ label: 'Go back', onPress: goBack }}
-        />
-      )}
+      {!error && opened === null && <GoneClip clipId={id} />}
     </Page>
   )
 }

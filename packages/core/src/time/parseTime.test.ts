@@ -58,3 +58,7 @@ test.each([
 ])('%j is refused with "%s"', (typed, reason) => {
   expect(() => parseTime(typed)).toThrow(reason)
 })
+
+test('40,000 digits are refused for their length', () => {
+  expect(() => parseTime(`${'1'.repeat(40_000)}x`)).toThrow('too long to be a time')
+})

@@ -3,6 +3,7 @@ import { onOneLine } from '../text/characters.ts'
 import { withoutInvisibles, withWesternDigits } from '../text/fold.ts'
 
 const MAX_HOURS = 1000
+const MAX_TEXT_LENGTH = 200
 
 const SECONDS = /^\d*\.?\d+$/
 const CLOCK = /^(?:(\d+):)?(\d+):(\d{1,2}(?:\.\d+)?)$/
@@ -19,6 +20,9 @@ const SECONDS_WITHOUT_UNIT = /(?:m[a-z]*|分) ?\d\d?$/
 
 /** Reads a time as people type it ("1:05", "1:02:03.5", "90", "1m30s") and gives milliseconds. */
 export function parseTime(text: string): number {
+  if (text.trim().length > MAX_TEXT_LENGTH) {
+    throw new InputError('not-a-time', 'That is too long to be a time. Use mm:ss or h:mm:ss')
+  }
   const seconds = readSeconds(tidy(text))
   if (seconds > MAX_HOURS * 3600) throw new InputError('too-long', 'No video is that long')
   return Math.round(seconds * 1000)

@@ -6,6 +6,7 @@ import { createSwitchableNetwork } from '@cuepin/dev/switchableNetwork'
 import { openLibrary } from '@cuepin/library'
 import { expect, test } from 'vitest'
 import { openDrafts } from './drafts.ts'
+import { saveKeptCaptures } from './keptDrafts.ts'
 
 const lecture = { ...UNKNOWN_VIDEO, title: 'Entropy', channel: 'Lectures', durationMs: 600_000 }
 const settings = { ...DEFAULT_SETTINGS, preRollSec: 0 }
@@ -120,6 +121,14 @@ test('a draft that became a clip just before the process ended does not come bac
   drafts.start(at(60), settings)
   await library.clips.add({ ...drafts.store.getState().draft, source: 'bubble' })
   expect((await reopen()).store.getState().draft).toBeNull()
+})
+
+test('the card closes when the Library saves its draft', async () => {
+  const { drafts, library } = await setUp()
+  drafts.start(at(60), settings)
+  const [{ subject }] = await library.drafts.list()
+  await saveKeptCaptures(library, subject)
+  expect(drafts.store.getState().draft).toBeNull()
 })
 
 test('the last board outlives the process', async () => {

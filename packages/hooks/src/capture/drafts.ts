@@ -3,7 +3,6 @@ import {
   describeError,
   idSchema,
   moveEdge,
-  noteFromText,
   timeOrderedId,
   type RangeEdge,
   type Settings
@@ -12,7 +11,7 @@ import type { Library } from '@cuepin/library'
 import { unionBy } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { isSameVideo, type Draft, type Playback } from './draft.ts'
-import { keepDrafts, restoreDrafts } from './keptDrafts.ts'
+import { hasKeptCaptures, keepCaptures, restoreCaptures, saveCapture } from './keptDrafts.ts'
 
 export interface DraftsState {
   /** What the card shows: the newest draft that is neither saved nor discarded. */
@@ -49,7 +48,7 @@ export async function openDrafts(
   key = 'drafts'
 ): Promise<Drafts> {
   const lastBoardId = await library.deviceValues.get('lastBoard', idSchema)
-  let unsaved = await restoreDrafts(library, key)
+  let unsaved = await restoreCaptures(library, key)
   const writes = new WeakMap<Draft, Promise<void>>()
   const store = createStore<DraftsState>(() => ({
     draft: unsaved.at(-1) ?? null,
@@ -58,10 +57,15 @@ export async function openDrafts(
     problem: null
   }))
 
+  // The Library can save or discard what the card holds.
+  library.drafts.store.subscribe(() => {
+    if (unsaved.length > 0 && !hasKeptCaptures(library, key)) setUnsaved([])
+  })
+
   function setUnsaved(drafts: Draft[], messages?: Partial<DraftsState>): void {
     unsaved = drafts
     store.setState({ draft: drafts.at(-1) ?? null, notice: null, problem: null, ...messages })
-    keepDrafts(library, key, drafts)
+    keepCaptures(library, key, drafts)
   }
 
   function without({ id }: Draft): Draft[] {
@@ -91,9 +95,8 @@ export async function openDrafts(
 
   /** A tap or a Save that comes while a draft is being written joins that write. */
   function writeOnce(draft: Draft): Promise<void> {
-    const clip = { ...draft, note: noteFromText(draft.note), source: 'bubble' } as const
     const write =
-      writes.get(draft) ?? library.clips.add(clip).then(() => setUnsaved(without(draft)))
+      writes.get(draft) ?? saveCapture(library, draft).then(() => setUnsaved(without(draft)))
     writes.set(draft, write)
     return write
   }

@@ -1,16 +1,41 @@
+// A card's captures are kept among the library's drafts, with the card's key as their subject.
+import { noteFromText } from '@cuepin/core'
 import type { Library } from '@cuepin/library'
-import { draftSchema, type Draft } from './draft.ts'
+import { findFields, readDraft } from '../drafts/draftKinds.ts'
+import type { Draft } from './draft.ts'
 
-/** Writes the drafts down, so that they outlive the process. */
-export function keepDrafts({ deviceValues }: Library, key: string, drafts: Draft[]): void {
-  const written = drafts.length > 0 ? deviceValues.set(key, drafts) : deviceValues.remove(key)
-  // The drafts are still on screen, and saving them will report the same fault.
-  written.catch(() => {})
+export function keepCaptures({ drafts }: Library, key: string, captures: Draft[]): void {
+  const fields = captures.length > 0 ? { captures } : {}
+  // If the disk refuses, the captures are still on screen, and saving them will report the fault.
+  drafts.put({ kind: 'capture', subject: key, fields }).catch(() => {})
 }
 
-export async function restoreDrafts(library: Library, key: string): Promise<Draft[]> {
-  const kept = (await library.deviceValues.get(key, draftSchema.array())) ?? []
+export function hasKeptCaptures(library: Library, key: string): boolean {
+  return findFields(library.drafts.store.getState(), 'capture', key) !== undefined
+}
+
+function keptCaptures({ drafts }: Library, key: string): Draft[] {
+  return readDraft('capture', findFields(drafts.store.getState(), 'capture', key)).captures ?? []
+}
+
+export async function restoreCaptures(library: Library, key: string): Promise<Draft[]> {
+  const kept = keptCaptures(library, key)
   // The process may have ended between saving a clip and forgetting its draft.
-  const clips = await Promise.all(kept.map((draft) => library.clips.get(draft.id)))
-  return kept.filter((_, index) => clips[index] === null)
+  const clips = await Promise.all(kept.map(({ id }) => library.clips.get(id)))
+  const unsaved = kept.filter((_, index) => clips[index] === null)
+  if (unsaved.length < kept.length) keepCaptures(library, key, unsaved)
+  return unsaved
+}
+
+/** Gives the clip's id, which is the capture's own, so saving twice makes one clip. */
+export function saveCapture({ clips }: Library, capture: Draft): Promise<string> {
+  return clips.add({ ...capture, note: noteFromText(capture.note), source: 'bubble' })
+}
+
+/** Saves what a card holds, from outside that card. Gives the id of the latest clip. */
+export async function saveKeptCaptures(library: Library, key: string): Promise<string> {
+  let clipId = ''
+  for (const capture of keptCaptures(library, key)) clipId = await saveCapture(library, capture)
+  keepCaptures(library, key, [])
+  return clipId
 }

@@ -1,4 +1,6 @@
+import type { StoredDraft } from '@cuepin/library'
 import { z } from 'zod'
+import { draftSchema as captureSchema } from '../capture/draft.ts'
 
 const oneText = z.object({ text: z.string() })
 
@@ -12,6 +14,8 @@ const clipFields = z.object({
 
 /** The fields of each form that keeps a draft. Drafts are stored under these names. */
 export const DRAFT_SCHEMAS = {
+  /** A capture card. The subject is the card's key. */
+  capture: z.object({ captures: captureSchema.array() }),
   /** The editor. The subject is the clip's id. */
   clip: clipFields,
   /** The link field. The subject is the clip's id. */
@@ -29,4 +33,12 @@ export type DraftFields<Kind extends DraftKind> = Partial<z.infer<(typeof DRAFT_
 
 export function readDraft<Kind extends DraftKind>(kind: Kind, fields: unknown): DraftFields<Kind> {
   return (DRAFT_SCHEMAS[kind].partial().safeParse(fields).data ?? {}) as DraftFields<Kind>
+}
+
+export function findFields(
+  drafts: StoredDraft[],
+  kind: DraftKind,
+  subject: string
+): StoredDraft['fields'] | undefined {
+  return drafts.find((draft) => draft.kind === kind && draft.subject === subject)?.fields
 }

@@ -1,2 +1,3 @@
 export type { DraftFields, DraftKind } from './draftKinds.ts'
 export * from './useDraft.ts'
+export * from './useUnfinishedWork.ts'

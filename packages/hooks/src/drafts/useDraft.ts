@@ -3,7 +3,7 @@ import { pickBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { readDraft, type DraftFields, type DraftKind } from './draftKinds.ts'
+import { findFields, readDraft, type DraftFields, type DraftKind } from './draftKinds.ts'
 
 export const DRAFT_IS_BACK = 'Your unsaved changes from last time are back.'
 
@@ -57,10 +57,6 @@ export function useDraft<Kind extends DraftKind, Saved extends DraftFields<Kind>
 /** For a sheet or dialog, which opens by itself if a draft was left in it. */
 export function useHasDraft(kind: DraftKind, subject: string): boolean {
   return useDraft(kind, subject, {}).hasChanges
-}
-
-function findFields(drafts: StoredDraft[], kind: DraftKind, subject: string): Fields | undefined {
-  return drafts.find((draft) => draft.kind === kind && draft.subject === subject)?.fields
 }
 
 function differences(fields: Fields, from: Fields): Fields {

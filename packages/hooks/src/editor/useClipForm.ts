@@ -1,5 +1,5 @@
 import { describeError, noteDocument, noteFromEditor, noteProblem } from '@cuepin/core'
-import type { ClipFields, LibraryClip } from '@cuepin/library'
+import type { ClipFields } from '@cuepin/library'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { pickBy } from 'es-toolkit'
 import { useMemo } from 'react'
@@ -10,8 +10,9 @@ import { rangeTexts } from './typedRange.ts'
 import type { OpenedClip } from './useOpenedClip.ts'
 import { useRangeFields, type RangeFields } from './useRangeFields.ts'
 
-export interface ClipForm {
-  clip: LibraryClip
+export const CLIP_IS_DELETED = 'This clip has been deleted. Save brings it back.'
+
+export interface ClipForm extends OpenedClip {
   rangeFields: RangeFields
   note: string
   noteProblem: string | null
@@ -64,6 +65,7 @@ export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
 
   return {
     clip,
+    isDeleted,
     rangeFields,
     note,
     noteProblem: problem,
@@ -88,6 +90,6 @@ function isSameNote(fromEditor: string, stored: string): boolean {
 }
 
 function noticeOf(state: { isDeleted: boolean; isResumed: boolean }): string | null {
-  if (state.isDeleted) return 'This clip has been deleted. Save brings it back.'
+  if (state.isDeleted) return CLIP_IS_DELETED
   return state.isResumed ? DRAFT_IS_BACK : null
 }

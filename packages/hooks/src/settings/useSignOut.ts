@@ -1,11 +1,17 @@
 import { countOf } from '@cuepin/core'
+import type { Library } from '@cuepin/library'
 import type { Session } from '@cuepin/session'
-import { useState } from 'react'
+import { useMutation } from '@tanstack/react-query'
+import { compact, delay } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 
+const LAST_SYNC_LIMIT_MS = 5000
+
 export interface SignOut {
-  /** Signs out at once if everything is synced, and otherwise opens the question. */
-  signOutOrAsk: () => Promise<void>
+  /** Syncs one last time. Then it signs out if nothing would be lost, and otherwise asks. */
+  signOutOrAsk: () => Promise<unknown>
+  /** What is happening meanwhile. */
+  status: string | null
   question: {
     isOpen: boolean
     title: string
@@ -17,20 +23,42 @@ export interface SignOut {
 
 export function useSignOut(session: Pick<Session, 'signOut'>): SignOut {
   const { library } = useAccount()
-  const [unsynced, setUnsynced] = useState(0)
+  const leaving = useMutation({
+    mutationFn: async () => {
+      const atRisk = await sendAndCountRest(library)
+      if (atRisk.changes + atRisk.drafts === 0) await session.signOut()
+      return atRisk
+    }
+  })
+
+  const { changes = 0, drafts = 0 } = leaving.data ?? {}
+  const losses = compact([
+    drafts > 0 && `${countOf(drafts, 'draft')} that you have not saved`,
+    changes > 0 && `${countOf(changes, 'change')} that the server does not have yet`
+  ])
 
   return {
-    signOutOrAsk: async () => {
-      const { pending, failed } = await library.sync.unsynced()
-      if (pending + failed > 0) setUnsynced(pending + failed)
-      else await session.signOut()
-    },
+    signOutOrAsk: () => leaving.mutateAsync(),
+    status: leaving.isPending ? 'Sending your last changes…' : null,
     question: {
-      isOpen: unsynced > 0,
-      title: 'Sign out before syncing?',
-      message: `Signing out removes your library from this device, along with ${countOf(unsynced, 'change')} that the server does not have yet.`,
+      isOpen: losses.length > 0,
+      title: changes > 0 ? 'Sign out before syncing?' : 'Sign out before saving?',
+      message: `Signing out removes your library from this device, along with ${losses.join(' and ')}.`,
       cancelLabel: 'Stay signed in',
-      onCancel: () => setUnsynced(0)
+      onCancel: leaving.reset
     }
   }
+}
+
+async function sendAndCountRest({
+  sync,
+  drafts
+}: Library): Promise<{ changes: number; drafts: number }> {
+  async function countChanges(): Promise<number> {
+    const { pending, failed } = await sync.unsynced()
+    return pending + failed
+  }
+
+  if ((await countChanges()) > 0) await Promise.race([sync.run(), delay(LAST_SYNC_LIMIT_MS)])
+  return { changes: await countChanges(), drafts: (await drafts.list()).length }
 }

@@ -9,7 +9,7 @@ export function AccountSection(): ReactNode {
   const { user } = useAccount()
   const { session, drafts } = useBackground()
   const { serverUrl } = useSessionState()
-  const { signOutOrAsk, question } = useSignOut(session)
+  const { signOutOrAsk, status, question } = useSignOut(session)
   const { isOpen: isAsking, onCancel, ...wording } = question
 
   async function signOut(): Promise<void> {
@@ -22,8 +22,12 @@ export function AccountSection(): ReactNode {
     <Section title="Account">
       <Card>
         <Row icon={User} title={user.email} detail={serverUrl} />
-        <Button icon={LogOut} onClick={() => void signOut().catch(showError)}>
-          Sign out
+        <Button
+          icon={LogOut}
+          isBusy={status !== null}
+          onClick={() => void signOut().catch(showError)}
+        >
+          {status ?? 'Sign out'}
         </Button>
       </Card>
       {isAsking && (

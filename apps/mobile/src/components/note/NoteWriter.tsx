@@ -1,5 +1,5 @@
 import { noteDocument, noteFromEditor } from '@cuepin/core'
-import { noteCounter, type ClipForm, type NoteFormat } from '@cuepin/hooks/editor'
+import { CLIP_IS_DELETED, noteCounter, type ClipForm, type NoteFormat } from '@cuepin/hooks/editor'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
@@ -52,6 +52,14 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
           {isSideways && <View className="mr-3 w-3/5">{formatBar}</View>}
           {action}
         </TopBar>
+        {form.isDeleted && (
+          <Banner
+            icon="trash-2"
+            tone="warning"
+            message={CLIP_IS_DELETED}
+            className="mx-gutter mb-2"
+          />
+        )}
         {form.noteProblem && (
           <Banner
             icon="alert-circle"

@@ -4,7 +4,7 @@ import { openEditor } from '@test/editor'
 import { toPage } from '@test/webView'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { TentapEditor } from './TentapEditor'
-import { NOTE_BRIDGE_NAMES } from './tentapSetup'
+import { NOTE_BRIDGE_NAMES, PASTE_SCRIPT } from './tentapSetup'
 
 jest.mock('react-native-webview', () => jest.requireActual('@test/webView'))
 
@@ -31,6 +31,12 @@ async function pageHolds(text) {
 test('asks the page for every bridge that a note needs', async () => {
   await startWriting()
   for (const name of NOTE_BRIDGE_NAMES) expect(pageSettings()).toContain(`'${name}'`)
+})
+
+test('sets up pasting once the page’s editor is ready', async () => {
+  await startWriting()
+  await fromPage('stateUpdate', { isReady: true })
+  expect(toPage.injectJavaScript).toHaveBeenCalledWith(PASTE_SCRIPT)
 })
 
 test('has nothing to save when the page reports the note that it was given', async () => {

@@ -9,7 +9,7 @@ export function AccountSection(): ReactNode {
   const { session, capture } = useServices()
   const { user } = useAccount()
   const { serverUrl } = useSessionState()
-  const { signOutOrAsk, question } = useSignOut(session)
+  const { signOutOrAsk, status, question } = useSignOut(session)
 
   async function signOut(): Promise<void> {
     // Saved first, so that a draft on the bubble's card is not lost without the question.
@@ -21,7 +21,12 @@ export function AccountSection(): ReactNode {
     <Section title="Account">
       <Rows>
         <Row icon="user" title={user.email} detail={serverUrl} />
-        <Row icon="log-out" title="Sign out" onPress={() => void signOut().catch(showError)} />
+        <Row
+          icon="log-out"
+          title="Sign out"
+          detail={status}
+          onPress={() => void signOut().catch(showError)}
+        />
       </Rows>
       <ConfirmDialog
         {...question}

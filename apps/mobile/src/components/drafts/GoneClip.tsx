@@ -1,0 +1,59 @@
+import { DISCARD_DRAFT, useLeftText } from '@cuepin/hooks/drafts'
+import { useState, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import {
+  Banner,
+  BlankState,
+  Button,
+  Card,
+  ConfirmDialog,
+  goBack,
+  showError,
+  showToast,
+  Text
+} from '@/components/ui'
+import { useServices } from '@/services/services'
+
+/** Takes a deleted clip's place, and offers back what was typed for it. */
+export function GoneClip({ clipId }: { clipId: string }): ReactNode {
+  const { clipboard } = useServices()
+  const left = useLeftText(clipId)
+  const [isAsking, setIsAsking] = useState(false)
+  if (!left) {
+    return (
+      <BlankState
+        icon="film"
+        title="This clip is gone"
+        message="It was deleted, here or on another of your devices."
+        action={{ label: 'Go back', onPress: goBack }}
+      />
+    )
+  }
+
+  const copy = (): void =>
+    void clipboard.copy(left.text).then(() => showToast('Text copied'), showError)
+  const discard = (): void => void left.discard().then(goBack, showError)
+
+  return (
+    <>
+      <ScrollView contentContainerClassName="gap-3 px-gutter pb-3">
+        <Banner icon="trash-2" tone="warning" message={left.message} />
+        <Card>
+          <Text selectable variant="lead">
+            {left.text}
+          </Text>
+        </Card>
+      </ScrollView>
+      <View className="gap-2 px-gutter py-2">
+        <Button label="Copy text" icon="copy" variant="secondary" onPress={copy} />
+        <Button label="Discard text" variant="plainDanger" onPress={() => setIsAsking(true)} />
+      </View>
+      <ConfirmDialog
+        isOpen={isAsking}
+        {...DISCARD_DRAFT}
+        actions={[{ label: 'Discard', variant: 'danger', onPress: discard }]}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  )
+}
