@@ -29,10 +29,13 @@ const attemptSchema = z.object({
   codeVerifier: z.string()
 })
 
+/** A second press of Sign in can bring an earlier page back, whose code must still work. */
+const KEPT_ATTEMPTS = 5
+
 export function createSignIn(services: SessionServices): SignIn {
   const { connect, crypto } = services
   // Stored, because Android may end the process while the person reads their mail.
-  const attempt = secretAt(services, 'signInAttempt', attemptSchema)
+  const attempts = secretAt(services, 'signInAttempts', attemptSchema.array())
 
   return {
     begin: async (serverUrl, redirectUri) => {
@@ -40,13 +43,15 @@ export function createSignIn(services: SessionServices): SignIn {
       const codeVerifier = crypto.randomUUID() + crypto.randomUUID()
       const codeChallenge = await sha256Base64Url(services, codeVerifier)
       const { url } = await connect({ serverUrl }).auth.start({ redirectUri, state, codeChallenge })
-      await attempt.set({ serverUrl, state, codeVerifier })
+      // Choosing another server ends the attempts at the last one.
+      const earlier = ((await attempts.get()) ?? []).filter((each) => each.serverUrl === serverUrl)
+      await attempts.set([...earlier, { serverUrl, state, codeVerifier }].slice(-KEPT_ATTEMPTS))
       return url
     },
 
     finish: async ({ code, state }) => {
-      const begun = await attempt.get()
-      if (!begun || begun.state !== state) {
+      const begun = (await attempts.get())?.find((attempt) => attempt.state === state)
+      if (!begun) {
         throw new InputError(
           'foreign-link',
           'That sign-in was not started here. Please sign in again.'
@@ -54,7 +59,7 @@ export function createSignIn(services: SessionServices): SignIn {
       }
       const { serverUrl, codeVerifier } = begun
       const signedIn = await connect({ serverUrl }).auth.exchange({ code, codeVerifier })
-      await attempt.remove()
+      await attempts.remove()
       return { ...signedIn, serverUrl, deletionRequestedAt: null }
     }
   }
