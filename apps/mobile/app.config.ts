@@ -72,6 +72,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/logo.png', color: colors.accent }],
     ['expo-share-intent', { androidIntentFilters: ['text/*'], disableIOS: true }],
     '@cuepin/android-capture',
+    './plugins/withCancelledResults',
     './plugins/withGradleMemory',
     './plugins/withLatestIntent'
   ]

@@ -121,6 +121,23 @@ describe('the generated Android project', () => {
     )
   })
 
+  test('cancels the calls that wait for a result when the activity is swiped away', () => {
+    expect(generated('app/src/main/java/app/cuepin/android/MainActivity.kt')).toMatch(
+      /^class MainActivity.*fun startActivityForResult.*fun onDestroy.*RESULT_CANCELED/ms
+    )
+  })
+
+  test.each([
+    ['expo-intent-launcher', 'intentlauncher/IntentLauncherModule.kt'],
+    ['expo-sharing', 'sharing/SharingModule.kt'],
+    ['expo-document-picker', 'documentpicker/DocumentPickerModule.kt']
+  ])('links an %s that asks for its result by the call that the activity notes', (name, file) => {
+    const { sourceDir } = linked.find((project) => project.name === name)
+    expect(readFileSync(join(sourceDir, 'src/main/java/expo/modules', file), 'utf8')).toMatch(
+      /throwingActivity\.startActivityForResult\(intent, \w+\)/
+    )
+  })
+
   test('links a share library whose pending intent the activity can set', () => {
     const { sourceDir } = linked.find(({ name }) => name === 'expo-share-intent')
     const path = 'src/main/java/expo/modules/shareintent/ExpoShareIntentSingleton.kt'

@@ -1,4 +1,4 @@
-const { AndroidConfig, CodeGenerator, withMainActivity } = require('expo/config-plugins')
+const { addToMainActivity } = require('./addToMainActivity')
 
 const IMPORTS = ['android.content.Intent', 'expo.modules.shareintent.ExpoShareIntentSingleton']
 
@@ -31,16 +31,9 @@ const MEMBERS = `  private var hasResumed = false
  * the return from signing in, lost. This makes the router and the share library start from the new.
  */
 module.exports = function withLatestIntent(config) {
-  return withMainActivity(config, (project) => {
-    const activity = project.modResults
-    activity.contents = CodeGenerator.mergeContents({
-      tag: 'cuepin-latest-intent',
-      src: AndroidConfig.CodeMod.addImports(activity.contents, IMPORTS, false),
-      newSrc: MEMBERS,
-      anchor: /^class MainActivity/,
-      offset: 1,
-      comment: '  //'
-    }).contents
-    return project
+  return addToMainActivity(config, {
+    tag: 'cuepin-latest-intent',
+    imports: IMPORTS,
+    members: MEMBERS
   })
 }
