@@ -7,12 +7,14 @@ import { AppRegistry, LogBox } from 'react-native'
 import { App } from '@/App'
 import { BUBBLE_ROOT, BubbleRoot, type BubbleRootProps } from '@/components/bubble/BubbleRoot'
 import { createAndroidPhone } from '@/services/androidPhone'
+import { logUnhandledRejections } from '@/services/logUnhandledRejections'
 import { ServicesContext } from '@/services/services'
 import { startServices } from '@/services/startServices'
 
 // NativeWind causes this warning, which a development build would draw over the bubble and its card.
 LogBox.ignoreLogs(['ImageBackground is deprecated'])
 
+logUnhandledRejections()
 void preventAutoHideAsync()
 const services = startServices(createAndroidPhone())
 

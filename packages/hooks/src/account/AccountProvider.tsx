@@ -1,5 +1,6 @@
+import { logError } from '@cuepin/core'
 import type { Account } from '@cuepin/session'
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { createContext, use, useEffect, useState, type ReactNode } from 'react'
 import { followLibrary } from './followLibrary.ts'
 
@@ -30,6 +31,8 @@ function AccountScope({ account, children }: AccountProviderProps): ReactNode {
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: logError }),
+    mutationCache: new MutationCache({ onError: logError }),
     defaultOptions: {
       // SQLite is the store and works offline, so nothing waits for a network or outlives its screen.
       queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },

@@ -1,11 +1,29 @@
-import type { ReactNode } from 'react'
+import { describeError, errorDetails, logError } from '@cuepin/core'
+import { TriangleAlert } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
 import { useRouteError } from 'react-router'
-import { ErrorState } from '@/components/ui'
+import { browser } from 'wxt/browser'
+import { BlankState, Button } from '@/components/ui'
 
+/** It takes the place of the whole frame, and so has no toasts. */
 export function CrashScreen(): ReactNode {
+  const error = useRouteError()
+  const [isCopied, setIsCopied] = useState(false)
+
+  function copyDetails(): void {
+    const { version } = browser.runtime.getManifest()
+    const details = `Cuepin ${version} for the desktop\n${errorDetails(error)}`
+    navigator.clipboard.writeText(details).then(() => setIsCopied(true), logError)
+  }
+
   return (
     <main className="flex h-dvh">
-      <ErrorState error={useRouteError()} onRetry={() => location.replace(location.pathname)} />
+      <BlankState icon={TriangleAlert} title="That did not load" message={describeError(error)}>
+        <Button onClick={() => location.replace(location.pathname)}>Try again</Button>
+        <Button variant="plain" onClick={copyDetails}>
+          {isCopied ? 'Details copied' : 'Copy details'}
+        </Button>
+      </BlankState>
     </main>
   )
 }

@@ -32,3 +32,18 @@ test('Try again leads to the Library, not back into the screen that crashed', as
 
   expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible()
 })
+
+test("Copy details gives the version and the error's place, without its message", async () => {
+  const { clipboard } = await crashInTheEditor()
+
+  await press('Copy details')
+
+  expect(await clipboard.paste()).toMatch(/^Cuepin 1\.2\.3 for Android\nError\n +at BrokenPlayer/)
+})
+
+test('a crash goes to the log', async () => {
+  await crashInTheEditor()
+  await screen.findByText('Something went wrong')
+
+  expect(console.error).toHaveBeenCalledWith(expect.stringMatching(/^Cuepin: .*at BrokenPlayer/s))
+})

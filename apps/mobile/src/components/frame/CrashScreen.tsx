@@ -1,10 +1,21 @@
+import { errorDetails, logError } from '@cuepin/core'
 import type { ErrorBoundaryProps } from 'expo-router'
-import type { ReactNode } from 'react'
-import { BlankState, Page } from '@/components/ui'
+import { useEffect, useState, type ReactNode } from 'react'
+import { BlankState, Button, Page } from '@/components/ui'
+import { useServices } from '@/services/services'
 import { PaperTheme } from '@/theme/PaperTheme'
 
-/** It takes the place of the root layout, and so brings its own theme. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+/** It takes the place of the root layout, and so brings its own theme and has no toasts. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { build, clipboard } = useServices()
+  const [isCopied, setIsCopied] = useState(false)
+  useEffect(() => logError(error), [error])
+
+  function copyDetails(): void {
+    const details = `Cuepin ${build.version} for Android\n${errorDetails(error)}`
+    clipboard.copy(details).then(() => setIsCopied(true), logError)
+  }
+
   return (
     <PaperTheme>
       <Page>
@@ -13,7 +24,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
           title="Something went wrong"
           message="Your saved clips are safe on this phone."
           action={{ label: 'Try again', onPress: () => void retry() }}
-        />
+        >
+          <Button
+            label={isCopied ? 'Details copied' : 'Copy details'}
+            variant="plain"
+            onPress={copyDetails}
+          />
+        </BlankState>
       </Page>
     </PaperTheme>
   )

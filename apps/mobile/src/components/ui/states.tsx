@@ -13,10 +13,12 @@ interface BlankStateProps {
   title: string
   message: string
   action?: ButtonProps
+  /** Shown under the action. */
+  children?: ReactNode
 }
 
 /** What a screen shows when it has nothing to list. */
-export function BlankState({ icon, title, message, action }: BlankStateProps): ReactNode {
+export function BlankState({ icon, title, message, action, children }: BlankStateProps): ReactNode {
   return (
     <View className={CENTERED}>
       <View className="mb-1 h-tile w-tile items-center justify-center rounded-xl border border-line bg-card">
@@ -29,6 +31,7 @@ export function BlankState({ icon, title, message, action }: BlankStateProps): R
         {message}
       </Text>
       {action && <Button className="mt-2 min-w-40" {...action} />}
+      {children}
     </View>
   )
 }
