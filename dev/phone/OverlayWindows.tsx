@@ -29,8 +29,13 @@ interface FrameProps {
 function Frame({ device, name, children }: FrameProps): ReactNode {
   const frame = useStore(device.store, (state) => state.frames[name])
   const { x: left, y: top, width, height } = frame ?? HIDDEN
+  // Jest lays nothing out, so the panel has no frame there even while it shows.
+  const isHidden = name === 'bubble' && frame === null
   return (
-    <View style={{ position: 'absolute', overflow: 'hidden', left, top, width, height }}>
+    <View
+      aria-hidden={isHidden}
+      style={{ position: 'absolute', overflow: 'hidden', left, top, width, height }}
+    >
       {children}
     </View>
   )

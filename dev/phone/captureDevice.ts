@@ -14,6 +14,10 @@ import { YOUTUBE_PACKAGE } from '@/capture/playback'
 export interface AndroidState {
   /** The YouTube app's media session. */
   playback: MediaSession | null
+  /** The media sessions of other apps, by package name. */
+  otherPlayback: Record<string, MediaSession>
+  isWatchingMediaApps: boolean
+  isAppInFront: boolean
   permissions: Permissions
   screen: Size
   isRunning: boolean
@@ -25,7 +29,7 @@ export interface AndroidState {
 }
 
 export interface CaptureStandIn extends CaptureDevice {
-  /** Set `playback` and `screen` here. The app sets the rest. */
+  /** Set what plays, `isAppInFront` and `screen` here. The app sets the rest. */
   store: StoreApi<AndroidState>
   setPermissions: (permissions: Partial<Permissions>) => void
   /** 'stopPressed' is the notification's Stop, and 'typingEnded' is Back over the keyboard. */
@@ -34,6 +38,9 @@ export interface CaptureStandIn extends CaptureDevice {
 
 const FRESH_INSTALL: AndroidState = {
   playback: null,
+  otherPlayback: {},
+  isWatchingMediaApps: false,
+  isAppInFront: true,
   permissions: { overlay: false, notificationAccess: false, postNotifications: false },
   screen: { width: 360, height: 640 },
   isRunning: false,
@@ -41,6 +48,16 @@ const FRESH_INSTALL: AndroidState = {
   frames: { bubble: null, panel: null },
   notice: null,
   settingsPage: null
+}
+
+function readableSessions(state: AndroidState): Record<string, MediaSession> {
+  const { playback, otherPlayback, permissions } = state
+  if (!permissions.notificationAccess) return {}
+  return playback ? { ...otherPlayback, [YOUTUBE_PACKAGE]: playback } : otherPlayback
+}
+
+function mediaApps(state: AndroidState): string[] {
+  return Object.keys(readableSessions(state))
 }
 
 /** Stands in for Android and the YouTube app, in screen tests and the preview. */
@@ -58,19 +75,25 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
     const overlayChanged = now.isRunning && now.permissions.overlay !== before.permissions.overlay
     if (overlayChanged || now.isRunning !== before.isRunning) emit('statusChanged')
     if (now.isRunning && now.screen !== before.screen) emit('screenChanged')
+    if (now.isRunning && now.isAppInFront !== before.isAppInFront) emit('appInFrontChanged')
+    const appsChanged = mediaApps(now).join() !== mediaApps(before).join()
+    if (now.isWatchingMediaApps && appsChanged) emit('mediaAppsChanged')
   })
 
   const android: AndroidCapture = {
     packageName: 'app.cuepin.android',
     listenerComponent: 'app.cuepin.android/app.cuepin.capture.MediaAccessService',
     readPermissions: () => getState().permissions,
+    readMediaApps: () => mediaApps(getState()),
+    watchMediaApps: (isOn) =>
+      setState({ isWatchingMediaApps: isOn && getState().permissions.notificationAccess }),
     readMediaSessions: (packageName) => {
-      const { playback, permissions } = getState()
-      const isVisible = permissions.notificationAccess && packageName === YOUTUBE_PACKAGE
-      return playback && isVisible ? [playback] : []
+      const session = readableSessions(getState())[packageName]
+      return session ? [session] : []
     },
     readScreen: () => getState().screen,
     isServiceRunning: () => getState().isRunning,
+    isAppInFront: () => getState().isRunning && getState().isAppInFront,
     startService: () => setState({ isRunning: true }),
     stopService: () => setState({ isRunning: false, isBusy: false, frames: FRESH_INSTALL.frames }),
     placeWindow: (name, frame) => setState({ frames: { ...getState().frames, [name]: frame } }),
@@ -88,6 +111,8 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
     setPermissions: (changed) =>
       setState({ permissions: { ...getState().permissions, ...changed } }),
     android,
+    isScreenReaderOn: createStore<boolean>(() => false),
+    permissionLagMs: 0,
     openApp,
     openSettings: (settingsPage) => Promise.resolve(setState({ settingsPage })),
     askToNotify: () => Promise.resolve(false),

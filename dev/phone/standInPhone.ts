@@ -23,8 +23,13 @@ export interface StandInPhone extends Pick<
 export function createStandInPhone(): StandInPhone {
   const network = createSwitchableNetwork()
   const foregroundListeners: (() => void)[] = []
+  const captureDevice = createCaptureStandIn((route) => {
+    returnToApp()
+    router.navigate(route)
+  })
 
   function returnToApp(): void {
+    captureDevice.store.setState({ isAppInFront: true })
     for (const listener of foregroundListeners) listener()
   }
 
@@ -32,10 +37,7 @@ export function createStandInPhone(): StandInPhone {
     network,
     returnToApp,
     onForeground: (listener) => foregroundListeners.push(listener),
-    captureDevice: createCaptureStandIn((route) => {
-      returnToApp()
-      router.navigate(route)
-    }),
+    captureDevice,
     lookUpTitle: (id) => {
       const video = Object.values(sampleVideos).find(({ youtubeVideoId }) => youtubeVideoId === id)
       const isFound = video && network.isOnline()

@@ -31,4 +31,5 @@ export async function finishSetup(page: Page): Promise<void> {
     await press(page, 'Back to Cuepin')
   }
   await press(page, 'Continue')
+  await press(page, 'Go to the Library')
 }

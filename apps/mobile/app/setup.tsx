@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
+import { BubbleIsOn } from '@/components/setup/BubbleIsOn'
 import { PermissionCard } from '@/components/setup/PermissionCard'
 import { PERMISSIONS } from '@/components/setup/permissions'
 import { RestrictedSettingsHelp } from '@/components/setup/RestrictedSettingsHelp'
@@ -20,20 +21,31 @@ export default function SetupScreen(): ReactNode {
   const { capture, flags } = useServices()
   const canCapture = useStore(capture.store, (state) => state.canCapture)
   const isFirstRun = useStore(flags, ({ setupDone }) => !setupDone)
+  const [isFinished, setIsFinished] = useState(false)
 
-  function leave(): void {
+  function skip(): void {
     flags.setState({ setupDone: true })
     goBack()
   }
 
+  async function finish(): Promise<void> {
+    // Later visits are about the permissions, and leave a stopped bubble stopped.
+    if (!isFirstRun) return goBack()
+    await capture.setEnabled(true)
+    setIsFinished(true)
+    flags.setState({ setupDone: true })
+  }
+
+  if (isFinished) return <BubbleIsOn />
+
   const footer = (
     <View className="flex-row gap-3">
-      <Button label="Skip" variant="secondary" className="flex-1" onPress={leave} />
+      <Button label="Skip" variant="secondary" className="flex-1" onPress={skip} />
       <Button
         label="Continue"
         className="flex-[2]"
         disabled={!canCapture}
-        onPress={() => void capture.setEnabled(true).then(leave, showError)}
+        onPress={() => void finish().catch(showError)}
       />
     </View>
   )

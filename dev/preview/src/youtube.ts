@@ -25,10 +25,11 @@ export function shareToCuepin({ youtubeVideoId }: SampleVideo): void {
   phone.shares.send({ text: `https://youtu.be/${youtubeVideoId}` })
 }
 
-function tellAndroid({ video, positionMs, isPlaying }: YouTubeState): void {
+function tellAndroid({ isInFront, video, positionMs, isPlaying }: YouTubeState): void {
   const state = isPlaying ? 'playing' : 'paused'
   phone.captureDevice.store.setState({
-    playback: video ? { ...video, artist: video.channel, positionMs, state } : null
+    isAppInFront: !isInFront,
+    playback: video ? { ...video, artist: video.channel, artworkUri: '', positionMs, state } : null
   })
 }
 

@@ -14,6 +14,8 @@ export interface MediaSession {
   durationMs: number
   title: string
   artist: string
+  /** Where the picture of what is playing came from. Blank if the app does not say. */
+  artworkUri: string
 }
 
 /** In density-independent pixels. */
@@ -44,17 +46,27 @@ export type CaptureEvent =
   | 'screenChanged'
   /** The person pressed Back, or touched another window, while a window had the keyboard. */
   | 'typingEnded'
+  /** Cuepin came to the front or left it. Sent only while the service runs. */
+  | 'appInFrontChanged'
+  /** A media session came or went. Sent only after `watchMediaApps(true)`. */
+  | 'mediaAppsChanged'
 
 export interface AndroidCapture {
   readonly packageName: string
   /** How Android's settings name the service that holds notification access. */
   readonly listenerComponent: string
   readPermissions: () => Permissions
+  /** The package names of the apps that have a media session. Empty without notification access. */
+  readMediaApps: () => string[]
+  /** It needs notification access, so call it again once that is granted. */
+  watchMediaApps: (isOn: boolean) => void
   /** Empty without notification access. */
   readMediaSessions: (packageName: string) => MediaSession[]
   /** The screen without its system bars, shown or hidden. Frames are placed inside it. */
   readScreen: () => Size
   isServiceRunning: () => boolean
+  /** Known only while the service runs. */
+  isAppInFront: () => boolean
   /** Android refuses unless the app is visible. Once started, it returns after each reboot. */
   startService: () => void
   stopService: () => void

@@ -1,14 +1,17 @@
 import { androidCapture } from '@cuepin/android-capture'
 import { randomUUID } from 'expo-crypto'
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import { openURL } from 'expo-linking'
 import * as Notifications from 'expo-notifications'
-import { Platform } from 'react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
+import { createStore, type StoreApi } from 'zustand'
 import { haptics } from '@/components/ui/haptics'
-import type { CaptureDevice, SettingsPage } from './device'
+import type { CaptureDevice } from './device'
+import { openSettingsPage } from './settingsPages'
 
 const NOTICE = 'capture-notice'
-const ANDROID_11 = 30
+const ANDROID_8_0 = 26
+
+const apiLevel = Number(Platform.Version)
 
 const SHOWN: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
@@ -17,40 +20,18 @@ const SHOWN: Notifications.NotificationBehavior = {
   shouldSetBadge: false
 }
 
-function intentFor(page: SettingsPage): Parameters<typeof startActivityAsync> {
-  const { packageName, listenerComponent } = androidCapture
-
-  switch (page) {
-    case 'overlay':
-      return [ActivityAction.MANAGE_OVERLAY_PERMISSION, { data: `package:${packageName}` }]
-    case 'notificationAccess':
-      if (Number(Platform.Version) < ANDROID_11) {
-        return [ActivityAction.NOTIFICATION_LISTENER_SETTINGS]
-      }
-      return [
-        ActivityAction.NOTIFICATION_LISTENER_DETAIL_SETTINGS,
-        {
-          extra: {
-            'android.provider.extra.NOTIFICATION_LISTENER_COMPONENT_NAME': listenerComponent
-          }
-        }
-      ]
-    case 'postNotifications':
-      return [
-        ActivityAction.APP_NOTIFICATION_SETTINGS,
-        { extra: { 'android.provider.extra.APP_PACKAGE': packageName } }
-      ]
-    case 'appInfo':
-      return [ActivityAction.APPLICATION_DETAILS_SETTINGS, { data: `package:${packageName}` }]
-  }
+function watchScreenReader(): StoreApi<boolean> {
+  const isOn = createStore<boolean>(() => false)
+  AccessibilityInfo.addEventListener('screenReaderChanged', isOn.setState)
+  void AccessibilityInfo.isScreenReaderEnabled().then(isOn.setState)
+  return isOn
 }
 
 export const androidDevice: CaptureDevice = {
   android: androidCapture,
-
-  openSettings: async (page) => {
-    await startActivityAsync(...intentFor(page))
-  },
+  isScreenReaderOn: watchScreenReader(),
+  permissionLagMs: apiLevel === ANDROID_8_0 ? 15_000 : 0,
+  openSettings: (page) => openSettingsPage(page, androidCapture, apiLevel),
 
   askToNotify: async () => {
     const { canAskAgain } = await Notifications.getPermissionsAsync()

@@ -1,40 +1,35 @@
 import type { AndroidCapture, Size } from '@cuepin/android-capture'
-import { describeError, formatRange, type Settings } from '@cuepin/core'
-import { openDrafts, type Draft, type Drafts, type Playback } from '@cuepin/hooks/capture'
-import { UNDO_MS } from '@cuepin/library'
+import { logError, type Settings } from '@cuepin/core'
+import { openDrafts, type Drafts } from '@cuepin/hooks/capture'
 import type { Account } from '@cuepin/session'
 import { createStore, type StoreApi } from 'zustand'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
+import { createBubbleActions, type BubbleActions } from './bubbleActions'
+import { openCard, type Card } from './card'
 import type { CaptureDevice } from './device'
 import type { KeepAwake } from './keepAwake'
-import { readPlayback } from './playback'
+import { openPlayers } from './playback'
+import { createToasts, type Toasts } from './toasts'
 
-export const TOAST_MS = 2500
-
-export interface Toast {
-  kind: 'saved' | 'removed' | 'refused'
-  text: string
-  undo?: () => void
-}
+/** Sync first retries after 5 s. Its later retries wait for a touch or a change of network. */
+const UNTIL_FIRST_RETRY_MS = 6000
 
 export interface BubbleState {
   /** Held here, so that a tap waits for no database. */
   settings: Settings
   screen: Size
-  toast: Toast | null
+  /** The service runs on while the bubble is hidden, as it could not start from the background. */
+  isHidden: boolean
 }
 
 /** What the bubble does for one signed-in person. Its two windows only draw this. */
-export interface Bubble {
+export interface Bubble extends BubbleActions {
   account: Account
   android: AndroidCapture
   store: StoreApi<BubbleState>
   drafts: Drafts
-  tap: () => Promise<void>
-  /** Saves the open draft, or else the moment that is playing, and opens it in the editor. */
-  longPress: () => Promise<void>
-  endHere: () => void
-  save: () => Promise<void>
+  card: Card
+  toasts: Toasts
   readSettings: () => Promise<void>
   close: () => void
 }
@@ -46,12 +41,8 @@ interface BubbleOptions {
   keepAwake: KeepAwake
 }
 
-export async function openBubble({
-  account,
-  flags,
-  device,
-  keepAwake
-}: BubbleOptions): Promise<Bubble> {
+export async function openBubble(options: BubbleOptions): Promise<Bubble> {
+  const { account, flags, device, keepAwake } = options
   const { library } = account
   const { android } = device
   const drafts = await openDrafts(library, device.newId)
@@ -59,101 +50,94 @@ export async function openBubble({
   const store = createStore<BubbleState>(() => ({
     settings,
     screen: android.readScreen(),
-    toast: null
+    isHidden: shouldHide()
   }))
+  const card = openCard(library, drafts, device.isScreenReaderOn)
+  const toasts = createToasts()
+  const getSettings = (): Settings => store.getState().settings
+  const actions = createBubbleActions({ ...options, library, drafts, toasts, getSettings })
   let letRest: (() => void) | undefined
-  let toastTimer: ReturnType<typeof setTimeout> | undefined
-
-  function show(toast: Toast | null): void {
-    clearTimeout(toastTimer)
-    store.setState({ toast })
-    if (toast) toastTimer = setTimeout(() => show(null), toast.undo ? UNDO_MS : TOAST_MS)
-  }
-
-  function showSaved(clip: Draft, undo?: () => void): void {
-    show({ kind: 'saved', text: `Saved ${formatRange(clip)}`, undo })
-  }
-
-  /** The moment to capture. If there is none, the person is told why. */
-  function readMoment(): Playback | null {
-    const playback = readPlayback(android)
-    device.vibrate()
-    if (playback) show(null)
-    else if (!android.readPermissions().notificationAccess) device.openApp('/setup')
-    else show({ kind: 'refused', text: 'Play a video in YouTube first' })
-    return playback
-  }
-
-  async function saveMoment(): Promise<Draft | null> {
-    const playback = readMoment()
-    return playback && drafts.saveAtOnce(playback, store.getState().settings)
-  }
-
-  async function remove(clip: Draft): Promise<void> {
-    try {
-      await library.clips.remove([clip.id])
-      show({ kind: 'removed', text: 'Clip removed' })
-    } catch (error) {
-      show({ kind: 'refused', text: describeError(error), undo: () => void remove(clip) })
-    }
-  }
 
   async function readSettings(): Promise<void> {
     store.setState({ settings: await library.settings.get() })
   }
 
-  function reportBusy(): void {
-    const isShowing = drafts.store.getState().draft !== null || store.getState().toast !== null
-    const isBusy = isShowing || library.sync.status.getState().phase === 'syncing'
-    const releaseLastHold = letRest
-    letRest = isBusy ? keepAwake.hold() : undefined
-    releaseLastHold?.()
+  function shouldHide(): boolean {
+    if (android.isAppInFront()) return true
+    // Without notification access no video can be seen, so the bubble stays and a tap says why.
+    const needsVideo =
+      flags.getState().onlyWithVideo && android.readPermissions().notificationAccess
+    return needsVideo && openPlayers(android, flags.getState()).length === 0
+  }
+
+  function updateVisibility(): void {
+    store.setState({ isHidden: shouldHide() })
+  }
+
+  function watchPlayers(): void {
+    android.watchMediaApps(flags.getState().onlyWithVideo && android.isServiceRunning())
+    updateVisibility()
   }
 
   function readScreen(): void {
     store.setState({ screen: android.readScreen() })
   }
 
+  /** An open draft stays in view as a pill, so that nobody takes it for saved. */
+  function makeWayForApp(): void {
+    if (!android.isAppInFront()) return
+    toasts.show(null)
+    card.fold()
+  }
+
+  function stayAwakeWhileBusy(): void {
+    const isCardShown = drafts.store.getState().draft !== null && !card.store.getState().isFolded
+    const isToastShown = toasts.store.getState().toast !== null
+    const isSyncing = library.sync.status.getState().phase === 'syncing'
+    const releaseLastHold = letRest
+    letRest = isCardShown || isToastShown || isSyncing ? keepAwake.hold() : undefined
+    releaseLastHold?.()
+  }
+
   const listeners = [
     android.addListener('screenChanged', readScreen),
-    // A service that has just started saw no earlier rotation.
-    android.addListener('statusChanged', readScreen)
+    android.addListener('mediaAppsChanged', updateVisibility),
+    android.addListener('appInFrontChanged', () => {
+      // The person may have changed the bubble's switches or its permissions meanwhile.
+      watchPlayers()
+      makeWayForApp()
+    }),
+    android.addListener('statusChanged', () => {
+      // A service that has just started saw no earlier rotation.
+      readScreen()
+      watchPlayers()
+    })
   ]
   const subscriptions = [
-    library.subscribe(() => void readSettings()),
-    ...[store, drafts.store, library.sync.status].map((source) => source.subscribe(reportBusy))
+    library.subscribe(() => void readSettings().catch(logError)),
+    library.sync.status.subscribe(({ phase }) => {
+      if (phase === 'failing') keepAwake.holdFor(UNTIL_FIRST_RETRY_MS)
+      stayAwakeWhileBusy()
+    }),
+    toasts.store.subscribe(({ toast }) => {
+      // While a draft is open, a refusal shows on its card.
+      if (toast?.kind === 'refused') card.unfold()
+      stayAwakeWhileBusy()
+    }),
+    drafts.store.subscribe(stayAwakeWhileBusy),
+    card.store.subscribe(stayAwakeWhileBusy)
   ]
-  reportBusy()
+  watchPlayers()
+  stayAwakeWhileBusy()
 
-  return {
-    account,
-    android,
-    store,
-    drafts,
-    readSettings,
-    tap: async () => {
-      if (flags.getState().saveOnTap) {
-        const clip = await saveMoment()
-        if (clip) showSaved(clip, () => void remove(clip))
-      } else {
-        const playback = readMoment()
-        if (playback) drafts.start(playback, store.getState().settings)
-      }
-    },
-    longPress: async () => {
-      const clip = await (drafts.store.getState().draft ? drafts.save() : saveMoment())
-      if (clip) device.openApp(`/clip/${clip.id}`)
-    },
-    endHere: () => drafts.endHere(readPlayback(android)),
-    save: async () => {
-      const clip = await drafts.save()
-      if (clip) showSaved(clip)
-    },
-    close: () => {
-      for (const listener of listeners) listener.remove()
-      for (const unsubscribe of subscriptions) unsubscribe()
-      show(null)
-      letRest?.()
-    }
+  function close(): void {
+    for (const listener of listeners) listener.remove()
+    for (const unsubscribe of subscriptions) unsubscribe()
+    android.watchMediaApps(false)
+    toasts.show(null)
+    card.close()
+    letRest?.()
   }
+
+  return { ...actions, account, android, store, drafts, card, toasts, readSettings, close }
 }

@@ -1,16 +1,17 @@
 import type { Permissions } from '@cuepin/android-capture'
+import { describeError, logError } from '@cuepin/core'
 import type { Account, Session } from '@cuepin/session'
 import { createStore, type StoreApi } from 'zustand'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import { openBubble, type Bubble } from './bubble'
-import type { CaptureDevice, Notice, SettingsPage } from './device'
+import type { CaptureDevice, SettingsPage } from './device'
 import { createKeepAwake, type KeepAwake } from './keepAwake'
 
 export interface CaptureState {
   permissions: Permissions
   /** Whether both permissions that a capture needs are granted. */
   canCapture: boolean
-  /** Whether the bubble is on screen. */
+  /** Whether the bubble is on, though it may be hidden for now. */
   isRunning: boolean
   /** What the overlay's windows draw. Null unless someone is signed in. */
   bubble: Bubble | null
@@ -33,10 +34,10 @@ export interface CaptureOptions {
   device: CaptureDevice
 }
 
-const CAPTURE_IS_OFF: Notice = {
-  title: 'Capture is off',
-  body: 'Allow Cuepin to display over other apps to bring the bubble back.'
-}
+const NO_OVERLAY = 'Allow Cuepin to display over other apps to bring the bubble back.'
+const NOT_SAVED = 'Your last clip is not saved yet. Start the bubble to get it back.'
+
+const PERMISSION_POLL_MS = 1000
 
 /** Keeps the bubble in step with the session, its switch and the permissions. It needs no screen. */
 export function createCapture({ session, flags, device }: CaptureOptions): Capture {
@@ -51,59 +52,111 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
     return { permissions, canCapture, isRunning: android.isServiceRunning() }
   }
 
+  function sayCaptureIsOff(reason: string): void {
+    device.setNotice({ title: 'Capture is off', body: reason }).catch(logError)
+  }
+
   function updateStatus(): void {
-    const couldNotify = store.getState().permissions.postNotifications
+    const before = store.getState()
     store.setState(readStatus())
     const { isRunning, permissions } = store.getState()
-    if (!isRunning) return
 
-    if (!permissions.overlay) {
+    if (!isRunning) {
+      if (before.isRunning) void saveOpenDraft()
+    } else if (!permissions.overlay) {
       android.stopService()
-      void device.setNotice(CAPTURE_IS_OFF)
-    } else if (permissions.postNotifications && !couldNotify) {
+      sayCaptureIsOff(NO_OVERLAY)
+    } else if (permissions.postNotifications && !before.permissions.postNotifications) {
       // Android dropped the service's notification until now. Another start posts it again.
       android.startService()
     }
   }
 
-  function refresh(): void {
+  /** The card goes with the service, and its draft would be nowhere to be seen. */
+  async function saveOpenDraft(): Promise<void> {
+    const drafts = store.getState().bubble?.drafts
+    if (!drafts?.store.getState().draft) return
+    const clip = await drafts.save()
+    if (!clip) sayCaptureIsOff(NOT_SAVED)
+  }
+
+  function startOrStop(): void {
     updateStatus()
     const { bubble, canCapture, isRunning } = store.getState()
+    const { phase, notice } = session.store.getState()
     // After a reboot the service runs first, and must not be stopped while the library opens.
-    const isOpening = session.store.getState().phase === 'starting' || (account && !bubble)
+    const isOpening = phase === 'starting' || (account && !bubble)
     if (isOpening) return
 
-    if (!bubble?.store.getState().settings.bubbleEnabled) {
+    if (!bubble) {
+      android.stopService()
+      // Signing out leaves no notice, and whoever deletes their account needs none.
+      if (isRunning && notice && phase !== 'deleting') sayCaptureIsOff(notice)
+    } else if (!bubble.store.getState().settings.bubbleEnabled) {
       android.stopService()
     } else if (!isRunning && canCapture && flags.getState().setupDone) {
       android.startService()
-      void device.setNotice(null)
+      device.setNotice(null).catch(logError)
     }
   }
 
-  async function followSession(): Promise<void> {
+  /** On a phone that reports a change of the overlay permission late, keeps looking for one. */
+  function pollOverlayPermission(): void {
+    if (device.permissionLagMs === 0) return
+    const poll = setInterval(() => {
+      if (android.readPermissions().overlay !== store.getState().permissions.overlay) startOrStop()
+    }, PERMISSION_POLL_MS)
+    setTimeout(() => clearInterval(poll), device.permissionLagMs)
+    keepAwake.holdFor(device.permissionLagMs)
+  }
+
+  function refresh(): void {
+    startOrStop()
+    pollOverlayPermission()
+  }
+
+  function offerSetupToNewUser({ user }: Account): void {
+    const { lastUserId } = flags.getState()
+    if (user.id === lastUserId) return
+    if (lastUserId && !readStatus().canCapture) flags.setState({ setupDone: false })
+    flags.setState({ lastUserId: user.id })
+  }
+
+  function followSession(): void {
     const state = session.store.getState()
     const next = state.phase === 'signedIn' ? state.account : null
-    if (next === account) return refresh()
+    if (next !== account) {
+      account = next
+      store.getState().bubble?.close()
+      store.setState({ bubble: null })
+      if (next) {
+        offerSetupToNewUser(next)
+        void openBubbleFor(next)
+      }
+    }
+    startOrStop()
+  }
 
-    account = next
-    store.getState().bubble?.close()
-    store.setState({ bubble: null })
-    if (!next) return refresh()
-
-    const bubble = await openBubble({ account: next, flags, device, keepAwake })
-    if (account !== next) return bubble.close()
-    bubble.store.subscribe(({ settings }, before) => {
-      if (settings.bubbleEnabled !== before.settings.bubbleEnabled) refresh()
-    })
-    store.setState({ bubble })
-    refresh()
+  async function openBubbleFor(owner: Account): Promise<void> {
+    try {
+      const bubble = await openBubble({ account: owner, flags, device, keepAwake })
+      if (account !== owner) return bubble.close()
+      bubble.store.subscribe(({ settings }, before) => {
+        if (settings.bubbleEnabled !== before.settings.bubbleEnabled) startOrStop()
+      })
+      store.setState({ bubble })
+      startOrStop()
+    } catch (error) {
+      if (account !== owner) return
+      android.stopService()
+      sayCaptureIsOff(describeError(error))
+    }
   }
 
   async function setEnabled(bubbleEnabled: boolean): Promise<void> {
     await account?.library.settings.edit({ bubbleEnabled })
     await store.getState().bubble?.readSettings()
-    refresh()
+    startOrStop()
   }
 
   async function openSettings(page: SettingsPage): Promise<void> {
@@ -113,13 +166,16 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
     refresh()
   }
 
-  android.addListener('statusChanged', updateStatus)
-  android.addListener('stopPressed', () => void setEnabled(false))
-  flags.subscribe(({ setupDone }, before) => {
-    if (setupDone !== before.setupDone) refresh()
+  android.addListener('statusChanged', () => {
+    updateStatus()
+    pollOverlayPermission()
   })
-  session.store.subscribe(() => void followSession())
-  void followSession()
+  android.addListener('stopPressed', () => void setEnabled(false).catch(logError))
+  flags.subscribe(({ setupDone }, before) => {
+    if (setupDone !== before.setupDone) startOrStop()
+  })
+  session.store.subscribe(followSession)
+  followSession()
 
   return { store, keepAwake, refresh, openSettings, setEnabled }
 }

@@ -1,4 +1,5 @@
 import type { AndroidCapture, Permissions } from '@cuepin/android-capture'
+import type { StoreApi } from 'zustand'
 
 export type Permission = keyof Permissions
 
@@ -12,13 +13,16 @@ export interface Notice {
 /** All that capturing needs from the phone. */
 export interface CaptureDevice {
   android: AndroidCapture
+  isScreenReaderOn: StoreApi<boolean>
+  /** For how long this phone may report the overlay permission as it was before a change. */
+  permissionLagMs: number
   /** Settles once the person is back. */
   openSettings: (page: SettingsPage) => Promise<void>
   /** Shows Android's own question. False if Android will no longer ask it. */
   askToNotify: () => Promise<boolean>
   /** Posts the one notification that Cuepin has besides the service's. Null removes it. */
   setNotice: (notice: Notice | null) => Promise<void>
-  /** Brings the app to the front, at a route such as `/setup`. */
+  /** Brings the app to the front, at a route such as `/setup`. Some phones ignore it. */
   openApp: (route: string) => void
   vibrate: () => void
   newId: () => string

@@ -10,6 +10,8 @@ export const MAX_BACKGROUND_MS = 30_000
 export interface KeepAwake {
   /** Until the function that it returns is called. */
   hold: () => () => void
+  /** For long enough that a timer set by other code can fire. */
+  holdFor: (ms: number) => void
   /** Until the work settles, or for `MAX_BACKGROUND_MS`. Its errors are left to the caller. */
   during: (work: Promise<unknown>) => void
 }
@@ -30,6 +32,10 @@ export function createKeepAwake(android: AndroidCapture): KeepAwake {
     }
   }
 
+  function holdFor(ms: number): void {
+    setTimeout(hold(), ms)
+  }
+
   function during(work: Promise<unknown>): void {
     const release = hold()
     const timer = setTimeout(release, MAX_BACKGROUND_MS)
@@ -43,5 +49,5 @@ export function createKeepAwake(android: AndroidCapture): KeepAwake {
   // A service that has just started has not heard of earlier holds.
   android.addListener('statusChanged', report)
 
-  return { hold, during }
+  return { hold, holdFor, during }
 }

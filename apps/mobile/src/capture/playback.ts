@@ -1,20 +1,53 @@
-import type { AndroidCapture } from '@cuepin/android-capture'
-import { knownDuration, UNKNOWN_VIDEO } from '@cuepin/core'
+import type { AndroidCapture, MediaSession } from '@cuepin/android-capture'
+import { knownDuration, UNKNOWN_VIDEO, videoIdOfThumbnail } from '@cuepin/core'
 import type { Playback } from '@cuepin/hooks/capture'
+import type { DeviceFlags } from '@/stores/deviceFlags'
 
 export const YOUTUBE_PACKAGE = 'com.google.android.youtube'
+const NEWPIPE_PACKAGE = 'org.schabi.newpipe'
+const LIBRETUBE_PACKAGE = 'com.github.libretube'
 
-/** What the YouTube app is playing or has paused, or null if there is no such video. */
-export function readPlayback(android: AndroidCapture): Playback | null {
-  const sessions = android
-    .readMediaSessions(YOUTUBE_PACKAGE)
-    .filter(({ state, positionMs }) => state !== 'stopped' && positionMs >= 0)
-  const session = sessions.find(({ state }) => state === 'playing') ?? sessions[0]
-  if (!session) return null
+/** These give the address of the video's thumbnail, which holds its id. */
+const LINKING_PLAYERS = [NEWPIPE_PACKAGE, LIBRETUBE_PACKAGE]
 
-  const { positionMs, title, artist: channel, durationMs } = session
-  return {
-    positionMs,
-    video: { ...UNKNOWN_VIDEO, title, channel, durationMs: knownDuration(durationMs) }
+interface OpenVideo extends MediaSession {
+  youtubeVideoId: string | null
+}
+
+/** The players that Cuepin may read and that have a media session now, YouTube's own app first. */
+export function openPlayers(android: AndroidCapture, { otherPlayers }: DeviceFlags): string[] {
+  const apps = android.readMediaApps()
+  const youtube = apps.filter((app) => app === YOUTUBE_PACKAGE)
+  return otherPlayers ? [...youtube, ...apps.filter(isOtherPlayer)] : youtube
+}
+
+function isOtherPlayer(app: string): boolean {
+  // Renamed builds keep the name's last part, as in app.revanced.android.youtube.
+  const isRenamedYouTube = app.endsWith('.youtube') && app !== YOUTUBE_PACKAGE
+  return isRenamedYouTube || LINKING_PLAYERS.includes(app)
+}
+
+/** The video that is playing, or else one that is paused, or null if there is neither. */
+export function readPlayback(android: AndroidCapture, flags: DeviceFlags): Playback | null {
+  const videos = openPlayers(android, flags).flatMap((player) => videosIn(android, player))
+  const chosen = videos.find(({ state }) => state === 'playing') ?? videos[0]
+  if (!chosen) return null
+
+  const { positionMs, youtubeVideoId, title, artist: channel } = chosen
+  const durationMs = knownDuration(chosen.durationMs)
+  return { positionMs, video: { ...UNKNOWN_VIDEO, youtubeVideoId, title, channel, durationMs } }
+}
+
+function videosIn(android: AndroidCapture, player: string): OpenVideo[] {
+  const videos: OpenVideo[] = []
+  for (const session of android.readMediaSessions(player)) {
+    const { state, positionMs, artworkUri } = session
+    if (state === 'stopped' || positionMs < 0) continue
+
+    const youtubeVideoId = LINKING_PLAYERS.includes(player) ? videoIdOfThumbnail(artworkUri) : null
+    // NewPipe also plays other sites, such as SoundCloud, whose pictures have other addresses.
+    const isOtherSite = player === NEWPIPE_PACKAGE && artworkUri !== '' && !youtubeVideoId
+    if (!isOtherSite) videos.push({ ...session, youtubeVideoId })
   }
+  return videos
 }

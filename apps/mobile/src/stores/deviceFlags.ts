@@ -11,7 +11,13 @@ export interface BubblePosition {
 /** Small choices that belong to this phone and never sync. */
 export interface DeviceFlags {
   setupDone: boolean
+  /** Who was signed in last, so that another account gets a Setup of its own. */
+  lastUserId: string | null
   saveOnTap: boolean
+  /** The bubble shows only while a player has a video open. */
+  onlyWithVideo: boolean
+  /** NewPipe, LibreTube and renamed builds of YouTube's app are read too. */
+  otherPlayers: boolean
   bubblePosition: BubblePosition
   /** A share waits here through sign-in, during which Android may end the process. */
   waitingShare: Share | null
@@ -21,7 +27,10 @@ export type DeviceFlagsStore = Mutate<StoreApi<DeviceFlags>, [['zustand/persist'
 
 const FIRST_RUN: DeviceFlags = {
   setupDone: false,
+  lastUserId: null,
   saveOnTap: false,
+  onlyWithVideo: false,
+  otherPlayers: false,
   bubblePosition: { edge: 'right', height: 0.4 },
   waitingShare: null
 }

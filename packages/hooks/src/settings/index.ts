@@ -1,3 +1,4 @@
+export * from './captureExample.ts'
 export * from './questions.ts'
 export * from './secondsSettings.ts'
 export * from './syncWording.ts'

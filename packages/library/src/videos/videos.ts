@@ -10,6 +10,7 @@ import {
 import { selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
 import { IS_ROW_OF_VIDEO, loadVideos } from './loadVideos.ts'
+import { longestDuration } from './longestDuration.ts'
 import { namesakesOf } from './matchVideo.ts'
 
 export interface UnlinkedVideo extends ShownVideo {
@@ -27,6 +28,8 @@ export type VideoCorrections = Partial<Pick<VideoFacts, 'title' | 'channel' | 'u
 /** An `id` is a clip's `video.id`. One from before the video got its link still finds it. */
 export interface Videos {
   get: (id: string) => Promise<ShownVideo | null>
+  /** The greatest length that is known for a video with this title and channel. */
+  longestDuration: (video: VideoFacts) => Promise<number | null>
   /** The videos that have clips and no link, the most recently clipped first. */
   withoutLink: () => Promise<UnlinkedVideo[]>
   /** A person's corrections, for all of the video's clips. */
@@ -44,6 +47,8 @@ export function createVideos(store: Store): Videos {
         const [row] = await selectRows(sqlite, 'videos', IS_ROW_OF_VIDEO, [id, id, id])
         return row ? ((await loadVideos(sqlite, [row.id])).get(row.id) ?? null) : null
       }),
+
+    longestDuration: (video) => store.database.read((sqlite) => longestDuration(sqlite, video)),
 
     withoutLink: () =>
       store.database.read(async (sqlite) => {

@@ -1,13 +1,19 @@
 import { formatRange } from '@cuepin/core'
 import { UNDO_MS } from '@cuepin/library'
-import { longPressBubble, panel, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import {
+  LECTURE,
+  longPressBubble,
+  panel,
+  pass,
+  pressOnPanel,
+  tapBubble,
+  watchLecture
+} from '@test/bubble'
 import { restartApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 import { getAnimatedStyle } from 'react-native-reanimated'
-import { TOAST_MS } from '@/capture/bubble'
-
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
+import { TOAST_MS } from '@/capture/toasts'
 
 describe('a tap', () => {
   test('at 12:10 shows 12:07–12:37, and Save puts the clip in the Library', async () => {
@@ -65,6 +71,15 @@ describe('a tap', () => {
     expect(await screen.findByText('Notification access')).toBeVisible()
   })
 
+  test('twice, 120 ms apart, keeps one moment', async () => {
+    const { savedClips } = await watchLecture()
+    await tapBubble()
+    await tapBubble({ afterMs: 120 })
+    await pressOnPanel('Save')
+    await screen.findByText('Saved 12:07–12:37')
+    expect(await savedClips()).toHaveLength(1)
+  })
+
   test('five times in a row keeps five moments', async () => {
     const { play, savedClips } = await watchLecture()
     for (const minute of [1, 2, 3, 4, 5]) {
@@ -96,6 +111,26 @@ describe('with Save on tap', () => {
     expect((await savedClips()).map(formatRange)).toEqual(['12:07–12:37'])
   })
 
+  test('a double tap saves one clip', async () => {
+    const { savedClips } = await watchLecture({ flags })
+    await tapBubble()
+    await tapBubble({ afterMs: 120 })
+    await pass(UNDO_MS)
+    expect(await savedClips()).toHaveLength(1)
+  })
+
+  test('the toast names the board that was last chosen on a card', async () => {
+    const app = await watchLecture({
+      seed: ({ boards }) => boards.add({ name: 'Thesis', color: '#38bdf8' })
+    })
+    await tapBubble()
+    await pressOnPanel('Thesis')
+    await pressOnPanel('Discard')
+    await act(() => app.flags.setState(flags))
+    await tapBubble()
+    expect(await screen.findByText('Saved 12:07–12:37 to Thesis')).toBeVisible()
+  })
+
   test('Undo removes only the last clip', async () => {
     const { play, savedClips } = await watchLecture({ flags })
     await tapBubble()
@@ -117,6 +152,14 @@ describe('a long press', () => {
     expect(await screen.findByDisplayValue('12:07')).toBeVisible()
   })
 
+  test('leaves no toast over the editor', async () => {
+    await watchLecture()
+    await longPressBubble()
+    await screen.findByDisplayValue('12:07')
+    await pass(TOAST_MS)
+    expect(screen.queryByTestId('panel')).toBeNull()
+  })
+
   test('takes an open draft to the editor, and makes no second clip', async () => {
     const { savedClips } = await watchLecture()
     await tapBubble()
@@ -124,6 +167,29 @@ describe('a long press', () => {
     await longPressBubble()
     expect(await screen.findByDisplayValue('12:42')).toBeVisible()
     expect(await savedClips()).toHaveLength(1)
+  })
+})
+
+describe('a long press on a phone that keeps Cuepin from opening', () => {
+  async function longPressInVain() {
+    const app = await watchLecture()
+    app.device.openApp = jest.fn()
+    await longPressBubble()
+    await screen.findByText('Saved 12:07–12:37')
+    await pass(TOAST_MS)
+    return app
+  }
+
+  test('says that the clip is saved, and then why nothing opened', async () => {
+    await longPressInVain()
+    expect(panel().getByText(/^This phone kept Cuepin from opening/)).toBeVisible()
+  })
+
+  test('tries the same clip again when it is repeated', async () => {
+    const { device, savedClips } = await longPressInVain()
+    await longPressBubble()
+    const routes = (await savedClips()).map(({ id }) => `/clip/${id}`)
+    expect(device.openApp.mock.calls).toEqual([routes, routes])
   })
 })
 
@@ -174,4 +240,15 @@ test('the bubble takes the size that is chosen in Settings', async () => {
   const { width } = frames().bubble
   await act(() => library.settings.edit({ bubbleSize: 'large' }))
   await waitFor(() => expect(frames().bubble.width).toBeGreaterThan(width))
+})
+
+test('with other players on, a clip from NewPipe arrives linked', async () => {
+  const { device, savedClips } = await watchLecture({ flags: { otherPlayers: true } })
+  const artworkUri = 'https://i.ytimg.com/vi/Sample00001/hqdefault.jpg'
+  const otherPlayback = { 'org.schabi.newpipe': { ...LECTURE, artworkUri } }
+  device.store.setState({ playback: null, otherPlayback })
+  await tapBubble()
+  await pressOnPanel('Save')
+  await screen.findByText('Saved 12:07–12:37')
+  expect(await savedClips()).toMatchObject([{ video: { youtubeVideoId: 'Sample00001' } }])
 })

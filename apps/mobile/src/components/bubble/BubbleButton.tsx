@@ -1,4 +1,3 @@
-import { joinClasses } from '@cuepin/theme'
 import { useEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import {
@@ -15,7 +14,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { useStore } from 'zustand'
 import type { Bubble } from '@/capture/bubble'
-import { Logo } from '@/components/ui/Logo'
+import { BubbleCircle } from './BubbleCircle'
 import { MARGIN } from './placement'
 import { useAnchor } from './useAnchor'
 import { useBubbleDrag } from './useBubbleDrag'
@@ -56,14 +55,7 @@ export function BubbleButton({ bubble }: { bubble: Bubble }): ReactNode {
         style={{ width: anchor.side, height: anchor.side, padding: MARGIN }}
       >
         <ShakeOnRefusal bubble={bubble}>
-          <View
-            className={joinClasses(
-              'flex-1 items-center justify-center rounded-full border-2 border-page',
-              isPressed ? 'bg-ink' : 'bg-accent'
-            )}
-          >
-            <Logo size={anchor.side * 0.45} tone="onAccent" />
-          </View>
+          <BubbleCircle side={anchor.side} isPressed={isPressed} />
         </ShakeOnRefusal>
       </View>
     </GestureDetector>
@@ -71,7 +63,7 @@ export function BubbleButton({ bubble }: { bubble: Bubble }): ReactNode {
 }
 
 function ShakeOnRefusal({ bubble, children }: { bubble: Bubble; children: ReactNode }): ReactNode {
-  const toast = useStore(bubble.store, (state) => state.toast)
+  const { toast } = useStore(bubble.toasts.store)
   const offset = useSharedValue(0)
   const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
 

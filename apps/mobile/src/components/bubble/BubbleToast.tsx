@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import type { Bubble, Toast } from '@/capture/bubble'
+import type { Bubble } from '@/capture/bubble'
+import type { Toast } from '@/capture/toasts'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'

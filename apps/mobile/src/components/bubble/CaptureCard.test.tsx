@@ -58,6 +58,13 @@ test('End here ends the clip where the video is now', async () => {
   expect(panel().getByText('12:07–14:10')).toBeVisible()
 })
 
+test('End here says so when notification access is off', async () => {
+  const { device } = await openCard()
+  device.setPermissions({ notificationAccess: false })
+  await pressOnPanel('End here')
+  expect(panel().getByText('Notification access is off')).toBeVisible()
+})
+
 test('a tap after the video has stopped leaves the draft open and says why', async () => {
   const { play } = await openCard()
   play(null)
@@ -91,7 +98,7 @@ test('the next card starts on the last board', async () => {
   await panel().findByText('Thesis')
   await pressOnPanel('Thesis')
   await pressOnPanel('Save')
-  await screen.findByText('Saved 12:07–12:37')
+  await screen.findByText('Saved 12:07–12:37 to Thesis')
   await tapBubble()
   expect(panel().getByRole('button', { name: 'Thesis' })).toBeSelected()
 })

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { Bubble } from '@/capture/bubble'
 import { Button } from '@/components/ui/Button'
+import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { FieldError } from '@/components/ui/TextField'
 import { BoardChips } from './BoardChips'
@@ -16,6 +17,7 @@ import { PanelWindow } from './PanelWindow'
 const NO_DRAFT = { startMs: 0, endMs: 0, video: UNKNOWN_VIDEO, note: '' }
 
 const CardButton = memo(Button)
+const CardIconButton = memo(IconButton)
 
 /**
  * Tall in portrait and wide in landscape, where Save moves to the top to stay clear of the keyboard.
@@ -24,21 +26,28 @@ const CardButton = memo(Button)
  * Mounting it takes more than a frame, so it waits hidden, and a tap redraws only what has changed.
  */
 export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
-  const { drafts } = bubble
+  const { drafts, card } = bubble
   const { draft: openDraft, lastBoardId, notice, problem } = useStore(drafts.store)
   const draft = openDraft ?? { ...NO_DRAFT, boardId: lastBoardId }
   const { data: boards = [] } = useBoards()
-  const toast = useStore(bubble.store, (state) => state.toast)
+  const { toast } = useStore(bubble.toasts.store)
+  const { isFolded, isTyping, canFold, warning: playbackWarning } = useStore(card.store)
   const isWide = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
-  const [isTyping, setIsTyping] = useState(false)
   // The remembered board comes first, where it is seen. A new choice stays under the finger.
   const [firstBoardId, setFirstBoardId] = useState(draft.boardId)
   const saveDraft = useCallback(() => void bubble.save(), [bubble])
 
-  if (!openDraft && isTyping) setIsTyping(false)
   if (!openDraft && firstBoardId !== lastBoardId) setFirstBoardId(lastBoardId)
 
-  const warning = toast?.kind === 'refused' ? toast.text : notice
+  const warning = toast?.kind === 'refused' ? toast.text : (notice ?? playbackWarning)
+  const fold = (
+    <CardIconButton
+      icon="minimize-2"
+      label="Fold the card"
+      disabled={!canFold}
+      onPress={card.fold}
+    />
+  )
   const discard = <CardButton label="Discard" variant="plainDanger" onPress={drafts.discard} />
   const save = (
     <CardButton label="Save" className={isWide ? 'min-w-24' : 'flex-1'} onPress={saveDraft} />
@@ -47,8 +56,9 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
   return (
     <PanelWindow
       bubble={bubble}
-      isShown={openDraft !== null}
+      isShown={openDraft !== null && !isFolded}
       takesKeyboard={isTyping}
+      onTouchStart={card.unfold}
       className={joinClasses('gap-1.5 rounded-xl p-2.5', isWide ? 'w-[560px]' : 'w-80')}
     >
       <View className="flex-row items-center gap-2">
@@ -69,6 +79,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
         {isWide && discard}
         <CardButton label="End here" variant="secondary" onPress={bubble.endHere} />
         {isWide && save}
+        {isWide && fold}
       </View>
       <FieldError message={problem} />
 
@@ -87,7 +98,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
           <View className="grow basis-56">
             {/* A hidden field would keep its focus. */}
             {openDraft && (
-              <NoteField bubble={bubble} note={draft.note} onTypingChange={setIsTyping} />
+              <NoteField bubble={bubble} note={draft.note} onTypingChange={card.setTyping} />
             )}
           </View>
           {boards.length > 0 && (
@@ -107,6 +118,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
         <View className="flex-row gap-2">
           {discard}
           {save}
+          {fold}
         </View>
       )}
     </PanelWindow>

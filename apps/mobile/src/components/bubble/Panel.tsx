@@ -3,16 +3,19 @@ import { useStore } from 'zustand'
 import type { Bubble } from '@/capture/bubble'
 import { BubbleToast } from './BubbleToast'
 import { CaptureCard } from './CaptureCard'
+import { Pill } from './Pill'
 
-/** The window beside the bubble: the card while there is a draft, or else a toast, or nothing. */
+/** The window beside the bubble: a draft's card or pill, or else a toast, or nothing. */
 export function Panel({ bubble }: { bubble: Bubble }): ReactNode {
-  const hasDraft = useStore(bubble.drafts.store, (state) => state.draft !== null)
-  const toast = useStore(bubble.store, (state) => state.toast)
+  const draft = useStore(bubble.drafts.store, (state) => state.draft)
+  const isFolded = useStore(bubble.card.store, (state) => state.isFolded)
+  const { toast } = useStore(bubble.toasts.store)
 
   return (
     <>
       <CaptureCard bubble={bubble} />
-      {!hasDraft && toast && <BubbleToast bubble={bubble} toast={toast} />}
+      {draft && isFolded && <Pill bubble={bubble} draft={draft} />}
+      {!draft && toast && <BubbleToast bubble={bubble} toast={toast} />}
     </>
   )
 }

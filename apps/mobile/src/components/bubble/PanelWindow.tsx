@@ -11,6 +11,7 @@ interface PanelWindowProps {
   isShown?: boolean
   takesKeyboard?: boolean
   className: string
+  onTouchStart?: () => void
   children: ReactNode
 }
 
@@ -20,6 +21,7 @@ export function PanelWindow({
   isShown = true,
   takesKeyboard = false,
   className,
+  onTouchStart,
   children
 }: PanelWindowProps): ReactNode {
   const { android } = bubble
@@ -47,6 +49,7 @@ export function PanelWindow({
         testID="panel"
         className={joinClasses('max-w-full border border-line bg-card', className)}
         style={{ maxHeight: room.height }}
+        onTouchStart={onTouchStart}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         {children}

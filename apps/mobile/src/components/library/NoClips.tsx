@@ -2,6 +2,7 @@ import { useSyncStatus } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { BlankState, LoadingState } from '@/components/ui'
+import { NoClipsYet } from './NoClipsYet'
 
 interface NoClipsProps {
   query: ClipQuery
@@ -36,11 +37,5 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
   if (phase === 'syncing' && lastSyncedAt === null) {
     return <LoadingState message="Fetching your clips" />
   }
-  return (
-    <BlankState
-      icon="film"
-      title="No clips yet"
-      message="Start the bubble, open a video, tap the bubble."
-    />
-  )
+  return <NoClipsYet />
 }

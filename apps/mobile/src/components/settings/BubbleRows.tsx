@@ -11,12 +11,12 @@ import { SwitchRow } from './SwitchRow'
 export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
   const { capture, flags } = useServices()
   const { canCapture, permissions } = useStore(capture.store)
-  const saveOnTap = useStore(flags, (state) => state.saveOnTap)
+  const { saveOnTap, onlyWithVideo, otherPlayers } = useStore(flags)
   const missing = Object.values(permissions).filter((isGranted) => !isGranted).length
 
   function switchBubble(isOn: boolean): void {
-    if (canCapture) capture.setEnabled(isOn).catch(showError)
-    else router.push('/setup')
+    capture.setEnabled(isOn).catch(showError)
+    if (!canCapture) router.push('/setup')
   }
 
   return (
@@ -24,9 +24,16 @@ export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
       <SwitchRow
         icon="disc"
         title="Show the bubble"
-        detail={canCapture ? 'Floats over other apps' : 'Needs permissions first'}
+        detail={canCapture ? 'Over other apps, and not over Cuepin' : 'Needs permissions first'}
         isOn={canCapture && settings.bubbleEnabled}
         onChange={switchBubble}
+      />
+      <SwitchRow
+        icon="eye"
+        title="Only while a video is open"
+        detail="Hides the bubble the rest of the time"
+        isOn={onlyWithVideo}
+        onChange={(isOn) => flags.setState({ onlyWithVideo: isOn })}
       />
       <BubbleSizeRow size={settings.bubbleSize} />
       <SwitchRow
@@ -35,6 +42,13 @@ export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
         detail="Skips the card, and offers Undo"
         isOn={saveOnTap}
         onChange={(isOn) => flags.setState({ saveOnTap: isOn })}
+      />
+      <SwitchRow
+        icon="play-circle"
+        title="Other YouTube players"
+        detail="NewPipe, LibreTube and renamed builds of YouTube's app"
+        isOn={otherPlayers}
+        onChange={(isOn) => flags.setState({ otherPlayers: isOn })}
       />
       <Row
         icon="shield"

@@ -2,9 +2,13 @@ import { settingsSchema, type Settings } from '@cuepin/core'
 import { useAccount } from '@cuepin/hooks'
 import { capitalize } from 'es-toolkit'
 import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { BubbleCircle } from '@/components/bubble/BubbleCircle'
+import { BUBBLE_SIDES } from '@/components/bubble/placement'
 import { ChoiceRow, Row, Rows, Sheet, showError } from '@/components/ui'
 import { RowValue } from './RowValue'
 
+/** The bubble hides while Cuepin is in front, so each choice is drawn at its real size. */
 export function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): ReactNode {
   const { library } = useAccount()
   const [isOpen, setIsOpen] = useState(false)
@@ -24,6 +28,11 @@ export function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): React
             <ChoiceRow
               key={bubbleSize}
               title={capitalize(bubbleSize)}
+              leading={
+                <View className="items-center" style={{ width: BUBBLE_SIDES.large }}>
+                  <BubbleCircle side={BUBBLE_SIDES[bubbleSize]} />
+                </View>
+              }
               isChosen={bubbleSize === size}
               onPress={() => void library.settings.edit({ bubbleSize }).then(close, showError)}
             />

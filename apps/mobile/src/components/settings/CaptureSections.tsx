@@ -1,7 +1,7 @@
 import { useSettings } from '@cuepin/hooks'
-import { CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
 import type { ReactNode } from 'react'
-import { ErrorState, LoadingState, Rows, Section } from '@/components/ui'
+import { ErrorState, LoadingState, Rows, Section, Text } from '@/components/ui'
 import { BubbleRows } from './BubbleRows'
 import { SecondsRow } from './SecondsRow'
 
@@ -9,6 +9,7 @@ export function CaptureSections(): ReactNode {
   const { data: settings, error, refetch } = useSettings()
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />
   if (!settings) return <LoadingState />
+  const example = captureExample(settings)
 
   return (
     <>
@@ -20,6 +21,9 @@ export function CaptureSections(): ReactNode {
           <SecondsRow icon="clock" setting={CLIP_LENGTH} seconds={settings.defaultLengthSec} />
           <SecondsRow icon="rewind" setting={PRE_ROLL} seconds={settings.preRollSec} />
         </Rows>
+        <Text aria-live="polite" variant="meta" tone={example.missesMoment ? 'warning' : 'quiet'}>
+          {example.text}
+        </Text>
       </Section>
     </>
   )

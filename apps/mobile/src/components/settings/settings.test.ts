@@ -12,14 +12,13 @@ async function typeSeconds(user, row, text) {
   await press('Save')
 }
 
-test('takes the bubble off the screen when it is switched off', async () => {
-  const { user } = await openApp({ route })
-  await findButton('Capture this moment')
+test('stops the bubble when it is switched off', async () => {
+  const { phone, user } = await openApp({ route })
 
   await user.press(await toggle(/Show the bubble/))
 
   await screen.findByRole('switch', { name: /Show the bubble/, checked: false })
-  expect(screen.queryByRole('button', { name: 'Capture this moment' })).toBeNull()
+  expect(phone.captureDevice.android.isServiceRunning()).toBe(false)
 })
 
 test('leads to Setup when the bubble is switched on without its permissions', async () => {
@@ -48,14 +47,17 @@ test('changes the size of the bubble', async () => {
   expect(await library.settings.get()).toMatchObject({ bubbleSize: 'large' })
 })
 
-test('keeps "Save on tap" over a restart', async () => {
-  const app = await openApp({ route })
-  await app.user.press(await toggle(/Save on tap/))
+test.each([/Save on tap/, /Only while a video is open/, /Other YouTube players/])(
+  'keeps %s over a restart',
+  async (name) => {
+    const app = await openApp({ route })
+    await app.user.press(await toggle(name))
 
-  await restartApp(app, route)
+    await restartApp(app, route)
 
-  expect(await toggle(/Save on tap/)).toBeChecked()
-})
+    expect(await toggle(name)).toBeChecked()
+  }
+)
 
 test('takes a typed clip length', async () => {
   const { user } = await openApp({ route })
@@ -72,6 +74,21 @@ test('takes a common pre-roll in one tap', async () => {
   await press('10 s')
 
   expect(await findButton(/Pre-roll.*10 s/)).toBeVisible()
+})
+
+test('shows what a tap would keep', async () => {
+  await openApp({ route })
+
+  expect(await screen.findByText('A capture at 12:10 keeps 12:07–12:37.')).toBeVisible()
+})
+
+test('says when the pre-roll makes a clip end before its moment', async () => {
+  await openApp({
+    route,
+    seed: ({ settings }) => settings.edit({ preRollSec: 20, defaultLengthSec: 15 })
+  })
+
+  expect(await screen.findByText(/keeps 11:50–12:05, and misses that moment/)).toBeVisible()
 })
 
 test('refuses a pre-roll past its limit, with the reason', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { button, press } from '@test/controls'
-import { openApp, restartApp } from '@test/openApp'
+import { ACCOUNT } from '@test/memoryServer'
+import { openApp, restartApp, signIn } from '@test/openApp'
 
 const FRESH_INSTALL = {
   flags: { setupDone: false },
@@ -52,14 +53,78 @@ test('leads from a greyed-out switch to App info', async () => {
   expect(phone.captureDevice.store.getState().settingsPage).toBe('appInfo')
 })
 
-test('starts the bubble and opens the Library on Continue', async () => {
+test('starts the bubble on Continue, and says that it is on', async () => {
   const { phone } = await openApp(FRESH_INSTALL)
   await grantBothAndReturn(phone)
 
   await press('Continue')
 
-  expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible()
+  expect(await screen.findByRole('heading', { name: 'The bubble is on' })).toBeVisible()
   expect(phone.captureDevice.store.getState().isRunning).toBe(true)
+})
+
+test('ends with a way to YouTube', async () => {
+  const { browser } = await openApp({ flags: { setupDone: false } })
+  await press('Continue')
+
+  await press('Open YouTube')
+
+  expect(browser.openLink).toHaveBeenCalledWith('https://www.youtube.com/')
+})
+
+test('leads to an empty Library that says where the bubble is', async () => {
+  await openApp({ flags: { setupDone: false } })
+  await press('Continue')
+
+  await press('Go to the Library')
+
+  expect(await screen.findByText('The bubble is on. It shows when you leave Cuepin.')).toBeVisible()
+  expect(button('Open YouTube')).toBeVisible()
+})
+
+const STOPPED_IN_SETTINGS = {
+  route: '/settings',
+  seed: ({ settings }) => settings.edit({ bubbleEnabled: false })
+}
+
+test('leaves a stopped bubble stopped on a later Continue', async () => {
+  const { phone } = await openApp(STOPPED_IN_SETTINGS)
+  await press(/Permissions/)
+
+  await press('Continue')
+
+  expect(await screen.findByRole('switch', { name: /Show the bubble/ })).not.toBeChecked()
+  expect(phone.captureDevice.store.getState().isRunning).toBe(false)
+})
+
+test('starts a stopped bubble whose switch led to Setup', async () => {
+  const { phone, user } = await openApp({ ...STOPPED_IN_SETTINGS, permissions: { overlay: false } })
+  await user.press(await screen.findByRole('switch', { name: /Show the bubble/ }))
+
+  await grantBothAndReturn(phone)
+
+  expect(phone.captureDevice.store.getState().isRunning).toBe(true)
+})
+
+const SECOND_USER = { ...ACCOUNT, id: crypto.randomUUID(), email: 'second@example.org' }
+
+test.each([
+  [
+    'a second account with no permissions',
+    'Set up capture',
+    SECOND_USER,
+    FRESH_INSTALL.permissions
+  ],
+  ['a second account with the permissions', 'Library', SECOND_USER, {}],
+  ['the account that skipped it', 'Library', ACCOUNT, FRESH_INSTALL.permissions]
+])('takes %s to "%s"', async (_, name, user, permissions) => {
+  const { server, session } = await openApp({ permissions })
+  await act(session.signOut)
+  server.auth.exchange = async () => ({ token: 'another token', user })
+
+  await act(() => signIn(session))
+
+  expect(await screen.findByRole('heading', { name })).toBeVisible()
 })
 
 test('opens the Library with capture off on Skip', async () => {

@@ -1,0 +1,51 @@
+import { queryBubble, watchLecture } from '@test/bubble'
+import { openApp } from '@test/openApp'
+import { act, waitFor } from '@testing-library/react-native'
+
+test('a bubble that starts while Cuepin is in front has no window', async () => {
+  const { store } = (await openApp()).phone.captureDevice
+  await waitFor(() => expect(store.getState().isRunning).toBe(true))
+  expect(store.getState().frames.bubble).toBeNull()
+})
+
+test('the bubble hides when Cuepin comes to the front, and its service runs on', async () => {
+  const { device, phone } = await watchLecture()
+  await act(phone.returnToApp)
+  expect(device.store.getState()).toMatchObject({ isRunning: true, frames: { bubble: null } })
+})
+
+test('by default the bubble stays when the video is closed', async () => {
+  const { play } = await watchLecture()
+  await act(() => play(null))
+  expect(queryBubble()).toBeVisible()
+})
+
+describe('with "Only while a video is open"', () => {
+  const flags = { onlyWithVideo: true }
+
+  test('the bubble hides when the video is closed', async () => {
+    const { play } = await watchLecture({ flags })
+    await act(() => play(null))
+    expect(queryBubble()).toBeNull()
+  })
+
+  test('the bubble returns with the next video', async () => {
+    const { play } = await watchLecture({ flags })
+    await act(() => play(null))
+    await act(() => play({ state: 'paused' }))
+    expect(queryBubble()).toBeVisible()
+  })
+
+  test('music in another app does not keep the bubble', async () => {
+    const { device } = await watchLecture({ flags })
+    const otherPlayback = { 'org.example.music': device.store.getState().playback }
+    await act(() => device.store.setState({ playback: null, otherPlayback }))
+    expect(queryBubble()).toBeNull()
+  })
+
+  test('the bubble stays when notification access is lost, so that a tap can say so', async () => {
+    const { device } = await watchLecture({ flags })
+    await act(() => device.setPermissions({ notificationAccess: false }))
+    expect(queryBubble()).toBeVisible()
+  })
+})

@@ -1,0 +1,133 @@
+import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
+import type { Draft, Drafts, Playback } from '@cuepin/hooks/capture'
+import { UNDO_MS, type Library } from '@cuepin/library'
+import type { DeviceFlagsStore } from '@/stores/deviceFlags'
+import type { CaptureDevice } from './device'
+import type { KeepAwake } from './keepAwake'
+import { readPlayback } from './playback'
+import { playbackWarning } from './playbackWarning'
+import type { Toast, Toasts } from './toasts'
+
+/** A second tap this soon is a slip of the finger, and not another moment. */
+export const DOUBLE_TAP_MS = 400
+
+/** A deletion is sent shortly after its Undo has expired. */
+const UNTIL_DELETION_IS_SENT_MS = UNDO_MS + 3000
+
+const NO_VIDEO: Toast = { kind: 'refused', text: 'Play a video in YouTube first' }
+const NO_ACCESS: Toast = { kind: 'refused', text: 'Notification access is off' }
+const NOT_OPENED: Toast = {
+  kind: 'refused',
+  text: 'This phone kept Cuepin from opening. Open it yourself, or allow it pop-up windows.',
+  isLong: true
+}
+
+/** What a finger on the bubble, its card or its pill can do. */
+export interface BubbleActions {
+  tap: () => Promise<void>
+  /** Saves the open draft, or else the moment that is playing, and opens it in the editor. */
+  longPress: () => Promise<void>
+  endHere: () => void
+  save: () => Promise<void>
+}
+
+interface BubbleActionsOptions {
+  library: Library
+  drafts: Drafts
+  toasts: Toasts
+  flags: DeviceFlagsStore
+  device: CaptureDevice
+  keepAwake: KeepAwake
+  getSettings: () => Settings
+}
+
+export function createBubbleActions(options: BubbleActionsOptions): BubbleActions {
+  const { library, drafts, toasts, flags, device, keepAwake, getSettings } = options
+  const { android } = device
+  let lastTapAt = -Infinity
+
+  async function tap(): Promise<void> {
+    if (performance.now() - lastTapAt < DOUBLE_TAP_MS) return
+    lastTapAt = performance.now()
+
+    if (flags.getState().saveOnTap) {
+      const clip = await saveMoment()
+      if (clip) toasts.show({ ...(await savedToast(clip)), undo: () => void remove(clip) })
+    } else {
+      const playback = readMoment()
+      if (playback) drafts.start(playback, getSettings())
+    }
+  }
+
+  async function longPress(): Promise<void> {
+    // Someone who holds the bubble again because nothing opened wants the same clip, not another.
+    const { toast } = toasts.store.getState()
+    if (toast?.openAgain) return toast.openAgain()
+
+    const clip = await (drafts.store.getState().draft ? drafts.save() : saveMoment())
+    if (clip) openApp(`/clip/${clip.id}`, await savedToast(clip))
+  }
+
+  function endHere(): void {
+    if (hasAccess()) drafts.endHere(readPlayback(android, flags.getState()))
+    else toasts.show(NO_ACCESS)
+  }
+
+  async function save(): Promise<void> {
+    const clip = await drafts.save()
+    if (clip) toasts.show(await savedToast(clip))
+  }
+
+  function hasAccess(): boolean {
+    return android.readPermissions().notificationAccess
+  }
+
+  /** The moment to capture. If there is none, the person is told why. */
+  function readMoment(): Playback | null {
+    const playback = readPlayback(android, flags.getState())
+    device.vibrate()
+    if (playback) toasts.show(null)
+    else if (hasAccess()) toasts.show(NO_VIDEO)
+    else openApp('/setup', NO_ACCESS)
+    return playback
+  }
+
+  /** A moment that may be the wrong one is not saved unseen. It goes on the card, which says why. */
+  async function saveMoment(): Promise<Draft | null> {
+    const playback = readMoment()
+    if (!playback) return null
+    if (await playbackWarning(library, playback)) {
+      drafts.start(playback, getSettings())
+      return null
+    }
+    return drafts.saveAtOnce(playback, getSettings())
+  }
+
+  async function savedToast(draft: Draft): Promise<Toast> {
+    const clip = await library.clips.get(draft.id).catch(logError)
+    const saved = `Saved ${formatRange(draft)}`
+    return { kind: 'saved', text: clip?.board ? `${saved} to ${clip.board.name}` : saved }
+  }
+
+  /**
+   * Xiaomi's phones ignore a request from the background, and report nothing. Toasts are hidden as
+   * soon as Cuepin is in front, so the second one here shows only if it never got there.
+   */
+  function openApp(route: string, toast: Toast): void {
+    const openAgain = (): void => openApp(route, toast)
+    toasts.show({ ...toast, openAgain, next: { ...NOT_OPENED, openAgain } })
+    device.openApp(route)
+  }
+
+  async function remove(clip: Draft): Promise<void> {
+    try {
+      await library.clips.remove([clip.id])
+      toasts.show({ kind: 'removed', text: 'Clip removed' })
+      keepAwake.holdFor(UNTIL_DELETION_IS_SENT_MS)
+    } catch (error) {
+      toasts.show({ kind: 'refused', text: describeError(error), undo: () => void remove(clip) })
+    }
+  }
+
+  return { tap, longPress, endHere, save }
+}
