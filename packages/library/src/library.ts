@@ -11,6 +11,7 @@ import { createSettings, type AccountSettings } from './settings.ts'
 import { createStore, type Store } from './store.ts'
 import type { Remote } from './sync/remote.ts'
 import { createSync, type Sync } from './sync/sync.ts'
+import { createVideoList, type VideoList } from './videos/videoList.ts'
 import { createVideos, type Videos } from './videos/videos.ts'
 
 export interface LibraryOptions extends Remote {
@@ -23,7 +24,7 @@ export interface LibraryOptions extends Remote {
 /** One person's clips on one device. Input that breaks a rule is refused with an `InputError`. */
 export interface Library {
   clips: ClipReads & ClipEdits & ClipLinks
-  videos: Videos
+  videos: Videos & VideoList
   boards: Boards
   settings: AccountSettings
   deviceValues: DeviceValues
@@ -49,7 +50,7 @@ export async function openLibrary({
 
   return {
     clips: { ...createClipReads(store), ...createClipEdits(store), ...createClipLinks(store) },
-    videos: createVideos(store),
+    videos: { ...createVideos(store), ...createVideoList(store) },
     boards: createBoards(store),
     settings: createSettings(store),
     deviceValues: createDeviceValues(database),

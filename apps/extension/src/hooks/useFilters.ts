@@ -1,14 +1,8 @@
-import type { ClipSort } from '@cuepin/library'
+import { FIRST_FILTERS, type Filters } from '@cuepin/hooks'
 import { create } from 'zustand'
 
-interface Filters {
-  search: string
-  sort: ClipSort
-  boardId?: string
-}
-
 /** What the Library shows. It outlives the screen, so a visit to Settings loses no search. */
-export const useFilters = create<Filters>(() => ({ search: '', sort: 'newest' }))
+export const useFilters = create<Filters>(() => FIRST_FILTERS)
 
 export function setFilters(filters: Partial<Filters>): void {
   useFilters.setState(filters)

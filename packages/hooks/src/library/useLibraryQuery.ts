@@ -1,18 +1,20 @@
 import type { Settings } from '@cuepin/core'
 import type { CountedBoard, Library, LibraryClip, UnlinkedVideo } from '@cuepin/library'
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
 
 /** Reads from the library, and again after each change. The key names the read and its inputs. */
 export function useLibraryQuery<Result>(
   key: readonly unknown[],
-  read: (library: Library) => Promise<Result>
+  read: (library: Library) => Promise<Result>,
+  options?: Pick<UseQueryOptions<Result>, 'placeholderData'>
 ): UseQueryResult<Result> {
   const { library } = useAccount()
   return useQuery({
     queryKey: ['library', ...key],
     queryFn: () => read(library),
-    staleTime: Infinity
+    staleTime: Infinity,
+    ...options
   })
 }
 

@@ -20,8 +20,10 @@ export function useClipActions({ showToast, showUndo }: Toasts): ClipActions {
   return {
     move: async (ids, boardId) => {
       await library.clips.move(ids, boardId)
+      // Sync may have deleted some of them since they were selected.
+      const movedCount = await library.clips.count({ ids })
       const board = (await library.boards.list()).find(({ id }) => id === boardId)
-      showToast(`${countOf(ids.length, 'clip')} moved to ${board?.name ?? 'No board'}`)
+      showToast(`${countOf(movedCount, 'clip')} moved to ${board?.name ?? 'No board'}`)
     },
     remove: async (ids) => {
       const deleted = await library.clips.remove(ids)

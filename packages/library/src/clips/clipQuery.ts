@@ -6,7 +6,7 @@ import { IS_ROW_OF_VIDEO } from '../videos/loadVideos.ts'
 export const NO_BOARD = 'none'
 
 /** By title, the clips of one video follow each other by their start. */
-export type ClipSort = 'newest' | 'title'
+export type ClipSort = 'newest' | 'title' | 'start'
 
 export interface ClipQuery {
   search?: string
@@ -17,6 +17,8 @@ export interface ClipQuery {
   youtubeVideoId?: string
   hasLink?: boolean
   ids?: string[]
+  /** Leaves one match for each video, which turns a list of clips into a list of videos. */
+  newestOfEachVideo?: boolean
   sort?: ClipSort
 }
 
@@ -33,20 +35,26 @@ export interface Statement {
 
 const SORTS = {
   newest: { columns: ['clips.createdAt', 'clips.id'], isAscending: false },
-  title: { columns: ['videos.sortKey', 'clips.startMs', 'clips.id'], isAscending: true }
+  title: { columns: ['videos.sortKey', 'clips.startMs', 'clips.id'], isAscending: true },
+  start: { columns: ['clips.startMs', 'clips.id'], isAscending: true }
 }
+
+/** Joins the clips of the same video as the statement's `videos` row, under the name `sibling`. */
+export const SIBLINGS = `videos AS sameVideo CROSS JOIN clips AS sibling INDEXED BY clipsByVideo
+  ON (sameVideo.id = videos.id OR sameVideo.youtubeVideoId = videos.youtubeVideoId)
+  AND sibling.videoId = sameVideo.id AND sibling.deletedAt IS NULL`
 
 /** Selects each clip's `id`, and its cursor `key` as JSON, going away from the cursor. */
 export function selectClips(query: ClipQuery, cursor?: ClipCursor): Statement {
   const { columns, isAscending } = SORTS[query.sort ?? 'newest']
   const goesUp = cursor?.side === 'before' ? !isAscending : isAscending
-  const conditions = [...filters(query), ...(cursor ? beyond(cursor, columns, goesUp) : [])]
+  const condition = allOf([...filters(query), ...(cursor ? beyond(cursor, columns, goesUp) : [])])
 
   return {
     sql: `SELECT clips.id, json_array(${columns.join()}) AS key FROM ${tables(query)}
-          WHERE ${conditions.map(({ sql }) => sql).join(' AND ')}
+          WHERE ${condition.sql}
           ORDER BY ${columns.map((column) => `${column} ${goesUp ? 'ASC' : 'DESC'}`).join()}`,
-    params: conditions.flatMap(({ params }) => params)
+    params: condition.params
   }
 }
 
@@ -58,25 +66,54 @@ function tables({ sort, ids, videoId, youtubeVideoId }: ClipQuery): string {
   return 'clips CROSS JOIN videos'
 }
 
+export function allOf(conditions: Statement[]): Statement {
+  return {
+    sql: conditions.map(({ sql }) => sql).join(' AND '),
+    params: conditions.flatMap(({ params }) => params)
+  }
+}
+
 function filters(query: ClipQuery): Statement[] {
-  const { search = '', boardId, videoId, youtubeVideoId, hasLink, ids } = query
+  const { videoId, youtubeVideoId, hasLink, newestOfEachVideo } = query
+  const conditions = clipFilters(query, 'clips')
+  const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
+
+  where('videos.id = clips.videoId')
+  if (videoId) where(IS_ROW_OF_VIDEO, videoId, videoId, videoId)
+  if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)
+  if (hasLink !== undefined) where(`videos.youtubeVideoId IS ${hasLink ? 'NOT NULL' : 'NULL'}`)
+  if (newestOfEachVideo) conditions.push(hasNoNewerSibling(query))
+  return conditions
+}
+
+/** What the query asks of a clip itself. `table` is the name that the statement gives to clips. */
+export function clipFilters(query: ClipQuery, table: 'clips' | 'sibling'): Statement[] {
+  const { search = '', boardId, ids } = query
   const conditions: Statement[] = []
   const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
   const match = matchQuery(search)
 
   // The plus keeps SQLite on the sort's index. Without it every match is loaded and sorted.
-  if (match) where('+clips.searchId IN (SELECT rowid FROM clipSearch(?))', match)
-  where('videos.id = clips.videoId AND clips.deletedAt IS NULL')
-  if (ids) where(`clips.id IN ${LIST}`, JSON.stringify(ids))
-  if (videoId) where(IS_ROW_OF_VIDEO, videoId, videoId, videoId)
-  if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)
-  if (hasLink !== undefined) where(`videos.youtubeVideoId IS ${hasLink ? 'NOT NULL' : 'NULL'}`)
+  if (match) where(`+${table}.searchId IN (SELECT rowid FROM clipSearch(?))`, match)
+  where(`${table}.deletedAt IS NULL`)
+  if (ids) where(`${table}.id IN ${LIST}`, JSON.stringify(ids))
   if (boardId === NO_BOARD) {
-    where(`ifnull(clips.boardId, '') NOT IN (SELECT id FROM boards WHERE deletedAt IS NULL)`)
+    where(`ifnull(${table}.boardId, '') NOT IN (SELECT id FROM boards WHERE deletedAt IS NULL)`)
   } else if (boardId) {
-    where('clips.boardId = ?', boardId)
+    where(`${table}.boardId = ?`, boardId)
   }
   return conditions
+}
+
+function hasNoNewerSibling(query: ClipQuery): Statement {
+  const isMatch = allOf(clipFilters(query, 'sibling'))
+  return {
+    sql: `NOT EXISTS (
+      SELECT 1 FROM ${SIBLINGS}
+      WHERE (sibling.createdAt, sibling.id) > (clips.createdAt, clips.id) AND ${isMatch.sql}
+    )`,
+    params: isMatch.params
+  }
 }
 
 function beyond({ key }: ClipCursor, columns: string[], goesUp: boolean): Statement[] {

@@ -1,12 +1,20 @@
+import { BADGE_LABELS, badgesOf, type Badge } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import { CircleAlert, CloudUpload, Link2, TextAlignStart, type LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ColorDot } from '@/components/ui'
 
-/** A clip's board, and whatever sets it apart. A synced clip is the usual case and has no badge. */
+const LOOKS: Record<Badge, { Icon: LucideIcon; tone: string }> = {
+  summary: { Icon: TextAlignStart, tone: 'text-success' },
+  linkMissing: { Icon: Link2, tone: 'text-warning' },
+  pending: { Icon: CloudUpload, tone: 'text-quiet' },
+  failed: { Icon: CircleAlert, tone: 'text-danger' }
+}
+
+/** A clip's board, and whatever sets it apart. */
 export function ClipBadges({ clip }: { clip: LibraryClip }): ReactNode {
-  const { board, summary, video, syncState } = clip
+  const { board } = clip
   return (
     <span className="flex flex-wrap items-center gap-x-3 gap-y-1 text-badge font-semibold empty:hidden">
       {board && (
@@ -15,29 +23,15 @@ export function ClipBadges({ clip }: { clip: LibraryClip }): ReactNode {
           <span className="users-text truncate">{board.name}</span>
         </span>
       )}
-      {summary?.text && <Badge icon={TextAlignStart} label="Summary" tone="text-accentSoft" />}
-      {!video.youtubeVideoId && <Badge icon={Link2} label="Link missing" tone="text-warning" />}
-      {syncState === 'pending' && <Badge icon={CloudUpload} label="Pending" tone="text-quiet" />}
-      {syncState === 'failed' && (
-        <Badge icon={CircleAlert} label="Sync failed" tone="text-danger" />
-      )}
-    </span>
-  )
-}
-
-function Badge({
-  icon: Icon,
-  label,
-  tone
-}: {
-  icon: LucideIcon
-  label: string
-  tone: string
-}): ReactNode {
-  return (
-    <span className={joinClasses('flex items-center gap-1', tone)}>
-      <Icon size={12} />
-      {label}
+      {badgesOf(clip).map((badge) => {
+        const { Icon, tone } = LOOKS[badge]
+        return (
+          <span key={badge} className={joinClasses('flex items-center gap-1', tone)}>
+            <Icon size={12} />
+            {BADGE_LABELS[badge]}
+          </span>
+        )
+      })}
     </span>
   )
 }

@@ -1,40 +1,100 @@
-import { useClipList } from '@cuepin/hooks'
-import { useSelection } from '@cuepin/hooks/selection'
-import { useMemo, type ReactNode } from 'react'
-import { ErrorState } from '@/components/ui'
-import { useFilters } from '@/hooks/useFilters'
-import { BoardChips } from './BoardChips'
-import { ClipRows } from './ClipRows'
+import { LIBRARY_VIEWS, queryOf, useClipList, useVideoList } from '@cuepin/hooks'
+import { useSelection, type Selection } from '@cuepin/hooks/selection'
+import type { ClipQuery } from '@cuepin/library'
+import { useEffect, type ReactNode } from 'react'
+import { useParams } from 'react-router'
+import { Tabs } from '@/components/ui'
+import { setFilters, useFilters } from '@/hooks/useFilters'
+import { ClipRow } from './ClipRow'
+import { FilterChips } from './FilterChips'
 import { ListTools } from './ListTools'
-import { NoClips } from './NoClips'
-import { moveBetweenRows } from './rowFocus'
+import { PagedRows } from './PagedRows'
+import { moveBetweenRows, returnFocusToRow } from './rowFocus'
 import { SearchField } from './SearchField'
 import { SelectionTools } from './SelectionTools'
+import { VideoRow } from './VideoRow'
 import { WatchedClips } from './WatchedClips'
 
 export function ClipBrowser(): ReactNode {
   const filters = useFilters()
-  const query = useMemo(() => ({ ...filters, search: filters.search.trim() }), [filters])
-  const list = useClipList(query)
+  const query = queryOf(filters)
   const selection = useSelection(query)
-  const hasRows = Boolean(list.clips?.length) && !list.error
+  const { clipId, videoId } = useParams()
+  const openId = clipId ?? videoId
+
+  useEffect(() => {
+    if (openId) return () => returnFocusToRow(openId)
+  }, [openId])
+
+  function startSelecting(): void {
+    setFilters({ view: 'clips' })
+    selection.start()
+  }
+
+  const tools = !selection.isActive && <ListTools query={query} onSelect={startSelecting} />
 
   return (
     <section aria-label="Library" className="flex h-full flex-col" onKeyDown={moveBetweenRows}>
       <WatchedClips />
       <div className="flex flex-col gap-2 px-card pb-1 pt-2.5">
-        <SearchField />
-        <BoardChips />
-        {selection.isActive ? (
-          <SelectionTools selection={selection} />
-        ) : (
-          hasRows && <ListTools query={query} onSelect={selection.start} />
-        )}
+        <div className="flex gap-2">
+          <SearchField />
+          <Tabs
+            tabs={LIBRARY_VIEWS}
+            chosen={filters.view}
+            onChange={(view) => setFilters({ view })}
+          />
+        </div>
+        <FilterChips />
+        {selection.isActive && <SelectionTools selection={selection} />}
       </div>
-      {list.error && <ErrorState error={list.error} onRetry={list.retry} />}
-      {list.clips?.length === 0 && <NoClips query={list.query} />}
-      {/* The key sends each new query's rows back to the top. */}
-      {hasRows && <ClipRows key={JSON.stringify(list.query)} list={list} selection={selection} />}
+      {filters.view === 'clips' ? (
+        <Clips query={query} openId={openId} tools={tools} selection={selection} />
+      ) : (
+        <Videos query={query} openId={openId} tools={tools} />
+      )}
     </section>
+  )
+}
+
+interface ViewProps {
+  query: ClipQuery
+  /** The clip or video that is open beside the list. */
+  openId: string | undefined
+  tools: ReactNode
+}
+
+function Clips({
+  query,
+  openId,
+  tools,
+  selection
+}: ViewProps & { selection: Selection }): ReactNode {
+  const list = useClipList(query)
+  const { search = '' } = list.query
+  return (
+    <PagedRows
+      label="Clips"
+      list={list}
+      tools={tools}
+      drawRow={(clip) => (
+        <ClipRow clip={clip} search={search} isOpen={clip.id === openId} selection={selection} />
+      )}
+    />
+  )
+}
+
+function Videos({ query, openId, tools }: ViewProps): ReactNode {
+  const list = useVideoList(query)
+  const { search = '' } = list.query
+  return (
+    <PagedRows
+      label="Videos"
+      list={list}
+      tools={tools}
+      drawRow={(listed) => (
+        <VideoRow listed={listed} search={search} isOpen={listed.id === openId} />
+      )}
+    />
   )
 }

@@ -1,6 +1,7 @@
-import { matchingWords, noteText, onOneLine } from '@cuepin/core'
+import { excerptOf, type Excerpt } from '@cuepin/hooks'
 import type { Selection } from '@cuepin/hooks/selection'
 import type { LibraryClip } from '@cuepin/library'
+import { joinClasses } from '@cuepin/theme'
 import { cva } from 'class-variance-authority'
 import { memo, type ReactNode } from 'react'
 import { Link } from 'react-router'
@@ -8,7 +9,7 @@ import { MarkedText } from '@/components/ui'
 import { ClipBadges } from './ClipBadges'
 import { ClipHeadline } from './ClipHeadline'
 
-const row = cva(
+export const rowClasses = cva(
   'relative flex cursor-pointer scroll-my-2 flex-col gap-2 rounded-lg border p-3 !-outline-offset-2',
   {
     variants: { isChosen: { true: 'border-accent bg-accent/10', false: 'bg-card hover:bg-raised' } }
@@ -28,54 +29,52 @@ interface ClipRowProps extends ContentProps {
 
 export function ClipRow({ clip, search, isOpen, selection }: ClipRowProps): ReactNode {
   const { id } = clip
+
+  if (selection.isActive) {
+    return (
+      <label className={rowClasses({ isChosen: selection.has(id) })}>
+        <Content clip={clip} search={search} />
+        <input
+          type="checkbox"
+          data-row={id}
+          className="absolute left-4 top-4 size-5"
+          checked={selection.has(id)}
+          onChange={() => selection.toggle(id)}
+        />
+      </label>
+    )
+  }
+
   return (
-    // Laying out text is most of what a search costs, so rows out of sight wait.
-    <li className="[contain-intrinsic-height:auto_8rem] [content-visibility:auto]">
-      {selection.isActive ? (
-        <label className={row({ isChosen: selection.has(id) })}>
-          <Content clip={clip} search={search} />
-          <input
-            type="checkbox"
-            data-clip={id}
-            className="absolute left-4 top-4 size-5"
-            checked={selection.has(id)}
-            onChange={() => selection.toggle(id)}
-          />
-        </label>
-      ) : (
-        <Link
-          to={`/clips/${id}`}
-          data-clip={id}
-          aria-current={isOpen}
-          className={row({ isChosen: isOpen })}
-        >
-          <Content clip={clip} search={search} />
-        </Link>
-      )}
-    </li>
+    <Link
+      to={`/clips/${id}`}
+      data-row={id}
+      aria-current={isOpen}
+      className={rowClasses({ isChosen: isOpen })}
+    >
+      <Content clip={clip} search={search} />
+    </Link>
   )
 }
 
 const Content = memo(function Content({ clip, search }: ContentProps): ReactNode {
   return (
     <>
-      <ClipHeadline clip={clip} />
-      <Excerpt clip={clip} search={search} />
+      <ClipHeadline clip={clip} search={search} />
+      <ExcerptLine {...excerptOf(clip, search)} search={search} />
       <ClipBadges clip={clip} />
     </>
   )
 })
 
-function Excerpt({ clip, search }: ContentProps): ReactNode {
-  const words = matchingWords(clip, search)
-  if (words) {
-    return (
-      <span className="users-text line-clamp-2 text-quiet">
-        {words.source}: <MarkedText text={words.text} search={search} />
-      </span>
-    )
-  }
-
-  const note = onOneLine(noteText(clip.note))
-  return note && <span className="users-text line-clamp-1 text-quiet">{note}</span>
+export function ExcerptLine({ prefix, text, search }: Excerpt & { search: string }): ReactNode {
+  if (!text) return null
+  return (
+    <span
+      className={joinClasses('users-text text-quiet', prefix ? 'line-clamp-2' : 'line-clamp-1')}
+    >
+      {prefix}
+      <MarkedText text={text} search={search} />
+    </span>
+  )
 }

@@ -16,7 +16,7 @@ export function ListTools({
   const isByTitle = query.sort === 'title'
 
   return (
-    <div className="-mx-2 flex">
+    <div className="flex px-2 py-1">
       <Button
         variant="plain"
         icon={ArrowDownUp}

@@ -1,4 +1,4 @@
-import { useSyncStatus } from '@cuepin/hooks'
+import { NO_MATCHES, SHOW_ALL, useSyncStatus } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import { CloudDownload, Film, Folder, Search } from 'lucide-react'
 import type { ReactNode } from 'react'
@@ -10,14 +10,11 @@ import { useShortcut } from '@/hooks/useShortcut'
 export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   const { lastSyncedAt, problem } = useSyncStatus()
   const shortcut = useShortcut()
-  const showAll = (
-    <Button onClick={() => setFilters({ search: '', boardId: undefined })}>Show all clips</Button>
-  )
+  const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>Show all clips</Button>
 
   if (query.search) {
-    const message = 'Search looks in titles, channels, notes, summaries and spoken words.'
     return (
-      <BlankState icon={Search} title="No matches" message={message}>
+      <BlankState icon={Search} {...NO_MATCHES}>
         {showAll}
       </BlankState>
     )

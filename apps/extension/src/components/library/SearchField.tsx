@@ -9,7 +9,7 @@ export function SearchField(): ReactNode {
   useHotkeys('/', () => field.current?.focus(), { useKey: true, preventDefault: true })
 
   return (
-    <div className="relative">
+    <div className="relative min-w-0 flex-1">
       <Search size={17} className="pointer-events-none absolute left-3 top-3 text-quiet" />
       <input
         ref={field}
@@ -17,7 +17,7 @@ export function SearchField(): ReactNode {
         dir="auto"
         aria-label="Search clips"
         aria-keyshortcuts="/"
-        placeholder="Search titles, notes and words"
+        placeholder="Search clips"
         className="field pl-9"
         value={search}
         onChange={(event) => setFilters({ search: event.target.value })}

@@ -7,7 +7,7 @@ import { SelectionExports } from '@/components/exports/SelectionExports'
 import { Button, Dialog, Form, IconButton, showError, showToast, showUndo } from '@/components/ui'
 
 export function SelectionTools({ selection }: { selection: Selection }): ReactNode {
-  const { ids, label, clear } = selection
+  const { ids, label, hiddenLabel, clear } = selection
   const actions = useClipActions({ showToast, showUndo })
   const [isMoving, setMoving] = useState(false)
   const [boardId, setBoardId] = useState<string | null>(null)
@@ -17,8 +17,9 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
   return (
     <div className="-mx-2 flex items-center">
       <IconButton autoFocus icon={X} label="Stop selecting" onClick={clear} />
-      <p role="status" className="flex-1 truncate font-semibold">
+      <p role="status" className="min-w-0 flex-1 truncate font-semibold leading-tight">
         {label}
+        <span className="block truncate text-badge font-normal text-quiet">{hiddenLabel}</span>
       </p>
       <IconButton
         icon={CheckCheck}

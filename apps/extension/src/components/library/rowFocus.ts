@@ -6,15 +6,15 @@ const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
 export function moveBetweenRows(event: KeyboardEvent<HTMLElement>): void {
   const step = STEPS[event.key]
   if (!step || event.nativeEvent.isComposing) return
-  const stops = [...event.currentTarget.querySelectorAll<HTMLElement>('[type=search], [data-clip]')]
+  const stops = [...event.currentTarget.querySelectorAll<HTMLElement>('[type=search], [data-row]')]
   const index = stops.findIndex((stop) => stop === event.target)
   if (index === -1) return
   event.preventDefault()
   stops[index + step]?.focus()
 }
 
-/** For when the editor closes with the focus inside it. */
-export function returnFocusToRow(clipId: string): void {
+/** For when a clip or a video closes with the focus inside it. */
+export function returnFocusToRow(id: string): void {
   if (document.activeElement !== document.body) return
-  document.querySelector<HTMLElement>(`[data-clip="${CSS.escape(clipId)}"]`)?.focus()
+  document.querySelector<HTMLElement>(`[data-row="${CSS.escape(id)}"]`)?.focus()
 }

@@ -1,22 +1,34 @@
 import { countOf } from '@cuepin/core'
-import { useClipList } from '@cuepin/hooks'
+import { NO_MATCHES, useClipList } from '@cuepin/hooks'
 import { useSelection } from '@cuepin/hooks/selection'
 import type { ClipSort, CountedBoard } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { ClipList } from '@/components/library/ClipList'
 import { PlayAllButton } from '@/components/library/PlayAllButton'
+import { SearchField } from '@/components/library/SearchField'
 import { SelectionActions } from '@/components/library/SelectionActions'
 import { SelectionTopBar } from '@/components/library/SelectionTopBar'
 import { SortButton } from '@/components/library/SortButton'
-import { BackButton, BlankState, goBack, Page, TopBar } from '@/components/ui'
+import {
+  BackButton,
+  BlankState,
+  FloatingButton,
+  goBack,
+  IconButton,
+  Page,
+  TopBar
+} from '@/components/ui'
 import { BoardMenu } from './BoardMenu'
 
 export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
   const [sort, setSort] = useState<ClipSort>('newest')
-  const query = { boardId: board.id, sort }
+  const [search, setSearch] = useState('')
+  const query = { boardId: board.id, search: search.trim(), sort }
   const list = useClipList(query)
   const selection = useSelection(query)
+  const isEmpty = board.clipCount === 0
   const addClip = (): void => router.navigate(`/add-clip?boardId=${board.id}`)
 
   return (
@@ -30,23 +42,50 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
           leading={<BackButton />}
         >
           <SortButton sort={sort} onChange={setSort} />
+          <IconButton
+            icon="check-square"
+            label="Select clips"
+            disabled={isEmpty}
+            onPress={selection.start}
+          />
           <BoardMenu board={board} onDeleted={goBack} />
         </TopBar>
       )}
+      {!isEmpty && (
+        <View className="pb-3">
+          <SearchField label="Search this board" search={search} onChange={setSearch} />
+        </View>
+      )}
       <ClipList
+        hidesBoard
         list={list}
         selection={selection}
-        header={<PlayAllButton list={list} />}
+        header={<PlayAllButton list={list} variant="secondary" />}
         empty={
-          <BlankState
-            icon="folder"
-            title="No clips here"
-            message="Pick this board when you save a clip, or move clips here from the Library."
-            action={{ label: 'Add a clip', icon: 'plus', onPress: addClip }}
-          />
+          isEmpty ? (
+            <BlankState
+              icon="folder"
+              title="No clips here"
+              message="Pick this board when you save a clip, or move clips here from the Library."
+              action={{ label: 'Add a clip', icon: 'plus', onPress: addClip }}
+            />
+          ) : (
+            <BlankState
+              icon="search"
+              {...NO_MATCHES}
+              action={{
+                label: 'Show the whole board',
+                variant: 'secondary',
+                onPress: () => setSearch('')
+              }}
+            />
+          )
         }
       />
-      {selection.isActive && <SelectionActions selection={selection} />}
+      <SelectionActions
+        selection={selection}
+        otherwise={!isEmpty && <FloatingButton label="Add a clip" onPress={addClip} />}
+      />
     </Page>
   )
 }

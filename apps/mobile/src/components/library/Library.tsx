@@ -1,38 +1,46 @@
-import { useBoards, useClipList } from '@cuepin/hooks'
-import { useSelection } from '@cuepin/hooks/selection'
-import { NO_BOARD, type ClipSort } from '@cuepin/library'
+import {
+  FIRST_FILTERS,
+  isFiltered,
+  LIBRARY_VIEWS,
+  queryOf,
+  SHOW_ALL,
+  useClipList,
+  useFilterChips,
+  useVideoList,
+  type Filters
+} from '@cuepin/hooks'
+import { useSelection, type Selection } from '@cuepin/hooks/selection'
+import type { ClipQuery } from '@cuepin/library'
 import { router } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { MissingLinksBanner } from '@/components/findLink/MissingLinksBanner'
-import { FloatingButton, IconButton, Page } from '@/components/ui'
-import { BoardFilter } from './BoardFilter'
+import { FloatingButton, IconButton, Page, Tabs } from '@/components/ui'
 import { CaptureOffBanner } from './CaptureOffBanner'
 import { ClipList } from './ClipList'
+import { FilterChips } from './FilterChips'
 import { LibraryTopBar } from './LibraryTopBar'
 import { NoClips } from './NoClips'
+import { PagedRows } from './PagedRows'
 import { PlayAllButton } from './PlayAllButton'
 import { SearchField } from './SearchField'
 import { SelectionActions } from './SelectionActions'
 import { SelectionTopBar } from './SelectionTopBar'
 import { SortButton } from './SortButton'
+import { VideoRow } from './VideoRow'
 
 export function Library(): ReactNode {
-  const { data: boards = [] } = useBoards()
-  const [search, setSearch] = useState('')
-  const [sort, setSort] = useState<ClipSort>('newest')
-  const [chosenId, setChosenId] = useState<string>()
-  // A filter ends when its chip goes: a board's with the board, and "No board" with the last board.
-  const hasChip = boards.some(({ id }) => chosenId === id || chosenId === NO_BOARD)
-  const query = { search: search.trim(), boardId: hasChip ? chosenId : undefined, sort }
-
-  const list = useClipList(query)
+  const [filters, setFilters] = useState(FIRST_FILTERS)
+  const change = useCallback((changed: Partial<Filters>) => {
+    setFilters((current) => ({ ...current, ...changed }))
+  }, [])
+  const chips = useFilterChips(filters, change)
+  const query = queryOf(filters)
   const selection = useSelection(query)
-  const isFiltered = Boolean(list.query.search || list.query.boardId)
 
-  function showAll(): void {
-    setSearch('')
-    setChosenId(undefined)
+  function startSelecting(): void {
+    change({ view: 'clips' })
+    selection.start()
   }
 
   return (
@@ -41,29 +49,63 @@ export function Library(): ReactNode {
         <SelectionTopBar selection={selection} />
       ) : (
         <LibraryTopBar>
-          <SortButton sort={sort} onChange={setSort} />
-          <IconButton
-            icon="check-square"
-            label="Select clips"
-            disabled={!list.clips?.length}
-            onPress={selection.start}
-          />
+          <SortButton sort={filters.sort} onChange={(sort) => change({ sort })} />
+          <IconButton icon="check-square" label="Select clips" onPress={startSelecting} />
         </LibraryTopBar>
       )}
-      <SearchField search={search} onChange={setSearch} />
-      <BoardFilter boards={boards} boardId={query.boardId} onChange={setChosenId} />
-      <ClipList
-        list={list}
-        selection={selection}
-        header={isFiltered ? <PlayAllButton list={list} variant="secondary" /> : <Banners />}
-        empty={<NoClips query={list.query} onShowAll={showAll} />}
-      />
-      {selection.isActive ? (
-        <SelectionActions selection={selection} />
+      <View className="gap-1 pb-1 landscape:flex-row">
+        <View className="landscape:-mr-gutter landscape:w-2/5">
+          <SearchField search={filters.search} onChange={(search) => change({ search })} />
+        </View>
+        <View className="flex-row pl-gutter landscape:flex-1">
+          <Tabs tabs={LIBRARY_VIEWS} chosen={filters.view} onChange={(view) => change({ view })} />
+          <FilterChips chips={chips} />
+        </View>
+      </View>
+      {filters.view === 'clips' ? (
+        <Clips query={query} selection={selection} onFilter={change} />
       ) : (
-        <FloatingButton label="Add a clip" onPress={() => router.navigate('/add-clip')} />
+        <Videos query={query} onFilter={change} />
       )}
+      <SelectionActions
+        selection={selection}
+        otherwise={
+          <FloatingButton label="Add a clip" onPress={() => router.navigate('/add-clip')} />
+        }
+      />
     </Page>
+  )
+}
+
+interface ViewProps {
+  query: ClipQuery
+  onFilter: (filters: Partial<Filters>) => void
+}
+
+function Clips({ query, selection, onFilter }: ViewProps & { selection: Selection }): ReactNode {
+  const list = useClipList(query)
+  return (
+    <ClipList
+      list={list}
+      selection={selection}
+      header={
+        isFiltered(list.query) ? <PlayAllButton list={list} variant="secondary" /> : <Banners />
+      }
+      empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
+    />
+  )
+}
+
+function Videos({ query, onFilter }: ViewProps): ReactNode {
+  const list = useVideoList(query)
+  return (
+    <PagedRows
+      testID="videos"
+      list={list}
+      drawRow={(listed) => <VideoRow listed={listed} search={list.query.search} />}
+      header={isFiltered(list.query) ? null : <Banners />}
+      empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
+    />
   )
 }
 

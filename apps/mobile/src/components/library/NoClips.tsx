@@ -1,4 +1,4 @@
-import { useSyncStatus } from '@cuepin/hooks'
+import { NO_MATCHES, useSyncStatus } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { BlankState, LoadingState } from '@/components/ui'
@@ -15,14 +15,7 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
   const showAll = { label: 'Show all clips', variant: 'secondary', onPress: onShowAll } as const
 
   if (query.search) {
-    return (
-      <BlankState
-        icon="search"
-        title="No matches"
-        message="Search looks in titles, channels, notes, summaries and spoken words."
-        action={showAll}
-      />
-    )
+    return <BlankState icon="search" {...NO_MATCHES} action={showAll} />
   }
   if (query.boardId) {
     return (

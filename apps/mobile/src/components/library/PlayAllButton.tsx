@@ -1,16 +1,16 @@
-import type { ClipList } from '@cuepin/hooks'
+import type { PagedList } from '@cuepin/hooks'
 import { pickBy } from 'es-toolkit'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Button, type ButtonProps } from '@/components/ui'
 
 interface PlayAllButtonProps extends Pick<ButtonProps, 'variant'> {
-  list: ClipList
+  list: PagedList<unknown>
 }
 
 /** Heads a list that has clips, and plays them one after another. */
 export function PlayAllButton({ list, variant }: PlayAllButtonProps): ReactNode {
-  if (!list.clips?.length) return null
+  if (!list.items?.length) return null
   const { search, boardId } = list.query
   const params = pickBy({ search, boardId }, Boolean)
 

@@ -4,16 +4,24 @@ import { View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
 
 interface SearchFieldProps {
+  label?: string
+  autoFocus?: boolean
   search: string
   onChange: (search: string) => void
 }
 
-export function SearchField({ search, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label = 'Search clips',
+  autoFocus,
+  search,
+  onChange
+}: SearchFieldProps): ReactNode {
   return (
     <View className="px-gutter">
       <Searchbar
-        aria-label="Search clips"
-        placeholder="Search clips and notes"
+        aria-label={label}
+        placeholder={label}
+        autoFocus={autoFocus}
         icon="search"
         clearIcon="x"
         searchAccessibilityLabel="Search"

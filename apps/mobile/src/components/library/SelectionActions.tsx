@@ -1,7 +1,7 @@
 import { clipsOf } from '@cuepin/hooks/exports'
 import { useClipActions, type Selection } from '@cuepin/hooks/selection'
 import { joinClasses } from '@cuepin/theme'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { BoardSheet } from '@/components/boards/BoardSheet'
 import { ExportSheet } from '@/components/exports/ExportSheet'
@@ -16,8 +16,31 @@ import {
   type Tone
 } from '@/components/ui'
 
+const DOUBLE_TAP_MS = 400
+
+interface SelectionActionsProps {
+  selection: Selection
+  /** Takes the bar's place while nothing is being selected. */
+  otherwise?: ReactNode
+}
+
 /** What can be done with the selected clips, in reach of a thumb. */
-export function SelectionActions({ selection }: { selection: Selection }): ReactNode {
+export function SelectionActions({ selection, otherwise }: SelectionActionsProps): ReactNode {
+  const { isActive } = selection
+  const [isShown, setIsShown] = useState(isActive)
+  if (isActive && !isShown) setIsShown(true)
+
+  // The bar stays a moment longer, or the second tap of a double tap would press what is under it.
+  useEffect(() => {
+    if (isActive || !isShown) return
+    const timer = setTimeout(() => setIsShown(false), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [isActive, isShown])
+
+  return isShown ? <ActionBar selection={selection} /> : otherwise
+}
+
+function ActionBar({ selection }: { selection: Selection }): ReactNode {
   const { move, remove } = useClipActions({ showToast, showUndo })
   const [step, setStep] = useState<'move' | 'export' | 'references' | null>(null)
   const close = (): void => setStep(null)
@@ -25,6 +48,7 @@ export function SelectionActions({ selection }: { selection: Selection }): React
   const disabled = ids.length === 0
 
   function finishWith(action: Promise<void>): void {
+    close()
     selection.clear()
     action.catch(showError)
   }

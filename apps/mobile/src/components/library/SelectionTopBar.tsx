@@ -9,6 +9,7 @@ export function SelectionTopBar({ selection }: { selection: Selection }): ReactN
   return (
     <TopBar
       title={selection.label}
+      subtitle={selection.hiddenLabel}
       leading={<IconButton icon="x" label="Stop selecting" onPress={selection.clear} />}
     >
       <Button

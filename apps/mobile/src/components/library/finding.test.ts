@@ -22,7 +22,9 @@ function topOf(element) {
 function expectTitles(titles) {
   return waitFor(() => {
     const shown = sortBy(screen.queryAllByText(/^(Algebra|Baking|Cosmology)$/), [topOf])
-    expect(shown.map((text) => text.props.children)).toEqual(titles)
+    expect(
+      shown.map((text) => text.children.map((piece) => piece.children?.[0] ?? piece).join(''))
+    ).toEqual(titles)
   })
 }
 

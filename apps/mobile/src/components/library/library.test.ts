@@ -1,7 +1,7 @@
 import { ApiError, upsertOf } from '@cuepin/core'
 import { CLIPS_PER_PAGE } from '@cuepin/library'
 import { addBoard, addClip } from '@test/clips'
-import { findButton, press } from '@test/controls'
+import { fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
@@ -72,6 +72,17 @@ test('scrolls through more pages than it holds without skipping a clip', async (
 
     expect(await screen.findByText(titles[index])).toBeVisible()
   }
+})
+
+test("a row's size that is reported after a search has emptied the list is ignored", async () => {
+  await openApp({ seed: (library) => addClip(library) })
+  let cell = await findButton(/Entropy/)
+  while (!cell.props.onLayout) cell = cell.parent
+  const reportSize = cell.props.onLayout
+  await fill('Search clips', 'zebra')
+  await screen.findByText('No matches')
+
+  expect(() => reportSize({ nativeEvent: { layout: { width: 0, height: 0 } } })).not.toThrow()
 })
 
 test('badges a clip that has a summary', async () => {

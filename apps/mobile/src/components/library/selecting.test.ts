@@ -2,7 +2,7 @@ import { addBoard } from '@test/clips'
 import { fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { pressBack } from '@test/pressBack'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 
 async function openWithTwoOfThreeSelected() {
@@ -78,12 +78,46 @@ test('Back closes the board sheet and keeps the selection', async () => {
   expect(screen.getByText('2 selected')).toBeVisible()
 })
 
-test('a new search ends the selection, so no hidden clip can be deleted', async () => {
+test('a search keeps the selection, and says how much of it is hidden', async () => {
   await openWithTwoOfThreeSelected()
 
-  await fill('Search clips', 'cosmology')
+  await fill('Search clips', 'baking')
 
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
+  expect(await screen.findByText('1 not shown')).toBeVisible()
+  expect(screen.getByText('2 selected')).toBeVisible()
+})
+
+test('Move does not count a selected clip that has been deleted since', async () => {
+  const { user, library } = await openWithTwoOfThreeSelected()
+  await act(async () => library.clips.remove(await library.clips.ids({ search: 'baking' })))
+  await screen.findByText('1 selected')
+
+  await press('Move')
+  await user.press(await screen.findByRole('radio', { name: /Thesis/ }))
+
+  expect(await screen.findByText('1 clip moved to Thesis')).toBeVisible()
+})
+
+test("a second deletion leaves the first one's Undo", async () => {
+  const { user } = await openWithTwoOfThreeSelected()
+  await press('Delete')
+  await screen.findByText('2 clips deleted')
+  await user.longPress(await findButton(/Cosmology/))
+  await press('Delete')
+  await screen.findByText('1 clip deleted')
+
+  await user.press(screen.getAllByRole('button', { name: 'Undo' }).at(-1))
+
+  expect(await screen.findByText('Algebra')).toBeVisible()
+})
+
+test('Add a clip is not there yet for the second tap of a double tap on Delete', async () => {
+  await openWithTwoOfThreeSelected()
+
+  await press('Delete')
+
+  expect(screen.queryByRole('button', { name: 'Add a clip' })).toBeNull()
+  expect(await findButton('Add a clip')).toBeOnTheScreen()
 })
 
 test('Select all reaches past the clips that have been read', async () => {

@@ -2,46 +2,64 @@ import { describeError } from '@cuepin/core'
 import type { Undo } from '@cuepin/hooks/selection'
 import { UNDO_MS } from '@cuepin/library'
 import { spacing } from '@cuepin/theme'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import ToastManager, { Toast } from 'toastify-react-native'
+import { create } from 'zustand'
 import { Button } from './Button'
 import { FLOATING_BUTTON_SPACE } from './FloatingButton'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-interface ToastContent {
-  type: 'success' | 'error'
-  text1: string
-  props?: { undo: Undo }
+interface Message {
+  id: number
+  text: string
+  isError?: boolean
+  undo?: Undo
 }
 
-function show(content: ToastContent, visibilityTime: number): void {
-  Toast.show({ ...content, visibilityTime })
-  AccessibilityInfo.announceForAccessibility(content.text1)
+// toastify shows one toast at a time, so that one toast draws all of these.
+const useMessages = create<Message[]>(() => [])
+let lastId = 0
+
+/** A new message replaces the others, but never one that still offers Undo. */
+function show(content: Omit<Message, 'id'>, shownMs: number): void {
+  const message = { ...content, id: ++lastId }
+  // It goes on top, so that no Undo moves from under the finger.
+  useMessages.setState((shown) => [message, ...shown.filter(({ undo }) => undo)], true)
+  Toast.show({ autoHide: false })
+  AccessibilityInfo.announceForAccessibility(message.text)
+  setTimeout(() => dismiss(message), shownMs)
 }
 
-export function showToast(message: string): void {
-  show({ type: 'success', text1: message }, 3000)
+function dismiss(message: Message): void {
+  useMessages.setState((shown) => shown.filter((other) => other !== message), true)
+  if (useMessages.getState().length === 0) Toast.hide()
+}
+
+export function showToast(text: string): void {
+  show({ text }, 3000)
 }
 
 export function showError(error: unknown): void {
-  show({ type: 'error', text1: describeError(error) }, 5000)
+  show({ text: describeError(error), isError: true }, 5000)
 }
 
-export function showUndo(message: string, undo: Undo): void {
-  show({ type: 'success', text1: message, props: { undo } }, UNDO_MS)
+export function showUndo(text: string, undo: Undo): void {
+  show({ text, undo }, UNDO_MS)
 }
 
 /** Draws the toasts, clear of the tab bar, the floating button and the keyboard. Mount it once. */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(({ height }) => height)
+  useEffect(() => () => useMessages.setState([], true), [])
+
   return (
     <ToastManager
-      config={{ success: drawToast, error: drawToast }}
+      config={{ default: () => <Messages /> }}
       position="bottom"
       bottomOffset={Math.max(bottom + spacing.tab, keyboardHeight) + FLOATING_BUTTON_SPACE}
       showProgressBar={false}
@@ -50,22 +68,33 @@ export function ToastHost(): ReactNode {
   )
 }
 
-function drawToast({ type, text1, props }: ToastContent): ReactNode {
-  const isError = type === 'error'
+function Messages(): ReactNode {
+  const messages = useMessages()
+  return (
+    <View className="mx-3 gap-2 self-stretch">
+      {messages.map((message) => (
+        <MessageRow key={message.id} message={message} />
+      ))}
+    </View>
+  )
+}
+
+function MessageRow({ message }: { message: Message }): ReactNode {
+  const { text, isError } = message
   function undo(): void {
-    Toast.hide()
-    props?.undo().catch(showError)
+    dismiss(message)
+    message.undo?.().catch(showError)
   }
 
   return (
-    <View className="mx-3 min-h-control flex-row items-center self-stretch rounded-lg border border-quiet/50 bg-line pl-card">
+    <View className="min-h-control flex-row items-center rounded-lg border border-quiet/50 bg-line pl-card">
       <Icon
         name={isError ? 'alert-circle' : 'check'}
         size={18}
         tone={isError ? 'danger' : 'success'}
       />
-      <Text className="flex-1 p-3">{text1}</Text>
-      {props && <Button label="Undo" variant="plain" onPress={undo} />}
+      <Text className="flex-1 p-3">{text}</Text>
+      {message.undo && <Button label="Undo" variant="plain" onPress={undo} />}
     </View>
   )
 }

@@ -1,0 +1,44 @@
+import type { FilterChip } from '@cuepin/hooks'
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { Chip } from '@/components/ui'
+
+/** How much of the chip before the chosen one stays in view, to show that the row scrolls. */
+const PEEK = 32
+
+/** One scrolling row, which keeps the chosen chip in view. */
+export function FilterChips({ chips }: { chips: FilterChip[] }): ReactNode {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
+  const lefts = useRef(new Map<string | undefined, number>())
+  const chosenKey = chips.findLast((chip) => chip.isChosen)?.key
+
+  useEffect(() => {
+    const left = lefts.current.get(chosenKey) ?? 0
+    scroller.current?.scrollTo({ x: Math.max(0, left - PEEK) })
+  }, [chosenKey])
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 pl-2 pr-gutter"
+    >
+      {chips.map(({ key, label, color, isChosen, press }) => (
+        <View
+          key={key}
+          onLayout={({ nativeEvent }) => lefts.current.set(key, nativeEvent.layout.x)}
+        >
+          <Chip
+            label={label}
+            accessibilityLabel={`Show ${label}`}
+            color={color}
+            selected={isChosen}
+            onPress={press}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,105 @@
+import { useAccount, type PagedList } from '@cuepin/hooks'
+import { CLIPS_PER_PAGE } from '@cuepin/library'
+import { colors } from '@cuepin/theme'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useMutation } from '@tanstack/react-query'
+import { intersectionBy } from 'es-toolkit'
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { RefreshControl, View } from 'react-native'
+import { ErrorState, FLOATING_BUTTON_SPACE, LoadingState, LongList } from '@/components/ui'
+
+/** The page before is read once the person is this near the first row that is held. */
+const ROWS_AHEAD = 10
+
+/**
+ * A sliver above the very first item. FlashList holds its first visible row still, and with this as
+ * that row, a new item at the top comes into view.
+ */
+const TOP_EDGE = 'topEdge'
+
+type Row<Item> = Item | typeof TOP_EDGE
+
+export interface PagedRowsProps<Item> {
+  list: PagedList<Item>
+  testID: string
+  drawRow: (item: Item) => ReactElement
+  /** Scrolls away with the rows. */
+  header?: ReactElement | null
+  empty: ReactElement
+}
+
+/** A list that reads pages at both ends, keeps the person's place, and syncs when pulled down. */
+export function PagedRows<Item extends { id: string }>({
+  list,
+  testID,
+  drawRow,
+  header,
+  empty
+}: PagedRowsProps<Item>): ReactNode {
+  const { library } = useAccount()
+  const pullToSync = useMutation({ mutationFn: () => library.sync.run() })
+  const scroller = useRef<FlashListRef<Row<Item>>>(null)
+  const [laidOut, setLaidOut] = useState(list.items)
+  const rows = useMemo((): Row<Item>[] => {
+    const items = itemsToLayOut(list.items, laidOut)
+    return list.hasPrevious || !list.items?.length ? items : [TOP_EDGE, ...items]
+  }, [list.items, list.hasPrevious, laidOut])
+  const queryKey = JSON.stringify(list.query)
+
+  useEffect(() => {
+    scroller.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [queryKey])
+
+  function afterLayout(): void {
+    setLaidOut(list.items)
+    // Not `onStartReached`, which stays silent when a page appears above a list at rest.
+    const firstVisible = scroller.current?.getFirstVisibleIndex() ?? Infinity
+    if (firstVisible < ROWS_AHEAD) list.loadPrevious()
+  }
+
+  if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />
+  if (!list.items) return <LoadingState />
+
+  return (
+    <LongList
+      ref={scroller}
+      testID={testID}
+      data={rows}
+      // With keys of its own, a new query does not inherit the place in the last one.
+      keyExtractor={(row) => queryKey + (row === TOP_EDGE ? row : row.id)}
+      renderItem={({ item: row }) =>
+        row === TOP_EDGE ? (
+          <View className="h-px" />
+        ) : (
+          <View className="px-gutter pb-2.5">{drawRow(row)}</View>
+        )
+      }
+      onEndReached={list.loadNext}
+      onEndReachedThreshold={3}
+      onCommitLayoutEffect={afterLayout}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: FLOATING_BUTTON_SPACE }}
+      refreshControl={
+        <RefreshControl
+          refreshing={pullToSync.isPending}
+          onRefresh={() => pullToSync.mutate()}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+    />
+  )
+}
+
+/**
+ * FlashList follows a row that moved far only if the number of rows changed too. So when one page
+ * is let go as another is read, the old page leaves in one layout and the new one joins in the next.
+ */
+function itemsToLayOut<Item extends { id: string }>(
+  items: Item[] = [],
+  laidOut: Item[] = []
+): Item[] {
+  const mayHaveSlid = items.length > CLIPS_PER_PAGE && items.length === laidOut.length
+  return mayHaveSlid ? intersectionBy(items, laidOut, ({ id }) => id) : items
+}

@@ -1,0 +1,53 @@
+import { countOf, matchingWords, noteText, onOneLine } from '@cuepin/core'
+import type { LibraryClip, ListedVideo } from '@cuepin/library'
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
+
+const MINUTE_MS = 60_000
+
+export const NO_MATCHES = {
+  title: 'No matches',
+  message: 'Search looks in titles, channels, notes, summaries and spoken words.'
+}
+
+export const BADGE_LABELS = {
+  summary: 'Summary',
+  linkMissing: 'Link missing',
+  pending: 'Pending',
+  failed: 'Sync failed'
+}
+
+export type Badge = keyof typeof BADGE_LABELS
+
+/** What sets a clip apart. Being synced is usual, and has no badge. */
+export function badgesOf({ summary, video, syncState }: LibraryClip): Badge[] {
+  const badges: Badge[] = []
+  if (summary?.text) badges.push('summary')
+  if (!video.youtubeVideoId) badges.push('linkMissing')
+  if (syncState !== 'synced') badges.push(syncState)
+  return badges
+}
+
+export interface Excerpt {
+  /** Such as "Spoken: ". Blank for the start of the note, which shows when no words matched. */
+  prefix: string
+  text: string
+}
+
+/** The words that a clip's row shows. */
+export function excerptOf(clip: LibraryClip, search: string): Excerpt {
+  const words = matchingWords(clip, search)
+  if (words) return { prefix: `${words.source}: `, text: words.text }
+  return { prefix: '', text: onOneLine(noteText(clip.note)) }
+}
+
+/** "13 clips", or "3 of 13 clips" where the list leaves some out. */
+export function clipCountLabel({ clipCount, matchCount }: ListedVideo): string {
+  const all = countOf(clipCount, 'clip')
+  return matchCount < clipCount ? `${matchCount} of ${all}` : all
+}
+
+export function lastClippedLabel({ lastClippedAt }: ListedVideo): string {
+  const now = Date.now()
+  if (now - lastClippedAt < MINUTE_MS) return 'Clipped just now'
+  return `Clipped ${formatDistanceStrict(lastClippedAt, now, { addSuffix: true })}`
+}
