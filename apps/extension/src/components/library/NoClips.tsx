@@ -1,6 +1,6 @@
-import { NO_MATCHES, SHOW_ALL, useSyncStatus } from '@cuepin/hooks'
+import { NO_MATCHES, SHOW_ALL, useFirstSync } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
-import { CloudDownload, Film, Folder, Search } from 'lucide-react'
+import { CloudDownload, CloudOff, Film, Folder, Search } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { BlankState, Button, Keys } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
@@ -8,7 +8,7 @@ import { useShortcut } from '@/hooks/useShortcut'
 
 /** Says why the list is empty. */
 export function NoClips({ query }: { query: ClipQuery }): ReactNode {
-  const { lastSyncedAt, problem } = useSyncStatus()
+  const firstSync = useFirstSync()
   const shortcut = useShortcut()
   const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>Show all clips</Button>
 
@@ -27,9 +27,13 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
       </BlankState>
     )
   }
-  if (lastSyncedAt === null) {
-    const message = problem ?? 'They show here as they arrive.'
-    return <BlankState icon={CloudDownload} title="Fetching your clips" message={message} />
+  if (firstSync) {
+    const { retry, ...wording } = firstSync
+    return (
+      <BlankState icon={retry ? CloudOff : CloudDownload} {...wording}>
+        {retry && <Button onClick={retry}>Try again</Button>}
+      </BlankState>
+    )
   }
 
   return (

@@ -14,6 +14,7 @@ import type { ClipQuery } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { ContinueEditing } from '@/components/drafts/ContinueEditing'
 import { MissingLinksBanner } from '@/components/findLink/MissingLinksBanner'
 import { FloatingButton, IconButton, Page, Tabs } from '@/components/ui'
 import { CaptureOffBanner } from './CaptureOffBanner'
@@ -115,6 +116,7 @@ function Banners(): ReactNode {
     <View className="gap-2.5 px-gutter">
       <CaptureOffBanner />
       <MissingLinksBanner />
+      <ContinueEditing />
       <View />
     </View>
   )

@@ -1,4 +1,4 @@
-import { NO_MATCHES, useSyncStatus } from '@cuepin/hooks'
+import { NO_MATCHES, useFirstSync } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { BlankState, LoadingState } from '@/components/ui'
@@ -11,7 +11,7 @@ interface NoClipsProps {
 
 /** Says why the Library's list is empty. */
 export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
-  const { phase, lastSyncedAt } = useSyncStatus()
+  const firstSync = useFirstSync()
   const showAll = { label: 'Show all clips', variant: 'secondary', onPress: onShowAll } as const
 
   if (query.search) {
@@ -27,8 +27,11 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
       />
     )
   }
-  if (phase === 'syncing' && lastSyncedAt === null) {
-    return <LoadingState message="Fetching your clips" />
+  if (firstSync) {
+    const { retry, ...wording } = firstSync
+    if (!retry) return <LoadingState message={wording.title} />
+    const action = { label: 'Try again', variant: 'secondary', onPress: retry } as const
+    return <BlankState icon="cloud-off" {...wording} action={action} />
   }
   return <NoClipsYet />
 }

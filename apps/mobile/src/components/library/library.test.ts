@@ -136,6 +136,13 @@ test('does not call the library empty while its first pull is under way', async 
   expect(screen.queryByText('No clips yet')).toBeNull()
 })
 
+test('says that the clips could not load when the first sync fails', async () => {
+  const pull = () => Promise.reject(new ApiError(503, 'busy', 'The server is busy'))
+  await openApp({ backend: { sync: { pull } } })
+
+  expect(await screen.findByText('Your clips could not load')).toBeVisible()
+})
+
 test('leads to Setup while a permission is missing', async () => {
   await openApp({ permissions: { overlay: false } })
   expect(await screen.findByText('Capture is off')).toBeVisible()
