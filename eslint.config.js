@@ -12,10 +12,11 @@ const layers = {
   'packages/android-capture': [],
   'packages/backend-client': ['core'],
   'packages/library': ['core'],
+  'packages/youtube': ['core'],
   'packages/session': ['core', 'backend-client', 'library'],
   'packages/hooks': ['core', 'library', 'session'],
-  'apps/server': ['core', 'theme'],
-  'apps/extension': ['core', 'theme', 'backend-client', 'library', 'session', 'hooks'],
+  'apps/server': ['core', 'theme', 'youtube'],
+  'apps/extension': ['core', 'theme', 'backend-client', 'library', 'session', 'hooks', 'youtube'],
   'apps/mobile': [
     'core',
     'theme',
@@ -23,6 +24,7 @@ const layers = {
     'library',
     'session',
     'hooks',
+    'youtube',
     'android-capture'
   ]
 }

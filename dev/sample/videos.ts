@@ -1,4 +1,4 @@
-import type { VideoFacts } from '@cuepin/core'
+import type { TranscriptLine, VideoFacts } from '@cuepin/core'
 
 /** A made-up video. Its id is not on YouTube. */
 export interface SampleVideo extends VideoFacts {
@@ -8,13 +8,7 @@ export interface SampleVideo extends VideoFacts {
   script: string[]
 }
 
-export interface SampleCue {
-  startMs: number
-  endMs: number
-  text: string
-}
-
-const CUE_MS = 7000
+const LINE_MS = 7000
 
 export const sampleVideos = {
   entropy: {
@@ -97,11 +91,10 @@ export const sampleVideos = {
   }
 } satisfies Record<string, SampleVideo>
 
-export function captionsOf({ script, durationMs }: SampleVideo): SampleCue[] {
+export function captionsOf({ script, durationMs }: SampleVideo): TranscriptLine[] {
   if (script.length === 0) return []
-  return Array.from({ length: Math.ceil(durationMs / CUE_MS) }, (_, index) => ({
-    startMs: index * CUE_MS,
-    endMs: (index + 1) * CUE_MS,
+  return Array.from({ length: Math.ceil(durationMs / LINE_MS) }, (_, index) => ({
+    startMs: index * LINE_MS,
     text: script[index % script.length] ?? ''
   }))
 }

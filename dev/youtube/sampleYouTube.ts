@@ -1,6 +1,4 @@
-import { searchWords } from '@cuepin/core'
-import { ServiceError } from '@cuepin/server/serviceError'
-import type { YouTube } from '@cuepin/server/youtube/youtube'
+import { searchWords, ServiceError, type YouTube } from '@cuepin/core'
 import { captionsOf, sampleVideos, type SampleVideo } from '../sample/videos.ts'
 
 /** Each sample has a shorter copy with no captions, so that "Find link" has a choice to offer. */
@@ -31,12 +29,14 @@ export const sampleYouTube: YouTube = {
     return captionsOf(video)
   },
 
-  search: (query) => {
-    const words = searchWords(query)
+  search: (wanted) => {
+    const words = searchWords(`${wanted.title} ${wanted.channel}`)
     const matches = videos.filter(({ title, channel }) => {
       const text = searchWords(`${title} ${channel}`).join(' ')
       return words.filter((word) => text.includes(word)).length > words.length / 2
     })
-    return Promise.resolve(matches.map(({ script, uploadedOn, ...match }) => match))
+    return Promise.resolve(
+      matches.map(({ script, uploadedOn, ...match }) => ({ ...match, otherChannelNames: [] }))
+    )
   }
 }

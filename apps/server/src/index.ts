@@ -6,7 +6,7 @@ import { createLog } from './log.ts'
 import { runUntilStopped } from './process.ts'
 import { openServer } from './server.ts'
 import { readSettings, serverSettingsSchema } from './settings.ts'
-import { createSummarizer, createYouTube, summarySettingsSchema } from './summaries/settings.ts'
+import { createSummarizer, loadYouTube, summarySettingsSchema } from './summaries/settings.ts'
 
 const settingsSchema = serverSettingsSchema
   .required({ PUBLIC_URL: true })
@@ -21,7 +21,7 @@ await runUntilStopped(async () => {
     log,
     mailer: createSmtpMailer(settings),
     summarizer: createSummarizer(settings),
-    youtube: await createYouTube(settings)
+    youtube: await loadYouTube(settings)
   })
   const listener = await listen(server.app, settings)
   log.info({ port: listener.port }, 'Listening')

@@ -1,5 +1,5 @@
+import { ServiceError } from '@cuepin/core'
 import { pino, type DestinationStream, type Logger } from 'pino'
-import { ServiceError } from './serviceError.ts'
 
 export type Log = Logger
 

@@ -1,4 +1,5 @@
 import type { RequestListener } from 'node:http'
+import type { YouTube } from '@cuepin/core'
 import { createApp } from './app.ts'
 import type { Mailer } from './auth/mailer.ts'
 import { checkSomebodyCanSignIn } from './auth/signUps.ts'
@@ -9,7 +10,6 @@ import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
 import { startSummaries } from './summaries/summaries.ts'
 import type { Summarizer } from './summaries/summarizer.ts'
-import type { YouTube } from './youtube/youtube.ts'
 
 const CLEAR_EXPIRED_EVERY_MS = 10 * 60_000
 

@@ -1,11 +1,9 @@
-import { UNKNOWN_VIDEO } from '@cuepin/core'
-import type { YouTube } from '../src/youtube/youtube.ts'
+import { UNKNOWN_VIDEO, type YouTube } from '@cuepin/core'
 
 /** One word for each ten seconds of a minute. */
 export const COUNTING = ['zero', 'ten', 'twenty', 'thirty', 'forty', 'fifty'].map(
   (text, index) => ({
     startMs: index * 10_000,
-    endMs: (index + 1) * 10_000,
     text
   })
 )

@@ -10,7 +10,7 @@ import { useYouTube } from './youtube'
 export function YouTubeApp(): ReactNode {
   const { isInFront, video, positionMs } = useYouTube()
   if (!isInFront) return null
-  const caption = video && captionsOf(video).find(({ endMs }) => endMs >= positionMs)?.text
+  const caption = video && captionsOf(video).findLast(({ startMs }) => startMs <= positionMs)?.text
 
   return (
     <div className="absolute inset-0 flex flex-col overflow-auto bg-black text-row text-ink">

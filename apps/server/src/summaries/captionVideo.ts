@@ -2,17 +2,18 @@ import {
   awaitsCaptions,
   MAX_SPOKEN_WORDS_LENGTH,
   pastedText,
+  ServiceError,
   upsertOf,
+  withEnds,
+  wordsInRange,
   type FailureCode,
   type SpokenWords,
+  type TimedLine,
   type TimeRange
 } from '@cuepin/core'
 import { chunk } from 'es-toolkit'
 import { hasRoom, withUserLock } from '../account/userLock.ts'
-import { ServiceError } from '../serviceError.ts'
 import { writeChanges } from '../sync/libraryRows.ts'
-import { wordsInRange } from '../youtube/wordsInRange.ts'
-import type { Cue } from '../youtube/youtube.ts'
 import { fillVideoFacts } from './fillVideoFacts.ts'
 import {
   clipIdsOfVideos,
@@ -33,7 +34,7 @@ export function needsCaptions({ words, ...passage }: LinkedClip): boolean {
 }
 
 export function wordsOf(
-  cues: Cue[],
+  cues: TimedLine[],
   range: TimeRange
 ): { text: string; errorCode: FailureCode | null } {
   const text = wordsInRange(cues, range)
@@ -49,15 +50,18 @@ export async function captionVideo(
   parts: SummaryParts,
   userId: string,
   youtubeVideoId: string
-): Promise<Cue[]> {
+): Promise<TimedLine[]> {
   const { db, log, youtube } = parts
   if (!youtube) throw new ServiceError('youtube-off')
 
-  const outcome = await youtube.captions(youtubeVideoId).catch((err: unknown) => {
-    if (!(err instanceof ServiceError)) throw err
-    if (isTemporary(err.code)) log.warn({ err }, 'YouTube gave no captions')
-    return err
-  })
+  const outcome = await youtube
+    .captions(youtubeVideoId)
+    .then(withEnds)
+    .catch((err: unknown) => {
+      if (!(err instanceof ServiceError)) throw err
+      if (isTemporary(err.code)) log.warn({ err }, 'YouTube gave no captions')
+      return err
+    })
   const hasFailed = outcome instanceof ServiceError
   if (!hasFailed || outcome.code === 'no-captions')
     await fillVideoFacts(parts, userId, youtubeVideoId)
@@ -80,7 +84,7 @@ export async function captionVideo(
 }
 
 /** Also fills the clips that had been given up on, since a video can gain captions. */
-function filledRows(clips: LinkedClip[], cues: Cue[]): SpokenWords[] {
+function filledRows(clips: LinkedClip[], cues: TimedLine[]): SpokenWords[] {
   return clips
     .filter((clip) => needsCaptions(clip) || (clip.words?.errorCode && !pastedText(clip.words)))
     .map((clip) => ({ ...blankRow(clip), ...wordsOf(cues, clip) }))

@@ -34,6 +34,21 @@ test('a reasoning model’s thoughts are left out', async () => {
   expect(await model.summarize()).toBe('Heat moves.')
 })
 
+test('an answer in parts gives its text parts, joined', async () => {
+  const thoughts = { type: 'thinking', thinking: [{ type: 'text', text: 'Let me see.' }] }
+  const parts = [thoughts, { type: 'text', text: 'Heat ' }, { type: 'text', text: 'moves.' }]
+  const model = await localModel(completion(parts))
+  expect(await model.summarize()).toBe('Heat moves.')
+})
+
+test.each(['length', 'model_length', 'abort', 'error'])(
+  'an answer that ends with "%s" is unfinished',
+  async (reason) => {
+    const model = await localModel(completion('Heat moves to', reason))
+    await expect(model.summarize()).rejects.toMatchObject({ code: 'model-failed' })
+  }
+)
+
 test('the request names the model and carries the key', async () => {
   const model = await localModel(completion('Heat moves.'), { key: 'secret' })
   await model.summarize()
@@ -64,7 +79,6 @@ test.each([
   ['a redirect', 'model-failed', { status: 307, headers: { Location: '/elsewhere' } }],
   ['empty text', 'model-failed', completion(' ')],
   ['a blocked answer', 'model-failed', completion(null, 'content_filter')],
-  ['an answer that breaks off', 'model-failed', completion('Heat moves to', 'length')],
   ['no choices', 'model-failed', { body: { choices: [] } }],
   ['a web page', 'model-failed', { body: '<html></html>' }]
 ])('%s is reported as %s', async (_answer, code, answer) => {

@@ -4,7 +4,7 @@ import { readSettings } from '../settings.ts'
 import { checkSetUp } from './checkSetUp.ts'
 import {
   createSummarizer,
-  createYouTube,
+  loadYouTube,
   summarySettingsSchema,
   summaryTimingSchema
 } from './settings.ts'
@@ -17,7 +17,7 @@ await runCommand(async () => {
   const settings = readSettings(summarySettingsSchema.and(summaryTimingSchema))
   const services = {
     summarizer: createSummarizer(settings),
-    youtube: await createYouTube(settings)
+    youtube: await loadYouTube(settings)
   }
 
   const findings = checkSetUp(services, videoId, settings.SUMMARY_TIMEOUT_SECONDS * 1000)

@@ -1,17 +1,20 @@
+import { searchAnswer, videoResult } from '@cuepin/dev/youtube/answers'
+import { createYouTube } from '@cuepin/youtube'
 import { expect, test } from 'vitest'
 import { createFakeSummarizer } from '../../test/fakeSummarizer.ts'
-import { localYouTube, searchAnswer, VIDEO_ID, videoResult } from '../../test/youtubeAnswers.ts'
 import { readSettings } from '../settings.ts'
 import { checkSetUp } from './checkSetUp.ts'
-import { createSummarizer, createYouTube, summarySettingsSchema } from './settings.ts'
+import { createSummarizer, loadYouTube, summarySettingsSchema } from './settings.ts'
+
+const VIDEO_ID = 'Lecture0001'
 
 const check = (services) => Array.fromAsync(checkSetUp(services, VIDEO_ID, 30_000))
 
 test('the check says which parts work, and why the others do not', async () => {
-  const { youtube } = await localYouTube({
-    player: { status: 429 },
-    search: searchAnswer(videoResult(VIDEO_ID, 'Entropy', 'Example Lectures'))
-  })
+  const found = JSON.stringify(searchAnswer([videoResult(VIDEO_ID, 'Entropy', 'Example Lectures')]))
+  const youtube = createYouTube(async ({ path }) =>
+    path.includes('/search') ? { status: 200, body: found } : { status: 429, body: '' }
+  )
 
   expect(await check({ summarizer: createFakeSummarizer(), youtube })).toEqual([
     { part: 'Model', verdict: 'ok', note: expect.stringMatching(/^In short: Water boils/) },
@@ -25,7 +28,7 @@ test('with no settings, both services are off', async () => {
   const settings = readSettings(summarySettingsSchema, {})
   const findings = await check({
     summarizer: createSummarizer(settings),
-    youtube: await createYouTube(settings)
+    youtube: await loadYouTube(settings)
   })
 
   expect(findings.map(({ verdict }) => verdict)).toEqual(['off', 'off'])

@@ -1,10 +1,11 @@
-import { countOf, describeFailure } from '@cuepin/core'
-import { ServiceError } from '../serviceError.ts'
+import { countOf, describeFailure, ServiceError } from '@cuepin/core'
 import type { SummaryParts } from './parts.ts'
 
 const PASSAGE =
   'Water boils at a lower temperature on a mountain because the air presses on it less. ' +
   'So an egg takes longer to cook there, even though the pot bubbles sooner.'
+
+const SEARCH = { title: 'physics lecture', channel: '', durationMs: null }
 
 export interface Finding {
   part: string
@@ -27,10 +28,10 @@ export async function* checkSetUp(
     return
   }
   yield await attempt('Captions', async () =>
-    countOf((await youtube.captions(youtubeVideoId)).length, 'cue')
+    countOf((await youtube.captions(youtubeVideoId)).length, 'line')
   )
   yield await attempt('Upload date', async () => (await youtube.facts(youtubeVideoId)).uploadedOn)
-  yield await attempt('Search', async () => (await youtube.search('physics lecture'))[0]?.title)
+  yield await attempt('Search', async () => (await youtube.search(SEARCH, 'en'))[0]?.title)
 }
 
 async function attempt(

@@ -1,9 +1,8 @@
-import { noteFromText, SYNC_LIMITS, tombstoneOf } from '@cuepin/core'
+import { noteFromText, ServiceError, SYNC_LIMITS, tombstoneOf } from '@cuepin/core'
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { COUNTING } from '../../test/fakeYouTube.ts'
 import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
-import { ServiceError } from '../serviceError.ts'
 
 test('once a video has a link, one fetch fills all of its clips', async () => {
   const { youtube, library, addClip, captioned, synced } = await setUpSummaries()

@@ -1,7 +1,6 @@
-import type { Change } from '@cuepin/core'
+import { ServiceError, type Change } from '@cuepin/core'
 import { hasRoom, withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
-import { ServiceError } from '../serviceError.ts'
 import { captionVideo, isTemporary } from './captionVideo.ts'
 import { nextVideo } from './nextVideo.ts'
 import type { SummaryParts } from './parts.ts'

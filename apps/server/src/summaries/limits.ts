@@ -1,9 +1,8 @@
-import { ApiError, SUMMARIES_PER_DAY, SUMMARY_LIMIT } from '@cuepin/core'
+import { ApiError, ServiceError, SUMMARIES_PER_DAY, SUMMARY_LIMIT } from '@cuepin/core'
 import type { Store } from 'express-rate-limit'
 import { hashOf } from '../auth/secrets.ts'
 import type { Database } from '../database/database.ts'
 import { createRateLimitStore } from '../http/rateLimitStore.ts'
-import { ServiceError } from '../serviceError.ts'
 
 export const LOOK_UPS_PER_HOUR = 100
 

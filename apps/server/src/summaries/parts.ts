@@ -1,7 +1,7 @@
+import type { YouTube } from '@cuepin/core'
 import type { Database } from '../database/database.ts'
 import type { Log } from '../log.ts'
 import type { DatabaseSettings } from '../settings.ts'
-import type { YouTube } from '../youtube/youtube.ts'
 import type { Jobs } from './jobs.ts'
 import type { SummaryTiming } from './settings.ts'
 import type { Summarizer } from './summarizer.ts'

@@ -1,7 +1,13 @@
-import { ApiError, parseRow, upsertOf, type FailureCode, type Summary } from '@cuepin/core'
+import {
+  ApiError,
+  parseRow,
+  ServiceError,
+  upsertOf,
+  type FailureCode,
+  type Summary
+} from '@cuepin/core'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
-import { ServiceError } from '../serviceError.ts'
 import { readRows, writeChanges } from '../sync/libraryRows.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { tombstoneOf } from '@cuepin/core'
+import { ServiceError, tombstoneOf } from '@cuepin/core'
 import { countBy, range } from 'es-toolkit'
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
 import { setUpSummaries } from '../../test/summarySetUp.ts'
-import { ServiceError } from '../serviceError.ts'
 import { LOOK_UPS_PER_HOUR } from './limits.ts'
 
 const search = { title: 'Entropy', channel: 'Example Lectures', durationMs: null }
@@ -76,7 +75,7 @@ test.each(['request', 'get'])(
 
 test('a search gives YouTube’s matches', async () => {
   const { backend, youtube } = await setUpSummaries()
-  const match = { ...search, youtubeVideoId: 'Lecture0001' }
+  const match = { ...search, youtubeVideoId: 'Lecture0001', otherChannelNames: [] }
   youtube.search = async () => [match]
 
   expect(await backend.videos.search(search)).toEqual([match])

@@ -2,6 +2,7 @@ import {
   ApiError,
   idSchema,
   serverFeaturesSchema,
+  ServiceError,
   summaryAllowanceSchema,
   summaryReplySchema,
   videoMatchesSchema,
@@ -9,9 +10,7 @@ import {
 } from '@cuepin/core'
 import { z } from 'zod'
 import { route, type Route } from '../http/route.ts'
-import { ServiceError } from '../serviceError.ts'
 import { readRows } from '../sync/libraryRows.ts'
-import { findMatches } from '../youtube/findMatches.ts'
 import { countLookUp, remainingToday } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
 import { openRequest } from './requests.ts'
@@ -71,7 +70,7 @@ export function summaryRoutes(parts: SummaryParts): Route[] {
       handle: async ({ userId, body }) => {
         if (!youtube) throw new ServiceError('youtube-off')
         await countLookUp(db, userId)
-        return { matches: await findMatches(youtube, body) }
+        return { matches: await youtube.search(body, 'en') }
       }
     }),
     route({

@@ -1,5 +1,6 @@
+import type { YouTube } from '@cuepin/core'
+import { sendWith } from '@cuepin/youtube/send'
 import { z } from 'zod'
-import type { YouTube } from '../youtube/youtube.ts'
 import { createChatSummarizer } from './chatSummarizer.ts'
 import type { Summarizer } from './summarizer.ts'
 
@@ -36,10 +37,10 @@ export function createSummarizer(settings: SummarySettings): Summarizer | null {
 }
 
 /** Null unless the operator has switched it on. */
-export async function createYouTube(settings: SummarySettings): Promise<YouTube | null> {
+export async function loadYouTube(settings: SummarySettings): Promise<YouTube | null> {
   if (!settings.YOUTUBE_ACCESS) return null
   // youtubei.js is slow to load, so a server that does not use it does not load it.
-  const { createInnertube } = await import('../youtube/innertube.ts')
-  const { transportThrough } = await import('../youtube/youtubeFetch.ts')
-  return createInnertube(transportThrough(settings.YOUTUBE_PROXY_URL))
+  const { createYouTube } = await import('@cuepin/youtube')
+  const { fetchThrough } = await import('../youtube/fetchThrough.ts')
+  return createYouTube(sendWith(fetchThrough(settings.YOUTUBE_PROXY_URL)))
 }

@@ -1,8 +1,7 @@
-import { noteFromText, tombstoneOf } from '@cuepin/core'
+import { noteFromText, ServiceError, tombstoneOf } from '@cuepin/core'
 import { expect, test } from 'vitest'
 import { COUNTING } from '../../test/fakeYouTube.ts'
 import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
-import { ServiceError } from '../serviceError.ts'
 
 const failWith = (code) => () => Promise.reject(new ServiceError(code))
 

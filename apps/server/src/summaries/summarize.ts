@@ -1,6 +1,11 @@
-import { isSamePassage, MAX_SUMMARY_CHARACTERS, pastedText, type FailureCode } from '@cuepin/core'
+import {
+  isSamePassage,
+  MAX_SUMMARY_CHARACTERS,
+  pastedText,
+  ServiceError,
+  type FailureCode
+} from '@cuepin/core'
 import type { Database } from '../database/database.ts'
-import { ServiceError } from '../serviceError.ts'
 import { captionVideo, wordsOf } from './captionVideo.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countLookUp, countModelCall } from './limits.ts'

@@ -1,4 +1,4 @@
-import { ServiceError } from '../serviceError.ts'
+import { ServiceError } from '@cuepin/core'
 import { splitIntoParts } from './sentences.ts'
 
 /**

@@ -1,4 +1,5 @@
 import { InputError } from '../errors.ts'
+import { createPacer } from '../pacer.ts'
 import { countOf } from '../text/characters.ts'
 import { copiedLines } from './copiedPanel.ts'
 import { linesOfCues } from './cues.ts'
@@ -11,7 +12,7 @@ export const MAX_TRANSCRIPT_LENGTH = 1_500_000
 /** Automatic VTT times each word and repeats each line, which makes it ten times its words. */
 export const MAX_TRANSCRIPT_FILE_BYTES = 20_000_000
 
-export function transcriptTooLong(): InputError {
+function transcriptTooLong(): InputError {
   const limit = countOf(MAX_TRANSCRIPT_LENGTH, 'character')
   return new InputError('transcript-too-long', `A transcript holds at most ${limit}`)
 }
@@ -29,4 +30,18 @@ export function eachTranscriptLine(text: string): Iterable<TranscriptLine> {
   if (text.length > MAX_TRANSCRIPT_FILE_BYTES) throw transcriptTooLong()
   const rows = text.split(/\r\n|[\r\n\u2028]/)
   return isSubtitleFile(rows) ? linesOfCues(subtitleCues(rows)) : copiedLines(rows)
+}
+
+/** Gathers lines with pauses, so that a long transcript does not freeze the app. */
+export async function collectLines(source: Iterable<TranscriptLine>): Promise<TranscriptLine[]> {
+  const pace = createPacer()
+  const lines: TranscriptLine[] = []
+  let length = 0
+  for (const line of source) {
+    length += line.text.length
+    if (length > MAX_TRANSCRIPT_LENGTH) throw transcriptTooLong()
+    lines.push(line)
+    await pace()
+  }
+  return inSpokenOrder(lines)
 }
