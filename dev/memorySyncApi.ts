@@ -1,34 +1,44 @@
 import {
-  checkChange,
+  changeOf,
+  checkEnvelope,
   keyOf,
   mergePush,
+  PROTOCOL_VERSION,
   SYNC_LIMITS,
+  type DeletedClipsReply,
   type EarlierNote,
-  type HeldRow,
   type NoteVersion,
   type PullReply,
   type PullRequest,
   type PushReply,
   type PushRequest,
-  type StampSpan,
+  type StoredRow,
   type SyncApi
 } from '@cuepin/core'
 
-const EPOCH = 'in-memory'
-
 /** One account on a server that lives in memory. It merges by the same rules as the real one. */
 export function createMemorySyncApi(now = (): number => Date.now()): SyncApi {
-  const rows = new Map<string, HeldRow & { stamp: number }>()
+  /** In the order of their stamps. */
+  const rows = new Map<string, { stored: StoredRow; stamp: number }>()
   const earlierNotes = new Map<string, NoteVersion[]>()
-  let lastStamp = 0
+  const longPolls: ((hasChanges: boolean) => void)[] = []
+  let head = 0
 
-  function write(changed: HeldRow[]): StampSpan {
-    const after = lastStamp
-    for (const row of changed) {
-      lastStamp = Math.max(lastStamp + 1, now() * 1000)
-      rows.set(keyOf(row.change), { ...row, stamp: lastStamp })
+  const storedRows = (): StoredRow[] => [...rows.values()].map(({ stored }) => stored)
+  const position = (): Omit<PushReply, 'results' | 'written'> => ({
+    version: PROTOCOL_VERSION,
+    epoch: 'in-memory',
+    head,
+    serverTime: now()
+  })
+
+  function write(changed: StoredRow[]): void {
+    for (const stored of changed) {
+      head = Math.max(head + 1, now() * 1000)
+      rows.delete(keyOf(stored))
+      rows.set(keyOf(stored), { stored, stamp: head })
+      for (const answer of longPolls.splice(0)) answer(true)
     }
-    return { after, through: lastStamp }
   }
 
   function keepNote({ clipId, ...version }: EarlierNote): void {
@@ -37,41 +47,71 @@ export function createMemorySyncApi(now = (): number => Date.now()): SyncApi {
   }
 
   function push({ changes }: PushRequest): PushReply {
-    const context = { held: [...rows.values()], rowCount: rows.size, now: now() }
-    const merged = mergePush(changes.map(checkChange), context)
-    const written = write(merged.answered)
-    write(merged.knockOn)
+    const context = { stored: storedRows(), rowCount: rows.size, byteCount: 0, now: now() }
+    const merged = mergePush(changes.map(checkEnvelope), context)
+    const after = head
+    write(merged.answered)
+    const written = { after, through: head }
+    write(merged.sideEffects)
     merged.earlierNotes.forEach(keepNote)
-    for (const clipId of merged.deletedClipIds) earlierNotes.delete(clipId)
-    return { epoch: EPOCH, serverTime: now(), results: merged.results, written }
+    return { ...position(), results: merged.results, written }
   }
 
   function pull({ since, until = Infinity }: PullRequest): PullReply {
-    const wanted = [...rows.values()]
-      .filter(({ stamp }) => stamp > since && stamp <= until)
-      .sort((first, second) => first.stamp - second.stamp)
+    const wanted = [...rows.values()].filter(({ stamp }) => stamp > since && stamp <= until)
     const page = wanted.slice(0, SYNC_LIMITS.changesPerPull)
     return {
-      epoch: EPOCH,
-      serverTime: now(),
-      changes: page.map(({ change }) => change),
+      ...position(),
+      changes: page.map(({ stored }) => changeOf(stored)),
       since: page.at(-1)?.stamp ?? since,
       hasMore: page.length < wanted.length
     }
   }
 
+  function waitForChanges(since: number, signal?: AbortSignal): Promise<boolean> {
+    return new Promise((answer) => {
+      if (since !== head) return answer(true)
+      longPolls.push(answer)
+      signal?.addEventListener('abort', () => answer(false))
+    })
+  }
+
   function listNoteVersions(clipId: string): NoteVersion[] {
-    const clip = rows.get(keyOf({ table: 'clips', rowId: clipId }))?.change.payload
+    const stored = rows.get(keyOf({ table: 'clips', rowId: clipId }))?.stored
+    const clip = stored && changeOf(stored).payload
     return (earlierNotes.get(clipId) ?? [])
       .filter(({ note }) => clip && 'note' in clip && note !== clip.note)
       .sort((first, second) => second.writtenAt - first.writtenAt)
   }
 
+  function listDeletedClips(): DeletedClipsReply {
+    const clips: DeletedClipsReply['clips'] = []
+    for (const { row, deletedAt } of storedRows()) {
+      if (row && 'note' in row && deletedAt !== null) clips.unshift({ clip: row, deletedAt })
+    }
+    return { clips, next: null }
+  }
+
+  function eraseDeleted(id?: string): void {
+    for (const stored of storedRows()) {
+      if (stored.deletedAt === null || (id && stored.rowId !== id)) continue
+      stored.row = null
+      earlierNotes.delete(stored.rowId)
+    }
+  }
+
   return {
     push: (request) => Promise.resolve(push(request)),
     pull: (request) => Promise.resolve(pull(request)),
-    fetchRow: (key) => Promise.resolve(rows.get(keyOf(key))?.change ?? null),
+    waitForChanges,
+    fetchRow: (key) => {
+      const stored = rows.get(keyOf(key))?.stored
+      return Promise.resolve(stored ? changeOf(stored) : null)
+    },
     listNoteVersions: (clipId) => Promise.resolve(listNoteVersions(clipId)),
-    clearNoteVersions: (clipId) => Promise.resolve(void earlierNotes.delete(clipId))
+    clearNoteVersions: (clipId) => Promise.resolve(void earlierNotes.delete(clipId)),
+    listDeletedClips: () => Promise.resolve(listDeletedClips()),
+    eraseDeletedClip: (clipId) => Promise.resolve(eraseDeleted(clipId)),
+    eraseAllDeletedClips: () => Promise.resolve(eraseDeleted())
   }
 }

@@ -1,7 +1,9 @@
 import {
   noteFromText,
+  placeAt,
   timeOrderedId,
   upsertOf,
+  withPartTimes,
   type Board,
   type Change,
   type Clip,
@@ -36,16 +38,16 @@ export function generateLibrary({ clipCount, seed, withWords }: LibraryShape): C
   )
 
   return [
-    ...boards.map((board) => upsertOf('boards', board)),
-    ...videos.map((video) => upsertOf('videos', video)),
-    ...clips.map((clip) => upsertOf('clips', clip)),
+    ...boards.map((board) => upsertOf('boards', withPartTimes('boards', board))),
+    ...videos.map((video) => upsertOf('videos', withPartTimes('videos', video))),
+    ...clips.map((clip) => upsertOf('clips', withPartTimes('clips', clip))),
     ...(withWords ? clips.flatMap((clip) => makeWordsAndSummary(faker, clip)) : [])
   ]
 }
 
 function makeBoard(faker: Faker, sortOrder: number): Board {
   const name = `${faker.word.noun()} ${sortOrder + 1}`
-  return { ...newRow(faker, 0), name, color: faker.color.rgb(), sortOrder }
+  return { ...newRow(faker, 0), name, color: faker.color.rgb(), ...placeAt(sortOrder) }
 }
 
 function makeVideo(faker: Faker): Video {
@@ -67,12 +69,12 @@ function makeClip(faker: Faker, index: number, videos: Video[], boards: Board[])
   const board = faker.datatype.boolean() ? boards[0] : faker.helpers.arrayElement([...boards, null])
   return {
     ...row,
+    ...placeAt(row.createdAt),
     videoId: faker.helpers.arrayElement(videos).id,
     boardId: board?.id ?? null,
     startMs,
     endMs: startMs + faker.number.int({ min: 15_000, max: 90_000 }),
     note: noteFromText(speech(faker, faker.number.int(30))),
-    noteUpdatedAt: row.updatedAt,
     source: 'bubble'
   }
 }

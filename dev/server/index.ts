@@ -40,5 +40,5 @@ await runUntilStopped(async () => {
 
   const listener = await listen(express().use(createDevPages(inbox), server.app), settings)
   console.log(greeting(listener.port, previewUrl))
-  return () => listener.close().then(server.close)
+  return () => server.close(listener)
 })

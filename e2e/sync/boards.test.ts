@@ -62,6 +62,7 @@ test('deleting a board with its clips spares one that the other device added sin
   await desktop.addClip('Added since', boardId)
   later()
   await phone.library.boards.remove(boardId, 'delete')
+  later()
   await sync(desktop, phone, desktop)
   expect(await desktop.notes({ boardId: NO_BOARD })).toEqual(['Added since'])
   expect(await phone.notes({ boardId: NO_BOARD })).toEqual(['Added since'])

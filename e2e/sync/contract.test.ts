@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { noteText, SYNC_LIMITS, tombstoneOf, type SyncApi } from '@cuepin/core'
+import { noteText, SYNC_LIMITS, deletionOf, type SyncApi } from '@cuepin/core'
 import { createMemorySyncApi } from '@cuepin/dev/memorySyncApi'
 import { serverForFile } from '@cuepin/server/test/useServer'
-import { range } from 'es-toolkit'
+import { range, sortBy } from 'es-toolkit'
 import { beforeEach, describe, expect, test } from 'vitest'
 import { board, clip, edited, pullPages, summary, video, words } from './support/rows.ts'
 
@@ -45,7 +45,7 @@ describe.each([
     expect(await pull()).toEqual(changes)
   })
 
-  test('pulls only what was stored after `since`, however old its own stamp is', async () => {
+  test('pulls only what was stored after `since`, however old its own time is', async () => {
     await push(clip({ updatedAt: 9000 }))
     const { since } = await api.pull({ since: 0 })
     const madeLongAgo = clip({ updatedAt: 1 })
@@ -77,11 +77,11 @@ describe.each([
     expect(await pull(written.through)).toEqual([])
   })
 
-  test('answers an older version with the one that it holds', async () => {
-    const held = board({ updatedAt: 2000 })
-    await push(held)
-    expect(await push(edited(held, { name: 'Older', updatedAt: 1000 }))).toEqual([
-      { outcome: 'merged', change: held }
+  test('answers an older version with the one that it has', async () => {
+    const stored = board({ updatedAt: 2000 })
+    await push(stored)
+    expect(await push(board({ id: stored.rowId, name: 'Older', updatedAt: 1000 }))).toEqual([
+      { outcome: 'merged', change: stored }
     ])
   })
 
@@ -104,7 +104,7 @@ describe.each([
   test('stores text without the characters that PostgreSQL refuses', async () => {
     const sent = video({ title: 'Ti\0des\ud83c' })
     expect(await push(sent)).toEqual([
-      { outcome: 'merged', change: edited(sent, { title: 'Tides' }) }
+      { outcome: 'merged', change: video({ id: sent.rowId, title: 'Tides' }) }
     ])
   })
 
@@ -113,34 +113,34 @@ describe.each([
     expect(await push(board())).toMatchObject([{ change: { payload: { name: 'Thesis (2)' } } }])
   })
 
-  test('does not let a repeated stamp from the future undo a later edit', async () => {
+  test('does not let a repeated time from the future undo a later edit', async () => {
     const early = board({ updatedAt: NEXT_YEAR })
     const [{ change }] = await push(early)
-    const renamed = edited(change, { name: 'Renamed', updatedAt: change.payload.updatedAt + 1 })
+    const renamed = edited(change, { name: 'Renamed' })
     await push(renamed)
     expect(await push(early)).toEqual([{ outcome: 'merged', change: renamed }])
   })
 
   test('gives one row by its key, or null', async () => {
-    const held = clip()
-    await push(held)
-    expect(await api.fetchRow(held)).toEqual(held)
-    expect(await api.fetchRow({ table: 'boards', rowId: held.rowId })).toBeNull()
+    const stored = clip()
+    await push(stored)
+    expect(await api.fetchRow(stored)).toEqual(stored)
+    expect(await api.fetchRow({ table: 'boards', rowId: stored.rowId })).toBeNull()
   })
 
   test("leaves the tombstones of a deleted clip's summary and words for the pull", async () => {
     const id = randomUUID()
     await push(clip({ id }), summary(id), words(id))
-    const { written } = await api.push({ changes: [tombstoneOf('clips', id, 2000)] })
-    expect(await pull(written.through)).toMatchObject([
-      { table: 'summaries', op: 'delete' },
-      { table: 'spokenWords', op: 'delete' }
+    const { written } = await api.push({ changes: [deletionOf('clips', id, { updatedAt: 2000 })] })
+    expect(sortBy(await pull(written.through), ['table'])).toMatchObject([
+      { table: 'spokenWords', op: 'delete' },
+      { table: 'summaries', op: 'delete' }
     ])
   })
 
   test("drops words that arrive after their clip's deletion", async () => {
     const id = randomUUID()
-    await push(tombstoneOf('clips', id, 2000))
+    await push(deletionOf('clips', id, { updatedAt: 2000 }))
     expect(await push(words(id, { updatedAt: 3000 }))).toMatchObject([{ change: { op: 'delete' } }])
   })
 
@@ -175,8 +175,15 @@ describe.each([
       expect(await earlierNotes(first)).toEqual([])
     })
 
-    test('do not come back with a deleted clip', async () => {
-      await push(tombstoneOf('clips', first.rowId, 3000))
+    test('come back with a deleted clip', async () => {
+      await push(deletionOf('clips', first.rowId, { updatedAt: 3000 }))
+      await write('Back', 4000)
+      expect(await earlierNotes(first)).toEqual(['Second', 'First'])
+    })
+
+    test('do not come back with a clip that was deleted for good', async () => {
+      await push(deletionOf('clips', first.rowId, { updatedAt: 3000 }))
+      await api.eraseDeletedClip(first.rowId)
       await write('Back', 4000)
       expect(await earlierNotes(first)).toEqual([])
     })

@@ -1,6 +1,3 @@
-import { execFile } from 'node:child_process'
-import { fileURLToPath } from 'node:url'
-import { promisify } from 'node:util'
 import { allRows } from '@cuepin/server/test/databaseState'
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
@@ -9,13 +6,13 @@ import { sync } from './support/device.ts'
 import { dumpOf } from './support/dump.ts'
 import { rowsOnDevice } from './support/rows.ts'
 
-const NEW_EPOCH = fileURLToPath(new URL('../../apps/server/src/sync/newEpoch.ts', import.meta.url))
 const SLOW = { timeout: 180_000 }
 
 async function twoDevices() {
   const deployment = await createDeployment()
   const server = await deployment.startServer()
   const [phone, desktop] = [await deployment.signIn(server), await deployment.signIn(server)]
+  await sync(phone, desktop)
   return { deployment, server, phone, desktop }
 }
 
@@ -50,13 +47,12 @@ test('a server restored from an older dump gets back all that happened since', S
 
   await phone.writeNote(id, 'Edited since')
   await phone.library.boards.remove(boardId, 'move')
+  await phone.library.sync.flush()
   await desktop.addClip('Added since')
   await sync(phone, desktop)
   await server.stop()
 
   const restored = await createDeployment(dump)
-  const env = { ...process.env, DATABASE_URL: restored.databaseUrl }
-  await promisify(execFile)(process.execPath, [NEW_EPOCH], { env })
   const restoredServer = await restored.startServer()
   for (const device of [phone, desktop]) device.connectTo(restoredServer)
   const newPhone = await restored.signIn(restoredServer)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { MAX_SPOKEN_WORDS_LENGTH, SYNC_LIMITS, tombstoneOf } from '@cuepin/core'
+import { MAX_SPOKEN_WORDS_LENGTH, SYNC_LIMITS, deletionOf } from '@cuepin/core'
 import { serverForFile } from '@cuepin/server/test/useServer'
 import { chunk, range } from 'es-toolkit'
 import { expect, test } from 'vitest'
@@ -60,7 +60,7 @@ test('an account that is full takes edits, and refuses new rows', async () => {
   const last = clip()
   await backend.sync.push({ changes: [last] })
   const { results } = await backend.sync.push({
-    changes: [clip(), edited(last, { updatedAt: 2000 })]
+    changes: [clip(), edited(last, { endMs: 5000 })]
   })
   expect(results).toEqual([
     { outcome: 'refused', reason: 'An account holds at most 1,000,000 items' },
@@ -71,8 +71,8 @@ test('an account that is full takes edits, and refuses new rows', async () => {
 test("editing a row uses up none of the account's room", async () => {
   const { backend, user } = await server.signIn()
   const first = clip()
-  for (const updatedAt of [1000, 2000])
-    await backend.sync.push({ changes: [edited(first, { updatedAt })] })
+  await backend.sync.push({ changes: [first] })
+  await backend.sync.push({ changes: [edited(first, { endMs: 5000 })] })
   const counted = server.db.selectFrom('users').select('row_count').where('id', '=', user.id)
   expect(await counted.execute()).toEqual([{ row_count: 1 }])
 })
@@ -88,13 +88,17 @@ test('an account that holds too much text takes deletions, and nothing else', as
     .execute()
 
   const { results } = await backend.sync.push({
-    changes: [edited(kept, { updatedAt: 2000 }), tombstoneOf('clips', deleted.rowId, 2000)]
+    changes: [
+      edited(kept, { endMs: 5000 }),
+      deletionOf('clips', deleted.rowId, { updatedAt: 2000 })
+    ]
   })
 
   expect(results).toEqual([
     {
       outcome: 'refused',
-      reason: 'An account holds at most 1 GiB. Delete some clips to make room'
+      reason:
+        'An account holds at most 1 GiB. To make room, delete some clips and empty Recently deleted'
     },
     { outcome: 'stored' }
   ])
@@ -105,9 +109,10 @@ test('earlier notes use up the room of an account', async () => {
   expect(await bytesOf(user)).toBeGreaterThan(SYNC_LIMITS.noteVersionsPerClip * 1000)
 })
 
-test('a deleted clip gives back all of its room but that of its tombstone', async () => {
+test('a clip that is deleted for good gives back all of its room', async () => {
   const { backend, user, rowId } = await accountWithEarlierNotes()
-  const deletion = tombstoneOf('clips', rowId, 2000)
+  const deletion = deletionOf('clips', rowId, { updatedAt: 2000 })
   await backend.sync.push({ changes: [deletion] })
-  expect(await bytesOf(user)).toBe(JSON.stringify(deletion.payload).length)
+  await backend.sync.eraseDeletedClip(rowId)
+  expect(await bytesOf(user)).toBe(0)
 })

@@ -1,16 +1,20 @@
-import { MAX_NOTE_CHARACTERS, MAX_NOTE_DEPTH, noteFromText } from '@cuepin/core'
+import { MAX_NOTE_CHARACTERS, MAX_NOTE_DEPTH, noteFromText, upsertOf } from '@cuepin/core'
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { sync } from './support/device.ts'
-import { edited } from './support/rows.ts'
 import { later, storiesOnRealServer } from './support/story.ts'
 
 const twoDevices = await storiesOnRealServer()
 
-/** Edits a note as a client would that knows nothing of the note's own stamp. */
+/** Edits a note as a client would that knows nothing of the note's own time. */
 async function writeFromOtherClient(api, id, note) {
-  const held = await api.fetchRow({ table: 'clips', rowId: id })
-  const change = edited(held, { note, noteUpdatedAt: undefined, updatedAt: Date.now() })
+  const { payload } = await api.fetchRow({ table: 'clips', rowId: id })
+  const change = upsertOf('clips', {
+    ...payload,
+    note,
+    noteUpdatedAt: undefined,
+    updatedAt: Date.now()
+  })
   return (await api.push({ changes: [change] })).results[0]
 }
 
@@ -35,7 +39,7 @@ test('the note that loses a conflict is among the earlier versions', async () =>
   expect(await phone.earlierNotes(id)).toEqual(['From the phone', 'First'])
 })
 
-test("a client that sends no stamp for the note gets the row's", async () => {
+test("a client that sends no time for the note gets the row's", async () => {
   const { phone, id, api } = await twoDevices()
   await writeFromOtherClient(api, id, noteFromText('From elsewhere'))
   await sync(phone)

@@ -1,4 +1,4 @@
-import { tombstoneOf, upsertOf } from '@cuepin/core'
+import { deletionOf, upsertOf } from '@cuepin/core'
 import { act, screen } from '@testing-library/react-native'
 import { addClip } from './clips'
 import { fill, findField, press } from './controls'
@@ -38,10 +38,9 @@ export function changeElsewhere({ id, library, server }, fields) {
     const [clip] = await server.rows('clips')
     jest.setSystemTime(Date.now() + 1000)
     const updatedAt = Date.now()
-    const noteUpdatedAt = fields?.note ? updatedAt : clip.noteUpdatedAt
     const change = fields
-      ? upsertOf('clips', { ...clip, ...fields, updatedAt, noteUpdatedAt })
-      : tombstoneOf('clips', id, updatedAt)
+      ? upsertOf('clips', { ...clip, ...fields, updatedAt })
+      : deletionOf('clips', id, { updatedAt })
     await server.sync.push({ changes: [change] })
     await library.sync.run()
   })

@@ -15,6 +15,7 @@ import { forbidCaching, securityHeaders } from './http/securityHeaders.ts'
 import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
 import type { Summaries } from './summaries/summaries.ts'
+import type { ChangeFeed } from './sync/changeFeed.ts'
 import { syncRoutes } from './sync/routes.ts'
 
 interface AppParts {
@@ -23,14 +24,15 @@ interface AppParts {
   log: Log
   mailer: Mailer
   summaries: Summaries
+  feed: ChangeFeed
 }
 
-export function createApp({ settings, db, log, mailer, summaries }: AppParts): Express {
+export function createApp({ settings, db, log, mailer, summaries, feed }: AppParts): Express {
   const routes = [
     healthRoute(db, log),
     ...authRoutes(db, settings),
     ...accountRoutes(db, summaries.forgetUser),
-    ...syncRoutes(db, summaries.afterPush),
+    ...syncRoutes(db, feed, summaries.afterPush),
     ...summaries.routes
   ]
   const apiDocument = describeApi(routes)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { tombstoneOf } from '@cuepin/core'
+import { deletionOf } from '@cuepin/core'
 import { sql } from 'kysely'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { stallWrites, untilStalled } from '../test/databaseState.ts'
@@ -20,7 +20,7 @@ async function start(env?) {
 
 async function stalledPush(server) {
   const { token, user } = await copy.signIn()
-  const body = { changes: [tombstoneOf('clips', randomUUID(), 1)] }
+  const body = { changes: [deletionOf('clips', randomUUID(), { updatedAt: 1 })] }
   const push = () => call(server, 'POST', '/sync/push', { token, body })
   const release = await stallWrites(copy.db, user.id)
   const reply = push()

@@ -25,5 +25,5 @@ await runUntilStopped(async () => {
   })
   const listener = await listen(server.app, settings)
   log.info({ port: listener.port }, 'Listening')
-  return () => listener.close().then(server.close)
+  return () => server.close(listener)
 })

@@ -6,10 +6,13 @@ import { checkSomebodyCanSignIn } from './auth/signUps.ts'
 import { clearExpired } from './database/clearExpired.ts'
 import { openDatabase, type Database } from './database/database.ts'
 import { migrate } from './database/migrate.ts'
+import type { Listener } from './http/listen.ts'
 import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
 import { startSummaries } from './summaries/summaries.ts'
 import type { Summarizer } from './summaries/summarizer.ts'
+import { openChangeFeed } from './sync/changeFeed.ts'
+import { eraseExpiredDeletions } from './sync/deletedClips.ts'
 
 const CLEAR_EXPIRED_EVERY_MS = 10 * 60_000
 
@@ -26,7 +29,8 @@ export interface ServerParts {
 export interface Server {
   app: RequestListener
   db: Database
-  close: () => Promise<void>
+  /** Lets the listener's requests finish, and then stops everything. */
+  close: (listener: Listener) => Promise<void>
 }
 
 /** Migrates the database, starts the background work, and gives the app that answers requests. */
@@ -37,15 +41,20 @@ export async function openServer(parts: ServerParts): Promise<Server> {
   await checkSomebodyCanSignIn(db, settings.ALLOWED_SIGN_UPS)
   const summaries = await startSummaries({ settings, db, log, summarizer, youtube })
 
-  await clearExpired(db)
+  const feed = openChangeFeed(settings, log)
+
+  const cleanUp = (): Promise<void> => clearExpired(db).then(() => eraseExpiredDeletions(db))
+  await cleanUp()
   const clearing = setInterval(() => {
-    clearExpired(db).catch((err: unknown) => log.warn({ err }, 'Expired rows were not cleared'))
+    cleanUp().catch((err: unknown) => log.warn({ err }, 'Expired rows were not cleared'))
   }, CLEAR_EXPIRED_EVERY_MS)
 
   return {
-    app: createApp({ settings, db, log, mailer, summaries }),
+    app: createApp({ settings, db, log, mailer, summaries, feed }),
     db,
-    close: async () => {
+    close: async (listener) => {
+      // Closing the feed answers the long polls, which the listener would otherwise wait for.
+      await Promise.all([listener.close(), feed.close()])
       clearInterval(clearing)
       await summaries.stop()
       await db.destroy()

@@ -72,8 +72,7 @@ export async function startTestServer({
     },
     lastCode: (email) => inbox.codes.find(({ to }) => to === email)?.code,
     close: async () => {
-      await listener.close()
-      await server.close()
+      await server.close(listener)
       await database.drop()
     }
   }

@@ -1,27 +1,39 @@
 import { randomUUID } from 'node:crypto'
-import { keyOf, noteFromText, TABLES, UNKNOWN_VIDEO, upsertOf, type SyncApi } from '@cuepin/core'
+import {
+  editRow,
+  keyOf,
+  noteFromText,
+  placeAt,
+  TABLES,
+  UNKNOWN_VIDEO,
+  upsertOf,
+  withPartTimes,
+  type SyncApi
+} from '@cuepin/core'
 import { selectRows } from '../../../packages/library/src/database/rows.ts'
 import type { Device } from './device.ts'
 
 const range = { startMs: 0, endMs: 30_000 }
 const newRow = () => ({ id: randomUUID(), createdAt: 1000, updatedAt: 1000 })
 
+/** A row whose every part was edited at its `updatedAt`. */
+const timed = (table, row) => upsertOf(table, withPartTimes(table, row))
+
 export const video = (fields = {}) =>
-  upsertOf('videos', { ...newRow(), ...UNKNOWN_VIDEO, title: 'Tides', ...fields })
+  timed('videos', { ...newRow(), ...UNKNOWN_VIDEO, title: 'Tides', ...fields })
 
 export const board = (fields = {}) =>
-  upsertOf('boards', { ...newRow(), name: 'Thesis', color: '#38bdf8', sortOrder: 0, ...fields })
+  timed('boards', { ...newRow(), name: 'Thesis', color: '#38bdf8', ...placeAt(0), ...fields })
 
-export const clip = ({ text = '', updatedAt = 1000, ...fields } = {}) =>
-  upsertOf('clips', {
+export const clip = ({ text = '', ...fields } = {}) =>
+  timed('clips', {
     ...newRow(),
     ...range,
+    ...placeAt(1000),
     videoId: randomUUID(),
     boardId: null,
     source: 'bubble',
     note: noteFromText(text),
-    noteUpdatedAt: updatedAt,
-    updatedAt,
     ...fields
   })
 
@@ -50,7 +62,9 @@ export const summary = (id, fields = {}) =>
     ...fields
   })
 
-export const edited = ({ table, payload }, fields) => upsertOf(table, { ...payload, ...fields })
+/** The row as a device sends it after an edit at that time. */
+export const edited = ({ table, payload }, fields, time = 2000) =>
+  upsertOf(table, editRow(table, payload, fields, time))
 
 export async function pullPages(api: SyncApi) {
   const pages = [await api.pull({ since: 0 })]

@@ -1,9 +1,13 @@
 import {
+  deletedClipsReplySchema,
   noteVersionsReplySchema,
+  PROTOCOL_VERSION,
   pullReplySchema,
   pushReplySchema,
   rowReplySchema,
+  SYNC_LIMITS,
   TABLES,
+  waitReplySchema,
   type Change,
   type SyncApi
 } from '@cuepin/core'
@@ -12,6 +16,7 @@ import { NO_CONTENT, type Call } from './http.ts'
 
 /** Time for a full batch on a slow mobile connection. */
 const TIMEOUT_MS = 120_000
+const WAIT_TIMEOUT_MS = SYNC_LIMITS.waitMs + 10_000
 
 // The server checked each row when it took it, and a phone is slow to check thousands again.
 const trustedChange = z.custom<Change>((change) =>
@@ -19,7 +24,13 @@ const trustedChange = z.custom<Change>((change) =>
 )
 const pageSchema = pullReplySchema.extend({ changes: z.array(trustedChange) })
 
-export function syncCalls(call: Call): SyncApi {
+export function syncCalls(callServer: Call): SyncApi {
+  const call: Call = (schema, request) =>
+    callServer(schema, {
+      ...request,
+      params: { ...(request.params as object), version: PROTOCOL_VERSION }
+    })
+
   return {
     push: (data, signal) =>
       call(pushReplySchema, {
@@ -31,11 +42,20 @@ export function syncCalls(call: Call): SyncApi {
       }),
     pull: (params, signal) =>
       call(pageSchema, { url: '/sync/pull', params, signal, timeout: TIMEOUT_MS }),
+    waitForChanges: async (since, signal) => {
+      const request = { url: '/sync/wait', params: { since }, signal, timeout: WAIT_TIMEOUT_MS }
+      return (await call(waitReplySchema, request)).hasChanges
+    },
     fetchRow: async ({ table, rowId }) =>
       (await call(rowReplySchema, { url: `/sync/rows/${table}/${rowId}` })).change,
     listNoteVersions: async (clipId) =>
       (await call(noteVersionsReplySchema, { url: `/clips/${clipId}/note-versions` })).versions,
     clearNoteVersions: (clipId) =>
-      call(NO_CONTENT, { method: 'DELETE', url: `/clips/${clipId}/note-versions` })
+      call(NO_CONTENT, { method: 'DELETE', url: `/clips/${clipId}/note-versions` }),
+    listDeletedClips: (offset) =>
+      call(deletedClipsReplySchema, { url: '/deleted-clips', params: { offset } }),
+    eraseDeletedClip: (clipId) =>
+      call(NO_CONTENT, { method: 'DELETE', url: `/deleted-clips/${clipId}` }),
+    eraseAllDeletedClips: () => call(NO_CONTENT, { method: 'DELETE', url: '/deleted-clips' })
   }
 }

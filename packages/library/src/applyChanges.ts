@@ -1,7 +1,8 @@
-import type { Change, Table } from '@cuepin/core'
+import { isDeletable, type Change, type Table } from '@cuepin/core'
 import type { Sqlite } from './database/database.ts'
 import { deleteRows, upsertRows } from './database/rows.ts'
 import { markForIndexing } from './search/searchIndex.ts'
+import { keepTombstones } from './sync/tombstones.ts'
 import { updateSortKeys } from './videos/sortKeys.ts'
 
 /** Writes changes to their tables and keeps up what is derived from them. Edits and sync share it. */
@@ -18,11 +19,14 @@ export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<v
 async function applyToTable(sqlite: Sqlite, table: Table, changes: Change[]): Promise<void> {
   const ids = changes.map(({ rowId }) => rowId)
   const rows = changes.filter((change) => change.op === 'upsert').map(({ payload }) => payload)
-  const tombstones = changes.filter((change) => change.op === 'delete')
+  const deletions = changes.filter((change) => change.op === 'delete')
 
   if (rows.length > 0) await upsertRows(sqlite, table, rows)
   // Between the two, when both the new clips and the ones about to go are there to be marked.
   await markForIndexing(sqlite, table, ids)
-  if (tombstones.length > 0) await deleteRows(sqlite, table, tombstones)
+  if (deletions.length > 0) {
+    await deleteRows(sqlite, table, deletions)
+    if (isDeletable(table)) await keepTombstones(sqlite, deletions, { isOwn: false })
+  }
   if (table === 'videos') await updateSortKeys(sqlite, ids)
 }

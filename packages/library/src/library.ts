@@ -3,6 +3,7 @@ import { createBoards, type Boards } from './boards/boards.ts'
 import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
 import { createClipLinks, type ClipLinks } from './clips/clipLinks.ts'
 import { createClipReads, type ClipReads } from './clips/clipReads.ts'
+import { createDeletedClips, type DeletedClips } from './clips/deletedClips.ts'
 import { createDatabase, type Sqlite } from './database/database.ts'
 import { migrate } from './database/migrations.ts'
 import { createDeviceValues, type DeviceValues } from './deviceValues.ts'
@@ -25,6 +26,7 @@ export interface LibraryOptions extends Remote {
 export interface Library {
   clips: ClipReads & ClipEdits & ClipLinks
   videos: Videos & VideoList
+  deletedClips: DeletedClips
   boards: Boards
   settings: AccountSettings
   deviceValues: DeviceValues
@@ -51,6 +53,7 @@ export async function openLibrary({
   return {
     clips: { ...createClipReads(store), ...createClipEdits(store), ...createClipLinks(store) },
     videos: { ...createVideos(store), ...createVideoList(store) },
+    deletedClips: createDeletedClips(store, api),
     boards: createBoards(store),
     settings: createSettings(store),
     deviceValues: createDeviceValues(database),

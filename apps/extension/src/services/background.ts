@@ -34,6 +34,7 @@ export function connectToBackground(): Background {
     phase: 'idle',
     problem: null,
     receivedClips: 0,
+    failures: 0,
     lastSyncedAt: null
   }))
   const changeCount = createStore(() => 0)

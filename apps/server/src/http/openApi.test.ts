@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { tombstoneOf } from '@cuepin/core'
+import { deletionOf } from '@cuepin/core'
 import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
 import { describe, expect, test, vi } from 'vitest'
 import { filledAccount } from '../../test/filledAccount.ts'
@@ -28,15 +28,18 @@ const ownersRows = async () => [
 /** Calls a route as a new user who names the clip `id` wherever the route takes one. */
 async function askAsStranger({ method, path, requestBody }, id) {
   const body = {
-    '/sync/push': { changes: [tombstoneOf('clips', id, owner.clip.updatedAt + 1000)] },
+    '/sync/push': {
+      changes: [deletionOf('clips', id, { updatedAt: owner.clip.updatedAt + 1000 })]
+    },
     '/videos/search': { title: 'Entropy', channel: 'Physics', durationMs: null }
   }[path]
   if (requestBody && !body) throw new Error(`Add a body for ${path} to this test`)
 
   const { token } = await server.signIn()
-  const address = `${path.replace('{table}', 'clips').replace(/{\w+}/, id)}?since=0`
+  // With a cursor that is not the account's own, the long poll answers at once.
+  const address = `${path.replace('{table}', 'clips').replace(/{\w+}/, id)}?since=1`
   const reply = await call(server, method, address, { token, body })
-  const { epoch, serverTime, written, ...comparable } = reply.body
+  const { epoch, head, serverTime, written, ...comparable } = reply.body
   return { status: reply.status, ...comparable }
 }
 

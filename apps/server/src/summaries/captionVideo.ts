@@ -3,7 +3,6 @@ import {
   MAX_SPOKEN_WORDS_LENGTH,
   pastedText,
   ServiceError,
-  upsertOf,
   withEnds,
   wordsInRange,
   type FailureCode,
@@ -13,7 +12,7 @@ import {
 } from '@cuepin/core'
 import { chunk } from 'es-toolkit'
 import { hasRoom, withUserLock } from '../account/userLock.ts'
-import { writeChanges } from '../sync/libraryRows.ts'
+import { writeRows } from '../sync/libraryRows.ts'
 import { fillVideoFacts } from './fillVideoFacts.ts'
 import {
   clipIdsOfVideos,
@@ -74,8 +73,7 @@ export async function captionVideo(
       const linked = await readLinkedClips(tx, userId, ids)
       const clips = linked.filter((clip) => clip.youtubeVideoId === youtubeVideoId)
       const rows = hasFailed ? failedRows(clips, outcome.code) : filledRows(clips, outcome)
-      const changes = rows.map((row) => upsertOf('spokenWords', row))
-      await writeChanges(tx, userId, changes)
+      await writeRows(tx, userId, 'spokenWords', rows)
     })
   }
 

@@ -1,4 +1,4 @@
-import { noteFromText, ServiceError, SYNC_LIMITS, tombstoneOf } from '@cuepin/core'
+import { noteFromText, ServiceError, SYNC_LIMITS, deletionOf } from '@cuepin/core'
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { COUNTING } from '../../test/fakeYouTube.ts'
@@ -149,7 +149,7 @@ test('captions that arrive after the clip was deleted are not stored', async () 
   const rowId = await pushClip()
   await waitUntil(() => youtube.fetched.length > 0)
 
-  await backend.sync.push({ changes: [tombstoneOf('clips', rowId, Date.now())] })
+  await backend.sync.push({ changes: [deletionOf('clips', rowId, { updatedAt: Date.now() })] })
   answer.resolve(COUNTING)
   await workDone('fillCaptions')
 
@@ -173,6 +173,8 @@ test('the upload date and duration are filled in, and nothing else about the vid
   expect((await captioned(id)).video).toEqual({
     ...video,
     uploadedOn: '2024-03-05',
+    uploadedOnUpdatedAt: 1,
+    durationUpdatedAt: 1,
     durationMs: 600_000
   })
 })

@@ -1,7 +1,7 @@
-import { fillVideoGaps, UNKNOWN_VIDEO, upsertOf } from '@cuepin/core'
-import { isEqual } from 'es-toolkit'
+import { fillInRow, UNKNOWN_VIDEO } from '@cuepin/core'
+import { compact } from 'es-toolkit'
 import { withUserLock } from '../account/userLock.ts'
-import { writeChanges } from '../sync/libraryRows.ts'
+import { writeRows } from '../sync/libraryRows.ts'
 import { readVideosWithLink } from './linkedClips.ts'
 import type { SummaryParts } from './parts.ts'
 
@@ -23,10 +23,8 @@ export async function fillVideoFacts(
   })
 
   await withUserLock(db, userId, async (tx) => {
-    const changes = (await readVideosWithLink(tx, userId, youtubeVideoId)).flatMap((video) => {
-      const filled = fillVideoGaps(video, facts)
-      return isEqual(filled, video) ? [] : upsertOf('videos', filled)
-    })
-    await writeChanges(tx, userId, changes)
+    const rows = await readVideosWithLink(tx, userId, youtubeVideoId)
+    const filled = compact(rows.map((video) => fillInRow('videos', video, facts)))
+    await writeRows(tx, userId, 'videos', filled)
   })
 }

@@ -2,7 +2,7 @@ import type { SpokenWords, TimeRange, Video } from '@cuepin/core'
 import { keyBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { readRows, selectByIds } from '../sync/libraryRows.ts'
+import { readRows, rowsWithIds } from '../sync/libraryRows.ts'
 
 /** As many clips as can be held at once, however many words each has. */
 export const CLIPS_PER_BATCH = 200
@@ -27,8 +27,8 @@ export async function readLinkedClips(
   const videoIds = clips.map(({ videoId }) => videoId)
   const videos = keyBy(await readRows(db, userId, 'videos', videoIds), ({ id }) => id)
   const { rows } = await sql<{ id: string; words: SpokenWords; wordsStamp: number }>`
-    select id, payload as words, stamp as "wordsStamp" from (${selectByIds(userId, ids)}) as found
-    where table_name = 'spokenWords' and op = 'upsert'
+    select id, payload as words, stamp as "wordsStamp" from ${rowsWithIds(userId, ids)}
+    where table_name = 'spokenWords' and deleted_at is null
   `.execute(db)
   const stored = keyBy(rows, ({ id }) => id)
 
@@ -45,7 +45,7 @@ export async function clipIdsOfVideos(
   videos: { id: string }[]
 ): Promise<string[]> {
   if (videos.length === 0) return []
-  // One look-up for each video, for the reason that `selectByIds` gives.
+  // One look-up for each video, for the reason that `rowsWithIds` gives.
   const { rows } = await sql<{ id: string }>`
     select found.id from unnest(${videos.map(({ id }) => id)}::text[]) as wanted, lateral (
       select id from library_rows

@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { tombstoneOf } from '@cuepin/core'
+import { deletionOf } from '@cuepin/core'
 import { expect, test } from 'vitest'
 import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
 
@@ -63,7 +63,7 @@ test('a clip that the model gets only partway through in time is too long, and c
 test('the model gets no more of a clip’s words once the clip is deleted', async () => {
   const { backend, summarizer, id, finishCall } = await beginLongSummary()
 
-  await backend.sync.push({ changes: [tombstoneOf('clips', id, Date.now())] })
+  await backend.sync.push({ changes: [deletionOf('clips', id, { updatedAt: Date.now() })] })
   await finishCall()
 
   expect(summarizer.passages).toHaveLength(1)

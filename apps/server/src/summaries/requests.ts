@@ -2,13 +2,13 @@ import {
   ApiError,
   parseRow,
   ServiceError,
-  upsertOf,
+  timeAfter,
   type FailureCode,
   type Summary
 } from '@cuepin/core'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
-import { readRows, writeChanges } from '../sync/libraryRows.ts'
+import { readRows, writeRows } from '../sync/libraryRows.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
@@ -43,7 +43,7 @@ export function openRequest(
     if (!summarizer) throw new ServiceError('model-off')
 
     const [earlier] = await readRows(tx, userId, 'summaries', [clipId])
-    const requestedAt = stampAfter(earlier?.updatedAt ?? 0)
+    const requestedAt = timeAfter(earlier?.updatedAt ?? 0, Date.now())
     await countSummary(tx, userId, requestedAt)
     if ((await modelCallsToday(tx)) >= settings.SUMMARY_MODEL_CALLS_PER_DAY) {
       throw new ServiceError('model-limit')
@@ -62,7 +62,7 @@ export function openRequest(
       errorCode: null,
       updatedAt: requestedAt
     }
-    await writeChanges(tx, userId, [upsertOf('summaries', summary)])
+    await writeRows(tx, userId, 'summaries', [summary])
 
     const job = { userId, clipId, requestedAt }
     await jobs.add(tx, 'summarize', job)
@@ -88,14 +88,10 @@ export function closeRequest(db: Database, job: SummaryJob, outcome: Outcome): P
     const summary = await findOpenRequest(tx, job)
     if (!summary) return
 
-    const closed = { ...summary, ...outcome, updatedAt: stampAfter(summary.updatedAt) }
-    await writeChanges(tx, job.userId, [upsertOf('summaries', parseRow('summaries', closed))])
+    const closed = { ...summary, ...outcome, updatedAt: timeAfter(summary.updatedAt, Date.now()) }
+    await writeRows(tx, job.userId, 'summaries', [parseRow('summaries', closed)])
     if (outcome.status === 'failed' && !FAULTS_OF_THE_CLIP.includes(outcome.errorCode)) {
       await uncountSummary(tx, job.userId, job.requestedAt)
     }
   })
-}
-
-function stampAfter(previous: number): number {
-  return Math.max(Date.now(), previous + 1)
 }

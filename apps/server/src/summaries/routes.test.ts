@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { ServiceError, tombstoneOf } from '@cuepin/core'
+import { ServiceError, deletionOf } from '@cuepin/core'
 import { countBy, range } from 'es-toolkit'
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
@@ -35,7 +35,7 @@ test('deleting a clip gives no summary back', async () => {
   const { backend, pushClip, summarize } = await setUpSummaries()
   const id = await pushClip()
   await summarize(id)
-  await backend.sync.push({ changes: [tombstoneOf('clips', id, Date.now())] })
+  await backend.sync.push({ changes: [deletionOf('clips', id, { updatedAt: Date.now() })] })
 
   expect(await backend.summaries.allowance()).toEqual({ remainingToday: 19 })
 })

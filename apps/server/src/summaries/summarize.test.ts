@@ -1,4 +1,4 @@
-import { noteFromText, ServiceError, tombstoneOf } from '@cuepin/core'
+import { noteFromText, ServiceError, deletionOf } from '@cuepin/core'
 import { expect, test } from 'vitest'
 import { COUNTING } from '../../test/fakeYouTube.ts'
 import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
@@ -104,7 +104,7 @@ test('a summary that finishes after its clip was deleted is not stored', async (
   await backend.summaries.request(rowId)
   await waitUntil(() => summarizer.passages.length > 0)
 
-  await backend.sync.push({ changes: [tombstoneOf('clips', rowId, Date.now())] })
+  await backend.sync.push({ changes: [deletionOf('clips', rowId, { updatedAt: Date.now() })] })
   answer.resolve('Too late')
   await workDone('summarize')
 

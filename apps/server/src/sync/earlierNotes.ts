@@ -1,15 +1,9 @@
 import { SYNC_LIMITS, type EarlierNote, type NoteVersion } from '@cuepin/core'
-import { sumBy } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { readRows } from './libraryRows.ts'
-
-interface Size {
-  bytes: number
-}
+import { countBytes, readRows, totalBytes, type Size } from './libraryRows.ts'
 
 const SIZE = sql<number>`octet_length(note)`
-const totalOf = (notes: Size[]): number => sumBy(notes, ({ bytes }) => bytes)
 
 /** Past the limit, the note that arrived first goes: one written long ago may have only just lost. */
 export async function keepEarlierNotes(
@@ -38,7 +32,7 @@ export async function keepEarlierNotes(
       and (earlier_notes.clip_id, earlier_notes.note_hash) = (ranked.clip_id, ranked.note_hash)
     returning ${SIZE} as bytes
   `.execute(tx)
-  await countBytes(tx, userId, totalOf(added.rows) - totalOf(dropped.rows))
+  await countBytes(tx, userId, totalBytes(added.rows) - totalBytes(dropped.rows))
 }
 
 export async function eraseEarlierNotes(
@@ -50,18 +44,10 @@ export async function eraseEarlierNotes(
   const erased = await tx
     .deleteFrom('earlier_notes')
     .where('user_id', '=', userId)
-    .where('clip_id', 'in', clipIds)
+    .where('clip_id', '=', sql<string>`any(${clipIds})`)
     .returning(SIZE.as('bytes'))
     .execute()
-  await countBytes(tx, userId, -totalOf(erased))
-}
-
-async function countBytes(tx: Database, userId: string, growth: number): Promise<void> {
-  await tx
-    .updateTable('users')
-    .set((eb) => ({ byte_count: eb('byte_count', '+', growth) }))
-    .where('id', '=', userId)
-    .execute()
+  await countBytes(tx, userId, -totalBytes(erased))
 }
 
 export async function listEarlierNotes(

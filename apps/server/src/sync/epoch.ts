@@ -1,18 +1,31 @@
 import { randomUUID } from 'node:crypto'
-import { sql, type RawBuilder } from 'kysely'
+import { sql } from 'kysely'
+import { accountDeleted } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 
-/** It includes the user's id, because an account that is made again has lost its rows too. */
-export function epochFor(userId: string): RawBuilder<string> {
-  return sql`sync_epoch.epoch || '/' || ${userId}`
+/**
+ * What a restore changes by itself. A dump writes the row in a new transaction (`xmin`), perhaps in
+ * another cluster, and a recovery from the write-ahead log begins a new timeline.
+ */
+const ORIGIN = sql`sync_epoch.xmin,
+  (pg_control_system()).system_identifier, (pg_control_checkpoint()).timeline_id`
+
+/** Where a user's changes stand. */
+export interface Position {
+  epoch: string
+  /** The stamp of the newest change. */
+  head: number
 }
 
-export async function readEpoch(db: Database, userId: string): Promise<string> {
-  const { epoch } = await db
-    .selectFrom('sync_epoch')
-    .select(epochFor(userId).as('epoch'))
-    .executeTakeFirstOrThrow()
-  return epoch
+/** The epoch depends on the user's id, because an account that is made again has lost its rows too. */
+export function readPosition(db: Database, userId: string): Promise<Position> {
+  const epoch = sql<string>`encode(sha256(
+    concat_ws('/', sync_epoch.epoch, users.id, ${ORIGIN})::bytea), 'base64')`
+  return db
+    .selectFrom(['users', 'sync_epoch'])
+    .select([epoch.as('epoch'), 'users.last_stamp as head'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow(accountDeleted)
 }
 
 /** Tells every device that the server may have lost rows, so that each sends all of its own. */

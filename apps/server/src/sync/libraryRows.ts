@@ -1,20 +1,29 @@
-import type { Change, HeldRow, Row, RowKey, Table } from '@cuepin/core'
+import {
+  changeOf,
+  keyOf,
+  livingRow,
+  type Change,
+  type Row,
+  type RowKey,
+  type StoredRow,
+  type Table
+} from '@cuepin/core'
+import { intersectionBy, sumBy } from 'es-toolkit'
 import { sql, type RawBuilder } from 'kysely'
 import type { Database } from '../database/database.ts'
 
-/** A row of `library_rows` in the shape in which it travels. */
-export const AS_CHANGE = sql<Change>`
-  json_build_object('table', table_name, 'rowId', id, 'op', op, 'payload', payload)`
+/** The columns of `library_rows` that make a `StoredRow`. */
+export const STORED_ROW = sql`table_name as "table", id as "rowId", payload as row, tombstone,
+  deleted_at as "deletedAt", coalesce(future_times, '[]') as "futureTimes"`
 
 /**
- * Selects the user's rows with these ids. `offset 0` makes it one look-up for each, where
- * `id = any(…)` lets the planner read the whole of a library that it takes to be small.
+ * The user's rows with these ids. `offset 0` makes it one look-up for each, where `id = any(…)` lets
+ * the planner read the whole of a library that it takes to be small.
  */
-export function selectByIds(userId: string, ids: string[]): RawBuilder<unknown> {
-  return sql`
-    select found.* from unnest(${[...new Set(ids)]}::uuid[]) as wanted, lateral (
-      select * from library_rows where user_id = ${userId} and id = wanted offset 0
-    ) as found`
+export function rowsWithIds(userId: string, ids: string[]): RawBuilder<unknown> {
+  return sql`unnest(${[...new Set(ids)]}::uuid[]) as wanted, lateral (
+    select * from library_rows where user_id = ${userId} and id = wanted offset 0
+  ) as found`
 }
 
 /** The server's version of a row, which may be a tombstone. */
@@ -23,12 +32,10 @@ export async function findChange(
   userId: string,
   { table, rowId }: RowKey
 ): Promise<Change | null> {
-  const row = await db
-    .selectFrom('library_rows')
-    .select(AS_CHANGE.as('change'))
-    .where((eb) => eb.and({ user_id: userId, id: rowId, table_name: table }))
-    .executeTakeFirst()
-  return row?.change ?? null
+  const { rows } = await sql<StoredRow>`
+    select ${STORED_ROW} from ${rowsWithIds(userId, [rowId])} where table_name = ${table}
+  `.execute(db)
+  return rows[0] ? changeOf(rows[0]) : null
 }
 
 /** Those of these rows that the user has and has not deleted, in no order. */
@@ -39,51 +46,88 @@ export async function readRows<T extends Table>(
   ids: string[]
 ): Promise<Row<T>[]> {
   const { rows } = await sql<{ payload: Row<T> }>`
-    select payload from (${selectByIds(userId, ids)}) as found
-    where table_name = ${table} and op = 'upsert'
+    select payload from ${rowsWithIds(userId, ids)}
+    where table_name = ${table} and deleted_at is null
   `.execute(db)
   return rows.map(({ payload }) => payload)
 }
 
 /** Stores the server's own changes as they are given. Call it inside `withUserLock`. */
-export async function writeChanges(tx: Database, userId: string, changes: Change[]): Promise<void> {
-  const rows = changes.map((change) => ({ change }))
-  await storeRows(tx, userId, rows)
-}
-
-/** Stores rows under new stamps, and gives the last of those if there were any rows. */
-export async function storeRows(
+export async function writeRows<T extends Table>(
   tx: Database,
   userId: string,
-  rows: HeldRow[]
-): Promise<number | undefined> {
-  if (rows.length === 0) return undefined
-  const records = JSON.stringify(rows.map(({ change, pulledBack }) => ({ ...change, pulledBack })))
-  const stored = await sql<{ last_stamp: number }>`
-    with start as (
-      select greatest(last_stamp, ${Date.now() * 1000}) as stamp from users where id = ${userId}
-    ), stored as (
-      insert into library_rows as held (user_id, id, table_name, stamp, op, payload, pulled_back)
-      select ${userId}, "rowId", "table", start.stamp + ordinality, op, payload, "pulledBack"
-      from start, rows from (
-        json_to_recordset(${records})
-          as ("table" text, "rowId" uuid, op text, payload json, "pulledBack" json)
-      ) with ordinality
-      on conflict (user_id, id, table_name) do update
-      set stamp = excluded.stamp, op = excluded.op, payload = excluded.payload,
-        pulled_back = coalesce(excluded.pulled_back, held.pulled_back)
-      -- A subquery here still sees the row as it was before this statement.
-      returning stamp, xmax = 0 as is_new, bytes - case when xmax = 0 then 0 else (
-        select bytes from library_rows
-        where (user_id, id, table_name) = (held.user_id, held.id, held.table_name)
-      ) end as growth
-    )
-    update users
-    set last_stamp = (select max(stamp) from stored),
-      row_count = row_count + (select count(*) from stored where is_new),
-      byte_count = byte_count + (select sum(growth) from stored)
-    where id = ${userId}
-    returning last_stamp
+  table: T,
+  rows: Row<T>[]
+): Promise<void> {
+  const living = rows.map((row) => livingRow(table, row))
+  await storeRows(tx, userId, living)
+}
+
+/** Stores rows in order under new stamps, and gives the user's newest stamp. */
+export async function storeRows(tx: Database, userId: string, rows: StoredRow[]): Promise<number> {
+  const user = await tx
+    .selectFrom('users')
+    .select(['last_stamp', 'row_count', 'byte_count'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow()
+  if (rows.length === 0) return user.last_stamp
+
+  const stampBefore = Math.max(user.last_stamp, Date.now() * 1000)
+  const replaced = await readSizes(tx, userId, rows)
+  const written = await upsertRows(tx, userId, rows, stampBefore)
+
+  const totals = {
+    last_stamp: stampBefore + rows.length,
+    row_count: user.row_count + written.length - replaced.length,
+    byte_count: user.byte_count + totalBytes(written) - totalBytes(replaced)
+  }
+  await tx.updateTable('users').set(totals).where('id', '=', userId).execute()
+  return totals.last_stamp
+}
+
+export interface Size {
+  bytes: number
+}
+
+export function totalBytes(sizes: Size[]): number {
+  return sumBy(sizes, ({ bytes }) => bytes)
+}
+
+/** Counts what was stored or erased against the user's limit. */
+export async function countBytes(tx: Database, userId: string, growth: number): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set((eb) => ({ byte_count: eb('byte_count', '+', growth) }))
+    .where('id', '=', userId)
+    .execute()
+}
+
+async function readSizes(tx: Database, userId: string, keys: RowKey[]): Promise<Size[]> {
+  const ids = keys.map(({ rowId }) => rowId)
+  const { rows } = await sql<RowKey & Size>`
+    select table_name as "table", id as "rowId", bytes from ${rowsWithIds(userId, ids)}
   `.execute(tx)
-  return stored.rows[0]?.last_stamp
+  return intersectionBy(rows, keys, keyOf)
+}
+
+async function upsertRows(
+  tx: Database,
+  userId: string,
+  stored: StoredRow[],
+  stampBefore: number
+): Promise<Size[]> {
+  const stamped = stored.map((row, index) => ({ ...row, stamp: stampBefore + index + 1 }))
+  const { rows } = await sql<Size>`
+    insert into library_rows
+      (user_id, id, table_name, stamp, payload, tombstone, deleted_at, future_times)
+    select ${userId}, * from json_to_recordset(${JSON.stringify(stamped)}) as (
+      "rowId" uuid, "table" text, stamp bigint, row json, tombstone json, "deletedAt" bigint,
+      "futureTimes" json
+    )
+    on conflict (user_id, id, table_name) do update
+    set stamp = excluded.stamp, payload = excluded.payload, tombstone = excluded.tombstone,
+      deleted_at = excluded.deleted_at, future_times = excluded.future_times
+    returning bytes
+  `.execute(tx)
+  return rows
 }

@@ -1,42 +1,61 @@
-import { SYNC_LIMITS, type PullRequest } from '@cuepin/core'
-import { invariant } from 'es-toolkit'
+import {
+  changeOf,
+  PROTOCOL_VERSION,
+  SYNC_LIMITS,
+  tablesOfVersion,
+  type PullReply,
+  type PullRequest,
+  type StoredRow
+} from '@cuepin/core'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { epochFor } from './epoch.ts'
-import { AS_CHANGE } from './libraryRows.ts'
+import { readPosition } from './epoch.ts'
+import { STORED_ROW } from './libraryRows.ts'
+
+type StampedRow = StoredRow & { stamp: number }
 
 /**
- * The next page of a user's changes, as the JSON of a `PullReply`. It is one statement, so all of it
- * comes from one snapshot, and no row is parsed only to be written out again.
+ * The next page of a user's changes. Stamps commit in order, so every change up to the head can be
+ * read, and a row that changes meanwhile moves past the head, to a later pull.
  */
 export async function pull(
   db: Database,
   userId: string,
-  { since, until = Number.MAX_SAFE_INTEGER }: PullRequest
-): Promise<Buffer> {
-  const { changesPerPull, pullBytes } = SYNC_LIMITS
+  { since, until = Infinity, version }: PullRequest & { version: number }
+): Promise<PullReply> {
+  const { epoch, head } = await readPosition(db, userId)
+  const last = Math.min(head, until)
+  const rows = since < last ? await readPage(db, userId, since, last) : []
+  const reached = rows.at(-1)?.stamp ?? Math.max(since, last)
+
+  const tables = tablesOfVersion(version)
+  return {
+    version: PROTOCOL_VERSION,
+    epoch,
+    head,
+    serverTime: Date.now(),
+    changes: rows.filter(({ table }) => tables.includes(table)).map(changeOf),
+    since: reached,
+    hasMore: reached < last
+  }
+}
+
+async function readPage(
+  db: Database,
+  userId: string,
+  since: number,
+  until: number
+): Promise<StampedRow[]> {
   // The limit is a subquery, which makes the planner favour a quick start. It then walks the index
   // and never sorts the rest of the library, however small its statistics say that is.
-  const { rows } = await sql<{ reply: string }>`
-    with candidates as (
-      select *, row_number() over so_far as place, sum(bytes) over so_far - bytes as bytes_before
+  const { rows } = await sql<StampedRow>`
+    select ${STORED_ROW}, stamp from (
+      select *, sum(bytes) over (order by stamp rows unbounded preceding) - bytes as bytes_before
       from library_rows
       where user_id = ${userId} and stamp > 0 and stamp > ${since} and stamp <= ${until}
-      window so_far as (order by stamp rows unbounded preceding)
-      order by stamp limit (select ${changesPerPull} + 1)
-    ), page as (
-      select json_agg(${AS_CHANGE}) as changes, max(stamp) as last_stamp
-      from candidates where place <= ${changesPerPull} and bytes_before < ${pullBytes}
-    )
-    select json_build_object(
-      'epoch', ${epochFor(userId)},
-      'serverTime', ${Date.now()}::bigint,
-      'changes', coalesce(changes, '[]'),
-      'since', coalesce(last_stamp, ${since}),
-      'hasMore', exists (select from candidates where stamp > last_stamp)
-    )::text as reply
-    from page, sync_epoch
+      order by stamp limit (select ${SYNC_LIMITS.changesPerPull}::integer)
+    ) as page
+    where bytes_before < ${SYNC_LIMITS.pullBytes} order by stamp
   `.execute(db)
-  invariant(rows[0], 'The migration adds the one row of sync_epoch')
-  return Buffer.from(rows[0].reply)
+  return rows
 }

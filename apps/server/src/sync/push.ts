@@ -1,20 +1,23 @@
 import {
   ApiError,
-  checkChange,
+  changeOf,
+  checkEnvelope,
+  isRefusal,
   mergePush,
+  PROTOCOL_VERSION,
   SYNC_LIMITS,
-  validChanges,
   type Change,
-  type HeldRow,
-  type PushReply
+  type Envelope,
+  type PushReply,
+  type StoredRow
 } from '@cuepin/core'
 import { sql, type Transaction } from 'kysely'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import type { Tables } from '../database/tables.ts'
-import { eraseEarlierNotes, keepEarlierNotes } from './earlierNotes.ts'
-import { readEpoch } from './epoch.ts'
-import { AS_CHANGE, selectByIds, storeRows } from './libraryRows.ts'
+import { keepEarlierNotes } from './earlierNotes.ts'
+import { readPosition } from './epoch.ts'
+import { rowsWithIds, STORED_ROW, storeRows, totalBytes, type Size } from './libraryRows.ts'
 
 /** Hears of the rows that a push changed, inside its transaction and under the user's lock. */
 export type AfterPush = (tx: Transaction<Tables>, userId: string, stored: Change[]) => Promise<void>
@@ -25,22 +28,22 @@ export function push(
   pushed: unknown[],
   afterPush: AfterPush
 ): Promise<PushReply> {
-  const checked = pushed.map(checkChange)
+  const changes = pushed.map(checkEnvelope)
+  const named = changes.filter((change): change is Envelope => !isRefusal(change))
 
   return withUserLock(db, userId, async (tx, user) => {
     const { last_stamp: after, row_count: rowCount, byte_count: byteCount } = user
-    const held = await heldRowsFor(tx, userId, validChanges(checked))
-    const merged = mergePush(checked, { held, rowCount, byteCount, now: Date.now() })
+    const stored = await readRowsToMerge(tx, userId, named)
+    const merged = mergePush(changes, { stored, rowCount, byteCount, now: Date.now() })
 
-    const through = (await storeRows(tx, userId, merged.answered)) ?? after
-    await storeRows(tx, userId, merged.knockOn)
+    const through = await storeRows(tx, userId, merged.answered)
+    if (merged.sideEffects.length > 0) await storeRows(tx, userId, merged.sideEffects)
     await keepEarlierNotes(tx, userId, merged.earlierNotes)
-    await eraseEarlierNotes(tx, userId, merged.deletedClipIds)
+    await afterPush(tx, userId, [...merged.answered, ...merged.sideEffects].map(changeOf))
 
-    const stored = [...merged.answered, ...merged.knockOn].map(({ change }) => change)
-    await afterPush(tx, userId, stored)
     return {
-      epoch: await readEpoch(tx, userId),
+      version: PROTOCOL_VERSION,
+      ...(await readPosition(tx, userId)),
       serverTime: Date.now(),
       results: merged.results,
       written: { after, through }
@@ -48,28 +51,31 @@ export function push(
   })
 }
 
-async function heldRowsFor(tx: Database, userId: string, changes: Change[]): Promise<HeldRow[]> {
+async function readRowsToMerge(
+  tx: Database,
+  userId: string,
+  changes: Envelope[]
+): Promise<StoredRow[]> {
   const ids = changes.map(({ rowId }) => rowId)
+  // A board's name must differ from every other's.
   if (changes.some(({ table }) => table === 'boards')) ids.push(...(await boardIdsOf(tx, userId)))
+  const wanted = rowsWithIds(userId, ids)
 
-  // Past the limit a row comes as null, so a small push cannot make the server read without end.
-  const { rows } = await sql<{ change: Change | null; pulled_back: HeldRow['pulledBack'] | null }>`
-    select pulled_back,
-      case when sum(bytes) over () <= ${SYNC_LIMITS.mergeBytes} then ${AS_CHANGE} end as change
-    from (${selectByIds(userId, ids)}) as held
-  `.execute(tx)
-
-  return rows.map(({ change, pulled_back }) => {
-    if (!change) throw new ApiError(413, 'too-large', 'That is too much to change in one request.')
-    return { change, pulledBack: pulled_back ?? undefined }
-  })
+  // Measured first, so that a small push cannot make the server read without end.
+  const sizes = await sql<Size>`select bytes from ${wanted}`.execute(tx)
+  if (sizes.rows.length === 0) return []
+  if (totalBytes(sizes.rows) > SYNC_LIMITS.mergeBytes) {
+    throw new ApiError(413, 'too-large', 'That is too much to change in one request.')
+  }
+  return (await sql<StoredRow>`select ${STORED_ROW} from ${wanted}`.execute(tx)).rows
 }
 
 async function boardIdsOf(tx: Database, userId: string): Promise<string[]> {
   const boards = await tx
     .selectFrom('library_rows')
     .select('id')
-    .where((eb) => eb.and({ user_id: userId, table_name: 'boards', op: 'upsert' }))
+    .where((eb) => eb.and({ user_id: userId, table_name: 'boards' }))
+    .where('deleted_at', 'is', null)
     .execute()
   return boards.map(({ id }) => id)
 }

@@ -1,4 +1,4 @@
-import type { Change, HeldRow, Table } from '@cuepin/core'
+import type { StoredRow, Table } from '@cuepin/core'
 import type { Generated, GeneratedAlways } from 'kysely'
 
 export interface SyncTables {
@@ -13,11 +13,12 @@ export interface SyncTables {
     table_name: Table
     /** When the server stored this version. It rises with each change of the user's. */
     stamp: number
-    op: Change['op']
-    payload: Change['payload']
+    payload: StoredRow['row']
+    tombstone: StoredRow['tombstone']
+    deleted_at: StoredRow['deletedAt']
+    future_times: StoredRow['futureTimes'] | null
     /** The payload's size, so that a page can be measured without reading it. */
     bytes: GeneratedAlways<number>
-    pulled_back: HeldRow['pulledBack'] | null
   }
   earlier_notes: {
     user_id: string

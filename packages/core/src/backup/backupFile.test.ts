@@ -42,7 +42,7 @@ test.each([
   ['saved as UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le'), 'save it as UTF-8'],
   ['that was cut short', text.slice(0, -40), 'cut short'],
   ['with a broken version', edited({ version: '1' }), 'damaged at version'],
-  ['of a later version', edited({ version: 2 }), 'Update Cuepin'],
+  ['of a later version', edited({ version: 3 }), 'Update Cuepin'],
   [
     'with a broken clip',
     edited({ clips: [{ ...clip, endMs: 0 }] }),

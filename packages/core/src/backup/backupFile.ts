@@ -3,15 +3,15 @@ import { attempt } from 'es-toolkit'
 import { z } from 'zod'
 import { InputError } from '../errors.ts'
 import { fileName, type TextFile } from '../exports/textFile.ts'
-import { rowSchemas, type Row, type Table } from '../sync/change.ts'
+import { describeTable, type RowInput, type Table } from '../sync/tables.ts'
 
 const FORMAT = 'cuepin-backup'
-const VERSION = 1
+const VERSION = 2
 const MAX_MEGABYTES = 200
 const MAX_BYTES = MAX_MEGABYTES * 1e6
 
-/** Every living row of a library. */
-export type Backup = { [T in Table]: Row<T>[] }
+/** Every living row of a library. In a file of version 1, the rows' parts have no times. */
+export type Backup = { [T in Table]: RowInput<T>[] }
 
 /** A file that the person chose. Its size is known before it is read. */
 export interface ChosenFile {
@@ -24,12 +24,12 @@ const versionSchema = z.object({ version: z.int().positive() })
 
 const backupSchema: z.ZodType<Backup> = z
   .object({
-    settings: listOf(rowSchemas.settings),
-    videos: listOf(rowSchemas.videos),
-    boards: listOf(rowSchemas.boards),
-    clips: listOf(rowSchemas.clips),
-    summaries: listOf(rowSchemas.summaries),
-    spokenWords: listOf(rowSchemas.spokenWords)
+    settings: listOf('settings'),
+    videos: listOf('videos'),
+    boards: listOf('boards'),
+    clips: listOf('clips'),
+    summaries: listOf('summaries'),
+    spokenWords: listOf('spokenWords')
   })
   .superRefine(({ videos, clips }, context) => {
     const videoIds = new Set(videos.map(({ id }) => id))
@@ -38,9 +38,9 @@ const backupSchema: z.ZodType<Backup> = z
       context.addIssue({ code: 'custom', path: ['clips', orphan], message: 'Its video is missing' })
   })
 
-function listOf<Item extends { id: string }>(schema: z.ZodType<Item>): z.ZodType<Item[]> {
+function listOf<T extends Table>(table: T): z.ZodType<RowInput<T>[]> {
   return z
-    .array(schema)
+    .array(describeTable(table).schema)
     .refine((rows) => new Set(rows.map(({ id }) => id)).size === rows.length, 'An id appears twice')
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { firstCharacters, fitsCharacters, storableText } from '../text/characters.ts'
 import { idSchema, instantSchema } from './fields.ts'
+import { sortRankSchema } from './place.ts'
 
 const MAX_BOARD_NAME = 40
 
@@ -18,6 +19,7 @@ export const boardSchema = z.object({
     .refine((name) => fitsCharacters(name, MAX_BOARD_NAME), TOO_LONG),
   color: z.string().regex(/^#[\da-fA-F]{6}$/),
   sortOrder: z.int(),
+  sortRank: sortRankSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema
 })

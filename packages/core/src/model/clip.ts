@@ -3,17 +3,19 @@ import { noteProblem } from '../notes/note.ts'
 import { storableText } from '../text/characters.ts'
 import { rangeProblem } from '../time/range.ts'
 import { idSchema, instantSchema, positionSchema } from './fields.ts'
+import { sortRankSchema } from './place.ts'
 
 export const clipSchema = z
   .object({
     id: idSchema,
     videoId: idSchema,
     boardId: idSchema.nullable(),
+    /** The clip's place on its board. One that is given none goes by when it was made. */
+    sortOrder: z.int().default(0),
+    sortRank: sortRankSchema,
     startMs: positionSchema,
     endMs: positionSchema,
     note: z.string().overwrite(storableText),
-    /** Moves only when the note is edited, so that filing a clip cannot undo a note. */
-    noteUpdatedAt: instantSchema.optional(),
     source: z.enum(['bubble', 'manual', 'share']),
     createdAt: instantSchema,
     updatedAt: instantSchema
@@ -23,6 +25,6 @@ export const clipSchema = z
     const problem = rangeProblem(clip, null) ?? noteProblem(clip.note)
     if (problem) context.addIssue(problem)
   })
-  .transform((clip) => ({ ...clip, noteUpdatedAt: clip.noteUpdatedAt ?? clip.updatedAt }))
+  .overwrite((clip) => (clip.sortOrder === 0 ? { ...clip, sortOrder: clip.createdAt } : clip))
 
 export type Clip = z.infer<typeof clipSchema>

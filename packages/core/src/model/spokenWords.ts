@@ -28,6 +28,14 @@ export function pastedText(words: SpokenWords | null): string {
   return words?.source === 'pasted' ? words.text : ''
 }
 
+/** The later words stand, except that captions never replace pasted ones unless those are blank. */
+export function mergeSpokenWords(stored: SpokenWords, incoming: SpokenWords): SpokenWords {
+  const later = incoming.updatedAt > stored.updatedAt ? incoming : stored
+  if (stored.source === incoming.source) return later
+  const pasted = stored.source === 'pasted' ? stored : incoming
+  return pasted.text.trim() ? pasted : later
+}
+
 /** Whether the server has yet to look at the captions for this passage. */
 export function awaitsCaptions(words: SpokenWords | null, passage: Passage): boolean {
   if (pastedText(words)) return false

@@ -25,6 +25,17 @@ export const summarySchema = z.object({
 
 export type Summary = z.infer<typeof summarySchema>
 
+/** A restored summary has text, so it replaces one that has none at any age. */
+export function mergeSummaries(stored: Summary, incoming: Summary): Summary {
+  return stored.text === null || incoming.updatedAt > stored.updatedAt ? incoming : stored
+}
+
+/** No job answers for a deleted clip, so its request would still be open when it is restored. */
+export function withRequestEnded(summary: Summary): Summary {
+  if (summary.status !== 'requested') return summary
+  return { ...summary, status: 'failed', errorCode: 'timed-out' }
+}
+
 /** A stretch of one video. */
 export type Passage = Pick<Summary, 'youtubeVideoId' | 'startMs' | 'endMs'>
 

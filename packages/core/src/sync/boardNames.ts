@@ -6,10 +6,11 @@ import { firstCharacters } from '../text/characters.ts'
 const STEM_CHARACTERS = 30
 
 /**
- * The boards that must take a number to keep names unique. A board that already had its name keeps
- * it. Names are judged once a whole push is in, so two boards can swap theirs.
+ * The boards that must take a number to keep names unique, with their new names. A board that
+ * already had its name keeps it. Names are judged once a whole push is in, so two boards can swap
+ * theirs.
  */
-export function renameNamesakes(before: Board[], after: Board[]): Board[] {
+export function renameDuplicates<Named extends Board>(before: Board[], after: Named[]): Named[] {
   const earlierKeys = new Map(before.map(({ id, name }) => [id, boardNameKey(name)]))
   const [settled, newlyNamed] = partition(
     after,
@@ -17,10 +18,11 @@ export function renameNamesakes(before: Board[], after: Board[]): Board[] {
   )
 
   const takenKeys = new Set(settled.map(({ name }) => boardNameKey(name)))
-  // Each namesake counts on from the last. A thousand that all began at 2 would take seconds.
+  // Each duplicate counts on from the last. A thousand that all began at 2 would take seconds.
   const lastNumbers = new Map<string, number>()
+  const renamed: Named[] = []
 
-  return newlyNamed.flatMap((board) => {
+  for (const board of newlyNamed) {
     const stem = boardNameKey(firstCharacters(board.name, STEM_CHARACTERS))
     let number = lastNumbers.get(stem) ?? 1
     let { name } = board
@@ -28,6 +30,7 @@ export function renameNamesakes(before: Board[], after: Board[]): Board[] {
 
     lastNumbers.set(stem, number)
     takenKeys.add(boardNameKey(name))
-    return name === board.name ? [] : { ...board, name }
-  })
+    if (name !== board.name) renamed.push({ ...board, name })
+  }
+  return renamed
 }

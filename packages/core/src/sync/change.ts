@@ -1,48 +1,29 @@
 import { z } from 'zod'
-import { boardSchema } from '../model/board.ts'
-import { clipSchema } from '../model/clip.ts'
 import { idSchema, instantSchema } from '../model/fields.ts'
 import { parseInput } from '../model/parseInput.ts'
-import { settingsSchema } from '../model/settings.ts'
-import { spokenWordsSchema } from '../model/spokenWords.ts'
-import { summarySchema } from '../model/summary.ts'
-import { videoSchema } from '../model/video.ts'
-
-/** Every kind of row that syncs. None names its user: that is whose library it is in. */
-export const rowSchemas = {
-  settings: settingsSchema,
-  videos: videoSchema,
-  boards: boardSchema,
-  clips: clipSchema,
-  summaries: summarySchema,
-  spokenWords: spokenWordsSchema
-}
-
-export type Table = keyof typeof rowSchemas
-export type Row<T extends Table = Table> = z.infer<(typeof rowSchemas)[T]>
+import type { Times } from './defineTable.ts'
+import { withPartTimes } from './parts.ts'
+import { describeTable, TABLES, type Row, type Table } from './tables.ts'
 
 export type Upsert<T extends Table = Table> = {
   [Each in T]: { table: Each; rowId: string; op: 'upsert'; payload: Row<Each> }
 }[T]
 
-/** All that is left of a deleted row. Its `updatedAt` is when it was deleted. */
-export interface Tombstone<T extends Table = Table> {
+/**
+ * A deletion removes only what its device had seen, which the times say. A device sends the whole
+ * row with them. The server sends only the times, which are the row's tombstone.
+ */
+export interface Deletion<T extends Table = Table> {
   table: T
   rowId: string
   op: 'delete'
-  payload: { updatedAt: number }
+  payload: Times
 }
 
-/** One version of one row: what a device pushes, the server stores and a pull brings. */
-export type Change<T extends Table = Table> = Upsert<T> | Tombstone<T>
-
-export const TABLES = Object.keys(rowSchemas) as Table[]
-
-/** The tables whose rows carry a clip's id, and are erased with that clip. */
-export const CLIP_ATTACHMENTS: readonly Table[] = ['summaries', 'spokenWords']
+/** One version of one row: what a device pushes and a pull brings. */
+export type Change<T extends Table = Table> = Upsert<T> | Deletion<T>
 
 export const rowKeySchema = z.object({ table: z.enum(TABLES), rowId: idSchema })
-export const deletionSchema = z.object({ updatedAt: instantSchema })
 
 export type RowKey = z.infer<typeof rowKeySchema>
 
@@ -50,28 +31,38 @@ export function keyOf({ table, rowId }: RowKey): string {
   return `${table}/${rowId}`
 }
 
+export const envelopeSchema = rowKeySchema.extend({
+  op: z.enum(['upsert', 'delete']),
+  payload: z.custom<Record<string, unknown>>(
+    (payload) => typeof payload === 'object' && payload !== null
+  )
+})
+
+/** A pushed change that names a row. Its payload is checked once the stored row is known. */
+export type Envelope = z.infer<typeof envelopeSchema>
+
 // The casts below say what TypeScript cannot follow: that one `T` picks both table and row.
 
-export const changeSchema = z.union([
-  rowKeySchema.extend({ op: z.literal('delete'), payload: deletionSchema }),
-  ...TABLES.map((table) =>
-    rowKeySchema.extend({
-      table: z.literal(table),
-      op: z.literal('upsert'),
-      payload: rowSchemas[table]
-    })
-  )
-]) as z.ZodType<Change>
+export const changeSchema = z.union(TABLES.map(changeSchemaOf)) as z.ZodType<Change>
+
+function changeSchemaOf(table: Table): z.ZodType {
+  const { schema, timesSchema } = describeTable(table)
+  const key = rowKeySchema.extend({ table: z.literal(table) })
+  return z.discriminatedUnion('op', [
+    key.extend({ op: z.literal('upsert'), payload: schema }),
+    key.extend({ op: z.literal('delete'), payload: timesSchema })
+  ])
+}
 
 /** Checks a row against its table's rules, and throws the first that it breaks in words. */
 export function parseRow<T extends Table>(table: T, row: unknown): Row<T> {
-  return parseInput<Row>(rowSchemas[table], row) as Row<T>
+  return withPartTimes(table, parseInput(describeTable(table).schema, row))
 }
 
 export function upsertOf<T extends Table>(table: T, row: Row<T>): Change {
   return { table, rowId: row.id, op: 'upsert', payload: row } as Change
 }
 
-export function tombstoneOf(table: Table, rowId: string, updatedAt: number): Change {
-  return { table, rowId, op: 'delete', payload: { updatedAt } }
+export function deletionOf(table: Table, rowId: string, seen: Times): Deletion {
+  return { table, rowId, op: 'delete', payload: seen }
 }

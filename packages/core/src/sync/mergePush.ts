@@ -1,23 +1,28 @@
-import { partition, uniqBy } from 'es-toolkit'
+import { invariant, isEqual, partition, uniqBy } from 'es-toolkit'
 import { countOf } from '../text/characters.ts'
-import { renameNamesakes } from './boardNames.ts'
-import { CLIP_ATTACHMENTS, tombstoneOf, upsertOf, type Change } from './change.ts'
-import { refusedChange, type CheckedChange, type ValidChange } from './checkChange.ts'
-import { createDraft, hasSameFields, type Draft } from './draft.ts'
-import { mergeRow } from './mergeRow.ts'
+import { renameDuplicates } from './boardNames.ts'
+import { keyOf, type Envelope } from './change.ts'
+import { checkPayload, isRefusal, refusal, type Refusal } from './checkChange.ts'
 import { SYNC_LIMITS, type NoteVersion, type PushResult } from './protocol.ts'
-import { pullBack, type HeldRow } from './pullBack.ts'
+import {
+  changeOf,
+  followClip,
+  mergeIncoming,
+  type CheckedChange,
+  type StoredRow
+} from './storedRow.ts'
+import { CLIP_ATTACHMENTS, type Row } from './tables.ts'
 
-const ACCOUNT_FULL = `An account holds at most ${countOf(SYNC_LIMITS.rowsPerUser, 'item')}`
-const TOO_MUCH_TEXT = `An account holds at most ${SYNC_LIMITS.bytesPerUser / 2 ** 30} GiB. Delete some clips to make room`
+const TOO_MANY_ROWS = `An account holds at most ${countOf(SYNC_LIMITS.rowsPerUser, 'item')}`
+const TOO_MUCH_TEXT = `An account holds at most ${SYNC_LIMITS.bytesPerUser / 2 ** 30} GiB. To make room, delete some clips and empty Recently deleted`
 const TOO_MANY_BOARDS = `An account holds at most ${countOf(SYNC_LIMITS.boardsPerUser, 'board')}`
 
 export interface PushContext {
-  /** Every row that shares an id with a pushed one and, if a board is pushed, every board. */
-  held: HeldRow[]
+  /** Every row that shares an id with a pushed one and, if a board is pushed, every living board. */
+  stored: StoredRow[]
   /** How much the user has in all. */
   rowCount: number
-  byteCount?: number
+  byteCount: number
   now: number
 }
 
@@ -29,86 +34,118 @@ export interface EarlierNote extends NoteVersion {
 export interface MergedPush {
   results: PushResult[]
   /** The changed rows that `results` tells the device of. */
-  answered: HeldRow[]
-  /** The changed rows that it learns of by pulling, as other devices do. */
-  knockOn: HeldRow[]
+  answered: StoredRow[]
+  /** The other changed rows, such as a deleted clip's summary, which the device has to pull. */
+  sideEffects: StoredRow[]
   /** The notes that were replaced or that lost, to keep as earlier versions. */
   earlierNotes: EarlierNote[]
-  /** The clips whose earlier notes are to be erased. */
-  deletedClipIds: string[]
 }
 
-export function validChanges(checked: CheckedChange[]): Change[] {
-  return checked.filter((each) => 'change' in each).map(({ change }) => change)
-}
+type RowsByKey = Map<string, StoredRow>
 
-export function mergePush(checked: CheckedChange[], context: PushContext): MergedPush {
-  const draft = createDraft(context.held)
-  const boardsBefore = draft.boards()
-  const merged = checked.map((each) => ('change' in each ? mergeOne(draft, each, context) : each))
-  const changes = validChanges(merged)
+/** The server's side of a push, without its storage. */
+export function mergePush(changes: (Envelope | Refusal)[], context: PushContext): MergedPush {
+  const before: RowsByKey = new Map(context.stored.map((stored) => [keyOf(stored), stored]))
+  const rows = new Map(before)
 
-  for (const board of renameNamesakes(boardsBefore, draft.boards())) {
-    draft.put(upsertOf('boards', board))
+  const checked: (CheckedChange | Refusal)[] = []
+  for (const change of changes) {
+    checked.push(isRefusal(change) ? change : mergeChange(rows, change, context))
   }
+  keepBoardNamesUnique(rows, before)
+  moveAttachmentsWithClips(rows)
 
-  const deletedClipIds = changes
-    .map(({ rowId }) => rowId)
-    .filter((rowId) => draft.get({ table: 'clips', rowId })?.change.op === 'delete')
-  for (const clipId of deletedClipIds) eraseAttachments(draft, clipId, context.now)
-
-  const pushedRows = new Set(changes.map(draft.get))
-  const [answered, knockOn] = partition(draft.changed(), (row) => pushedRows.has(row))
+  const accepted = checked.filter((each): each is CheckedChange => !isRefusal(each))
+  const pushedKeys = new Set(accepted.map(keyOf))
+  const changed = [...rows.values()].filter((row) => !isEqual(row, before.get(keyOf(row))))
+  const [answered, sideEffects] = partition(changed, (row) => pushedKeys.has(keyOf(row)))
   return {
-    results: merged.map((each) => ('change' in each ? resultFor(draft, each) : each)),
+    results: checked.map((each) => (isRefusal(each) ? each : resultFor(each, rows))),
     answered,
-    knockOn,
-    earlierNotes: notesLeftOut(draft, [...context.held.map(({ change }) => change), ...changes]),
-    deletedClipIds
+    sideEffects,
+    earlierNotes: notesLeftOut([...context.stored, ...accepted], rows)
   }
 }
 
-function mergeOne(draft: Draft, valid: ValidChange, context: PushContext): CheckedChange {
-  const { rowCount, byteCount = 0, now } = context
-  const { table, op } = valid.change
-  if (op === 'upsert' && byteCount >= SYNC_LIMITS.bytesPerUser) return refusedChange(TOO_MUCH_TEXT)
+/** Merges one change into `rows`, and gives what it brought or why it was refused. */
+function mergeChange(
+  rows: RowsByKey,
+  change: Envelope,
+  context: PushContext
+): CheckedChange | Refusal {
+  const key = keyOf(change)
+  const stored = rows.get(key)
+  const incoming = checkPayload(change, stored)
+  if (isRefusal(incoming)) return incoming
 
-  const held = draft.get(valid.change)
-  if (!held && rowCount + draft.addedCount() >= SYNC_LIMITS.rowsPerUser) {
-    return refusedChange(ACCOUNT_FULL)
-  }
-  const addsBoard = table === 'boards' && op === 'upsert' && held?.change.op !== 'upsert'
-  if (addsBoard && draft.boards().length >= SYNC_LIMITS.boardsPerUser) {
-    return refusedChange(TOO_MANY_BOARDS)
-  }
+  // A full account can still delete, but cannot grow by the row that the deletion carries.
+  const isFull = context.byteCount >= SYNC_LIMITS.bytesPerUser
+  if (isFull && change.op === 'delete') incoming.row = null
+  const merged = mergeIncoming(stored, incoming, context.now)
 
-  const { change, pulledBack } = pullBack(valid.change, held, now)
-  draft.put(mergeRow(held?.change, change), pulledBack)
-  return valid
+  if (isFull && change.op === 'upsert' && !isEqual(merged, stored)) return refusal(TOO_MUCH_TEXT)
+  const rowCount = context.rowCount + rows.size - context.stored.length
+  if (!stored && rowCount >= SYNC_LIMITS.rowsPerUser) return refusal(TOO_MANY_ROWS)
+  const addsBoard = isLivingBoard(merged) && !(stored && isLivingBoard(stored))
+  if (addsBoard && livingBoards(rows).length >= SYNC_LIMITS.boardsPerUser) {
+    return refusal(TOO_MANY_BOARDS)
+  }
+  // Moved to the end, so that boards are named in the order in which they were sent.
+  rows.delete(key)
+  rows.set(key, merged)
+  return incoming
 }
 
-function eraseAttachments(draft: Draft, rowId: string, now: number): void {
-  for (const table of CLIP_ATTACHMENTS) {
-    const isLiving = draft.get({ table, rowId })?.change.op === 'upsert'
-    if (isLiving) draft.put(tombstoneOf(table, rowId, now))
+function keepBoardNamesUnique(rows: RowsByKey, before: RowsByKey): void {
+  for (const board of renameDuplicates(livingBoards(before), livingBoards(rows))) {
+    const key = keyOf({ table: 'boards', rowId: board.id })
+    const stored = rows.get(key)
+    if (stored) rows.set(key, { ...stored, row: board })
   }
 }
 
-function resultFor(draft: Draft, valid: ValidChange): PushResult {
-  const { change } = draft.get(valid.change) ?? valid
-  return hasSameFields(change.payload, valid.sent)
-    ? { outcome: 'stored' }
-    : { outcome: 'merged', change }
+function isLivingBoard(stored: StoredRow): stored is StoredRow & { row: Row<'boards'> } {
+  return stored.table === 'boards' && stored.deletedAt === null
 }
 
-/** The notes among these versions that their clip, if it lives, does not have now. */
-function notesLeftOut(draft: Draft, versions: Change[]): EarlierNote[] {
-  const notes = versions.flatMap((version) => {
-    if (version.table !== 'clips' || version.op === 'delete') return []
-    const { id, note, noteUpdatedAt } = version.payload
-    const current = draft.get(version)?.change.payload
-    const isLeftOut = note !== '' && current && 'note' in current && current.note !== note
-    return isLeftOut ? { clipId: id, note, writtenAt: noteUpdatedAt } : []
-  })
+function livingBoards(rows: RowsByKey): Row<'boards'>[] {
+  return [...rows.values()].filter(isLivingBoard).map(({ row }) => row)
+}
+
+function moveAttachmentsWithClips(rows: RowsByKey): void {
+  for (const [key, stored] of rows) {
+    if (!CLIP_ATTACHMENTS.includes(stored.table)) continue
+    const clip = rows.get(keyOf({ table: 'clips', rowId: stored.rowId }))
+    if (clip) rows.set(key, followClip(stored, clip))
+  }
+}
+
+/** The device needs the server's version only if that differs from what it sent. */
+function resultFor(sent: Envelope, rows: RowsByKey): PushResult {
+  const stored = rows.get(keyOf(sent))
+  invariant(stored, 'Every accepted change has been merged')
+  const change = changeOf(stored)
+  const isAsSent = change.op === sent.op && hasFields(change.payload, sent.payload)
+  return isAsSent ? { outcome: 'stored' } : { outcome: 'merged', change }
+}
+
+function hasFields(payload: Record<string, unknown>, fields: Record<string, unknown>): boolean {
+  return Object.keys(fields).every((field) => payload[field] === fields[field])
+}
+
+/** The notes among these versions that their clip does not have now, unless it is erased. */
+function notesLeftOut(versions: (StoredRow | CheckedChange)[], rows: RowsByKey): EarlierNote[] {
+  const notes: EarlierNote[] = []
+  for (const version of versions) {
+    const clip = version.row
+    const current = rows.get(keyOf(version))?.row
+    if (!isClip(clip) || !isClip(current) || clip.note === '' || clip.note === current.note)
+      continue
+    notes.push({ clipId: clip.id, note: clip.note, writtenAt: clip.noteUpdatedAt })
+  }
   return uniqBy(notes, ({ clipId, note }) => clipId + note)
+}
+
+function isClip(row: Row | null | undefined): row is Row<'clips'> {
+  return row != null && 'note' in row
 }

@@ -19,7 +19,7 @@ export function useMoveBoard(): (move: BoardMove) => Promise<string> {
       const ids = (await library.boards.list()).map(({ id }) => id)
       const index = clamp(ids.indexOf(boardId) + places, 0, ids.length - 1)
       const others = without(ids, boardId)
-      await library.boards.reorder([...others.slice(0, index), boardId, ...others.slice(index)])
+      await library.boards.reorder(boardId, others[index - 1] ?? null)
       return `Moved to position ${index + 1} of ${ids.length}`
     }
   }).mutateAsync

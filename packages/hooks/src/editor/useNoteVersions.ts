@@ -24,13 +24,13 @@ export interface NoteVersions {
 }
 
 /** Asks the server as soon as it is used, so use it only while the list is on screen. */
-export function useNoteVersions({ id, noteUpdatedAt, syncState }: LibraryClip): NoteVersions {
+export function useNoteVersions({ id, note, syncState }: LibraryClip): NoteVersions {
   const { backend } = useAccount()
   const isOnline = useIsOnline()
 
   const versions = useQuery({
     // The list grows when a note reaches the server, from this device or another.
-    queryKey: ['noteVersions', id, noteUpdatedAt, syncState],
+    queryKey: ['noteVersions', id, note, syncState],
     queryFn: () => backend.sync.listNoteVersions(id),
     placeholderData: keepPreviousData,
     enabled: isOnline

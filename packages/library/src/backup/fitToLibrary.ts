@@ -1,66 +1,41 @@
 import { boardNameKey, type Backup } from '@cuepin/core'
-import { LIST, type Sqlite } from '../database/database.ts'
+import type { Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
-
-/** When each clip or board that is now gone was deleted, by its id. */
-type DeletionTimes = Map<string, number>
+import { readTombstones } from '../sync/tombstones.ts'
 
 /** The backup's rows as this library takes them, given its own boards and what was deleted from it. */
-export async function fitToLibrary(
-  sqlite: Sqlite,
-  backup: Backup,
-  bringBackDeleted: boolean
-): Promise<Backup> {
+export async function fitToLibrary(sqlite: Sqlite, backup: Backup): Promise<Backup> {
   const matched = await withBoardsMatchedByName(sqlite, backup)
-  const deleted = await readDeletionTimes(sqlite, matched)
-  return bringBackDeleted
-    ? withDeletedBroughtBack(matched, deleted)
-    : withoutDeleted(matched, deleted)
-}
-
-/** A deletion is in the outbox until it has synced, and among the deleted ids from then on. */
-async function readDeletionTimes(sqlite: Sqlite, backup: Backup): Promise<DeletionTimes> {
-  const times: DeletionTimes = new Map()
-  for (const table of ['clips', 'boards'] as const) {
-    const ids = JSON.stringify(backup[table].map(({ id }) => id))
-    const rows = await sqlite.query<{ id: string; deletedAt: number }>(
-      `SELECT id, deletedAt FROM deletedIds
-       WHERE id IN ${LIST} AND id NOT IN (SELECT id FROM ${table})
-       UNION ALL SELECT rowId, payload ->> 'updatedAt' FROM outbox
-       WHERE "table" = ? AND rowId IN ${LIST} AND op = 'delete'`,
-      [ids, table, ids]
-    )
-    for (const { id, deletedAt } of rows) times.set(id, deletedAt)
-  }
-  return times
-}
-
-/** The backup without the rows that were deleted from this library. */
-function withoutDeleted(backup: Backup, deleted: DeletionTimes): Backup {
-  const stays = ({ id }: { id: string }): boolean => !deleted.has(id)
+  const isDeleted = await findDeleted(sqlite, matched)
+  const stays = (row: { id: string }): boolean => !isDeleted(row)
   return {
-    ...backup,
-    boards: backup.boards.filter(stays),
-    clips: backup.clips.filter(stays),
-    summaries: backup.summaries.filter(stays),
-    spokenWords: backup.spokenWords.filter(stays)
+    ...matched,
+    boards: matched.boards.filter(stays),
+    clips: matched.clips.filter(stays),
+    summaries: matched.summaries.filter(stays),
+    spokenWords: matched.spokenWords.filter(stays)
   }
 }
 
-/** The backup with its deleted clips, and their boards, stamped as edits later than the deletion. */
-function withDeletedBroughtBack(backup: Backup, deleted: DeletionTimes): Backup {
-  const neededBoards = new Set(
-    backup.clips.filter(({ id }) => deleted.has(id)).map(({ boardId }) => boardId)
-  )
-  const boards = backup.boards.filter(({ id }) => !deleted.has(id) || neededBoards.has(id))
+/** The backup's clips that were deleted from this library, and the deleted boards that they are on. */
+export async function deletedFromLibrary(
+  sqlite: Sqlite,
+  backup: Backup
+): Promise<Pick<Backup, 'boards' | 'clips'>> {
+  const matched = await withBoardsMatchedByName(sqlite, backup)
+  const isDeleted = await findDeleted(sqlite, matched)
+  const clips = matched.clips.filter(isDeleted)
+  const boardIds = new Set(clips.map(({ boardId }) => boardId))
+  return { clips, boards: matched.boards.filter(isDeleted).filter(({ id }) => boardIds.has(id)) }
+}
 
-  function broughtBack<Item extends { id: string; updatedAt: number }>(row: Item): Item {
-    const deletedAt = deleted.get(row.id)
-    return deletedAt === undefined
-      ? row
-      : { ...row, updatedAt: Math.max(row.updatedAt, deletedAt + 1) }
-  }
-  return { ...backup, boards: boards.map(broughtBack), clips: backup.clips.map(broughtBack) }
+async function findDeleted(
+  sqlite: Sqlite,
+  { boards, clips }: Backup
+): Promise<(row: { id: string }) => boolean> {
+  const ids = [...boards, ...clips].map(({ id }) => id)
+  const tombstones = await readTombstones(sqlite, ids)
+  return ({ id }) => tombstones.has(id)
 }
 
 /** The backup with its "Thesis" filed under the library's own "Thesis", where that is another board. */

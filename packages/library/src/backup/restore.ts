@@ -1,9 +1,16 @@
-import { mergeRow, TABLES, upsertOf, type Backup, type Row, type Table } from '@cuepin/core'
+import {
+  mergeRows,
+  TABLES,
+  withPartTimes,
+  type Backup,
+  type RowInput,
+  type Table
+} from '@cuepin/core'
 import { isEqual } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
-import { fitToLibrary } from './fitToLibrary.ts'
+import { deletedFromLibrary, fitToLibrary } from './fitToLibrary.ts'
 
 export interface RestorePreview {
   newClips: number
@@ -22,12 +29,12 @@ export interface RestoreOptions {
 }
 
 interface Differences {
-  added: Row[]
-  updated: Row[]
+  added: RowInput[]
+  updated: RowInput[]
 }
 
 export async function previewPart(sqlite: Sqlite, part: Backup): Promise<RestorePreview> {
-  const rows = await fitToLibrary(sqlite, part, false)
+  const rows = await fitToLibrary(sqlite, part)
   const differences = new Map<Table, Differences>()
   for (const table of TABLES) {
     const found = await compare(sqlite, table, rows[table])
@@ -45,11 +52,16 @@ export async function previewPart(sqlite: Sqlite, part: Backup): Promise<Restore
 }
 
 export async function restorePart(
-  { sqlite, save }: Edit,
+  { sqlite, keep, save }: Edit,
   part: Backup,
   { bringBackDeleted }: RestoreOptions
 ): Promise<void> {
-  const rows = await fitToLibrary(sqlite, part, bringBackDeleted)
+  if (bringBackDeleted) {
+    const deleted = await deletedFromLibrary(sqlite, part)
+    await keep('boards', deleted.boards)
+    await keep('clips', deleted.clips)
+  }
+  const rows = await fitToLibrary(sqlite, part)
   for (const table of TABLES) {
     const { added, updated } = await compare(sqlite, table, rows[table])
     await save(table, [...added, ...updated])
@@ -57,7 +69,7 @@ export async function restorePart(
 }
 
 /** A backup's row meets the library's by the rule of sync, so it never replaces a newer edit. */
-async function compare(sqlite: Sqlite, table: Table, rows: Row[]): Promise<Differences> {
+async function compare(sqlite: Sqlite, table: Table, rows: RowInput[]): Promise<Differences> {
   const ownRows = await rowsById(
     sqlite,
     table,
@@ -70,8 +82,8 @@ async function compare(sqlite: Sqlite, table: Table, rows: Row[]): Promise<Diffe
       if (!own) return []
       // Sync prefers pasted words to captions at any age, which would undo their clearing.
       if (table === 'spokenWords' && own.updatedAt > row.updatedAt) return []
-      const merged = mergeRow(upsertOf(table, own), upsertOf(table, row))
-      return merged.op === 'upsert' && !isEqual(merged.payload, own) ? merged.payload : []
+      const merged = mergeRows(table, own, withPartTimes(table, row, own))
+      return isEqual(merged, own) ? [] : merged
     })
   }
 }

@@ -98,7 +98,7 @@ describe('on a new device, a clip deleted with its board since the backup', () =
     const { library: old, clip, backup } = await backedUpLibrary({ api })
     await old.sync.run()
     await old.boards.remove(clip.boardId, 'delete')
-    await old.sync.run()
+    await old.sync.flush()
     const library = await testLibrary({ api })
     await library.sync.run()
     return { library, backup, old }

@@ -1,6 +1,10 @@
-import { boardNameKey, InputError, type Board } from '@cuepin/core'
-import { columnsOf, rowsById, selectRows } from '../database/rows.ts'
+import { boardNameKey, InputError, placeAt, type Board, type Clip } from '@cuepin/core'
+import type { Sqlite } from '../database/database.ts'
+import { columnsOf, selectRows } from '../database/rows.ts'
+import type { Edit } from '../edit.ts'
+import { moveRow } from '../places.ts'
 import type { Store } from '../store.ts'
+import { releaseDeletions } from '../sync/outbox.ts'
 
 export interface CountedBoard extends Board {
   clipCount: number
@@ -8,68 +12,88 @@ export interface CountedBoard extends Board {
 
 export type BoardFields = Pick<Board, 'name' | 'color'>
 
+/** What deleting a board removed. */
+export interface RemovedBoard {
+  boards: Board[]
+  clips: Clip[]
+}
+
 export interface Boards {
   list: () => Promise<CountedBoard[]>
   /** Gives the new board's id. */
   add: (fields: BoardFields) => Promise<string>
   edit: (id: string, fields: Partial<BoardFields>) => Promise<void>
-  reorder: (idsInOrder: string[]) => Promise<void>
-  /** Its clips move to "No board", or are deleted with it. */
-  remove: (id: string, clips: 'move' | 'delete') => Promise<void>
+  /** Puts a board after another, or first. */
+  reorder: (id: string, afterId: string | null) => Promise<void>
+  /** Its clips show under "No board", or are deleted with it. Undo hands the result to `bringBack`. */
+  remove: (id: string, clips: 'move' | 'delete') => Promise<RemovedBoard>
+  bringBack: (removed: RemovedBoard) => Promise<void>
 }
 
 export function createBoards(store: Store): Boards {
   return {
-    list: () =>
-      store.database.read((sqlite) =>
-        sqlite.query<CountedBoard>(
-          `SELECT ${columnsOf('boards').join()},
-             (SELECT count(*) FROM clips WHERE boardId = boards.id AND deletedAt IS NULL) AS clipCount
-           FROM boards WHERE deletedAt IS NULL ORDER BY sortOrder, createdAt, id`
-        )
-      ),
-
-    add: (fields) =>
-      store.edit(async ({ sqlite, newRow, save }) => {
-        const boards = await selectRows(sqlite, 'boards')
-        checkNameIsFree(fields.name, boards)
-        const sortOrder = Math.max(-1, ...boards.map((board) => board.sortOrder)) + 1
-        const board = { ...fields, ...newRow(), sortOrder }
-        await save('boards', [board])
-        return board.id
-      }),
-
+    list: () => store.database.read(listBoards),
+    add: (fields) => store.edit((edit) => addBoard(edit, fields)),
     edit: (id, fields) =>
-      store.edit(async ({ sqlite, update }) => {
-        if (fields.name)
-          checkNameIsFree(fields.name, await selectRows(sqlite, 'boards', 'id != ?', [id]))
-        await update('boards', await selectRows(sqlite, 'boards', 'id = ?', [id]), fields)
+      store.edit(async (edit) => {
+        if (fields.name) await claimName(edit, fields.name, id)
+        await edit.update('boards', await selectRows(edit.sqlite, 'boards', 'id = ?', [id]), fields)
       }),
-
-    reorder: (idsInOrder) =>
-      store.edit(async ({ sqlite, update }) => {
-        for (const board of (await rowsById(sqlite, 'boards', idsInOrder)).values()) {
-          await update('boards', [board], { sortOrder: idsInOrder.indexOf(board.id) })
-        }
-      }),
-
-    remove: (id, choice) =>
-      store.edit(async ({ sqlite, update, remove }) => {
-        const clips = await selectRows(
-          sqlite,
-          'clips',
-          'boardId = ? AND videoId IN (SELECT id FROM videos)',
-          [id]
-        )
-        if (choice === 'delete') await remove('clips', clips)
-        else await update('clips', clips, { boardId: null })
-        await remove('boards', await selectRows(sqlite, 'boards', 'id = ?', [id]))
+    reorder: (id, afterId) =>
+      store.edit(async (edit) =>
+        moveRow(edit, 'boards', await listBoards(edit.sqlite), { id, afterId })
+      ),
+    remove: (id, choice) => store.edit((edit) => removeBoard(edit, id, choice)),
+    bringBack: ({ boards, clips }) =>
+      store.edit(async ({ keep }) => {
+        await keep('boards', boards)
+        await keep('clips', clips)
       })
   }
 }
 
-function checkNameIsFree(name: string, others: Board[]): void {
-  const namesake = others.find((board) => boardNameKey(board.name) === boardNameKey(name))
-  if (namesake)
-    throw new InputError('name-taken', `You already have a board named "${namesake.name}"`)
+function listBoards(sqlite: Sqlite): Promise<CountedBoard[]> {
+  return sqlite.query<CountedBoard>(
+    `SELECT ${columnsOf('boards').join()},
+       (SELECT count(*) FROM clips WHERE boardId = boards.id AND deletedAt IS NULL) AS clipCount
+     FROM boards WHERE deletedAt IS NULL ORDER BY sortOrder, sortRank, createdAt, id`
+  )
+}
+
+async function addBoard(edit: Edit, fields: BoardFields): Promise<string> {
+  const row = edit.newRow()
+  await claimName(edit, fields.name, row.id)
+  const boards = await selectRows(edit.sqlite, 'boards')
+  const sortOrder = Math.max(-1, ...boards.map((board) => board.sortOrder)) + 1
+  await edit.save('boards', [{ ...fields, ...row, ...placeAt(sortOrder) }])
+  return row.id
+}
+
+/** Clips that are kept go on naming the board, so they are on it again if it comes back. */
+async function removeBoard(
+  { sqlite, remove }: Edit,
+  id: string,
+  choice: 'move' | 'delete'
+): Promise<RemovedBoard> {
+  const isShown = 'boardId = ? AND videoId IN (SELECT id FROM videos)'
+  const clips = choice === 'delete' ? await selectRows(sqlite, 'clips', isShown, [id]) : []
+  const boards = await selectRows(sqlite, 'boards', 'id = ?', [id])
+  await remove('clips', clips)
+  await remove('boards', boards)
+  return { boards, clips }
+}
+
+async function claimName({ sqlite }: Edit, name: string, boardId: string): Promise<void> {
+  const others = await sqlite.query<{ name: string; deletedAt: number | null }>(
+    'SELECT name, deletedAt FROM boards WHERE id != ?',
+    [boardId]
+  )
+  for (const other of others) {
+    if (boardNameKey(other.name) !== boardNameKey(name)) continue
+    if (other.deletedAt === null) {
+      throw new InputError('name-taken', `You already have a board named "${other.name}"`)
+    }
+    // The server must hear that the name is free before it meets the name again.
+    await releaseDeletions(sqlite, 'boards')
+  }
 }

@@ -1,8 +1,19 @@
-import { InputError, rangeProblem, type Clip, type TimeRange, type VideoFacts } from '@cuepin/core'
+import {
+  editRow,
+  InputError,
+  placeAt,
+  rangeProblem,
+  timeAfter,
+  type Clip,
+  type Row,
+  type TimeRange,
+  type VideoFacts
+} from '@cuepin/core'
+import { compact, sortBy } from 'es-toolkit'
 import { findRow, rowsById } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
+import { endOfBoard, moveRow, type Move, type PlacedRow } from '../places.ts'
 import type { Store } from '../store.ts'
-import { DELETION_HOLD_MS } from '../sync/outbox.ts'
 import { findOrAddVideo } from '../videos/matchVideo.ts'
 import { wholeVideos } from '../videos/wholeVideos.ts'
 
@@ -22,7 +33,10 @@ export interface ClipEdits {
    * typed, it comes back as they last saw it.
    */
   edit: (lastSeen: Clip, fields: ClipFields) => Promise<void>
+  /** Files clips at the end of a board. */
   move: (ids: string[], boardId: string | null) => Promise<void>
+  /** Puts a clip after another on its board, or first. */
+  reorder: (id: string, afterId: string | null) => Promise<void>
   /** Blank text clears the words, which lets the server fill in captions again. */
   pasteSpokenWords: (id: string, text: string) => Promise<void>
   /** Gives the deleted clips, for Undo to hand to `bringBack`. */
@@ -36,9 +50,10 @@ export function createClipEdits(store: Store): ClipEdits {
     edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
     pasteSpokenWords: (id, text) => store.edit((edit) => pasteSpokenWords(edit, id, text)),
     move: (ids, boardId) =>
-      store.edit(async (edit) => edit.update('clips', await findClips(edit, ids), { boardId })),
+      store.edit(async (edit) => fileClips(edit, await findClips(edit, ids), boardId)),
+    reorder: (id, afterId) => store.edit((edit) => reorderClip(edit, { id, afterId })),
     remove: (ids) => store.edit((edit) => removeClips(edit, ids)),
-    bringBack: (deleted) => store.edit((edit) => edit.save('clips', stampedLater(edit, deleted)))
+    bringBack: (deleted) => store.edit((edit) => edit.keep('clips', deleted))
   }
 }
 
@@ -49,26 +64,51 @@ async function addClip(edit: Edit, { video, ...clip }: NewClip): Promise<string>
   const videoId = await findOrAddVideo(edit, video)
   const row = edit.newRow()
   const id = clip.id ?? row.id
-  await edit.save('clips', [{ ...clip, ...row, id, videoId, noteUpdatedAt: row.updatedAt }])
+  const place = placeAt(await endOfBoard(edit, clip.boardId))
+  await edit.save('clips', [{ ...clip, ...row, ...place, id, videoId }])
   return id
 }
 
 async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise<void> {
-  const clip = (await findRow(edit.sqlite, 'clips', lastSeen.id)) ?? lastSeen
+  if (!(await findRow(edit.sqlite, 'clips', lastSeen.id))) await edit.keep('clips', [lastSeen])
+  const clip = await getClip(edit, lastSeen.id)
   const edited = { ...clip, ...fields }
 
   if (edited.startMs !== clip.startMs || edited.endMs !== clip.endMs) {
     const video = (await wholeVideos(edit.sqlite, [clip.videoId])).get(clip.videoId)
     checkRange(edited, video?.durationMs ?? null)
   }
-  if (edited.note !== clip.note) edited.noteUpdatedAt = edit.stampAfter(clip.noteUpdatedAt)
-  await edit.update('clips', [clip], edited)
+  const isFiled = edited.boardId !== clip.boardId
+  const place = isFiled ? placeAt(await endOfBoard(edit, edited.boardId)) : {}
+  await edit.update('clips', [clip], { ...fields, ...place })
+}
+
+async function fileClips(edit: Edit, clips: Clip[], boardId: string | null): Promise<void> {
+  const end = await endOfBoard(edit, boardId)
+  const elsewhere = clips.filter((clip) => clip.boardId !== boardId)
+  const filed = sortBy(elsewhere, ['sortOrder', 'sortRank', 'id']).map((clip, index) =>
+    editRow('clips', clip, { boardId, ...placeAt(end + index) }, edit.now)
+  )
+  await edit.save('clips', compact(filed))
+}
+
+async function reorderClip(edit: Edit, move: Move): Promise<void> {
+  const onItsBoard = await edit.sqlite.query<PlacedRow>(
+    `SELECT id, sortOrder, sortRank FROM clips
+     WHERE boardId = (SELECT boardId FROM clips WHERE id = ?) AND deletedAt IS NULL
+     ORDER BY sortOrder, sortRank, id`,
+    [move.id]
+  )
+  await moveRow(edit, 'clips', onItsBoard, move)
 }
 
 async function pasteSpokenWords(edit: Edit, id: string, text: string): Promise<void> {
-  const { startMs, endMs } = await getClip(edit, id)
+  const clip = await getClip(edit, id)
+  // So that a device that has not seen these words cannot delete them.
+  await edit.keep('clips', [clip])
+  const { startMs, endMs } = clip
   const previous = await findRow(edit.sqlite, 'spokenWords', id)
-  const updatedAt = edit.stampAfter(previous?.updatedAt ?? 0)
+  const updatedAt = timeAfter(previous?.updatedAt ?? 0, edit.now)
   await edit.save('spokenWords', [
     {
       id,
@@ -85,16 +125,11 @@ async function pasteSpokenWords(edit: Edit, id: string, text: string): Promise<v
 
 async function removeClips(edit: Edit, ids: string[]): Promise<Clip[]> {
   const clips = await findClips(edit, ids)
-  await edit.remove('clips', clips, DELETION_HOLD_MS)
-  // With the deletion's stamp, so that bringing them back is later still.
-  return stampedLater(edit, clips)
+  await edit.remove('clips', clips)
+  return clips
 }
 
-function stampedLater({ stampAfter }: Edit, clips: Clip[]): Clip[] {
-  return clips.map((clip) => ({ ...clip, updatedAt: stampAfter(clip.updatedAt) }))
-}
-
-async function findClips({ sqlite }: Edit, ids: string[]): Promise<Clip[]> {
+async function findClips({ sqlite }: Edit, ids: string[]): Promise<Row<'clips'>[]> {
   return [...(await rowsById(sqlite, 'clips', ids)).values()]
 }
 

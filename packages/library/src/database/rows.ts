@@ -1,36 +1,32 @@
-import { rowSchemas, type Row, type Table, type Tombstone } from '@cuepin/core'
+import { describeTable, isDeletable, type Row, type RowKey, type Table } from '@cuepin/core'
 import { chunk } from 'es-toolkit'
 import { LIST, type Sqlite, type SqlValue } from './database.ts'
 
 /** SQLite takes 32,766 parameters in one statement. */
 const ROWS_PER_STATEMENT = 1000
 
-/** The tables whose rows a person deletes. Such a row stays, hidden, until its deletion syncs. */
-function hasSoftDeletes(table: Table): boolean {
-  return table === 'clips' || table === 'boards'
-}
-
-/** A table has a column for each field of its row's schema, under the same name. */
+/** A table has a column for each field of its row's schema and each part's time, by that name. */
 export function columnsOf(table: Table): string[] {
-  return Object.keys(table === 'clips' ? rowSchemas.clips.in.shape : rowSchemas[table].shape)
+  return describeTable(table).columns
 }
 
-/** The rows of a table that are not deleted and meet the condition. */
+/** The rows that meet the condition. A deleted row stays, hidden, until its deletion has synced. */
 export async function selectRows<T extends Table>(
   sqlite: Sqlite,
   table: T,
   condition = 'true',
   params: SqlValue[] = []
 ): Promise<Row<T>[]> {
-  const isLiving = hasSoftDeletes(table) ? 'deletedAt IS NULL' : 'true'
-  const rows = await sqlite.query<Row<T>>(
+  const isLiving = isDeletable(table) ? 'deletedAt IS NULL' : 'true'
+  const rows = await sqlite.query<Record<string, unknown>>(
     `SELECT ${columnsOf(table).join()} FROM ${table} WHERE ${isLiving} AND (${condition})`,
     params
   )
   // SQLite has no booleans.
-  return rows.map((row) =>
-    'bubbleEnabled' in row ? { ...row, bubbleEnabled: Boolean(row.bubbleEnabled) } : row
-  )
+  for (const column of describeTable(table).booleanColumns) {
+    for (const row of rows) row[column] = Boolean(row[column])
+  }
+  return rows as Row<T>[]
 }
 
 export async function rowsById<T extends Table>(
@@ -56,7 +52,7 @@ export async function upsertRows(sqlite: Sqlite, table: Table, rows: Row[]): Pro
   const columns = columnsOf(table)
   const placeholders = `(${columns.map(() => '?').join()})`
   const updates = columns.map((column) => `${column} = excluded.${column}`)
-  if (hasSoftDeletes(table)) updates.push('deletedAt = NULL')
+  if (isDeletable(table)) updates.push('deletedAt = NULL')
 
   for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
     await sqlite.query(
@@ -78,17 +74,7 @@ function valuesOf(rows: Record<string, SqlValue | boolean>[], columns: string[])
   return values
 }
 
-export async function deleteRows(
-  sqlite: Sqlite,
-  table: Table,
-  tombstones: Tombstone[]
-): Promise<void> {
-  const ids = tombstones.map(({ rowId }) => rowId)
+export async function deleteRows(sqlite: Sqlite, table: Table, rows: RowKey[]): Promise<void> {
+  const ids = rows.map(({ rowId }) => rowId)
   await sqlite.query(`DELETE FROM ${table} WHERE id IN ${LIST}`, [JSON.stringify(ids)])
-  if (!hasSoftDeletes(table)) return
-  await sqlite.query(
-    `REPLACE INTO deletedIds (id, "table", deletedAt)
-     SELECT value ->> 'rowId', value ->> 'table', value ->> '$.payload.updatedAt' FROM json_each(?)`,
-    [JSON.stringify(tombstones)]
-  )
 }

@@ -26,7 +26,7 @@ export async function endBackoffs(sqlite: Sqlite): Promise<void> {
 }
 
 /** A wait that ends further off than any wait lasts was begun before the clock was set back. */
-export async function mendWaits(sqlite: Sqlite, now: number): Promise<void> {
+export async function shortenOverlongWaits(sqlite: Sqlite, now: number): Promise<void> {
   const latestHold = now + DELETION_HOLD_MS
   await sqlite.query('UPDATE outbox SET heldUntil = ? WHERE heldUntil > ?', [
     latestHold,

@@ -1,26 +1,92 @@
-import { ApiError } from '@cuepin/core'
-import { pullChanges } from './pull.ts'
-import { pushOutbox } from './push.ts'
+import { ApiError, PROTOCOL_VERSION, SYNC_LIMITS } from '@cuepin/core'
+import { postponeDueEntries } from './backoff.ts'
+import { nextBatch, refuseEntries, type OutboxEntry } from './outbox.ts'
+import { readProgress } from './progress.ts'
 import type { Run } from './remote.ts'
-import { ServerRestored } from './takeReply.ts'
+import { storePullReply, storePushReply } from './storeReply.ts'
 
-/** Sends this device's changes, then brings in everyone else's. */
-export async function exchange(run: Omit<Run, 'pushed'>): Promise<void> {
-  try {
-    await pushThenPull({ ...run, pushed: [] })
-  } catch (error) {
-    if (!(error instanceof ServerRestored)) throw error
-    await exchange(run)
+/** Sends this device's changes and brings in everyone else's, until neither side has any left. */
+export async function exchange(run: Run): Promise<void> {
+  // Only a reply can tell whether the server is new enough to be pushed to.
+  const { serverVersion } = await run.store.database.read(readProgress)
+  if (serverVersion < PROTOCOL_VERSION) await countingAttempt(run, pullPage(run))
+
+  do {
+    try {
+      await pushOutbox(run)
+    } catch (error) {
+      // A push that keeps failing must not keep the other devices' changes out.
+      if (isWorthRetrying(run, error)) await pullChanges(run)
+      throw error
+    }
+    await pullChanges(run)
+    // A pull that meets a restored server fills the outbox again.
+  } while ((await readBatch(run, 1)).length > 0)
+}
+
+async function pushOutbox(run: Run): Promise<void> {
+  let batchSize = SYNC_LIMITS.changesPerPush
+  while (true) {
+    const batch = await readBatch(run, batchSize)
+    if (batch.length === 0) return
+    try {
+      const changes = batch.map(({ change }) => change)
+      const reply = await countingAttempt(run, run.api.push({ changes }, run.signal))
+      await storePushReply(run, batch, reply)
+    } catch (error) {
+      if (!isRefusal(error)) throw error
+      // A proxy in front of the server may allow less than the server does.
+      if (error.status === 413 && batch.length > 1) batchSize = Math.ceil(batch.length / 2)
+      else await refuseBatch(run, batch, error.message)
+    }
   }
 }
 
-async function pushThenPull(run: Run): Promise<void> {
+async function pullChanges(run: Run): Promise<void> {
+  let hasMore = true
+  while (hasMore) hasMore = await pullPage(run)
+}
+
+/** Stores the next page, and tells whether more follows. */
+async function pullPage(run: Run): Promise<boolean> {
+  const { since } = await run.store.database.read(readProgress)
+  const page = await run.api.pull({ since }, run.signal)
+  const wasStored = await storePullReply(run, page)
+  return page.hasMore || !wasStored
+}
+
+function readBatch({ store }: Run, most: number): Promise<OutboxEntry[]> {
+  return store.database.read((sqlite) => nextBatch(sqlite, most, store.device.now()))
+}
+
+async function refuseBatch({ store }: Run, batch: OutboxEntry[], reason: string): Promise<void> {
+  const ids = batch.map(({ id }) => id)
+  await store.database.write((sqlite) => refuseEntries(sqlite, ids, reason))
+  store.announce('sync')
+}
+
+/** If the request that the outbox waits for fails, its entries use up an attempt and back off. */
+async function countingAttempt<Reply>(run: Run, request: Promise<Reply>): Promise<Reply> {
+  const { database, device, announce } = run.store
   try {
-    await pushOutbox(run)
+    return await request
   } catch (error) {
-    // A push that keeps failing must not keep the other devices' changes out.
-    if (error instanceof ApiError && error.status !== 401) await pullChanges(run)
+    if (isWorthRetrying(run, error)) {
+      await database.write((sqlite) => postponeDueEntries(sqlite, device.now()))
+      announce('sync')
+    }
     throw error
   }
-  await pullChanges(run)
+}
+
+/** No answer or a 5xx. A run that was stopped, or has gone offline, has not failed. */
+function isWorthRetrying({ signal, network }: Run, error: unknown): boolean {
+  if (signal.aborted || !network.isOnline() || !(error instanceof ApiError)) return false
+  return error.status === null || error.status >= 500
+}
+
+/** A 4xx fails the rows that were sent. After a 401 they wait for the next sign-in. */
+function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError) || error.status === null) return false
+  return error.status < 500 && error.status !== 401
 }

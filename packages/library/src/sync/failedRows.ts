@@ -1,9 +1,10 @@
-import { InputError, tombstoneOf, type RowKey, type SyncApi } from '@cuepin/core'
-import { applyChanges } from '../applyChanges.ts'
+import { deletionOf, InputError, isDeletable, type RowKey, type SyncApi } from '@cuepin/core'
 import type { Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
 import { clearEntries, IS_FAILED } from './outbox.ts'
+import { applyServerChanges } from './storeReply.ts'
+import { forgetTombstones } from './tombstones.ts'
 
 export interface Unsynced {
   pending: number
@@ -49,14 +50,17 @@ export async function discardRefused(
   api: SyncApi,
   { entryId, table, rowId }: RefusedRow
 ): Promise<void> {
-  const change = (await api.fetchRow({ table, rowId })) ?? tombstoneOf(table, rowId, 0)
+  const change =
+    (await api.fetchRow({ table, rowId })) ?? deletionOf(table, rowId, { updatedAt: 0 })
   await store.database.write(async (sqlite) => {
     const removesVideo = table === 'videos' && change.op === 'delete'
     if (removesVideo && (await selectRows(sqlite, 'clips', 'videoId = ?', [rowId])).length > 0) {
       throw new InputError('has-clips', 'To discard this video, discard or delete its clips first')
     }
-    const cleared = await clearEntries(sqlite, [entryId])
-    if (cleared.length > 0) await applyChanges(sqlite, [change])
+    await clearEntries(sqlite, [entryId])
+    // A deletion that the person gave up has not been overruled.
+    if (isDeletable(table)) await forgetTombstones(sqlite, [rowId])
+    await applyServerChanges(sqlite, [change])
   })
   store.announce('sync')
 }

@@ -1,4 +1,4 @@
-import { CLIP_ATTACHMENTS, keyOf, SYNC_LIMITS, type Change, type RowKey } from '@cuepin/core'
+import { CLIP_ATTACHMENTS, keyOf, type Change, type RowKey, type Table } from '@cuepin/core'
 import { differenceBy } from 'es-toolkit'
 import { LIST, type Sqlite } from '../database/database.ts'
 
@@ -11,13 +11,13 @@ export const DELETION_HOLD_MS = UNDO_MS + 2000
 
 export const MAX_ATTEMPTS = 8
 
-/** A batch ends with the row that passes this, which leaves room for the largest row there is. */
-const BATCH_BYTES = SYNC_LIMITS.pushBytes / 4
+/** Keeps a push within the 1 MiB that nginx allows by default. A larger row goes alone. */
+const BATCH_BYTES = 768 * 1024
 
 export const IS_FAILED = `(refusal IS NOT NULL OR attempts >= ${MAX_ATTEMPTS})`
 
-// The server drops the words and summary of a deleted clip, so they wait for the clip's own entry,
-// which may be the edit that brings it back.
+// The server drops the words and summary of a clip that was deleted for good, so they wait for the
+// clip's own entry, which may be the edit that brings it back.
 export const IS_SENDABLE = `NOT ${IS_FAILED} AND NOT (
   "table" IN (${CLIP_ATTACHMENTS.map((table) => `'${table}'`).join()}) AND EXISTS (
     SELECT 1 FROM outbox AS clip
@@ -43,17 +43,14 @@ export async function queueChanges(
 }
 
 /** The oldest entries that are due, as many as fit in one push. */
-export async function nextBatch(
-  sqlite: Sqlite,
-  { afterId, most, now }: { afterId: number; most: number; now: number }
-): Promise<OutboxEntry[]> {
+export async function nextBatch(sqlite: Sqlite, most: number, now: number): Promise<OutboxEntry[]> {
   const rows = await sqlite.query<Omit<Change, 'payload'> & { id: number; payload: string }>(
     `SELECT id, "table", rowId, op, payload FROM (
-       SELECT id, sum(bytes) OVER (ORDER BY id) - bytes AS bytesBefore FROM (
+       SELECT id, bytes, sum(bytes) OVER (ORDER BY id) AS total FROM (
          SELECT id, octet_length(payload) AS bytes FROM outbox
-         WHERE id > ? AND ${IS_SENDABLE} AND max(nextTryAt, heldUntil) <= ? ORDER BY id LIMIT ?)
-     ) JOIN outbox USING (id) WHERE bytesBefore < ${BATCH_BYTES} ORDER BY id`,
-    [afterId, now, most]
+         WHERE ${IS_SENDABLE} AND max(nextTryAt, heldUntil) <= ? ORDER BY id LIMIT ?)
+     ) JOIN outbox USING (id) WHERE total <= max(bytes, ${BATCH_BYTES}) ORDER BY id`,
+    [now, most]
   )
   return rows.map(({ id, table, rowId, op, payload }) => ({
     id,
@@ -61,20 +58,26 @@ export async function nextBatch(
   }))
 }
 
-/** Clears entries, and gives the ids of those that no later edit had replaced. */
-export async function clearEntries(sqlite: Sqlite, ids: number[]): Promise<number[]> {
-  const cleared = await sqlite.query<{ id: number }>(
-    `DELETE FROM outbox WHERE id IN ${LIST} RETURNING id`,
-    [JSON.stringify(ids)]
+export async function clearEntries(sqlite: Sqlite, ids: number[]): Promise<void> {
+  await sqlite.query(`DELETE FROM outbox WHERE id IN ${LIST}`, [JSON.stringify(ids)])
+}
+
+export async function refuseEntries(sqlite: Sqlite, ids: number[], reason: string): Promise<void> {
+  await sqlite.query(`UPDATE outbox SET refusal = ? WHERE id IN ${LIST}`, [
+    reason,
+    JSON.stringify(ids)
+  ])
+}
+
+/** Lets deletions go before their Undo has expired: those of one table, or else all. */
+export async function releaseDeletions(sqlite: Sqlite, table: Table | null = null): Promise<void> {
+  await sqlite.query(
+    'UPDATE outbox SET heldUntil = 0 WHERE heldUntil > 0 AND "table" = ifnull(?, "table")',
+    [table]
   )
-  return cleared.map(({ id }) => id)
 }
 
-export async function refuseEntry(sqlite: Sqlite, id: number, reason: string): Promise<void> {
-  await sqlite.query('UPDATE outbox SET refusal = ? WHERE id = ?', [reason, id])
-}
-
-/** Leaves out the changes to rows that have an entry: the reply to that entry settles them. */
+/** Leaves out the changes to rows that have an entry. */
 export async function withoutQueuedRows(sqlite: Sqlite, changes: Change[]): Promise<Change[]> {
   const queued = await sqlite.query<RowKey>(
     `SELECT "table", outbox.rowId FROM json_each(?) CROSS JOIN outbox ON outbox.rowId = value`,

@@ -4,7 +4,10 @@ import type { Sqlite } from '../database/database.ts'
 /** How far this device has come with its server. */
 export interface SyncProgress {
   epoch: string | null
+  /** The cursor: the server's stamp up to which this device has every change. */
   since: number
+  /** The newest version of the protocol that the server is known to speak. */
+  serverVersion: number
   /** The server's clock less this device's. */
   clockOffsetMs: number
   lastSyncedAt: number | null

@@ -1,4 +1,4 @@
-import type { StampSpan, SyncApi } from '@cuepin/core'
+import type { SyncApi } from '@cuepin/core'
 import type { Store } from '../store.ts'
 
 export interface Network {
@@ -16,7 +16,5 @@ export interface Remote {
 export interface Run extends Remote {
   store: Store
   signal: AbortSignal
-  /** The stamps that the server gave to this run's own changes, which the pull leaves out. */
-  pushed: StampSpan[]
   onClips: (count: number) => void
 }

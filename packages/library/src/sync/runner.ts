@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { catchUpIndex } from '../search/searchIndex.ts'
 import type { Store } from '../store.ts'
-import { backoffMs, endBackoffs, mendWaits, nextDueAt } from './backoff.ts'
+import { backoffMs, endBackoffs, shortenOverlongWaits, nextDueAt } from './backoff.ts'
 import { exchange } from './exchange.ts'
 import { readProgress, saveProgress } from './progress.ts'
 import type { Remote } from './remote.ts'
@@ -14,17 +14,27 @@ export interface SyncStatus {
   problem: string | null
   /** How many clips the current run has brought in so far. */
   receivedClips: number
+  /** How many runs in a row have failed. */
+  failures: number
   lastSyncedAt: number | null
+}
+
+/** Which entries a run sends: `all` ends their backoffs, and `due` leaves them to wait. */
+type Entries = 'all' | 'due'
+
+interface WaitingRun {
+  entries: Entries
+  done: Promise<void>
 }
 
 /** Makes one run at a time, and keeps the status. */
 export interface Runner {
   status: StoreApi<SyncStatus>
   /** However many calls come during a run, one more run follows it. Never rejects. */
-  run: (entries: 'all' | 'due') => Promise<void>
+  run: (entries: Entries) => Promise<void>
   /** Ends the run in flight, and the one that waits for it. */
   cancel: () => void
-  betweenRuns: (work: () => Promise<void>) => Promise<void>
+  betweenRuns: <Result>(work: () => Promise<Result>) => Promise<Result>
 }
 
 export async function createRunner(
@@ -38,41 +48,41 @@ export async function createRunner(
     phase: 'idle',
     problem: null,
     receivedClips: 0,
+    failures: 0,
     lastSyncedAt
   }))
   const oneAtATime = new Mutex()
   let controller = new AbortController()
-  let waitingRun: Promise<void> | null = null
-  let skipsBackoffs = false
-  let failures = 0
+  let waiting: WaitingRun | null = null
 
-  async function runOnce(signal: AbortSignal): Promise<void> {
+  function run(entries: Entries): Promise<void> {
+    const { signal } = controller
+    waiting ??= { entries, done: oneAtATime.runExclusive(() => startWaitingRun(signal)) }
+    if (entries === 'all') waiting.entries = 'all'
+    return waiting.done
+  }
+
+  async function startWaitingRun(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return
-    waitingRun = null
+    const entries = waiting?.entries
+    waiting = null
+    // The next network starts with no failures, since its first request often fails too.
     if (!remote.network.isOnline()) {
-      // The next network starts afresh, since its first request often fails too.
-      failures = 0
-      return status.setState({ phase: 'offline', problem: null })
+      return status.setState({ phase: 'offline', problem: null, failures: 0 })
     }
 
     status.setState({ phase: 'syncing', receivedClips: 0 })
     try {
-      await prepareOutbox()
+      await database.write(async (sqlite) => {
+        await shortenOverlongWaits(sqlite, device.now())
+        if (entries === 'all') await endBackoffs(sqlite)
+      })
       await exchange({ ...remote, store, signal, onClips })
       await succeed()
     } catch (error) {
       if (signal.aborted) status.setState({ phase: 'idle' })
       else await fail(error)
     }
-  }
-
-  function prepareOutbox(): Promise<void> {
-    const endsBackoffs = skipsBackoffs
-    skipsBackoffs = false
-    return database.write(async (sqlite) => {
-      await mendWaits(sqlite, device.now())
-      if (endsBackoffs) await endBackoffs(sqlite)
-    })
   }
 
   function onClips(count: number): void {
@@ -82,9 +92,8 @@ export async function createRunner(
   async function succeed(): Promise<void> {
     const finished = { lastSyncedAt: device.now() }
     await database.write((sqlite) => saveProgress(sqlite, finished))
-    failures = 0
     runAgainIn((await database.read(nextDueAt)) - device.now())
-    status.setState({ phase: 'idle', problem: null, ...finished })
+    status.setState({ phase: 'idle', problem: null, failures: 0, ...finished })
     // A search catches up for itself, and would report the same failure.
     catchUpIndex(database).catch(() => {})
   }
@@ -92,23 +101,19 @@ export async function createRunner(
   async function fail(error: unknown): Promise<void> {
     // An entry keeps its own time. One that is due already met this failure, and waits with the run.
     const dueInMs = (await database.read(nextDueAt).catch(() => Infinity)) - device.now()
-    runAgainIn(Math.min(backoffMs(++failures), dueInMs > 0 ? dueInMs : Infinity))
+    const failures = status.getState().failures + 1
+    runAgainIn(Math.min(backoffMs(failures), dueInMs > 0 ? dueInMs : Infinity))
     const phase = remote.network.isOnline() ? 'failing' : 'offline'
-    status.setState({ phase, problem: describeError(error) })
+    status.setState({ phase, problem: describeError(error), failures })
   }
 
   return {
     status,
-    run: (entries) => {
-      const { signal } = controller
-      skipsBackoffs ||= entries === 'all'
-      waitingRun ??= oneAtATime.runExclusive(() => runOnce(signal))
-      return waitingRun
-    },
+    run,
     cancel: () => {
       controller.abort()
       controller = new AbortController()
-      waitingRun = null
+      waiting = null
     },
     betweenRuns: (work) => oneAtATime.runExclusive(work)
   }

@@ -8,8 +8,11 @@ import {
   type RefusedRow,
   type Unsynced
 } from './failedRows.ts'
+import { releaseDeletions } from './outbox.ts'
 import type { Remote } from './remote.ts'
 import { createRunner, type SyncStatus } from './runner.ts'
+import { forgetOverruled, listOverruled, type OverruledDeletions } from './tombstones.ts'
+import { watchServer } from './watch.ts'
 
 export type { SyncStatus }
 
@@ -19,59 +22,81 @@ export interface Sync {
   start: () => void
   /** Also ends a run in flight. */
   stop: () => void
+  /** While the app is on screen, another device's edit starts a run at once. */
+  setVisible: (isVisible: boolean) => void
   /** Runs without waiting for any backoff. It never rejects: a failure shows in `status`. */
   run: () => Promise<void>
   /** Like `run`, but leaves the entries that are in their backoff. */
   runDue: () => Promise<void>
+  /** Like `run`, but also sends the deletions whose Undo has not expired. */
+  flush: () => Promise<void>
   unsynced: () => Promise<Unsynced>
   refused: () => Promise<RefusedRow[]>
   /** Sends the row again, with every other that was refused for the same reason. */
   retry: (row: RefusedRow) => Promise<void>
   discard: (row: RefusedRow) => Promise<void>
+  overruledDeletions: () => Promise<OverruledDeletions>
+  dismissOverruledDeletions: () => Promise<void>
 }
 
 export async function createSync(store: Store, remote: Remote): Promise<Sync> {
   const { database } = store
   const runner = await createRunner(store, remote, runAgainIn)
-  let subscriptions: (() => void)[] = []
-  let timer: ReturnType<typeof setTimeout> | undefined
+  const subscriptions: (() => void)[] = []
+  const isStarted = (): boolean => subscriptions.length > 0
+  let retryTimer: ReturnType<typeof setTimeout> | undefined
+  /** Null while the app is not on screen. */
+  let watching: AbortController | null = null
 
   function runAgainIn(ms: number): void {
-    clearTimeout(timer)
-    const isStarted = subscriptions.length > 0
-    if (isStarted && ms < Infinity)
-      timer = setTimeout(() => void runner.run('due'), Math.max(ms, 0))
+    clearTimeout(retryTimer)
+    if (!isStarted() || ms === Infinity) return
+    retryTimer = setTimeout(() => void runner.run('due'), Math.max(ms, 0))
+  }
+
+  function restartWatching(isVisible = watching !== null): void {
+    watching?.abort()
+    watching = isVisible ? new AbortController() : null
+    if (!watching || !isStarted() || !remote.network.isOnline()) return
+    void watchServer(store, remote, runner, watching.signal)
   }
 
   function followNetwork(): void {
     // A request on a connection that is gone would hold up the next run until it timed out.
     if (!remote.network.isOnline()) runner.cancel()
     void runner.run('all')
+    restartWatching()
   }
 
   function start(): void {
-    if (subscriptions.length > 0) return
-    subscriptions = [
+    if (isStarted()) return
+    subscriptions.push(
       store.subscribe((origin) => {
         if (origin === 'edit') void runner.run('due')
       }),
       remote.network.subscribe(followNetwork)
-    ]
-    void runner.run('all')
+    )
+    followNetwork()
   }
 
   function stop(): void {
     for (const unsubscribe of subscriptions.splice(0)) unsubscribe()
-    clearTimeout(timer)
+    clearTimeout(retryTimer)
     runner.cancel()
+    watching?.abort()
   }
 
   return {
     status: runner.status,
     start,
     stop,
+    setVisible: restartWatching,
     run: () => runner.run('all'),
     runDue: () => runner.run('due'),
+    flush: async () => {
+      await database.write((sqlite) => releaseDeletions(sqlite))
+      await runner.run('all')
+    },
     unsynced: () => database.read(countUnsynced),
     refused: () => database.read(listRefused),
     retry: async (row) => {
@@ -79,6 +104,11 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
       store.announce('sync')
       await runner.run('all')
     },
-    discard: (row) => runner.betweenRuns(() => discardRefused(store, remote.api, row))
+    discard: (row) => runner.betweenRuns(() => discardRefused(store, remote.api, row)),
+    overruledDeletions: () => database.read(listOverruled),
+    dismissOverruledDeletions: async () => {
+      await database.write(forgetOverruled)
+      store.announce('sync')
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { tombstoneOf } from '@cuepin/core'
+import { deletionOf } from '@cuepin/core'
 import { addBoard } from '@test/clips'
 import { button, press } from '@test/controls'
 import { openApp } from '@test/openApp'
@@ -55,7 +55,7 @@ test('a backup that the library already has offers nothing to restore', async ()
 test('a clip that another device has just deleted is offered back', async () => {
   const { app, text } = await backUp()
   const [id] = await app.library.clips.ids({})
-  await app.server.sync.push({ changes: [tombstoneOf('clips', id, Date.now())] })
+  await app.server.sync.push({ changes: [deletionOf('clips', id, { updatedAt: Date.now() })] })
   await choose(app, text)
 
   await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 deleted clip/ }))
