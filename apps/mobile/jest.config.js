@@ -1,10 +1,8 @@
 const preset = require('jest-expo/android/jest-preset')
 
 // Packages that ship only source or ES modules, beyond those that the preset knows.
-const UNTRANSPILED = [
-  'toastify-react-native|@shopify/flash-list|@10play|uuid|fractional-indexing',
-  'mdast-|micromark|unist-|zwitch|longest-streak|devlop|decode-named-|character-entities|entities'
-].join('|')
+const UNTRANSPILED =
+  'toastify-react-native|@shopify/flash-list|@10play|uuid|fractional-indexing|entities'
 
 module.exports = {
   preset: 'jest-expo/android',

@@ -10,7 +10,7 @@ import { StandInPlayer } from './StandInPlayer'
 
 export interface StandInPhone extends Pick<
   Phone,
-  'lookUpTitle' | 'thumbnailLink' | 'onForeground' | 'Player' | 'NoteEditor'
+  'lookUpTitle' | 'thumbnailLink' | 'downloadThumbnail' | 'onForeground' | 'Player' | 'NoteEditor'
 > {
   captureDevice: CaptureStandIn
   network: SwitchableNetwork
@@ -44,6 +44,7 @@ export function createStandInPhone(): StandInPhone {
       return Promise.resolve(isFound ? { title: video.title, channel: video.channel } : null)
     },
     thumbnailLink: samplePicture,
+    downloadThumbnail: (id) => Promise.resolve(network.isOnline() ? samplePicture(id) : null),
     shares: createStandInShares(),
     Player: StandInPlayer,
     NoteEditor: StandInNoteEditor

@@ -1,14 +1,11 @@
-import { useReel } from '@cuepin/hooks/reel'
+import { reelQuery, useReel } from '@cuepin/hooks/reel'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ReelBody } from '@/components/reel/ReelBody'
 import { BackButton, Page, TopBar } from '@/components/ui'
 
-type ReelParams = { search?: string; boardId?: string }
-
 export default function ReelRoute(): ReactNode {
-  const { search, boardId } = useLocalSearchParams<ReelParams>()
-  const reel = useReel({ search, boardId })
+  const reel = useReel(reelQuery(useLocalSearchParams()))
   const skipped = reel.skipped.length > 0 ? ` · ${reel.skipped.length} skipped` : ''
 
   return (

@@ -1,3 +1,4 @@
+import { textOfFile } from '@cuepin/core'
 import { createMemoryDevice } from '../../../dev/memoryDevice'
 import { behindNetwork } from '../../../dev/phone/behindNetwork'
 import { createStandInPhone } from '../../../dev/phone/standInPhone'
@@ -26,7 +27,17 @@ export function createTestPhone(server) {
       openLink: jest.fn(async () => {})
     },
     clipboard: { copy: async (text) => void (copied = text), paste: async () => copied },
-    files: { share: jest.fn(async () => {}), pick: jest.fn(async () => null) },
+    files: {
+      write: jest.fn(async (file) => ({
+        name: file.name,
+        mimeType: file.mimeType,
+        text: await textOfFile(file)
+      })),
+      share: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+      saveToFolder: jest.fn(async () => true),
+      pick: jest.fn(async () => null)
+    },
     flagStorage: {
       getItem: async (key) => flags.get(key) ?? null,
       setItem: async (key, value) => flags.set(key, value),

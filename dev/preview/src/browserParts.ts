@@ -5,7 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import type { Browser } from '@/services/browser'
 import { expoClipboard } from '@/services/clipboard'
 import { expoCrypto } from '@/services/crypto'
-import type { Files } from '@/services/files'
+import type { Files, WrittenFile } from '@/services/files'
 import type { Phone } from '@/services/startServices'
 import { browserDatabases } from '../../../apps/extension/src/database/browserDatabases'
 import { behindNetwork } from '../../phone/behindNetwork'
@@ -21,12 +21,20 @@ const browser: Browser = {
   openLink: openTab
 }
 
+function download({ name, uri }: WrittenFile): Promise<void> {
+  const link = Object.assign(document.createElement('a'), { href: uri, download: name })
+  return Promise.resolve(link.click())
+}
+
 const files: Files = {
-  share: ({ name, mimeType, text }) => {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
-    const link = Object.assign(document.createElement('a'), { href, download: name })
-    return Promise.resolve(link.click())
+  write: async ({ name, mimeType, parts }) => {
+    const written: BlobPart[] = []
+    for await (const part of parts) written.push(part)
+    return { name, mimeType, uri: URL.createObjectURL(new Blob(written, { type: mimeType })) }
   },
+  share: download,
+  shareText: (text) => Promise.resolve(alert(text)),
+  saveToFolder: (file) => download(file).then(() => true),
   pick: async () => (await getDocumentAsync()).assets?.[0]?.file ?? null
 }
 

@@ -1,4 +1,4 @@
-import { connectBackend, createTitleLookUp } from '@cuepin/backend-client'
+import { connectBackend, createTitleLookUp, downloadPicture } from '@cuepin/backend-client'
 import { thumbnailLink } from '@cuepin/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
@@ -34,6 +34,7 @@ export function createAndroidPhone(): Phone {
     onForeground: (listener) => AppState.addEventListener('focus', listener),
     lookUpTitle: createTitleLookUp(),
     thumbnailLink,
+    downloadThumbnail: (youtubeVideoId) => downloadPicture(thumbnailLink(youtubeVideoId)),
     browser: androidBrowser,
     clipboard: expoClipboard,
     files: androidFiles,

@@ -1,14 +1,31 @@
-import type { ChosenFile, TextFile } from '@cuepin/core'
+import type { OutputFile } from '@cuepin/core'
+import type { PickedFile } from '@cuepin/hooks/exports'
 import { getDocumentAsync } from 'expo-document-picker'
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { Share } from 'react-native'
+import { z } from 'zod'
+
+/** A finished file in the app's own storage. */
+export interface WrittenFile {
+  name: string
+  mimeType: string
+  uri: string
+}
 
 export interface Files {
+  write: (file: OutputFile) => Promise<WrittenFile>
   /** Offers the file in Android's share sheet. */
-  share: (file: TextFile) => Promise<void>
+  share: (file: WrittenFile) => Promise<void>
+  shareText: (text: string) => Promise<void>
+  /** Asks for a folder and copies the file there. False if the person picks none. */
+  saveToFolder: (file: WrittenFile) => Promise<boolean>
   /** Null if the person picks nothing. */
-  pick: () => Promise<ChosenFile | null>
+  pick: () => Promise<PickedFile | null>
 }
+
+const BYTES_PER_COPY = 1_000_000
+const cancelledPickerSchema = z.object({ code: z.literal('ERR_PICKER_CANCELLED') })
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared')
 
@@ -19,17 +36,63 @@ export function deleteSharedFiles(): void {
 }
 
 export const androidFiles: Files = {
-  share: async ({ name, mimeType, text }) => {
+  write: async ({ name, mimeType, parts }) => {
     const file = new File(sharedFolder(), name)
     file.create({ intermediates: true, overwrite: true })
-    await file.write(text)
-    await shareAsync(file.uri, { mimeType, dialogTitle: name })
+    try {
+      for await (const part of parts) await file.write(part, { append: true })
+    } catch (error) {
+      file.delete()
+      throw error
+    }
+    return { name, mimeType, uri: file.uri }
+  },
+
+  share: ({ name, mimeType, uri }) => shareAsync(uri, { mimeType, dialogTitle: name }),
+
+  shareText: async (message) => {
+    await Share.share({ message })
+  },
+
+  saveToFolder: async ({ name, uri }) => {
+    const folder = await pickFolder()
+    if (!folder) return false
+    // For this type Android adds no extension of its own. It numbers a name that is already taken.
+    await copyBytes(new File(uri), folder.createFile(name, 'application/octet-stream'))
+    return true
   },
 
   pick: async () => {
     const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0]
     if (!picked) return null
     const file = new File(picked.uri)
-    return { size: picked.size ?? file.size, bytes: () => file.bytes() }
+    return { name: picked.name, size: picked.size ?? file.size, bytes: () => file.bytes() }
+  }
+}
+
+async function pickFolder(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync()
+  } catch (error) {
+    if (cancelledPickerSchema.safeParse(error).success) return null
+    throw error
+  }
+}
+
+/** `File.copy` cannot do this: it refuses, or else deletes, a target that exists. */
+async function copyBytes(source: File, target: File): Promise<void> {
+  const reader = source.open(FileMode.ReadOnly)
+  const writer = target.open(FileMode.WriteOnly)
+  try {
+    for (let copied = 0; copied < source.size; copied += BYTES_PER_COPY) {
+      await writer.writeBytes(await reader.readBytes(BYTES_PER_COPY))
+    }
+  } catch (error) {
+    // Half a file would pass for a whole backup.
+    target.delete()
+    throw error
+  } finally {
+    reader.close()
+    writer.close()
   }
 }

@@ -1,4 +1,5 @@
 import type { LookUpTitle } from '@cuepin/backend-client'
+import type { DownloadThumbnail } from '@cuepin/core'
 import type { Session } from '@cuepin/session'
 import { createContext, use, type ComponentType } from 'react'
 import type { Capture } from '@/capture/capture'
@@ -19,6 +20,7 @@ export interface Services {
   flags: DeviceFlagsStore
   lookUpTitle: LookUpTitle
   thumbnailLink: (youtubeVideoId: string) => string
+  downloadThumbnail: DownloadThumbnail
   browser: Browser
   clipboard: Clipboard
   files: Files

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 import { attempt } from 'es-toolkit'
 import { z } from 'zod'
 import { InputError } from '../errors.ts'
-import { fileName, type TextFile } from '../exports/textFile.ts'
+import { fileName, type TextFile } from '../exports/files.ts'
 import { describeTable, type RowInput, type Table } from '../sync/tables.ts'
 
 const FORMAT = 'cuepin-backup'

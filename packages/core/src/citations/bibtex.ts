@@ -5,16 +5,21 @@ import { formatTime } from '../time/formatTime.ts'
 import { formatUploadDate } from '../time/uploadDate.ts'
 import type { Style } from './styles.ts'
 
-// BibTeX counts even an escaped brace, so braces are written as commands.
-const COMMANDS: Record<string, string> = {
-  '\\': 'textbackslash',
-  '{': 'textbraceleft',
-  '}': 'textbraceright',
-  '~': 'textasciitilde',
-  '^': 'textasciicircum',
-  '|': 'textbar',
-  '<': 'textless',
-  '>': 'textgreater'
+// Each of these is a spelling that both LaTeX and pandoc read back as the character. The vertical
+// bar stays as it is, because pandoc drops \textbar.
+const LATEX_SPELLINGS: Record<string, string> = {
+  '\\': '\\textbackslash{}',
+  // BibTeX counts even an escaped brace, so each gets an invisible partner.
+  '{': '\\{\\vphantom{\\}}',
+  '}': '\\vphantom{\\{}\\}',
+  '~': '\\textasciitilde{}',
+  '^': '\\textasciicircum{}',
+  '<': '\\textless{}',
+  '>': '\\textgreater{}',
+  "'": '\\textquotesingle{}',
+  '“': '{“}',
+  '‘': '{‘}',
+  '-': '-{}'
 }
 
 export const bibtex: Style = {
@@ -34,15 +39,18 @@ export const bibtex: Style = {
   },
   moment: (video, { startMs, endMs }) =>
     `\\cite[${formatTime(startMs)}--${formatTime(endMs)}]{${citationKey(video)}}`,
+  quote: (words, moment) => `\`\`${asLatex(words)}'' ${moment}`,
   sortedBy: (video) => [video.channel, videoTitle(video)]
 }
 
-function citationKey({ youtubeVideoId, id }: ShownVideo): string {
+export function citationKey({ youtubeVideoId, id }: ShownVideo): string {
   return `youtube:${youtubeVideoId ?? id}`
 }
 
+/** A hyphen is special only before another, which would make the two a dash. */
 function asLatex(text: string): string {
-  return text.replace(/[\\{}~^|<>#$%&_]/g, (special) =>
-    special in COMMANDS ? `\\${COMMANDS[special]}{}` : `\\${special}`
+  return text.replace(
+    /[\\{}~^<>'“‘#$%&_]|-(?=-)/g,
+    (special) => LATEX_SPELLINGS[special] ?? `\\${special}`
   )
 }

@@ -1,7 +1,6 @@
 import { timedLink } from '../links/youtubeLinks.ts'
 import type { FullClip } from '../model/fullClip.ts'
 import { videoTitle } from '../model/video.ts'
-import { onOneLine } from '../text/characters.ts'
 import { formatRange } from '../time/range.ts'
 
 /** The link that opens a clip's video at its start, or null while the video has no link. */
@@ -13,9 +12,4 @@ export function clipLink({ video, startMs }: FullClip): string | null {
 export function citeClip(clip: FullClip): string {
   const parts = [videoTitle(clip.video), clip.video.channel, formatRange(clip), clipLink(clip)]
   return parts.filter(Boolean).join(' – ')
-}
-
-/** The clip's spoken words in quotation marks, above its citation. */
-export function quoteClip(clip: FullClip): string {
-  return `“${onOneLine(clip.spokenWords?.text ?? '')}”\n${citeClip(clip)}`
 }

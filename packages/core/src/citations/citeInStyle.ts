@@ -1,7 +1,10 @@
-import { sortBy, uniqBy } from 'es-toolkit'
-import { fileName, type TextFile } from '../exports/textFile.ts'
+import { sortBy } from 'es-toolkit'
+import { fileName, type OutputFile } from '../exports/files.ts'
 import type { FullClip } from '../model/fullClip.ts'
+import { createPacer } from '../pacer.ts'
+import { onOneLine } from '../text/characters.ts'
 import { titleSortKey } from '../text/titleSortKey.ts'
+import type { ShownVideo } from '../videos/shownVideo.ts'
 import { bibtex } from './bibtex.ts'
 import { asPlainText, type StyledText } from './styledText.ts'
 import { apa, chicago, mla } from './styles.ts'
@@ -12,14 +15,24 @@ export type CitationStyle = keyof typeof STYLES
 
 export const CITATION_STYLES = Object.keys(STYLES) as CitationStyle[]
 
-/** One reference for each video of these clips, in the style's order. */
-export function referenceList(clips: FullClip[], style: CitationStyle): StyledText[] {
-  const entries = uniqBy(clips, ({ video }) => video.id).map(({ video }) => {
-    const reference = STYLES[style].reference(video)
+export function citeVideo(video: ShownVideo, style: CitationStyle): StyledText {
+  return STYLES[style].reference(video)
+}
+
+/** One reference for each video, in the style's order. */
+export async function referenceList(
+  videos: ShownVideo[],
+  style: CitationStyle
+): Promise<StyledText[]> {
+  const pace = createPacer()
+  const entries: { reference: StyledText; order: string }[] = []
+  for (const video of videos) {
+    const reference = citeVideo(video, style)
     const keys = STYLES[style].sortedBy?.(video) ?? [asPlainText([reference])]
     // A line break sorts before any letter, so an earlier key always decides.
-    return { reference, order: keys.map(asSortKey).join('\n') }
-  })
+    entries.push({ reference, order: keys.map(asSortKey).join('\n') })
+    await pace()
+  }
   return sortBy(entries, ['order']).map(({ reference }) => reference)
 }
 
@@ -29,14 +42,21 @@ function asSortKey(text: string): string {
 }
 
 /** A reference list as a file. `title` says what the clips are, such as a board's name. */
-export function referenceFile(list: StyledText[], style: CitationStyle, title: string): TextFile {
-  const text = `${asPlainText(list)}\n`
+export function referenceFile(list: StyledText[], style: CitationStyle, title: string): OutputFile {
+  const parts = [`${asPlainText(list)}\n`]
   return style === 'BibTeX'
-    ? { name: fileName(title, 'bib'), mimeType: 'text/x-bibtex', text }
-    : { name: fileName(title, 'references.txt'), mimeType: 'text/plain', text }
+    ? { name: fileName(title, 'bib'), mimeType: 'text/x-bibtex', parts }
+    : { name: fileName(title, 'references.txt'), mimeType: 'text/plain', parts }
 }
 
 /** What points at a clip's moment from the text or a footnote. */
 export function citeMoment(clip: FullClip, style: CitationStyle): string {
   return STYLES[style].moment(clip.video, clip)
+}
+
+/** The clip's spoken words in quotation marks, followed by what points at their moment. */
+export function quoteClip(clip: FullClip, style: CitationStyle): string {
+  const words = onOneLine(clip.spokenWords?.text ?? '')
+  const moment = citeMoment(clip, style)
+  return STYLES[style].quote?.(words, moment) ?? `“${words}” ${moment}`
 }

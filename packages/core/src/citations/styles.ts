@@ -11,6 +11,8 @@ export interface Style {
   reference: (video: ShownVideo) => StyledText
   /** What goes in the text or a footnote to point at one moment. */
   moment: (video: ShownVideo, range: TimeRange) => string
+  /** Words with their `moment`. Without it, they are in quotation marks on one line with it. */
+  quote?: (words: string, moment: string) => string
   /** What a list is sorted by, first to last. Without it, the entry's own words. */
   sortedBy?: (video: ShownVideo) => string[]
 }
@@ -54,25 +56,29 @@ export const mla: Style = {
 
 export const chicago: Style = {
   reference: (video) => {
-    const medium = join(
-      ', ',
-      'YouTube video',
-      video.durationMs ? formatTime(video.durationMs) : null
-    )
-    const [author, ...details] = [video.channel, medium, chicagoDate(video), link(video)].map(
+    const published = `YouTube, ${chicagoDate(video)}`
+    const medium = join(', ', 'Video', runningTime(video))
+    const [author, ...details] = [video.channel, published, medium, link(video)].map(
       (part) => part && closed(part, '.')
     )
     return [{ text: join(' ', author, quotedTitle(video, '.'), ...details) }]
   },
   moment: (video, range) => {
-    const work = `${quotedTitle(video, ',')} YouTube video`
-    return `${join(', ', video.channel, work, chicagoDate(video), `at ${formatRange(range)}`, link(video))}.`
-  }
+    const work = `${quotedTitle(video, ',')} YouTube, ${chicagoDate(video)}`
+    const place = join(', ', 'video', runningTime(video), `at ${formatRange(range)}`)
+    return `${join(', ', video.channel, work, place, link(video))}.`
+  },
+  // A footnote goes elsewhere on the page, so it has a line of its own.
+  quote: (words, moment) => `“${words}”\n${moment}`
 }
 
 /** MLA shortens the months of five letters or more. */
 function shortMonth(month: string): string {
   return month === 'September' ? 'Sept.' : `${month.slice(0, 3)}.`
+}
+
+function runningTime({ durationMs }: ShownVideo): string | null {
+  return durationMs ? formatTime(durationMs) : null
 }
 
 function chicagoDate(video: ShownVideo): string {
@@ -92,9 +98,11 @@ function quotedTitle(video: ShownVideo, mark: string): string {
   return `"${closed(videoTitle(video).replace(/["“”]/g, "'"), mark)}"`
 }
 
-/** Adds the mark, unless it is a full stop and the text already ends a sentence. */
+/** Adds the mark, unless the text ends in it, or in a question or exclamation, quoted or not. */
 function closed(text: string, mark: string): string {
-  return mark === '.' && /[.?!。？！؟]$/.test(text) ? text : text + mark
+  const unquoted = text.replace(/['"’”»」』]+$/, '')
+  const isClosed = /[?!。？！؟]$/.test(unquoted) || unquoted.endsWith(mark)
+  return isClosed ? text : text + mark
 }
 
 function join(separator: string, ...parts: (string | null | undefined)[]): string {

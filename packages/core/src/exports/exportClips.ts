@@ -1,40 +1,92 @@
-import { InputError } from '../errors.ts'
+import { sumBy } from 'es-toolkit'
 import type { FullClip } from '../model/fullClip.ts'
-import { asMarkdown } from './markdown.ts'
-import { asCsv, asLosslessCut, asTimeList } from './tables.ts'
-import { fileName, type TextFile } from './textFile.ts'
+import { createPacer } from '../pacer.ts'
+import { writeCslJson } from './cslJson.ts'
+import { fileName, type FilePart, type OutputFile } from './files.ts'
+import { writeMarkdown } from './markdown.ts'
+import { writeObsidianZip } from './obsidian.ts'
+import { writeLinkList, writeWebPage, type ShareOptions } from './sharing.ts'
+import { writeCsv, writeLosslessCut, writeTimeList } from './tables.ts'
+import { writeTimeline, type FrameRate } from './timeline.ts'
 
-export type ExportFormat = 'markdown' | 'csv' | 'losslessCut' | 'timeList'
+/** Each write to a phone's storage has a cost of its own, so small parts are joined up to this. */
+const PART_LENGTH = 64_000
+
+export interface ExportOptions extends ShareOptions {
+  /** Says what the clips are, such as a board's name. */
+  title: string
+  frameRate?: FrameRate
+}
 
 interface Writer {
   extension: string
   mimeType: string
-  /** The format has times and no titles. */
-  needsOneVideo?: boolean
-  write: (clips: FullClip[], title: string) => string
+  write: (clips: AsyncIterable<FullClip>, options: ExportOptions) => AsyncIterable<FilePart>
 }
 
-const WRITERS: Record<ExportFormat, Writer> = {
-  markdown: { extension: 'md', mimeType: 'text/markdown', write: asMarkdown },
-  csv: { extension: 'csv', mimeType: 'text/csv', write: asCsv },
-  losslessCut: {
-    extension: 'segments.csv',
-    mimeType: 'text/csv',
-    needsOneVideo: true,
-    write: asLosslessCut
+const WRITERS = {
+  markdown: {
+    extension: 'md',
+    mimeType: 'text/markdown',
+    write: (clips, { title }) => writeMarkdown(clips, title)
   },
-  timeList: { extension: 'txt', mimeType: 'text/plain', needsOneVideo: true, write: asTimeList }
-}
-
-export function needsOneVideo(format: ExportFormat): boolean {
-  return WRITERS[format].needsOneVideo ?? false
-}
-
-/** `title` says what the clips are, such as a board's name. */
-export function exportClips(clips: FullClip[], format: ExportFormat, title: string): TextFile {
-  if (needsOneVideo(format) && new Set(clips.map(({ video }) => video.id)).size > 1) {
-    throw new InputError('several-videos', 'Choose clips of one video')
+  obsidian: { extension: 'zip', mimeType: 'application/zip', write: writeObsidianZip },
+  csv: { extension: 'csv', mimeType: 'text/csv', write: writeCsv },
+  zotero: { extension: 'csl.json', mimeType: 'application/json', write: writeCslJson },
+  timeline: {
+    extension: 'otio',
+    mimeType: 'application/octet-stream',
+    write: (clips, { title, frameRate = '30' }) => writeTimeline(clips, title, frameRate)
+  },
+  losslessCut: { extension: 'segments.csv', mimeType: 'text/csv', write: writeLosslessCut },
+  timeList: { extension: 'txt', mimeType: 'text/plain', write: writeTimeList },
+  linkList: { extension: 'links.txt', mimeType: 'text/plain', write: writeLinkList },
+  webPage: {
+    extension: 'html',
+    mimeType: 'text/html',
+    write: (clips, options) => writeWebPage(clips, options.title, options)
   }
-  const { extension, mimeType, write } = WRITERS[format]
-  return { name: fileName(title, extension), mimeType, text: write(clips, title) }
+} satisfies Record<string, Writer>
+
+export type ExportFormat = keyof typeof WRITERS
+
+/** The clips are read, in the order given, only as the file's parts are asked for. */
+export function exportClips(
+  clips: AsyncIterable<FullClip>,
+  format: ExportFormat,
+  options: ExportOptions
+): OutputFile {
+  const { extension, mimeType, write }: Writer = WRITERS[format]
+  const parts = inLargeParts(write(clips, options))
+  return { name: fileName(options.title, extension), mimeType, parts }
+}
+
+async function* inLargeParts(parts: AsyncIterable<FilePart>): AsyncIterable<FilePart> {
+  const pace = createPacer()
+  let waiting: FilePart[] = []
+  let length = 0
+  for await (const part of parts) {
+    waiting.push(part)
+    length += part.length
+    if (length < PART_LENGTH) continue
+    yield joinParts(waiting)
+    waiting = []
+    length = 0
+    await pace()
+  }
+  yield joinParts(waiting)
+}
+
+/** One file's parts are all text or all bytes. */
+function joinParts(parts: FilePart[]): FilePart {
+  const byteParts = parts.filter((part) => typeof part !== 'string')
+  if (byteParts.length === 0) return parts.join('')
+
+  const joined = new Uint8Array(sumBy(byteParts, ({ length }) => length))
+  let offset = 0
+  for (const bytes of byteParts) {
+    joined.set(bytes, offset)
+    offset += bytes.length
+  }
+  return joined
 }

@@ -1,77 +1,58 @@
-import type { BlockContent, Paragraph, PhrasingContent } from 'mdast'
-import { gfmStrikethroughToMarkdown } from 'mdast-util-gfm-strikethrough'
-import { gfmTaskListItemToMarkdown } from 'mdast-util-gfm-task-list-item'
-import { toMarkdown, type Options } from 'mdast-util-to-markdown'
 import { clipLink } from '../citations/citeClip.ts'
 import type { FullClip } from '../model/fullClip.ts'
 import { videoTitle } from '../model/video.ts'
-import { formatRange } from '../time/range.ts'
+import { formatExactTime } from '../time/formatTime.ts'
 import { formatUploadDate } from '../time/uploadDate.ts'
-import { byVideo, type VideoClips } from './byVideo.ts'
+import type { ShownVideo } from '../videos/shownVideo.ts'
+import { escapeMarks, plainParagraph, quoted, type MarkdownOptions } from './markdownText.ts'
 import { noteAsMarkdown } from './noteAsMarkdown.ts'
 
-const OPTIONS: Options = {
-  bullet: '-',
-  extensions: [gfmStrikethroughToMarkdown(), gfmTaskListItemToMarkdown()],
-  // Obsidian and Notion would also take these for maths, tables, tags, highlights and comments.
-  unsafe: [
-    { character: '$' },
-    { character: '|' },
-    { character: '#', before: '\\s' },
-    { character: '=', after: '=' },
-    { character: '%', after: '%' }
-  ].map((pattern) => ({
-    ...pattern,
-    inConstruct: 'phrasing',
-    notInConstruct: ['autolink', 'destinationLiteral', 'destinationRaw']
-  }))
+/** Starts what follows a clip's note. An import ends the note here. */
+export const AFTER_THE_NOTE = /\*\*(Spoken|Summary|Board):\*\*/g
+
+/** A video has a heading wherever the clips turn to it, so a board keeps its order. */
+export async function* writeMarkdown(
+  clips: AsyncIterable<FullClip>,
+  title: string
+): AsyncIterable<string> {
+  yield `# ${escapeMarks(title)}\n`
+
+  let lastVideoId: string | undefined
+  for await (const clip of clips) {
+    const { video } = clip
+    if (video.id !== lastVideoId) {
+      const isNamedByTitle = lastVideoId === undefined && videoTitle(video) === title
+      const heading = isNamedByTitle ? '' : `## ${escapeMarks(videoTitle(video))}`
+      yield paragraphs([heading, plainParagraph(byline(video))])
+      lastVideoId = video.id
+    }
+    yield clipAsMarkdown(clip)
+  }
 }
 
-export function asMarkdown(clips: FullClip[], title: string): string {
-  const children: BlockContent[] = [
-    { type: 'heading', depth: 1, children: [text(title)] },
-    ...byVideo(clips).flatMap(videoSection)
-  ]
-  return toMarkdown({ type: 'root', children }, OPTIONS)
+export function clipAsMarkdown(clip: FullClip, options: MarkdownOptions = {}): string {
+  const range = `${formatExactTime(clip.startMs)}–${formatExactTime(clip.endMs)}`
+  const link = clipLink(clip)
+  const spoken = labelled('Spoken', clip.spokenWords?.text)
+  return paragraphs([
+    link ? `### [${range}](${link})` : `### ${range}`,
+    // Escaping the colon tells a note's own bold "Summary:" from the label.
+    noteAsMarkdown(clip.note, options).replace(AFTER_THE_NOTE, '**$1\\:**'),
+    spoken && quoted(spoken),
+    labelled('Summary', clip.summary?.text),
+    labelled('Board', clip.board?.name)
+  ])
 }
 
-function videoSection({ video, clips }: VideoClips): BlockContent[] {
-  const byline = [video.channel, video.uploadedOn && formatUploadDate(video.uploadedOn)]
-  return [
-    { type: 'heading', depth: 2, children: [text(videoTitle(video))] },
-    ...paragraph(byline.filter(Boolean).join(' · ')),
-    ...clips.flatMap(clipSection)
-  ]
+function byline({ channel, uploadedOn }: ShownVideo): string {
+  return [channel, uploadedOn && formatUploadDate(uploadedOn)].filter(Boolean).join(' · ')
 }
 
-function clipSection(clip: FullClip): BlockContent[] {
-  const range = text(formatRange(clip))
-  const url = clipLink(clip)
-  return [
-    {
-      type: 'heading',
-      depth: 3,
-      children: [url ? { type: 'link', url, children: [range] } : range]
-    },
-    ...noteAsMarkdown(clip.note),
-    ...paragraph(clip.spokenWords?.text, 'Spoken').map((words): BlockContent => ({
-      type: 'blockquote',
-      children: [words]
-    })),
-    ...paragraph(clip.summary?.text, 'Summary'),
-    ...paragraph(clip.board?.name, 'Board')
-  ]
+function labelled(label: string, text: string | null | undefined): string {
+  return text ? `**${label}:** ${plainParagraph(text)}` : ''
 }
 
-/** No paragraph at all where there are no words. */
-function paragraph(words: string | null | undefined, label?: string): Paragraph[] {
-  if (!words) return []
-  const lead: PhrasingContent[] = label
-    ? [{ type: 'strong', children: [text(`${label}:`)] }, text(' ')]
-    : []
-  return [{ type: 'paragraph', children: [...lead, text(words)] }]
-}
-
-function text(value: string): PhrasingContent {
-  return { type: 'text', value }
+/** Puts an empty line before each one, and leaves out those that are blank. */
+function paragraphs(texts: string[]): string {
+  return texts.map((text) => text && `\n${text}\n`).join('')
 }

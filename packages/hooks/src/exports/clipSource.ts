@@ -1,5 +1,5 @@
-import { videoTitle, type Board, type ShownVideo } from '@cuepin/core'
-import type { ClipQuery } from '@cuepin/library'
+import { videoTitle, type Board, type FullClip, type ShownVideo } from '@cuepin/core'
+import type { ClipQuery, ClipSort } from '@cuepin/library'
 
 /** Which clips to export or list, and what to call them in a heading and a file's name. */
 export interface ClipSource {
@@ -9,12 +9,15 @@ export interface ClipSource {
 
 const source = (title: string, query: ClipQuery): ClipSource => ({
   title,
-  query: { ...query, sort: 'title' }
+  query: { sort: 'title', ...query }
 })
 
 export const clipsOf = {
   library: (): ClipSource => source('All clips', {}),
   board: ({ id, name }: Board): ClipSource => source(name, { boardId: id }),
   video: (video: ShownVideo): ClipSource => source(videoTitle(video), { videoId: video.id }),
-  selection: (ids: string[]): ClipSource => source('Selected clips', { ids })
+  clip: ({ id, video }: FullClip): ClipSource => source(videoTitle(video), { ids: [id] }),
+  /** `sort` is the order that the screen shows them in. */
+  selection: (ids: string[], sort: ClipSort = 'title'): ClipSource =>
+    source('Selected clips', { ids, sort })
 }

@@ -5,8 +5,7 @@ const complete = { uploadedOn: '2024-03-05', youtubeVideoId: 'Qw8_zX-41aB' }
 const undated = { ...complete, uploadedOn: null }
 const bare = { uploadedOn: null, youtubeVideoId: null }
 
-const hintFor = (...videos) =>
-  describeMissingDetails(videos.map((video, id) => ({ video: { id, ...video } })))
+const hintFor = (...videos) => describeMissingDetails(videos)
 
 test('complete references need no hint', () => {
   expect(hintFor(complete, complete)).toBeNull()

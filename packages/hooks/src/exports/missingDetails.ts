@@ -1,14 +1,12 @@
-import { countOf, type FullClip } from '@cuepin/core'
-import { uniqBy } from 'es-toolkit'
+import { countOf, type ShownVideo } from '@cuepin/core'
 
 const DETAILS = [
   { field: 'uploadedOn', name: 'upload date' },
   { field: 'youtubeVideoId', name: 'link' }
 ] as const
 
-/** Says what the references of these clips lack. Null if they are complete. */
-export function describeMissingDetails(clips: FullClip[]): string | null {
-  const videos = uniqBy(clips, ({ video }) => video.id).map(({ video }) => video)
+/** Says what the references of these videos lack. Null if they are complete. */
+export function describeMissingDetails(videos: ShownVideo[]): string | null {
   const gaps = DETAILS.map(({ field, name }) => ({
     name,
     count: videos.filter((video) => !video[field]).length

@@ -1,12 +1,20 @@
-import type { ChosenFile, TextFile } from '@cuepin/core'
+import type { ChosenFile, DownloadThumbnail, OutputFile } from '@cuepin/core'
+
+export interface PickedFile extends ChosenFile {
+  name: string
+}
 
 /** How text leaves an app and comes back into it. */
 export interface Outlets {
   /** `html` is the same text with its italics, for a word processor. */
   copy: (text: string, html?: string) => Promise<void>
-  saveFile: (file: TextFile) => Promise<void>
-  /** Null if the person picks nothing. */
-  pickFile: () => Promise<ChosenFile | null>
+  /** Offers text in the system's share sheet, where there is one. */
+  shareText?: (text: string) => Promise<void>
+  /** Writes every part and then hands the file to the person. If a part throws, there is no file. */
+  saveFile: (file: OutputFile) => Promise<void>
+  /** Null if the person picks nothing. A desktop's picker first shows these kinds, such as ".csv". */
+  pickFile: (extensions?: string[]) => Promise<PickedFile | null>
+  downloadThumbnail: DownloadThumbnail
   showToast: (message: string) => void
   showError: (error: unknown) => void
 }

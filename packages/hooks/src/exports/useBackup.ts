@@ -15,7 +15,7 @@ export interface DataTask {
 
 export const EXPORT_EVERYTHING = {
   title: 'Export everything',
-  detail: 'All your clips as Markdown or CSV'
+  detail: 'As Markdown, CSV and more'
 }
 
 export function useBackup({ saveFile, showError }: Outlets): DataTask {
@@ -26,7 +26,8 @@ export function useBackup({ saveFile, showError }: Outlets): DataTask {
     await library.sync.run()
     const backup = await createBackup(library, steps.measure('Reading your library…'))
     await steps.begin('Writing the file…')
-    await saveFile(writeBackupFile(backup))
+    const file = writeBackupFile(backup)
+    await saveFile({ ...file, parts: [file.text] })
   })
 
   return {

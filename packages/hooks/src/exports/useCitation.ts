@@ -1,6 +1,6 @@
 import {
   citeMoment,
-  referenceList,
+  citeVideo,
   type CitationStyle,
   type FullClip,
   type StyledText
@@ -28,9 +28,9 @@ export function useCitation(clip: FullClip): Citation {
     style,
     chooseStyle,
     parts: [
-      { name: NAMES[style].reference, paragraphs: referenceList([clip], style) },
+      { name: NAMES[style].reference, paragraphs: [citeVideo(clip.video, style)] },
       { name: NAMES[style].moment, paragraphs: [[{ text: citeMoment(clip, style) }]] }
     ],
-    hint: describeMissingDetails([clip])
+    hint: describeMissingDetails([clip.video])
   }
 }

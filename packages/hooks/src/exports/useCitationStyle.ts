@@ -1,5 +1,6 @@
 import { CITATION_STYLES, type CitationStyle } from '@cuepin/core'
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useState } from 'react'
 import { z } from 'zod'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
@@ -14,10 +15,20 @@ export interface StyleChoice {
 /** A paper keeps to one style, so the device remembers the last choice. */
 export function useCitationStyle(): StyleChoice {
   const { deviceValues } = useAccount().library
+  const queries = useQueryClient()
+  // React's own state, unlike a query's, is drawn before the next press is handled.
+  const [chosen, setChosen] = useState<CitationStyle>()
   const remembered = useLibraryQuery([KEY], () => deviceValues.get(KEY, z.enum(CITATION_STYLES)))
-  const choosing = useMutation({
-    mutationFn: (style: CitationStyle) => deviceValues.set(KEY, style)
+  const remembering = useMutation({
+    mutationFn: (style: CitationStyle) => deviceValues.set(KEY, style),
+    onSuccess: () => queries.invalidateQueries({ queryKey: ['library', KEY] })
   })
 
-  return { style: choosing.variables ?? remembered.data ?? 'APA 7', chooseStyle: choosing.mutate }
+  return {
+    style: chosen ?? remembered.data ?? 'APA 7',
+    chooseStyle: (style) => {
+      setChosen(style)
+      remembering.mutate(style)
+    }
+  }
 }

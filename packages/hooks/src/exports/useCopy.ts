@@ -6,14 +6,15 @@ import type { Outlets } from './outlets.ts'
 const COPIED_SHOWN_MS = 3000
 
 export interface Copying {
-  copy: (paragraphs: StyledText[]) => void
+  copy: (paragraphs: StyledText[] | Promise<StyledText[]>) => void
   /** True for a moment after a copy. */
   isCopied: boolean
 }
 
 export function useCopy({ copy, showError }: Outlets): Copying {
   const { mutate, reset, isSuccess } = useMutation({
-    mutationFn: (paragraphs: StyledText[]) => {
+    mutationFn: async (wanted: StyledText[] | Promise<StyledText[]>) => {
+      const paragraphs = await wanted
       // HTML is only for italics: it would cost a BibTeX entry its lines.
       const hasItalics = paragraphs.flat().some(({ isItalic }) => isItalic)
       return copy(asPlainText(paragraphs), hasItalics ? asHtml(paragraphs) : undefined)

@@ -1,42 +1,75 @@
 import {
   countOf,
   describeError,
-  exportClips,
-  needsOneVideo,
+  FRAME_RATES,
+  textOfFile,
   type ExportFormat,
-  type TextFile
+  type OutputFile
 } from '@cuepin/core'
-import { readAllClips, type ClipQuery, type Library } from '@cuepin/library'
+import type { ClipQuery, Library } from '@cuepin/library'
 import { isSubset } from 'es-toolkit'
-import { useAccount } from '../account/AccountProvider.tsx'
+import { useState } from 'react'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { ClipSource } from './clipSource.ts'
 import type { Outlets } from './outlets.ts'
-import { useLongWork, type Progress } from './useLongWork.ts'
+import { useExportRun } from './useExportRun.ts'
+import type { Progress } from './useLongWork.ts'
 
-const FORMATS: { format: ExportFormat; name: string; purpose: string }[] = [
+/** The other two are for other people, and are under Share. */
+export type ToolFormat = Exclude<ExportFormat, 'linkList' | 'webPage'>
+
+interface FormatDescription {
+  format: ToolFormat
+  name: string
+  purpose: string
+  /** The format has times and no titles. */
+  needsOneVideo?: boolean
+  /** The format has each video's clips together and by start, whatever a board's order is. */
+  goesByVideo?: boolean
+}
+
+const FORMATS: FormatDescription[] = [
+  { format: 'markdown', name: 'Markdown', purpose: 'One document, for Notion or any editor' },
   {
-    format: 'markdown',
-    name: 'Markdown',
-    purpose: 'For Obsidian or Notion'
+    format: 'obsidian',
+    name: 'Obsidian',
+    purpose: 'A note for each video, in a zip',
+    goesByVideo: true
   },
   { format: 'csv', name: 'CSV', purpose: 'For a spreadsheet' },
+  { format: 'zotero', name: 'Zotero', purpose: 'The videos, as CSL-JSON' },
+  {
+    format: 'timeline',
+    name: 'Editing timeline',
+    purpose: 'OpenTimelineIO, for Resolve or Kdenlive'
+  },
   {
     format: 'losslessCut',
     name: 'LosslessCut segments',
-    purpose: 'For cutting your own video file'
+    purpose: 'For cutting your own video file',
+    needsOneVideo: true
   },
-  { format: 'timeList', name: 'List of times', purpose: 'For a description or comment' }
+  {
+    format: 'timeList',
+    name: 'List of times',
+    purpose: 'For a description or comment',
+    needsOneVideo: true,
+    goesByVideo: true
+  }
 ]
 
+export const CHOOSE_FRAME_RATE = 'Frames per second in your project'
+
 export interface FormatChoice {
-  format: ExportFormat
+  format: ToolFormat
   name: string
   /** What the format is for, or why these clips cannot have it. */
   detail: string
   isAvailable: boolean
   progress: Progress | null
-  save: () => void
+  /** Saves the file. For a timeline, it first shows `frameRates`. */
+  choose: () => void
+  frameRates?: { name: string; save: () => void }[]
   /** Only for a format that is meant to be pasted. */
   copy?: () => void
 }
@@ -48,53 +81,53 @@ export interface Exporting {
   problem: string | null
 }
 
-/** Nothing is saved or copied if the component is gone by the time that the file is made. */
 export function useExport(
   { title, query }: ClipSource,
   outlets: Outlets,
   onDone: () => void
 ): Exporting {
-  const { library } = useAccount()
-  const { data: extent, error } = useLibraryQuery(['extent', query], () => extentOf(library, query))
-  const writing = useLongWork(async (format: ExportFormat, steps) => {
-    const clips = await readAllClips(library, query, steps.measure('Reading your clips…'))
-    await steps.begin('Writing the file…')
-    return exportClips(clips, format, title)
-  })
+  const { data: extent, error } = useLibraryQuery(['extent', query], (library) =>
+    extentOf(library, query)
+  )
+  const run = useExportRun(onDone)
+  const [isAskingRate, setIsAskingRate] = useState(false)
 
-  function write(format: ExportFormat, deliver: (file: TextFile) => Promise<void>): void {
-    if (writing.progress) return
-    writing.start(format, {
-      onSuccess: (file) => {
-        onDone()
-        deliver(file).catch(outlets.showError)
-      }
-    })
-  }
-
-  async function copyTimes({ text }: TextFile): Promise<void> {
-    await outlets.copy(text)
+  async function copyTimes(file: OutputFile): Promise<void> {
+    await outlets.copy(await textOfFile(file))
     outlets.showToast('List of times copied')
   }
 
-  const choices = FORMATS.map(({ format, name, purpose }) => {
-    const hasTooManyVideos = needsOneVideo(format) && extent?.hasSeveralVideos
-    const isAvailable = extent?.clipCount !== 0 && !hasTooManyVideos
-    return {
+  function choiceOf(description: FormatDescription): FormatChoice {
+    const { format, name, purpose, needsOneVideo, goesByVideo } = description
+    const inOrder: ClipQuery = goesByVideo ? { ...query, sort: 'title' } : query
+    const job = { format, title, query: inOrder, deliver: outlets.saveFile }
+    const hasTooManyVideos = needsOneVideo && extent?.hasSeveralVideos
+    const choice: FormatChoice = {
       format,
       name,
       detail: hasTooManyVideos ? 'Only for clips of a single video' : purpose,
-      isAvailable,
-      progress: writing.input === format ? writing.progress : null,
-      save: () => write(format, outlets.saveFile),
-      copy: isAvailable && format === 'timeList' ? () => write(format, copyTimes) : undefined
+      isAvailable: extent?.clipCount !== 0 && !hasTooManyVideos,
+      progress: run.progressOf(format),
+      choose: () => run.start(job)
     }
-  })
+
+    if (format === 'timeList' && choice.isAvailable) {
+      choice.copy = () => run.start({ ...job, deliver: copyTimes })
+    }
+    if (format === 'timeline') choice.choose = () => setIsAskingRate(!isAskingRate)
+    if (format === 'timeline' && isAskingRate) {
+      choice.frameRates = FRAME_RATES.map((frameRate) => ({
+        name: frameRate,
+        save: () => run.start({ ...job, frameRate })
+      }))
+    }
+    return choice
+  }
 
   return {
     summary: extent ? describeExtent(extent) : 'Counting the clips…',
-    choices,
-    problem: error ? describeError(error) : writing.problem
+    choices: FORMATS.map(choiceOf),
+    problem: error ? describeError(error) : run.problem
   }
 }
 

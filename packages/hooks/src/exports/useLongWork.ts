@@ -1,27 +1,36 @@
-import { describeError } from '@cuepin/core'
+import { describeError, InputError } from '@cuepin/core'
 import type { OnProgress } from '@cuepin/library'
 import { useMutation, type UseMutateFunction } from '@tanstack/react-query'
 import { delay } from 'es-toolkit'
-import { useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 
 /** A few frames. */
 const TIME_TO_DRAW_MS = 50
 
-export interface Progress {
+interface Step {
   label: string
   /** From 0 to 1. Undefined for a step that cannot be measured. */
   done?: number
 }
 
-interface Steps {
+export interface Progress extends Step {
+  /** Without it, no Cancel button is drawn. */
+  cancel?: () => void
+}
+
+/** Once the work is cancelled, its next report throws, and that is what ends it. */
+export interface Steps {
   /** Waits for the label to be drawn, since what follows may block the thread. */
   begin: (label: string) => Promise<void>
   measure: (label: string) => OnProgress
+  throwIfCancelled: () => void
+  signal: AbortSignal
 }
 
 interface LongWork<Input, Result> {
-  /** Its callbacks are not called once the component is gone. */
+  /** Its callbacks are not called once the component is gone, or the work is cancelled. */
   start: UseMutateFunction<Result, Error, Input>
+  /** Cancels the work if it is under way, and forgets its outcome. */
   reset: () => void
   /** Null unless the work is under way. */
   progress: Progress | null
@@ -33,25 +42,57 @@ interface LongWork<Input, Result> {
 export function useLongWork<Input, Result>(
   work: (input: Input, steps: Steps) => Promise<Result>
 ): LongWork<Input, Result> {
-  const [progress, setProgress] = useState<Progress | null>(null)
-  const steps: Steps = {
-    begin: (label) => {
-      setProgress({ label })
-      return delay(TIME_TO_DRAW_MS)
-    },
-    measure: (label) => (done) => setProgress({ label, done })
-  }
-  const { mutate, reset, isPending, variables, data, error } = useMutation({
-    onMutate: () => setProgress({ label: 'Starting…' }),
-    mutationFn: (input: Input) => work(input, steps)
+  const [step, setStep] = useState<Step>({ label: '' })
+  const running = useRef<AbortController>(null)
+
+  const mutation = useMutation({
+    onMutate: () => setStep({ label: 'Starting…' }),
+    mutationFn: (input: Input) => {
+      running.current?.abort()
+      running.current = new AbortController()
+      return work(input, createSteps(setStep, running.current.signal))
+    }
   })
 
+  const forgetOutcome = mutation.reset
+  const reset = useCallback(() => {
+    running.current?.abort()
+    forgetOutcome()
+  }, [forgetOutcome])
+
   return {
-    start: mutate,
+    start: mutation.mutate,
     reset,
-    progress: isPending ? progress : null,
-    input: variables,
-    result: data,
-    problem: error && describeError(error)
+    progress: mutation.isPending ? { ...step, cancel: reset } : null,
+    input: mutation.variables,
+    result: mutation.data,
+    problem: mutation.error && describeError(mutation.error)
+  }
+}
+
+function createSteps(show: (step: Step) => void, signal: AbortSignal): Steps {
+  function throwIfCancelled(): void {
+    if (signal.aborted) throw new InputError('cancelled', 'That was cancelled')
+  }
+
+  return {
+    signal,
+    throwIfCancelled,
+    begin: async (label) => {
+      throwIfCancelled()
+      show({ label })
+      await delay(TIME_TO_DRAW_MS)
+      throwIfCancelled()
+    },
+    measure: (label) => {
+      let shownPercent: number | undefined
+      return (done) => {
+        throwIfCancelled()
+        // The screen is drawn again only when it would look different.
+        const percent = Math.round(done * 100)
+        if (percent !== shownPercent) show({ label, done })
+        shownPercent = percent
+      }
+    }
   }
 }

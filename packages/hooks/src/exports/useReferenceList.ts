@@ -1,6 +1,14 @@
-import { countOf, referenceFile, referenceList, type StyledText } from '@cuepin/core'
-import { readAllClips } from '@cuepin/library'
-import { useEffect, useMemo } from 'react'
+import {
+  countOf,
+  referenceFile,
+  referenceList,
+  videosOf,
+  type ShownVideo,
+  type StyledText
+} from '@cuepin/core'
+import { streamClips } from '@cuepin/library'
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import type { ClipSource } from './clipSource.ts'
 import { describeMissingDetails } from './missingDetails.ts'
@@ -13,43 +21,62 @@ const REFERENCES_SHOWN = 10
 export interface ReferenceList extends StyleChoice {
   progress: Progress | null
   problem: string | null
-  /** Empty until the clips are read. */
-  references: StyledText[]
   /** "12 references". */
   heading: string
-  /** The top of the list, with a line that counts the rest. */
+  /** The top of the list, with a line that counts the rest. Empty until the clips are read. */
   shown: StyledText[]
   hint: string | null
+  /** The whole list in the chosen style, even while `shown` still has the style before. */
+  getReferences: () => Promise<StyledText[]>
   save: () => void
 }
 
 export function useReferenceList({ title, query }: ClipSource, outlets: Outlets): ReferenceList {
   const { library } = useAccount()
+  const queries = useQueryClient()
   const { style, chooseStyle } = useCitationStyle()
-  const {
-    start,
-    progress,
-    problem,
-    result: clips
-  } = useLongWork((_: void, steps) =>
-    readAllClips(library, query, steps.measure('Reading your clips…'))
-  )
-  useEffect(() => start(), [start])
 
-  const references = useMemo(() => referenceList(clips ?? [], style), [clips, style])
+  const { start, reset, progress, problem, result } = useLongWork(async (_: void, steps) => {
+    const clips = streamClips(library, query, steps.measure('Reading your clips…'))
+    const videos: ShownVideo[] = []
+    for await (const video of videosOf(clips)) videos.push(video)
+    return videos
+  })
+  useEffect(() => {
+    start()
+    return reset
+  }, [start, reset])
+
+  const videos = result ?? []
+  const listQuery = {
+    queryKey: ['references', query, style],
+    queryFn: () => referenceList(videos, style),
+    staleTime: Infinity,
+    structuralSharing: false
+  }
+  const { data: references = [] } = useQuery({
+    ...listQuery,
+    enabled: result !== undefined,
+    placeholderData: keepPreviousData
+  })
+  const getReferences = (): Promise<StyledText[]> => queries.fetchQuery(listQuery)
+
+  async function save(): Promise<void> {
+    await outlets.saveFile(referenceFile(await getReferences(), style, title))
+  }
+
   const hidden = references.length - REFERENCES_SHOWN
   const rest = hidden > 0 ? [[{ text: `… and ${countOf(hidden, 'more', 'more')}` }]] : []
-
   return {
     style,
     chooseStyle,
-    progress,
+    // Closing the list is what cancels it.
+    progress: progress && { ...progress, cancel: undefined },
     problem,
-    references,
     heading: countOf(references.length, 'reference'),
     shown: [...references.slice(0, REFERENCES_SHOWN), ...rest],
-    hint: describeMissingDetails(clips ?? []),
-    save: () =>
-      void outlets.saveFile(referenceFile(references, style, title)).catch(outlets.showError)
+    hint: describeMissingDetails(videos),
+    getReferences,
+    save: () => void save().catch(outlets.showError)
   }
 }

@@ -82,7 +82,7 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
   function start(): void {
     if (progress) return
     dismiss()
-    pickFile().then((file) => file && checking.start(file), showError)
+    pickFile(['.json']).then((file) => file && checking.start(file), showError)
   }
 
   function questionAbout({ backup, preview }: Checked): RestoreQuestion {

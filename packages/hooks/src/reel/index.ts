@@ -1,2 +1,3 @@
+export * from './reelRoute.ts'
 export type { SkippedClip } from './reelState.ts'
 export * from './useReel.ts'

@@ -11,6 +11,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
+import { useCitationStyle } from '../exports/useCitationStyle.ts'
 import { useServerFeatures } from './useServerFeatures.ts'
 
 const FIRST_POLL_MS = 2000
@@ -33,6 +34,7 @@ export interface SpokenWordsView {
 
 export function useSpokenWords(clip: FullClip): SpokenWordsView {
   const { library } = useAccount()
+  const { style } = useCitationStyle()
   const isOnline = useIsOnline()
   const features = useServerFeatures()
   const canSync = useStore(library.sync.status, ({ problem }) => isOnline && problem === null)
@@ -64,7 +66,7 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
     notice: findNotice(),
     isFetching,
     // The citation names the range that the words are from, even if the clip was trimmed since.
-    quote: () => quoteClip({ ...clip, startMs, endMs }),
+    quote: () => quoteClip({ ...clip, startMs, endMs }, style),
     paste: (text) => library.clips.pasteSpokenWords(clip.id, withoutTranscriptTimes(text))
   }
 }

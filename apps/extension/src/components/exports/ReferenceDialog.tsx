@@ -20,7 +20,7 @@ export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNo
           <Measure done={list.progress.done ?? 0} />
         </Card>
       )}
-      {list.references.length > 0 && (
+      {list.shown.length > 0 && (
         <>
           <ListActions key={list.style} list={list} />
           <Banner>{list.hint}</Banner>
@@ -38,7 +38,7 @@ function ListActions({ list }: { list: ReferenceList }): ReactNode {
       <Button
         variant="primary"
         icon={isCopied ? Check : Copy}
-        onClick={() => copy(list.references)}
+        onClick={() => copy(list.getReferences())}
       >
         {isCopied ? 'Copied' : 'Copy list'}
       </Button>

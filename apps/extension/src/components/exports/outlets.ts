@@ -1,8 +1,16 @@
-import type { ChosenFile, TextFile } from '@cuepin/core'
-import type { Outlets } from '@cuepin/hooks/exports'
+import { downloadPicture } from '@cuepin/backend-client'
+import { thumbnailLink, type OutputFile } from '@cuepin/core'
+import type { Outlets, PickedFile } from '@cuepin/hooks/exports'
 import { showError, showToast } from '@/components/ui'
 
-export const outlets: Outlets = { copy, saveFile, pickFile, showToast, showError }
+export const outlets: Outlets = {
+  copy,
+  saveFile,
+  pickFile,
+  downloadThumbnail: (youtubeVideoId) => downloadPicture(thumbnailLink(youtubeVideoId)),
+  showToast,
+  showError
+}
 
 function copy(text: string, html?: string): Promise<void> {
   if (!html) return navigator.clipboard.writeText(text)
@@ -10,22 +18,26 @@ function copy(text: string, html?: string): Promise<void> {
 }
 
 /** Through a link, which needs no permission to manage the person's downloads. */
-function saveFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
+async function saveFile({ name, mimeType, parts }: OutputFile): Promise<void> {
+  // The browser keeps a blob outside the page's memory, and on disk if it is large.
+  const blobs: Blob[] = []
+  for await (const part of parts) blobs.push(new Blob([part]))
+
+  const href = URL.createObjectURL(new Blob(blobs, { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: name }).click()
   URL.revokeObjectURL(href)
-  return Promise.resolve()
 }
 
-async function pickFile(): Promise<ChosenFile | null> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.json' })
+async function pickFile(extensions: string[] = []): Promise<PickedFile | null> {
+  const accept = extensions.join()
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept })
   await new Promise((answered) => {
     input.addEventListener('change', answered)
     input.addEventListener('cancel', answered)
     input.click()
   })
   const file = input.files?.[0]
-  return file
-    ? { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
-    : null
+  if (!file) return null
+  const bytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer())
+  return { name: file.name, size: file.size, bytes }
 }

@@ -1,6 +1,7 @@
 import type { Progress } from '@cuepin/hooks/exports'
 import { LoaderCircle, type LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
+import { Button } from '@/components/ui'
 
 export function ActionRows({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -16,6 +17,8 @@ interface ActionRowProps {
   progress?: Progress | null
   isAvailable?: boolean
   onClick: () => void
+  /** A second button, beside the row. */
+  children?: ReactNode
 }
 
 export function ActionRow({
@@ -24,29 +27,39 @@ export function ActionRow({
   detail,
   progress,
   isAvailable = true,
-  onClick
+  onClick,
+  children
 }: ActionRowProps): ReactNode {
   const isEnabled = isAvailable && !progress
   return (
-    <button
-      type="button"
-      aria-disabled={!isEnabled}
-      className="relative flex w-full items-center gap-3 px-card py-3 text-left hover:bg-raised focus-visible:rounded-lg focus-visible:-outline-offset-2 aria-disabled:cursor-default aria-disabled:bg-transparent"
-      onClick={isEnabled ? onClick : undefined}
-    >
-      {progress ? (
-        <LoaderCircle size={20} className="animate-spin text-accent" />
-      ) : (
-        <Icon size={20} className={isAvailable ? 'text-accent' : 'text-quiet opacity-50'} />
-      )}
-      <span className="flex min-w-0 flex-1 flex-col">
-        <span className={isAvailable ? 'font-semibold' : 'text-quiet'}>{title}</span>
-        <span aria-live="polite" className="text-meta text-quiet">
-          {progress?.label ?? detail}
+    <div className="relative flex items-center">
+      <button
+        type="button"
+        aria-disabled={!isEnabled}
+        className="flex w-full items-center gap-3 px-card py-3 text-left hover:bg-raised focus-visible:rounded-lg focus-visible:-outline-offset-2 aria-disabled:cursor-default aria-disabled:bg-transparent"
+        onClick={isEnabled ? onClick : undefined}
+      >
+        {progress ? (
+          <LoaderCircle size={20} className="animate-spin text-accent" />
+        ) : (
+          <Icon size={20} className={isAvailable ? 'text-accent' : 'text-quiet opacity-50'} />
+        )}
+        <span className="flex min-w-0 flex-1 flex-col">
+          <span className={isAvailable ? 'font-semibold' : 'text-quiet'}>{title}</span>
+          <span aria-live="polite" className="text-meta text-quiet">
+            {progress?.label ?? detail}
+          </span>
         </span>
-      </span>
-      {progress?.done !== undefined && <Measure done={progress.done} />}
-    </button>
+        {progress?.done !== undefined && <Measure done={progress.done} />}
+      </button>
+      {progress?.cancel ? (
+        <Button variant="plain" className="mx-1" onClick={progress.cancel}>
+          Cancel
+        </Button>
+      ) : (
+        children
+      )}
+    </div>
   )
 }
 

@@ -1,4 +1,4 @@
-import { REEL_ENDINGS, useReel } from '@cuepin/hooks/reel'
+import { REEL_ENDINGS, reelQuery, useReel } from '@cuepin/hooks/reel'
 import { ListVideo, Repeat, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useLocation, useNavigate, useSearchParams } from 'react-router'
@@ -15,8 +15,7 @@ export function ReelScreen(): ReactNode {
 function PlayingReel(): ReactNode {
   const navigate = useNavigate()
   const [params] = useSearchParams()
-  const { search, boardId } = Object.fromEntries(params)
-  const reel = useReel({ search, boardId })
+  const reel = useReel(reelQuery(Object.fromEntries(params)))
   useReelPlayback(reel)
 
   return (

@@ -1,11 +1,16 @@
-import type { ExportFormat } from '@cuepin/core'
-import { useExport, type ClipSource, type FormatChoice } from '@cuepin/hooks/exports'
+import {
+  CHOOSE_FRAME_RATE,
+  useExport,
+  type ClipSource,
+  type FormatChoice,
+  type ToolFormat
+} from '@cuepin/hooks/exports'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import {
   Banner,
+  Chip,
   Icon,
-  IconButton,
   Row,
   Rows,
   Sheet,
@@ -13,12 +18,15 @@ import {
   type IconName,
   type SheetProps
 } from '@/components/ui'
-import { ProgressRow } from './ProgressRow'
+import { WorkRow } from './ProgressRow'
 import { useOutlets } from './useOutlets'
 
-const ICONS: Record<ExportFormat, IconName> = {
+const ICONS: Record<ToolFormat, IconName> = {
   markdown: 'file-text',
+  obsidian: 'package',
   csv: 'table',
+  zotero: 'book',
+  timeline: 'film',
   losslessCut: 'scissors',
   timeList: 'list'
 }
@@ -39,24 +47,16 @@ function Formats({ source, onDone }: { source: ClipSource; onDone: () => void })
       {problem && <Banner icon="alert-circle" tone="danger" message={problem} />}
       <Rows>
         {choices.map((choice) => (
-          <FormatRow key={choice.format} {...choice} />
+          <FormatRow key={choice.format} choice={choice} />
         ))}
       </Rows>
     </>
   )
 }
 
-function FormatRow({
-  format,
-  name,
-  detail,
-  isAvailable,
-  progress,
-  save,
-  copy
-}: FormatChoice): ReactNode {
-  if (progress) return <ProgressRow {...progress} />
-  if (!isAvailable) {
+function FormatRow({ choice }: { choice: FormatChoice }): ReactNode {
+  const { format, name, detail, progress, frameRates } = choice
+  if (!choice.isAvailable) {
     return (
       <Row
         accessible
@@ -68,17 +68,28 @@ function FormatRow({
       />
     )
   }
-  // The second button is beside the row, where a screen reader can reach it.
   return (
-    <View className="flex-row">
-      <View className="flex-1">
-        <Row icon={ICONS[format]} title={name} detail={detail} onPress={save} />
-      </View>
-      {copy && (
-        <View className="justify-center border-l border-t border-line px-1">
-          <IconButton icon="copy" label={`Copy ${name}`} tone="accent" onPress={copy} />
+    <>
+      <WorkRow
+        icon={ICONS[format]}
+        title={name}
+        detail={detail}
+        progress={progress}
+        onPress={choice.choose}
+        onCopy={choice.copy}
+      />
+      {frameRates && !progress && (
+        <View className="px-card pb-2">
+          <Text aria-live="polite" variant="meta" tone="quiet">
+            {CHOOSE_FRAME_RATE}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            {frameRates.map((rate) => (
+              <Chip key={rate.name} label={rate.name} onPress={rate.save} />
+            ))}
+          </View>
         </View>
       )}
-    </View>
+    </>
   )
 }

@@ -34,7 +34,7 @@ function References({ source }: { source: ClipSource }): ReactNode {
           <ProgressRow {...list.progress} />
         </Rows>
       )}
-      {list.references.length > 0 && (
+      {list.shown.length > 0 && (
         <>
           <ListActions key={list.style} list={list} />
           {list.hint && <Banner icon="info" message={list.hint} />}
@@ -53,13 +53,13 @@ function ListActions({ list }: { list: ReferenceList }): ReactNode {
         className="flex-1"
         icon={isCopied ? 'check' : 'copy'}
         label={isCopied ? 'Copied' : 'Copy list'}
-        onPress={() => copy(list.references)}
+        onPress={() => copy(list.getReferences())}
       />
       <Button
         className="flex-1"
         variant="secondary"
-        icon="share"
-        label="Share file"
+        icon="download"
+        label="Save as file"
         onPress={list.save}
       />
     </View>

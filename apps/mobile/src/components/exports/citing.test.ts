@@ -2,6 +2,7 @@ import { addBoard, addClip } from '@test/clips'
 import { press } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { openApp } from '@test/openApp'
+import { sharedFile } from '@test/sharedFile'
 import { screen } from '@testing-library/react-native'
 
 describe('Cite in a style', () => {
@@ -73,10 +74,11 @@ describe("a board's reference list", () => {
   test('is shared as a .bib file in BibTeX', async () => {
     const { files } = await openReferences()
     await press('BibTeX')
-    await press('Share file')
+    await press('Save as file')
 
-    expect(files.share.mock.lastCall).toMatchObject([
-      { name: 'Cuepin Thesis.bib', text: expect.stringContaining('title = {{Tides}}') }
-    ])
+    expect(await sharedFile(files)).toMatchObject({
+      name: 'Cuepin Thesis.bib',
+      text: expect.stringContaining('title = {{Tides}}')
+    })
   })
 })

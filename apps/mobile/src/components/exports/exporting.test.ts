@@ -75,9 +75,37 @@ test('an empty library says that there is nothing to export', async () => {
 
 test('a file that cannot be written is reported', async () => {
   const { files } = await openLibraryAt('/settings')
-  files.share.mockRejectedValue(new Error('No space left'))
+  files.write.mockRejectedValue(new Error('No space left'))
   await press(/Export everything/)
   await press(/spreadsheet/)
 
   expect(await screen.findByText(/Something went wrong/)).toBeVisible()
+})
+
+test('a file can be saved to a folder', async () => {
+  const { files } = await openLibraryAt('/settings')
+  await press(/Back up/)
+  await press('Save to a folder')
+
+  expect(await screen.findByText('File saved')).toBeVisible()
+  expect(files.saveToFolder.mock.lastCall[0].name).toMatch(/^Cuepin backup/)
+})
+
+test('a timeline has the frame rate that was chosen', async () => {
+  const { files } = await openLibraryAt('/settings')
+  await press(/Export everything/)
+  await press(/Editing timeline/)
+  await press('25')
+
+  expect(JSON.parse((await sharedFile(files)).text).global_start_time.rate).toBe(25)
+})
+
+test('Cancel stops an export before its file is finished', async () => {
+  const { files } = await openLibraryAt('/settings')
+  files.write.mockImplementationOnce(() => new Promise(() => {}))
+  await press(/Export everything/)
+  await press(/spreadsheet/)
+  await press('Cancel')
+
+  await expect(files.write.mock.lastCall[0].parts.next()).rejects.toThrow('cancelled')
 })

@@ -1,8 +1,17 @@
 import type { Outlets } from '@cuepin/hooks/exports'
 import { showError, showToast } from '@/components/ui'
 import { useServices } from '@/services/services'
+import { offerFile } from './ReadyFileSheet'
 
 export function useOutlets(): Outlets {
-  const { clipboard, files } = useServices()
-  return { copy: clipboard.copy, saveFile: files.share, pickFile: files.pick, showToast, showError }
+  const { clipboard, files, downloadThumbnail } = useServices()
+  return {
+    copy: clipboard.copy,
+    shareText: files.shareText,
+    saveFile: async (file) => offerFile(await files.write(file)),
+    pickFile: files.pick,
+    downloadThumbnail,
+    showToast,
+    showError
+  }
 }

@@ -4,6 +4,7 @@ import { ThemeProvider } from 'expo-router'
 import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { ReadyFileSheet } from '@/components/exports/ReadyFileSheet'
 import { UiProvider } from '@/components/ui/UiProvider'
 import { useSessionState } from '@/hooks/useSessionState'
 import { navigationTheme } from '@/theme/navigationTheme'
@@ -14,7 +15,10 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
           <SessionScope>
-            <UiProvider>{children}</UiProvider>
+            <UiProvider>
+              {children}
+              <ReadyFileSheet />
+            </UiProvider>
           </SessionScope>
         </ThemeProvider>
       </KeyboardProvider>

@@ -1,0 +1,39 @@
+import { useShare } from '@cuepin/hooks/exports'
+import { Copy, PanelsTopLeft, PenLine } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Banner, Card, Dialog, Problem, Row } from '@/components/ui'
+import type { SourceDialogProps } from './ExportDialog'
+import { outlets } from './outlets'
+import { ActionRow, ActionRows } from './rows'
+
+export function ShareDialog({ source, onClose }: SourceDialogProps): ReactNode {
+  const { summary, warning, notes, links, page, problem } = useShare(source, outlets, onClose)
+  return (
+    <Dialog title="Share" onClose={onClose}>
+      <p className="text-quiet">{summary}</p>
+      <Banner>{warning}</Banner>
+      <Card>
+        <label className="cursor-pointer">
+          <Row icon={PenLine} title={notes.title} detail={notes.detail}>
+            <input
+              type="checkbox"
+              className="size-4 focus-visible:outline-offset-2"
+              checked={notes.isOn}
+              onChange={(event) => notes.onChange(event.target.checked)}
+            />
+          </Row>
+        </label>
+      </Card>
+      <ActionRows>
+        <ActionRow
+          icon={Copy}
+          {...links}
+          title={`Copy ${links.title.toLowerCase()}`}
+          onClick={links.copy}
+        />
+        <ActionRow icon={PanelsTopLeft} {...page} onClick={page.save} />
+      </ActionRows>
+      <Problem>{problem}</Problem>
+    </Dialog>
+  )
+}

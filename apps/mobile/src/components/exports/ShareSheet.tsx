@@ -1,0 +1,42 @@
+import { useShare, type ClipSource } from '@cuepin/hooks/exports'
+import { useState, type ReactNode } from 'react'
+import { SwitchRow } from '@/components/settings/SwitchRow'
+import { Banner, Row, Rows, Sheet, Text, type SheetProps } from '@/components/ui'
+import { WorkRow } from './ProgressRow'
+import { useOutlets } from './useOutlets'
+
+export function ShareRow({ title, source }: { title: string; source: ClipSource }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      <Row icon="share-2" title={title} onPress={() => setIsOpen(true)} />
+      <ShareSheet source={source} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  )
+}
+
+export function ShareSheet({ source, ...sheet }: SheetProps & { source: ClipSource }): ReactNode {
+  return (
+    <Sheet title="Share" {...sheet}>
+      <ShareChoices source={source} onDone={sheet.onClose} />
+    </Sheet>
+  )
+}
+
+function ShareChoices({ source, onDone }: { source: ClipSource; onDone: () => void }): ReactNode {
+  const { summary, warning, notes, links, page, problem } = useShare(source, useOutlets(), onDone)
+  return (
+    <>
+      <Text tone="quiet">{summary}</Text>
+      {warning && <Banner icon="link-2" tone="warning" message={warning} />}
+      {problem && <Banner icon="alert-circle" tone="danger" message={problem} />}
+      <Rows>
+        <SwitchRow icon="edit-3" {...notes} />
+      </Rows>
+      <Rows>
+        <WorkRow icon="link" {...links} onPress={links.send} onCopy={links.copy} />
+        <WorkRow icon="layout" {...page} onPress={page.save} />
+      </Rows>
+    </>
+  )
+}

@@ -1,0 +1,49 @@
+import {
+  exportClips,
+  type ExportFormat,
+  type ExportOptions,
+  type FilePart,
+  type OutputFile
+} from '@cuepin/core'
+import { streamClips, type ClipQuery } from '@cuepin/library'
+import { useEffect } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useLongWork, type Progress, type Steps } from './useLongWork.ts'
+
+interface ExportJob extends ExportOptions {
+  query: ClipQuery
+  format: ExportFormat
+  /** Takes the file's parts, which is what makes the clips be read. */
+  deliver: (file: OutputFile) => Promise<void>
+}
+
+interface ExportRun {
+  /** Does nothing while another export is under way. */
+  start: (job: ExportJob) => void
+  progressOf: (format: ExportFormat) => Progress | null
+  problem: string | null
+}
+
+/** Makes one file at a time. Closing the sheet or dialog cancels it. */
+export function useExportRun(onDone: () => void): ExportRun {
+  const { library } = useAccount()
+  const work = useLongWork(({ query, format, deliver, ...options }: ExportJob, steps) => {
+    const clips = streamClips(library, query, steps.measure('Writing your clips…'))
+    const file = exportClips(clips, format, options)
+    return deliver({ ...file, parts: untilCancelled(file.parts, steps) })
+  })
+  useEffect(() => work.reset, [work.reset])
+
+  return {
+    start: (job) => {
+      if (!work.progress) work.start(job, { onSuccess: onDone })
+    },
+    progressOf: (format) => (work.input?.format === format ? work.progress : null),
+    problem: work.problem
+  }
+}
+
+async function* untilCancelled(parts: OutputFile['parts'], steps: Steps): AsyncIterable<FilePart> {
+  yield* parts
+  steps.throwIfCancelled()
+}

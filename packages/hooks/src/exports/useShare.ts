@@ -1,0 +1,86 @@
+import { countOf, describeError, textOfFile, type OutputFile } from '@cuepin/core'
+import { useState } from 'react'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import type { ClipSource } from './clipSource.ts'
+import type { Outlets } from './outlets.ts'
+import { useExportRun } from './useExportRun.ts'
+import type { Progress } from './useLongWork.ts'
+
+/** Android fails to pass on, and messengers cut off, a text that is much longer. */
+const LONGEST_MESSAGE = 60_000
+
+interface ShareChoice {
+  title: string
+  detail: string
+  progress: Progress | null
+}
+
+export interface Sharing {
+  /** "12 clips". */
+  summary: string
+  warning: string | null
+  notes: { title: string; detail: string; isOn: boolean; onChange: (isOn: boolean) => void }
+  /** `send` is there only on a device with a share sheet. */
+  links: ShareChoice & { send?: () => void; copy: () => void }
+  page: ShareChoice & { save: () => void }
+  problem: string | null
+}
+
+/** Notes start out left out every time, so that an earlier choice cannot give one away. */
+export function useShare(
+  { title, query }: ClipSource,
+  outlets: Outlets,
+  onDone: () => void
+): Sharing {
+  const { shareText, saveFile, downloadThumbnail } = outlets
+  const [includesNotes, setIncludesNotes] = useState(false)
+  const run = useExportRun(onDone)
+  const { data: counts, error } = useLibraryQuery(['shareCounts', query], async ({ clips }) => ({
+    all: (await clips.ids(query)).length,
+    unlinked: (await clips.ids({ ...query, hasLink: false })).length
+  }))
+  const isOneClip = (counts?.all ?? query.ids?.length) === 1
+  const job = { title, query, includesNotes, downloadThumbnail }
+
+  function giveLinksTo(take: (text: string) => Promise<void>): void {
+    async function deliver(file: OutputFile): Promise<void> {
+      const text = await textOfFile(file)
+      return text.length > LONGEST_MESSAGE ? saveFile({ ...file, parts: [text] }) : take(text)
+    }
+    run.start({ ...job, format: 'linkList', deliver })
+  }
+
+  async function copyLinks(text: string): Promise<void> {
+    await outlets.copy(text)
+    outlets.showToast(isOneClip ? 'Link copied' : 'Links copied')
+  }
+
+  return {
+    summary: counts ? countOf(counts.all, 'clip') : 'Counting the clips…',
+    warning: counts?.unlinked ? describeUnlinked(counts.unlinked) : null,
+    notes: {
+      title: isOneClip ? 'Include my note' : 'Include my notes',
+      detail: 'Summaries and spoken words are never shared',
+      isOn: includesNotes,
+      onChange: setIncludesNotes
+    },
+    links: {
+      title: isOneClip ? 'Timed link' : 'Timed links',
+      detail: 'For a message or a mail',
+      progress: run.progressOf('linkList'),
+      send: shareText && (() => giveLinksTo(shareText)),
+      copy: () => giveLinksTo(copyLinks)
+    },
+    page: {
+      title: 'Web page',
+      detail: 'One file with thumbnails, to open or print',
+      progress: run.progressOf('webPage'),
+      save: () => run.start({ ...job, format: 'webPage', deliver: saveFile })
+    },
+    problem: error ? describeError(error) : run.problem
+  }
+}
+
+function describeUnlinked(count: number): string {
+  return `${countOf(count, 'clip has', 'clips have')} no link yet, and will show only a title and times.`
+}

@@ -1,0 +1,22 @@
+import type { ClipQuery } from '@cuepin/library'
+import { z } from 'zod'
+
+const paramsSchema = z.object({
+  search: z.string().optional(),
+  boardId: z.string().optional(),
+  videoId: z.string().optional(),
+  sort: z.enum(['newest', 'title']).optional()
+})
+
+/** The route, in either app, that plays the clips of a list in that list's order. */
+export function reelRoute(query: ClipQuery): `/reel?${string}` {
+  const params = Object.entries(paramsSchema.parse(query))
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+  return `/reel?${params.join('&')}`
+}
+
+/** Reads back what `reelRoute` wrote. */
+export function reelQuery(params: unknown): ClipQuery {
+  return { sort: 'title', ...paramsSchema.safeParse(params).data }
+}
