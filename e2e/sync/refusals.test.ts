@@ -88,7 +88,7 @@ test('Discard does not take a video from under its clips', async () => {
   const { phone, id } = await twoDevices()
   await phone.library.clips.setLink(id, { youtubeVideoId: 'Qw8_zX-41aB' })
   await sync(phone)
-  await phone.library.clips.setLink(id, { youtubeVideoId: 'Lm3-pR_72cD' })
+  await phone.library.clips.setLink(id, { youtubeVideoId: 'Lm3-pR_72cD' }, { onlyThisClip: true })
   const video = (await syncAndBeRefused(phone)).find(({ table }) => table === 'videos')
 
   await expect(phone.library.sync.discard(video)).rejects.toThrow('its clips first')

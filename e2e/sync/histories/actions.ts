@@ -45,10 +45,14 @@ export const EDITS = {
     onBoard(({ id }) => step.device.edit(clip.id, { boardId: id }))(step)
   ),
   linkVideo: onClip((clip, { device, number }) =>
-    device.library.clips.setLink(clip.id, { youtubeVideoId: choose(LINKS, number) })
+    device.library.clips.setLink(
+      clip.id,
+      { youtubeVideoId: choose(LINKS, number) },
+      { onlyThisClip: true }
+    )
   ),
   replaceLink: onClip((clip, { device, number }) =>
-    device.library.clips.replaceLink(clip.id, { youtubeVideoId: choose(LINKS, number) })
+    device.library.clips.setLink(clip.id, { youtubeVideoId: choose(LINKS, number) })
   ),
   pasteWords: onClip((clip, { device, number }) =>
     device.library.clips.pasteSpokenWords(clip.id, `Words ${number}`)

@@ -1,4 +1,4 @@
 export { connectBackend, type Backend } from './backend.ts'
 export type { Connection } from './http.ts'
-export { createTitleLookUp, type LookUpTitle } from './oembed.ts'
+export { createTitleLookUp } from './oembed.ts'
 export { downloadPicture } from './pictures.ts'

@@ -1,6 +1,7 @@
 export * from './backup/index.ts'
 export type { BoardFields, CountedBoard, RemovedBoard } from './boards/boards.ts'
 export type { ClipFields, NewClip } from './clips/clipEdits.ts'
+export type { LinkChange, LinkOptions } from './clips/clipLinks.ts'
 export { NO_BOARD, type ClipCursor, type ClipQuery, type ClipSort } from './clips/clipQuery.ts'
 export { CLIPS_PER_PAGE, type ClipPage } from './clips/clipReads.ts'
 export type { PageEnds } from './clips/findClips.ts'

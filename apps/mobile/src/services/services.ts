@@ -1,5 +1,4 @@
-import type { LookUpTitle } from '@cuepin/backend-client'
-import type { DownloadThumbnail } from '@cuepin/core'
+import type { DownloadThumbnail, LookUpTitle } from '@cuepin/core'
 import type { Session } from '@cuepin/session'
 import { createContext, use, type ComponentType } from 'react'
 import type { Capture } from '@/capture/capture'

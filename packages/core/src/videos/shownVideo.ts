@@ -10,3 +10,8 @@ export interface ShownVideo extends VideoFacts {
 
 /** What a source that names a YouTube video says of it, such as its watch page or a look-up. */
 export type YouTubeFacts = Partial<VideoFacts> & { youtubeVideoId: string }
+
+/** Null when YouTube does not say: offline, or the video is private, gone or not embeddable. */
+export type LookUpTitle = (
+  youtubeVideoId: string
+) => Promise<Pick<VideoFacts, 'title' | 'channel'> | null>

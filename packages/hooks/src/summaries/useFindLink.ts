@@ -10,6 +10,8 @@ import { useQuery } from '@tanstack/react-query'
 import { pick } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
+import { useSetLink } from '../links/useSetLink.ts'
+import type { Toasts } from '../selection/useClipActions.ts'
 import { useServerFeatures } from './useServerFeatures.ts'
 
 export interface LinkMatch extends VideoMatch {
@@ -37,8 +39,9 @@ export function useCanSearch(): boolean {
 }
 
 /** Searches as soon as it is mounted, so mount it only once the person has asked. */
-export function useFindLink(video: ShownVideo): LinkSearch {
+export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
   const { backend, library } = useAccount()
+  const setLink = useSetLink(toasts)
   const isOnline = useIsOnline()
   const canSearch = useCanSearch()
   const facts = pick(video, ['title', 'channel', 'durationMs'])
@@ -65,7 +68,7 @@ export function useFindLink(video: ShownVideo): LinkSearch {
     youtubeLink: searchLink(video),
     attach: async (match) => {
       const [clipId] = await library.clips.ids({ videoId: video.id })
-      if (clipId) await library.clips.setLink(clipId, match)
+      if (clipId) await setLink(clipId, match)
     }
   }
 }

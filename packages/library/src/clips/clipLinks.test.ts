@@ -16,7 +16,7 @@ test('a changed link moves only the one clip', async () => {
   const { addClip, clips } = await testLibrary()
   const video = { youtubeVideoId: YOUTUBE_ID }
   const [moved, left] = [await addClip({ video }), await addClip({ video })]
-  await clips.setLink(moved.id, { youtubeVideoId: 'Other000001' })
+  await clips.setLink(moved.id, { youtubeVideoId: 'Other000001' }, { onlyThisClip: true })
 
   expect(await clips.ids({ youtubeVideoId: YOUTUBE_ID })).toEqual([left.id])
   expect(await clips.ids({ youtubeVideoId: 'Other000001' })).toEqual([moved.id])
@@ -33,7 +33,7 @@ describe('once a wrong link is replaced,', () => {
     await clips.setLink(clip.id, wrong)
     await sync.run()
 
-    await clips.replaceLink(clip.id, { youtubeVideoId: YOUTUBE_ID })
+    await clips.setLink(clip.id, { youtubeVideoId: YOUTUBE_ID })
     await sync.run()
     return { ...library, clip, bystander }
   }

@@ -30,6 +30,8 @@ export interface Videos {
   get: (id: string) => Promise<ShownVideo | null>
   /** The greatest length that is known for a video with this title and channel. */
   longestDuration: (video: VideoFacts) => Promise<number | null>
+  /** What YouTube has said of a video, without corrections or anything that a capture saw. */
+  knownFacts: (youtubeVideoId: string) => Promise<VideoFacts | null>
   /** The videos that have clips and no link, the most recently clipped first. */
   withoutLink: () => Promise<UnlinkedVideo[]>
   /** A person's corrections, for all of the video's clips. */
@@ -49,6 +51,12 @@ export function createVideos(store: Store): Videos {
       }),
 
     longestDuration: (video) => store.database.read((sqlite) => longestDuration(sqlite, video)),
+    knownFacts: async (id) =>
+      (
+        await store.database.read((sqlite) =>
+          selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [id])
+        )
+      ).map((row) => videoFactsSchema.parse(row))[0] ?? null,
 
     withoutLink: () =>
       store.database.read(async (sqlite) => {

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react'
 import { useHotkeys, type Options } from 'react-hotkeys-hook'
 import { useNavigate } from 'react-router'
 import { BoardField } from '@/components/boards/BoardField'
+import { LinkNotices } from '@/components/links/LinkNotices'
+import { MissingLink } from '@/components/links/MissingLink'
 import { NoteSection } from '@/components/note/NoteSection'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
 import { SummarySection } from '@/components/summary/SummarySection'
@@ -12,7 +14,6 @@ import { Banner, Button, Screen, Section, showError, showToast, showUndo } from 
 import { useLink } from '@/hooks/useLink'
 import { ClipOverview } from './ClipOverview'
 import { LeaveQuestion, WITHOUT_ASKING } from './LeaveQuestion'
-import { MissingLink } from './linkForms'
 import { TimeFields } from './TimeFields'
 import { VideoSection } from './VideoSection'
 
@@ -61,6 +62,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
     >
       <Banner>{form.saveProblem ?? form.notice}</Banner>
       <ClipOverview clip={{ ...clip, ...range }} />
+      <LinkNotices clip={{ ...clip, ...range }} />
       {isLinkMissing && <MissingLink link={link} video={clip.video} />}
       <TimeFields fields={form.rangeFields} youtubeVideoId={clip.video.youtubeVideoId} />
       <NoteSection form={form} />

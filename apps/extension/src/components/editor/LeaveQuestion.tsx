@@ -1,4 +1,5 @@
-import { DISCARD_CHANGES, type ClipForm, type LinkField } from '@cuepin/hooks/editor'
+import { DISCARD_CHANGES, type ClipForm } from '@cuepin/hooks/editor'
+import type { LinkField } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { useBlocker } from 'react-router'
 import { Button, Problem, Question } from '@/components/ui'

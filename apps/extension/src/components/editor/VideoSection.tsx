@@ -1,9 +1,9 @@
 import { clipLink, formatUploadDate, type FullClip } from '@cuepin/core'
 import { Calendar, Link2, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
+import { DetailsDialog } from '@/components/links/DetailsDialog'
+import { LinkDialog } from '@/components/links/LinkDialog'
 import { Card, IconButton, Row, Section } from '@/components/ui'
-import { DetailsDialog } from './DetailsDialog'
-import { ChangeLinkDialog } from './linkForms'
 
 export function VideoSection({ clip }: { clip: FullClip }): ReactNode {
   const [editing, setEditing] = useState<'link' | 'details' | null>(null)
@@ -39,7 +39,7 @@ export function VideoSection({ clip }: { clip: FullClip }): ReactNode {
           />
         </Row>
       </Card>
-      {editing === 'link' && <ChangeLinkDialog clipId={clip.id} onClose={close} />}
+      {editing === 'link' && <LinkDialog clip={clip} onClose={close} />}
       {editing === 'details' && <DetailsDialog video={clip.video} onClose={close} />}
     </Section>
   )

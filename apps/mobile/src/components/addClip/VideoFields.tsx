@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { LinkInput } from '@/components/editor/LinkInput'
+import { LinkInput } from '@/components/links/LinkInput'
 import { TextField } from '@/components/ui'
 import type { NewClipForm } from './useNewClipForm'
 import { VideoCard } from './VideoCard'
@@ -22,7 +22,7 @@ export function VideoFields({ form }: { form: NewClipForm }): ReactNode {
 function VideoNames({ form: { video, fields, change } }: { form: NewClipForm }): ReactNode {
   const { link, facts, isLookingUp } = video
   if (!link) return null
-  if (isLookingUp || facts) {
+  if (isLookingUp || facts.title) {
     return <VideoCard {...facts} youtubeVideoId={link.videoId} placeholder="Looking up the video" />
   }
 
@@ -30,7 +30,7 @@ function VideoNames({ form: { video, fields, change } }: { form: NewClipForm }):
     <>
       <TextField
         label="Title"
-        hint="The title could not be looked up. Type it to find this clip later."
+        hint="The title could not be looked up yet. One that you type shows until it is."
         value={fields.title}
         onChangeText={(title) => change({ title })}
       />

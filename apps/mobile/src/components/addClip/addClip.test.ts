@@ -61,6 +61,14 @@ test('takes a typed title and channel when they cannot be looked up', async () =
   ])
 })
 
+test('Save does not wait for a look-up that hangs', async () => {
+  await openForm({ services: { lookUpTitle: () => new Promise(() => {}) } })
+
+  await fillAndSave({ 'Video link': LINK })
+
+  expect(await screen.findByText('Clip saved')).toBeVisible()
+})
+
 test.each([
   ['no link', {}, /There is no link here/],
   ['a playlist', { 'Video link': 'youtube.com/playlist?list=PL1' }, /That is a playlist/],

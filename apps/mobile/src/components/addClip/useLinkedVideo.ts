@@ -1,5 +1,12 @@
-import { describeError, parseVideoLink, type VideoFacts, type VideoLink } from '@cuepin/core'
+import {
+  describeError,
+  parseVideoLink,
+  UNKNOWN_VIDEO,
+  type VideoFacts,
+  type VideoLink
+} from '@cuepin/core'
 import { useAccount } from '@cuepin/hooks'
+import { findFacts } from '@cuepin/hooks/links'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { attempt } from 'es-toolkit'
 import { useServices } from '@/services/services'
@@ -9,8 +16,8 @@ export interface LinkedVideo {
   /** Why the text is not a video's link. */
   problem: string | null
   isLookingUp: boolean
-  /** What the library or YouTube knows of the video. Null if neither has its title. */
-  facts: (Partial<VideoFacts> & Pick<VideoFacts, 'title' | 'channel'>) | null
+  /** What the library or YouTube knows of the video. */
+  facts: VideoFacts
 }
 
 export function useLinkedVideo(text: string): LinkedVideo {
@@ -18,14 +25,9 @@ export function useLinkedVideo(text: string): LinkedVideo {
   const { lookUpTitle } = useServices()
   const [error, link] = attempt(() => parseVideoLink(text))
 
-  async function findFacts(youtubeVideoId: string): Promise<LinkedVideo['facts']> {
-    const stored = (await library.clips.page({ youtubeVideoId })).clips[0]?.video
-    return stored?.title ? stored : lookUpTitle(youtubeVideoId)
-  }
-
   const lookUp = useQuery({
     queryKey: ['videoFacts', link?.videoId],
-    queryFn: link ? () => findFacts(link.videoId) : skipToken,
+    queryFn: link ? () => findFacts(link.videoId, library, lookUpTitle) : skipToken,
     staleTime: Infinity
   })
 
@@ -33,6 +35,6 @@ export function useLinkedVideo(text: string): LinkedVideo {
     link,
     problem: link ? null : describeError(error),
     isLookingUp: lookUp.isLoading,
-    facts: lookUp.data ?? null
+    facts: lookUp.data ?? UNKNOWN_VIDEO
   }
 }

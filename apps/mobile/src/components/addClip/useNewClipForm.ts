@@ -56,9 +56,9 @@ export function useNewClipForm(given: Partial<NewClipFields>, sharedVideoId = ''
     setHasTriedToSave(true)
     if (!video.link || !times.range || problems.note) return haptics.refuse()
 
-    const { title, channel, boardId } = fields
-    const youtubeVideoId = video.link.videoId
-    const facts = { ...UNKNOWN_VIDEO, title, channel, ...video.facts, youtubeVideoId }
+    const { boardId } = fields
+    const { title, channel } = video.facts.title ? video.facts : fields
+    const facts = { ...UNKNOWN_VIDEO, youtubeVideoId: video.link.videoId, title, channel }
     saving.mutate({ ...times.range, video: facts, note, boardId, source }, { onSuccess: onSaved })
   }
 
@@ -70,7 +70,7 @@ export function useNewClipForm(given: Partial<NewClipFields>, sharedVideoId = ''
     video,
     times,
     problems,
-    isBusy: video.isLookingUp || saving.isPending || saving.isSuccess,
+    isBusy: saving.isPending || saving.isSuccess,
     save,
     clear: draft.discard
   }
@@ -82,7 +82,7 @@ function useTimes(
   change: NewClipForm['change']
 ): RangeFields {
   const { defaultLengthSec } = useSettings().data ?? DEFAULT_SETTINGS
-  const durationMs = facts?.durationMs ?? null
+  const { durationMs } = facts
   const start = typed.startMs ?? formatExactTime(link?.startMs ?? 0)
   const [, startMs] = attempt(() => parseTime(start))
   const end =

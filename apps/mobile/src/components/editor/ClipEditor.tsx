@@ -3,6 +3,8 @@ import { useClipForm, type OpenedClip } from '@cuepin/hooks/editor'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
 import { BoardField } from '@/components/boards/BoardField'
+import { LinkNotices } from '@/components/links/LinkNotices'
+import { MissingLink } from '@/components/links/MissingLink'
 import { NoteField } from '@/components/note/NoteField'
 import { NoteWriter } from '@/components/note/NoteWriter'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
@@ -18,7 +20,6 @@ import {
   TopBar
 } from '@/components/ui'
 import { DeleteClip } from './DeleteClip'
-import { MissingLink } from './MissingLink'
 import { SiblingClips } from './SiblingClips'
 import { SourceRows } from './SourceRows'
 import { Trimmer } from './Trimmer'
@@ -69,6 +70,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
 
           <ScrollingForm>
             <VideoHeading video={clip.video} />
+            <LinkNotices clip={trimmed} />
             {!clip.video.youtubeVideoId && <MissingLink form={form} />}
             <Trimmer key={clip.video.youtubeVideoId} form={form} isCovered={isWriting} />
             <NoteField form={form} onEdit={() => setIsWriting(true)} />

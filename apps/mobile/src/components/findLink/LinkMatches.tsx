@@ -3,18 +3,21 @@ import { useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
-import { Banner, Button, haptics, showError, showToast, Text } from '@/components/ui'
+import { Banner, Button, haptics, showError, showToast, showUndo, Text } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { MatchRow } from './MatchRow'
 
 export function LinkMatches({ video }: { video: ShownVideo }): ReactNode {
   const { browser } = useServices()
-  const { isSearching, matches, notice, retry, youtubeLink, attach } = useFindLink(video)
+  const { isSearching, matches, notice, retry, youtubeLink, attach } = useFindLink(video, {
+    showToast,
+    showUndo
+  })
   const open = (link: string): void => void browser.openLink(link).catch(showError)
 
   function choose(match: VideoMatch): void {
     haptics.confirm()
-    attach(match).then(() => showToast('Link added'), showError)
+    attach(match).catch(showError)
   }
 
   return (

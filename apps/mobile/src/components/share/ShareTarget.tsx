@@ -24,7 +24,7 @@ export function ShareTarget(): ReactNode {
 }
 
 function ShareOutcome({ share }: { share: Share }): ReactNode {
-  const { undecided, error, attach } = useSharedLink(share)
+  const { undecided, error, attach, openClip } = useSharedLink(share)
 
   if (error) {
     return (
@@ -41,6 +41,7 @@ function ShareOutcome({ share }: { share: Share }): ReactNode {
     <WhichClip
       placement={undecided}
       onChoose={(video) => attach(undecided, video)}
+      onOpenClip={openClip}
       onNewClip={() => startNewClip(undecided)}
     />
   )

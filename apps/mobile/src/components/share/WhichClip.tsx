@@ -1,44 +1,89 @@
-import { countOf, videoTitle } from '@cuepin/core'
+import { countOf, formatRange, seemsAnotherVideo, videoTitle } from '@cuepin/core'
+import { AUTOMATIC_LINK } from '@cuepin/hooks/links'
 import type { UnlinkedVideo } from '@cuepin/library'
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow'
 import { compact } from 'es-toolkit'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { VideoCard } from '@/components/addClip/VideoCard'
+import { WrongVideoDialog } from '@/components/links/WrongVideoDialog'
 import { Button, Icon, Row, Rows, ScrollingForm, Section, Text } from '@/components/ui'
 import type { Placement } from './placeShare'
 
 interface WhichClipProps {
   placement: Placement
   onChoose: (video: UnlinkedVideo) => void
+  onOpenClip: (id: string) => void
   onNewClip: () => void
 }
 
-export function WhichClip({ placement, onChoose, onNewClip }: WhichClipProps): ReactNode {
-  const { link, title, channel, candidates } = placement
+/** Offers the likeliest use of a shared link first. */
+export function WhichClip({
+  placement,
+  onChoose,
+  onOpenClip,
+  onNewClip
+}: WhichClipProps): ReactNode {
+  const { facts, title, candidates, linkedClip } = placement
+  const [doubted, setDoubted] = useState<UnlinkedVideo | null>(null)
+  const shared = { ...facts, title }
+  const foundClip = linkedClip?.video.isLinkAutomatic ? linkedClip : undefined
+  const isUnrelated = !foundClip && candidates.every(({ seen }) => seemsAnotherVideo(seen, shared))
+
+  function chooseOrAsk(video: UnlinkedVideo): void {
+    if (seemsAnotherVideo(video.seen, shared)) setDoubted(video)
+    else onChoose(video)
+  }
+
+  const newClip = (
+    <Button
+      label="New clip"
+      icon="plus"
+      variant={isUnrelated ? 'primary' : 'secondary'}
+      onPress={onNewClip}
+    />
+  )
+
   return (
-    <ScrollingForm
-      footer={<Button label="New clip" icon="plus" variant="secondary" onPress={onNewClip} />}
-    >
-      <VideoCard
-        youtubeVideoId={link.videoId}
-        title={title}
-        channel={channel}
-        placeholder="The video you shared"
-      />
-      <Section title="Which clip is this link for?">
-        <Text tone="quiet">These clips have no link yet.</Text>
+    <ScrollingForm footer={!isUnrelated && newClip}>
+      <VideoCard {...shared} placeholder="The video you shared" />
+      {isUnrelated && newClip}
+      {foundClip && (
         <Rows>
-          {candidates.map((video) => (
-            <Row
-              key={video.id}
-              title={videoTitle(video)}
-              detail={describe(video)}
-              trailing={<Icon name="chevron-right" />}
-              onPress={() => onChoose(video)}
-            />
-          ))}
+          <Row
+            icon="film"
+            title={`Open your clip, ${formatRange(foundClip)}`}
+            detail={AUTOMATIC_LINK.message}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => onOpenClip(foundClip.id)}
+          />
         </Rows>
-      </Section>
+      )}
+      {candidates.length > 0 && (
+        <Section
+          title={isUnrelated ? 'Or is it for one of these?' : 'Which clip is this link for?'}
+        >
+          <Text tone="quiet">These clips have no link yet.</Text>
+          <Rows>
+            {candidates.map((video) => (
+              <Row
+                key={video.id}
+                title={videoTitle(video)}
+                detail={describe(video)}
+                trailing={<Icon name="chevron-right" />}
+                onPress={() => chooseOrAsk(video)}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+      {doubted && (
+        <WrongVideoDialog
+          seen={doubted.seen}
+          linked={shared}
+          confirm={() => onChoose(doubted)}
+          cancel={() => setDoubted(null)}
+        />
+      )}
     </ScrollingForm>
   )
 }

@@ -1,3 +1,4 @@
+import { tapBubble, watchLecture } from '@test/bubble'
 import { addClip, addClipsInOrder } from '@test/clips'
 import { press } from '@test/controls'
 import { openApp, restartApp, signIn } from '@test/openApp'
@@ -44,7 +45,7 @@ test.each([
   const clips = [{ title: 'Entropy' }, { title: 'Baking' }]
   const { library } = await share({ text: LINK, ...sent }, { clips, services })
 
-  await screen.findByText('Link added to 1 clip')
+  await screen.findByText('Link added to 1 clip, at 1:00')
   expect(await linksNewestFirst(library)).toEqual([null, 'entropy0001'])
 })
 
@@ -55,7 +56,7 @@ test('a link whose title cannot be found goes to the clip that the person picks'
 
   await press(/Entropy/)
 
-  await screen.findByText('Link added to 1 clip')
+  await screen.findByText('Link added to 1 clip, at 1:00')
   expect(await linksNewestFirst(library)).toEqual([null, 'entropy0001'])
 })
 
@@ -75,6 +76,51 @@ test('"New clip" answers the question without linking any clip', async () => {
 
   await screen.findByText('Clip saved')
   expect(await linksNewestFirst(library)).toEqual(['entropy0001', null])
+})
+
+test('a share of an unrelated video offers "New clip" before any clip', async () => {
+  const clips = [{ title: 'Baking', channel: 'Crumb' }]
+  await share({ text: LINK }, { clips, services: FOUND })
+
+  const [first] = await screen.findAllByRole('button', { name: /New clip|Baking/ })
+
+  expect(first).toHaveAccessibleName('New clip')
+})
+
+test('asks before giving the link of an unrelated video to a clip', async () => {
+  const clips = [{ title: 'Baking', channel: 'Crumb' }]
+  const { library } = await share({ text: LINK }, { clips, services: FOUND })
+  await screen.findByText('Or is it for one of these?')
+
+  await press(/Baking/)
+
+  expect(await screen.findByText('Is this the same video?')).toBeOnTheScreen()
+  expect(await linksNewestFirst(library)).toEqual([null])
+})
+
+describe('a share while the card is open', () => {
+  const sent = { text: LINK, title: 'Entropy, part 2' }
+
+  test("saves the card's clip and links it", async () => {
+    const { phone, library } = await watchLecture()
+    await tapBubble()
+
+    await act(() => phone.shares.send(sent))
+
+    await screen.findByText('Link added to 1 clip, at 12:07')
+    expect(await linksNewestFirst(library)).toEqual(['entropy0001'])
+  })
+
+  test("opens the card's clip if its video has the link already", async () => {
+    const lecture = { title: sent.title, channel: 'Example Lectures', durationMs: 2_710_000 }
+    const seed = (library) => addClip(library, { ...lecture, youtubeVideoId: 'entropy0001' })
+    const { phone } = await watchLecture({ seed })
+    await tapBubble()
+
+    await act(() => phone.shares.send(sent))
+
+    expect(await screen.findByDisplayValue('12:07')).toBeVisible()
+  })
 })
 
 test('does not ask about a clip from last week', async () => {

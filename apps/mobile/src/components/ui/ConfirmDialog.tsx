@@ -14,6 +14,8 @@ interface ConfirmDialogProps {
   actions: ButtonProps[]
   cancelLabel?: string
   onCancel: () => void
+  /** Goes between the message and the answers. */
+  children?: ReactNode
 }
 
 export function ConfirmDialog({
@@ -22,7 +24,8 @@ export function ConfirmDialog({
   message,
   actions,
   cancelLabel = 'Cancel',
-  onCancel
+  onCancel,
+  children
 }: ConfirmDialogProps): ReactNode {
   if (!isOpen) return null
   return (
@@ -44,6 +47,7 @@ export function ConfirmDialog({
             {title}
           </Text>
           <Text tone="quiet">{message}</Text>
+          {children}
           <View className="mt-3 gap-2">
             {actions.map((action) => (
               <Button key={action.label} {...action} />

@@ -17,6 +17,9 @@ export const VIDEO_DETAILS = [
   { name: 'uploadedOn', label: 'Upload date', placeholder: 'Such as 5 March 2024' }
 ] as const
 
+export const VIDEO_DETAILS_HINT =
+  'Used in the citations of every clip of this video. Clear the title to get the original back.'
+
 type Detail = (typeof VIDEO_DETAILS)[number]['name']
 
 const READERS = {

@@ -1,18 +1,19 @@
-import { LINK_MISSING, useLinkField, type ClipForm } from '@cuepin/hooks/editor'
+import type { ClipForm } from '@cuepin/hooks/editor'
+import { firstLinkHint, LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
+import { UnsavedGuard } from '@/components/editor/UnsavedGuard'
 import { FindLinkButton } from '@/components/findLink/FindLinkButton'
-import { Card } from '@/components/ui'
+import { Card, showToast, showUndo } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { LinkForm } from './LinkForm'
-import { UnsavedGuard } from './UnsavedGuard'
 
 /** Takes the player's place until the clip's video has a link. */
 export function MissingLink({ form: { clip, hasChanges } }: { form: ClipForm }): ReactNode {
-  const link = useLinkField(clip.id, useServices().lookUpTitle)
+  const link = useLinkField(clip.id, useServices().lookUpTitle, { showToast, showUndo })
 
   return (
     <Card>
-      <LinkForm link={link} label={LINK_MISSING} />
+      <LinkForm link={link} label={LINK_MISSING} hint={firstLinkHint(link.clips)} />
       <FindLinkButton video={clip.video} />
       {/* One question at a time: the clip's own changes are asked about first. */}
       <UnsavedGuard

@@ -1,5 +1,5 @@
 import type { ShownVideo } from '@cuepin/core'
-import { useVideoDetails, VIDEO_DETAILS } from '@cuepin/hooks/editor'
+import { useVideoDetails, VIDEO_DETAILS, VIDEO_DETAILS_HINT } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { Button, Form, FormDialog, Hint, Problem, TextField } from '@/components/ui'
 
@@ -24,7 +24,7 @@ export function DetailsDialog({
             onType={(text) => details.type(name, text)}
           />
         ))}
-        <Hint>These serve every clip of this video.</Hint>
+        <Hint>{VIDEO_DETAILS_HINT}</Hint>
         <Problem>{details.saveProblem}</Problem>
         <Button type="submit" variant="primary">
           Save

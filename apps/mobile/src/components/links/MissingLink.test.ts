@@ -3,9 +3,10 @@ import { openEditor } from '@test/editor'
 import { screen } from '@testing-library/react-native'
 
 const LINK_MISSING = 'Link missing – paste or share link'
+const CAPTURED = { youtubeVideoId: null, channel: 'Open Physics Course' }
 
 test('a pasted link makes a captured clip playable from its own start', async () => {
-  const { phone } = await openEditor({ youtubeVideoId: null })
+  const { phone } = await openEditor(CAPTURED)
   await phone.clipboard.copy('https://youtu.be/Sample00001?si=tracking&t=5')
   await press('Paste')
   await press('Use this link')
@@ -15,7 +16,7 @@ test('a pasted link makes a captured clip playable from its own start', async ()
 })
 
 test('a link that is no video is refused with the reason, and stays in the field', async () => {
-  await openEditor({ youtubeVideoId: null })
+  await openEditor(CAPTURED)
   await fill(LINK_MISSING, 'youtube.com/playlist?list=PL1')
   await press('Use this link')
   expect(await screen.findByText('That is a playlist. Open one video and share it')).toBeVisible()
@@ -23,7 +24,7 @@ test('a link that is no video is refused with the reason, and stays in the field
 })
 
 test('leaving with a link that was never used offers to save it', async () => {
-  const { saved } = await openEditor({ youtubeVideoId: null })
+  const { saved } = await openEditor(CAPTURED)
   await fill(LINK_MISSING, 'youtu.be/Sample00001')
   await press('Back')
   await screen.findByText('Save your changes?')

@@ -3,7 +3,16 @@ import { useCanSearch, useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries
 import { ExternalLink, Search } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { browser } from 'wxt/browser'
-import { Banner, Button, Dialog, Hint, showError, Thumbnail } from '@/components/ui'
+import {
+  Banner,
+  Button,
+  Dialog,
+  Hint,
+  showError,
+  showToast,
+  showUndo,
+  Thumbnail
+} from '@/components/ui'
 
 export function FindLink({ video }: { video: ShownVideo }): ReactNode {
   const canSearch = useCanSearch()
@@ -29,7 +38,10 @@ export function FindLink({ video }: { video: ShownVideo }): ReactNode {
 }
 
 function Matches({ video }: { video: ShownVideo }): ReactNode {
-  const { isSearching, matches, notice, retry, attach } = useFindLink(video)
+  const { isSearching, matches, notice, retry, attach } = useFindLink(video, {
+    showToast,
+    showUndo
+  })
   if (isSearching) return <p className="text-quiet">Searching…</p>
 
   return (

@@ -1,38 +1,40 @@
-import type { LinkField } from '@cuepin/hooks/editor'
+import type { LinkField } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
+import { Keyboard } from 'react-native'
 import { Button } from '@/components/ui'
 import { LinkInput } from './LinkInput'
+import { WrongVideoDialog } from './WrongVideoDialog'
 
 interface LinkFormProps {
   link: LinkField
   label: string
+  hint?: string
   onSaved?: () => void
+  /** Goes between the field and its button. */
+  children?: ReactNode
 }
 
-export function LinkForm({ link, label, onSaved }: LinkFormProps): ReactNode {
-  const { forAll } = link
-  const save = (): void => link.save(onSaved)
+export function LinkForm({ link, label, hint, onSaved, children }: LinkFormProps): ReactNode {
+  function save(): void {
+    Keyboard.dismiss()
+    link.save(onSaved)
+  }
 
   return (
     <>
       <LinkInput
         label={label}
         value={link.text}
+        hint={hint}
         error={link.problem}
         onChangeText={link.type}
         onSubmitEditing={save}
       />
+      {children}
       {link.text !== '' && (
         <Button label="Use this link" icon="link" loading={link.isSaving} onPress={save} />
       )}
-      {forAll && (
-        <Button
-          label={forAll.label}
-          variant="secondary"
-          disabled={link.isSaving}
-          onPress={() => forAll.save(onSaved)}
-        />
-      )}
+      {link.question && <WrongVideoDialog {...link.question} />}
     </>
   )
 }

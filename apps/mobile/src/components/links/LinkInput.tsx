@@ -5,6 +5,7 @@ import { useServices } from '@/services/services'
 interface LinkInputProps {
   label: string
   value: string
+  hint?: string
   error: string | null
   onChangeText: (text: string) => void
   onSubmitEditing?: () => void

@@ -1,0 +1,77 @@
+import type { FullClip } from '@cuepin/core'
+import { linkScopes, MOVES_ONE_CLIP, UNDO_CORRECTIONS, type LinkField } from '@cuepin/hooks/links'
+import { Unlink } from 'lucide-react'
+import type { ComponentProps, ReactNode } from 'react'
+import { Button, Card, FormDialog, Hint } from '@/components/ui'
+import { useLink } from '@/hooks/useLink'
+import { LinkForm } from './LinkForm'
+
+/** Changes or removes the link of a clip that has one. */
+export function LinkDialog({ clip, onClose }: { clip: FullClip; onClose: () => void }): ReactNode {
+  const link = useLink(clip.id)
+  return (
+    <FormDialog
+      title="Change link"
+      hasChanges={link.text !== ''}
+      onDiscard={link.discard}
+      onClose={onClose}
+    >
+      <LinkForm link={link} label="New link" onSaved={onClose} />
+      <ClipsToMove link={link} clip={clip} />
+      {link.hasCorrections && (
+        <Card>
+          <Choice
+            type="checkbox"
+            {...UNDO_CORRECTIONS}
+            checked={link.options.undoCorrections}
+            onChange={(event) => link.choose({ undoCorrections: event.target.checked })}
+          />
+        </Card>
+      )}
+      <Button
+        variant="danger"
+        icon={Unlink}
+        disabled={link.isSaving}
+        onClick={() => link.remove(onClose)}
+      >
+        Remove link
+      </Button>
+    </FormDialog>
+  )
+}
+
+function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): ReactNode {
+  if (link.clips.length <= 1) return <Hint>{MOVES_ONE_CLIP}</Hint>
+
+  return (
+    <Card role="radiogroup" aria-label="Clips to change">
+      {linkScopes(link.clips, clip).map(({ title, detail, onlyThisClip }) => (
+        <Choice
+          key={title}
+          type="radio"
+          name="clips"
+          title={title}
+          detail={detail}
+          checked={onlyThisClip === link.options.onlyThisClip}
+          onChange={() => link.choose({ onlyThisClip })}
+        />
+      ))}
+    </Card>
+  )
+}
+
+function Choice({
+  title,
+  detail,
+  ...input
+}: ComponentProps<'input'> & { detail: string }): ReactNode {
+  return (
+    <label className="flex cursor-pointer items-center gap-3">
+      <input className="size-4 shrink-0 focus-visible:outline-offset-2" {...input} />
+      <span className="flex flex-col">
+        <span className="font-semibold">{title}</span>
+        <span className="text-meta text-quiet">{detail}</span>
+      </span>
+    </label>
+  )
+}

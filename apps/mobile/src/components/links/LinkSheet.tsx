@@ -1,0 +1,79 @@
+import type { FullClip } from '@cuepin/core'
+import {
+  linkScopes,
+  MOVES_ONE_CLIP,
+  UNDO_CORRECTIONS,
+  useLinkField,
+  type LinkField
+} from '@cuepin/hooks/links'
+import type { ReactNode } from 'react'
+import { SwitchRow } from '@/components/settings/SwitchRow'
+import {
+  Button,
+  ChoiceRow,
+  Rows,
+  Sheet,
+  showToast,
+  showUndo,
+  Text,
+  useAskBeforeClosing,
+  type SheetProps
+} from '@/components/ui'
+import { useServices } from '@/services/services'
+import { LinkForm } from './LinkForm'
+
+/** Changes or removes the link of a clip that has one. */
+export function LinkSheet({ clip, ...sheet }: SheetProps & { clip: FullClip }): ReactNode {
+  return (
+    <Sheet title="Change the link" {...sheet}>
+      <LinkChangeForm clip={clip} onSaved={sheet.onClose} />
+    </Sheet>
+  )
+}
+
+function LinkChangeForm({ clip, onSaved }: { clip: FullClip; onSaved: () => void }): ReactNode {
+  const link = useLinkField(clip.id, useServices().lookUpTitle, { showToast, showUndo })
+  useAskBeforeClosing(link.text !== '', link.discard)
+
+  return (
+    <>
+      <LinkForm link={link} label="New link" onSaved={onSaved}>
+        <ClipsToMove link={link} clip={clip} />
+        {link.hasCorrections && (
+          <Rows>
+            <SwitchRow
+              icon="rotate-ccw"
+              {...UNDO_CORRECTIONS}
+              isOn={link.options.undoCorrections}
+              onChange={(undoCorrections) => link.choose({ undoCorrections })}
+            />
+          </Rows>
+        )}
+      </LinkForm>
+      <Button
+        label="Remove link"
+        variant="plainDanger"
+        disabled={link.isSaving}
+        onPress={() => link.remove(onSaved)}
+      />
+    </>
+  )
+}
+
+function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): ReactNode {
+  if (link.clips.length <= 1) return <Text tone="quiet">{MOVES_ONE_CLIP}</Text>
+
+  return (
+    <Rows>
+      {linkScopes(link.clips, clip).map(({ title, detail, onlyThisClip }) => (
+        <ChoiceRow
+          key={title}
+          title={title}
+          detail={detail}
+          isChosen={onlyThisClip === link.options.onlyThisClip}
+          onPress={() => link.choose({ onlyThisClip })}
+        />
+      ))}
+    </Rows>
+  )
+}

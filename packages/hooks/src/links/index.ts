@@ -1,0 +1,5 @@
+export * from './findFacts.ts'
+export * from './linkWording.ts'
+export * from './useLinkField.ts'
+export * from './useSetLink.ts'
+export * from './useVideoDetails.ts'

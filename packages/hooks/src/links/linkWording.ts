@@ -1,0 +1,81 @@
+import {
+  countOf,
+  endsPastVideo,
+  formatRange,
+  formatTime,
+  type FullClip,
+  type TimeRange,
+  type VideoFacts
+} from '@cuepin/core'
+import type { LinkChange } from '@cuepin/library'
+
+const MOST_CLIPS_NAMED = 4
+
+export const LINK_MISSING = 'Link missing – paste or share link'
+
+export const MOVES_ONE_CLIP = 'Only this clip changes. Its times and note stay.'
+
+export const AUTOMATIC_LINK = { message: 'Cuepin found this link.', remove: 'Not this video' }
+
+export const UNDO_CORRECTIONS = {
+  title: 'Undo my edits to the old video',
+  detail: 'For a title, channel or date that you changed while the link was wrong.'
+}
+
+export const WRONG_VIDEO_QUESTION = {
+  title: 'Is this the same video?',
+  message: 'The link has another title and another channel.',
+  seenLabel: 'You clipped',
+  linkedLabel: 'The link leads to',
+  confirmLabel: 'Use it anyway'
+}
+
+/** A link that seems to lead to another video than the one that was clipped. */
+export interface WrongVideoQuestion {
+  seen: VideoFacts
+  linked: VideoFacts
+  confirm: () => void
+  cancel: () => void
+}
+
+interface LinkScope {
+  title: string
+  detail: string
+  onlyThisClip: boolean
+}
+
+/** "3 clips, at 1:00, 4:50 and 12:07". */
+export function nameClips(clips: TimeRange[]): string {
+  const starts = clips.slice(0, MOST_CLIPS_NAMED).map(({ startMs }) => formatTime(startMs))
+  if (clips.length > starts.length) starts.push(`${clips.length - starts.length} more`)
+
+  const last = starts.pop() ?? ''
+  const list = starts.length > 0 ? `${starts.join(', ')} and ${last}` : last
+  return `${countOf(clips.length, 'clip')}, at ${list}`
+}
+
+/** Nothing when the link goes only to the clip that is on screen. */
+export function firstLinkHint(clips: TimeRange[]): string | undefined {
+  return clips.length > 1 ? `The link goes to ${nameClips(clips)}.` : undefined
+}
+
+/** The two sets of clips that a changed link can go to. */
+export function linkScopes(all: TimeRange[], thisClip: TimeRange): LinkScope[] {
+  return [
+    { title: 'All captured from this video', detail: nameClips(all), onlyThisClip: false },
+    { title: 'Only this clip', detail: formatRange(thisClip), onlyThisClip: true }
+  ]
+}
+
+export function describeLinkChange({ from, to, clips }: LinkChange): string {
+  if (!to) return `Link removed from ${nameClips(clips)}`
+  if (!from) return `Link added to ${nameClips(clips)}`
+  return `Link changed for ${nameClips(clips)}`
+}
+
+/** Null unless the clip ends after its video does. */
+export function describePastEnd(clip: FullClip): string | null {
+  if (!endsPastVideo(clip)) return null
+  const videoEnd = formatTime(clip.video.durationMs ?? 0)
+  return `This clip lies past the end of the video, at ${videoEnd}. Check its link and its times.`
+}

@@ -1,0 +1,89 @@
+import {
+  describeError,
+  parseVideoLink,
+  seemsAnotherVideo,
+  type LookUpTitle,
+  type TimeRange,
+  type YouTubeFacts
+} from '@cuepin/core'
+import type { LinkOptions } from '@cuepin/library'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useDraft } from '../drafts/useDraft.ts'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import type { Toasts } from '../selection/useClipActions.ts'
+import { findFacts } from './findFacts.ts'
+import type { WrongVideoQuestion } from './linkWording.ts'
+import { useSetLink } from './useSetLink.ts'
+
+export interface LinkField {
+  text: string
+  type: (text: string) => void
+  discard: () => void
+  problem: string | null
+  isSaving: boolean
+  /** This clip and the others that were captured from its video, by start. */
+  clips: TimeRange[]
+  /** Whether the person has edited the details of the video that is linked now. */
+  hasCorrections: boolean
+  options: Required<LinkOptions>
+  choose: (options: LinkOptions) => void
+  save: (onSaved?: () => void) => void
+  remove: (onSaved?: () => void) => void
+  /** Set while a save waits for the person's answer. */
+  question: WrongVideoQuestion | null
+}
+
+/** Gives a clip a link, another link or none. It saves by itself, apart from the clip's form. */
+export function useLinkField(clipId: string, lookUpTitle: LookUpTitle, toasts: Toasts): LinkField {
+  const { library } = useAccount()
+  const setLink = useSetLink(toasts)
+  const draft = useDraft('link', clipId, { text: '' })
+  const { text } = draft.values
+  const [options, setOptions] = useState({ onlyThisClip: false, undoCorrections: false })
+  const [question, setQuestion] = useState<WrongVideoQuestion | null>(null)
+  const { data: preview } = useLibraryQuery(['linkChange', clipId], ({ clips }) =>
+    clips.previewLinkChange(clipId)
+  )
+  const saving = useMutation({ mutationFn: (step: () => Promise<void>) => step() })
+
+  async function apply(link: YouTubeFacts | null, onSaved?: () => void): Promise<void> {
+    setQuestion(null)
+    await setLink(clipId, link, options)
+    draft.markSaved({ text })
+    // Called here, because `mutate` drops its callbacks once the field has made way for a player.
+    onSaved?.()
+  }
+
+  async function applyOrAsk(onSaved?: () => void): Promise<void> {
+    const linked = await findFacts(parseVideoLink(text).videoId, library, lookUpTitle)
+    const { seen } = await library.clips.previewLinkChange(clipId)
+    if (!seemsAnotherVideo(seen, linked)) return apply(linked, onSaved)
+
+    setQuestion({
+      seen,
+      linked,
+      confirm: () => saving.mutate(() => apply(linked, onSaved)),
+      cancel: () => setQuestion(null)
+    })
+  }
+
+  return {
+    text,
+    type: (typed) => {
+      if (saving.isError) saving.reset()
+      draft.change({ text: typed })
+    },
+    discard: draft.discard,
+    problem: saving.error && describeError(saving.error),
+    isSaving: saving.isPending,
+    clips: preview?.clips ?? [],
+    hasCorrections: preview?.hasCorrections ?? false,
+    options,
+    choose: (chosen) => setOptions({ ...options, ...chosen }),
+    save: (onSaved) => saving.mutate(() => applyOrAsk(onSaved)),
+    remove: (onSaved) => saving.mutate(() => apply(null, onSaved)),
+    question
+  }
+}
