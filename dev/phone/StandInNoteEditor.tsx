@@ -1,7 +1,8 @@
 import { noteText } from '@cuepin/core'
+import { withSuggestion } from '@cuepin/hooks'
 import { NOTE_HEADING_LEVEL, NOTE_PLACEHOLDER, type NoteFormat } from '@cuepin/hooks/editor'
 import { colors } from '@cuepin/theme'
-import { useImperativeHandle, useState, type ReactNode } from 'react'
+import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react'
 import { TextInput } from 'react-native'
 import type { NoteEditorProps } from '@/components/note/noteEditorProtocol'
 
@@ -10,10 +11,14 @@ export function StandInNoteEditor({
   ref,
   initialDocument,
   onChange,
-  onFormatsChange
+  onFormatsChange,
+  onCaretMove
 }: NoteEditorProps): ReactNode {
   const [text, setText] = useState(() => noteText(JSON.stringify(initialDocument)))
   const [format, setFormat] = useState<NoteFormat | null>(null)
+  const [caret, setCaret] = useState(0)
+  const beforeCaret = text.slice(0, caret)
+  useEffect(() => onCaretMove(beforeCaret), [beforeCaret, onCaretMove])
 
   function change(newText: string, newFormat: NoteFormat | null): void {
     setText(newText)
@@ -26,7 +31,8 @@ export function StandInNoteEditor({
     run: (command) => {
       if (command !== 'undo' && command !== 'redo')
         change(text, command === format ? null : command)
-    }
+    },
+    takeSuggestion: (suggestion) => change(withSuggestion(text, caret, suggestion), format)
   }))
 
   return (
@@ -38,6 +44,7 @@ export function StandInNoteEditor({
       placeholderTextColor={colors.quiet}
       className="flex-1 px-gutter py-2 text-input leading-6 text-ink outline-none"
       value={text}
+      onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
       onChangeText={(typed) => change(typed, format)}
     />
   )

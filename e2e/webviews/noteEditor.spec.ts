@@ -84,3 +84,19 @@ test('a pasted table whose cells are paragraphs gives each cell a line', async (
   await pasteHtml(editor.surface, '<table><tr><td><p>a1</p></td><td><p>b1</p></td></tr></table>')
   expect(noteText(noteFromEditor(await editor.json()))).toBe('a1\nb1')
 })
+
+test('the text before the caret is known inside a list', async ({ page }) => {
+  const editor = await openNoteEditor(page)
+  await editor.run('bulletList')
+  await editor.surface.pressSequentially('One\nFor #ex later')
+  for (const _ of ' later') await page.keyboard.press('ArrowLeft')
+  await expect.poll(editor.beforeCaret).toMatch(/\nFor #ex$/)
+})
+
+test('a suggested tag replaces what was typed of it', async ({ page }) => {
+  const editor = await openNoteEditor(page)
+  await editor.surface.pressSequentially('For #EX')
+  await editor.takeSuggestion({ replacedLength: 3, text: '#exam ' })
+  await page.keyboard.type('too')
+  expect(noteText(noteFromEditor(await editor.json()))).toBe('For #exam too')
+})

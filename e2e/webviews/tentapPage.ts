@@ -6,7 +6,9 @@ import {
   NOTE_BRIDGE_NAMES,
   NOTE_CSS,
   PASTE_SCRIPT,
-  TENTAP_COMMANDS
+  suggestionScript,
+  TENTAP_COMMANDS,
+  textBefore
 } from '../../apps/mobile/src/components/note/tentapSetup.ts'
 import { postedMessages, showInWebView } from './webView.ts'
 
@@ -52,6 +54,11 @@ export async function openNoteEditor(page, note = '') {
   const latest = async (type) =>
     (await postedMessages(page)).findLast((message) => message.type === type)?.payload
 
+  const json = async () => {
+    await send({ type: 'get-json', payload: { messageId: 'test' } })
+    return (await latest('send-json-back')).content
+  }
+
   return {
     surface,
     run: (command) => {
@@ -62,9 +69,8 @@ export async function openNoteEditor(page, note = '') {
       return TENTAP_COMMANDS[command](editor)
     },
     formats: async () => activeFormats((await latest('stateUpdate')) ?? {}),
-    json: async () => {
-      await send({ type: 'get-json', payload: { messageId: 'test' } })
-      return (await latest('send-json-back')).content
-    }
+    json,
+    beforeCaret: async () => textBefore(await json(), (await latest('stateUpdate')).selection.from),
+    takeSuggestion: (suggestion) => page.evaluate(suggestionScript(suggestion))
   }
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod'
-import { firstCharacters, fitsCharacters, storableText } from '../text/characters.ts'
+import { firstCharacters, fitsCharacters, onOneLine, storableText } from '../text/characters.ts'
 import { idSchema, instantSchema } from './fields.ts'
 import { sortRankSchema } from './place.ts'
 
 const MAX_BOARD_NAME = 40
 
+const NO_NAME = 'Give the board a name'
 const TOO_LONG = `A board's name holds at most ${MAX_BOARD_NAME} characters`
 
 export const boardSchema = z.object({
@@ -13,7 +14,7 @@ export const boardSchema = z.object({
     .string()
     .overwrite(storableText)
     .trim()
-    .min(1, 'Give the board a name')
+    .min(1, NO_NAME)
     // One character that a person sees can be many code units, but not without end.
     .max(MAX_BOARD_NAME * 20, { error: TOO_LONG, abort: true })
     .refine((name) => fitsCharacters(name, MAX_BOARD_NAME), TOO_LONG),
@@ -29,6 +30,19 @@ export type Board = z.infer<typeof boardSchema>
 /** Two boards have the same name when these are equal. */
 export function boardNameKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase()
+}
+
+// The braille blank draws nothing, though Unicode does not count it as a space.
+const DRAWS_NOTHING = /[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu
+
+const FILTER_NAMES = ['All', 'No board']
+
+/** Why a person cannot give a board this name. A board that already has it still syncs. */
+export function boardNameProblem(name: string): string | null {
+  const visible = onOneLine(name.replace(DRAWS_NOTHING, ''))
+  if (!visible) return NO_NAME
+  const filterName = FILTER_NAMES.find((taken) => boardNameKey(taken) === boardNameKey(visible))
+  return filterName ? `"${filterName}" is a filter in the Library. Choose another name` : null
 }
 
 /** "Thesis (2)", with the name cut short if it would not fit. */

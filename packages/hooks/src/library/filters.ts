@@ -1,6 +1,11 @@
+import { tagKey } from '@cuepin/core'
 import { NO_BOARD, type ClipQuery, type ClipSort } from '@cuepin/library'
 import { useEffect } from 'react'
 import { useBoards } from './useLibraryQuery.ts'
+import { useTags } from './useTags.ts'
+
+/** A rarer tag gets its chip when it is tapped on a clip. */
+const MOST_TAG_CHIPS = 30
 
 export const LIBRARY_VIEWS = [
   { value: 'clips', label: 'Clips' },
@@ -14,18 +19,21 @@ export interface Filters {
   sort: ClipSort
   /** A board's id, or `NO_BOARD`. */
   boardId?: string
+  tag?: string
 }
+
+type ChangeFilters = (filters: Partial<Filters>) => void
 
 export const FIRST_FILTERS: Filters = { view: 'clips', search: '', sort: 'newest' }
 
-export const SHOW_ALL: Partial<Filters> = { search: '', boardId: undefined }
+export const SHOW_ALL: Partial<Filters> = { search: '', boardId: undefined, tag: undefined }
 
-export function queryOf({ search, sort, boardId }: Filters): ClipQuery {
-  return { search: search.trim(), sort, boardId }
+export function queryOf({ search, sort, boardId, tag }: Filters): ClipQuery {
+  return { search: search.trim(), sort, boardId, tag }
 }
 
-export function isFiltered({ search, boardId }: ClipQuery): boolean {
-  return Boolean(search || boardId)
+export function isFiltered({ search, boardId, tag }: ClipQuery): boolean {
+  return Boolean(search || boardId || tag)
 }
 
 export interface FilterChip {
@@ -37,27 +45,51 @@ export interface FilterChip {
 }
 
 /** The Library's chips. A filter ends when its chip goes, as a board's does with the board. */
-export function useFilterChips(
-  filters: Filters,
-  change: (filters: Partial<Filters>) => void
-): FilterChip[] {
-  const { data: boards } = useBoards()
-  const boardChoices: { id?: string; name: string; color?: string }[] = boards?.length
-    ? [{ name: 'All' }, ...boards, { id: NO_BOARD, name: 'No board' }]
-    : []
+export function useFilterChips(filters: Filters, change: ChangeFilters): FilterChip[] {
+  const chips = [...useBoardChips(filters, change), ...useTagChips(filters, change)]
+  const all = {
+    key: 'all',
+    label: 'All',
+    isChosen: !filters.boardId && !filters.tag,
+    press: () => change({ boardId: undefined, tag: undefined })
+  }
+  return chips.length > 0 ? [all, ...chips] : []
+}
 
-  const isBoardGone = Boolean(
-    boards && filters.boardId && !boardChoices.some(({ id }) => id === filters.boardId)
-  )
+function useBoardChips({ boardId }: Filters, change: ChangeFilters): FilterChip[] {
+  const { data: boards = [], isSuccess } = useBoards()
+  const noBoard = { id: NO_BOARD, name: 'No board', color: undefined }
+  const choices = boards.length > 0 ? [...boards, noBoard] : []
+
+  const isGone = isSuccess && boardId !== undefined && !choices.some(({ id }) => id === boardId)
   useEffect(() => {
-    if (isBoardGone) change({ boardId: undefined })
-  }, [isBoardGone, change])
+    if (isGone) change({ boardId: undefined })
+  }, [isGone, change])
 
-  return boardChoices.map(({ id, name, color }) => ({
-    key: id ?? 'all',
+  return choices.map(({ id, name, color }) => ({
+    key: id,
     label: name,
     color,
-    isChosen: id === filters.boardId,
+    isChosen: id === boardId,
     press: () => change({ boardId: id })
   }))
+}
+
+function useTagChips({ tag }: Filters, change: ChangeFilters): FilterChip[] {
+  const { data: names = [], isSuccess, isFetching } = useTags()
+  const chosen = tag && names.find((name) => tagKey(name) === tagKey(tag))
+
+  const isGone = isSuccess && !isFetching && tag !== undefined && !chosen
+  useEffect(() => {
+    if (isGone) change({ tag: undefined })
+  }, [isGone, change])
+
+  return names
+    .filter((name, index) => index < MOST_TAG_CHIPS || name === chosen)
+    .map((name) => ({
+      key: `#${name}`,
+      label: `#${name}`,
+      isChosen: name === chosen,
+      press: () => change({ tag: name === chosen ? undefined : name })
+    }))
 }

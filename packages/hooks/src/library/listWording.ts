@@ -1,7 +1,8 @@
-import { countOf, matchingWords, noteText, onOneLine } from '@cuepin/core'
+import { countOf, matchingWords, noteText, onOneLine, tagsOf } from '@cuepin/core'
 import type { LibraryClip, ListedVideo } from '@cuepin/library'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 
+const MOST_TAGS_ON_A_ROW = 6
 const MINUTE_MS = 60_000
 
 export const NO_MATCHES = {
@@ -25,6 +26,11 @@ export function badgesOf({ summary, video, syncState }: LibraryClip): Badge[] {
   if (!video.youtubeVideoId) badges.push('linkMissing')
   if (syncState !== 'synced') badges.push(syncState)
   return badges
+}
+
+/** The tags that a clip's row has room for. */
+export function rowTagsOf({ note }: LibraryClip): string[] {
+  return tagsOf(noteText(note)).slice(0, MOST_TAGS_ON_A_ROW)
 }
 
 export interface Excerpt {

@@ -4,6 +4,7 @@ import { z } from 'zod'
 const paramsSchema = z.object({
   search: z.string().optional(),
   boardId: z.string().optional(),
+  tag: z.string().optional(),
   videoId: z.string().optional(),
   sort: z.enum(['newest', 'title']).optional()
 })

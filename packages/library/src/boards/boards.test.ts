@@ -29,6 +29,24 @@ test("a board cannot be renamed to another's name", async () => {
   )
 })
 
+test.each(['All', 'no  BOARD ', 'Al\u200bl'])(
+  'a board cannot be named %j, as a filter is',
+  async (name) => {
+    const { addBoard } = await testLibrary()
+
+    await expect(addBoard(name)).rejects.toThrow('is a filter in the Library')
+  }
+)
+
+test.each(['\u200b', '\u3164', '\u2800', '\u200e \ufe0f'])(
+  'the invisible name %j is refused',
+  async (name) => {
+    const { addBoard } = await testLibrary()
+
+    await expect(addBoard(name)).rejects.toThrow('Give the board a name')
+  }
+)
+
 test('a board can change the case of its own name', async () => {
   const { addBoard, boards } = await testLibrary()
   await boards.edit(await addBoard('thesis'), { name: 'Thesis' })

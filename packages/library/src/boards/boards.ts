@@ -1,4 +1,11 @@
-import { boardNameKey, InputError, placeAt, type Board, type Clip } from '@cuepin/core'
+import {
+  boardNameKey,
+  boardNameProblem,
+  InputError,
+  placeAt,
+  type Board,
+  type Clip
+} from '@cuepin/core'
 import type { Sqlite } from '../database/database.ts'
 import { columnsOf, selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
@@ -84,6 +91,9 @@ async function removeBoard(
 }
 
 async function claimName({ sqlite }: Edit, name: string, boardId: string): Promise<void> {
+  const problem = boardNameProblem(name)
+  if (problem) throw new InputError('board-name', problem)
+
   const others = await sqlite.query<{ name: string; deletedAt: number | null }>(
     'SELECT name, deletedAt FROM boards WHERE id != ?',
     [boardId]

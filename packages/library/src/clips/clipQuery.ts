@@ -1,3 +1,4 @@
+import { tagKey } from '@cuepin/core'
 import { LIST, type SqlValue } from '../database/database.ts'
 import { matchQuery } from '../search/searchTerms.ts'
 import { IS_ROW_OF_VIDEO } from '../videos/loadVideos.ts'
@@ -12,6 +13,8 @@ export interface ClipQuery {
   search?: string
   /** A board's id, or `NO_BOARD`. */
   boardId?: string
+  /** A tag in the clip's note, without its "#". */
+  tag?: string
   /** A clip's `video.id`. */
   videoId?: string
   youtubeVideoId?: string
@@ -88,13 +91,14 @@ function filters(query: ClipQuery): Statement[] {
 
 /** What the query asks of a clip itself. `table` is the name that the statement gives to clips. */
 export function clipFilters(query: ClipQuery, table: 'clips' | 'sibling'): Statement[] {
-  const { search = '', boardId, ids } = query
+  const { search = '', boardId, tag, ids } = query
   const conditions: Statement[] = []
   const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
   const match = matchQuery(search)
 
   // The plus keeps SQLite on the sort's index. Without it every match is loaded and sorted.
   if (match) where(`+${table}.searchId IN (SELECT rowid FROM clipSearch(?))`, match)
+  if (tag) where(`+${table}.searchId IN (SELECT searchId FROM clipTags WHERE key = ?)`, tagKey(tag))
   where(`${table}.deletedAt IS NULL`)
   if (ids) where(`${table}.id IN ${LIST}`, JSON.stringify(ids))
   if (boardId === NO_BOARD) {

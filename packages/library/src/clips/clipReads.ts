@@ -1,3 +1,5 @@
+import { catchUpIndex } from '../search/searchIndex.ts'
+import { listTags } from '../search/tags.ts'
 import type { Store } from '../store.ts'
 import type { ClipCursor, ClipQuery } from './clipQuery.ts'
 import { countClips, findClipIds, findPage, type PageEnds } from './findClips.ts'
@@ -17,6 +19,8 @@ export interface ClipReads {
   /** The id of every match, in order. */
   ids: (query: ClipQuery) => Promise<string[]>
   count: (query: ClipQuery) => Promise<number>
+  /** Every tag in the clips' notes, the most used first. */
+  tags: () => Promise<string[]>
 }
 
 export function createClipReads({ database }: Store): ClipReads {
@@ -31,6 +35,10 @@ export function createClipReads({ database }: Store): ClipReads {
     },
     list: async (query) => load(await findClipIds(database, query)),
     ids: (query) => findClipIds(database, query),
-    count: (query) => countClips(database, query)
+    count: (query) => countClips(database, query),
+    tags: async () => {
+      await catchUpIndex(database)
+      return database.read(listTags)
+    }
   }
 }

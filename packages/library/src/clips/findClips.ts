@@ -61,8 +61,8 @@ async function findMatches(
   return database.read((sqlite) => sqlite.query<Match>(`${sql} LIMIT ${limit}`, params))
 }
 
-async function prepareIndex(database: Database, { search }: ClipQuery): Promise<void> {
-  if (search) await catchUpIndex(database)
+async function prepareIndex(database: Database, { search, tag }: ClipQuery): Promise<void> {
+  if (search || tag) await catchUpIndex(database)
 }
 
 function cursorAt(side: ClipCursor['side'], match: Match | undefined): ClipCursor | null {

@@ -1,11 +1,12 @@
-import { noteText, storableText, type Table } from '@cuepin/core'
+import { createPacer, noteText, storableText, type Table } from '@cuepin/core'
 import { LIST, type Database, type Sqlite } from '../database/database.ts'
 import { indexedText } from './searchTerms.ts'
+import { indexTags } from './tags.ts'
 
 // A write only marks the clips that it touches, which keeps a save or a pull quick whatever order
 // their rows come in. The index catches up before each search and after each sync.
 
-const CLIPS_PER_BATCH = 200
+const CLIPS_PER_BATCH = 50
 
 /** A clip may show the title of any row with its video's link, so it is found by each of them. */
 const VIDEOS_AND_TWINS = `videos AS own CROSS JOIN videos AS twin
@@ -31,7 +32,11 @@ export async function markForIndexing(sqlite: Sqlite, table: Table, ids: string[
 
 /** Works in batches, so that a capture never waits for a whole library to be indexed. */
 export async function catchUpIndex(database: Database): Promise<void> {
-  while ((await database.read(markedClips)).length > 0) await database.write(indexBatch)
+  const pace = createPacer()
+  while ((await database.read(markedClips)).length > 0) {
+    await database.write(indexBatch)
+    await pace()
+  }
 }
 
 async function markedClips(sqlite: Sqlite): Promise<number[]> {
@@ -42,7 +47,8 @@ async function markedClips(sqlite: Sqlite): Promise<number[]> {
 }
 
 async function indexBatch(sqlite: Sqlite): Promise<void> {
-  const batch = [JSON.stringify(await markedClips(sqlite))]
+  const searchIds = await markedClips(sqlite)
+  const batch = [JSON.stringify(searchIds)]
   const clips = await sqlite.query<SearchableClip>(
     `SELECT searchId, note, concat_ws(' ', summaries.text, spokenWords.text, (
        SELECT group_concat(twin.title || ' ' || twin.channel, ' ')
@@ -54,11 +60,15 @@ async function indexBatch(sqlite: Sqlite): Promise<void> {
      WHERE searchId IN ${LIST}`,
     batch
   )
-  const entries = clips.map(({ searchId, note, otherText }) => [
+  const noteTexts = new Map(
+    clips.map(({ searchId, note }) => [searchId, storableText(noteText(note))])
+  )
+  const entries = clips.map(({ searchId, otherText }) => [
     searchId,
-    indexedText(`${storableText(noteText(note))} ${otherText}`)
+    indexedText(`${noteTexts.get(searchId)} ${otherText}`)
   ])
 
+  await indexTags(sqlite, searchIds, noteTexts)
   await sqlite.query(`DELETE FROM clipSearch WHERE rowid IN ${LIST}`, batch)
   await sqlite.query(
     'INSERT INTO clipSearch (rowid, text) SELECT value ->> 0, value ->> 1 FROM json_each(?)',

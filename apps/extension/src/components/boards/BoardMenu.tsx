@@ -1,12 +1,19 @@
-import { useAccount } from '@cuepin/hooks'
-import { boardDeletion, useMoveBoard } from '@cuepin/hooks/boards'
+import { boardDeletion, useDeleteBoard, useMoveBoard } from '@cuepin/hooks/boards'
 import { clipsOf } from '@cuepin/hooks/exports'
 import type { CountedBoard } from '@cuepin/library'
 import { ArrowDown, ArrowUp, BookOpen, Download, Ellipsis, Pencil, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { ExportDialog } from '@/components/exports/ExportDialog'
 import { ReferenceDialog } from '@/components/exports/ReferenceDialog'
-import { Button, Dialog, IconButton, Question, showError, showToast } from '@/components/ui'
+import {
+  Button,
+  Dialog,
+  IconButton,
+  Question,
+  showError,
+  showToast,
+  showUndo
+} from '@/components/ui'
 import { BoardDialog } from './BoardDialog'
 
 export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
@@ -61,7 +68,7 @@ function DeleteQuestion({
   board: CountedBoard
   onClose: () => void
 }): ReactNode {
-  const { library } = useAccount()
+  const deleteBoard = useDeleteBoard(showUndo)
   const { answers, ...question } = boardDeletion(board)
 
   return (
@@ -70,7 +77,7 @@ function DeleteQuestion({
         <Button
           key={label}
           variant={isDestructive ? 'danger' : 'primary'}
-          onClick={() => void library.boards.remove(board.id, clips).catch(showError)}
+          onClick={() => void deleteBoard(board.id, clips).catch(showError)}
         >
           {label}
         </Button>

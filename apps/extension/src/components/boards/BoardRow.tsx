@@ -1,4 +1,5 @@
 import { countOf } from '@cuepin/core'
+import { SHOW_ALL } from '@cuepin/hooks'
 import type { CountedBoard } from '@cuepin/library'
 import { Folder, Play } from 'lucide-react'
 import type { ReactNode } from 'react'
@@ -17,7 +18,7 @@ export function BoardRow({ board }: { board: CountedBoard }): ReactNode {
       <Link
         to="/"
         className="flex min-w-0 flex-1 items-center gap-3 rounded-lg p-3"
-        onClick={() => setFilters({ boardId, search: '' })}
+        onClick={() => setFilters({ ...SHOW_ALL, view: 'clips', boardId })}
       >
         <span className="grid size-10 shrink-0 place-items-center rounded-md bg-line/50">
           <Folder size={20} color={color} />

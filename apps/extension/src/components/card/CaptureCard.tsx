@@ -1,8 +1,10 @@
 import { MAX_NOTE_CHARACTERS, videoTitle } from '@cuepin/core'
+import type { TagSuggestion } from '@cuepin/hooks'
 import type { Draft } from '@cuepin/hooks/capture'
 import { RANGE_EDGES } from '@cuepin/hooks/editor'
-import type { KeyboardEvent, MouseEvent, ReactNode } from 'react'
+import { useState, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react'
 import { BoardSelect } from '@/components/boards/BoardSelect'
+import { TagSuggestions } from '@/components/note/TagSuggestions'
 import { Button, Form, Logo } from '@/components/ui'
 import { useBackground } from '@/hooks/useBackground'
 import { messages } from '@/messages/messages'
@@ -18,6 +20,15 @@ export function CaptureCard({
 }): ReactNode {
   const { drafts } = useBackground()
   const { field, save } = useNoteField(draft)
+  const [beforeCaret, setBeforeCaret] = useState('')
+
+  function takeSuggestion({ replacedLength, text }: TagSuggestion): void {
+    if (!field.current) return
+    field.current.setRangeText(text, beforeCaret.length - replacedLength, beforeCaret.length, 'end')
+    field.current.focus()
+    drafts.setNote(field.current.value)
+    setBeforeCaret('')
+  }
 
   // Typed words take a press on Discard.
   function discardIfBlank({ key, nativeEvent }: KeyboardEvent): void {
@@ -43,16 +54,22 @@ export function CaptureCard({
       {RANGE_EDGES.map(({ edge, label }) => (
         <EdgeSteppers key={edge} edge={edge} label={label} positionMs={draft[edge]} />
       ))}
-      <input
-        ref={field}
-        dir="auto"
-        aria-label="Note"
-        placeholder="Add a note"
-        className="field bg-page"
-        maxLength={MAX_NOTE_CHARACTERS}
-        defaultValue={draft.note}
-        onChange={(event) => drafts.setNote(event.target.value)}
-      />
+      <div className="group relative">
+        <input
+          ref={field}
+          dir="auto"
+          aria-label="Note"
+          placeholder="Add a note"
+          className="field bg-page"
+          maxLength={MAX_NOTE_CHARACTERS}
+          defaultValue={draft.note}
+          onChange={(event) => drafts.setNote(event.target.value)}
+          onSelect={({ currentTarget: input }) =>
+            setBeforeCaret(input.value.slice(0, input.selectionStart ?? 0))
+          }
+        />
+        <TagSuggestions beforeCaret={beforeCaret} onPick={takeSuggestion} />
+      </div>
       <BoardSelect boardId={draft.boardId} onChange={(boardId) => drafts.setBoard(boardId)} />
       <p
         role="status"

@@ -1,4 +1,4 @@
-import { BADGE_LABELS, badgesOf, type Badge } from '@cuepin/hooks'
+import { BADGE_LABELS, badgesOf, rowTagsOf, type Badge } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import { CircleAlert, CloudUpload, Link2, TextAlignStart, type LucideIcon } from 'lucide-react'
@@ -12,8 +12,14 @@ const LOOKS: Record<Badge, { Icon: LucideIcon; tone: string }> = {
   failed: { Icon: CircleAlert, tone: 'text-danger' }
 }
 
+interface ClipBadgesProps {
+  clip: LibraryClip
+  /** Given this, the note's tags show as chips. The keyboard has the same ones above the list. */
+  onTagClick?: (tag: string) => void
+}
+
 /** A clip's board, and whatever sets it apart. */
-export function ClipBadges({ clip }: { clip: LibraryClip }): ReactNode {
+export function ClipBadges({ clip, onTagClick }: ClipBadgesProps): ReactNode {
   const { board } = clip
   return (
     <span className="flex flex-wrap items-center gap-x-3 gap-y-1 text-badge font-semibold empty:hidden">
@@ -23,6 +29,20 @@ export function ClipBadges({ clip }: { clip: LibraryClip }): ReactNode {
           <span className="users-text truncate">{board.name}</span>
         </span>
       )}
+      {onTagClick &&
+        rowTagsOf(clip).map((tag) => (
+          <span
+            key={tag}
+            className="users-text max-w-40 truncate rounded-sm bg-accent/15 px-2 py-0.5 text-accentSoft hover:bg-accent/30"
+            onClick={(event) => {
+              // The row around it is a link.
+              event.preventDefault()
+              onTagClick(tag)
+            }}
+          >
+            #{tag}
+          </span>
+        ))}
       {badgesOf(clip).map((badge) => {
         const { Icon, tone } = LOOKS[badge]
         return (

@@ -6,6 +6,7 @@ import { cva } from 'class-variance-authority'
 import { memo, type ReactNode } from 'react'
 import { Link } from 'react-router'
 import { MarkedText } from '@/components/ui'
+import { setFilters } from '@/hooks/useFilters'
 import { ClipBadges } from './ClipBadges'
 import { ClipHeadline } from './ClipHeadline'
 
@@ -62,7 +63,7 @@ const Content = memo(function Content({ clip, search }: ContentProps): ReactNode
     <>
       <ClipHeadline clip={clip} search={search} />
       <ExcerptLine {...excerptOf(clip, search)} search={search} />
-      <ClipBadges clip={clip} />
+      <ClipBadges clip={clip} onTagClick={(tag) => setFilters({ tag })} />
     </>
   )
 })

@@ -12,7 +12,7 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   const shortcut = useShortcut()
   const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>Show all clips</Button>
 
-  if (query.search) {
+  if (query.search || query.tag) {
     return (
       <BlankState icon={Search} {...NO_MATCHES}>
         {showAll}

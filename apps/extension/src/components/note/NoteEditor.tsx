@@ -1,10 +1,12 @@
 import { noteDocument, noteFromEditor, tablesAsLines } from '@cuepin/core'
+import type { TagSuggestion } from '@cuepin/hooks'
 import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
 import { Placeholder } from '@tiptap/extensions'
-import { EditorContent, useEditor } from '@tiptap/react'
+import { EditorContent, useEditor, useEditorState } from '@tiptap/react'
 import { useLayoutEffect, useState, type ReactNode } from 'react'
 import { noteExtensions } from './noteExtensions'
 import { NoteToolbar } from './NoteToolbar'
+import { TagSuggestions } from './TagSuggestions'
 import './note.css'
 
 const extensions = [...noteExtensions, Placeholder.configure({ placeholder: NOTE_PLACEHOLDER })]
@@ -32,6 +34,17 @@ export function NoteEditor({ note, onChange }: NoteEditorProps): ReactNode {
     onUpdate: (update) => onChange(noteFromEditor(update.editor.getJSON()))
   })
 
+  const beforeCaret = useEditorState({
+    editor,
+    selector: ({ editor: { state } }) => state.doc.textBetween(0, state.selection.from, '\n', '\n')
+  })
+
+  function takeSuggestion({ replacedLength, text }: TagSuggestion): void {
+    const { from } = editor.state.selection
+    editor.view.dispatch(editor.state.tr.insertText(text, from - replacedLength, from))
+    editor.view.focus()
+  }
+
   // Sync or a restored version can change the note from outside.
   useLayoutEffect(() => {
     const wanted = noteDocument(note)
@@ -40,9 +53,10 @@ export function NoteEditor({ note, onChange }: NoteEditorProps): ReactNode {
   }, [editor, note])
 
   return (
-    <div className="rounded-lg border bg-card has-[.ProseMirror-focused]:border-accentSoft">
+    <div className="group relative rounded-lg border bg-card has-[.ProseMirror-focused]:border-accentSoft">
       <NoteToolbar editor={editor} />
       <EditorContent editor={editor} />
+      <TagSuggestions beforeCaret={beforeCaret} onPick={takeSuggestion} />
     </div>
   )
 }

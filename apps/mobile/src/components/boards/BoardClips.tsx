@@ -60,6 +60,7 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
         hidesBoard
         list={list}
         selection={selection}
+        onTagPress={(tag) => setSearch(`#${tag}`)}
         header={<PlayAllButton list={list} variant="secondary" />}
         empty={
           isEmpty ? (

@@ -1,11 +1,10 @@
-import { useAccount } from '@cuepin/hooks'
-import { boardDeletion } from '@cuepin/hooks/boards'
+import { boardDeletion, useDeleteBoard } from '@cuepin/hooks/boards'
 import { clipsOf } from '@cuepin/hooks/exports'
 import type { CountedBoard } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
-import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showToast } from '@/components/ui'
+import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showUndo } from '@/components/ui'
 import { BoardFormFields } from './BoardFormFields'
 
 interface BoardMenuProps {
@@ -15,7 +14,7 @@ interface BoardMenuProps {
 
 /** The button that opens a board's menu, with the sheets and the question that follow from it. */
 export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
-  const { library } = useAccount()
+  const deleteBoard = useDeleteBoard(showUndo)
   const [step, setStep] = useState<'menu' | 'edit' | 'export' | 'references' | 'delete' | null>(
     null
   )
@@ -25,8 +24,7 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
 
   async function remove(clips: 'move' | 'delete'): Promise<void> {
     close()
-    await library.boards.remove(board.id, clips)
-    showToast('Board deleted')
+    await deleteBoard(board.id, clips)
     onDeleted?.()
   }
 

@@ -96,7 +96,7 @@ test('deleting a board with "Move to No board" keeps its clips', async () => {
 
   await screen.findByText('Board deleted')
   const clips = await library.clips.list({})
-  expect(clips.filter(({ boardId }) => boardId === null)).toHaveLength(3)
+  expect(clips.filter(({ board }) => board === null)).toHaveLength(3)
   expect(await library.boards.list()).toMatchObject([{ name: 'Recipes' }])
 })
 
@@ -108,6 +108,16 @@ test('deleting a board can take its clips with it', async () => {
 
   await screen.findByText('Board deleted')
   expect(await library.clips.list({})).toMatchObject([{ video: { title: 'Baking' } }])
+})
+
+test('Undo brings a deleted board back with its clips', async () => {
+  await openBoards()
+  await chooseFromMenu(/Delete board/)
+  await press('Delete 3 clips too')
+
+  await press('Undo')
+
+  expect(await findButton(/Thesis.*clip/)).toHaveTextContent(/3 clips$/)
 })
 
 test('cancelling the question deletes nothing', async () => {
@@ -126,6 +136,23 @@ test('a board opens on its own clips', async () => {
 
   expect(await screen.findByText('Baking')).toBeVisible()
   expect(screen.queryByText('Algebra')).toBeNull()
+})
+
+test("a board's rows do not repeat its name", async () => {
+  await openBoards()
+
+  await press(/Recipes.*clip/)
+
+  expect(await findButton(/Baking/)).not.toHaveTextContent(/Recipes/)
+})
+
+test("a board's search looks only in that board", async () => {
+  await openBoards()
+  await press(/Thesis.*clip/)
+
+  await fill('Search this board', 'baking')
+
+  expect(await screen.findByText('No matches')).toBeVisible()
 })
 
 test('deleting an open board goes back to the boards', async () => {

@@ -1,5 +1,6 @@
 import { noteText } from '@cuepin/core'
 import { measurePanel, panel, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { addClip } from '@test/clips'
 import { restartApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
@@ -22,6 +23,17 @@ const withBoards = {
     await boards.add({ name: 'Thesis', color: '#38bdf8' })
   }
 }
+
+test('a known tag is offered while the note is typed', async () => {
+  const { typeNote, user } = await openCard({
+    seed: (library) => addClip(library, { note: '#exam' })
+  })
+  await typeNote('For the #ex')
+
+  await user.press(await panel().findByRole('button', { name: 'Add #exam' }))
+
+  expect(panel().getByLabelText('Note')).toHaveDisplayValue('For the #exam ')
+})
 
 test('Save keeps the stepped range, the note and the board', async () => {
   const { typeNote, savedClips } = await openCard(withBoards)

@@ -1,8 +1,10 @@
 import { MAX_NOTE_CHARACTERS } from '@cuepin/core'
+import { withSuggestion } from '@cuepin/hooks'
 import { colors } from '@cuepin/theme'
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react'
-import { TextInput } from 'react-native'
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react'
+import { TextInput, View } from 'react-native'
 import type { Bubble } from '@/capture/bubble'
+import { TagSuggestions } from '@/components/note/TagSuggestions'
 
 interface NoteFieldProps {
   bubble: Bubble
@@ -12,6 +14,7 @@ interface NoteFieldProps {
 
 export function NoteField({ bubble, note, onTypingChange }: NoteFieldProps): ReactNode {
   const field = useRef<ComponentRef<typeof TextInput>>(null)
+  const [caret, setCaret] = useState(0)
 
   useEffect(() => {
     const subscription = bubble.android.addListener('typingEnded', () => {
@@ -22,20 +25,27 @@ export function NoteField({ bubble, note, onTypingChange }: NoteFieldProps): Rea
   }, [bubble, onTypingChange])
 
   return (
-    <TextInput
-      ref={field}
-      aria-label="Note"
-      placeholder="Add a note"
-      placeholderTextColor={colors.quiet}
-      cursorColor={colors.accent}
-      className="min-h-control rounded-lg border border-line bg-page px-3 text-input text-ink focus:border-accent"
-      value={note}
-      maxLength={MAX_NOTE_CHARACTERS}
-      enterKeyHint="done"
-      disableFullscreenUI
-      onChangeText={bubble.drafts.setNote}
-      onFocus={() => onTypingChange(true)}
-      onSubmitEditing={() => onTypingChange(false)}
-    />
+    <View className="flex-row">
+      <TextInput
+        ref={field}
+        aria-label="Note"
+        placeholder="Add a note"
+        placeholderTextColor={colors.quiet}
+        cursorColor={colors.accent}
+        className="min-h-control w-0 flex-1 rounded-lg border border-line bg-page px-3 text-input text-ink focus:border-accent"
+        value={note}
+        maxLength={MAX_NOTE_CHARACTERS}
+        enterKeyHint="done"
+        disableFullscreenUI
+        onChangeText={bubble.drafts.setNote}
+        onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
+        onFocus={() => onTypingChange(true)}
+        onSubmitEditing={() => onTypingChange(false)}
+      />
+      <TagSuggestions
+        beforeCaret={note.slice(0, caret)}
+        onPick={(suggestion) => bubble.drafts.setNote(withSuggestion(note, caret, suggestion))}
+      />
+    </View>
   )
 }

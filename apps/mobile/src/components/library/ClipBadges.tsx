@@ -1,8 +1,8 @@
 import { formatRange } from '@cuepin/core'
-import { BADGE_LABELS, badgesOf, type Badge } from '@cuepin/hooks'
+import { BADGE_LABELS, badgesOf, rowTagsOf, type Badge } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { ColorDot, Icon, Text, type IconName, type Tone } from '@/components/ui'
 
 const LOOKS: Record<Badge, { name: IconName; tone: Tone }> = {
@@ -12,13 +12,17 @@ const LOOKS: Record<Badge, { name: IconName; tone: Tone }> = {
   failed: { name: 'alert-circle', tone: 'danger' }
 }
 
+const TAG_HIT_SLOP = { top: 14, bottom: 14, left: 4, right: 4 }
+
 export interface ClipBadgesProps {
   clip: LibraryClip
   hidesBoard?: boolean
+  /** Given this, the note's tags show as chips. */
+  onTagPress?: (tag: string) => void
 }
 
 /** A clip's range and board, and what sets it apart. */
-export function ClipBadges({ clip, hidesBoard }: ClipBadgesProps): ReactNode {
+export function ClipBadges({ clip, hidesBoard, onTagPress }: ClipBadgesProps): ReactNode {
   const { board } = clip
 
   return (
@@ -34,6 +38,20 @@ export function ClipBadges({ clip, hidesBoard }: ClipBadgesProps): ReactNode {
           </Text>
         </View>
       )}
+      {onTagPress &&
+        rowTagsOf(clip).map((tag) => (
+          <Pressable
+            key={tag}
+            role="link"
+            hitSlop={TAG_HIT_SLOP}
+            className="min-w-10 max-w-40 items-center rounded-sm bg-accent/15 px-2 py-0.5 active:bg-accent/30"
+            onPress={() => onTagPress(tag)}
+          >
+            <Text variant="badge" tone="accentSoft" numberOfLines={1}>
+              #{tag}
+            </Text>
+          </Pressable>
+        ))}
       {badgesOf(clip).map((badge) => (
         <View key={badge} className="flex-row items-center gap-1">
           <Icon size={12} {...LOOKS[badge]} />

@@ -10,15 +10,17 @@ interface ClipListProps extends Pick<PagedRowsProps<LibraryClip>, 'list' | 'head
   selection: Selection
   /** On a board's own screen, no row names the board. */
   hidesBoard?: boolean
+  onTagPress: (tag: string) => void
 }
 
-export function ClipList({ selection, hidesBoard, ...rows }: ClipListProps): ReactNode {
+export function ClipList({ selection, hidesBoard, onTagPress, ...rows }: ClipListProps): ReactNode {
   function drawClip(clip: LibraryClip): ReactElement {
     return (
       <ClipRow
         clip={clip}
         search={rows.list.query.search}
         hidesBoard={hidesBoard}
+        onTagPress={selection.isActive ? () => selection.toggle(clip.id) : onTagPress}
         {...selectableRow(selection, clip.id, () => router.navigate(`/clip/${clip.id}`))}
       />
     )

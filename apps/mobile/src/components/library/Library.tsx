@@ -89,6 +89,7 @@ function Clips({ query, selection, onFilter }: ViewProps & { selection: Selectio
     <ClipList
       list={list}
       selection={selection}
+      onTagPress={(tag) => onFilter({ tag })}
       header={
         isFiltered(list.query) ? <PlayAllButton list={list} variant="secondary" /> : <Banners />
       }

@@ -14,7 +14,7 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
   const firstSync = useFirstSync()
   const showAll = { label: 'Show all clips', variant: 'secondary', onPress: onShowAll } as const
 
-  if (query.search) {
+  if (query.search || query.tag) {
     return <BlankState icon="search" {...NO_MATCHES} action={showAll} />
   }
   if (query.boardId) {

@@ -9,7 +9,7 @@ async function seed(library) {
   const ids = await addClipsInOrder(library, [
     { title: 'Baking', channel: 'Café Crème', youtubeVideoId: 'baking00001' },
     { title: 'Algebra', note: '固有値の説明', boardId },
-    { title: 'Cosmology', note: 'Quote this' }
+    { title: 'Cosmology', note: 'Quote this #exam' }
   ])
   await library.clips.pasteSpokenWords(ids[2], 'The universe is expanding faster')
 }
@@ -69,13 +69,32 @@ test('Play all plays what the search found', async () => {
 
 test.each([
   ['Thesis', ['Algebra']],
-  ['No board', ['Cosmology', 'Baking']]
+  ['No board', ['Cosmology', 'Baking']],
+  ['#exam', ['Cosmology']]
 ])('the filter "%s" shows only its clips', async (chip, titles) => {
   const { user } = await openApp({ seed })
 
   await user.press(await screen.findByLabelText(`Show ${chip}`))
 
   await expectTitles(titles)
+})
+
+test("a tag on a clip's row filters by it", async () => {
+  const { user } = await openApp({ seed })
+
+  await user.press(await screen.findByRole('link', { name: '#exam' }))
+
+  await expectTitles(['Cosmology'])
+})
+
+test('a search filters the videos too', async () => {
+  const { user } = await openApp({ seed })
+  await user.press(await screen.findByRole('tab', { name: 'Videos' }))
+
+  await fill('Search clips', 'expanding')
+
+  await expectTitles(['Cosmology'])
+  expect(screen.getByText('1 clip')).toBeVisible()
 })
 
 test('the filter ends when its board is deleted', async () => {

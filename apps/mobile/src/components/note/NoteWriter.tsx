@@ -8,6 +8,7 @@ import { Banner, IconButton, Page, TopBar, useBackPress } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { FormatBar } from './FormatBar'
 import type { NoteEditorHandle, NoteEditorProps } from './noteEditorProtocol'
+import { TagSuggestions } from './TagSuggestions'
 
 interface NoteWriterProps {
   form: ClipForm
@@ -26,6 +27,7 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
   const { width, height } = useWindowDimensions()
   const editor = useRef<NoteEditorHandle>(null)
   const [formats, setFormats] = useState<NoteFormat[]>([])
+  const [beforeCaret, setBeforeCaret] = useState('')
   const { key, ...content } = useEditorContent(form)
   useBackPress(true, onClose)
   // React Native closes only a keyboard that one of its own fields opened.
@@ -34,7 +36,13 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
   // On its side, a phone has no height to spare for a bar of its own.
   const isSideways = width > height
   const formatBar = (
-    <FormatBar activeFormats={formats} onPress={(command) => editor.current?.run(command)} />
+    <View className="flex-row">
+      <TagSuggestions
+        beforeCaret={beforeCaret}
+        onPick={(suggestion) => editor.current?.takeSuggestion(suggestion)}
+      />
+      <FormatBar activeFormats={formats} onPress={(command) => editor.current?.run(command)} />
+    </View>
   )
 
   return (
@@ -68,7 +76,13 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
             className="mx-gutter mb-2"
           />
         )}
-        <NoteEditor key={key} ref={editor} onFormatsChange={setFormats} {...content} />
+        <NoteEditor
+          key={key}
+          ref={editor}
+          onFormatsChange={setFormats}
+          onCaretMove={setBeforeCaret}
+          {...content}
+        />
         {!isSideways && <View className="border-t border-line bg-card py-1">{formatBar}</View>}
       </Page>
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import type { NoteDocument } from '@cuepin/core'
+import type { TagSuggestion } from '@cuepin/hooks'
 import type { NoteFormat } from '@cuepin/hooks/editor'
 import type { Ref } from 'react'
 
@@ -7,6 +8,7 @@ export type NoteCommand = NoteFormat | 'undo' | 'redo'
 
 export interface NoteEditorHandle {
   run: (command: NoteCommand) => void
+  takeSuggestion: (suggestion: TagSuggestion) => void
 }
 
 /** The surface that a note is typed on. It fills its parent and takes the focus. */
@@ -18,6 +20,8 @@ export interface NoteEditorProps {
   onChange: (json: unknown) => void
   /** Gives the formats that apply where the caret is. */
   onFormatsChange: (formats: NoteFormat[]) => void
+  /** Gives the text before the caret, whenever either changes. */
+  onCaretMove: (beforeCaret: string) => void
   /** Android has ended the editor's process, as it may when memory is short. */
   onCrash: () => void
 }

@@ -1,5 +1,6 @@
 import type { BridgeState, EditorBridge } from '@10play/tentap-editor'
-import { PASTED_TABLE_RULES } from '@cuepin/core'
+import { PASTED_TABLE_RULES, type NoteDocument, type NoteNode } from '@cuepin/core'
+import type { TagSuggestion } from '@cuepin/hooks'
 import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/hooks/editor'
 import { colors, fontSizes, radii, spacing } from '@cuepin/theme'
 import type { NoteCommand } from './noteEditorProtocol'
@@ -51,6 +52,25 @@ export const PASTE_SCRIPT = `
       pasted
     )
   })`
+
+/** The text before one of ProseMirror's positions, which also count the start and end of each block. */
+export function textBefore({ content }: NoteDocument, position: number): string {
+  return content.map(oneUnitPerPosition).join('').slice(0, position)
+}
+
+function oneUnitPerPosition({ type, text = '', content = [] }: NoteNode): string {
+  if (type === 'text') return text
+  return type === 'hardBreak' ? '\n' : `\n${content.map(oneUnitPerPosition).join('')}\n`
+}
+
+/** tentap has no bridge that inserts text, so this asks its page's editor. */
+export function suggestionScript({ replacedLength, text }: TagSuggestion): string {
+  return `{
+    const { view } = document.querySelector('.ProseMirror').editor
+    const { from } = view.state.selection
+    view.dispatch(view.state.tr.insertText(${JSON.stringify(text)}, from - ${replacedLength}, from))
+  }`
+}
 
 // The id outweighs tentap's own rules, which are for a white page.
 export const NOTE_CSS = `
