@@ -10,7 +10,12 @@ import { StandInPlayer } from './StandInPlayer'
 
 export interface StandInPhone extends Pick<
   Phone,
-  'lookUpTitle' | 'thumbnailLink' | 'downloadThumbnail' | 'onForeground' | 'Player' | 'NoteEditor'
+  | 'lookUpTitle'
+  | 'thumbnailLink'
+  | 'downloadThumbnail'
+  | 'onVisibilityChange'
+  | 'Player'
+  | 'NoteEditor'
 > {
   captureDevice: CaptureStandIn
   network: SwitchableNetwork
@@ -22,7 +27,7 @@ export interface StandInPhone extends Pick<
 /** What neither Jest nor a browser has. Screen tests and the preview each add the rest. */
 export function createStandInPhone(): StandInPhone {
   const network = createSwitchableNetwork()
-  const foregroundListeners: (() => void)[] = []
+  const visibilityListeners = new Set<(isVisible: boolean) => void>()
   const captureDevice = createCaptureStandIn((route) => {
     returnToApp()
     router.navigate(route)
@@ -30,13 +35,21 @@ export function createStandInPhone(): StandInPhone {
 
   function returnToApp(): void {
     captureDevice.store.setState({ isAppInFront: true })
-    for (const listener of foregroundListeners) listener()
+    for (const listener of visibilityListeners) listener(true)
   }
+
+  captureDevice.store.subscribe(({ isAppInFront }, before) => {
+    if (isAppInFront || !before.isAppInFront) return
+    for (const listener of visibilityListeners) listener(false)
+  })
 
   return {
     network,
     returnToApp,
-    onForeground: (listener) => foregroundListeners.push(listener),
+    onVisibilityChange: (listener) => {
+      visibilityListeners.add(listener)
+      return () => visibilityListeners.delete(listener)
+    },
     captureDevice,
     lookUpTitle: (id) => {
       const video = Object.values(sampleVideos).find(({ youtubeVideoId }) => youtubeVideoId === id)

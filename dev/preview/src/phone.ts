@@ -15,4 +15,6 @@ const measure = (): void => store.setState({ screen: { width: innerWidth, height
 measure()
 addEventListener('resize', measure)
 
-phone.onForeground(() => store.setState({ settingsPage: null }))
+phone.onVisibilityChange((isVisible) => {
+  if (isVisible) store.setState({ settingsPage: null })
+})

@@ -42,4 +42,6 @@ function advance(): void {
 tellAndroid(useYouTube.getState())
 useYouTube.subscribe(tellAndroid)
 setInterval(advance, TICK_MS)
-phone.onForeground(() => useYouTube.setState({ isInFront: false }))
+phone.onVisibilityChange((isVisible) => {
+  if (isVisible) useYouTube.setState({ isInFront: false })
+})

@@ -44,6 +44,8 @@ export async function openDevice(server: SyncApi) {
       device.library = await open()
     },
     sync: () => device.library.sync.run(),
+    /** Also sends the deletions that could still be undone. */
+    flush: () => device.library.sync.flush(),
     status: () => device.library.sync.status.getState(),
     unsynced: () => device.library.sync.unsynced(),
 

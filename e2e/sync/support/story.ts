@@ -22,6 +22,6 @@ export async function storiesOnRealServer() {
     const id = await phone.addClip('First')
     await sync(phone, desktop)
     later()
-    return { phone, desktop, id, api, server, user }
+    return { phone, desktop, id, api, backend, server, user }
   }
 }

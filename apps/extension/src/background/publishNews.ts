@@ -1,10 +1,11 @@
 import { debounce } from 'es-toolkit/compat'
 import { browser, type Browser } from 'wxt/browser'
 import type { News } from '@/messages/news'
+import { VISIBLE_PAGE } from '@/messages/visiblePages'
 import type { Home, Topic } from './home'
 import { isOwnPage } from './senders'
 
-// A sync that is over sooner than this is never shown, or the status would flicker at each poll.
+// A sync that is over sooner than this is never shown, or the status would flicker at each edit.
 const SYNC_NEWS_MS = 400
 
 /** Keeps every open page up to date. */
@@ -40,6 +41,7 @@ export function publishNews(home: Home): void {
 
   browser.runtime.onConnect.addListener((page) => {
     if (!isOwnPage(page.sender)) return page.disconnect()
+    if (page.name === VISIBLE_PAGE) return
     pages.add(page)
     page.onDisconnect.addListener(() => pages.delete(page))
     publishAll()

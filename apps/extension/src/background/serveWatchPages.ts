@@ -45,8 +45,9 @@ export function serveWatchPages(home: Home): void {
 
   messages.onMessage('backOnline', async () => {
     await untilOnlineHere()
-    const account = await home.account()
-    await account?.library.sync.run()
+    await home.account()
+    // Chromium sends a service worker no such event, and all that waits for the network hears this.
+    dispatchEvent(new Event('online'))
   })
 
   messages.onMessage('hasOwnShortcut', async () => (await readOwnShortcut()) !== '')

@@ -5,6 +5,7 @@ import { publishNews } from '@/background/publishNews'
 import { servePages } from '@/background/servePages'
 import { serveWatchPages } from '@/background/serveWatchPages'
 import { sessionServices } from '@/background/sessionServices'
+import { syncWhileVisible } from '@/background/syncWhileVisible'
 import { openPanel } from '@/services/panel'
 
 export default defineBackground({
@@ -14,6 +15,7 @@ export default defineBackground({
     servePages(home)
     serveWatchPages(home)
     publishNews(home)
+    syncWhileVisible(home)
     browser.action.onClicked.addListener(({ windowId }) => void openPanel(windowId))
 
     // The browser ends an idle background, retry timers and all. The alarm sends what was left.

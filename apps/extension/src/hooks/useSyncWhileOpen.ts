@@ -1,24 +1,31 @@
 import { useAccount } from '@cuepin/hooks'
-import { useEffect } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
+import { messages } from '@/messages/messages'
+import { reportVisible } from '@/messages/visiblePages'
 
-const PULL_EVERY_MS = 3000
-
-/** Brings in other devices' changes for as long as the page is in view. */
+/** Has the background bring in other devices' changes for as long as the page is in view. */
 export function useSyncWhileOpen(): void {
   const { library, network } = useAccount()
+  const isVisible = useSyncExternalStore(onVisibilityChange, () => !document.hidden)
 
   useEffect(() => {
-    function pull(): void {
-      // A failing server is left to the backoff.
-      const isFailing = network.isOnline() && library.sync.status.getState().phase === 'failing'
-      if (!document.hidden && !isFailing) void library.sync.runDue()
-    }
-
+    if (!isVisible) return
     void library.sync.run()
-    const timer = setInterval(pull, PULL_EVERY_MS)
-    return () => clearInterval(timer)
-  }, [library, network])
+    return reportVisible()
+  }, [library, isVisible])
 
-  // Chromium tells pages that the network is back, but not a service worker.
-  useEffect(() => network.subscribe(() => void library.sync.run()), [library, network])
+  // Chromium tells pages that the network has gone or is back, but not a service worker.
+  useEffect(
+    () =>
+      network.subscribe(() => {
+        if (network.isOnline()) void messages.sendMessage('backOnline')
+        else void library.sync.run()
+      }),
+    [library, network]
+  )
+}
+
+function onVisibilityChange(listener: () => void): () => void {
+  document.addEventListener('visibilitychange', listener)
+  return () => document.removeEventListener('visibilitychange', listener)
 }

@@ -1,6 +1,7 @@
 import { createHashRouter, type RouteObject } from 'react-router'
 import { RouterProvider } from 'react-router/dom'
 import { Boards } from '@/components/boards/Boards'
+import { RecentlyDeletedScreen } from '@/components/deletions/RecentlyDeletedScreen'
 import { CrashScreen } from '@/components/frame/CrashScreen'
 import { Frame } from '@/components/frame/Frame'
 import { Library } from '@/components/library/Library'
@@ -29,7 +30,8 @@ const router = createHashRouter([
       { path: '/', Component: Library, children: [clipEditor] },
       { path: '/boards', Component: Boards },
       reel,
-      { path: '/settings', Component: Settings }
+      { path: '/settings', Component: Settings },
+      { path: '/settings/deleted', Component: RecentlyDeletedScreen }
     ]
   }
 ])

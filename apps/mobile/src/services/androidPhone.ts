@@ -2,7 +2,6 @@ import { connectBackend, createTitleLookUp, downloadPicture } from '@cuepin/back
 import { thumbnailLink } from '@cuepin/core'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
-import { AppState } from 'react-native'
 import { androidDevice } from '@/capture/androidDevice'
 import { TentapEditor } from '@/components/note/TentapEditor'
 import { YouTubePlayer } from '@/components/player/YouTubePlayer'
@@ -15,6 +14,7 @@ import { androidFiles } from './files'
 import { watchNetwork } from './network'
 import { androidShares } from './shares'
 import type { Phone } from './startServices'
+import { onAndroidVisibilityChange } from './visibility'
 
 export function createAndroidPhone(): Phone {
   return {
@@ -30,8 +30,7 @@ export function createAndroidPhone(): Phone {
     },
     captureDevice: androidDevice,
     flagStorage: AsyncStorage,
-    // Not 'change', which also fires each time the bubble wakes React Native over another app.
-    onForeground: (listener) => AppState.addEventListener('focus', listener),
+    onVisibilityChange: onAndroidVisibilityChange,
     lookUpTitle: createTitleLookUp(),
     thumbnailLink,
     downloadThumbnail: (youtubeVideoId) => downloadPicture(thumbnailLink(youtubeVideoId)),

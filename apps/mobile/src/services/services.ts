@@ -10,6 +10,7 @@ import type { Browser } from './browser'
 import type { Clipboard } from './clipboard'
 import type { Files } from './files'
 import type { Shares } from './shares'
+import type { OnVisibilityChange } from './visibility'
 
 /** All that the screens and the bubble need from the phone. An entry point hands it in. */
 export interface Services {
@@ -24,6 +25,7 @@ export interface Services {
   clipboard: Clipboard
   files: Files
   shares: Shares
+  onVisibilityChange: OnVisibilityChange
   Player: ComponentType<PlayerProps>
   NoteEditor: ComponentType<NoteEditorProps>
 }

@@ -10,12 +10,11 @@ export interface Phone extends Omit<Services, 'session' | 'capture' | 'flags'> {
   sessionServices: Omit<SessionServices, 'defaultServerUrl'>
   captureDevice: CaptureDevice
   flagStorage: StateStorage
-  onForeground: (listener: () => void) => void
 }
 
 /** Runs outside React, since Android can start the bubble with no screen, or drop every screen. */
 export function startServices(phone: Phone): Services {
-  const { sessionServices, captureDevice, flagStorage, onForeground, ...given } = phone
+  const { sessionServices, captureDevice, flagStorage, ...given } = phone
   const flags = createDeviceFlags(flagStorage)
   const session = createSession({ ...sessionServices, defaultServerUrl: phone.build.serverUrl })
   const capture = createCapture({ session, flags, device: captureDevice })
@@ -28,7 +27,8 @@ export function startServices(phone: Phone): Services {
 
   // The flags come first, as they decide the first screen once the session has started.
   void Promise.resolve(flags.persist.rehydrate()).then(session.start)
-  onForeground(() => {
+  phone.onVisibilityChange((isVisible) => {
+    if (!isVisible) return
     capture.refresh()
     void session.resume()
   })

@@ -1,5 +1,6 @@
 import { countOf } from '@cuepin/core'
 import type { CountedBoard } from '@cuepin/library'
+import { DELETED_CLIPS_STAY } from '../deletions/deletionWording.ts'
 
 export interface BoardDeletion {
   title: string
@@ -22,7 +23,7 @@ export function boardDeletion({ name, clipCount }: CountedBoard): BoardDeletion 
   const clips = countOf(clipCount, 'clip')
   return {
     title,
-    message: `Its ${clips} can stay in your library with no board, or be deleted for good.`,
+    message: `Its ${clips} can stay in your library with no board, or be deleted too. ${DELETED_CLIPS_STAY}`,
     answers: [
       { label: 'Move to No board', clips: 'move', isDestructive: false },
       { label: `Delete ${clips} too`, clips: 'delete', isDestructive: true }

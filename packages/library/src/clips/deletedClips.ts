@@ -1,4 +1,4 @@
-import type { Clip, ShownVideo, SyncApi } from '@cuepin/core'
+import { UNKNOWN_VIDEO, type Clip, type SyncApi, type VideoFacts } from '@cuepin/core'
 import { rowsById } from '../database/rows.ts'
 import type { Store } from '../store.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
@@ -6,8 +6,7 @@ import { loadVideos } from '../videos/loadVideos.ts'
 export interface DeletedClip {
   /** Restore it with `clips.bringBack`. Its summary and words follow with the next sync. */
   clip: Clip
-  /** Null until the video has reached this device. */
-  video: ShownVideo | null
+  video: VideoFacts
   deletedAt: number
 }
 
@@ -36,7 +35,10 @@ export function createDeletedClips({ database }: Store, api: SyncApi): DeletedCl
       const videos = await loadVideos(sqlite, videoIds)
       const stillDeleted = clips
         .filter(({ clip }) => !restored.has(clip.id))
-        .map((deleted) => ({ ...deleted, video: videos.get(deleted.clip.videoId) ?? null }))
+        .map((deleted) => ({
+          ...deleted,
+          video: videos.get(deleted.clip.videoId) ?? UNKNOWN_VIDEO
+        }))
       return { clips: stillDeleted, next }
     })
   }

@@ -1,6 +1,8 @@
+import { RECENTLY_DELETED } from '@cuepin/hooks/deletions'
 import { clipsOf, EXPORT_EVERYTHING, useBackup, useRestore } from '@cuepin/hooks/exports'
-import { Archive, Download, RotateCcw } from 'lucide-react'
+import { Archive, Download, RotateCcw, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
+import { useNavigate } from 'react-router'
 import { Section } from '@/components/ui'
 import { ExportDialog } from './ExportDialog'
 import { outlets } from './outlets'
@@ -8,6 +10,7 @@ import { RestoreDialog } from './RestoreDialog'
 import { ActionRow, ActionRows } from './rows'
 
 export function DataSection(): ReactNode {
+  const navigate = useNavigate()
   const [isExporting, setExporting] = useState(false)
   const backup = useBackup(outlets)
   const restore = useRestore(outlets)
@@ -18,6 +21,11 @@ export function DataSection(): ReactNode {
         <ActionRow icon={Download} {...EXPORT_EVERYTHING} onClick={() => setExporting(true)} />
         <ActionRow icon={Archive} {...backup} onClick={backup.start} />
         <ActionRow icon={RotateCcw} {...restore} onClick={restore.start} />
+        <ActionRow
+          icon={Trash2}
+          {...RECENTLY_DELETED}
+          onClick={() => void navigate('/settings/deleted')}
+        />
       </ActionRows>
       {isExporting && (
         <ExportDialog source={clipsOf.library()} onClose={() => setExporting(false)} />

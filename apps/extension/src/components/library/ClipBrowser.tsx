@@ -3,6 +3,7 @@ import { useSelection, type Selection } from '@cuepin/hooks/selection'
 import type { ClipQuery } from '@cuepin/library'
 import { useEffect, type ReactNode } from 'react'
 import { useParams } from 'react-router'
+import { OverruledBanner } from '@/components/deletions/OverruledBanner'
 import { ContinueEditing } from '@/components/drafts/ContinueEditing'
 import { Tabs } from '@/components/ui'
 import { setFilters, useFilters } from '@/hooks/useFilters'
@@ -38,6 +39,7 @@ export function ClipBrowser(): ReactNode {
     <section aria-label="Library" className="flex h-full flex-col" onKeyDown={moveBetweenRows}>
       <WatchedClips />
       <ContinueEditing />
+      <OverruledBanner />
       <div className="flex flex-col gap-2 px-card pb-1 pt-2.5">
         <div className="flex gap-2">
           <SearchField />

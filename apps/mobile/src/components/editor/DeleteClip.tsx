@@ -1,3 +1,4 @@
+import { DELETED_CLIPS_STAY } from '@cuepin/hooks/deletions'
 import type { ClipForm } from '@cuepin/hooks/editor'
 import { useClipActions } from '@cuepin/hooks/selection'
 import { useState, type ReactNode } from 'react'
@@ -25,7 +26,7 @@ export function DeleteClip({ form }: { form: ClipForm }): ReactNode {
       <ConfirmDialog
         isOpen={isAsking}
         title="Delete this clip?"
-        message="Your unsaved changes go with it."
+        message={`Your unsaved changes are lost. ${DELETED_CLIPS_STAY}`}
         actions={[{ label: 'Delete', variant: 'danger', onPress: deleteClip }]}
         onCancel={() => setIsAsking(false)}
       />

@@ -1,3 +1,4 @@
+import { RECENTLY_DELETED } from '@cuepin/hooks/deletions'
 import {
   clipsOf,
   EXPORT_EVERYTHING,
@@ -5,6 +6,7 @@ import {
   useRestore,
   type DataTask
 } from '@cuepin/hooks/exports'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Row, Rows, Section, type IconName } from '@/components/ui'
 import { ExportRow } from './ExportRow'
@@ -23,6 +25,11 @@ export function DataSection(): ReactNode {
         <ExportRow {...EXPORT_EVERYTHING} source={clipsOf.library()} />
         <TaskRow icon="archive" task={backup} />
         <TaskRow icon="rotate-ccw" task={restore} />
+        <Row
+          icon="trash-2"
+          {...RECENTLY_DELETED}
+          onPress={() => router.navigate('/recently-deleted')}
+        />
       </Rows>
       <RestoreSheet restore={restore} />
     </Section>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { useOpenWaitingShare } from '@/components/share/ShareInbox'
 import { useSessionState } from '@/hooks/useSessionState'
+import { useSyncWhileOpen } from '@/hooks/useSyncWhileOpen'
 import { useServices } from '@/services/services'
 
 /** Every route, and when it may show. */
@@ -11,6 +12,7 @@ export function GuardedStack(): ReactNode {
   const { phase } = useSessionState()
   const setupDone = useStore(useServices().flags, (flags) => flags.setupDone)
   const home = homeRoute(phase, setupDone)
+  useSyncWhileOpen()
 
   return (
     <>
@@ -23,6 +25,7 @@ export function GuardedStack(): ReactNode {
           <Stack.Screen name="share" />
           <Stack.Screen name="find-links" />
           <Stack.Screen name="reel" />
+          <Stack.Screen name="recently-deleted" />
         </Stack.Protected>
         <Stack.Protected guard={phase === 'signedIn'} redirectTo={home}>
           <Stack.Screen name="setup" />

@@ -14,6 +14,7 @@ import type { ClipQuery } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { OverruledBanner } from '@/components/deletions/OverruledBanner'
 import { ContinueEditing } from '@/components/drafts/ContinueEditing'
 import { MissingLinksBanner } from '@/components/findLink/MissingLinksBanner'
 import { FloatingButton, IconButton, Page, Tabs } from '@/components/ui'
@@ -116,6 +117,7 @@ function Banners(): ReactNode {
   return (
     <View className="gap-2.5 px-gutter">
       <CaptureOffBanner />
+      <OverruledBanner />
       <MissingLinksBanner />
       <ContinueEditing />
       <View />

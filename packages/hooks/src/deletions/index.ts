@@ -1,0 +1,3 @@
+export * from './deletionWording.ts'
+export * from './useOverruledDeletions.ts'
+export * from './useRecentlyDeleted.ts'

@@ -1,0 +1,89 @@
+import type { DeletedClip } from '@cuepin/library'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { uniqBy } from 'es-toolkit'
+import { useEffect, useState } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useIsOnline } from '../account/useIsOnline.ts'
+import { DELETE_ALL_FOR_GOOD, DELETE_FOR_GOOD } from './deletionWording.ts'
+
+interface Toasts {
+  showToast: (message: string) => void
+  showError: (error: unknown) => void
+}
+
+type Erasable = DeletedClip | 'all'
+
+export interface RecentlyDeleted {
+  status: 'offline' | 'loading' | 'failed' | 'empty' | 'ready'
+  /** The last deleted first. */
+  clips: DeletedClip[]
+  error: unknown
+  retry: () => void
+  hasMore: boolean
+  loadMore: () => void
+  restore: (deleted: DeletedClip) => void
+  askToErase: (what: Erasable) => void
+  /** What `askToErase` has asked, until it is answered. */
+  question: (typeof DELETE_FOR_GOOD & { confirm: () => void; cancel: () => void }) | null
+}
+
+/** Asks the server as soon as it is used, so use it only while the list is on screen. */
+export function useRecentlyDeleted({ showToast, showError }: Toasts): RecentlyDeleted {
+  const { library } = useAccount()
+  const isOnline = useIsOnline()
+  const [toErase, setToErase] = useState<Erasable | null>(null)
+
+  // A clip that was deleted a moment ago, or offline, is listed only once the server has heard.
+  const flushed = useQuery({
+    queryKey: ['flushDeletions', isOnline],
+    queryFn: () => library.sync.flush().then(() => true)
+  })
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['deletedClips'],
+    queryFn: ({ pageParam }) => library.deletedClips.page(pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.next,
+    enabled: isOnline && flushed.isFetched
+  })
+
+  // Restoring a clip changes the library, and so does a deletion on another device.
+  useEffect(() => library.subscribe(() => void refetch()), [library, refetch])
+
+  // A deletion between the reading of two pages moves a clip from the first to the second.
+  const clips = uniqBy(data?.pages.flatMap((page) => page.clips) ?? [], ({ clip }) => clip.id)
+
+  function status(): RecentlyDeleted['status'] {
+    if (!isOnline) return 'offline'
+    if (error) return 'failed'
+    if (!data) return 'loading'
+    return clips.length > 0 ? 'ready' : 'empty'
+  }
+
+  async function restore({ clip }: DeletedClip): Promise<void> {
+    await library.clips.bringBack([clip])
+    showToast('Clip restored')
+  }
+
+  async function erase(what: Erasable): Promise<void> {
+    setToErase(null)
+    if (what === 'all') await library.deletedClips.eraseAll()
+    else await library.deletedClips.erase(what.clip.id)
+    await refetch()
+  }
+
+  return {
+    status: status(),
+    clips,
+    error,
+    retry: () => void refetch(),
+    hasMore: hasNextPage,
+    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+    restore: (deleted) => void restore(deleted).catch(showError),
+    askToErase: setToErase,
+    question: toErase && {
+      ...(toErase === 'all' ? DELETE_ALL_FOR_GOOD : DELETE_FOR_GOOD),
+      confirm: () => void erase(toErase).catch(showError),
+      cancel: () => setToErase(null)
+    }
+  }
+}
