@@ -1,0 +1,149 @@
+import { uniqBy } from 'es-toolkit'
+import type { ChosenFile } from '../backup/backupFile.ts'
+import { InputError } from '../errors.ts'
+import { createPacer } from '../pacer.ts'
+import { NO_TIME, NOT_YOUTUBE, videoLinkIn, type ClipList, type Reading } from './clipList.ts'
+import {
+  looksLikeMarkdown,
+  markdownLines,
+  plainLines,
+  splitFrontMatter,
+  withoutLogseqSyntax,
+  type Line
+} from './lines.ts'
+import { isOwnMarkdown, readOwnMarkdown } from './readOwnMarkdown.ts'
+import { findSheet, readSheet } from './readSheet.ts'
+import { readTimeList, TIME_IN_PROSE } from './readTimeList.ts'
+import { readYiNote } from './readYiNote.ts'
+
+export const MAX_LIST_MEGABYTES = 20
+
+/** The kind of a list is told from this much of its start. */
+const HEAD_LENGTH = 20_000
+/** Add Clip and the share target take no longer text as a link. */
+const LONGEST_LINK_TEXT = 10_000
+
+/**
+ * Reads a list of times, Markdown notes, a spreadsheet, or a file from LosslessCut, YiNote or
+ * Cuepin. Throws an `InputError` with the cause if it holds no clip.
+ */
+export function readClipList(text: string, fileName = ''): ClipList {
+  const list: ClipList = { clips: [], unreadLines: [] }
+  Array.from(readInSteps(text, fileName, list))
+  return list
+}
+
+/** `readClipList` for text of any length. It lets taps through, and reports from 0 to 1. */
+export async function readLongClipList(
+  text: string,
+  fileName: string,
+  onProgress: (done: number) => void
+): Promise<ClipList> {
+  const list: ClipList = { clips: [], unreadLines: [] }
+  const pace = createPacer()
+  for (const done of readInSteps(text, fileName, list)) {
+    onProgress(done)
+    await pace()
+  }
+  return list
+}
+
+/** The text of a file that is to be read as a list. */
+export async function readListFile(file: ChosenFile): Promise<string> {
+  checkSize(file.size)
+  const bytes = await file.bytes()
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
+  } catch {
+    throw notText()
+  }
+}
+
+/** Whether text that was given as a link says more than one link can. */
+export function holdsClipList(text: string): boolean {
+  if (text.length > LONGEST_LINK_TEXT) return true
+  // A title before a link may look like a time, but a time on a line below the link is meant as one.
+  const belowLink = /^\s*\S*youtu\S*[ \t]*\r?\n([^]*)/.exec(text)?.[1] ?? ''
+  return countClips(text) > 1 || countClips(belowLink) > 0
+}
+
+function countClips(text: string): number {
+  try {
+    // Some apps share a link twice in one text.
+    return uniqBy(readClipList(text).clips, (clip) => `${clip.youtubeVideoId} ${clip.startMs}`)
+      .length
+  } catch {
+    return 0
+  }
+}
+
+function* readInSteps(input: string, fileName: string, list: ClipList): Reading {
+  checkSize(input.length)
+  const text = input
+    .replace(/^\ufeff?(?: *\r?\n)*/, '')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
+  yield 0
+  yield* chooseReader(text, fileName, list)
+  if (list.clips.length === 0) throw whyNoClips(list)
+}
+
+/** The content decides, since a paste has no name and a file can have the wrong one. */
+function chooseReader(text: string, fileName: string, list: ClipList): Reading {
+  const head = text.slice(0, HEAD_LENGTH)
+  if (head.includes('\0')) throw notText()
+  if (/^\s*\{\s*"format":\s*"cuepin-backup"/.test(head)) {
+    throw new InputError('backup', 'That is a Cuepin backup. Open it with Restore, in Settings')
+  }
+  if (/^\s*(?:\[\s*)?\{\s*["}]/.test(head)) return readYiNote(text, list)
+
+  const isNamedAsSheet = /\.[ct]sv$/i.test(fileName)
+  const isMarkdown = /\.(?:md|markdown)$/i.test(fileName) || looksLikeMarkdown(head)
+  // A sheet's notes can hold Markdown, and Markdown can hold rows, so the first line tells them apart.
+  const startsAsMarkdown =
+    isMarkdown && !isNamedAsSheet && /^(?:#{1,6} |---\n|[-*|] |<!--|```)/.test(head)
+  const sheet = startsAsMarkdown ? null : findSheet(head, isNamedAsSheet)
+  if (sheet) return readSheet(text, sheet, list)
+  if (isOwnMarkdown(head)) return readOwnMarkdown(text, list)
+  return readTimeList(isMarkdown ? noteLines(text) : plainLines(text), list)
+}
+
+/** Of the front matter only a video's link counts, since its dates hold times of day. */
+function* noteLines(markdown: string): Iterable<Line> {
+  const { frontMatter, body } = splitFrontMatter(markdown)
+  for (const [address] of frontMatter.matchAll(/https?:[^\s"']+/g)) {
+    if (videoLinkIn(address)) yield { text: address, depth: 0, namesVideo: true, done: 0 }
+  }
+  yield* withoutLogseqSyntax(markdownLines(body))
+}
+
+function whyNoClips({ unreadLines }: ClipList): InputError {
+  const refused = unreadLines.find(({ reason }) => reason !== NO_TIME && reason !== TIME_IN_PROSE)
+  if (refused?.reason === NOT_YOUTUBE) {
+    return new InputError('not-youtube', 'The links in this list are not to YouTube videos')
+  }
+  if (refused)
+    return new InputError(
+      'unreadable',
+      `Cuepin could not read “${refused.text}”. ${refused.reason}`
+    )
+  return new InputError(
+    'no-times',
+    'There are no video times here. Each clip needs a time, such as 12:04, or a link with one'
+  )
+}
+
+function checkSize(size: number): void {
+  if (size <= MAX_LIST_MEGABYTES * 1e6) return
+  throw new InputError(
+    'too-large',
+    `That list is over ${MAX_LIST_MEGABYTES} MB. Import it in parts`
+  )
+}
+
+function notText(): InputError {
+  return new InputError(
+    'not-utf-8',
+    'That file is not UTF-8 text. Save a spreadsheet as “CSV UTF-8”, and unpack a zip first'
+  )
+}

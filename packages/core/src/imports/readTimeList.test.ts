@@ -1,0 +1,167 @@
+import { describe, expect, test } from 'vitest'
+import { clipsIn, KNOTS, SAILS } from '../../test/listedClips.ts'
+import { readClipList } from './readClipList.ts'
+
+describe('a list of times', () => {
+  test.each([
+    '0:00 Rope\n4:30 The bowline',
+    '00:00 - Rope\r\n04:30 - The bowline\r\n',
+    '0:00: Rope\n4:30 | The bowline',
+    '0:00, Rope\n4:30, The bowline',
+    '0:00\tRope\n4:30\tThe bowline',
+    '1. [0:00] Rope\n2. [4:30] The bowline',
+    '⌨️ (0:00:00) Rope\n⌨️ (0:04:30) The bowline',
+    '\u200e0:00 — Rope\n\u200e4:30 — The bowline',
+    '０：００　Rope\n٤:٣٠ The bowline',
+    '0m00s Rope\n4m30s The bowline',
+    'Rope 0:00\nThe bowline 4:30',
+    '1) Rope (0:00)\n2) The bowline (4:30)',
+    '• Rope ..... 0:00\n• The bowline ..... 4:30',
+    '0:00\nRope\n4:30\nThe bowline',
+    'Rope\n0:00\nThe bowline\n4:30',
+    '0:00 Rope 4:30 The bowline',
+    'Chapters: (0:00) Rope, (4:30) The bowline',
+    'Rope 0:00, The bowline 4:30',
+    '- **0:00** Rope\n- `4:30` The _bowline_',
+    '| Time | What |\n| --- | --- |\n| 0:00 | Rope |\n| 4:30 | The bowline |',
+    'Live at 7:30 pm\n7:30 PM is when we start\nLength: 12:00\n0:00 Rope\n4:30 The bowline\nSee John 3:16',
+    'Timestamps, links and notes\n0:00 Rope\n4:30 The bowline'
+  ])('reads %j', (text) => {
+    expect(clipsIn(text)).toEqual(['0:00 Rope', '4:30 The bowline'])
+  })
+
+  test.each(['1:10-2:05 Coil', '1:10 – 2:05: Coil', '[1:10 to 2:05] Coil', 'Coil (1:10~2:05)'])(
+    'reads the range in %j',
+    (text) => {
+      expect(clipsIn(text)).toEqual(['1:10-2:05 Coil'])
+    }
+  )
+
+  test('takes minutes past 59', () => {
+    expect(clipsIn('75:30 Late')).toEqual(['1:15:30 Late'])
+  })
+
+  test.each(['Mark 4:39-41, then Acts 27:14', '-3 dB here', 'Left - then right', '2*3*4 <b>'])(
+    'keeps the note %j whole',
+    (note) => {
+      expect(clipsIn(`1:00 ${note}\n9:00 End`)).toEqual([`1:00 ${note}`, '9:00 End'])
+    }
+  )
+
+  test('leaves a verse in its note when the line breaks are lost', () => {
+    expect(clipsIn('0:00 Hello 2:10 Acts 27:14 read 5:00 Bye')).toEqual([
+      '0:00 Hello',
+      '2:10 Acts 27:14 read',
+      '5:00 Bye'
+    ])
+  })
+
+  test('gives each time the nearest link above it', () => {
+    expect(clipsIn(`${KNOTS}\n1:00 A\n\nPart two: ${SAILS}\n2:00 B`)).toEqual([
+      'knots 1:00 A',
+      'sails 2:00 B'
+    ])
+  })
+
+  test('takes the only link also from below', () => {
+    expect(clipsIn(`1:00 A\n${KNOTS}`)).toEqual(['knots 1:00 A'])
+  })
+
+  test('makes no clip of the time in a link that heads it', () => {
+    expect(clipsIn(`${KNOTS}&t=99s\n\n1:00 A`)).toEqual(['knots 1:00 A'])
+  })
+
+  test('leaves a link to another video in its note', () => {
+    expect(clipsIn(`${KNOTS}\n1:00 A\n2:00 See ${SAILS}`)).toEqual([
+      'knots 1:00 A',
+      `knots 2:00 See ${SAILS}`
+    ])
+  })
+
+  test('takes a link on every line as the video of that line', () => {
+    expect(clipsIn(`1:00 A ${KNOTS}\n${SAILS} 2:00 B`)).toEqual(['knots 1:00 A', 'sails 2:00 B'])
+  })
+
+  test('reads what Share writes', () => {
+    const text = `Knots – Harbour School – 1:10–2:05 – ${SAILS}?t=70\nMy note`
+    expect(readClipList(text).clips).toMatchObject([
+      {
+        startMs: 70_000,
+        endMs: 125_000,
+        note: 'My note',
+        title: 'Knots',
+        channel: 'Harbour School'
+      }
+    ])
+  })
+
+  test('gives the lines that it could not read, each with the reason', () => {
+    expect(readClipList('Chapters\n\n0:00 Rope\n3:00-2:00 Back').unreadLines).toEqual([
+      { text: 'Chapters', reason: 'It has no time' },
+      { text: '3:00-2:00 Back', reason: 'It ends before it starts' }
+    ])
+  })
+})
+
+describe('Markdown notes', () => {
+  test("take a link's exact fragment over its rounded time", () => {
+    expect(clipsIn(`- [01:23](${KNOTS}&t=84#t=01:23.62) A **firm** pull`)).toEqual([
+      'knots 1:23.62 A firm pull'
+    ])
+  })
+
+  test("take a range from a link's fragment", () => {
+    expect(clipsIn(`[the splice](${KNOTS}#t=10,25.5)`)).toEqual(['knots 0:10-0:25.5 the splice'])
+  })
+
+  test('can have several timed links in a paragraph', () => {
+    expect(clipsIn(`[0:10](${KNOTS}&t=10) over [0:05](${SAILS}?t=5) under`)).toEqual([
+      'knots 0:10 over',
+      'sails 0:05 under'
+    ])
+  })
+
+  test("put Logseq's times under the nearest video, with their nested lines", () => {
+    const page = [
+      `- {{video ${KNOTS}}}`,
+      '\t- {{youtube-timestamp 75}} the loop',
+      '\t  id:: 6571',
+      '\t\t- keep it small',
+      `- {{video ${SAILS}}}`,
+      '\t- reef {{youtube-timestamp 01:02:05}} early',
+      '\t  CLOCK: [2024-10-04 Fri 20:28:11]--[2024-10-04 Fri 20:33:11] =>  00:05:00'
+    ]
+    expect(clipsIn(page.join('\n'))).toEqual([
+      'knots 1:15 the loop\nkeep it small',
+      'sails 1:02:05 reef early'
+    ])
+  })
+
+  test('take the words below a fenced time as its note', () => {
+    const fenced = (kind, text) => `\`\`\`${kind} \n ${text}\n \`\`\`\n`
+    const page = `${fenced('timestamp-url', KNOTS)}\n${fenced('timestamp', '02:15')}One\n\nTwo\n# Other\nThree`
+    expect(clipsIn(page)).toEqual(['knots 2:15 One\nTwo'])
+  })
+
+  test("take a heading that links to the video as the video's title", () => {
+    const page = `<!-- By <a href="https://example.org">a tool</a> -->\n# [Knots](${KNOTS})\n## [0:42](${KNOTS}&t=42)\n\nPull`
+    expect(readClipList(page).clips).toMatchObject([
+      { startMs: 42_000, note: 'Pull', title: 'Knots' }
+    ])
+  })
+
+  test('find the video in the front matter, whose dates are no clips', () => {
+    const page = `---\ncreated: 14:20\nmedia: "${KNOTS}"\n---\n[03:08]() - Wet the rope`
+    expect(clipsIn(page)).toEqual(['knots 3:08 Wet the rope'])
+  })
+
+  test('find the video in an embed', () => {
+    expect(clipsIn(`![](${KNOTS})\n\n- 1:00 A`)).toEqual(['knots 1:00 A'])
+  })
+
+  test('give no time on another site to the YouTube video above', () => {
+    expect(clipsIn(`${KNOTS}\n- 1:00 A\n- [2:00](https://example.org/v#t=120) B`)).toEqual([
+      'knots 1:00 A'
+    ])
+  })
+})

@@ -1,0 +1,158 @@
+import { range } from 'es-toolkit'
+import { foldText } from '../text/fold.ts'
+
+/** Which column holds what, counted from 0. */
+export interface SheetLayout {
+  /** Empty if the sheet has no header. */
+  headings: string[]
+  width: number
+  /** How many rows come before the first clip: the header, and any title above it. */
+  rowsAbove: number
+  link?: number
+  start?: number
+  end?: number
+  duration?: number
+  title?: number
+  channel?: number
+  notes: number[]
+}
+
+/** A heading has the first of these meanings that it matches. */
+const MEANINGS = {
+  other: /\b(?:date|created|updated|saved|added|published|file ?name|video (?:length|duration))\b/,
+  start: /\b(?:start|begin)|^(?:from|in|in ?point|time in)(?: m?s| sec\w*)?$/,
+  end: /\b(?:end|stop|finish)|^(?:to|until|out|out ?point|time out)(?: m?s| sec\w*)?$/,
+  duration: /duration|length/,
+  channel: /channel|uploader|creator/,
+  videoTitle: /^video ?(?:title|name)$/,
+  link: /url|link|youtube|^(?:video ?id|yt ?id|id|video|source)$/,
+  time: /time|^(?:at|moment|position|offset|seconds|secs?|range)$/,
+  title: /^title$/,
+  note: /note|label|comment|descri|name|title|text|quote|caption|chapter|topic|annotation|remark/
+}
+
+type Meaning = keyof typeof MEANINGS
+
+const LINK_CELL = /^(?:https?:\/\/|www\.|youtu)[^\s,;|]+$/i
+const VIDEO_ID_CELL = /^(?=.*[A-Za-z])[\w-]{11}$/
+const TIME_CELL = /^\d{1,7}(?:[:.,]\d{1,20}){0,3}$/
+
+/** Works out the columns from a sheet's first rows. Null if these rows are no sheet of clips. */
+export function findLayout(rows: string[][]): SheetLayout | null {
+  const headerIndex = rows.findIndex(isHeader)
+  const isAboveTheClips = headerIndex >= 0 && !rows.slice(0, headerIndex).some(holdsAClip)
+  return isAboveTheClips ? layoutByHeader(rows, headerIndex) : layoutByContent(rows)
+}
+
+/** "Start_Time (ms)" is "start time ms". */
+function headingWords(cell: string): string {
+  const spaced = cell.slice(0, 60).replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
+  return foldText(spaced)
+    .replace(/\P{L}+/gu, ' ')
+    .trim()
+    .replace('you tube', 'youtube')
+}
+
+function meaningOf(cell: string): Meaning | undefined {
+  const words = headingWords(cell)
+  // A clip's own cells, and a sentence, can hold a heading's word too.
+  if (/\d:\d|:\/\//.test(cell) || words.split(' ').length > 5) return undefined
+  return (Object.keys(MEANINGS) as Meaning[]).find((meaning) => MEANINGS[meaning].test(words))
+}
+
+function holdsAClip(row: string[]): boolean {
+  return row.filter((cell) => TIME_CELL.test(cell) || LINK_CELL.test(cell)).length > 1
+}
+
+function isHeader(row: string[]): boolean {
+  if (row.length < 2 || row.some((cell) => TIME_CELL.test(cell))) return false
+  const meanings = row.flatMap((cell) => meaningOf(cell) ?? [])
+  return (
+    meanings.length > 1 && meanings.some((meaning) => ['start', 'time', 'link'].includes(meaning))
+  )
+}
+
+function layoutByHeader(rows: string[][], headerIndex: number): SheetLayout | null {
+  const header = rows[headerIndex] ?? []
+  const body = rows.slice(headerIndex + 1)
+  const meanings = header.map(meaningOf)
+  const named = (meaning?: Meaning): number[] =>
+    range(header.length).filter((column) => meanings[column] === meaning)
+
+  // "Video" and "Source" head a link in one sheet and a title in another, so the cells decide.
+  const link =
+    [...named('link'), ...named('time'), ...named()].find((column) =>
+      hasAny(body, column, /youtu\.?be/)
+    ) ??
+    named('link').find(
+      (column) => hasAny(body, column, LINK_CELL) || mostlyHolds(body, column, VIDEO_ID_CELL)
+    )
+  const start = [...named('start'), ...named('time')].find((column) => column !== link)
+  // Prose above a list can pass for a header, but then no cell below it is a time or a link alone.
+  const isSheet = link !== undefined || body.flat().some((cell) => /^\d[\d:.,hms –-]*$/.test(cell))
+  if (!isSheet) return null
+
+  const [channel] = named('channel')
+  const isTitleOfVideo = channel !== undefined || (link !== undefined && named('note').length > 0)
+  const [title] = [...named('videoTitle'), ...(isTitleOfVideo ? named('title') : [])]
+  const notes = [...named('title'), ...named('note')].filter((column) => column !== title)
+  return {
+    headings: header.map(headingWords),
+    width: header.length,
+    rowsAbove: headerIndex + 1,
+    link,
+    start,
+    end: named('end')[0],
+    duration: named('duration')[0],
+    title,
+    channel,
+    notes:
+      notes.length > 0
+        ? notes
+        : named()
+            .filter((column) => column !== link && hasAny(body, column, /\p{L}/u))
+            .slice(0, 1)
+  }
+}
+
+function layoutByContent(rows: string[][]): SheetLayout | null {
+  const withDigits = rows.filter((row) => row.some((cell) => /\d/.test(cell)))
+  const body = withDigits.filter(
+    (row) => row.length > 1 && row.some((cell) => TIME_CELL.test(cell) || LINK_CELL.test(cell))
+  )
+  // A title above the rows may have a date in it, but a list of times has many such lines.
+  const otherTimes = withDigits.filter((row) => !body.includes(row) && /\d:\d\d/.test(row.join()))
+  if (body.length <= otherTimes.length) return null
+
+  const hasRowNumbers = body.length > 1 && body.every(([cell], index) => cell === String(index + 1))
+  const shortestRow = Math.min(...body.map((row) => row.length))
+  const columns = range(hasRowNumbers ? 1 : 0, shortestRow)
+  const link = columns.find((column) => mostlyHolds(body, column, LINK_CELL))
+  const times = columns.filter((column) => mostlyHolds(body, column, TIME_CELL))
+  // LosslessCut leaves a start of zero empty.
+  if (times.join() === '1' && !hasAny(body, 0, /./) && link === undefined) times.unshift(0)
+
+  const [start, end] = times
+  if (start === undefined && link === undefined) return null
+  const notes = columns.filter((column) => ![link, start, end].includes(column))
+  // The shortest row may be one that has no label.
+  if (notes.length === 0) notes.push(shortestRow)
+  return {
+    headings: [],
+    width: Math.max(...columns, ...notes) + 1,
+    rowsAbove: 0,
+    link,
+    start,
+    end,
+    notes
+  }
+}
+
+function hasAny(rows: string[][], column: number, pattern: RegExp): boolean {
+  return rows.some((row) => pattern.test(row[column] ?? ''))
+}
+
+function mostlyHolds(rows: string[][], column: number, pattern: RegExp): boolean {
+  const cells = rows.flatMap((row) => row[column] || [])
+  return cells.filter((cell) => pattern.test(cell)).length > cells.length / 2
+}

@@ -1,0 +1,100 @@
+import { withWesternDigits } from '../text/fold.ts'
+import { parseTime } from '../time/parseTime.ts'
+import { videoLinkIn } from './clipList.ts'
+
+/** Where something stands in its line. */
+export interface Span {
+  from: number
+  to: number
+}
+
+export interface TimeInLine extends Span {
+  startMs: number
+  endMs: number | null
+}
+
+export interface LinkInLine extends Span {
+  /** Null for a link to anything but a YouTube video. */
+  videoId: string | null
+  startMs: number | null
+  endMs: number | null
+}
+
+const TIME = String.raw`(?:\d{1,2}:[0-5]?\d|\d{1,3}):[0-5]\d(?:\.\d{1,3}|,\d{3})?|(?:\d{1,2}h)?\d{1,3}m ?\d{1,2}s`
+const BETWEEN_TIMES = String.raw`[\])]?(?: ?(?:-->|->|[-–—~〜～→]|to) ?|\t)[[(]?`
+const TIME_OR_RANGE = new RegExp(
+  String.raw`(?<!\d|\d:)(${TIME})(?:${BETWEEN_TIMES}(${TIME}))?(?!\d|:\d)`,
+  'g'
+)
+
+const AFTER_A_TIME_OF_DAY =
+  /^ ?(?:[ap]\.?m|[AP]\.?M|o['’]clock|Uhr|UTC|GMT|CES?T|[ECMP][SD]T)(?![A-Za-z])/
+const DATE_BEFORE =
+  /(?:\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[./]\d\d?[./]\d{4}|\d, \d{4})(?:T|,? (?:\w{2,3} )?)$/
+
+/** A link, and the brackets around it if it has both. */
+const LINK =
+  /[(<](?:\w+:\/\/|www\.)[^\s<>()]+[)>]|(?:https?:\/\/|(?:www\.|m\.)?youtu(?:\.be|be\.com)\/)[^\s<>()[\]]+/gi
+/** Media Extended keeps the exact time, or a range, here. The `t=` before it is rounded. */
+const MEDIA_FRAGMENT = /#t=([\d:.]*\d)(?:,([\d:.]*\d))?(?![\dhms])/
+
+export function findLinks(line: string): LinkInLine[] {
+  return [...line.matchAll(LINK)].map(({ 0: address, index }) => {
+    const link = address.includes('youtu') ? videoLinkIn(address) : null
+    const [, exactStart, exactEnd] = MEDIA_FRAGMENT.exec(address) ?? []
+    return {
+      from: index,
+      to: index + address.length,
+      videoId: link?.videoId ?? null,
+      startMs: fragmentTime(exactStart) ?? link?.startMs ?? null,
+      endMs: fragmentTime(exactEnd)
+    }
+  })
+}
+
+function fragmentTime(time: string | undefined): number | null {
+  try {
+    return time ? parseTime(time.includes(':') ? time : `${time}s`) : null
+  } catch {
+    return null
+  }
+}
+
+/** What could be a time in a video: anything shaped like one, but a time of day or part of a link. */
+export function findTimes(line: string, links: Span[]): TimeInLine[] {
+  const times: TimeInLine[] = []
+  for (const match of withPlainDigits(line).matchAll(TIME_OR_RANGE)) {
+    const { 0: whole, 1: start = '', 2: end, index: from } = match
+    const to = from + whole.length
+    const isInLink = links.some((link) => link.from <= from && from < link.to)
+    const isTimeOfDay =
+      AFTER_A_TIME_OF_DAY.test(line.slice(to, to + 10)) ||
+      DATE_BEFORE.test(line.slice(Math.max(0, from - 20), from))
+    if (isInLink || isTimeOfDay) continue
+    times.push({ from, to, startMs: parseTime(start), endMs: end ? parseTime(end) : null })
+  }
+  return times
+}
+
+/** Keeps every character in its place, so that a match also says where it is in the original. */
+function withPlainDigits(line: string): string {
+  return withWesternDigits(line).replace(/[０-９：\u00a0\u202f\u3000]/g, (wide) =>
+    wide.normalize('NFKC')
+  )
+}
+
+/** The times that rise from one to the next. A verse among them breaks the order, and is left out. */
+export function risingTimes(times: TimeInLine[]): TimeInLine[] {
+  const rising: TimeInLine[] = []
+  for (const [index, time] of times.entries()) {
+    const previousMs = rising.at(-1)?.startMs ?? -1
+    const nextMs = times[index + 1]?.startMs ?? Infinity
+    const overshoots = nextMs > previousMs && time.startMs > nextMs
+    if (time.startMs > previousMs && !overshoots) rising.push(time)
+  }
+  return rising
+}
+
+export function withoutLinks(text: string): string {
+  return text.replace(LINK, '')
+}
