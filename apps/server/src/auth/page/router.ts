@@ -64,6 +64,8 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
     (error, request, response, _next) => {
       const { status, message: problem } = refusalFor(error, log)
       const page = view({ ...attemptOf(response), typed: formOf(request), problem })
+      // A browser that may not keep this page asks, at Back, to send the form again.
+      response.set('Cache-Control', 'private, max-age=0')
       response.status(status).send(page)
     }
 
