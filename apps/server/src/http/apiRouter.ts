@@ -3,7 +3,7 @@ import { Router, type RequestHandler, type Response } from 'express'
 import { authenticate, type Session } from '../auth/sessions.ts'
 import type { Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
-import { createBodyReader } from './jsonBody.ts'
+import { createBodyReader, expectedBodyBytes } from './jsonBody.ts'
 import { clientOf, limitRate } from './rateLimit.ts'
 import { BODY_BYTES, type Route } from './route.ts'
 import { createTurns } from './turns.ts'
@@ -52,7 +52,8 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
 
       try {
         const takesTurn = route.access === 'signedIn' && !route.takesNoTurn
-        const reply = await (takesTurn ? inTurn(session.userId, answer) : answer())
+        const bytes = expectedBodyBytes(request, bodyBytes)
+        const reply = await (takesTurn ? inTurn(session.userId, bytes, answer) : answer())
         if (route.reply) response.status(status).type('json').send(reply)
         else response.status(204).end()
       } catch (error) {

@@ -19,6 +19,12 @@ export function createBodyReader(maxBytes: number): BodyReader {
   return promisify(middleware)
 }
 
+/** The most that will be parsed. The headers of a chunked or compressed body do not tell. */
+export function expectedBodyBytes({ headers }: IncomingMessage, maxBytes: number): number {
+  if (headers['transfer-encoding'] || headers['content-encoding']) return maxBytes
+  return Math.min(Number(headers['content-length'] ?? 0), maxBytes)
+}
+
 function checkBeforeParsing(body: Buffer, charset: string): void {
   if (charset !== 'utf-8') throw new ApiError(415, 'unreadable', 'Send JSON in UTF-8.')
 
