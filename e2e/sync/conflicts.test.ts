@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@cuepin/core'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { DAY_MS, openDevice, sync } from './support/device.ts'
 import { words } from './support/rows.ts'
 import { later, storiesOnRealServer } from './support/story.ts'
@@ -26,9 +26,17 @@ test('of two edits made at the same instant, both devices keep the first to arri
 test.each([
   ['behind', -DAY_MS],
   ['ahead', DAY_MS]
-])("a device whose clock is a day %s stamps its edits by the server's", async (_side, errorMs) => {
+])("a device whose clock is a day %s times its edits by the server's", async (_side, errorMs) => {
   const { phone, id } = await twoDevices()
   phone.clock.errorMs = errorMs
+  await sync(phone)
+  await phone.edit(id, { endMs: 10_000 })
+  expect((await phone.clip(id)).updatedAt).toBe(Date.now())
+})
+
+test('a slow reply does not set a right clock back', async () => {
+  const { phone, id, api } = await twoDevices()
+  vi.spyOn(phone.api, 'pull').mockImplementationOnce((request) => api.pull(request).finally(later))
   await sync(phone)
   await phone.edit(id, { endMs: 10_000 })
   expect((await phone.clip(id)).updatedAt).toBe(Date.now())
@@ -42,7 +50,7 @@ test('an edit made just after the clock was set back still replaces what it edit
   expect(await desktop.notes()).toEqual(['Second'])
 })
 
-test('an edit stamped in the future does not freeze the clip', async () => {
+test('an edit timed in the future does not freeze the clip', async () => {
   const { phone, desktop, id } = await twoDevices()
   phone.clock.errorMs = DAY_MS
   await phone.writeNote(id, 'From tomorrow')

@@ -24,8 +24,12 @@ const aHistory = fc.array(
   { maxLength: 50, size: 'max' }
 )
 
+const sometimes = fc.constantFrom(false, false, false, true)
+const conditions = fc.record({ hasWrongClocks: sometimes, hasSimpleDevice: sometimes })
+
 async function takeStep(world: World, { device, number, afterMs, action, fates, meanwhile }) {
-  mock.timers.tick(afterMs)
+  // Of two edits in one millisecond neither is the latest, which matters only if clocks are right.
+  mock.timers.tick(world.hasWrongClocks ? afterMs : afterMs + 10)
   if (action) await ACTIONS[action]({ world, number, device: world.devices[device] })
   else
     await world.syncWithFates(world.devices[device], fates, () =>
@@ -63,8 +67,8 @@ async function emptyOutbox(world: World, device) {
 export async function playHistories(seeds: number[]) {
   const server = await startTestServer()
   mock.timers.enable({ apis: ['Date'], now: Date.now() })
-  const keepsItsPromises = fc.property(aHistory, async (steps) => {
-    const world = await createWorld(server)
+  const keepsItsPromises = fc.property(conditions, aHistory, async (given, steps) => {
+    const world = await createWorld(server, given)
     await play(world, steps).finally(() =>
       Promise.all(world.devices.map(({ library }) => library.close()))
     )

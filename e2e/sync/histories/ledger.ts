@@ -1,45 +1,55 @@
-import type { PushReply, PushRequest } from '@cuepin/core'
-
-/** What the people in a history did, from which follows what they are owed at its end. */
+/** What the people in a history did to each row, from which follows what they are owed at its end. */
 export function createLedger() {
-  const clips = new Map()
+  const entries = new Map()
+
+  function entryOf(table, id) {
+    if (!entries.has(id)) {
+      entries.set(id, {
+        table,
+        /** For each part, the fields that its latest edit set, and when. */
+        latestEdits: new Map(),
+        /** The row as each device had it that deleted it. */
+        deletions: [],
+        /** The notes that were written, and that nobody has replaced or deleted knowingly. */
+        owedNotes: new Set(),
+        /** Devices drop a deleted row, so what the server then loses of it is gone. */
+        mayBeErased: false
+      })
+    }
+    return entries.get(id)
+  }
+
+  function edited(table, id, fieldsByPart) {
+    for (const [part, fields] of Object.entries(fieldsByPart)) {
+      entryOf(table, id).latestEdits.set(part, { fields, at: Date.now() })
+    }
+  }
+
+  function deletedRowsErased() {
+    for (const entry of entries.values()) entry.mayBeErased ||= entry.deletions.length > 0
+  }
 
   return {
-    clips,
-    added: (id, note) =>
-      clips.set(id, {
-        owed: new Set([note]),
-        replaced: new Set(),
-        wasDeleted: false,
-        mayGoBack: false
-      }),
+    entries,
+    edited,
+    deletedRowsErased,
 
-    wrote: (id, seenNote, note) => {
-      const { owed, replaced } = clips.get(id)
-      owed.add(note).delete(seenNote)
-      replaced.add(seenNote)
+    wroteNote: (id, note, replacedNote) => {
+      edited('clips', id, { note: { note } })
+      entryOf('clips', id).owedNotes.add(note).delete(replacedNote)
     },
 
-    deleted: (id, seenNote) => {
-      clips.get(id).wasDeleted = true
-      clips.get(id).owed.delete(seenNote)
-    },
-
-    /** A deletion that stands erases a clip's notes, and any device's copy may bring it back. */
-    answered: ({ changes }: PushRequest, { results }: PushReply) => {
-      const held = results.map((result, index) => result.change ?? changes[index])
-      for (const { table, rowId, op } of held) {
-        if (table !== 'clips' || op !== 'delete') continue
-        clips.get(rowId).owed.clear()
-        clips.get(rowId).mayGoBack = true
+    deleted: (table, rows) => {
+      for (const row of rows) {
+        entryOf(table, row.id).deletions.push(row)
+        entryOf(table, row.id).owedNotes.delete(row.note)
       }
     },
 
-    /** A stamp from the future counts from when it arrives, even if newer edits overtook it. */
-    arrivedLate: ({ changes }: PushRequest) => {
-      for (const { rowId, payload } of changes) {
-        if (payload.noteUpdatedAt > Date.now()) clips.get(rowId).mayGoBack = true
-      }
+    /** Earlier notes are on no device, so a restored server does not get them back. */
+    serverRestored: () => {
+      deletedRowsErased()
+      for (const entry of entries.values()) entry.owedNotes.clear()
     }
   }
 }

@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit'
 import { openDevice, type Device } from '../support/device.ts'
 import { failure } from '../support/failures.ts'
+import { withoutPartTimes } from '../support/rows.ts'
 import { createLedger } from './ledger.ts'
+import { backUpAccount } from './serverBackup.ts'
 
 /** What can befall one request. `send` takes it to the server and gives the reply. */
 const FATES = {
@@ -12,8 +14,8 @@ const FATES = {
     await send()
     throw failure(null)
   },
-  delayed: async ({ sendLate, world }) => {
-    world.delayed.push(sendLate)
+  delayed: async ({ send, world }) => {
+    world.delayed.push(send)
     throw failure(null)
   },
   deviceRestarts: async ({ send, device }) => {
@@ -33,35 +35,45 @@ export const FATE_NAMES = Object.keys(FATES)
 export type World = Awaited<ReturnType<typeof createWorld>>
 
 /** A new account on the real server, with three devices whose requests meet the fates they are dealt. */
-export async function createWorld(server) {
-  const api = (await server.signIn()).backend.sync
-  const ledger = createLedger()
+export async function createWorld(server, { hasWrongClocks, hasSimpleDevice }) {
+  const { backend, user } = await server.signIn()
+  const api = backend.sync
   const devices = await Promise.all(range(3).map(() => openDevice(api)))
-  const world = { server, api, ledger, devices, delayed: [], notesWritten: 0, syncWithFates }
+  let lastNumber = 0
 
-  async function push(request) {
-    const reply = await api.push(request)
-    ledger.answered(request, reply)
-    return reply
+  const world = {
+    server,
+    api,
+    userId: user.id,
+    devices,
+    hasWrongClocks,
+    /** This one sends no time but `updatedAt`. */
+    simpleDevice: hasSimpleDevice ? devices[2] : null,
+    ledger: createLedger(),
+    delayed: [],
+    restoreServer: await backUpAccount(server.db, user.id),
+    nextNumber: () => ++lastNumber,
+    syncWithFates
   }
 
   async function syncWithFates(device: Device, fates: string[], meanwhile?) {
     const left = [...fates]
-    const meetFate = (send, sendLate) =>
-      FATES[left.shift() ?? 'delivered']({ send, sendLate, meanwhile, device, world })
+    const meetFate = (send) =>
+      FATES[left.shift() ?? 'delivered']({ send, meanwhile, device, world })
 
-    device.api.pull = (request) =>
-      meetFate(
-        () => api.pull(request),
-        () => api.pull(request)
-      )
-    device.api.push = (request) =>
-      meetFate(
-        () => push(request),
-        () => push(request).then(() => ledger.arrivedLate(request))
-      )
+    device.api.pull = (request) => meetFate(() => api.pull(request))
+    device.api.push = (request) => {
+      const isSimple = device === world.simpleDevice
+      const changes = isSimple ? request.changes.map(asSimpleChange) : request.changes
+      return meetFate(() => api.push({ changes }))
+    }
     await device.sync()
   }
 
   return world
+}
+
+function asSimpleChange({ payload, ...change }) {
+  if (change.op === 'delete') return { ...change, payload: { updatedAt: payload.updatedAt + 1 } }
+  return { ...change, payload: withoutPartTimes(payload) }
 }

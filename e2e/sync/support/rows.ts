@@ -10,6 +10,7 @@ import {
   withPartTimes,
   type SyncApi
 } from '@cuepin/core'
+import { omitBy } from 'es-toolkit'
 import { selectRows } from '../../../packages/library/src/database/rows.ts'
 import type { Device } from './device.ts'
 
@@ -65,6 +66,8 @@ export const summary = (id, fields = {}) =>
 /** The row as a device sends it after an edit at that time. */
 export const edited = ({ table, payload }, fields, time = 2000) =>
   upsertOf(table, editRow(table, payload, fields, time))
+
+export const withoutPartTimes = (row) => omitBy(row, (_value, field) => field.endsWith('UpdatedAt'))
 
 export async function pullPages(api: SyncApi) {
   const pages = [await api.pull({ since: 0 })]

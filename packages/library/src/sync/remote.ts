@@ -16,5 +16,7 @@ export interface Remote {
 export interface Run extends Remote {
   store: Store
   signal: AbortSignal
+  /** By this device's clock. */
+  startedAt: number
   onClips: (count: number) => void
 }

@@ -77,7 +77,7 @@ export async function createRunner(
         await shortenOverlongWaits(sqlite, device.now())
         if (entries === 'all') await endBackoffs(sqlite)
       })
-      await exchange({ ...remote, store, signal, onClips })
+      await exchange({ ...remote, store, signal, startedAt: device.now(), onClips })
       await succeed()
     } catch (error) {
       if (signal.aborted) status.setState({ phase: 'idle' })

@@ -84,22 +84,26 @@ export async function applyServerChanges(sqlite: Sqlite, changes: Change[]): Pro
 
 /** Stores a reply in one transaction. Nothing is taken from a server that is older or restored. */
 async function storeReply(
-  { store, signal }: Run,
+  { store, signal, startedAt }: Run,
   reply: PushReply | PullReply,
   storeRows: Work<void>
 ): Promise<boolean> {
   if (signal.aborted) throw new Error('The run was stopped')
 
-  const { epoch, version: serverVersion } = reply
+  const { epoch, serverTime, version: serverVersion } = reply
   if (serverVersion < PROTOCOL_VERSION) {
     await store.database.write((sqlite) => saveProgress(sqlite, { serverVersion }))
     throw serverTooOld()
   }
 
-  const clockOffsetMs = reply.serverTime - store.device.now()
+  const receivedAt = store.device.now()
   return store.database.write(async (sqlite) => {
     const known = await readProgress(sqlite)
     const isRestored = (known.epoch !== null && known.epoch !== epoch) || known.since > reply.head
+    // The server read its clock at some time during this run. The offset changes only as far as
+    // that proves it wrong, or a slow reply would set a right clock back.
+    const atMost = Math.min(known.clockOffsetMs, serverTime - startedAt)
+    const clockOffsetMs = Math.max(atMost, serverTime - receivedAt)
     await saveProgress(sqlite, { epoch, serverVersion, clockOffsetMs })
     await (isRestored ? queueEverything(sqlite) : storeRows(sqlite))
     return !isRestored
