@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { statSync, writeFileSync } from 'node:fs'
-import { MAX_SPOKEN_WORDS_LENGTH, writeBackupFile } from '@cuepin/core'
-import { createBackup } from '@cuepin/library'
+import { MAX_SPOKEN_WORDS_LENGTH, textOfFile } from '@cuepin/core'
+import { backUp } from '@cuepin/library'
 import { keyBy, range } from 'es-toolkit'
 import { signIn } from './support/desktop.ts'
 import { chooseFileWith, downloadWith } from './support/files.ts'
@@ -86,12 +86,12 @@ async function backupWithLongestWords(phone, clipCount) {
   await phone.clip()
   const [{ id }] = await phone.clips()
   await phone.library.clips.pasteSpokenWords(id, '潮'.repeat(MAX_SPOKEN_WORDS_LENGTH))
-  const one = await createBackup(phone.library)
+  const one = JSON.parse(await textOfFile(backUp(phone.library)))
   const ids = range(clipCount).map(() => randomUUID())
   const copiesOf = ([original]) => ids.map((id) => ({ ...original, id }))
-  return writeBackupFile({
+  return JSON.stringify({
     ...one,
     clips: copiesOf(one.clips),
     spokenWords: copiesOf(one.spokenWords)
-  }).text
+  })
 }

@@ -10,7 +10,7 @@ export interface RestoreChange {
 const adds = (what: string): RestoreChange => ({ isAddition: true, text: `Adds ${what}` })
 const updates = (what: string): RestoreChange => ({ isAddition: false, text: `Updates ${what}` })
 
-/** Each kind of change that restoring would make, deleted clips aside. */
+/** Each kind of change that restoring would make, deleted clips and boards aside. */
 export function describeChanges(preview: RestorePreview): RestoreChange[] {
   const { newClips, newBoards, updatedClips, changesSettings, changesAnything } = preview
   const changes = compact([
@@ -23,12 +23,29 @@ export function describeChanges(preview: RestorePreview): RestoreChange[] {
   return [updates('boards, video details, summaries or spoken words')]
 }
 
+/** The offer to bring back what was deleted since the backup. Null if nothing was. */
+export function describeDeleted({
+  deletedClips,
+  deletedBoards
+}: RestorePreview): { title: string; detail: string } | null {
+  if (deletedClips + deletedBoards === 0) return null
+  const since = 'Deleted since this backup was made'
+  return {
+    title: `Bring back ${clipsAndBoards(deletedClips, deletedBoards)}`,
+    detail: deletedBoards > 0 ? `${since}. A board gets its clips back too` : since
+  }
+}
+
 export function describeRestored(preview: RestorePreview, broughtBackDeleted: boolean): string {
-  const { newClips, newBoards, updatedClips, deletedClips } = preview
+  const { newClips, newBoards, updatedClips, deletedClips, deletedBoards } = preview
   const clips = newClips + updatedClips + (broughtBackDeleted ? deletedClips : 0)
-  const counts = compact([
+  const boards = newBoards + (broughtBackDeleted ? deletedBoards : 0)
+  return `Restored ${clipsAndBoards(clips, boards) || 'the backup'}`
+}
+
+function clipsAndBoards(clips: number, boards: number): string {
+  return compact([
     clips > 0 && countOf(clips, 'clip'),
-    newBoards > 0 && countOf(newBoards, 'board')
-  ])
-  return `Restored ${counts.join(' and ') || 'the backup'}`
+    boards > 0 && countOf(boards, 'board')
+  ]).join(' and ')
 }

@@ -1,8 +1,8 @@
-import { writeBackupFile } from '@cuepin/core'
-import { createBackup } from '@cuepin/library'
+import { backUp } from '@cuepin/library'
 import { useAccount } from '../account/AccountProvider.tsx'
 import type { Outlets } from './outlets.ts'
 import { useLongWork, type Progress } from './useLongWork.ts'
+import { useSyncFirst } from './useSyncFirst.ts'
 
 /** One row of Settings. */
 export interface DataTask {
@@ -13,29 +13,57 @@ export interface DataTask {
   start: () => void
 }
 
+export interface BackingUp extends DataTask {
+  /** Asked before a library that has never loaded is backed up. */
+  question: {
+    title: string
+    message: string
+    confirmLabel: string
+    confirm: () => void
+    cancel: () => void
+  } | null
+}
+
 export const EXPORT_EVERYTHING = {
   title: 'Export everything',
   detail: 'As Markdown, CSV and more'
 }
 
-export function useBackup({ saveFile, showError }: Outlets): DataTask {
+const NOT_LOADED = {
+  title: 'Your library has not loaded',
+  message:
+    'This device has not finished its first sync, so a backup made now would lack the clips that are on your server.',
+  confirmLabel: 'Back up what is here'
+}
+
+export function useBackup({ saveFile, showError }: Outlets): BackingUp {
   const { library } = useAccount()
-  const { start, progress } = useLongWork(async (_: void, steps) => {
-    // So that it holds what other devices saved. Offline, this ends at once.
-    await steps.begin('Syncing first…')
-    await library.sync.run()
-    const backup = await createBackup(library, steps.measure('Reading your library…'))
-    await steps.begin('Writing the file…')
-    const file = writeBackupFile(backup)
-    await saveFile({ ...file, parts: [file.text] })
+  const syncFirst = useSyncFirst()
+
+  const work = useLongWork(async ({ isWarned }: { isWarned: boolean }, steps) => {
+    const isSynced = !isWarned && (await syncFirst.run(steps))
+    const hasLoaded = isSynced || library.sync.status.getState().lastSyncedAt !== null
+    if (!hasLoaded && !isWarned) return 'notLoaded'
+
+    await saveFile(backUp(library, steps.measure('Writing the backup…')))
+    return isSynced ? 'whole' : 'behind'
   })
+
+  function start(isWarned: boolean): void {
+    if (!work.progress) work.start({ isWarned }, { onError: showError })
+  }
 
   return {
     title: 'Back up',
-    detail: 'Your whole library in one file',
-    progress,
-    start: () => {
-      if (!progress) start(undefined, { onError: showError })
-    }
+    detail:
+      work.result === 'behind'
+        ? 'Cuepin could not sync first, so that backup may lack what your other devices saved'
+        : 'Your whole library in one file',
+    progress: syncFirst.withSkip(work.progress),
+    start: () => start(false),
+    question:
+      work.result === 'notLoaded'
+        ? { ...NOT_LOADED, confirm: () => start(true), cancel: work.reset }
+        : null
   }
 }

@@ -16,6 +16,8 @@ interface Step {
 export interface Progress extends Step {
   /** Without it, no Cancel button is drawn. */
   cancel?: () => void
+  /** Goes on without this step. While it is offered, it takes the place of Cancel. */
+  skip?: () => void
 }
 
 /** Once the work is cancelled, its next report throws, and that is what ends it. */

@@ -1,21 +1,27 @@
-import { countOf, readBackupFile, type Backup, type ChosenFile } from '@cuepin/core'
+import { readBackupFile, type Backup, type ChosenFile } from '@cuepin/core'
 import { previewRestore, restoreBackup, type RestorePreview } from '@cuepin/library'
 import { useState } from 'react'
-import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
 import type { Outlets } from './outlets.ts'
-import { describeChanges, describeRestored, type RestoreChange } from './restoreWording.ts'
+import {
+  describeChanges,
+  describeDeleted,
+  describeRestored,
+  type RestoreChange
+} from './restoreWording.ts'
 import type { DataTask } from './useBackup.ts'
 import { useLongWork } from './useLongWork.ts'
+import { useSyncFirst } from './useSyncFirst.ts'
 
 const NOT_SYNCED =
   'Cuepin could not sync first, so these counts leave out what your other devices did since.'
+const KEPT_SO_FAR = 'What was restored so far is kept. Choose the same file again to finish.'
 
 export interface RestoreQuestion {
   title: string
   message: string
   changes: RestoreChange[]
-  /** Null if none of the backup's clips was deleted since. */
+  /** Null if none of the backup's clips or boards was deleted since. */
   bringBack: {
     title: string
     detail: string
@@ -38,26 +44,22 @@ export interface Restoring extends DataTask {
 
 interface Checked {
   backup: Backup
+  isSynced: boolean
   preview: RestorePreview
 }
 
 /** `start` picks and checks a file. Nothing changes until the question is confirmed. */
 export function useRestore({ pickFile, showToast, showError }: Outlets): Restoring {
   const { library } = useAccount()
-  const isBehind = useStore(
-    library.sync.status,
-    ({ phase }) => phase === 'offline' || phase === 'failing'
-  )
+  const syncFirst = useSyncFirst()
   const [bringBackDeleted, setBringBackDeleted] = useState(false)
 
   const checking = useLongWork(async (file: ChosenFile, steps): Promise<Checked> => {
-    await steps.begin('Checking the file…')
-    const backup = await readBackupFile(file)
-    // So that a clip deleted on another device counts as deleted. Offline, this ends at once.
-    await steps.begin('Syncing first…')
-    await library.sync.run()
+    const backup = await readBackupFile(file, steps.measure('Checking the file…'))
+    // So that a clip deleted on another device counts as deleted.
+    const isSynced = await syncFirst.run(steps)
     const comparing = steps.measure('Comparing with your library…')
-    return { backup, preview: await previewRestore(library, backup, comparing) }
+    return { backup, isSynced, preview: await previewRestore(library, backup, comparing) }
   })
 
   const restoring = useLongWork(async ({ backup, preview }: Checked, steps) => {
@@ -71,7 +73,14 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
     showToast(outcome)
     return outcome
   })
-  const progress = checking.progress ?? restoring.progress
+  const progress =
+    syncFirst.withSkip(checking.progress) ??
+    (restoring.progress && { ...restoring.progress, cancel: stop })
+
+  function stop(): void {
+    restoring.reset()
+    showToast(KEPT_SO_FAR)
+  }
 
   function dismiss(): void {
     checking.reset()
@@ -85,27 +94,23 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
     pickFile(['.json']).then((file) => file && checking.start(file), showError)
   }
 
-  function questionAbout({ backup, preview }: Checked): RestoreQuestion {
-    const hasChoice = preview.changesAnything || preview.deletedClips > 0
-    const bringBack = {
-      title: `Bring back ${countOf(preview.deletedClips, 'deleted clip')}`,
-      detail: 'Deleted since this backup was made',
-      isOn: bringBackDeleted,
-      onChange: setBringBackDeleted
-    }
+  function questionAbout(checked: Checked): RestoreQuestion {
+    const { preview, isSynced } = checked
+    const deleted = describeDeleted(preview)
+    const hasChoice = preview.changesAnything || deleted !== null
     return {
       title: hasChoice ? 'Restore this backup?' : 'Nothing to restore',
       message: hasChoice
         ? 'Nothing is removed, and your newer edits stay.'
         : 'Your library already has everything in this backup.',
       changes: describeChanges(preview),
-      bringBack: preview.deletedClips > 0 ? bringBack : null,
-      warning: isBehind ? NOT_SYNCED : null,
+      bringBack: deleted && { ...deleted, isOn: bringBackDeleted, onChange: setBringBackDeleted },
+      warning: isSynced ? null : NOT_SYNCED,
       hasChoice,
       canConfirm: preview.changesAnything || bringBackDeleted,
       confirm: () => {
         checking.reset()
-        restoring.start({ backup, preview })
+        restoring.start(checked)
       }
     }
   }
@@ -132,6 +137,6 @@ function failureOf(refusal: string | null, breakdown: string | null): Restoring[
   return {
     title: 'The restore stopped',
     cause: breakdown,
-    advice: 'What was restored so far is kept. Choose the same file again to finish.'
+    advice: KEPT_SO_FAR
   }
 }

@@ -1,5 +1,5 @@
 import { formatRange, videoTitle } from '@cuepin/core'
-import { readAllClips, type ClipQuery, type Library, type LibraryClip } from '@cuepin/library'
+import { streamClips, type ClipQuery, type Library, type LibraryClip } from '@cuepin/library'
 import type { SkippedClip } from './reelState.ts'
 
 export interface ReelQueue {
@@ -10,10 +10,13 @@ export interface ReelQueue {
 }
 
 export async function readQueue(library: Library, query: ClipQuery): Promise<ReelQueue> {
-  const unlinked = await readAllClips(library, { ...query, sort: 'title', hasLink: false })
+  const unlinked: SkippedClip[] = []
+  for await (const clip of streamClips(library, { ...query, sort: 'title', hasLink: false })) {
+    unlinked.push(skippedFor('Its link is missing', clip))
+  }
   return {
     ids: await library.clips.ids({ ...query, sort: 'title', hasLink: true }),
-    unlinked: unlinked.map((clip) => skippedFor('Its link is missing', clip))
+    unlinked
   }
 }
 

@@ -59,6 +59,6 @@ async function sendAndCountRest({
     return pending + failed
   }
 
-  if ((await countChanges()) > 0) await Promise.race([sync.run(), delay(LAST_SYNC_LIMIT_MS)])
+  if ((await countChanges()) > 0) await Promise.race([sync.flush(), delay(LAST_SYNC_LIMIT_MS)])
   return { changes: await countChanges(), drafts: (await drafts.list()).length }
 }

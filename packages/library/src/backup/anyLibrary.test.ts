@@ -1,8 +1,9 @@
-import { readBackupFile, upsertOf, writeBackupFile } from '@cuepin/core'
+import { upsertOf } from '@cuepin/core'
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { createBackup } from '../../test/createBackup.ts'
 import { testLibrary, testServer } from '../../test/testLibrary.ts'
-import { createBackup, restoreBackup } from './wholeLibrary.ts'
+import { restoreBackup } from './wholeLibrary.ts'
 
 const anyText = fc.oneof(
   fc.string(),
@@ -68,8 +69,7 @@ async function contentOf({ settings, boards, clips }) {
 }
 
 async function restoreThroughAFile(source, target) {
-  const { text } = writeBackupFile(await createBackup(source))
-  await restoreBackup(target, await readBackupFile(new Blob([text])))
+  await restoreBackup(target, await createBackup(source))
 }
 
 const forAnyLibrary = (check) =>

@@ -1,41 +1,54 @@
-import type { Backup } from '@cuepin/core'
+import type { Backup, RowInput, Table } from '@cuepin/core'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
-import { previewPart, restorePart, type RestoreOptions, type RestorePreview } from './restore.ts'
+import { previewChunk, restoreChunk, type RestoreOptions, type RestorePreview } from './restore.ts'
 
-/** The single steps of `createBackup`, `previewRestore` and `restoreBackup`. */
+/** The single steps of `backUp`, `previewRestore` and `restoreBackup`. */
 export interface Backups {
-  /** The settings, the boards, and these clips with their rows. */
-  readPart: (clipIds: string[]) => Promise<Backup>
-  previewPart: (part: Backup) => Promise<RestorePreview>
+  listIds: (table: Table) => Promise<string[]>
+  readRows: <T extends Table>(table: T, ids: string[]) => Promise<RowInput<T>[]>
+  previewChunk: (chunk: Backup) => Promise<RestorePreview>
   /** One transaction, so no clip is ever restored without its words and summary. */
-  restorePart: (part: Backup, options: RestoreOptions) => Promise<void>
+  restoreChunk: (chunk: Backup, options: RestoreOptions) => Promise<void>
+}
+
+const hasClip = (condition: string): string =>
+  `EXISTS (SELECT 1 FROM clips WHERE ${condition} AND clips.deletedAt IS NULL)`
+
+/** Which rows a backup holds. Nothing of a deleted clip is in it, not even its video's title. */
+const IS_BACKED_UP: Record<Table, string> = {
+  settings: 'true',
+  videos: hasClip('clips.videoId = videos.id'),
+  boards: 'deletedAt IS NULL',
+  clips: 'deletedAt IS NULL AND videoId IN (SELECT id FROM videos)',
+  summaries: `text != '' AND ${hasClip('clips.id = summaries.id')}`,
+  spokenWords: `text != '' AND ${hasClip('clips.id = spokenWords.id')}`
 }
 
 export function createBackups(store: Store): Backups {
   return {
-    readPart: (clipIds) => store.database.read((sqlite) => readPart(sqlite, clipIds)),
-    previewPart: (part) => store.database.read((sqlite) => previewPart(sqlite, part)),
-    restorePart: (part, options) => store.edit((edit) => restorePart(edit, part, options))
+    listIds: (table) => store.database.read((sqlite) => listIds(sqlite, table)),
+    readRows: (table, ids) => store.database.read((sqlite) => readRows(sqlite, table, ids)),
+    previewChunk: (chunk) => store.database.read((sqlite) => previewChunk(sqlite, chunk)),
+    restoreChunk: (chunk, options) => store.edit((edit) => restoreChunk(edit, chunk, options))
   }
 }
 
-/** Nothing of a deleted clip is in it, not even its video's title. */
-async function readPart(sqlite: Sqlite, clipIds: string[]): Promise<Backup> {
-  const listed = `id IN ${LIST}`
-  const clips = await selectRows(sqlite, 'clips', listed, [JSON.stringify(clipIds)])
-  const livingIds = JSON.stringify(clips.map(({ id }) => id))
-  const videoIds = JSON.stringify(clips.map(({ videoId }) => videoId))
-  const summaries = await selectRows(sqlite, 'summaries', `text != '' AND ${listed}`, [livingIds])
+async function listIds(sqlite: Sqlite, table: Table): Promise<string[]> {
+  const rows = await sqlite.query<{ id: string }>(
+    `SELECT id FROM ${table} WHERE ${IS_BACKED_UP[table]} ORDER BY rowid`
+  )
+  return rows.map(({ id }) => id)
+}
 
-  return {
-    settings: await selectRows(sqlite, 'settings'),
-    videos: await selectRows(sqlite, 'videos', listed, [videoIds]),
-    boards: await selectRows(sqlite, 'boards'),
-    clips,
-    // A request under way means nothing to another server, but its earlier text does.
-    summaries: summaries.map((summary) => ({ ...summary, status: 'ready', errorCode: null })),
-    spokenWords: await selectRows(sqlite, 'spokenWords', `text != '' AND ${listed}`, [livingIds])
-  }
+async function readRows<T extends Table>(
+  sqlite: Sqlite,
+  table: T,
+  ids: string[]
+): Promise<RowInput<T>[]> {
+  const rows = await selectRows(sqlite, table, `id IN ${LIST}`, [JSON.stringify(ids)])
+  if (table !== 'summaries') return rows
+  // A request under way means nothing to another server, but its earlier text does.
+  return rows.map((summary) => ({ ...summary, status: 'ready', errorCode: null }))
 }

@@ -17,16 +17,14 @@ export async function fitToLibrary(sqlite: Sqlite, backup: Backup): Promise<Back
   }
 }
 
-/** The backup's clips that were deleted from this library, and the deleted boards that they are on. */
+/** The backup's clips and boards that were deleted from this library. */
 export async function deletedFromLibrary(
   sqlite: Sqlite,
   backup: Backup
 ): Promise<Pick<Backup, 'boards' | 'clips'>> {
   const matched = await withBoardsMatchedByName(sqlite, backup)
   const isDeleted = await findDeleted(sqlite, matched)
-  const clips = matched.clips.filter(isDeleted)
-  const boardIds = new Set(clips.map(({ boardId }) => boardId))
-  return { clips, boards: matched.boards.filter(isDeleted).filter(({ id }) => boardIds.has(id)) }
+  return { clips: matched.clips.filter(isDeleted), boards: matched.boards.filter(isDeleted) }
 }
 
 async function findDeleted(

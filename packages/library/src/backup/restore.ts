@@ -19,8 +19,9 @@ export interface RestorePreview {
   updatedClips: number
   /** Clips in the backup that were deleted from this library. */
   deletedClips: number
+  deletedBoards: number
   changesSettings: boolean
-  /** False when the library has it all already, deleted clips aside. */
+  /** False when the library has it all already, deleted clips and boards aside. */
   changesAnything: boolean
 }
 
@@ -33,8 +34,9 @@ interface Differences {
   updated: RowInput[]
 }
 
-export async function previewPart(sqlite: Sqlite, part: Backup): Promise<RestorePreview> {
-  const rows = await fitToLibrary(sqlite, part)
+export async function previewChunk(sqlite: Sqlite, chunk: Backup): Promise<RestorePreview> {
+  const rows = await fitToLibrary(sqlite, chunk)
+  const deleted = await deletedFromLibrary(sqlite, chunk)
   const differences = new Map<Table, Differences>()
   for (const table of TABLES) {
     const found = await compare(sqlite, table, rows[table])
@@ -45,23 +47,24 @@ export async function previewPart(sqlite: Sqlite, part: Backup): Promise<Restore
     newClips: differences.get('clips')?.added.length ?? 0,
     newBoards: differences.get('boards')?.added.length ?? 0,
     updatedClips: differences.get('clips')?.updated.length ?? 0,
-    deletedClips: part.clips.length - rows.clips.length,
+    deletedClips: deleted.clips.length,
+    deletedBoards: deleted.boards.length,
     changesSettings: differences.has('settings'),
     changesAnything: differences.size > 0
   }
 }
 
-export async function restorePart(
+export async function restoreChunk(
   { sqlite, keep, save }: Edit,
-  part: Backup,
+  chunk: Backup,
   { bringBackDeleted }: RestoreOptions
 ): Promise<void> {
   if (bringBackDeleted) {
-    const deleted = await deletedFromLibrary(sqlite, part)
+    const deleted = await deletedFromLibrary(sqlite, chunk)
     await keep('boards', deleted.boards)
     await keep('clips', deleted.clips)
   }
-  const rows = await fitToLibrary(sqlite, part)
+  const rows = await fitToLibrary(sqlite, chunk)
   for (const table of TABLES) {
     const { added, updated } = await compare(sqlite, table, rows[table])
     await save(table, [...added, ...updated])

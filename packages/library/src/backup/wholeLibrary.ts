@@ -1,36 +1,57 @@
-// Work on a whole library goes part by part, so that the caller can show its progress, and so that
-// no call is too large to travel from one of the extension's pages to its background.
-import type { Backup } from '@cuepin/core'
-import { chunk, sumBy } from 'es-toolkit'
-import type { ClipQuery } from '../clips/clipQuery.ts'
-import type { LibraryClip } from '../clips/loadClips.ts'
+// Work on a whole library goes chunk by chunk, so that it shows progress, can be cancelled, leaves
+// the phone's thread free, and sends no call too large for one of the extension's messages.
+import {
+  createPacer,
+  TABLES,
+  writeBackupFile,
+  type Backup,
+  type BackupPage,
+  type OutputFile,
+  type Table
+} from '@cuepin/core'
+import { chunk, sumBy, union, without } from 'es-toolkit'
 import type { Library } from '../library.ts'
-import { CLIPS_PER_SMALL_PART, joinBackup, splitBackup } from './parts.ts'
+import { ROWS_PER_CHUNK, splitBackup } from './chunks.ts'
 import type { RestoreOptions, RestorePreview } from './restore.ts'
 
-/** Told how much is done, from 0 to 1. */
+/** Told how much is done, from 0 to 1. If it throws, the work stops. */
 export type OnProgress = (done: number) => void
 
-export async function readAllClips(
-  { clips }: Library,
-  query: ClipQuery,
-  onProgress?: OnProgress
-): Promise<LibraryClip[]> {
-  const inOrder = await clips.ids(query)
-  // Ids rise with time, as the rows do on disk, so reading by id passes over the file only once.
-  const parts = chunk([...inOrder].sort(), CLIPS_PER_SMALL_PART)
-  const read = await inTurn(parts, (ids) => clips.list({ ids }), onProgress)
-  const byId = new Map(read.flat().map((clip) => [clip.id, clip]))
-  return inOrder.flatMap((id) => byId.get(id) ?? [])
+/** The library is read as the file's parts are taken. */
+export function backUp(library: Library, onProgress?: OnProgress): OutputFile {
+  return writeBackupFile(readPages(library, onProgress))
 }
 
-export async function createBackup(
-  { clips, backups }: Library,
+async function* readPages(
+  { backups }: Library,
   onProgress?: OnProgress
-): Promise<Backup> {
-  // The empty part brings the settings and boards of a library that has no clips.
-  const parts = [[], ...chunk(await clips.ids({}), CLIPS_PER_SMALL_PART)]
-  return joinBackup(await inTurn(parts, (ids) => backups.readPart(ids), onProgress))
+): AsyncGenerator<BackupPage> {
+  const pace = createPacer()
+  const tables: { table: Table; ids: string[] }[] = []
+  for (const table of ['clips', ...without(TABLES, 'clips')] as const) {
+    tables.push({ table, ids: await backups.listIds(table) })
+    await pace()
+  }
+  const rowCount = sumBy(tables, ({ ids }) => ids.length)
+  let rowsRead = 0
+
+  // A clip may get another video while this runs, and a file that lacks a clip's video cannot be
+  // restored. So the clips come first, and every video that they name is added.
+  const namedVideoIds = new Set<string>()
+  for (const { table, ids } of tables) {
+    yield { table, rows: [] }
+    for (const some of chunk(
+      table === 'videos' ? union(ids, [...namedVideoIds]) : ids,
+      ROWS_PER_CHUNK
+    )) {
+      onProgress?.(Math.min(rowsRead / rowCount, 1))
+      const rows = await backups.readRows(table, some)
+      for (const row of rows) if ('videoId' in row) namedVideoIds.add(row.videoId)
+      yield { table, rows }
+      rowsRead += some.length
+      await pace()
+    }
+  }
 }
 
 /** What restoring would do. It changes nothing. */
@@ -39,15 +60,16 @@ export async function previewRestore(
   backup: Backup,
   onProgress?: OnProgress
 ): Promise<RestorePreview> {
-  const parts = await inTurn(splitBackup(backup), (part) => backups.previewPart(part), onProgress)
+  const previews = await mapChunks(backup, (rows) => backups.previewChunk(rows), onProgress)
   return {
-    newClips: sumBy(parts, (part) => part.newClips),
-    // The first part has every board, and the others repeat some.
-    newBoards: parts[0]?.newBoards ?? 0,
-    updatedClips: sumBy(parts, (part) => part.updatedClips),
-    deletedClips: sumBy(parts, (part) => part.deletedClips),
-    changesSettings: parts.some((part) => part.changesSettings),
-    changesAnything: parts.some((part) => part.changesAnything)
+    newClips: sumBy(previews, (preview) => preview.newClips),
+    updatedClips: sumBy(previews, (preview) => preview.updatedClips),
+    deletedClips: sumBy(previews, (preview) => preview.deletedClips),
+    // The first chunk has every board, and the others repeat some.
+    newBoards: previews[0]?.newBoards ?? 0,
+    deletedBoards: previews[0]?.deletedBoards ?? 0,
+    changesSettings: previews.some((preview) => preview.changesSettings),
+    changesAnything: previews.some((preview) => preview.changesAnything)
   }
 }
 
@@ -58,18 +80,21 @@ export async function restoreBackup(
   options: RestoreOptions = { bringBackDeleted: false },
   onProgress?: OnProgress
 ): Promise<void> {
-  await inTurn(splitBackup(backup), (part) => backups.restorePart(part, options), onProgress)
+  await mapChunks(backup, (rows) => backups.restoreChunk(rows, options), onProgress)
 }
 
-async function inTurn<Part, Result>(
-  parts: Part[],
-  work: (part: Part) => Promise<Result>,
+async function mapChunks<Result>(
+  backup: Backup,
+  work: (rows: Backup) => Promise<Result>,
   onProgress?: OnProgress
 ): Promise<Result[]> {
+  const pace = createPacer()
+  const chunks = await splitBackup(backup)
   const results: Result[] = []
-  for (const part of parts) {
-    onProgress?.(results.length / parts.length)
-    results.push(await work(part))
+  for (const rows of chunks) {
+    await pace()
+    onProgress?.(results.length / chunks.length)
+    results.push(await work(rows))
   }
   return results
 }

@@ -30,6 +30,8 @@ export interface Sync {
   runDue: () => Promise<void>
   /** Like `run`, but also sends the deletions whose Undo has not expired. */
   flush: () => Promise<void>
+  /** Like `run`, but says whether it got through. */
+  catchUp: () => Promise<boolean>
   unsynced: () => Promise<Unsynced>
   refused: () => Promise<RefusedRow[]>
   /** Sends the row again, with every other that was refused for the same reason. */
@@ -96,6 +98,11 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
     flush: async () => {
       await database.write((sqlite) => releaseDeletions(sqlite))
       await runner.run('all')
+    },
+    catchUp: async () => {
+      await runner.run('all')
+      const { phase, problem } = runner.status.getState()
+      return phase !== 'offline' && problem === null
     },
     unsynced: () => database.read(countUnsynced),
     refused: () => database.read(listRefused),

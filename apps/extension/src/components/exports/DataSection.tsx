@@ -3,7 +3,7 @@ import { clipsOf, EXPORT_EVERYTHING, useBackup, useRestore } from '@cuepin/hooks
 import { Archive, Download, RotateCcw, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { Section } from '@/components/ui'
+import { Button, Question, Section } from '@/components/ui'
 import { ExportDialog } from './ExportDialog'
 import { outlets } from './outlets'
 import { RestoreDialog } from './RestoreDialog'
@@ -31,6 +31,15 @@ export function DataSection(): ReactNode {
         <ExportDialog source={clipsOf.library()} onClose={() => setExporting(false)} />
       )}
       <RestoreDialog restore={restore} />
+      {backup.question && (
+        <Question
+          title={backup.question.title}
+          message={backup.question.message}
+          onClose={backup.question.cancel}
+        >
+          <Button onClick={backup.question.confirm}>{backup.question.confirmLabel}</Button>
+        </Question>
+      )}
     </Section>
   )
 }

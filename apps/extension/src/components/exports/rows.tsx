@@ -53,8 +53,8 @@ export function ActionRow({
         {progress?.done !== undefined && <Measure done={progress.done} />}
       </button>
       {progress?.cancel ? (
-        <Button variant="plain" className="mx-1" onClick={progress.cancel}>
-          Cancel
+        <Button variant="plain" className="mx-1" onClick={progress.skip ?? progress.cancel}>
+          {progress.skip ? 'Skip' : 'Cancel'}
         </Button>
       ) : (
         children

@@ -8,7 +8,7 @@ import {
 } from '@cuepin/hooks/exports'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Row, Rows, Section, type IconName } from '@/components/ui'
+import { ConfirmDialog, Row, Rows, Section, type IconName } from '@/components/ui'
 import { ExportRow } from './ExportRow'
 import { ProgressRow } from './ProgressRow'
 import { RestoreSheet } from './RestoreSheet'
@@ -32,6 +32,15 @@ export function DataSection(): ReactNode {
         />
       </Rows>
       <RestoreSheet restore={restore} />
+      {backup.question && (
+        <ConfirmDialog
+          isOpen
+          title={backup.question.title}
+          message={backup.question.message}
+          actions={[{ label: backup.question.confirmLabel, onPress: backup.question.confirm }]}
+          onCancel={backup.question.cancel}
+        />
+      )}
     </Section>
   )
 }

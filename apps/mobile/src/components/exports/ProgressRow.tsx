@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native'
 import { Button, IconButton, Row, Text, type IconName } from '@/components/ui'
 
 /** Android draws the spinner, so it keeps turning while JavaScript is busy. */
-export function ProgressRow({ label, done, cancel }: Progress): ReactNode {
+export function ProgressRow({ label, done, cancel, skip }: Progress): ReactNode {
   const percent = Math.round((done ?? 0) * 100)
   const isMeasured = done !== undefined
   return (
@@ -31,7 +31,7 @@ export function ProgressRow({ label, done, cancel }: Progress): ReactNode {
       </View>
       {cancel && (
         <BesideRow>
-          <Button variant="plain" label="Cancel" onPress={cancel} />
+          <Button variant="plain" label={skip ? 'Skip' : 'Cancel'} onPress={skip ?? cancel} />
         </BesideRow>
       )}
       <View className="absolute bottom-0 h-0.5 bg-accent" style={{ width: `${percent}%` }} />

@@ -1,4 +1,4 @@
-import { deletionOf } from '@cuepin/core'
+import { ApiError, deletionOf } from '@cuepin/core'
 import { addBoard } from '@test/clips'
 import { button, press } from '@test/controls'
 import { openApp } from '@test/openApp'
@@ -58,11 +58,50 @@ test('a clip that another device has just deleted is offered back', async () => 
   await app.server.sync.push({ changes: [deletionOf('clips', id, { updatedAt: Date.now() })] })
   await choose(app, text)
 
-  await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 deleted clip/ }))
+  await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 clip/ }))
   await press('Restore backup')
 
   expect(await screen.findByRole('button', { name: /Restored 1 clip/ })).toBeVisible()
   expect(await app.library.clips.ids({})).toContain(id)
+})
+
+test('a board that was deleted alone is offered back, and gets its clips again', async () => {
+  const { app, text } = await backUp()
+  const [{ id }] = await app.library.boards.list()
+  await act(() => app.library.boards.remove(id, 'keep'))
+  await choose(app, text)
+
+  await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 board/ }))
+  await press('Restore backup')
+
+  await screen.findByRole('button', { name: /Restored 1 board/ })
+  expect(await app.library.boards.list()).toMatchObject([{ name: 'Thesis', clipCount: 2 }])
+})
+
+test('a library that has never loaded is not backed up without a warning', async () => {
+  const pull = () => Promise.reject(new ApiError(503, 'busy', 'The server is busy'))
+  await openApp({ route: '/settings', backend: { sync: { pull } } })
+
+  await press(/Back up/)
+
+  expect(await screen.findByText('Your library has not loaded')).toBeOnTheScreen()
+})
+
+async function skipTheSync() {
+  await screen.findByRole('progressbar', { name: 'Syncing first…' })
+  await act(() => jest.advanceTimersByTimeAsync(3100))
+  await press('Skip')
+}
+
+test('a backup can skip a sync that hangs, and says what it may lack', async () => {
+  const app = await openApp({ route: '/settings', seed: (library) => library.sync.run() })
+  app.server.sync.pull = () => new Promise(() => {})
+  await press(/Back up/)
+
+  await skipTheSync()
+  await sharedFile(app.files)
+
+  expect(await screen.findByText(/may lack what your other devices saved/)).toBeVisible()
 })
 
 test('offline, the question warns that it could not sync first', async () => {
@@ -74,12 +113,14 @@ test('offline, the question warns that it could not sync first', async () => {
   expect(button('Restore backup')).toBeEnabled()
 })
 
-test('the row shows which step is under way', async () => {
+test('a restore can skip a sync that hangs', async () => {
   const { app, text } = await backUp()
   app.server.sync.pull = () => new Promise(() => {})
   await choose(app, text)
 
-  expect(await screen.findByRole('progressbar', { name: 'Syncing first…' })).toBeVisible()
+  await skipTheSync()
+
+  expect(await screen.findByText(/could not sync first/)).toBeVisible()
 })
 
 test('a damaged file is refused with the cause, and changes nothing', async () => {

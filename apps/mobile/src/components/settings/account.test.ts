@@ -31,6 +31,16 @@ describe('signing out', () => {
     expect(await server.rows('clips')).toHaveLength(2)
   })
 
+  test('first sends a deletion that could still be undone', async () => {
+    const { library, server } = await openSettings({ isOnline: true })
+    await act(async () => library.clips.remove(await library.clips.ids({})))
+
+    await press(/Sign out/)
+
+    await welcome()
+    expect(await server.rows('clips')).toEqual([])
+  })
+
   test('asks first when a change is not synced', async () => {
     const { library, phone } = await openSettings({ isOnline: false })
     await act(() => addBoard(library, 'Exam'))

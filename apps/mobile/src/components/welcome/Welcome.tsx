@@ -69,9 +69,11 @@ function KeptLibrary({ library }: { library: StoredLibrary }): ReactNode {
   const { message, erase } = describeKeptLibrary(library, useServices().session)
   return (
     <View className="mb-3 flex-row items-center rounded-lg border border-line bg-card pl-3">
-      <Text variant="meta" tone="quiet" className="flex-1 py-2">
-        {message}
-      </Text>
+      <View className="flex-1 py-2">
+        <Text variant="meta" tone="quiet">
+          {message}
+        </Text>
+      </View>
       <SessionActionButton action={erase} />
     </View>
   )

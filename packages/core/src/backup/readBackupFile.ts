@@ -1,0 +1,126 @@
+import { lowerCase, sumBy } from 'es-toolkit'
+import { z } from 'zod'
+import { InputError } from '../errors.ts'
+import { createPacer } from '../pacer.ts'
+import { describeTable, TABLES, type RowInput, type Table } from '../sync/tables.ts'
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  emptyBackup,
+  MAX_BACKUP_MEGABYTES,
+  type Backup
+} from './backupFile.ts'
+import { decodeText, outlineOf } from './outline.ts'
+
+/** A file that the person chose. Its size is known before it is read. */
+export interface ChosenFile {
+  size: number
+  bytes: () => Promise<Uint8Array>
+}
+
+const headerSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) })
+const versionSchema = z.int().positive()
+
+/** Checks the whole file, and throws the reason at the first thing that cannot be restored. */
+export async function readBackupFile(
+  file: ChosenFile,
+  onProgress?: (done: number) => void
+): Promise<Backup> {
+  if (file.size > MAX_BACKUP_MEGABYTES * 1e6) {
+    throw new InputError(
+      'too-large',
+      `That file is over ${MAX_BACKUP_MEGABYTES} MB, the most that Cuepin restores`
+    )
+  }
+  const bytes = await file.bytes()
+  const pace = createPacer()
+
+  function pause(done: number): Promise<void> {
+    onProgress?.(done)
+    return pace()
+  }
+
+  const outline = parseOutline(await outlineOf(bytes, (done) => pause(done / 2)))
+  const rowCount = sumBy(TABLES, (table) => placesIn(outline, table).length)
+  const backup = emptyBackup()
+  let rowsRead = 0
+
+  for (const table of TABLES) {
+    const rows: RowInput[] = backup[table]
+    const ids = new Set<string>()
+    for (const place of placesIn(outline, table)) {
+      const row = checkRow(table, rows.length, valueAt(bytes, place))
+      if (ids.has(row.id)) throw damagedRow(table, rows.length, 'An id appears twice')
+      ids.add(row.id)
+      rows.push(row)
+      await pause(0.5 + ++rowsRead / rowCount / 2)
+    }
+  }
+  checkVideos(backup)
+  return backup
+}
+
+function parseOutline(text: string): Record<string, unknown> {
+  if (!text.includes(BACKUP_FORMAT)) throw notABackup()
+  const { data: outline } = headerSchema.safeParse(parseJson(text))
+  if (!outline) throw notABackup()
+
+  const { data: version } = versionSchema.safeParse(outline.version)
+  if (!version) throw damaged('it does not say which version it is')
+  if (version > BACKUP_VERSION) {
+    throw new InputError('too-new', 'A newer Cuepin made that backup. Update Cuepin to restore it')
+  }
+  return outline
+}
+
+/** An older backup lacks the tables that came after it. */
+function placesIn(outline: Record<string, unknown>, table: Table): unknown[] {
+  const places = outline[table] ?? []
+  if (!Array.isArray(places)) throw damaged(`its ${lowerCase(table)} are not a list`)
+  return places
+}
+
+/** Anything in a list that is no object, such as a number, is in the outline as it is. */
+function valueAt(bytes: Uint8Array, place: unknown): unknown {
+  if (!Array.isArray(place)) return place
+  const [start, end] = place as [number, number]
+  return parseJson(decodeText(bytes, start, end))
+}
+
+function checkRow(table: Table, index: number, value: unknown): RowInput {
+  const { success, data, error } = describeTable(table).schema.safeParse(value)
+  if (success) return data
+
+  // Only our own rules have messages that are written for people.
+  const [issue] = error.issues
+  if (issue?.code === 'custom') throw damagedRow(table, index, issue.message)
+  const field = issue?.path[0]?.toString()
+  throw damagedRow(table, index, field ? `Its “${field}” is missing or wrong` : 'It is not a row')
+}
+
+function checkVideos({ videos, clips }: Backup): void {
+  const videoIds = new Set(videos.map(({ id }) => id))
+  const orphan = clips.findIndex(({ videoId }) => !videoIds.has(videoId))
+  if (orphan >= 0) throw damagedRow('clips', orphan, 'Its video is missing')
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    throw damaged('it was cut short, or is no longer valid JSON')
+  }
+}
+
+function damagedRow(table: Table, index: number, reason: string): InputError {
+  const place = `row ${index + 1} of its ${lowerCase(table)}`
+  return new InputError('damaged', `That backup is damaged at ${place}. ${reason}`)
+}
+
+function damaged(reason: string): InputError {
+  return new InputError('damaged', `That backup is damaged: ${reason}`)
+}
+
+function notABackup(): InputError {
+  return new InputError('foreign', 'That file is not a Cuepin backup')
+}

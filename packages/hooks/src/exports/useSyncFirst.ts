@@ -1,0 +1,37 @@
+import { useState } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+import type { Progress, Steps } from './useLongWork.ts'
+
+const OFFER_SKIP_AFTER_MS = 3000
+
+interface SyncFirst {
+  /** Gives false if the sync failed or was skipped. Offline, it ends at once. */
+  run: (steps: Steps) => Promise<boolean>
+  /** The work's progress, with Skip once the sync has taken a while. */
+  withSkip: (progress: Progress | null) => Progress | null
+}
+
+/** A sync before a backup or a restore, so that either takes in what other devices did. */
+export function useSyncFirst(): SyncFirst {
+  const { sync } = useAccount().library
+  const [offer, setOffer] = useState<Pick<Progress, 'skip'>>({})
+
+  async function run({ begin, signal }: Steps): Promise<boolean> {
+    await begin('Syncing first…')
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const skipped = new Promise<boolean>((resolve) => {
+      const skip = (): void => resolve(false)
+      timer = setTimeout(() => setOffer({ skip }), OFFER_SKIP_AFTER_MS)
+      signal.addEventListener('abort', skip)
+    })
+
+    try {
+      return await Promise.race([sync.catchUp(), skipped])
+    } finally {
+      clearTimeout(timer)
+      setOffer({})
+    }
+  }
+
+  return { run, withSkip: (progress) => progress && { ...progress, ...offer } }
+}
