@@ -24,8 +24,7 @@ export const notesIn = async (library, query = {}) =>
 export type Device = Awaited<ReturnType<typeof openDevice>>
 
 /** A library on real SQLite. A test comes between it and the server by replacing a call on `api`. */
-export async function openDevice(server: SyncApi) {
-  const sqlite = openNodeSqlite()
+export async function openDevice(server: SyncApi, sqlite = openNodeSqlite()) {
   const network = createSwitchableNetwork()
   const api = { ...server }
   const clock = { errorMs: 0 }
