@@ -18,15 +18,26 @@ const MAX_ERRORS = 4
 
 /** What went wrong and where, for a log or a bug report. It holds none of the person's words. */
 export function errorDetails(thrown: unknown): string {
-  if (!(thrown instanceof Error)) return `A value of type ${typeof thrown} was thrown`
+  if (!isError(thrown)) return `A value of type ${typeof thrown} was thrown`
 
   const details: string[] = []
   let error: unknown = thrown
-  while (error instanceof Error && details.length < MAX_ERRORS) {
+  while (isError(error) && details.length < MAX_ERRORS) {
     details.push([headline(error), ...stackFrames(error)].join('\n'))
     error = error.cause
   }
   return details.join('\nCaused by ')
+}
+
+/** Not `instanceof`, which fails for an error from another realm, such as a page's in Firefox. */
+function isError(value: unknown): value is Error {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'name' in value &&
+    'message' in value &&
+    typeof value.message === 'string'
+  )
 }
 
 function headline(error: Error): string {

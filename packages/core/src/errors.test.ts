@@ -1,4 +1,5 @@
 import { DatabaseSync } from 'node:sqlite'
+import { runInNewContext } from 'node:vm'
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
 import { errorDetails } from './errorDetails.ts'
 import { ApiError, describeError, InputError, logError } from './errors.ts'
@@ -37,6 +38,10 @@ describe("an error's details", () => {
     ['Firefox', 'save@moz-extension://1f3a/background.js:12:345']
   ])('keep a stack frame as %s writes it', (_, frame) => {
     expect(errorDetails(Object.assign(new Error(), { stack: frame }))).toBe(`Error\n${frame}`)
+  })
+
+  test('are given for an error from another realm too', () => {
+    expect(errorDetails(runInNewContext('new RangeError()'))).toMatch(/^RangeError\n/)
   })
 
   test('include its cause', () => {

@@ -43,11 +43,9 @@ export function logError(error: unknown): void {
   console.error(`Cuepin: ${errorDetails(error)}`)
 }
 
-/** The words to show a person for any error. One that they cannot explain is logged. */
+/** The words to show a person for any error. An unexpected one is also logged. */
 export function describeError(error: unknown): string {
   if (isExpected(error)) return error.message
-  const fault = storageFaultOf(error)
-  if (fault) return fault.message
   logError(error)
-  return 'Something went wrong. Please try again.'
+  return storageFaultOf(error)?.message ?? 'Something went wrong. Please try again.'
 }
