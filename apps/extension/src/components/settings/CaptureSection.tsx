@@ -1,5 +1,6 @@
 import { useSettings } from '@cuepin/hooks'
-import { CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import { joinClasses } from '@cuepin/theme'
 import { Clock, Keyboard, Rewind } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button, Card, ErrorState, Row, Section } from '@/components/ui'
@@ -10,6 +11,7 @@ export function CaptureSection(): ReactNode {
   const shortcut = useShortcut()
   const { data: settings, error, refetch } = useSettings()
   if (!settings) return error && <ErrorState error={error} onRetry={() => void refetch()} />
+  const example = captureExample(settings)
 
   return (
     <Section title="New clips">
@@ -26,6 +28,12 @@ export function CaptureSection(): ReactNode {
         <SecondsRow icon={Clock} setting={CLIP_LENGTH} seconds={settings.defaultLengthSec} />
         <SecondsRow icon={Rewind} setting={PRE_ROLL} seconds={settings.preRollSec} />
       </Card>
+      <p
+        aria-live="polite"
+        className={joinClasses('text-meta', example.missesMoment ? 'text-warning' : 'text-quiet')}
+      >
+        {example.text}
+      </p>
     </Section>
   )
 }
