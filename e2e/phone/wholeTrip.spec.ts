@@ -13,11 +13,18 @@ test('takes a newcomer from sign-in to a captured clip in PostgreSQL', ({ page }
 
     await test.step('finish Setup', () => finishSetup(page))
 
-    await test.step('tap the bubble at 12:10 and save', async () => {
+    await test.step('tap the bubble at 12:10', async () => {
       await page.getByRole('button', { name: 'Switch to YouTube' }).click()
       await expect(phone.getByText('12:10')).toBeVisible()
       await press(page, 'Capture this moment')
       await expect(phone.getByText('12:07–12:37')).toBeVisible()
+    })
+
+    await test.step('fold the card to under 5% of a small landscape screen, and save', async () => {
+      await press(page, 'Fold the card')
+      const pill = phone.getByTestId('panel').filter({ has: phone.getByLabel(/^Unfold the card/) })
+      const { width, height } = await pill.boundingBox()
+      expect((width * height) / (640 * 360)).toBeLessThan(0.05)
       await press(page, 'Save')
     })
 

@@ -1,4 +1,5 @@
 import { connectBackend } from '@cuepin/backend-client'
+import { YOUTUBE_HOME_LINK } from '@cuepin/core'
 import type { Network } from '@cuepin/library'
 import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm'
 import { getDocumentAsync } from 'expo-document-picker'
@@ -10,15 +11,19 @@ import type { Phone } from '@/services/startServices'
 import { browserDatabases } from '../../../apps/extension/src/database/browserDatabases'
 import { behindNetwork } from '../../phone/behindNetwork'
 import type { StandInPhone } from '../../phone/standInPhone'
+import { useYouTube } from './youtube'
 
 const openTab = (url: string): Promise<void> => Promise.resolve(void open(url, '_blank'))
+
+const openYouTubeApp = (): Promise<void> =>
+  Promise.resolve(useYouTube.setState({ isInFront: true }))
 
 const browser: Browser = {
   signInReturnUrl: `${location.origin}/sign-in-return`,
   // The sign-in page refuses to show in a frame, so the whole tab goes there and comes back.
   openSignIn: (url) => Promise.resolve(parent.location.assign(url)),
   openPage: openTab,
-  openLink: openTab
+  openLink: (url) => (url === YOUTUBE_HOME_LINK ? openYouTubeApp() : openTab(url))
 }
 
 function download({ name, uri }: WrittenFile): Promise<void> {

@@ -30,6 +30,44 @@ describe('signing in', () => {
     expect(app.phase()).toBe('signedIn')
   })
 
+  test("finishes an earlier attempt with that attempt's verifier", async () => {
+    const app = await device.launch()
+    const first = await app.returnLink()
+    await app.returnLink()
+    await app.finishSignIn(first)
+    const { codeVerifier } = server.auth.exchange.mock.lastCall[0]
+
+    expect(server.auth.start.mock.calls[0][0].codeChallenge).toBe(
+      hash('sha256', codeVerifier, 'base64url')
+    )
+  })
+
+  test('forgets an attempt after five newer ones', async () => {
+    const app = await device.launch()
+    const first = await app.returnLink()
+    for (let newer = 0; newer < 5; newer++) await app.returnLink()
+
+    await expect(app.finishSignIn(first)).rejects.toThrow('not started here')
+  })
+
+  test('forgets the other attempts once one has succeeded', async () => {
+    const app = await device.launch()
+    const first = await app.returnLink()
+    await app.signIn()
+    await app.signOut()
+
+    await expect(app.finishSignIn(first)).rejects.toThrow('not started here')
+  })
+
+  test('forgets the attempts at one server when one begins at another', async () => {
+    const app = await device.launch()
+    const first = await app.returnLink()
+    await app.chooseServer('other.example.org')
+    await app.returnLink()
+
+    await expect(app.finishSignIn(first)).rejects.toThrow('not started here')
+  })
+
   test('exchanges a link that arrives twice only once', async () => {
     const app = await device.launch()
     const link = await app.returnLink()

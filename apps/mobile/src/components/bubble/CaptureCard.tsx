@@ -50,7 +50,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
   )
   const discard = <CardButton label="Discard" variant="plainDanger" onPress={drafts.discard} />
   const save = (
-    <CardButton label="Save" className={isWide ? 'min-w-24' : 'flex-1'} onPress={saveDraft} />
+    <CardButton label="Save" className={isWide ? 'min-w-16' : 'flex-1'} onPress={saveDraft} />
   )
 
   return (
