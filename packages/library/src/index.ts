@@ -1,5 +1,6 @@
 export * from './backup/index.ts'
 export type { BoardFields, CountedBoard, RemovedBoard } from './boards/boards.ts'
+export { arrangeClips } from './boards/clipOrder.ts'
 export type { ClipFields, NewClip } from './clips/clipEdits.ts'
 export type { LinkChange, LinkOptions } from './clips/clipLinks.ts'
 export { NO_BOARD, type ClipCursor, type ClipQuery, type ClipSort } from './clips/clipQuery.ts'

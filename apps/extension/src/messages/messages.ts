@@ -7,8 +7,11 @@ export interface Passage extends TimeRange {
   youtubeVideoId: string
 }
 
-/** 'left' means that the person moved on before the passage's end. */
-export type PlayOutcome = { type: 'ended' | 'left' } | { type: 'unplayable'; reason: string }
+/** 'left' means that the tab shows something else, and 'closed' that it is gone. */
+export type PlayOutcome =
+  | { type: 'ended' }
+  | { type: 'left' | 'closed' | 'soughtPastEnd' }
+  | { type: 'unplayable'; reason: string }
 
 /** All that a YouTube tab is told about the library. */
 export interface Overlay {

@@ -1,6 +1,7 @@
 import { createHashRouter, type RouteObject } from 'react-router'
 import { RouterProvider } from 'react-router/dom'
 import { Boards } from '@/components/boards/Boards'
+import { ClipOrderScreen } from '@/components/boards/ClipOrderScreen'
 import { RecentlyDeletedScreen } from '@/components/deletions/RecentlyDeletedScreen'
 import { CrashScreen } from '@/components/frame/CrashScreen'
 import { Frame } from '@/components/frame/Frame'
@@ -29,6 +30,7 @@ const router = createHashRouter([
     children: [
       { path: '/', Component: Library, children: [clipEditor] },
       { path: '/boards', Component: Boards },
+      { path: '/boards/:boardId/order', Component: ClipOrderScreen },
       reel,
       { path: '/settings', Component: Settings },
       { path: '/settings/deleted', Component: RecentlyDeletedScreen }

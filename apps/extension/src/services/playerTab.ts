@@ -2,10 +2,15 @@ import { watchLink } from '@cuepin/core'
 import { delay, pick } from 'es-toolkit'
 import { browser } from 'wxt/browser'
 import { messages, type Passage, type PlayOutcome } from '@/messages/messages'
-import { findYouTubeTabs } from './youtubeTabs'
+import { askWhereToPlay } from './whereToPlay'
+import { findYouTubeTabs, type YouTubeTab } from './youtubeTabs'
 
 const LOAD_LIMIT_MS = 30_000
 const LOAD_POLL_MS = 100
+const CLOSING_MS = 500
+
+/** Nobody is asked before a video is replaced that Cuepin itself opened for a clip. */
+let lastOpenedVideoId: string | undefined
 
 export interface PlayerTab {
   /** Opens the video at the passage's start, and answers when the passage is over. */
@@ -16,14 +21,32 @@ export interface PlayerTab {
 export function createPlayerTab(): PlayerTab {
   let ownTabId: number | undefined
 
-  async function open({ youtubeVideoId, startMs }: Passage, signal?: AbortSignal): Promise<number> {
-    const url = `${watchLink(youtubeVideoId)}&t=${Math.floor(startMs / 1000)}`
+  async function chooseTab(youtubeVideoId: string): Promise<YouTubeTab | 'newTab' | 'nowhere'> {
     const tabs = await findYouTubeTabs({ currentWindow: true })
-    const tab =
-      tabs.find(({ id }) => id === ownTabId) ??
-      tabs.find(({ isActive }) => isActive) ??
-      tabs.find((other) => other.youtubeVideoId === youtubeVideoId)
-    if (!tab) return (await browser.tabs.create({ url })).id ?? browser.tabs.TAB_ID_NONE
+    const own = tabs.find(({ id }) => id === ownTabId)
+    if (own) return own
+
+    const front = tabs.find(({ isActive }) => isActive)
+    if (front && [null, youtubeVideoId, lastOpenedVideoId].includes(front.youtubeVideoId))
+      return front
+    const withTheVideo = tabs.find((tab) => tab.youtubeVideoId === youtubeVideoId)
+    if (withTheVideo || !front) return withTheVideo ?? 'newTab'
+
+    const where = await askWhereToPlay()
+    return where === 'sameTab' ? front : where
+  }
+
+  /** Gives the tab's id, or null if the person would rather watch on. */
+  async function open(
+    { youtubeVideoId, startMs }: Passage,
+    signal?: AbortSignal
+  ): Promise<number | null> {
+    const url = `${watchLink(youtubeVideoId)}&t=${Math.floor(startMs / 1000)}`
+    const tab = await chooseTab(youtubeVideoId)
+    if (tab === 'nowhere') return null
+    if (tab === 'newTab' || tab.youtubeVideoId !== youtubeVideoId)
+      lastOpenedVideoId = youtubeVideoId
+    if (tab === 'newTab') return (await browser.tabs.create({ url })).id ?? browser.tabs.TAB_ID_NONE
 
     if (tab.id !== ownTabId) await browser.tabs.update(tab.id, { active: true })
     if (await shows(tab.id, youtubeVideoId)) return tab.id
@@ -39,18 +62,30 @@ export function createPlayerTab(): PlayerTab {
       // A whole clip also fits the type, and its note must not reach YouTube's process.
       const passage = pick(clip, ['youtubeVideoId', 'startMs', 'endMs'])
       const tabId = await open(passage, signal)
+      if (tabId === null) return { type: 'left' }
       ownTabId = tabId
 
       const deadline = Date.now() + LOAD_LIMIT_MS
       while (!signal?.aborted && !(await shows(tabId, passage.youtubeVideoId))) {
+        if (await isClosed(tabId)) return { type: 'closed' }
         if (Date.now() > deadline) return { type: 'unplayable', reason: 'YouTube did not load' }
         await delay(LOAD_POLL_MS)
       }
       if (signal?.aborted) return { type: 'left' }
-      // No answer comes if the person closes the tab or goes to another site.
-      return messages.sendMessage('play', passage, tabId).catch(() => ({ type: 'left' }))
+      return messages.sendMessage('play', passage, tabId).catch(() => whyNoAnswer(tabId))
     }
   }
+}
+
+/** The person has closed the tab, or gone to another page in it. */
+async function whyNoAnswer(tabId: number): Promise<PlayOutcome> {
+  // A closing tab drops its messages a moment before the browser stops listing it.
+  await delay(CLOSING_MS)
+  return { type: (await isClosed(tabId)) ? 'closed' : 'left' }
+}
+
+async function isClosed(tabId: number): Promise<boolean> {
+  return (await browser.tabs.get(tabId).catch(() => null)) === null
 }
 
 async function shows(tabId: number, youtubeVideoId: string): Promise<boolean> {

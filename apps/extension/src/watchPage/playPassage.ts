@@ -31,7 +31,7 @@ export async function playPassage(
         // Where the browser forbids autoplay, the video waits at the start for a press on Play.
         video.play().catch(() => {})
       } else if (pastEndMs > SKIPPED_AHEAD_MS) {
-        break
+        return { type: 'soughtPastEnd' }
       } else if (pastEndMs >= 0 || video.ended) {
         video.pause()
         return { type: 'ended' }

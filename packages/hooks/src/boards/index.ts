@@ -1,4 +1,5 @@
 export * from './boardDeletion.ts'
 export * from './useBoardForm.ts'
 export * from './useDeleteBoard.ts'
+export * from './useClipOrder.ts'
 export * from './useMoveBoard.ts'

@@ -14,7 +14,7 @@ const source = (title: string, query: ClipQuery): ClipSource => ({
 
 export const clipsOf = {
   library: (): ClipSource => source('All clips', {}),
-  board: ({ id, name }: Board): ClipSource => source(name, { boardId: id }),
+  board: ({ id, name }: Board): ClipSource => source(name, { boardId: id, sort: 'board' }),
   video: (video: ShownVideo): ClipSource => source(videoTitle(video), { videoId: video.id }),
   clip: ({ id, video }: FullClip): ClipSource => source(videoTitle(video), { ids: [id] }),
   /** `sort` is the order that the screen shows them in. */

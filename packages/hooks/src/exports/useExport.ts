@@ -7,7 +7,6 @@ import {
   type OutputFile
 } from '@cuepin/core'
 import type { ClipQuery, Library } from '@cuepin/library'
-import { isSubset } from 'es-toolkit'
 import { useState } from 'react'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { ClipSource } from './clipSource.ts'
@@ -136,12 +135,11 @@ interface Extent {
   hasSeveralVideos: boolean
 }
 
-/** Reads only ids, so the choices show at once however many clips there are. */
 async function extentOf({ clips }: Library, query: ClipQuery): Promise<Extent> {
-  const ids = await clips.ids(query)
-  const first = ids[0] ? await clips.get(ids[0]) : null
-  const ofFirstVideo = first ? await clips.ids({ videoId: first.videoId }) : []
-  return { clipCount: ids.length, hasSeveralVideos: !isSubset(ofFirstVideo, ids) }
+  const clipCount = await clips.count(query)
+  const [first] = (await clips.page(query)).clips
+  const ofFirstVideo = first ? await clips.count({ ...query, videoId: first.video.id }) : 0
+  return { clipCount, hasSeveralVideos: ofFirstVideo < clipCount }
 }
 
 function describeExtent({ clipCount, hasSeveralVideos }: Extent): string {

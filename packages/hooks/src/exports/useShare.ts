@@ -36,8 +36,8 @@ export function useShare(
   const [includesNotes, setIncludesNotes] = useState(false)
   const run = useExportRun(onDone)
   const { data: counts, error } = useLibraryQuery(['shareCounts', query], async ({ clips }) => ({
-    all: (await clips.ids(query)).length,
-    unlinked: (await clips.ids({ ...query, hasLink: false })).length
+    all: await clips.count(query),
+    unlinked: await clips.count({ ...query, hasLink: false })
   }))
   const isOneClip = (counts?.all ?? query.ids?.length) === 1
   const job = { title, query, includesNotes, downloadThumbnail }

@@ -6,7 +6,7 @@ const paramsSchema = z.object({
   boardId: z.string().optional(),
   tag: z.string().optional(),
   videoId: z.string().optional(),
-  sort: z.enum(['newest', 'title']).optional()
+  sort: z.enum(['newest', 'title', 'start', 'board']).optional()
 })
 
 /** The route, in either app, that plays the clips of a list in that list's order. */
@@ -19,5 +19,6 @@ export function reelRoute(query: ClipQuery): `/reel?${string}` {
 
 /** Reads back what `reelRoute` wrote. */
 export function reelQuery(params: unknown): ClipQuery {
-  return { sort: 'title', ...paramsSchema.safeParse(params).data }
+  const query = paramsSchema.safeParse(params).data ?? {}
+  return { sort: query.boardId ? 'board' : 'title', ...query }
 }

@@ -1,7 +1,5 @@
 export interface SkippedClip {
   id: string
-  /** Such as "12:04–13:30 · Entropy, part 2". */
-  name: string
   reason: string
 }
 

@@ -1,9 +1,9 @@
-import type { ClipQuery, LibraryClip } from '@cuepin/library'
+import type { ClipQuery, Library, LibraryClip } from '@cuepin/library'
 import { useQuery } from '@tanstack/react-query'
+import { sortBy } from 'es-toolkit'
 import { useEffect, useReducer } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useClip, useLibraryQuery } from '../library/useLibraryQuery.ts'
-import { readQueue, skippedFor, type ReelQueue } from './reelQueue.ts'
 import {
   advanceReel,
   REEL_START,
@@ -13,6 +13,7 @@ import {
 } from './reelState.ts'
 
 const UP_NEXT_SHOWN = 5
+const LINK_MISSING = 'Its link is missing'
 
 export const REEL_ENDINGS = {
   empty: { title: 'No clips to play', message: 'Add clips here, then play them as one reel.' },
@@ -46,6 +47,14 @@ export interface Reel {
   restart: () => void
 }
 
+interface ReelQueue {
+  /** The clips to play, in order. */
+  ids: string[]
+  /** Left out from the start. */
+  unlinked: SkippedClip[]
+}
+
+/** Plays the clips of a query, in that query's order. */
 export function useReel(query: ClipQuery): Reel {
   const { library } = useAccount()
   // Read once, so that a sync cannot reorder the queue while it plays.
@@ -62,15 +71,14 @@ export function useReel(query: ClipQuery): Reel {
 
   const [id = '', ...laterIds] = index === null ? [] : ids.slice(index, index + 1 + UP_NEXT_SHOWN)
   const { data: clip, error } = useClip(id)
-  const later = useLibraryQuery(['upNext', laterIds], ({ clips }) =>
-    clips.list({ ids: laterIds, sort: 'title' })
+  const later = useLibraryQuery(['upNext', laterIds], async ({ clips }) =>
+    sortBy(await clips.list({ ids: laterIds }), [(next) => laterIds.indexOf(next.id)])
   )
 
-  const isDeleted = id !== '' && clip === null
+  const obstacle = id && clip !== undefined ? whyUnplayable(clip) : null
   useEffect(() => {
-    if (isDeleted)
-      dispatch({ type: 'skip', clip: { id, name: 'A clip', reason: 'It has been deleted' } })
-  }, [id, isDeleted])
+    if (obstacle) dispatch({ type: 'skip', clip: { id, reason: obstacle } })
+  }, [id, obstacle])
 
   const youtubeVideoId = clip?.video.youtubeVideoId
   return {
@@ -87,11 +95,25 @@ export function useReel(query: ClipQuery): Reel {
     previous: () => dispatch({ type: 'previous' }),
     jumpTo: (clipId) => dispatch({ type: 'jump', id: clipId }),
     skip: (reason) => {
-      if (clip) dispatch({ type: 'skip', clip: skippedFor(reason, clip) })
+      if (clip) dispatch({ type: 'skip', clip: { id, reason } })
     },
     // Read afresh, so that a clip which was linked meanwhile plays too.
     restart: () => void queue.refetch().then(() => dispatch({ type: 'restart' }))
   }
+}
+
+async function readQueue({ clips }: Library, query: ClipQuery): Promise<ReelQueue> {
+  const unlinkedIds = await clips.ids({ ...query, hasLink: false })
+  return {
+    ids: await clips.ids({ ...query, hasLink: true }),
+    unlinked: unlinkedIds.map((id) => ({ id, reason: LINK_MISSING }))
+  }
+}
+
+/** A clip can be deleted, or lose its link, after the queue was read. */
+function whyUnplayable(clip: LibraryClip | null): string | null {
+  if (!clip) return 'It has been deleted'
+  return clip.video.youtubeVideoId ? null : LINK_MISSING
 }
 
 function endingOf({ ids, unlinked }: ReelQueue, skipped: SkippedClip[]): Reel['ending'] {

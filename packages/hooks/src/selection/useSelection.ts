@@ -12,6 +12,8 @@ export interface Selection {
   /** Whether a tap on a clip selects it. This can be so with none selected yet. */
   isActive: boolean
   ids: string[]
+  /** The order in which the screen shows them. */
+  sort: ClipQuery['sort']
   /** "3 selected". */
   label: string
   /** "2 not shown", while a search or a filter hides some of them. */
@@ -44,6 +46,7 @@ export function useSelection(query: ClipQuery): Selection {
   return {
     isActive: chosen !== null,
     ids,
+    sort: query.sort,
     label: countOf(ids.length - missing.deleted, 'selected', 'selected'),
     hiddenLabel: missing.hidden > 0 ? countOf(missing.hidden, 'not shown', 'not shown') : undefined,
     has: (id) => ids.includes(id),

@@ -12,6 +12,7 @@ import type { Edit } from '../edit.ts'
 import { moveRow } from '../places.ts'
 import type { Store } from '../store.ts'
 import { releaseDeletions } from '../sync/outbox.ts'
+import { placeClips, type PlaceClips } from './clipOrder.ts'
 
 export interface CountedBoard extends Board {
   clipCount: number
@@ -32,6 +33,10 @@ export interface Boards {
   edit: (id: string, fields: Partial<BoardFields>) => Promise<void>
   /** Puts a board after another, or first. */
   reorder: (id: string, afterId: string | null) => Promise<void>
+  /** How long its clips play for, in milliseconds. */
+  runningTime: (id: string) => Promise<number>
+  /** One step of `arrangeClips`. */
+  placeClips: PlaceClips
   /** Its clips show under "No board", or are deleted with it. Undo hands the result to `bringBack`. */
   remove: (id: string, clips: 'move' | 'delete') => Promise<RemovedBoard>
   bringBack: (removed: RemovedBoard) => Promise<void>
@@ -50,6 +55,8 @@ export function createBoards(store: Store): Boards {
       store.edit(async (edit) =>
         moveRow(edit, 'boards', await listBoards(edit.sqlite), { id, afterId })
       ),
+    runningTime: (id) => store.database.read((sqlite) => runningTime(sqlite, id)),
+    placeClips: (ids, firstPlace) => store.edit((edit) => placeClips(edit, ids, firstPlace)),
     remove: (id, choice) => store.edit((edit) => removeBoard(edit, id, choice)),
     bringBack: ({ boards, clips }) =>
       store.edit(async ({ keep }) => {
@@ -65,6 +72,14 @@ function listBoards(sqlite: Sqlite): Promise<CountedBoard[]> {
        (SELECT count(*) FROM clips WHERE boardId = boards.id AND deletedAt IS NULL) AS clipCount
      FROM boards WHERE deletedAt IS NULL ORDER BY sortOrder, sortRank, createdAt, id`
   )
+}
+
+async function runningTime(sqlite: Sqlite, boardId: string): Promise<number> {
+  const [row] = await sqlite.query<{ ms: number | null }>(
+    'SELECT sum(endMs - startMs) AS ms FROM clips WHERE boardId = ? AND deletedAt IS NULL',
+    [boardId]
+  )
+  return row?.ms ?? 0
 }
 
 async function addBoard(edit: Edit, fields: BoardFields): Promise<string> {

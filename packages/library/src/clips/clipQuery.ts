@@ -7,7 +7,7 @@ import { IS_ROW_OF_VIDEO } from '../videos/loadVideos.ts'
 export const NO_BOARD = 'none'
 
 /** By title, the clips of one video follow each other by their start. */
-export type ClipSort = 'newest' | 'title' | 'start'
+export type ClipSort = 'newest' | 'title' | 'start' | 'board'
 
 export interface ClipQuery {
   search?: string
@@ -39,6 +39,7 @@ export interface Statement {
 const SORTS = {
   newest: { columns: ['clips.createdAt', 'clips.id'], isAscending: false },
   title: { columns: ['videos.sortKey', 'clips.startMs', 'clips.id'], isAscending: true },
+  board: { columns: ['clips.sortOrder', 'clips.sortRank', 'clips.id'], isAscending: true },
   start: { columns: ['clips.startMs', 'clips.id'], isAscending: true }
 }
 

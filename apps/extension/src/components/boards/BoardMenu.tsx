@@ -1,10 +1,20 @@
 import { boardDeletion, useDeleteBoard, useMoveBoard } from '@cuepin/hooks/boards'
 import { clipsOf } from '@cuepin/hooks/exports'
 import type { CountedBoard } from '@cuepin/library'
-import { ArrowDown, ArrowUp, BookOpen, Download, Ellipsis, Pencil, Trash2 } from 'lucide-react'
+import {
+  ArrowDown,
+  ArrowUp,
+  BookOpen,
+  Download,
+  Ellipsis,
+  Pencil,
+  Share2,
+  Trash2
+} from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { ExportDialog } from '@/components/exports/ExportDialog'
 import { ReferenceDialog } from '@/components/exports/ReferenceDialog'
+import { ShareDialog } from '@/components/exports/ShareDialog'
 import {
   Button,
   Dialog,
@@ -18,7 +28,9 @@ import { BoardDialog } from './BoardDialog'
 
 export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
   const moveBoard = useMoveBoard()
-  const [shown, show] = useState<'menu' | 'edit' | 'export' | 'references' | 'delete' | null>(null)
+  const [shown, show] = useState<
+    'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete' | null
+  >(null)
   const close = (): void => show(null)
   const isEmpty = board.clipCount === 0
 
@@ -41,6 +53,14 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
             <Button icon={ArrowDown} onClick={() => move(1)}>
               Move down
             </Button>
+            <Button
+              icon={Share2}
+              className="col-span-2"
+              disabled={isEmpty}
+              onClick={() => show('share')}
+            >
+              Share
+            </Button>
             <Button icon={Download} disabled={isEmpty} onClick={() => show('export')}>
               Export
             </Button>
@@ -54,6 +74,7 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
         </Dialog>
       )}
       {shown === 'edit' && <BoardDialog board={board} onClose={close} />}
+      {shown === 'share' && <ShareDialog source={clipsOf.board(board)} onClose={close} />}
       {shown === 'export' && <ExportDialog source={clipsOf.board(board)} onClose={close} />}
       {shown === 'references' && <ReferenceDialog source={clipsOf.board(board)} onClose={close} />}
       {shown === 'delete' && <DeleteQuestion board={board} onClose={close} />}

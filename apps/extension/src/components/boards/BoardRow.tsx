@@ -1,4 +1,4 @@
-import { countOf } from '@cuepin/core'
+import { useBoardSize } from '@cuepin/hooks/boards'
 import { SHOW_ALL } from '@cuepin/hooks'
 import type { CountedBoard } from '@cuepin/library'
 import { Folder, Play } from 'lucide-react'
@@ -11,6 +11,7 @@ import { BoardMenu } from './BoardMenu'
 
 export function BoardRow({ board }: { board: CountedBoard }): ReactNode {
   const { id: boardId, name, color, clipCount } = board
+  const size = useBoardSize(board)
   const playAll = usePlayAll()
 
   return (
@@ -25,14 +26,14 @@ export function BoardRow({ board }: { board: CountedBoard }): ReactNode {
         </span>
         <span className="min-w-0">
           <span className="users-text line-clamp-2 font-semibold">{name}</span>
-          <span className="text-meta text-quiet">{countOf(clipCount, 'clip')}</span>
+          <span className="text-meta text-quiet">{size}</span>
         </span>
       </Link>
       <IconButton
         icon={Play}
         label={`Play all of ${name}`}
         disabled={clipCount === 0}
-        onClick={() => playAll({ boardId })}
+        onClick={() => playAll({ boardId, sort: 'board' })}
       />
       <BoardMenu board={board} />
     </li>

@@ -1,11 +1,11 @@
 import { useCopy, useReferenceList, type ReferenceList } from '@cuepin/hooks/exports'
 import { Check, Copy, Download } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Banner, Button, Card, Dialog, Problem } from '@/components/ui'
+import { Banner, Button, Dialog, Problem } from '@/components/ui'
 import { CitationCard } from './CitationCard'
 import type { SourceDialogProps } from './ExportDialog'
 import { outlets } from './outlets'
-import { Measure } from './rows'
+import { ProgressCard } from './ProgressCard'
 import { StyleRadios } from './StyleRadios'
 
 export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNode {
@@ -14,12 +14,7 @@ export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNo
     <Dialog title="Reference list" onClose={onClose}>
       <StyleRadios choice={list} />
       <Problem>{list.problem}</Problem>
-      {list.progress && (
-        <Card className="relative flex-row justify-between overflow-hidden">
-          <p role="status">{list.progress.label}</p>
-          <Measure done={list.progress.done ?? 0} />
-        </Card>
-      )}
+      {list.progress && <ProgressCard {...list.progress} />}
       {list.shown.length > 0 && (
         <>
           <ListActions key={list.style} list={list} />

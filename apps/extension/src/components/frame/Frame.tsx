@@ -2,6 +2,7 @@ import { AccountProvider } from '@cuepin/hooks'
 import { isBlocked } from '@cuepin/session'
 import type { ReactNode } from 'react'
 import { Outlet } from 'react-router'
+import { WhereToPlayQuestion } from '@/components/reel/WhereToPlayQuestion'
 import { ToastHost } from '@/components/ui'
 import { Blocked } from '@/components/welcome/Blocked'
 import { Welcome } from '@/components/welcome/Welcome'
@@ -30,6 +31,7 @@ function SignedIn(): ReactNode {
       <main className="min-h-0 min-w-0 flex-1">
         <Outlet />
       </main>
+      <WhereToPlayQuestion />
       <ToastHost />
     </div>
   )

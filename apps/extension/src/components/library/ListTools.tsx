@@ -1,9 +1,17 @@
+import { useBoards } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import { ArrowDownUp, Play, SquareCheck } from 'lucide-react'
 import type { ReactNode } from 'react'
+import { BoardSummary } from '@/components/boards/BoardSummary'
 import { usePlayAll } from '@/components/reel/usePlayAll'
 import { Button, IconButton } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
+
+const SORTS = [
+  { sort: 'newest', label: 'Newest' },
+  { sort: 'title', label: 'Video title' },
+  { sort: 'board', label: 'Board order' }
+] as const
 
 export function ListTools({
   query,
@@ -13,23 +21,28 @@ export function ListTools({
   onSelect: () => void
 }): ReactNode {
   const playAll = usePlayAll()
-  const isByTitle = query.sort === 'title'
+  const board = useBoards().data?.find(({ id }) => id === query.boardId)
+  const sorts = SORTS.filter(({ sort }) => board || sort !== 'board')
+  const index = sorts.findIndex(({ sort }) => sort === query.sort)
 
   return (
-    <div className="flex px-2 py-1">
-      <Button
-        variant="plain"
-        icon={ArrowDownUp}
-        title="Change the order"
-        className="mr-auto text-quiet"
-        onClick={() => setFilters({ sort: isByTitle ? 'newest' : 'title' })}
-      >
-        {isByTitle ? 'Video title' : 'Newest'}
-      </Button>
-      <IconButton icon={SquareCheck} label="Select clips" onClick={onSelect} />
-      <Button variant="plain" icon={Play} onClick={() => playAll(query)}>
-        Play all
-      </Button>
-    </div>
+    <>
+      {board && <BoardSummary board={board} />}
+      <div className="flex px-2 py-1">
+        <Button
+          variant="plain"
+          icon={ArrowDownUp}
+          title="Change the order"
+          className="mr-auto text-quiet"
+          onClick={() => setFilters({ sort: sorts[index + 1]?.sort ?? 'newest' })}
+        >
+          {sorts[index]?.label}
+        </Button>
+        <IconButton icon={SquareCheck} label="Select clips" onClick={onSelect} />
+        <Button variant="plain" icon={Play} onClick={() => playAll(query)}>
+          Play all
+        </Button>
+      </div>
+    </>
   )
 }

@@ -15,7 +15,7 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
   useHotkeys('escape', clear, { enableOnFormTags: true })
 
   return (
-    <div className="-mx-2 flex items-center">
+    <div className="-mx-2 flex items-center [&>button]:w-9">
       <IconButton autoFocus icon={X} label="Stop selecting" onClick={clear} />
       <p role="status" className="min-w-0 flex-1 truncate font-semibold leading-tight">
         {label}
@@ -32,7 +32,7 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
         disabled={isEmpty}
         onClick={() => setMoving(true)}
       />
-      <SelectionExports ids={ids} />
+      <SelectionExports selection={selection} />
       <IconButton
         icon={Trash2}
         label="Delete"

@@ -1,13 +1,24 @@
 import type { Reel } from '@cuepin/hooks/reel'
-import { RotateCcw, SkipBack, SkipForward } from 'lucide-react'
+import { Play, RotateCcw, SkipBack, SkipForward } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ClipHeadline } from '@/components/library/ClipHeadline'
 import { NoteView } from '@/components/note/NoteView'
-import { Button, Card, Hint, IconButton } from '@/components/ui'
+import { Banner, Button, Card, Hint, IconButton } from '@/components/ui'
 
 /** The buttons come first, so that they stay in place however long a note is. */
-export function NowPlaying({ reel }: { reel: Reel }): ReactNode {
+export function NowPlaying({
+  reel,
+  whyStopped
+}: {
+  reel: Reel
+  whyStopped: string | null
+}): ReactNode {
   const { clip } = reel
+
+  function playAgain(): void {
+    if (clip) reel.jumpTo(clip.id)
+  }
+
   return (
     <section aria-label="Now playing" className="flex flex-col gap-3">
       <div className="flex gap-2">
@@ -16,12 +27,18 @@ export function NowPlaying({ reel }: { reel: Reel }): ReactNode {
           variant="secondary"
           icon={RotateCcw}
           label="Play this clip again"
-          onClick={() => clip && reel.jumpTo(clip.id)}
+          onClick={playAgain}
         />
         <Button variant="primary" icon={SkipForward} className="flex-1" onClick={reel.next}>
           Next
         </Button>
       </div>
+      <Banner>{whyStopped}</Banner>
+      {whyStopped && (
+        <Button icon={Play} onClick={playAgain}>
+          Go on from this clip
+        </Button>
+      )}
       <Card className="min-h-28 border-accent p-3">
         {clip && <ClipHeadline clip={clip} />}
         {clip && (clip.note ? <NoteView note={clip.note} /> : <Hint>This clip has no note.</Hint>)}

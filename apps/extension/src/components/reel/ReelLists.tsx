@@ -1,8 +1,8 @@
-import type { Reel } from '@cuepin/hooks/reel'
+import { useSkippedClips, type Reel } from '@cuepin/hooks/reel'
 import { CircleSlash } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ClipHeadline } from '@/components/library/ClipHeadline'
-import { Card, Row, Section } from '@/components/ui'
+import { Button, Card, Row, Section } from '@/components/ui'
 
 export function UpNext({ reel }: { reel: Reel }): ReactNode {
   if (reel.upNext.length === 0) return null
@@ -23,14 +23,16 @@ export function UpNext({ reel }: { reel: Reel }): ReactNode {
 }
 
 export function Skipped({ reel }: { reel: Reel }): ReactNode {
-  if (reel.skipped.length === 0) return null
+  const { title, rows, showMore } = useSkippedClips(reel.skipped)
+  if (rows.length === 0) return null
   return (
-    <Section title="Skipped">
+    <Section title={title}>
       <Card>
-        {reel.skipped.map(({ id, name, reason }) => (
+        {rows.map(({ id, name, reason }) => (
           <Row key={id} icon={CircleSlash} title={name} detail={reason} />
         ))}
       </Card>
+      {showMore && <Button onClick={showMore}>Show more</Button>}
     </Section>
   )
 }

@@ -16,7 +16,7 @@ function PlayingReel(): ReactNode {
   const navigate = useNavigate()
   const [params] = useSearchParams()
   const reel = useReel(reelQuery(Object.fromEntries(params)))
-  useReelPlayback(reel)
+  const whyStopped = useReelPlayback(reel)
 
   return (
     <Screen
@@ -37,7 +37,7 @@ function PlayingReel(): ReactNode {
       }
     >
       {reel.error && <ErrorState error={reel.error} onRetry={reel.restart} />}
-      {reel.place && <NowPlaying reel={reel} />}
+      {reel.place && <NowPlaying reel={reel} whyStopped={whyStopped} />}
       {reel.ending && (
         <BlankState icon={ListVideo} {...REEL_ENDINGS[reel.ending]}>
           {reel.ending !== 'empty' && (

@@ -1,3 +1,4 @@
+import { reelRoute } from '@cuepin/hooks/reel'
 import type { ClipQuery } from '@cuepin/library'
 import { useNavigate } from 'react-router'
 import { showError } from '@/components/ui'
@@ -7,8 +8,8 @@ import { handOverToPanel, isInPanel } from '@/services/panel'
 export function usePlayAll(): (query: ClipQuery) => void {
   const navigate = useNavigate()
 
-  return ({ search = '', boardId = '' }) => {
-    const route = `/reel?${new URLSearchParams({ search, boardId })}`
+  return (query) => {
+    const route = reelRoute(query)
     if (isInPanel()) void navigate(route)
     else handOverToPanel(route).catch(showError)
   }

@@ -4,9 +4,19 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import type { PlayOutcome } from '@/messages/messages'
 import { createPlayerTab } from '@/services/playerTab'
 
-/** Plays each of the reel's clips in a YouTube tab, and moves the reel on when one is over. */
-export function useReelPlayback({ clip, turn, next, skip }: Reel): void {
+const WHY_STOPPED = {
+  closed: 'The reel stopped because its YouTube tab was closed.',
+  soughtPastEnd: 'The reel stopped because you skipped past the end of this clip.',
+  left: 'The reel stopped because YouTube is showing something else.'
+}
+
+/**
+ * Plays each of the reel's clips in a YouTube tab, and moves the reel on when one is over. Gives the
+ * reason if the reel has stopped partway.
+ */
+export function useReelPlayback({ clip, turn, next, skip }: Reel): string | null {
   const [player] = useState(createPlayerTab)
+  const [stop, setStop] = useState<{ turn: number; reason: string }>()
 
   const playTurn = useEffectEvent(async (signal: AbortSignal) => {
     if (!clip) return
@@ -15,7 +25,8 @@ export function useReelPlayback({ clip, turn, next, skip }: Reel): void {
       .catch((error): PlayOutcome => ({ type: 'unplayable', reason: describeError(error) }))
     if (signal.aborted) return
     if (outcome.type === 'ended') next()
-    if (outcome.type === 'unplayable') skip(outcome.reason)
+    else if (outcome.type === 'unplayable') skip(outcome.reason)
+    else setStop({ turn, reason: WHY_STOPPED[outcome.type] })
   })
 
   useEffect(() => {
@@ -23,4 +34,6 @@ export function useReelPlayback({ clip, turn, next, skip }: Reel): void {
     void playTurn(playing.signal)
     return () => playing.abort()
   }, [turn, clip?.id])
+
+  return stop?.turn === turn ? stop.reason : null
 }

@@ -1,7 +1,7 @@
-import { countOf } from '@cuepin/core'
 import { NO_MATCHES, useClipList } from '@cuepin/hooks'
+import { useBoardSize } from '@cuepin/hooks/boards'
 import { useSelection } from '@cuepin/hooks/selection'
-import type { ClipSort, CountedBoard } from '@cuepin/library'
+import type { ClipQuery, CountedBoard } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -10,7 +10,6 @@ import { PlayAllButton } from '@/components/library/PlayAllButton'
 import { SearchField } from '@/components/library/SearchField'
 import { SelectionActions } from '@/components/library/SelectionActions'
 import { SelectionTopBar } from '@/components/library/SelectionTopBar'
-import { SortButton } from '@/components/library/SortButton'
 import {
   BackButton,
   BlankState,
@@ -23,9 +22,9 @@ import {
 import { BoardMenu } from './BoardMenu'
 
 export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
-  const [sort, setSort] = useState<ClipSort>('newest')
+  const size = useBoardSize(board)
   const [search, setSearch] = useState('')
-  const query = { boardId: board.id, search: search.trim(), sort }
+  const query: ClipQuery = { boardId: board.id, search: search.trim(), sort: 'board' }
   const list = useClipList(query)
   const selection = useSelection(query)
   const isEmpty = board.clipCount === 0
@@ -36,12 +35,13 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
       {selection.isActive ? (
         <SelectionTopBar selection={selection} />
       ) : (
-        <TopBar
-          title={board.name}
-          subtitle={countOf(board.clipCount, 'clip')}
-          leading={<BackButton />}
-        >
-          <SortButton sort={sort} onChange={setSort} />
+        <TopBar title={board.name} subtitle={size} leading={<BackButton />}>
+          <IconButton
+            icon="list"
+            label="Reorder clips"
+            disabled={board.clipCount < 2}
+            onPress={() => router.navigate(`/clip-order?boardId=${board.id}`)}
+          />
           <IconButton
             icon="check-square"
             label="Select clips"

@@ -4,6 +4,7 @@ import type { CountedBoard } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
+import { ShareSheet } from '@/components/exports/ShareSheet'
 import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showUndo } from '@/components/ui'
 import { BoardFormFields } from './BoardFormFields'
 
@@ -15,9 +16,9 @@ interface BoardMenuProps {
 /** The button that opens a board's menu, with the sheets and the question that follow from it. */
 export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
   const deleteBoard = useDeleteBoard(showUndo)
-  const [step, setStep] = useState<'menu' | 'edit' | 'export' | 'references' | 'delete' | null>(
-    null
-  )
+  const [step, setStep] = useState<
+    'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete' | null
+  >(null)
   const close = (): void => setStep(null)
   const { answers, ...question } = boardDeletion(board)
   const dangerVariant = answers.length > 1 ? 'plainDanger' : 'danger'
@@ -40,7 +41,8 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
           <Row icon="edit-2" title="Rename or recolour" onPress={() => setStep('edit')} />
           {board.clipCount > 0 && (
             <>
-              <Row icon="share" title="Export" onPress={() => setStep('export')} />
+              <Row icon="share-2" title="Share" onPress={() => setStep('share')} />
+              <Row icon="download" title="Export" onPress={() => setStep('export')} />
               <Row icon="book-open" title="Reference list" onPress={() => setStep('references')} />
             </>
           )}
@@ -57,6 +59,7 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
       <Sheet title="Edit board" isOpen={step === 'edit'} onClose={close}>
         <BoardFormFields board={board} onSaved={close} />
       </Sheet>
+      <ShareSheet source={clipsOf.board(board)} isOpen={step === 'share'} onClose={close} />
       <ExportSheet source={clipsOf.board(board)} isOpen={step === 'export'} onClose={close} />
       <ReferenceSheet
         source={clipsOf.board(board)}

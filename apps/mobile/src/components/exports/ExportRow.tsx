@@ -13,7 +13,7 @@ export function ExportRow({ source, ...row }: ExportRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
-      <Row icon="share" {...row} onPress={() => setIsOpen(true)} />
+      <Row icon="download" {...row} onPress={() => setIsOpen(true)} />
       <ExportSheet source={source} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   )

@@ -17,13 +17,13 @@ function openLibraryAt(route) {
 
 const headingsOf = ({ text }) => text.match(/^##? .*/gm)
 
-test('a board exports as Markdown, video by video', async () => {
+test('a board exports as Markdown, in its order', async () => {
   const { files } = await openLibraryAt('/boards')
   await press('Options for Thesis')
   await press(/Export/)
   await press(/Markdown/)
 
-  expect(headingsOf(await sharedFile(files))).toEqual(['# Thesis', '## Entropy', '## Tides'])
+  expect(headingsOf(await sharedFile(files))).toEqual(['# Thesis', '## Tides', '## Entropy'])
 })
 
 test('a selection exports only the selected clips', async () => {

@@ -25,6 +25,7 @@ export function GuardedStack(): ReactNode {
           <Stack.Screen name="share" />
           <Stack.Screen name="find-links" />
           <Stack.Screen name="reel" />
+          <Stack.Screen name="clip-order" />
           <Stack.Screen name="recently-deleted" />
         </Stack.Protected>
         <Stack.Protected guard={phase === 'signedIn'} redirectTo={home}>

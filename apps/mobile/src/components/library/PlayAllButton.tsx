@@ -1,5 +1,5 @@
 import type { PagedList } from '@cuepin/hooks'
-import { pickBy } from 'es-toolkit'
+import { reelRoute } from '@cuepin/hooks/reel'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Button, type ButtonProps } from '@/components/ui'
@@ -11,16 +11,13 @@ interface PlayAllButtonProps extends Pick<ButtonProps, 'variant'> {
 /** Heads a list that has clips, and plays them one after another. */
 export function PlayAllButton({ list, variant }: PlayAllButtonProps): ReactNode {
   if (!list.items?.length) return null
-  const { search, boardId } = list.query
-  const params = pickBy({ search, boardId }, Boolean)
-
   return (
     <Button
       label="Play all"
       icon="play"
       variant={variant}
       className="px-gutter pb-3"
-      onPress={() => router.navigate({ pathname: '/reel', params })}
+      onPress={() => router.navigate(reelRoute(list.query))}
     />
   )
 }

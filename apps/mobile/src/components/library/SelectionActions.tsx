@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native'
 import { BoardSheet } from '@/components/boards/BoardSheet'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
+import { ShareSheet } from '@/components/exports/ShareSheet'
 import {
   Icon,
   showError,
@@ -42,9 +43,10 @@ export function SelectionActions({ selection, otherwise }: SelectionActionsProps
 
 function ActionBar({ selection }: { selection: Selection }): ReactNode {
   const { move, remove } = useClipActions({ showToast, showUndo })
-  const [step, setStep] = useState<'move' | 'export' | 'references' | null>(null)
+  const [step, setStep] = useState<'move' | 'share' | 'export' | 'references' | null>(null)
   const close = (): void => setStep(null)
   const { ids } = selection
+  const source = clipsOf.selection(ids, selection.sort)
   const disabled = ids.length === 0
 
   function finishWith(action: Promise<void>): void {
@@ -56,7 +58,13 @@ function ActionBar({ selection }: { selection: Selection }): ReactNode {
   return (
     <View className="flex-row border-t border-line bg-raised px-2">
       <Action icon="folder" label="Move" disabled={disabled} onPress={() => setStep('move')} />
-      <Action icon="share" label="Export" disabled={disabled} onPress={() => setStep('export')} />
+      <Action icon="share-2" label="Share" disabled={disabled} onPress={() => setStep('share')} />
+      <Action
+        icon="download"
+        label="Export"
+        disabled={disabled}
+        onPress={() => setStep('export')}
+      />
       <Action
         icon="book-open"
         label="References"
@@ -70,12 +78,9 @@ function ActionBar({ selection }: { selection: Selection }): ReactNode {
         disabled={disabled}
         onPress={() => finishWith(remove(ids))}
       />
-      <ExportSheet source={clipsOf.selection(ids)} isOpen={step === 'export'} onClose={close} />
-      <ReferenceSheet
-        source={clipsOf.selection(ids)}
-        isOpen={step === 'references'}
-        onClose={close}
-      />
+      <ShareSheet source={source} isOpen={step === 'share'} onClose={close} />
+      <ExportSheet source={source} isOpen={step === 'export'} onClose={close} />
+      <ReferenceSheet source={source} isOpen={step === 'references'} onClose={close} />
       <BoardSheet
         isOpen={step === 'move'}
         onClose={close}

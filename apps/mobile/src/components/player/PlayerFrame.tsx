@@ -13,15 +13,17 @@ interface PlayerFrameProps {
   player: PlayerControl
   /** Where "Open in YouTube" leads if the player fails. */
   link: string | null
+  fillsParent?: boolean
 }
 
 /** The embedded player or, in its place, why it cannot play and the ways on. */
-export function PlayerFrame({ player, link }: PlayerFrameProps): ReactNode {
+export function PlayerFrame({ player, link, fillsParent }: PlayerFrameProps): ReactNode {
   const { Player } = useServices()
   const { status, attach, receive } = player
   const screen = useWindowDimensions()
   const widescreenHeight = ((screen.width - 2 * spacing.gutter) * 9) / 16
-  const height = Math.max(MIN_HEIGHT, Math.min(widescreenHeight, screen.height / 2))
+  const usualHeight = Math.max(MIN_HEIGHT, Math.min(widescreenHeight, screen.height / 2))
+  const height = fillsParent ? '100%' : usualHeight
 
   if (status.phase === 'refused' || status.phase === 'unavailable') {
     return (

@@ -5,46 +5,76 @@ import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 import { shareOf } from '@/components/editor/trackWindow'
 import type { PlayerControl } from '@/components/player/usePlayer'
-import { Button, Icon, IconButton } from '@/components/ui'
+import { BackButton, Button, Icon, IconButton, Text } from '@/components/ui'
 
 interface ReelControlsProps {
   reel: Reel
   player: PlayerControl
+  onPlay: () => void
 }
 
-export function ReelControls({ reel, player }: ReelControlsProps): ReactNode {
-  const isPlaying = useStore(player.playback, (playback) => playback.isPlaying)
-
+export function ReelControls({ reel, player, onPlay }: ReelControlsProps): ReactNode {
   return (
     <View>
       <ClipProgress reel={reel} player={player} />
       <View className="flex-row items-center gap-2 py-3 pl-3 pr-gutter">
-        <Pressable
-          role="switch"
-          aria-label="Repeat"
-          aria-checked={reel.isRepeating}
-          className={joinClasses(
-            'h-control w-control items-center justify-center rounded-lg active:bg-raised',
-            reel.isRepeating && 'bg-accent/15'
-          )}
-          onPress={reel.toggleRepeat}
-        >
-          <Icon name="repeat" size={22} tone={reel.isRepeating ? 'accent' : 'quiet'} />
-        </Pressable>
+        <RepeatSwitch reel={reel} />
         <IconButton icon="skip-back" label="Previous" onPress={reel.previous} />
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          label={isPlaying ? 'Pause' : 'Play'}
-          disabled={!player.isReady}
-          onPress={() => player.send({ type: isPlaying ? 'pause' : 'resume' })}
-        />
+        <PlayButton player={player} onPlay={onPlay} />
         <Button label="Next" icon="skip-forward" className="ml-2 flex-1" onPress={reel.next} />
       </View>
     </View>
   )
 }
 
-function ClipProgress({ reel: { clip }, player }: ReelControlsProps): ReactNode {
+/** A strip beside a video that has the screen, since YouTube lets nothing cover its player. */
+export function SideControls({ reel, player, onPlay }: ReelControlsProps): ReactNode {
+  return (
+    <View className="w-16 items-center justify-between py-1">
+      <BackButton />
+      <View className="items-center">
+        <Text variant="badge" tone="quiet" tabular className="text-center">
+          {reel.place}
+        </Text>
+        <IconButton icon="skip-back" label="Previous" onPress={reel.previous} />
+        <PlayButton player={player} onPlay={onPlay} />
+        <IconButton icon="skip-forward" label="Next" tone="accent" onPress={reel.next} />
+      </View>
+      <RepeatSwitch reel={reel} />
+    </View>
+  )
+}
+
+function PlayButton({ player, onPlay }: Omit<ReelControlsProps, 'reel'>): ReactNode {
+  const isPlaying = useStore(player.playback, (playback) => playback.isPlaying)
+  return (
+    <IconButton
+      icon={isPlaying ? 'pause' : 'play'}
+      label={isPlaying ? 'Pause' : 'Play'}
+      disabled={!player.isReady}
+      onPress={isPlaying ? () => player.send({ type: 'pause' }) : onPlay}
+    />
+  )
+}
+
+function RepeatSwitch({ reel }: { reel: Reel }): ReactNode {
+  return (
+    <Pressable
+      role="switch"
+      aria-label="Repeat"
+      aria-checked={reel.isRepeating}
+      className={joinClasses(
+        'h-control w-control items-center justify-center rounded-lg active:bg-raised',
+        reel.isRepeating && 'bg-accent/15'
+      )}
+      onPress={reel.toggleRepeat}
+    >
+      <Icon name="repeat" size={22} tone={reel.isRepeating ? 'accent' : 'quiet'} />
+    </Pressable>
+  )
+}
+
+function ClipProgress({ reel: { clip }, player }: Omit<ReelControlsProps, 'onPlay'>): ReactNode {
   const { positionMs } = useStore(player.playback)
   const share = clip ? shareOf(clip, positionMs) : 0
   return (

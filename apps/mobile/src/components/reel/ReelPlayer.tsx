@@ -1,54 +1,85 @@
 import { clipLink, formatRange, videoTitle } from '@cuepin/core'
 import type { Reel } from '@cuepin/hooks/reel'
 import type { LibraryClip } from '@cuepin/library'
+import { isEqual } from 'es-toolkit'
 import { router, useIsFocused } from 'expo-router'
-import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { ClipRow } from '@/components/library/ClipRow'
 import { FormattedNote } from '@/components/note/FormattedNote'
 import { PlayerFrame } from '@/components/player/PlayerFrame'
 import { usePlayer } from '@/components/player/usePlayer'
 import { Card, IconButton, Section, Text } from '@/components/ui'
-import { ReelControls } from './ReelControls'
+import { ReelControls, SideControls } from './ReelControls'
 import { SkippedClips } from './SkippedClips'
 
-export function ReelPlayer({ reel }: { reel: Reel }): ReactNode {
-  const { clip, upNext } = reel
+export function ReelPlayer({
+  reel,
+  isFullScreen
+}: {
+  reel: Reel
+  isFullScreen: boolean
+}): ReactNode {
+  const { clip } = reel
   const isFocused = useIsFocused()
   const player = usePlayer({ video: clip?.video, onClipEnded: reel.next, onRefused: reel.skip })
+  const passage = clip && { videoId: clip.youtubeVideoId, startMs: clip.startMs, endMs: clip.endMs }
+  const startedPassage = useRef<typeof passage>(null)
 
-  const play = useEffectEvent(() => {
-    if (!clip || !isFocused) return
-    const { youtubeVideoId: videoId, startMs, endMs } = clip
-    player.send({ type: 'playClip', videoId, startMs, endMs })
+  function playFromStart(): void {
+    if (!passage || !player.isReady) return
+    startedPassage.current = passage
+    player.send({ type: 'playClip', ...passage })
+  }
+
+  /** A clip that was trimmed in the editor meanwhile starts again, with its new times. */
+  function play(): void {
+    if (isEqual(passage, startedPassage.current)) player.send({ type: 'resume' })
+    else playFromStart()
+  }
+
+  // Coming back from the editor is no new turn, so the reel stays paused then.
+  const startTurn = useEffectEvent(() => {
+    if (isFocused) playFromStart()
   })
-  useEffect(() => play(), [player.isReady, isFocused, reel.turn, clip?.id])
+  useEffect(() => startTurn(), [player.isReady, reel.turn, clip?.id])
 
+  const controls = { reel, player, onPlay: play }
+  // The player keeps its place in the tree, so turning the phone does not load the video again.
   return (
-    <>
-      <View className="flex-1 gap-3 px-gutter landscape:flex-row">
-        <View className="landscape:w-1/2">
-          <PlayerFrame player={player} link={clip && clipLink(clip)} />
-        </View>
-        <ScrollView
-          key={clip?.id}
-          className="flex-1"
-          contentContainerClassName="gap-section pb-6"
-          showsVerticalScrollIndicator={false}
-        >
-          {clip && <NowPlaying clip={clip} />}
-          {upNext.length > 0 && (
-            <Section title="Up next">
-              {upNext.map((next) => (
-                <ClipRow key={next.id} clip={next} onPress={() => reel.jumpTo(next.id)} />
-              ))}
-            </Section>
-          )}
-          <SkippedClips clips={reel.skipped} />
-        </ScrollView>
+    <View className={isFullScreen ? 'flex-1 flex-row' : 'flex-1'}>
+      <View className={isFullScreen ? 'flex-1' : 'px-gutter pb-3'}>
+        <PlayerFrame player={player} link={clip && clipLink(clip)} fillsParent={isFullScreen} />
       </View>
-      <ReelControls reel={reel} player={player} />
-    </>
+      {isFullScreen ? (
+        <>
+          {isFocused && <StatusBar hidden />}
+          <SideControls {...controls} />
+        </>
+      ) : (
+        <>
+          <BelowPlayer key={clip?.id} reel={reel} />
+          <ReelControls {...controls} />
+        </>
+      )}
+    </View>
+  )
+}
+
+function BelowPlayer({ reel: { clip, upNext, skipped, jumpTo } }: { reel: Reel }): ReactNode {
+  return (
+    <ScrollView className="flex-1" contentContainerClassName="gap-section px-gutter pb-6">
+      {clip && <NowPlaying clip={clip} />}
+      {upNext.length > 0 && (
+        <Section title="Up next">
+          {upNext.map((next) => (
+            <ClipRow key={next.id} clip={next} onPress={() => jumpTo(next.id)} />
+          ))}
+        </Section>
+      )}
+      <SkippedClips clips={skipped} />
+    </ScrollView>
   )
 }
 

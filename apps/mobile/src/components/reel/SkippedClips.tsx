@@ -1,18 +1,16 @@
-import { countOf } from '@cuepin/core'
-import type { SkippedClip } from '@cuepin/hooks/reel'
+import { useSkippedClips, type SkippedClip } from '@cuepin/hooks/reel'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { Icon, Row, Rows, Section } from '@/components/ui'
-
-const LATEST_SHOWN = 10
+import { Button, Icon, Row, Rows, Section } from '@/components/ui'
 
 /** Why clips were left out. Each opens in the editor, where a link can be added or changed. */
 export function SkippedClips({ clips }: { clips: SkippedClip[] }): ReactNode {
-  if (clips.length === 0) return null
+  const { title, rows, showMore } = useSkippedClips(clips)
+  if (rows.length === 0) return null
   return (
-    <Section title={`${countOf(clips.length, 'clip')} skipped`}>
+    <Section title={title}>
       <Rows>
-        {clips.slice(-LATEST_SHOWN).map(({ id, name, reason }) => (
+        {rows.map(({ id, name, reason }) => (
           <Row
             key={id}
             title={reason}
@@ -23,6 +21,7 @@ export function SkippedClips({ clips }: { clips: SkippedClip[] }): ReactNode {
           />
         ))}
       </Rows>
+      {showMore && <Button label="Show more" variant="secondary" onPress={showMore} />}
     </Section>
   )
 }

@@ -1,7 +1,8 @@
-import { addBoard, addClip } from '@test/clips'
-import { press } from '@test/controls'
+import { addBoard, addClip, addClipsInOrder } from '@test/clips'
+import { fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 
 const EARLY = { youtubeVideoId: 'Sample00001', startMs: 60_000, endMs: 70_000, note: 'The odds' }
 const LATE = { youtubeVideoId: 'Sample00001', startMs: 300_000, endMs: 310_000 }
@@ -24,9 +25,9 @@ function openReel(clips, { isOnline = true } = {}) {
 const findPlayingIn = (minute) => screen.findByText(new RegExp(`Playing at ${minute}:0`))
 const playToClipEnd = () => act(() => jest.advanceTimersByTimeAsync(10_000))
 
-test("plays a board's clips through, across videos and by start within one", async () => {
+test("plays a board's clips through, in the board's order", async () => {
   await openReel([EARLY, OTHER, LATE])
-  for (const minute of [1, 5, 2]) {
+  for (const minute of [1, 2, 5]) {
     expect(await findPlayingIn(minute)).toBeVisible()
     await playToClipEnd()
   }
@@ -73,8 +74,8 @@ test('repeats even a single clip', async () => {
 test('skips the clips that cannot play, with the reasons', async () => {
   await openReel([UNLINKED, REFUSED, OTHER])
   expect(await findPlayingIn(2)).toBeVisible()
-  expect(screen.getByText('Its link is missing')).toBeVisible()
-  expect(screen.getByText('This video is private or has been removed')).toBeVisible()
+  expect(await screen.findByText('Its link is missing')).toBeVisible()
+  expect(await screen.findByText('This video is private or has been removed')).toBeVisible()
 })
 
 test('leaves out every clip with no link before it starts', async () => {
@@ -94,7 +95,7 @@ test('plays a clip that was linked meanwhile when it starts again', async () => 
 test('stops when nothing can play', async () => {
   await openReel([UNLINKED, REFUSED])
   expect(await screen.findByText('Nothing here can play')).toBeVisible()
-  expect(screen.getByText('2 clips skipped')).toBeVisible()
+  expect(await screen.findByText('2 clips skipped')).toBeVisible()
 })
 
 test('waits for the network instead of skipping every clip', async () => {
@@ -107,4 +108,41 @@ test('waits for the network instead of skipping every clip', async () => {
 test('says so when the board has no clips', async () => {
   await openReel([])
   expect(await screen.findByText('No clips to play')).toBeVisible()
+})
+
+test('plays a search in the order that the Library shows', async () => {
+  await openApp({ seed: (library) => addClipsInOrder(library, [EARLY, LATE]) })
+  await fill('Search clips', 'entropy')
+  await press('Play all')
+  expect(await findPlayingIn(5)).toBeVisible()
+})
+
+test('lists every skipped clip', async () => {
+  await openReel([EARLY, ...Array(13).fill(UNLINKED)])
+  expect(await screen.findAllByText('Its link is missing')).toHaveLength(13)
+})
+
+test('stays paused after Edit and Back', async () => {
+  await openReel([EARLY, LATE])
+  await findPlayingIn(1)
+  await press('Edit this clip')
+  await press('Back')
+  await playToClipEnd()
+
+  expect(await findButton('Play')).toBeVisible()
+  expect(screen.getByText('1 of 2')).toBeVisible()
+})
+
+describe('in landscape', () => {
+  const upright = Dimensions.get('window')
+  afterEach(() => act(() => Dimensions.set({ window: upright })))
+
+  test('the video has the screen, and plays on', async () => {
+    await openReel([EARLY, LATE])
+    await findPlayingIn(1)
+    await act(() => Dimensions.set({ window: { ...upright, width: 800, height: 360 } }))
+
+    expect(screen.queryByText('Up next')).toBeNull()
+    expect(await findPlayingIn(1)).toBeVisible()
+  })
 })

@@ -1,0 +1,97 @@
+import { countOf, formatTime } from '@cuepin/core'
+import { arrangeClips, type CountedBoard } from '@cuepin/library'
+import { useMutation } from '@tanstack/react-query'
+import { without } from 'es-toolkit'
+import { useState } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useLongWork, type Progress } from '../exports/useLongWork.ts'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import type { Toasts } from '../selection/useClipActions.ts'
+
+const SORTS = [
+  { label: 'Title', sort: 'title', isReversed: false, outcome: 'Sorted by title' },
+  { label: 'Oldest', sort: 'newest', isReversed: true, outcome: 'Sorted with the oldest first' },
+  { label: 'Newest', sort: 'newest', isReversed: false, outcome: 'Sorted with the newest first' }
+] as const
+
+export const NOTHING_TO_ORDER = {
+  title: 'No clips to put in order',
+  message: 'Add clips to this board first.'
+}
+
+/** "5 clips · 2:30 to play". */
+export function useBoardSize({ id, clipCount }: CountedBoard): string {
+  const { data: runningMs } = useLibraryQuery(['runningTime', id], ({ boards }) =>
+    boards.runningTime(id)
+  )
+  const count = countOf(clipCount, 'clip')
+  return runningMs ? `${count} · ${formatTime(runningMs)} to play` : count
+}
+
+export interface ClipOrder {
+  /** Undefined until they are read. */
+  ids: string[] | undefined
+  error: Error | null
+  retry: () => void
+  /** Gives words for a screen reader: "Moved to position 2 of 5". */
+  move: (from: number, to: number) => Promise<string>
+  sorts: { label: string; apply: () => void }[]
+  progress: Progress | null
+  problem: string | null
+}
+
+/** Changes a board's one order, which its screen, its reel and its exports share. */
+export function useClipOrder(boardId: string, showUndo: Toasts['showUndo']): ClipOrder {
+  const { library } = useAccount()
+  const saved = useLibraryQuery(['clipOrder', boardId], ({ clips }) =>
+    clips.ids({ boardId, sort: 'board' })
+  )
+  // A dropped clip stays where it was dropped while its move is being saved.
+  const [unsaved, setUnsaved] = useState<string[]>()
+  const ids = unsaved ?? saved.data ?? []
+
+  const moving = useMutation({
+    // Moves in one scope take turns.
+    scope: { id: 'clipOrder' },
+    mutationFn: async ({ id, order }: { id: string; order: string[] }) => {
+      await library.clips.reorder(id, order[order.indexOf(id) - 1] ?? null)
+      await saved.refetch()
+    },
+    onSettled: (_result, _error, { order }) =>
+      setUnsaved((latest) => (latest === order ? undefined : latest))
+  })
+
+  async function move(from: number, to: number): Promise<string> {
+    const id = ids[from] ?? ''
+    const others = without(ids, id)
+    const order = [...others.slice(0, to), id, ...others.slice(to)]
+    setUnsaved(order)
+    await moving.mutateAsync({ id, order })
+    return `Moved to position ${to + 1} of ${ids.length}`
+  }
+
+  const sorting = useLongWork(
+    async ({ sort, isReversed, outcome }: (typeof SORTS)[number], steps) => {
+      const undo = (): Promise<void> => arrangeClips(library, ids)
+      const sorted = await library.clips.ids({ boardId, sort })
+      if (isReversed) sorted.reverse()
+      try {
+        await arrangeClips(library, sorted, steps.measure('Sorting…'))
+      } catch (error) {
+        await undo()
+        throw error
+      }
+      showUndo(outcome, undo)
+    }
+  )
+
+  return {
+    ids: saved.data && ids,
+    error: saved.error,
+    retry: () => void saved.refetch(),
+    move,
+    sorts: SORTS.map((choice) => ({ label: choice.label, apply: () => sorting.start(choice) })),
+    progress: sorting.progress,
+    problem: sorting.problem
+  }
+}
