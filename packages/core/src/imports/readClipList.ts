@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit'
-import type { ChosenFile } from '../backup/backupFile.ts'
+import type { ChosenFile } from '../backup/readBackupFile.ts'
 import { InputError } from '../errors.ts'
 import { createPacer } from '../pacer.ts'
 import { NO_TIME, NOT_YOUTUBE, videoLinkIn, type ClipList, type Reading } from './clipList.ts'
