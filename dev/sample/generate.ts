@@ -1,9 +1,11 @@
 import {
+  NO_CORRECTIONS,
   noteFromText,
   placeAt,
   timeOrderedId,
   upsertOf,
   withPartTimes,
+  youtubeRowId,
   type Board,
   type Change,
   type Clip,
@@ -40,6 +42,7 @@ export function generateLibrary({ clipCount, seed, withWords }: LibraryShape): C
   return [
     ...boards.map((board) => upsertOf('boards', withPartTimes('boards', board))),
     ...videos.map((video) => upsertOf('videos', withPartTimes('videos', video))),
+    ...videos.flatMap(makeYouTubeVideo),
     ...clips.map((clip) => upsertOf('clips', withPartTimes('clips', clip))),
     ...(withWords ? clips.flatMap((clip) => makeWordsAndSummary(faker, clip)) : [])
   ]
@@ -58,8 +61,16 @@ function makeVideo(faker: Faker): Video {
     title: `${prefix} ${speech(faker, faker.number.int({ min: 4, max: 12 }))}`.trim(),
     channel: faker.word.words(2),
     durationMs: faker.number.int({ min: 3_700_000, max: 10_800_000 }),
-    uploadedOn: null
+    uploadedOn: null,
+    ...NO_CORRECTIONS,
+    origin: 'capture'
   }
+}
+
+function makeYouTubeVideo({ youtubeVideoId, origin, createdAt, ...video }: Video): Change[] {
+  if (!youtubeVideoId) return []
+  const row = { ...video, id: youtubeRowId(youtubeVideoId), youtubeVideoId }
+  return [upsertOf('youtubeVideos', withPartTimes('youtubeVideos', row))]
 }
 
 function makeClip(faker: Faker, index: number, videos: Video[], boards: Board[]): Clip {

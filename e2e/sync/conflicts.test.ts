@@ -70,21 +70,21 @@ test('two edits within one millisecond both reach the other device', async () =>
   expect(await desktop.notes()).toEqual(['Third'])
 })
 
-test('a link from one device and a duration from the other both stay on the video', async () => {
+test('a link from one device and a title from the other both stay on the video', async () => {
   const { phone, desktop, id } = await twoDevices()
   await phone.library.clips.setLink(id, { youtubeVideoId: 'Qw8_zX-41aB' })
   later()
-  await desktop.library.videos.correct((await desktop.clip(id)).videoId, { durationMs: 600_000 })
+  await desktop.library.videos.correct((await desktop.clip(id)).videoId, { title: 'Week 3' })
   await sync(desktop, phone, desktop)
   expect((await desktop.clip(id)).video).toMatchObject({
     youtubeVideoId: 'Qw8_zX-41aB',
-    durationMs: 600_000
+    title: 'Week 3'
   })
 })
 
 test('a clip syncs although another device has learnt that its video is shorter', async () => {
   const { phone, desktop, id } = await twoDevices()
-  await desktop.library.videos.correct((await desktop.clip(id)).videoId, { durationMs: 40_000 })
+  await desktop.library.clips.setLink(id, { youtubeVideoId: 'Qw8_zX-41aB', durationMs: 40_000 })
   await phone.edit(id, { endMs: 50_000 })
   await sync(desktop, phone, desktop)
   expect((await desktop.clip(id)).endMs).toBe(50_000)

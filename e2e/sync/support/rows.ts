@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import {
   editRow,
   keyOf,
+  NO_CORRECTIONS,
   noteFromText,
   placeAt,
   TABLES,
@@ -21,7 +22,14 @@ const newRow = () => ({ id: randomUUID(), createdAt: 1000, updatedAt: 1000 })
 const timed = (table, row) => upsertOf(table, withPartTimes(table, row))
 
 export const video = (fields = {}) =>
-  timed('videos', { ...newRow(), ...UNKNOWN_VIDEO, title: 'Tides', ...fields })
+  timed('videos', {
+    ...newRow(),
+    ...UNKNOWN_VIDEO,
+    ...NO_CORRECTIONS,
+    origin: 'capture',
+    title: 'Tides',
+    ...fields
+  })
 
 export const board = (fields = {}) =>
   timed('boards', { ...newRow(), name: 'Thesis', color: '#38bdf8', ...placeAt(0), ...fields })

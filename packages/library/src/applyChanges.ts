@@ -3,7 +3,7 @@ import type { Sqlite } from './database/database.ts'
 import { deleteRows, upsertRows } from './database/rows.ts'
 import { markForIndexing } from './search/searchIndex.ts'
 import { keepTombstones } from './sync/tombstones.ts'
-import { updateSortKeys } from './videos/sortKeys.ts'
+import { updateDerivedColumns, videosTouchedBy } from './videos/derivedColumns.ts'
 
 /** Writes changes to their tables and keeps up what is derived from them. Edits and sync share it. */
 export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<void> {
@@ -23,10 +23,12 @@ async function applyToTable(sqlite: Sqlite, table: Table, changes: Change[]): Pr
 
   if (rows.length > 0) await upsertRows(sqlite, table, rows)
   // Between the two, when both the new clips and the ones about to go are there to be marked.
-  await markForIndexing(sqlite, table, ids)
+  const videoIds = await videosTouchedBy(sqlite, table, ids)
+  if (videoIds.length > 0) await markForIndexing(sqlite, 'videos', videoIds)
+  else await markForIndexing(sqlite, table, ids)
   if (deletions.length > 0) {
     await deleteRows(sqlite, table, deletions)
     if (isDeletable(table)) await keepTombstones(sqlite, deletions, { isOwn: false })
   }
-  if (table === 'videos') await updateSortKeys(sqlite, ids)
+  if (videoIds.length > 0) await updateDerivedColumns(sqlite, videoIds)
 }

@@ -12,6 +12,8 @@ import { createSettings, type AccountSettings } from './settings.ts'
 import { createStore, type Store } from './store.ts'
 import type { Remote } from './sync/remote.ts'
 import { createSync, type Sync } from './sync/sync.ts'
+import { fillDerivedColumns } from './videos/derivedColumns.ts'
+import { createMissingTitles, type MissingTitles } from './videos/missingTitles.ts'
 import { createVideoList, type VideoList } from './videos/videoList.ts'
 import { createVideos, type Videos } from './videos/videos.ts'
 
@@ -26,6 +28,7 @@ export interface LibraryOptions extends Remote {
 export interface Library {
   clips: ClipReads & ClipEdits & ClipLinks
   videos: Videos & VideoList
+  missingTitles: MissingTitles
   deletedClips: DeletedClips
   boards: Boards
   settings: AccountSettings
@@ -47,12 +50,15 @@ export async function openLibrary({
 }: LibraryOptions): Promise<Library> {
   const database = createDatabase(sqlite)
   await database.write(migrate)
+  await fillDerivedColumns(database)
   const store = createStore(database, { newId, now })
   const sync = await createSync(store, { api, network })
+  const missingTitles = createMissingTitles(store, network)
 
   return {
     clips: { ...createClipReads(store), ...createClipEdits(store), ...createClipLinks(store) },
     videos: { ...createVideos(store), ...createVideoList(store) },
+    missingTitles,
     deletedClips: createDeletedClips(store, api),
     boards: createBoards(store),
     settings: createSettings(store),
@@ -63,6 +69,7 @@ export async function openLibrary({
     subscribe: store.subscribe,
     close: () => {
       sync.stop()
+      missingTitles.stop()
       return database.close()
     }
   }

@@ -18,12 +18,16 @@ export const YOUTUBE_ID = 'Qw8_zX-41aB'
 
 // Each reading is a little after the last, so what a test does later always has the later stamp.
 let clock = Date.UTC(2026, 0, 1)
-const now = () => (clock += 10)
+const readClock = () => (clock += 10)
 
-export const testServer = () => createMemorySyncApi(now)
+export const testServer = () => createMemorySyncApi(readClock)
 
 /** A library on real SQLite, which syncs only when the test says so. */
-export async function testLibrary({ api = testServer(), sqlite = openNodeSqlite() } = {}) {
+export async function testLibrary({
+  api = testServer(),
+  sqlite = openNodeSqlite(),
+  now = readClock
+} = {}) {
   const library = await openLibrary({
     sqlite,
     api,

@@ -1,4 +1,4 @@
-import { positionSchema, videoSchema, youtubeVideoIdSchema } from '@cuepin/core'
+import { positionSchema, videoFactsSchema, youtubeVideoIdSchema } from '@cuepin/core'
 import { debounce } from 'es-toolkit'
 import { browser } from 'wxt/browser'
 import { z } from 'zod'
@@ -10,13 +10,12 @@ import type { Home } from './home'
 
 const KEY_REPEAT_DELAY_MS = 700
 
-const factsSchema = videoSchema.omit({ id: true, createdAt: true, updatedAt: true })
-const playbackSchema = z.object({ positionMs: positionSchema, video: factsSchema })
+const playbackSchema = z.object({ positionMs: positionSchema, video: videoFactsSchema })
 
 /** Answers the content script. It shares a process with YouTube, so it can read no one's words. */
 export function serveWatchPages(home: Home): void {
   messages.onMessage('videoOpened', async ({ data }) => {
-    const video = factsSchema.parse(data)
+    const video = videoFactsSchema.parse(data)
     const account = await home.account()
     // The phone's latest clips may be the ones to link.
     await account?.library.sync.runDue()

@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { fullClip, lecture } from '../../test/fullClip.ts'
 import { textOfFile } from '../exports/files.ts'
+import { NO_CORRECTIONS } from '../model/video.ts'
 import { noteFromText } from '../notes/note.ts'
 import { emptyBackup, writeBackupFile } from './backupFile.ts'
 import { readBackupFile } from './readBackupFile.ts'
@@ -14,7 +15,7 @@ const clip = omit(fullClip({ note: noteFromText('المد\n潮汐 🌊 "}]\\') }
 ])
 const backup = {
   ...emptyBackup(),
-  videos: [lecture],
+  videos: [{ ...lecture, ...NO_CORRECTIONS, origin: 'capture' }],
   clips: [clip]
 }
 const pages = Object.entries(backup).map(([table, rows]) => ({ table, rows }))

@@ -11,6 +11,7 @@ import {
   type Backup
 } from './backupFile.ts'
 import { decodeText, outlineOf } from './outline.ts'
+import { upgradeVideos } from './upgradeVideos.ts'
 
 /** A file that the person chose. Its size is known before it is read. */
 export interface ChosenFile {
@@ -57,6 +58,7 @@ export async function readBackupFile(
     }
   }
   checkVideos(backup)
+  if (outline.version === 1) await upgradeVideos(backup.videos)
   return backup
 }
 

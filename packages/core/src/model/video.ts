@@ -12,25 +12,65 @@ function tidyName(name: string): string {
   return onOneLine(name.replace(DIRECTION_MARKS, '')).normalize('NFC')
 }
 
-export const videoSchema = z.object({
-  id: idSchema,
+/** Blank when nothing has given one. Show it through `videoTitle`. */
+const titleSchema = textSchema('A title', 500).overwrite(tidyName)
+const channelSchema = textSchema("A channel's name", 200).overwrite(tidyName)
+
+export const videoFactsSchema = z.object({
   youtubeVideoId: youtubeVideoIdSchema.nullable(),
-  /** Blank when YouTube's media session gave none. Show it through `videoTitle`. */
-  title: textSchema('A title', 500).overwrite(tidyName),
-  channel: textSchema("A channel's name", 200).overwrite(tidyName),
+  title: titleSchema,
+  channel: channelSchema,
   durationMs: z.int().positive().nullable(),
   /** The day of upload, as YYYY-MM-DD. */
-  uploadedOn: z.iso.date().nullable(),
+  uploadedOn: z.iso.date().nullable()
+})
+
+/** What a player, a look-up or a person knows of a video. */
+export type VideoFacts = z.infer<typeof videoFactsSchema>
+
+/** What a person typed over a fact: null if they typed nothing, and blank if they cleared it. */
+const corrections = {
+  correctedTitle: titleSchema.nullable().default(null),
+  correctedChannel: channelSchema.nullable().default(null),
+  correctedUploadedOn: z.iso.date().or(z.literal('')).nullable().default(null)
+}
+
+/** What was seen of a video when a clip was made, which is never rewritten, and its link. */
+export const videoSchema = z.object({
+  id: idSchema,
+  ...videoFactsSchema.shape,
+  ...corrections,
+  /**
+   * - 'capture': later captures of the video join this row, and its link serves them all.
+   * - 'clip': for clips that came with their link or were changed alone. No capture joins it.
+   * - 'unknown': from a client such as 0.1.0, which writes corrections over what was seen.
+   */
+  origin: z.enum(['capture', 'clip', 'unknown']).default('unknown'),
   createdAt: instantSchema,
   updatedAt: instantSchema
 })
 
 export type Video = z.infer<typeof videoSchema>
 
-export const videoFactsSchema = videoSchema.omit({ id: true, createdAt: true, updatedAt: true })
+/** What is known of one YouTube video. Only a source that names its id gives these facts. */
+export const youtubeVideoSchema = z.object({
+  /** Always `youtubeRowId(youtubeVideoId)`. */
+  id: idSchema,
+  ...videoFactsSchema.shape,
+  youtubeVideoId: youtubeVideoIdSchema,
+  ...corrections,
+  updatedAt: instantSchema
+})
 
-/** What a player, a look-up or a person knows of a video. */
-export type VideoFacts = z.infer<typeof videoFactsSchema>
+export type YouTubeVideo = z.infer<typeof youtubeVideoSchema>
+
+export type Corrections = Pick<Video, keyof typeof corrections>
+
+export const NO_CORRECTIONS: Corrections = {
+  correctedTitle: null,
+  correctedChannel: null,
+  correctedUploadedOn: null
+}
 
 export const UNKNOWN_VIDEO: VideoFacts = {
   youtubeVideoId: null,
@@ -44,21 +84,20 @@ export function videoTitle({ title }: Pick<Video, 'title'>): string {
   return title || 'Untitled video'
 }
 
-/** Channels reuse titles, so two known durations more than 2 s apart mean two videos. */
-export function durationsAgree(firstMs: number | null, secondMs: number | null): boolean {
-  return firstMs === null || secondMs === null || Math.abs(firstMs - secondMs) <= 2000
+export function factsOf(row: VideoFacts): VideoFacts {
+  const { youtubeVideoId, title, channel, durationMs, uploadedOn } = row
+  return { youtubeVideoId, title, channel, durationMs, uploadedOn }
 }
 
-/** The video with whatever it lacks taken from other facts, unless those have another link. */
-export function fillVideoGaps(video: Video, other: VideoFacts): Video {
-  const youtubeVideoId = video.youtubeVideoId ?? other.youtubeVideoId
-  if (other.youtubeVideoId && other.youtubeVideoId !== youtubeVideoId) return video
-  return {
-    ...video,
-    youtubeVideoId,
-    title: video.title || other.title,
-    channel: video.channel || other.channel,
-    durationMs: video.durationMs ?? other.durationMs,
-    uploadedOn: video.uploadedOn ?? other.uploadedOn
-  }
+export function correctionsOf(row: Corrections): Corrections {
+  const { correctedTitle, correctedChannel, correctedUploadedOn } = row
+  return { correctedTitle, correctedChannel, correctedUploadedOn }
+}
+
+/** Channels reuse titles, so two known durations that are further apart mean two videos. */
+export const DURATION_TOLERANCE_MS = 2000
+
+export function durationsAgree(firstMs: number | null, secondMs: number | null): boolean {
+  if (firstMs === null || secondMs === null) return true
+  return Math.abs(firstMs - secondMs) <= DURATION_TOLERANCE_MS
 }

@@ -2,9 +2,9 @@ import type { Part, Times } from './defineTable.ts'
 import { describeTable, isDeletable, type Row, type RowInput, type Table } from './tables.ts'
 
 /** The time of a value that nobody has given, so that a new device cannot reset the account's. */
-const NEVER_GIVEN = 0
+export const NEVER_GIVEN = 0
 /** The time of a value that Cuepin fills in, so that it never beats what a person typed or cleared. */
-const FILLED_IN = 1
+export const FILLED_IN = 1
 
 /** A row of any table, for code that goes through its fields by name. */
 type AnyRow = Times & Record<string, unknown>

@@ -1,14 +1,32 @@
+import { omit } from 'es-toolkit'
 import type { z } from 'zod'
 import { boardSchema } from '../model/board.ts'
 import { clipSchema } from '../model/clip.ts'
 import { DEFAULT_SETTINGS, settingsSchema } from '../model/settings.ts'
 import { mergeSpokenWords, spokenWordsSchema } from '../model/spokenWords.ts'
 import { mergeSummaries, summarySchema, withRequestEnded } from '../model/summary.ts'
-import { UNKNOWN_VIDEO, videoSchema } from '../model/video.ts'
+import {
+  NO_CORRECTIONS,
+  UNKNOWN_VIDEO,
+  videoSchema,
+  youtubeVideoSchema,
+  type YouTubeVideo
+} from '../model/video.ts'
 import { defineTable, type SyncedTable } from './defineTable.ts'
 
 /** Rises with each release that adds a synced table or field. */
 export const PROTOCOL_VERSION = 2
+
+/** Each fact of a video is a part, and so is each correction. */
+const VIDEO_PARTS = {
+  title: ['title'],
+  channel: ['channel'],
+  duration: ['durationMs'],
+  uploadedOn: ['uploadedOn'],
+  correctedTitle: ['correctedTitle'],
+  correctedChannel: ['correctedChannel'],
+  correctedUploadedOn: ['correctedUploadedOn']
+} satisfies Record<string, (keyof YouTubeVideo)[]>
 
 /** Every kind of row that syncs. None names its user: that is whose library it is in. */
 const SYNCED_TABLES = {
@@ -27,14 +45,15 @@ const SYNCED_TABLES = {
   videos: defineTable({
     version: 1,
     schema: videoSchema,
-    parts: {
-      link: ['youtubeVideoId'],
-      title: ['title'],
-      channel: ['channel'],
-      duration: ['durationMs'],
-      uploadedOn: ['uploadedOn']
-    },
-    unset: UNKNOWN_VIDEO,
+    parts: { link: ['youtubeVideoId'], origin: ['origin'], ...VIDEO_PARTS },
+    unset: { ...UNKNOWN_VIDEO, ...NO_CORRECTIONS, origin: 'unknown' },
+    deletion: 'never'
+  }),
+  youtubeVideos: defineTable({
+    version: 2,
+    schema: youtubeVideoSchema,
+    parts: VIDEO_PARTS,
+    unset: { ...omit(UNKNOWN_VIDEO, ['youtubeVideoId']), ...NO_CORRECTIONS },
     deletion: 'never'
   }),
   boards: defineTable({

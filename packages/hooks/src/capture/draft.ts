@@ -3,7 +3,7 @@ import {
   durationsAgree,
   idSchema,
   positionSchema,
-  videoSchema,
+  videoFactsSchema,
   type RangeEdge,
   type VideoFacts
 } from '@cuepin/core'
@@ -17,7 +17,7 @@ export interface Playback {
 
 export const draftSchema = z.object({
   id: idSchema,
-  video: videoSchema.omit({ id: true, createdAt: true, updatedAt: true }),
+  video: videoFactsSchema,
   startMs: positionSchema,
   endMs: positionSchema,
   /** Plain text, as typed. */

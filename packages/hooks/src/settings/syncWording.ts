@@ -9,6 +9,7 @@ export const REFUSED_SHOWN = 5
 const KINDS: Record<Table, string> = {
   settings: 'Settings',
   videos: 'Video',
+  youtubeVideos: 'Video details',
   boards: 'Board',
   clips: 'Clip',
   summaries: 'Summary',

@@ -16,10 +16,14 @@ export interface Backups {
 const hasClip = (condition: string): string =>
   `EXISTS (SELECT 1 FROM clips WHERE ${condition} AND clips.deletedAt IS NULL)`
 
+const VIDEO_HAS_CLIP = hasClip('clips.videoId = videos.id')
+
 /** Which rows a backup holds. Nothing of a deleted clip is in it, not even its video's title. */
 const IS_BACKED_UP: Record<Table, string> = {
   settings: 'true',
-  videos: hasClip('clips.videoId = videos.id'),
+  videos: VIDEO_HAS_CLIP,
+  youtubeVideos: `EXISTS (SELECT 1 FROM videos
+    WHERE videos.youtubeVideoId = youtubeVideos.youtubeVideoId AND ${VIDEO_HAS_CLIP})`,
   boards: 'deletedAt IS NULL',
   clips: 'deletedAt IS NULL AND videoId IN (SELECT id FROM videos)',
   summaries: `text != '' AND ${hasClip('clips.id = summaries.id')}`,

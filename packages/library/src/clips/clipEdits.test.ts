@@ -35,9 +35,9 @@ test('a range cannot be edited past the end of the video', async () => {
 })
 
 test('a note can be edited after the video turned out shorter than the clip', async () => {
-  const { addClip, clips, videos, notesOf } = await testLibrary()
+  const { addClip, clips, notesOf } = await testLibrary()
   const clip = await addClip()
-  await videos.correct(clip.videoId, { durationMs: 30_000 })
+  await clips.setLink(clip.id, { youtubeVideoId: 'Short000001', durationMs: 30_000 })
   await clips.edit(clip, { note: noteFromText('still mine') })
 
   expect(await notesOf()).toEqual(['still mine'])

@@ -14,8 +14,8 @@ import { findRow, rowsById } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import { endOfBoard, moveRow, type Move, type PlacedRow } from '../places.ts'
 import type { Store } from '../store.ts'
+import { loadVideos } from '../videos/loadVideos.ts'
 import { findOrAddVideo } from '../videos/matchVideo.ts'
-import { wholeVideos } from '../videos/wholeVideos.ts'
 
 export interface NewClip extends Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId' | 'source'> {
   /** A draft that brings its own id can be saved twice and still be one clip. */
@@ -61,7 +61,7 @@ async function addClip(edit: Edit, { video, ...clip }: NewClip): Promise<string>
   if (clip.id && (await findRow(edit.sqlite, 'clips', clip.id))) return clip.id
 
   checkRange(clip, video.durationMs)
-  const videoId = await findOrAddVideo(edit, video)
+  const videoId = await findOrAddVideo(edit, video, clip.source)
   const row = edit.newRow()
   const id = clip.id ?? row.id
   const place = placeAt(await endOfBoard(edit, clip.boardId))
@@ -75,7 +75,7 @@ async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise
   const edited = { ...clip, ...fields }
 
   if (edited.startMs !== clip.startMs || edited.endMs !== clip.endMs) {
-    const video = (await wholeVideos(edit.sqlite, [clip.videoId])).get(clip.videoId)
+    const video = (await loadVideos(edit.sqlite, [clip.videoId])).get(clip.videoId)
     checkRange(edited, video?.durationMs ?? null)
   }
   const isFiled = edited.boardId !== clip.boardId
@@ -133,7 +133,7 @@ async function findClips({ sqlite }: Edit, ids: string[]): Promise<Row<'clips'>[
   return [...(await rowsById(sqlite, 'clips', ids)).values()]
 }
 
-export async function getClip({ sqlite }: Edit, id: string): Promise<Clip> {
+export async function getClip({ sqlite }: Pick<Edit, 'sqlite'>, id: string): Promise<Clip> {
   const clip = await findRow(sqlite, 'clips', id)
   if (!clip) throw new InputError('clip-deleted', 'That clip has been deleted')
   return clip

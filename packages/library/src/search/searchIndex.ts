@@ -1,5 +1,6 @@
-import { createPacer, noteText, storableText, type Table } from '@cuepin/core'
+import { createPacer, noteText, storableText, UNKNOWN_VIDEO, type Table } from '@cuepin/core'
 import { LIST, type Database, type Sqlite } from '../database/database.ts'
+import { loadVideos } from '../videos/loadVideos.ts'
 import { indexedText } from './searchTerms.ts'
 import { indexTags } from './tags.ts'
 
@@ -8,22 +9,16 @@ import { indexTags } from './tags.ts'
 
 const CLIPS_PER_BATCH = 50
 
-/** A clip may show the title of any row with its video's link, so it is found by each of them. */
-const VIDEOS_AND_TWINS = `videos AS own CROSS JOIN videos AS twin
-  ON twin.id = own.id OR twin.youtubeVideoId = own.youtubeVideoId`
-
 interface SearchableClip {
   searchId: number
+  videoId: string
   note: string
   otherText: string
 }
 
 export async function markForIndexing(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
   if (table === 'boards' || table === 'settings') return
-  const isTouched =
-    table === 'videos'
-      ? `videoId IN (SELECT twin.id FROM ${VIDEOS_AND_TWINS} WHERE own.id IN ${LIST})`
-      : `id IN ${LIST}`
+  const isTouched = table === 'videos' ? `videoId IN ${LIST}` : `id IN ${LIST}`
   await sqlite.query(
     `INSERT OR IGNORE INTO clipsToIndex SELECT searchId FROM clips WHERE ${isTouched}`,
     [JSON.stringify(ids)]
@@ -50,10 +45,7 @@ async function indexBatch(sqlite: Sqlite): Promise<void> {
   const searchIds = await markedClips(sqlite)
   const batch = [JSON.stringify(searchIds)]
   const clips = await sqlite.query<SearchableClip>(
-    `SELECT searchId, note, concat_ws(' ', summaries.text, spokenWords.text, (
-       SELECT group_concat(twin.title || ' ' || twin.channel, ' ')
-       FROM ${VIDEOS_AND_TWINS} WHERE own.id = clips.videoId
-     )) AS otherText
+    `SELECT searchId, videoId, note, concat_ws(' ', summaries.text, spokenWords.text) AS otherText
      FROM clips
      LEFT JOIN summaries ON summaries.id = clips.id
      LEFT JOIN spokenWords ON spokenWords.id = clips.id
@@ -63,10 +55,12 @@ async function indexBatch(sqlite: Sqlite): Promise<void> {
   const noteTexts = new Map(
     clips.map(({ searchId, note }) => [searchId, storableText(noteText(note))])
   )
-  const entries = clips.map(({ searchId, otherText }) => [
-    searchId,
-    indexedText(`${noteTexts.get(searchId)} ${otherText}`)
-  ])
+  const videoIds = clips.map(({ videoId }) => videoId)
+  const videos = await loadVideos(sqlite, videoIds)
+  const entries = clips.map(({ searchId, videoId, otherText }) => {
+    const { title, channel } = videos.get(videoId) ?? UNKNOWN_VIDEO
+    return [searchId, indexedText(`${noteTexts.get(searchId)} ${otherText} ${title} ${channel}`)]
+  })
 
   await indexTags(sqlite, searchIds, noteTexts)
   await sqlite.query(`DELETE FROM clipSearch WHERE rowid IN ${LIST}`, batch)

@@ -1,4 +1,5 @@
 import { ApiError, PROTOCOL_VERSION, SYNC_LIMITS } from '@cuepin/core'
+import { linkAfterPull } from '../videos/automaticLinks.ts'
 import { postponeDueEntries } from './backoff.ts'
 import { nextBatch, refuseEntries, type OutboxEntry } from './outbox.ts'
 import { readProgress } from './progress.ts'
@@ -45,6 +46,7 @@ async function pushOutbox(run: Run): Promise<void> {
 async function pullChanges(run: Run): Promise<void> {
   let hasMore = true
   while (hasMore) hasMore = await pullPage(run)
+  await linkAfterPull(run.store)
 }
 
 /** Stores the next page, and tells whether more follows. */

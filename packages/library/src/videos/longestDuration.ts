@@ -9,7 +9,10 @@ export async function longestDuration(sqlite: Sqlite, video: VideoFacts): Promis
   if (!names?.title) return null
 
   const [longest] = await sqlite.query<{ durationMs: number | null }>(
-    'SELECT max(durationMs) AS durationMs FROM videos WHERE title = ? AND channel = ?',
+    `SELECT max(durationMs) AS durationMs FROM (
+       SELECT title, channel, durationMs FROM videos
+       UNION ALL SELECT title, channel, durationMs FROM youtubeVideos
+     ) WHERE title = ? AND channel = ?`,
     [names.title, names.channel]
   )
   return longest?.durationMs ?? null

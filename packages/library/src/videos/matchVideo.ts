@@ -1,60 +1,79 @@
 import {
-  durationsAgree,
-  fillVideoGaps,
+  derivedId,
+  NO_CORRECTIONS,
   parseInput,
-  videoSchema,
+  videoFactsSchema,
+  type Clip,
+  type Row,
   type Video,
   type VideoFacts
 } from '@cuepin/core'
+import { isEqual, uniqBy } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
-import { selectRows } from '../database/rows.ts'
+import { findRow } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
+import { linkCapturesOf } from './automaticLinks.ts'
+import { selectSameVideo } from './sameVideo.ts'
+import { keepFacts } from './youtubeVideos.ts'
 
-/** The rows that a capture with these facts could belong to, going by title and channel. */
-export async function namesakesOf(sqlite: Sqlite, facts: VideoFacts): Promise<Video[]> {
-  const rows = await selectRows(sqlite, 'videos', 'title = ? AND channel = ?', [
-    facts.title,
-    facts.channel
-  ])
-  return rows.filter(({ durationMs }) => {
-    const canTellApart = facts.title !== '' || (durationMs !== null && facts.durationMs !== null)
-    return canTellApart && durationsAgree(durationMs, facts.durationMs)
-  })
+type VideoValues = Omit<Video, 'id' | 'createdAt' | 'updatedAt'>
+
+/** The link of a row with no captured clip left may be a mistake that nobody had to correct. */
+const HAS_CAPTURED_CLIP = `origin != 'clip' AND EXISTS (
+  SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL
+    AND (origin = 'capture' OR source = 'bubble'))`
+
+/** The rows that hold earlier captures of this video. Two devices may have made one each. */
+export function selectCaptures(sqlite: Sqlite, seen: VideoFacts): Promise<Row<'videos'>[]> {
+  return selectSameVideo(sqlite, 'videos', seen, HAS_CAPTURED_CLIP)
 }
 
-/** The id of the video with these facts, which is added if the library has none. */
-export async function findOrAddVideo(edit: Edit, facts: VideoFacts): Promise<string> {
-  const fresh = parseInput(videoSchema, { ...facts, ...edit.newRow() })
-  const stored = await findVideo(edit.sqlite, fresh)
-  if (!stored) {
-    await edit.save('videos', [fresh])
-    return fresh.id
-  }
+/** The id of the row for a new clip's video, which is added if the library has none. */
+export async function findOrAddVideo(
+  edit: Edit,
+  facts: VideoFacts,
+  source: Clip['source']
+): Promise<string> {
+  const seen = parseInput(videoFactsSchema, facts)
+  const { youtubeVideoId } = seen
+  if (!youtubeVideoId) return findOrAddCapture(edit, seen)
 
-  // Only facts that came with the id fill gaps. A bubble's duration may be that of an ad.
-  if (fresh.youtubeVideoId) await edit.update('videos', [stored], fillVideoGaps(stored, fresh))
-  return stored.id
+  // A player that names the id speaks for YouTube, once it has loaded as far as the channel.
+  if (source === 'bubble' && seen.channel) await keepFacts(edit, { ...seen, youtubeVideoId })
+  return findOrAddRow(edit, { ...seen, ...NO_CORRECTIONS, origin: 'clip' })
 }
 
-async function findVideo(sqlite: Sqlite, facts: VideoFacts): Promise<Video | undefined> {
-  if (facts.youtubeVideoId) {
-    const [video] = await selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [facts.youtubeVideoId])
-    return video
-  }
-
-  const namesakes = likeliest(await namesakesOf(sqlite, facts), facts)
-  const linked = namesakes.filter((video) => video.youtubeVideoId !== null)
+async function findOrAddCapture(edit: Edit, seen: VideoFacts): Promise<string> {
+  const captures = await selectCaptures(edit.sqlite, seen)
+  const linked = captures.filter(({ youtubeVideoId }) => youtubeVideoId)
   // Between two different links, either would be a guess.
-  const isOneLink = new Set(linked.map((video) => video.youtubeVideoId)).size === 1
-  return isOneLink ? linked[0] : namesakes.find((video) => video.youtubeVideoId === null)
+  const hasOneLink = uniqBy(linked, ({ youtubeVideoId }) => youtubeVideoId).length === 1
+  const match = hasOneLink ? linked[0] : captures.find(({ youtubeVideoId }) => !youtubeVideoId)
+  if (match) return match.id
+
+  const id = await findOrAddRow(edit, { ...seen, ...NO_CORRECTIONS, origin: 'capture' })
+  await linkCapturesOf(edit, seen)
+  return id
 }
 
-/** An unknown length agrees with every other, so it counts only where nothing fits better. */
-function likeliest(namesakes: Video[], { durationMs }: VideoFacts): Video[] {
-  const alike = namesakes.filter((video) => (video.durationMs === null) === (durationMs === null))
-  if (alike.length > 0) return alike
+/** The id is made from the values, so that two devices make one row and not two. */
+export async function findOrAddRow(edit: Edit, values: VideoValues): Promise<string> {
+  const { origin, youtubeVideoId, title, channel, durationMs } = values
+  // Without a link, only a captured title says that two clips are of one video.
+  const canBeShared = youtubeVideoId !== null || (origin === 'capture' && title !== '')
+  if (!canBeShared) return addRow(edit, values, edit.newRow().id)
 
-  const firstMs = namesakes[0]?.durationMs ?? null
-  const areOneVideo = namesakes.every((video) => durationsAgree(video.durationMs, firstMs))
-  return areOneVideo ? namesakes : []
+  for (let attempt = 0; ; attempt++) {
+    const id = derivedId('video', origin, youtubeVideoId, title, channel, durationMs, attempt)
+    const stored = await findRow(edit.sqlite, 'videos', id)
+    if (!stored) return addRow(edit, values, id)
+    // A row that has since been given a link or a correction must not pass it on.
+    const isUntouched = isEqual(stored, { ...stored, ...values })
+    if (isUntouched) return id
+  }
+}
+
+async function addRow(edit: Edit, values: VideoValues, id: string): Promise<string> {
+  await edit.save('videos', [{ ...values, ...edit.newRow(), id }])
+  return id
 }

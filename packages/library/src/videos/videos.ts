@@ -1,115 +1,129 @@
 import {
-  fillVideoGaps,
-  parseInput,
-  videoFactsSchema,
-  UNKNOWN_VIDEO,
+  factsOf,
+  showVideo,
+  type Corrections,
   type ShownVideo,
   type VideoFacts,
   type YouTubeFacts
 } from '@cuepin/core'
-import { selectRows } from '../database/rows.ts'
+import { sortBy } from 'es-toolkit'
+import type { Sqlite } from '../database/database.ts'
+import { rowsById, selectRows } from '../database/rows.ts'
+import type { Edit } from '../edit.ts'
 import type { Store } from '../store.ts'
+import { linkToFound, mayLinkAutomatically } from './automaticLinks.ts'
 import { IS_ROW_OF_VIDEO, loadVideos } from './loadVideos.ts'
 import { longestDuration } from './longestDuration.ts'
-import { namesakesOf } from './matchVideo.ts'
+import { areFactsUseful, keepFacts, readYouTubeVideo } from './youtubeVideos.ts'
 
-export interface UnlinkedVideo extends ShownVideo {
-  /** What the capture saw, without the person's corrections. */
-  seen: VideoFacts
-  /** False once a person has removed its link. */
-  mayLinkAutomatically: boolean
+interface ClipTotals {
+  id: string
   clipCount: number
   newestClipId: string
   newestClipAt: number
 }
 
-export type VideoCorrections = Partial<Pick<VideoFacts, 'title' | 'channel' | 'uploadedOn'>>
+export interface UnlinkedVideo extends ShownVideo, ClipTotals {
+  /** What the capture saw, without the person's corrections. */
+  seen: VideoFacts
+  /** False once a person has removed its link. */
+  mayLinkAutomatically: boolean
+}
+
+type VideoDetails = Partial<Pick<VideoFacts, 'title' | 'channel' | 'uploadedOn'>>
 
 /** An `id` is a clip's `video.id`. One from before the video got its link still finds it. */
 export interface Videos {
+  /** Null if the video has no clips. */
   get: (id: string) => Promise<ShownVideo | null>
+  /** What YouTube has said of a video, without corrections or anything that a capture saw. */
+  knownFacts: (youtubeVideoId: string) => Promise<VideoFacts>
   /** The greatest length that is known for a video with this title and channel. */
   longestDuration: (video: VideoFacts) => Promise<number | null>
-  /** What YouTube has said of a video, without corrections or anything that a capture saw. */
-  knownFacts: (youtubeVideoId: string) => Promise<VideoFacts | null>
   /** The videos that have clips and no link, the most recently clipped first. */
   withoutLink: () => Promise<UnlinkedVideo[]>
-  /** A person's corrections, for all of the video's clips. */
-  correct: (id: string, corrections: VideoCorrections) => Promise<void>
-  /** Keeps what YouTube says of a video, and links the captures that it fits exactly. */
+  /** A person's corrections, for all of the video's clips. A blank title gives the original back. */
+  correct: (id: string, details: VideoDetails) => Promise<void>
+  /** Keeps what YouTube says of a video that was clipped, and links the captures that it fits. */
   saveFacts: (facts: YouTubeFacts) => Promise<void>
   /** Gives a video the link that Cuepin found, unless a person has given or removed one. */
   linkAutomatically: (id: string, facts: YouTubeFacts) => Promise<void>
 }
 
 export function createVideos(store: Store): Videos {
+  const { read } = store.database
   return {
-    get: (id) =>
-      store.database.read(async (sqlite) => {
-        const [row] = await selectRows(sqlite, 'videos', IS_ROW_OF_VIDEO, [id, id, id])
-        return row ? ((await loadVideos(sqlite, [row.id])).get(row.id) ?? null) : null
-      }),
-
-    longestDuration: (video) => store.database.read((sqlite) => longestDuration(sqlite, video)),
-    knownFacts: async (id) =>
-      (
-        await store.database.read((sqlite) =>
-          selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [id])
-        )
-      ).map((row) => videoFactsSchema.parse(row))[0] ?? null,
-
-    withoutLink: () =>
-      store.database.read(async (sqlite) => {
-        // Beside max(), SQLite takes a bare column such as clips.id from the row that has the max.
-        const counts = await sqlite.query<Omit<UnlinkedVideo, 'seen'>>(
-          `SELECT videos.id,
-             count(*) AS clipCount, clips.id AS newestClipId, max(clips.createdAt) AS newestClipAt
-           FROM videos JOIN clips ON clips.videoId = videos.id AND clips.deletedAt IS NULL
-           WHERE youtubeVideoId IS NULL
-           GROUP BY videos.id ORDER BY newestClipAt DESC`
-        )
-        const videos = await loadVideos(
-          sqlite,
-          counts.map(({ id }) => id)
-        )
-        return counts.flatMap((count) => {
-          const video = videos.get(count.id)
-          return video ? { ...video, ...count, seen: video, mayLinkAutomatically: true } : []
-        })
-      }),
-
-    correct: (id, edits) =>
-      store.edit(async ({ sqlite, update }) => {
-        await update(
-          'videos',
-          await selectRows(sqlite, 'videos', IS_ROW_OF_VIDEO, [id, id, id]),
-          edits
-        )
-      }),
-
-    linkAutomatically: (id, { youtubeVideoId }) =>
-      store.edit(async ({ sqlite, update }) => {
-        const rows = await selectRows(sqlite, 'videos', 'id = ? AND youtubeVideoId IS NULL', [id])
-        await update('videos', rows, { youtubeVideoId })
-      }),
-
-    saveFacts: (given) =>
-      store.edit(async ({ sqlite, update }) => {
-        const facts = parseInput(videoFactsSchema, { ...UNKNOWN_VIDEO, ...given })
-        const linked = await selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [
-          facts.youtubeVideoId
-        ])
-        // A daily stream keeps its title, so without both lengths a link would be a guess.
-        const unlinked = (await namesakesOf(sqlite, facts)).filter(
-          (video) => !video.youtubeVideoId && video.durationMs && facts.durationMs
-        )
-        for (const video of [...linked, ...unlinked]) {
-          await update(
-            'videos',
-            [video],
-            fillVideoGaps({ ...video, durationMs: facts.durationMs ?? video.durationMs }, facts)
-          )
-        }
+    get: (id) => read((sqlite) => getVideo(sqlite, id)),
+    knownFacts: async (id) => factsOf(await read((sqlite) => readYouTubeVideo(sqlite, id))),
+    longestDuration: (video) => read((sqlite) => longestDuration(sqlite, video)),
+    withoutLink: () => read(listWithoutLink),
+    correct: (id, details) => store.edit((edit) => correctVideo(edit, id, details)),
+    saveFacts: async (facts) => {
+      const areUseful = await read((sqlite) => areFactsUseful(sqlite, facts))
+      if (areUseful) await store.edit((edit) => keepFacts(edit, facts))
+    },
+    linkAutomatically: (id, facts) =>
+      store.edit(async (edit) => {
+        await linkToFound(edit, id, facts.youtubeVideoId)
+        await keepFacts(edit, facts)
       })
   }
+}
+
+async function getVideo(sqlite: Sqlite, id: string): Promise<ShownVideo | null> {
+  const hasClips = 'EXISTS (SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL)'
+  const rows = await selectRows(sqlite, 'videos', `${IS_ROW_OF_VIDEO} AND ${hasClips}`, [
+    id,
+    id,
+    id
+  ])
+  const oldestFirst = sortBy(rows, ['createdAt', 'id'])
+  const row = oldestFirst.find(({ title }) => title) ?? oldestFirst[0]
+  if (!row) return null
+  return (await loadVideos(sqlite, [row.id])).get(row.id) ?? null
+}
+
+async function listWithoutLink(sqlite: Sqlite): Promise<UnlinkedVideo[]> {
+  // Beside max(), SQLite takes a bare column such as clips.id from the row that has the max.
+  const allTotals = await sqlite.query<ClipTotals>(
+    `SELECT videos.id,
+       count(*) AS clipCount, clips.id AS newestClipId, max(clips.createdAt) AS newestClipAt
+     FROM videos JOIN clips ON clips.videoId = videos.id AND clips.deletedAt IS NULL
+     WHERE youtubeVideoId IS NULL
+     GROUP BY videos.id ORDER BY newestClipAt DESC`
+  )
+  const ids = allTotals.map(({ id }) => id)
+  const rows = await rowsById(sqlite, 'videos', ids)
+
+  return allTotals.flatMap((totals) => {
+    const row = rows.get(totals.id)
+    if (!row) return []
+    return {
+      ...showVideo(row),
+      ...totals,
+      seen: factsOf(row),
+      mayLinkAutomatically: mayLinkAutomatically(row)
+    }
+  })
+}
+
+/** A linked video's corrections belong to its YouTube id, so that its later clips get them too. */
+async function correctVideo(edit: Edit, id: string, details: VideoDetails): Promise<void> {
+  const corrections = asCorrections(details)
+  const rows = await selectRows(edit.sqlite, 'videos', IS_ROW_OF_VIDEO, [id, id, id])
+  const youtubeVideoId = rows[0]?.youtubeVideoId
+  if (!youtubeVideoId) return edit.update('videos', rows, corrections)
+
+  const known = await readYouTubeVideo(edit.sqlite, youtubeVideoId)
+  await edit.update('youtubeVideos', [known], corrections)
+  // A title that was corrected before the link came would otherwise take the original's place.
+  if (details.title === '') await edit.update('videos', rows, { correctedTitle: null })
+}
+
+function asCorrections({ title, channel, uploadedOn }: VideoDetails): Partial<Corrections> {
+  const corrections: Partial<Corrections> = {}
+  if (title !== undefined) corrections.correctedTitle = title || null
+  if (channel !== undefined) corrections.correctedChannel = channel
+  if (uploadedOn !== undefined) corrections.correctedUploadedOn = uploadedOn ?? ''
+  return corrections
 }

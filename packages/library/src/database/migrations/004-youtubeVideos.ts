@@ -1,0 +1,54 @@
+import { addSyncedColumns, TIME } from './addSyncedColumns.ts'
+
+const hasClips = (video: string): string =>
+  `EXISTS (SELECT 1 FROM clips WHERE videoId = ${video}.id AND deletedAt IS NULL)`
+
+// One title under two links is what a wrong link left in 0.1.0. Such rows are set apart, so that
+// their titles are looked up and no capture joins them. The server and backups do the same.
+const HAS_TWO_LINKS = `${hasClips('videos')} AND EXISTS (
+  SELECT 1 FROM videos AS other
+  WHERE other.title = videos.title AND other.channel = videos.channel
+    AND other.youtubeVideoId != videos.youtubeVideoId AND ${hasClips('other')})`
+
+// No row of 0.1.0 says where its facts came from, so none is taken as known of a YouTube video.
+export const YOUTUBE_VIDEOS = `
+  CREATE TABLE youtubeVideos (
+    id TEXT PRIMARY KEY,
+    youtubeVideoId TEXT NOT NULL,
+    title TEXT NOT NULL,
+    channel TEXT NOT NULL,
+    durationMs INTEGER,
+    uploadedOn TEXT,
+    correctedTitle TEXT,
+    correctedChannel TEXT,
+    correctedUploadedOn TEXT,
+    updatedAt INTEGER NOT NULL,
+    titleUpdatedAt ${TIME},
+    channelUpdatedAt ${TIME},
+    durationUpdatedAt ${TIME},
+    uploadedOnUpdatedAt ${TIME},
+    correctedTitleUpdatedAt ${TIME},
+    correctedChannelUpdatedAt ${TIME},
+    correctedUploadedOnUpdatedAt ${TIME}
+  );
+  CREATE INDEX youtubeVideosByYoutubeId ON youtubeVideos (youtubeVideoId);
+  CREATE INDEX youtubeVideosByTitle ON youtubeVideos (title, channel);
+
+  ${addSyncedColumns('videos', [
+    ['origin', `TEXT NOT NULL DEFAULT ''`, `iif(${HAS_TWO_LINKS}, 'clip', 'unknown')`],
+    ['originUpdatedAt', TIME, `iif(${HAS_TWO_LINKS}, updatedAt, 0)`],
+    ['correctedTitle', 'TEXT', 'NULL'],
+    ['correctedTitleUpdatedAt', TIME, '0'],
+    ['correctedChannel', 'TEXT', 'NULL'],
+    ['correctedChannelUpdatedAt', TIME, '0'],
+    ['correctedUploadedOn', 'TEXT', 'NULL'],
+    ['correctedUploadedOnUpdatedAt', TIME, '0']
+  ])}
+
+  ALTER TABLE videos ADD needsTitle INTEGER NOT NULL DEFAULT false;
+  ALTER TABLE videos ADD titleAttempts INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE videos ADD titleDueAt INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX videosNeedingTitle ON videos (titleDueAt, createdAt DESC) WHERE needsTitle;
+
+  UPDATE videos SET sortKey = '';
+`

@@ -1,0 +1,71 @@
+// Cuepin links a capture by itself only where exactly one YouTube video, known or just found, has
+// its title, channel and length, and never where a person has given or removed a link.
+import { DURATION_TOLERANCE_MS, NEVER_GIVEN, type Row, type VideoFacts } from '@cuepin/core'
+import { compact, uniq } from 'es-toolkit'
+import type { Sqlite } from '../database/database.ts'
+import { selectRows } from '../database/rows.ts'
+import type { Edit } from '../edit.ts'
+import type { Store } from '../store.ts'
+import { selectSameVideo } from './sameVideo.ts'
+
+interface CertainLink {
+  row: Row<'videos'>
+  youtubeVideoId: string
+}
+
+const FITS_A_KNOWN_VIDEO = `youtubeVideoId IS NULL AND EXISTS (
+  SELECT 1 FROM youtubeVideos AS known
+  WHERE known.title = videos.title AND known.channel = videos.channel
+    AND abs(known.durationMs - videos.durationMs) <= ${DURATION_TOLERANCE_MS})`
+
+export function mayLinkAutomatically({ origin, linkUpdatedAt }: Row<'videos'>): boolean {
+  return origin !== 'clip' && linkUpdatedAt === NEVER_GIVEN
+}
+
+/** For the captures with these facts. If the facts name a YouTube video, it counts as found. */
+export async function findCertainLinks(sqlite: Sqlite, facts: VideoFacts): Promise<CertainLink[]> {
+  return certainLinks(sqlite, await selectSameVideo(sqlite, 'videos', facts), facts.youtubeVideoId)
+}
+
+export async function linkCapturesOf(edit: Edit, facts: VideoFacts): Promise<void> {
+  await fillInLinks(edit, await findCertainLinks(edit.sqlite, facts))
+}
+
+/** For a search result, whose names the search has already compared with the capture's. */
+export async function linkToFound(edit: Edit, rowId: string, foundId: string): Promise<void> {
+  const rows = await selectRows(edit.sqlite, 'videos', 'id = ?', [rowId])
+  await fillInLinks(edit, await certainLinks(edit.sqlite, rows, foundId))
+}
+
+/** A pull can bring a capture and the facts that fit it together for the first time. */
+export async function linkAfterPull(store: Store): Promise<void> {
+  const findLinks = async (sqlite: Sqlite): Promise<CertainLink[]> =>
+    certainLinks(sqlite, await selectRows(sqlite, 'videos', FITS_A_KNOWN_VIDEO), null)
+
+  // Every edit starts another sync, so none is begun for nothing.
+  if ((await store.database.read(findLinks)).length === 0) return
+  await store.edit(async (edit) => fillInLinks(edit, await findLinks(edit.sqlite)))
+}
+
+async function certainLinks(
+  sqlite: Sqlite,
+  rows: Row<'videos'>[],
+  foundId: string | null
+): Promise<CertainLink[]> {
+  const links: CertainLink[] = []
+  for (const row of rows) {
+    // A daily stream keeps its title, so without a length a link would be a guess.
+    if (!mayLinkAutomatically(row) || row.durationMs === null) continue
+    const known = await selectSameVideo(sqlite, 'youtubeVideos', row)
+    const knownIds = known.map((video) => video.youtubeVideoId)
+    const [youtubeVideoId, another] = uniq(compact([foundId, ...knownIds]))
+    if (youtubeVideoId && !another) links.push({ row, youtubeVideoId })
+  }
+  return links
+}
+
+async function fillInLinks(edit: Edit, links: CertainLink[]): Promise<void> {
+  for (const { row, youtubeVideoId } of links) {
+    await edit.fillIn('videos', [row], { youtubeVideoId, origin: 'capture' })
+  }
+}
