@@ -66,14 +66,14 @@ test("a refused change shows the server's reason, and Retry sends it again", asy
   phone
 }) => {
   await editOffline({ context, panel, phone })
-  await context.route('**/sync/push', (route) =>
+  await context.route('**/sync/push?*', (route) =>
     route.fulfill({ status: 400, json: { error: { code: 'refused', message: 'Not today' } } })
   )
   await context.setOffline(false)
   await panel.getByRole('link', { name: '1 change could not sync' }).click()
   await expect(panel.getByRole('alert')).toHaveText('Not today')
 
-  await context.unroute('**/sync/push')
+  await context.unroute('**/sync/push?*')
   await button(panel, 'Retry').last().click()
 
   await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('On the train') }])

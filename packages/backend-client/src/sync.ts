@@ -9,6 +9,7 @@ import {
   TABLES,
   waitReplySchema,
   type Change,
+  type PushResult,
   type SyncApi
 } from '@cuepin/core'
 import { z } from 'zod'
@@ -23,6 +24,8 @@ const trustedChange = z.custom<Change>((change) =>
   TABLES.includes((Object(change) as Change).table)
 )
 const pageSchema = pullReplySchema.extend({ changes: z.array(trustedChange) })
+const trustedResult = z.custom<PushResult>((result) => 'outcome' in Object(result))
+const resultsSchema = pushReplySchema.extend({ results: z.array(trustedResult) })
 
 export function syncCalls(callServer: Call): SyncApi {
   const call: Call = (schema, request) =>
@@ -33,7 +36,7 @@ export function syncCalls(callServer: Call): SyncApi {
 
   return {
     push: (data, signal) =>
-      call(pushReplySchema, {
+      call(resultsSchema, {
         method: 'POST',
         url: '/sync/push',
         data,

@@ -69,6 +69,12 @@ test('a row that breaks a rule can be deleted', () => {
   expect(stored).toMatchObject({ row: null, deletedAt: 100 })
 })
 
+test('a stored tombstone that has only `updatedAt` keeps an older row deleted', () => {
+  const [deleted] = storedAfter([], [deletionOf('boards', id, { updatedAt: 2 })])
+  const { results } = merge([{ ...deleted, tombstone: { updatedAt: 2 } }], [board()])
+  expect(results).toMatchObject([{ change: { op: 'delete' } }])
+})
+
 test('a time from the future is clamped to now', () => {
   const [stored] = storedAfter([], [board({ updatedAt: NEXT_YEAR })])
   expect(stored.row).toMatchObject({ nameUpdatedAt: 100, updatedAt: 100 })

@@ -24,7 +24,7 @@ export function timeOf(part: Part, times: Times): number {
   return times[part.timeField] ?? NEVER_GIVEN
 }
 
-/** A row's times without its values. */
+/** A row's times without its values. A part that has no time gets `updatedAt`. */
 export function timesOf(table: Table, row: Times): Times {
   const times: Times = { updatedAt: row.updatedAt }
   for (const { timeField } of describeTable(table).parts) {

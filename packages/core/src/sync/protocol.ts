@@ -25,11 +25,12 @@ export const SYNC_LIMITS = {
   waitMs: 25_000
 }
 
+export const SERVER_TOO_OLD =
+  'The server needs an update before this version of Cuepin can sync. Your changes stay on this device until then.'
+
 /** An older server would drop the fields that it does not know, so a device sends it nothing. */
 export function serverTooOld(): ApiError {
-  const message =
-    'The server needs an update before this version of Cuepin can sync. Your changes stay on this device until then.'
-  return new ApiError(503, 'server-too-old', message)
+  return new ApiError(503, 'server-too-old', SERVER_TOO_OLD)
 }
 
 /** The server's stamp for a change, in microseconds. It is never a row's `updatedAt`. */

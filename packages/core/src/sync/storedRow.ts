@@ -1,7 +1,7 @@
 import { deletionOf, upsertOf, type Change, type Envelope, type RowKey } from './change.ts'
 import type { Times } from './defineTable.ts'
 import { clampTimes, type FutureTime } from './futureTimes.ts'
-import { latestTime, mergeRows, timeOf } from './parts.ts'
+import { latestTime, mergeRows, timeOf, timesOf } from './parts.ts'
 import { describeTable, type Row, type Table } from './tables.ts'
 
 /** A pushed change, with the version of the row and the tombstone that it brings, if any. */
@@ -48,7 +48,8 @@ export function mergeIncoming(
 ): StoredRow {
   const { table, rowId } = incoming
   let row = stored?.row ?? null
-  let tombstone = stored?.tombstone ?? null
+  // A tombstone that is older than one of the table's parts has seen it up to `updatedAt`.
+  let tombstone = stored?.tombstone ? timesOf(table, stored.tombstone) : null
 
   const futureTimes = [...(stored?.futureTimes ?? [])]
   const storedTime = Math.max(row?.updatedAt ?? 0, tombstone?.updatedAt ?? 0)

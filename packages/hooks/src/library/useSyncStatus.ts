@@ -1,4 +1,4 @@
-import { countOf } from '@cuepin/core'
+import { countOf, SERVER_TOO_OLD } from '@cuepin/core'
 import type { RefusedRow, SyncStatus, Unsynced } from '@cuepin/library'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useStore } from 'zustand'
@@ -21,13 +21,15 @@ export function useRefusedRows(): UseQueryResult<RefusedRow[]> {
   return useLibraryQuery(['refused'], (library) => library.sync.refused())
 }
 
-function labelOf({ phase, pending, failed, receivedClips }: SyncStatus & Unsynced): string {
+function labelOf(status: SyncStatus & Unsynced): string {
+  const { phase, problem, pending, failed, receivedClips } = status
   const waiting = `${countOf(pending, 'change')} waiting`
   if (phase === 'syncing') {
     return receivedClips > 0 ? `Syncing, ${countOf(receivedClips, 'clip')} so far` : 'Syncing'
   }
   if (failed > 0) return `${countOf(failed, 'change')} could not sync`
   if (phase === 'offline') return pending > 0 ? `Offline, ${waiting}` : 'Offline'
+  if (problem === SERVER_TOO_OLD) return 'The server needs an update'
   if (phase === 'failing') return 'Cannot sync right now'
   return pending > 0 ? waiting : 'Up to date'
 }

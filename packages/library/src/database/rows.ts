@@ -1,9 +1,5 @@
 import { describeTable, isDeletable, type Row, type RowKey, type Table } from '@cuepin/core'
-import { chunk } from 'es-toolkit'
 import { LIST, type Sqlite, type SqlValue } from './database.ts'
-
-/** SQLite takes 32,766 parameters in one statement. */
-const ROWS_PER_STATEMENT = 1000
 
 /** A table has a column for each field of its row's schema and each part's time, by that name. */
 export function columnsOf(table: Table): string[] {
@@ -47,31 +43,20 @@ export async function findRow<T extends Table>(
   return row ?? null
 }
 
-/** Many rows to a statement, since every call to the phone's SQLite crosses a thread. */
+/** The rows go as one parameter, since the phone hands each to SQLite by a call of its own. */
 export async function upsertRows(sqlite: Sqlite, table: Table, rows: Row[]): Promise<void> {
   const columns = columnsOf(table)
-  const placeholders = `(${columns.map(() => '?').join()})`
+  const values = columns.map((column) => `fields ->> '$.${column}'`)
   const updates = columns.map((column) => `${column} = excluded.${column}`)
   if (isDeletable(table)) updates.push('deletedAt = NULL')
 
-  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
-    await sqlite.query(
-      `INSERT INTO ${table} (${columns.join()}) VALUES ${some.map(() => placeholders).join()}
-       ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-      valuesOf(some, columns)
-    )
-  }
-}
-
-function valuesOf(rows: Record<string, SqlValue | boolean>[], columns: string[]): SqlValue[] {
-  const values: SqlValue[] = []
-  for (const row of rows) {
-    for (const column of columns) {
-      const value = row[column] ?? null
-      values.push(typeof value === 'boolean' ? Number(value) : value)
-    }
-  }
-  return values
+  // As JSONB, a row is parsed once and not again for each column.
+  await sqlite.query(
+    `WITH given AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+     INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM given WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+    [JSON.stringify(rows)]
+  )
 }
 
 export async function deleteRows(sqlite: Sqlite, table: Table, rows: RowKey[]): Promise<void> {

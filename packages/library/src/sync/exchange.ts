@@ -81,9 +81,10 @@ async function countingAttempt<Reply>(run: Run, request: Promise<Reply>): Promis
   }
 }
 
-/** No answer or a 5xx. A run that was stopped, or has gone offline, has not failed. */
+/** No answer or a 5xx. Being stopped, going offline and waiting for the server's update are not. */
 function isWorthRetrying({ signal, network }: Run, error: unknown): boolean {
   if (signal.aborted || !network.isOnline() || !(error instanceof ApiError)) return false
+  if (error.code === 'server-too-old') return false
   return error.status === null || error.status >= 500
 }
 
