@@ -3,6 +3,11 @@ import { downloadWith } from './support/files.ts'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, workshop } from './support/youtube.ts'
 
+async function selectEverything(panel) {
+  await button(panel, 'Select clips').click()
+  await button(panel, 'Select all').click()
+}
+
 test('a selection downloads as a CSV file with its note kept as text', async ({ panel, phone }) => {
   const text = '=1, "two"\nالمد 🌊'
   await phone.clip({ text, startMs: 125_880 })
@@ -11,7 +16,7 @@ test('a selection downloads as a CSV file with its note kept as text', async ({ 
   await panel.getByRole('checkbox', { name: lecture.title }).check()
   await button(panel, 'Export').click()
 
-  const { name, path } = await downloadWith(panel.getByRole('button', { name: 'CSV' }))
+  const { name, path } = await downloadWith(panel.getByRole('button', { name: /^CSV/ }))
 
   expect(name).toBe('Cuepin Selected clips.csv')
   expect(readFileSync(path, 'utf8').split('\r\n')).toEqual([
@@ -33,6 +38,42 @@ test("a board's references download as BibTeX, with each video once", async ({ p
 
   expect(name).toBe('Cuepin Thesis.bib')
   expect(readFileSync(path, 'utf8').match(/^@misc/gm)).toHaveLength(2)
+})
+
+test('a download just after choosing a style is in that style', async ({ panel, phone }) => {
+  await phone.clip()
+  await selectEverything(panel)
+  await button(panel, 'Reference list').click()
+
+  const downloading = panel.waitForEvent('download')
+  await button(panel, 'Download').evaluate(async (download) => {
+    const dialog = download.closest('dialog')
+    dialog.querySelector('label:last-child input').click()
+    await Promise.resolve()
+    Array.from(dialog.querySelectorAll('button'))
+      .find((each) => each.innerText === 'Download')
+      .click()
+  })
+
+  expect((await downloading).suggestedFilename()).toMatch(/\.bib$/)
+})
+
+test('a shared web page shows a note as text once notes are included', async ({
+  context,
+  panel,
+  phone
+}) => {
+  const text = '<img src=x onerror="document.title=1"> المد'
+  await phone.clip({ text })
+  await selectEverything(panel)
+  await button(panel, 'Share').click()
+  await panel.getByLabel('Include my note').check()
+  const { path } = await downloadWith(panel.getByRole('button', { name: 'Web page' }))
+
+  const page = await context.newPage()
+  await page.setContent(readFileSync(path, 'utf8'))
+
+  await expect(page.getByRole('listitem')).toContainText(text)
 })
 
 test('the arrow keys choose a citation style', async ({ panel, phone }) => {

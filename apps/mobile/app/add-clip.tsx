@@ -3,7 +3,6 @@ import { attempt } from 'es-toolkit'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { AddClip } from '@/components/addClip/AddClip'
-import { BackButton, Page, TopBar } from '@/components/ui'
 
 type Params = { sharedLink?: string; title?: string; boardId?: string }
 
@@ -11,9 +10,6 @@ export default function AddClipScreen(): ReactNode {
   const { sharedLink = '', title = '', boardId } = useLocalSearchParams<Params>()
   const [, shared] = attempt(() => parseVideoLink(sharedLink))
   return (
-    <Page>
-      <TopBar title="Add clip" leading={<BackButton />} />
-      <AddClip shared={shared} title={title} boardId={idSchema.safeParse(boardId).data ?? null} />
-    </Page>
+    <AddClip shared={shared} title={title} boardId={idSchema.safeParse(boardId).data ?? null} />
   )
 }

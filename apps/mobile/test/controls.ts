@@ -14,3 +14,8 @@ export async function press(name) {
 export async function fill(label, text) {
   await userEvent.paste(await findField(label), text)
 }
+
+/** A long list recycles its rows, so their order in the tree is not their order on screen. */
+export function topOf(element) {
+  return element ? (element.props.style?.top ?? topOf(element.parent)) : 0
+}

@@ -36,6 +36,7 @@ export function createTestPhone(server) {
       share: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
       saveToFolder: jest.fn(async () => true),
+      open: jest.fn(),
       pick: jest.fn(async () => null)
     },
     flagStorage: {

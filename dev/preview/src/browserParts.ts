@@ -40,6 +40,7 @@ const files: Files = {
   share: download,
   shareText: (text) => Promise.resolve(alert(text)),
   saveToFolder: (file) => download(file).then(() => true),
+  open: ({ name, uri }) => ({ name, size: 0, bytes: async () => (await fetch(uri)).bytes() }),
   pick: async () => (await getDocumentAsync()).assets?.[0]?.file ?? null
 }
 

@@ -1,5 +1,6 @@
 import { createBackups, type Backups } from './backup/backups.ts'
 import { createBoards, type Boards } from './boards/boards.ts'
+import { createAddManyClips, type AddManyClips } from './clips/addManyClips.ts'
 import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
 import { createClipLinks, type ClipLinks } from './clips/clipLinks.ts'
 import { createClipReads, type ClipReads } from './clips/clipReads.ts'
@@ -26,7 +27,7 @@ export interface LibraryOptions extends Remote {
 
 /** One person's clips on one device. Input that breaks a rule is refused with an `InputError`. */
 export interface Library {
-  clips: ClipReads & ClipEdits & ClipLinks
+  clips: ClipReads & ClipEdits & ClipLinks & AddManyClips
   videos: Videos & VideoList
   missingTitles: MissingTitles
   deletedClips: DeletedClips
@@ -56,7 +57,12 @@ export async function openLibrary({
   const missingTitles = createMissingTitles(store, network)
 
   return {
-    clips: { ...createClipReads(store), ...createClipEdits(store), ...createClipLinks(store) },
+    clips: {
+      ...createClipReads(store),
+      ...createClipEdits(store),
+      ...createClipLinks(store),
+      ...createAddManyClips(store)
+    },
     videos: { ...createVideos(store), ...createVideoList(store) },
     missingTitles,
     deletedClips: createDeletedClips(store, api),

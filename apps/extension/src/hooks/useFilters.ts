@@ -13,3 +13,8 @@ export function setFilters(filters: Partial<Filters>): void {
     return { sort: sort === 'board' ? FIRST_FILTERS.sort : sort, ...filters }
   })
 }
+
+/** The board that the Library shows, which is where a new clip goes at first. */
+export function useShownBoardId(): string | null {
+  return useFilters(({ boardId }) => (boardId === NO_BOARD ? null : (boardId ?? null)))
+}

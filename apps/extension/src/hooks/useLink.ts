@@ -1,8 +1,6 @@
-import { createTitleLookUp } from '@cuepin/backend-client'
 import { useLinkField, type LinkField } from '@cuepin/hooks/links'
 import { showToast, showUndo } from '@/components/ui'
-
-const lookUpTitle = createTitleLookUp()
+import { lookUpTitle } from '@/services/lookUpTitle'
 
 export function useLink(clipId: string): LinkField {
   return useLinkField(clipId, lookUpTitle, { showToast, showUndo })

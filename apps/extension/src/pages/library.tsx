@@ -22,6 +22,18 @@ const reel: RouteObject = {
   lazy: { Component: async () => (await import('@/components/reel/ReelScreen')).ReelScreen }
 }
 
+// These two bring the readers of Markdown and YAML.
+const addClip: RouteObject = {
+  path: '/add-clip',
+  lazy: {
+    Component: async () => (await import('@/components/imports/AddClipScreen')).AddClipScreen
+  }
+}
+const importClips: RouteObject = {
+  path: '/import',
+  lazy: { Component: async () => (await import('@/components/imports/ImportScreen')).ImportScreen }
+}
+
 const router = createHashRouter([
   {
     Component: Frame,
@@ -29,6 +41,8 @@ const router = createHashRouter([
     HydrateFallback: () => null,
     children: [
       { path: '/', Component: Library, children: [clipEditor] },
+      addClip,
+      importClips,
       { path: '/boards', Component: Boards },
       { path: '/boards/:boardId/order', Component: ClipOrderScreen },
       reel,

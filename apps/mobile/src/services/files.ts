@@ -22,6 +22,8 @@ export interface Files {
   saveToFolder: (file: WrittenFile) => Promise<boolean>
   /** Null if the person picks nothing. */
   pick: () => Promise<PickedFile | null>
+  /** A file that another app has shared. */
+  open: (file: { name: string; uri: string }) => PickedFile
 }
 
 const BYTES_PER_COPY = 1_000_000
@@ -64,10 +66,15 @@ export const androidFiles: Files = {
 
   pick: async () => {
     const picked = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0]
-    if (!picked) return null
-    const file = new File(picked.uri)
-    return { name: picked.name, size: picked.size ?? file.size, bytes: () => file.bytes() }
-  }
+    return picked ? openFile(picked) : null
+  },
+
+  open: openFile
+}
+
+function openFile({ name, uri, size }: { name: string; uri: string; size?: number }): PickedFile {
+  const file = new File(uri)
+  return { name, size: size ?? file.size, bytes: () => file.bytes() }
 }
 
 async function pickFolder(): Promise<Directory | null> {

@@ -6,6 +6,7 @@ export interface Share {
   text: string
   /** YouTube often leaves it out. */
   title?: string
+  file?: { name: string; uri: string }
 }
 
 export interface ShareListenerProps {
@@ -22,7 +23,10 @@ function Listener({ onShare }: ShareListenerProps): null {
 
   // The library forgets a share when the app leaves the screen, so it is handed on at once.
   const handOn = useEffectEvent(() => {
-    onShare({ text: shareIntent.text ?? '', title: shareIntent.meta?.title })
+    // A browser may send a picture of the page along with its link.
+    const sent = shareIntent.files?.find(({ mimeType }) => !mimeType.startsWith('image/'))
+    const file = sent && { name: sent.fileName, uri: sent.path }
+    onShare({ text: shareIntent.text ?? '', title: shareIntent.meta?.title, file })
     resetShareIntent()
   })
   useEffect(() => {

@@ -74,10 +74,14 @@ function groupByMark(pieces: NoteNode[]): Run[] {
   const runs: Run[] = []
   for (const piece of pieces) {
     const last = runs.at(-1)
-    const shared = piece.marks?.find((mark) => isEqual(mark, last?.mark))
-    const mark = shared ?? piece.marks?.find(({ type }) => type !== 'code')
-    const inner = { ...piece, marks: piece.marks?.filter((other) => other !== mark) }
-    if (shared) last?.pieces.push(inner)
+    const marks = piece.marks ?? []
+    // A link goes outside the other marks, so that a partly bold link stays one link.
+    const mark =
+      marks.find(({ type }) => type === 'link') ??
+      marks.find((candidate) => isEqual(candidate, last?.mark)) ??
+      marks.find(({ type }) => type !== 'code')
+    const inner = { ...piece, marks: marks.filter((other) => other !== mark) }
+    if (last && mark && isEqual(mark, last.mark)) last.pieces.push(inner)
     else runs.push({ mark, pieces: [inner] })
   }
   return runs

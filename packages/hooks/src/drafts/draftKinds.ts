@@ -22,6 +22,8 @@ export const DRAFT_SCHEMAS = {
   link: oneText,
   /** Paste words. The subject is the clip's id. */
   words: oneText,
+  /** The list on the Import screen. The subject is ''. */
+  clipList: oneText,
   /** Add Clip, whose note is plain text. The subject is a shared video's YouTube id, or ''. */
   newClip: clipFields.extend({ link: z.string(), title: z.string(), channel: z.string() })
 }

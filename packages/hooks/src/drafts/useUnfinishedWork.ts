@@ -103,6 +103,12 @@ function summaryOf({ kind, fields }: StoredDraft): DraftSummary {
       return { label: 'Link', text: readDraft(kind, fields).text ?? '' }
     case 'words':
       return { label: 'Spoken words', text: readDraft(kind, fields).text ?? '' }
+    case 'clipList':
+      return {
+        label: 'Not imported yet',
+        text: readDraft(kind, fields).text ?? '',
+        title: 'A list'
+      }
     case 'newClip': {
       const { title, note, link = '' } = readDraft(kind, fields)
       return { label: 'Not added yet', text: note || link, title: title || 'New clip' }

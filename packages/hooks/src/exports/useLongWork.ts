@@ -6,6 +6,8 @@ import { useCallback, useRef, useState } from 'react'
 
 /** A few frames. */
 const TIME_TO_DRAW_MS = 50
+/** Drawing after every clip would take longer than the work. */
+const REDRAW_EVERY_MS = 150
 
 interface Step {
   label: string
@@ -87,13 +89,12 @@ function createSteps(show: (step: Step) => void, signal: AbortSignal): Steps {
       throwIfCancelled()
     },
     measure: (label) => {
-      let shownPercent: number | undefined
+      let shownAt = -Infinity
       return (done) => {
         throwIfCancelled()
-        // The screen is drawn again only when it would look different.
-        const percent = Math.round(done * 100)
-        if (percent !== shownPercent) show({ label, done })
-        shownPercent = percent
+        if (performance.now() - shownAt < REDRAW_EVERY_MS) return
+        shownAt = performance.now()
+        show({ label, done })
       }
     }
   }

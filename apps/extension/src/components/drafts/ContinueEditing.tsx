@@ -32,8 +32,7 @@ function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
   const [isAsking, setAsking] = useState(false)
 
   async function open(): Promise<void> {
-    const { subject } = await resume()
-    await navigate(`/clips/${subject}`)
+    await navigate(routeOf(await resume()))
   }
 
   return (
@@ -53,4 +52,9 @@ function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
       {isAsking && <DiscardQuestion discard={discard} onClose={() => setAsking(false)} />}
     </div>
   )
+}
+
+function routeOf({ kind, subject }: Pick<StoredDraft, 'kind' | 'subject'>): string {
+  if (kind === 'clipList') return '/import'
+  return kind === 'newClip' ? '/add-clip' : `/clips/${subject}`
 }

@@ -1,6 +1,7 @@
 import { RECENTLY_DELETED } from '@cuepin/hooks/deletions'
 import { clipsOf, EXPORT_EVERYTHING, useBackup, useRestore } from '@cuepin/hooks/exports'
-import { Archive, Download, RotateCcw, Trash2 } from 'lucide-react'
+import { IMPORT_CLIPS } from '@cuepin/hooks/imports'
+import { Archive, Download, RotateCcw, Trash2, Upload } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
 import { Button, Question, Section } from '@/components/ui'
@@ -18,6 +19,7 @@ export function DataSection(): ReactNode {
   return (
     <Section title="Your data">
       <ActionRows>
+        <ActionRow icon={Upload} {...IMPORT_CLIPS} onClick={() => void navigate('/import')} />
         <ActionRow icon={Download} {...EXPORT_EVERYTHING} onClick={() => setExporting(true)} />
         <ActionRow icon={Archive} {...backup} onClick={backup.start} />
         <ActionRow icon={RotateCcw} {...restore} onClick={restore.start} />

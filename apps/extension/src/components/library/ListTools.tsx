@@ -1,7 +1,8 @@
 import { useBoards } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
-import { ArrowDownUp, Play, SquareCheck } from 'lucide-react'
+import { ArrowDownUp, Play, Plus, SquareCheck } from 'lucide-react'
 import type { ReactNode } from 'react'
+import { useNavigate } from 'react-router'
 import { BoardSummary } from '@/components/boards/BoardSummary'
 import { usePlayAll } from '@/components/reel/usePlayAll'
 import { Button, IconButton } from '@/components/ui'
@@ -20,6 +21,7 @@ export function ListTools({
   query: ClipQuery
   onSelect: () => void
 }): ReactNode {
+  const navigate = useNavigate()
   const playAll = usePlayAll()
   const board = useBoards().data?.find(({ id }) => id === query.boardId)
   const sorts = SORTS.filter(({ sort }) => board || sort !== 'board')
@@ -38,6 +40,7 @@ export function ListTools({
         >
           {sorts[index]?.label}
         </Button>
+        <IconButton icon={Plus} label="Add a clip" onClick={() => void navigate('/add-clip')} />
         <IconButton icon={SquareCheck} label="Select clips" onClick={onSelect} />
         <Button variant="plain" icon={Play} onClick={() => playAll(query)}>
           Play all

@@ -1,7 +1,8 @@
 import { NO_MATCHES, SHOW_ALL, useFirstSync } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
-import { CloudDownload, CloudOff, Film, Folder, Search } from 'lucide-react'
+import { CloudDownload, CloudOff, Film, Folder, Plus, Search } from 'lucide-react'
 import type { ReactNode } from 'react'
+import { useNavigate } from 'react-router'
 import { BlankState, Button, Keys } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
 import { useShortcut } from '@/hooks/useShortcut'
@@ -10,6 +11,12 @@ import { useShortcut } from '@/hooks/useShortcut'
 export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   const firstSync = useFirstSync()
   const shortcut = useShortcut()
+  const navigate = useNavigate()
+  const addClip = (
+    <Button icon={Plus} onClick={() => void navigate('/add-clip')}>
+      Add a clip
+    </Button>
+  )
   const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>Show all clips</Button>
 
   if (query.search || query.tag) {
@@ -23,6 +30,7 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
     const message = 'To file a clip, open it and choose its board.'
     return (
       <BlankState icon={Folder} title="No clips here" message={message}>
+        {addClip}
         {showAll}
       </BlankState>
     )
@@ -45,6 +53,8 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
           Play a video on YouTube and press <Keys>{shortcut}</Keys> to keep the moment.
         </>
       }
-    />
+    >
+      {addClip}
+    </BlankState>
   )
 }

@@ -66,6 +66,28 @@ export function TextField({
   )
 }
 
+type TextAreaProps = ComponentProps<'textarea'> &
+  Pick<TextFieldProps, 'label' | 'onType' | 'problem'>
+
+export function TextArea({ label, onType, problem, ...props }: TextAreaProps): ReactNode {
+  return (
+    <div className="flex flex-col gap-1.5">
+      <span aria-hidden className="text-meta font-semibold text-quiet">
+        {label}
+      </span>
+      <textarea
+        dir="auto"
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        className="field py-2"
+        onChange={(event) => onType(event.target.value)}
+        {...props}
+      />
+      <Problem>{problem}</Problem>
+    </div>
+  )
+}
+
 interface SelectProps extends ComponentProps<'select'> {
   label: string
 }

@@ -1,8 +1,8 @@
 import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
+import type { NewClipForm } from '@cuepin/hooks/imports'
 import { usePreventRemove } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Button, ConfirmDialog, goBack, haptics, showToast } from '@/components/ui'
-import type { NewClipForm } from './useNewClipForm'
 
 /** Saves and leaves. Any other way out asks first, if something was typed. */
 export function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
@@ -22,9 +22,13 @@ export function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
     leave()
   }
 
+  function save(): void {
+    if (!form.save(leaveSaved)) haptics.refuse()
+  }
+
   return (
     <>
-      <Button label="Save" loading={form.isBusy} onPress={() => form.save(leaveSaved)} />
+      <Button label="Save" loading={form.isBusy} onPress={save} />
       <ConfirmDialog
         isOpen={isAsking}
         {...DISCARD_CHANGES}

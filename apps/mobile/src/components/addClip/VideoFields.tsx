@@ -1,7 +1,7 @@
+import { TITLE_NOT_FOUND, type NewClipForm } from '@cuepin/hooks/imports'
 import type { ReactNode } from 'react'
 import { LinkInput } from '@/components/links/LinkInput'
 import { TextField } from '@/components/ui'
-import type { NewClipForm } from './useNewClipForm'
 import { VideoCard } from './VideoCard'
 
 /** The link, and then the video that it leads to, or fields for a title that was not found. */
@@ -12,7 +12,9 @@ export function VideoFields({ form }: { form: NewClipForm }): ReactNode {
         label="Video link"
         value={form.fields.link}
         error={form.problems.link}
-        onChangeText={(link) => form.change({ link })}
+        onChangeText={(link) => {
+          if (!form.offerAsList(link)) form.change({ link })
+        }}
       />
       <VideoNames form={form} />
     </>
@@ -30,7 +32,7 @@ function VideoNames({ form: { video, fields, change } }: { form: NewClipForm }):
     <>
       <TextField
         label="Title"
-        hint="The title could not be looked up yet. One that you type shows until it is."
+        hint={TITLE_NOT_FOUND}
         value={fields.title}
         onChangeText={(title) => change({ title })}
       />

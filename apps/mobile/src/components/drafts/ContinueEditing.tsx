@@ -67,6 +67,7 @@ function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
 }
 
 function routeOf({ kind, subject }: Pick<StoredDraft, 'kind' | 'subject'>): Href {
+  if (kind === 'clipList') return '/import'
   if (kind !== 'newClip') return `/clip/${subject}`
   return { pathname: '/add-clip', params: subject ? { sharedLink: watchLink(subject) } : {} }
 }

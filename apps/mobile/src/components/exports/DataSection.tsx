@@ -6,6 +6,7 @@ import {
   useRestore,
   type DataTask
 } from '@cuepin/hooks/exports'
+import { IMPORT_CLIPS } from '@cuepin/hooks/imports'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ConfirmDialog, Row, Rows, Section, type IconName } from '@/components/ui'
@@ -22,6 +23,7 @@ export function DataSection(): ReactNode {
   return (
     <Section title="Your data">
       <Rows>
+        <Row icon="upload" {...IMPORT_CLIPS} onPress={() => router.navigate('/import')} />
         <ExportRow {...EXPORT_EVERYTHING} source={clipsOf.library()} />
         <TaskRow icon="archive" task={backup} />
         <TaskRow icon="rotate-ccw" task={restore} />

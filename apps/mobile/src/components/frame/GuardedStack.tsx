@@ -21,6 +21,7 @@ export function GuardedStack(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="clip/[id]" />
           <Stack.Screen name="add-clip" />
+          <Stack.Screen name="import" />
           <Stack.Screen name="board/[id]" />
           <Stack.Screen name="share" />
           <Stack.Screen name="find-links" />

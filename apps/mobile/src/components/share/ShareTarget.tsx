@@ -1,5 +1,6 @@
-import { describeError } from '@cuepin/core'
-import { Redirect } from 'expo-router'
+import { describeError, holdsClipList } from '@cuepin/core'
+import { handOverList } from '@cuepin/hooks/imports'
+import { Redirect, router } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { BackButton, BlankState, goBack, LoadingState, Page, TopBar } from '@/components/ui'
@@ -15,12 +16,22 @@ export function ShareTarget(): ReactNode {
   useEffect(() => () => void flags.setState({ waitingShare: null }), [flags])
 
   if (!share) return <Redirect href="/" />
+  if (share.file || holdsClipList(share.text)) return <SharedList share={share} />
   return (
     <Page>
       <TopBar title="Shared link" leading={<BackButton />} />
       <ShareOutcome share={share} />
     </Page>
   )
+}
+
+function SharedList({ share: { file, text } }: { share: Share }): null {
+  const { files } = useServices()
+  useEffect(() => {
+    handOverList(file ? files.open(file) : text)
+    router.replace('/import')
+  }, [files, file, text])
+  return null
 }
 
 function ShareOutcome({ share }: { share: Share }): ReactNode {

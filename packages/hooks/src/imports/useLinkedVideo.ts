@@ -2,14 +2,14 @@ import {
   describeError,
   parseVideoLink,
   UNKNOWN_VIDEO,
+  type LookUpTitle,
   type VideoFacts,
   type VideoLink
 } from '@cuepin/core'
-import { useAccount } from '@cuepin/hooks'
-import { findFacts } from '@cuepin/hooks/links'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { attempt } from 'es-toolkit'
-import { useServices } from '@/services/services'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { findFacts } from '../links/findFacts.ts'
 
 export interface LinkedVideo {
   link: VideoLink | null
@@ -20,9 +20,8 @@ export interface LinkedVideo {
   facts: VideoFacts
 }
 
-export function useLinkedVideo(text: string): LinkedVideo {
+export function useLinkedVideo(text: string, lookUpTitle: LookUpTitle): LinkedVideo {
   const { library } = useAccount()
-  const { lookUpTitle } = useServices()
   const [error, link] = attempt(() => parseVideoLink(text))
 
   const lookUp = useQuery({

@@ -1,23 +1,39 @@
 import {
   DEFAULT_SETTINGS,
   formatExactTime,
+  holdsClipList,
   noteFromText,
   noteProblem,
   parseTime,
   rangeFrom,
-  UNKNOWN_VIDEO
+  UNKNOWN_VIDEO,
+  type LookUpTitle
 } from '@cuepin/core'
-import { useAccount, useSettings } from '@cuepin/hooks'
-import { useDraft, type DraftFields } from '@cuepin/hooks/drafts'
-import { useRangeFields, type RangeFields, type RangeTexts } from '@cuepin/hooks/editor'
 import { useMutation } from '@tanstack/react-query'
 import { attempt } from 'es-toolkit'
 import { useState } from 'react'
-import { haptics, showError } from '@/components/ui'
-import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useDraft, type DraftFields } from '../drafts/index.ts'
+import { useRangeFields, type RangeFields, type RangeTexts } from '../editor/index.ts'
+import { useSettings } from '../library/useLibraryQuery.ts'
+import { handOverList } from './listSource.ts'
+import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo.ts'
 
 // Until a time is typed it is left out: the start follows the link, and the end the start.
 type NewClipFields = Omit<Required<DraftFields<'newClip'>>, keyof RangeTexts> & Partial<RangeTexts>
+
+export const TITLE_NOT_FOUND =
+  'The title could not be looked up yet. One that you type shows until it is.'
+
+interface NewClipOptions {
+  given: Partial<NewClipFields>
+  /** A shared video has a draft of its own, so it never takes what was typed for another video. */
+  sharedVideoId?: string
+  lookUpTitle: LookUpTitle
+  /** Opens the Import screen. */
+  onList: () => void
+  onError: (error: unknown) => void
+}
 
 export interface NewClipForm {
   fields: NewClipFields
@@ -29,37 +45,48 @@ export interface NewClipForm {
   times: RangeFields
   problems: Record<'link' | 'note', string | null>
   isBusy: boolean
-  save: (onSaved: () => void) => void
+  /** Hands text that was given as the link over to Import if it is a list, and says whether it did. */
+  offerAsList: (text: string) => boolean
+  /** False if a field is wrong, which then shows why. */
+  save: (onSaved: () => void) => boolean
   clear: () => void
 }
 
 const BLANK: NewClipFields = { link: '', title: '', channel: '', note: '', boardId: null }
 
-/** A shared video has a draft of its own, so it never takes what was typed for another video. */
-export function useNewClipForm(given: Partial<NewClipFields>, sharedVideoId = ''): NewClipForm {
+export function useNewClipForm(options: NewClipOptions): NewClipForm {
+  const { given, sharedVideoId = '', lookUpTitle, onList, onError } = options
   const { library } = useAccount()
   const draft = useDraft('newClip', sharedVideoId, { ...BLANK, ...given })
   const { values: fields, change } = draft
   const source = sharedVideoId ? 'share' : 'manual'
   const [hasTriedToSave, setHasTriedToSave] = useState(false)
 
-  const video = useLinkedVideo(fields.link)
+  const video = useLinkedVideo(fields.link, lookUpTitle)
   const times = useTimes(fields, video, change)
   const note = noteFromText(fields.note)
   const problems = {
     link: fields.link || hasTriedToSave ? video.problem : null,
     note: noteProblem(note)
   }
-  const saving = useMutation({ mutationFn: library.clips.add, onError: showError })
+  const saving = useMutation({ mutationFn: library.clips.add, onError })
 
-  function save(onSaved: () => void): void {
+  function offerAsList(text: string): boolean {
+    if (!holdsClipList(text)) return false
+    handOverList(text)
+    onList()
+    return true
+  }
+
+  function save(onSaved: () => void): boolean {
     setHasTriedToSave(true)
-    if (!video.link || !times.range || problems.note) return haptics.refuse()
+    if (!video.link || !times.range || problems.note) return false
 
     const { boardId } = fields
     const { title, channel } = video.facts.title ? video.facts : fields
     const facts = { ...UNKNOWN_VIDEO, youtubeVideoId: video.link.videoId, title, channel }
     saving.mutate({ ...times.range, video: facts, note, boardId, source }, { onSuccess: onSaved })
+    return true
   }
 
   return {
@@ -71,6 +98,7 @@ export function useNewClipForm(given: Partial<NewClipFields>, sharedVideoId = ''
     times,
     problems,
     isBusy: saving.isPending || saving.isSuccess,
+    offerAsList,
     save,
     clear: draft.discard
   }

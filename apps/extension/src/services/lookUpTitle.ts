@@ -1,0 +1,3 @@
+import { createTitleLookUp } from '@cuepin/backend-client'
+
+export const lookUpTitle = createTitleLookUp()

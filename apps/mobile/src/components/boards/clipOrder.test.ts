@@ -1,0 +1,79 @@
+import { addBoard, addClipsInOrder } from '@test/clips'
+import { press, topOf } from '@test/controls'
+import { openApp } from '@test/openApp'
+import { sharedFile } from '@test/sharedFile'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { sortBy } from 'es-toolkit'
+
+function openBoard(route = '/board/') {
+  return openApp({
+    seed: async (library) => {
+      const boardId = await addBoard(library, 'Thesis')
+      const titles = ['Tides', 'Entropy', 'Optics']
+      await addClipsInOrder(
+        library,
+        titles.map((title) => ({ title, boardId }))
+      )
+      return route + boardId
+    }
+  })
+}
+
+const shownTitles = () => sortBy(screen.getAllByText(/^(Tides|Entropy|Optics)$/), [topOf])
+
+function expectOrder(...titles) {
+  return waitFor(() =>
+    titles.forEach((title, index) => expect(shownTitles()[index]).toHaveTextContent(title))
+  )
+}
+
+test('a board shows its clips in the order that they were added', async () => {
+  await openBoard()
+  await expectOrder('Tides', 'Entropy', 'Optics')
+})
+
+test('a board shows its running time', async () => {
+  await openBoard()
+  expect(await screen.findByText('3 clips · 1:30 to play')).toBeVisible()
+})
+
+test('Move down changes the order on the board', async () => {
+  await openBoard()
+  await press('Reorder clips')
+  await press('Move clip 1 down')
+  await press('Done')
+  await expectOrder('Entropy', 'Tides', 'Optics')
+})
+
+test('an export has a dragged clip in its new place', async () => {
+  const { files } = await openBoard()
+  await press('Reorder clips')
+  await fireEvent(await screen.findByTestId('clipOrder'), 'reorder', { from: 2, to: 0 })
+  await press('Done')
+  await press('Options for Thesis')
+  await press(/Export/)
+  await press(/Markdown/)
+
+  expect((await sharedFile(files)).text.match(/(?<=^## ).*/gm)).toEqual([
+    'Optics',
+    'Tides',
+    'Entropy'
+  ])
+})
+
+test.each([
+  ['Title', ['Entropy', 'Optics', 'Tides']],
+  ['Newest', ['Optics', 'Entropy', 'Tides']]
+])('one tap sorts the board by %s', async (sort, titles) => {
+  await openBoard('/clip-order?boardId=')
+  await press(`Sort by ${sort}`)
+  await expectOrder(...titles)
+})
+
+test('Undo brings back the order from before a sort', async () => {
+  await openBoard('/clip-order?boardId=')
+  await press('Sort by Title')
+  await expectOrder('Entropy', 'Optics', 'Tides')
+  await press('Undo')
+  await expectOrder('Tides', 'Entropy', 'Optics')
+})

@@ -1,0 +1,51 @@
+import { writeFileSync } from 'node:fs'
+import { chooseFileWith } from './support/files.ts'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture } from './support/youtube.ts'
+
+const LINK = `https://youtu.be/${lecture.youtubeVideoId}`
+
+async function paste(field, text) {
+  await field.click()
+  await field.page().evaluate((copied) => navigator.clipboard.writeText(copied), text)
+  await field.press('ControlOrMeta+V')
+}
+
+async function importTwoClips(panel) {
+  await button(panel, 'Add a clip').click()
+  await paste(panel.getByLabel('Video link'), `${LINK}\n0:10 Welcome\n1:00 The odds`)
+  await button(panel, 'Import 2 clips').click()
+}
+
+test("Add Clip makes a clip at its link's time", async ({ panel }) => {
+  await button(panel, 'Add a clip').click()
+  await paste(panel.getByLabel('Video link'), `${LINK}?t=90`)
+  await button(panel, 'Save').click()
+
+  await expect(rowsOf(panel)).toContainText(['1:30–2:00'])
+})
+
+test('a list pasted into Add Clip is imported, and reaches the phone', async ({ panel, phone }) => {
+  await importTwoClips(panel)
+
+  await expect.poll(phone.clips).toMatchObject([{ startMs: 60_000 }, { startMs: 10_000 }])
+})
+
+test('one Undo takes an import back', async ({ panel }) => {
+  await importTwoClips(panel)
+  await button(panel, 'Undo').click()
+
+  await expect(panel.getByText('No clips yet')).toBeVisible()
+})
+
+test("LosslessCut's file is imported once its video is named", async ({ panel }, testInfo) => {
+  const path = testInfo.outputPath('cuts.csv')
+  writeFileSync(path, 'Start,End,Name\n12.5,48.25,Take off\n')
+  await panel.getByRole('link', { name: 'Settings' }).click()
+  await panel.getByRole('button', { name: 'Import clips' }).click()
+  await chooseFileWith(button(panel, 'Choose a file'), path)
+  await panel.getByLabel('Video link').fill(LINK)
+  await button(panel, 'Import 1 clip').click()
+
+  await expect(rowsOf(panel)).toContainText(['0:12–0:48'])
+})

@@ -1,0 +1,65 @@
+import { readListFile, readLongClipList, type ClipList } from '@cuepin/core'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { useDraft } from '../drafts/useDraft.ts'
+import type { Outlets } from '../exports/outlets.ts'
+import { useLongWork, type Progress } from '../exports/useLongWork.ts'
+import { takeHandedOverList, type ListSource } from './listSource.ts'
+
+const FILE_KINDS = ['.txt', '.md', '.csv', '.tsv', '.json']
+/** A text field stutters with more. */
+const LONGEST_IN_FIELD = 30_000
+
+export interface Importing {
+  /** What the list's field holds. */
+  text: string
+  type: (text: string) => void
+  read: (source: ListSource) => void
+  chooseFile: () => void
+  progress: Progress | null
+  problem: string | null
+  /** Set once a list has been read, which is when its preview takes the screen. */
+  list: ClipList | undefined
+  /** Goes back from the preview to the field. */
+  closePreview: () => void
+  /** For when the list has been imported. */
+  finish: () => void
+}
+
+/** The first step of an import, from text or a file to a list of clips. */
+export function useImport({ pickFile, showError }: Outlets): Importing {
+  const reading = useLongWork(async (source: ListSource, steps) => {
+    const onProgress = steps.measure('Reading the list…')
+    if (typeof source === 'string') return readLongClipList(source, '', onProgress)
+    return readLongClipList(await readListFile(source), source.name, onProgress)
+  })
+
+  // A pasted list waits in the field, to be corrected there. Only what is then typed is a draft.
+  const [pasted, setPasted] = useState('')
+  const draft = useDraft('clipList', '', { text: pasted })
+  const { text } = draft.values
+
+  function read(source: ListSource): void {
+    if (typeof source === 'string' && source.length <= LONGEST_IN_FIELD) setPasted(source)
+    reading.start(source)
+  }
+
+  const readHandedOver = useEffectEvent(() => {
+    const source = takeHandedOverList()
+    if (source) read(source)
+  })
+  useEffect(() => readHandedOver(), [])
+
+  return {
+    text,
+    type: (typed) => draft.change({ text: typed }),
+    read,
+    chooseFile: () => void pickFile(FILE_KINDS).then((file) => file && read(file), showError),
+    progress: reading.progress,
+    problem: reading.problem,
+    list: reading.result,
+    closePreview: reading.reset,
+    finish: () => {
+      if (reading.input === text) draft.discard()
+    }
+  }
+}

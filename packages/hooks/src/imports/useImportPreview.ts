@@ -1,0 +1,189 @@
+import {
+  countOf,
+  formatRange,
+  logError,
+  onOneLine,
+  watchLink,
+  type ClipList,
+  type LookUpTitle,
+  type UnreadLine
+} from '@cuepin/core'
+import { importClips, planImport, type Library, type PlannedClip } from '@cuepin/library'
+import { uniq } from 'es-toolkit'
+import { useEffect, useMemo, useState } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
+import { useLongWork, type Progress } from '../exports/useLongWork.ts'
+import type { Toasts } from '../selection/useClipActions.ts'
+import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo.ts'
+
+export type PreviewItem = PlannedClip | UnreadLine
+
+type PreviewTab = 'new' | 'skipped' | 'unread'
+
+interface PreviewOptions {
+  list: ClipList
+  firstBoardId: string | null
+  lookUpTitle: LookUpTitle
+  showUndo: Toasts['showUndo']
+  onImported: (boardId: string | null) => void
+}
+
+export interface Previewing {
+  /** Null if the list names several videos, and one for every clip. */
+  link: {
+    text: string
+    type: (text: string) => void
+    hint: string | undefined
+    problem: string | null
+  } | null
+  video: LinkedVideo
+  boardId: string | null
+  chooseBoard: (boardId: string | null) => void
+  tabs: { value: PreviewTab; label: string }[]
+  tab: PreviewTab
+  chooseTab: (tab: PreviewTab) => void
+  /** Says what the chosen tab lists. */
+  explanation: string
+  items: PreviewItem[]
+  progress: Progress | null
+  problem: string | null
+  /** "Import 12 clips". */
+  confirmLabel: string
+  canConfirm: boolean
+  confirm: () => void
+}
+
+/** The second step of an import. Nothing changes until it is confirmed. */
+export function useImportPreview(options: PreviewOptions): Previewing {
+  const { list, lookUpTitle } = options
+  const { library } = useAccount()
+  const { onlyVideoId, lacksVideo } = useMemo(() => videosNamedIn(list), [list])
+  const [linkText, setLinkText] = useState(onlyVideoId ? watchLink(onlyVideoId) : '')
+  const [boardId, chooseBoard] = useState(options.firstBoardId)
+  const [chosenTab, chooseTab] = useState<PreviewTab>('new')
+  const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false)
+  const video = useLinkedVideo(linkText, lookUpTitle)
+  const hasLinkField = lacksVideo || onlyVideoId !== null
+  const needsLink = hasLinkField && !video.link
+
+  const planning = useLongWork((youtubeVideoId: string | null, steps) => {
+    const clips = list.clips.map((clip) =>
+      onlyVideoId || hasNoVideo(clip) ? { ...clip, youtubeVideoId } : clip
+    )
+    return planImport(library, clips, steps.measure('Comparing with your library…'))
+  })
+  const { start: plan, reset: stopPlanning } = planning
+  const linkedId = video.link?.videoId ?? null
+  useEffect(() => {
+    plan(linkedId)
+    return stopPlanning
+  }, [plan, stopPlanning, linkedId])
+
+  const { newClips = [], skippedClips = [], impossibleClips = [] } = planning.result ?? {}
+  const importing = useLongWork(async (_: void, steps) => {
+    const undo = await importClips(library, newClips, boardId, steps.measure('Importing…'))
+    options.showUndo(`${countOf(newClips.length, 'clip')} imported`, undo)
+    lookUpMissingTitles(newClips, library, lookUpTitle).catch(logError)
+  })
+
+  function confirm(): void {
+    setHasTriedToConfirm(true)
+    // Just after the link has changed, the plan is still the one for the link before.
+    if (needsLink || planning.input !== linkedId || newClips.length === 0 || importing.progress)
+      return
+    importing.start(undefined, { onSuccess: () => options.onImported(boardId) })
+  }
+
+  const groups = [
+    { value: 'new', name: 'New', items: newClips, explanation: 'These clips will be added.' },
+    {
+      value: 'skipped',
+      name: 'Skipped',
+      items: skippedClips,
+      explanation: 'You already have these clips.'
+    },
+    {
+      value: 'unread',
+      name: 'Not read',
+      items: [...impossibleClips, ...list.unreadLines],
+      explanation: 'These lines give no clip.'
+    }
+  ] as const
+  const filledGroups = groups.filter(({ items }) => planning.result && items.length > 0)
+  const shown = filledGroups.find(({ value }) => value === chosenTab) ?? filledGroups[0]
+
+  const link = {
+    text: linkText,
+    type: setLinkText,
+    hint: lacksVideo ? 'The list does not say which video its times are from.' : undefined,
+    problem: linkText || hasTriedToConfirm ? video.problem : null
+  }
+  return {
+    link: hasLinkField ? link : null,
+    video,
+    boardId,
+    chooseBoard,
+    tabs: filledGroups.map(({ value, name, items }) => ({
+      value,
+      label: countOf(items.length, name, name).toLowerCase()
+    })),
+    tab: shown?.value ?? chosenTab,
+    chooseTab,
+    explanation: shown?.explanation ?? '',
+    items: shown ? [...shown.items] : [],
+    progress:
+      importing.progress ?? (planning.progress && { ...planning.progress, cancel: undefined }),
+    problem:
+      importing.problem ??
+      planning.problem ??
+      (hasTriedToConfirm && needsLink ? 'Add the link to the video first' : null),
+    confirmLabel:
+      newClips.length > 0 ? `Import ${countOf(newClips.length, 'clip')}` : 'Nothing new to import',
+    canConfirm: newClips.length > 0,
+    confirm
+  }
+}
+
+/** A title is enough: Cuepin's own exports have no link for a clip that never got one. */
+function hasNoVideo({ youtubeVideoId, title }: ClipList['clips'][number]): boolean {
+  return youtubeVideoId === null && title === undefined
+}
+
+function videosNamedIn({ clips }: ClipList): { onlyVideoId: string | null; lacksVideo: boolean } {
+  const firstId = clips[0]?.youtubeVideoId ?? null
+  const isOneVideo = clips.every(({ youtubeVideoId }) => youtubeVideoId === firstId)
+  return { onlyVideoId: isOneVideo ? firstId : null, lacksVideo: clips.some(hasNoVideo) }
+}
+
+/** After the import and one at a time, so that neither a slow network nor none holds it up. */
+async function lookUpMissingTitles(
+  clips: PlannedClip[],
+  library: Library,
+  lookUpTitle: LookUpTitle
+): Promise<void> {
+  const untitledIds = clips.flatMap(({ video }) =>
+    video.title ? [] : (video.youtubeVideoId ?? [])
+  )
+  for (const youtubeVideoId of uniq(untitledIds)) {
+    const names = await lookUpTitle(youtubeVideoId)
+    if (names) await library.videos.saveFacts({ ...names, youtubeVideoId })
+  }
+}
+
+export interface PreviewRow {
+  range?: string
+  text: string
+  detail: string
+}
+
+/** With `namesVideo`, a clip's row says which video it is from. */
+export function previewRow(item: PreviewItem, namesVideo: boolean): PreviewRow {
+  if ('reason' in item) return { text: item.text, detail: item.reason }
+  const { title, youtubeVideoId } = item.video
+  const videoName = title || (youtubeVideoId ? `youtu.be/${youtubeVideoId}` : '')
+  return {
+    range: formatRange(item),
+    text: onOneLine(item.note) || 'No note',
+    detail: namesVideo ? videoName : ''
+  }
+}

@@ -1,0 +1,41 @@
+import { createPacer, noteFromText } from '@cuepin/core'
+import { chunk } from 'es-toolkit'
+import type { Library } from '../library.ts'
+import type { PlannedClip } from './planImport.ts'
+
+const CLIPS_PER_WRITE = 50
+
+/**
+ * Adds the clips at the end of the board, and gives the function that takes them back. If it fails,
+ * or `onProgress` throws to cancel it, it takes back what it has added.
+ */
+export async function importClips(
+  library: Library,
+  planned: PlannedClip[],
+  boardId: string | null,
+  onProgress?: (done: number) => void
+): Promise<() => Promise<void>> {
+  const pace = createPacer()
+  const addedIds: string[] = []
+
+  async function undo(): Promise<void> {
+    for (const ids of chunk(addedIds, CLIPS_PER_WRITE)) {
+      await library.clips.remove(ids)
+      await pace()
+    }
+  }
+
+  try {
+    for (const batch of chunk(planned, CLIPS_PER_WRITE)) {
+      const clips = batch.map((clip) => ({ ...clip, note: noteFromText(clip.note) }))
+      const laterCount = planned.length - addedIds.length - batch.length
+      addedIds.push(...(await library.clips.addMany({ clips, boardId, laterCount })))
+      await pace()
+      onProgress?.(addedIds.length / planned.length)
+    }
+  } catch (error) {
+    await undo()
+    throw error
+  }
+  return undo
+}
