@@ -1,2 +1,3 @@
+export { useBulkEditProgress } from './bulkEdit.ts'
 export * from './useClipActions.ts'
 export * from './useSelection.ts'

@@ -1,5 +1,6 @@
 import { countOf } from '@cuepin/core'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { bringBackClips, moveClips, removeClips } from './bulkEdit.ts'
 
 export type Undo = () => Promise<void>
 
@@ -19,15 +20,13 @@ export function useClipActions({ showToast, showUndo }: Toasts): ClipActions {
 
   return {
     move: async (ids, boardId) => {
-      await library.clips.move(ids, boardId)
-      // Sync may have deleted some of them since they were selected.
-      const movedCount = await library.clips.count({ ids })
+      const movedCount = await moveClips(library, ids, boardId)
       const board = (await library.boards.list()).find(({ id }) => id === boardId)
       showToast(`${countOf(movedCount, 'clip')} moved to ${board?.name ?? 'No board'}`)
     },
     remove: async (ids) => {
-      const deleted = await library.clips.remove(ids)
-      showUndo(`${countOf(deleted.length, 'clip')} deleted`, () => library.clips.bringBack(deleted))
+      const deleted = await removeClips(library, ids)
+      showUndo(`${countOf(deleted.length, 'clip')} deleted`, () => bringBackClips(library, deleted))
     }
   }
 }

@@ -3,6 +3,7 @@ import { isBlocked } from '@cuepin/session'
 import type { ReactNode } from 'react'
 import { Outlet } from 'react-router'
 import { WhereToPlayQuestion } from '@/components/reel/WhereToPlayQuestion'
+import { BulkEditProgress } from '@/components/library/BulkEditProgress'
 import { ToastHost } from '@/components/ui'
 import { Blocked } from '@/components/welcome/Blocked'
 import { Welcome } from '@/components/welcome/Welcome'
@@ -32,6 +33,7 @@ function SignedIn(): ReactNode {
         <Outlet />
       </main>
       <WhereToPlayQuestion />
+      <BulkEditProgress />
       <ToastHost />
     </div>
   )

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ReadyFileSheet } from '@/components/exports/ReadyFileSheet'
+import { BulkEditProgress } from '@/components/library/BulkEditProgress'
 import { UiProvider } from '@/components/ui/UiProvider'
 import { useSessionState } from '@/hooks/useSessionState'
 import { navigationTheme } from '@/theme/navigationTheme'
@@ -18,6 +19,7 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
             <UiProvider>
               {children}
               <ReadyFileSheet />
+              <BulkEditProgress />
             </UiProvider>
           </SessionScope>
         </ThemeProvider>

@@ -1,0 +1,44 @@
+import { range } from 'es-toolkit'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { testLibrary } from '../../../library/test/testLibrary.ts'
+import { bringBackClips, moveClips, removeClips, useBulkEditProgress } from './bulkEdit.ts'
+
+/** A library with more clips than one batch holds, in which each edit takes a second. */
+async function slowLibrary() {
+  const library = await testLibrary()
+  const ids = []
+  for (const number of range(250)) ids.push((await library.addClip({ note: `${number}` })).id)
+
+  vi.useFakeTimers({ toFake: ['performance'] })
+  onTestFinished(() => void vi.useRealTimers())
+  library.subscribe(() => vi.advanceTimersByTime(1000))
+  return { library, ids }
+}
+
+test('clips that are moved in several batches keep their order', async () => {
+  const { library, ids } = await slowLibrary()
+  const boardId = await library.addBoard('Thesis')
+  await moveClips(library, [...ids].reverse(), boardId)
+  expect(await library.clips.ids({ boardId, sort: 'board' })).toEqual(ids)
+})
+
+test('a long edit shows its progress until it ends', async () => {
+  const { library, ids } = await slowLibrary()
+  const shown = []
+  onTestFinished(useBulkEditProgress.subscribe((progress) => shown.push(progress?.done)))
+  await removeClips(library, ids)
+  expect(shown).toEqual([0.4, 0.8, undefined])
+})
+
+test('Cancel stops after the batch that is under way', async () => {
+  const { library, ids } = await slowLibrary()
+  onTestFinished(useBulkEditProgress.subscribe((progress) => progress?.cancel()))
+  expect(await removeClips(library, ids)).toHaveLength(200)
+  expect(await library.clips.count({})).toBe(50)
+})
+
+test('Undo brings back every batch', async () => {
+  const { library, ids } = await slowLibrary()
+  await bringBackClips(library, await removeClips(library, ids))
+  expect(await library.clips.count({})).toBe(250)
+})
