@@ -94,10 +94,11 @@ function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Cl
   const row = { id, youtubeVideoId: null, startMs, endMs, errorCode: null, updatedAt }
   const spoken = speech(faker, Math.round(((endMs - startMs) / 1000) * WORDS_PER_SECOND))
   return [
-    upsertOf('spokenWords', { ...row, text: spoken, source: 'captions' }),
+    upsertOf('spokenWords', { ...row, text: spoken, source: 'captions', clearedAt: 0 }),
     upsertOf('summaries', {
       ...row,
       status: 'ready',
+      wordsHash: null,
       text: speech(faker, 60),
       model: 'generated',
       createdAt: updatedAt

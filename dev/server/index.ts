@@ -4,7 +4,6 @@ import { openServer } from '@cuepin/server/server'
 import { readSettings, serverSettingsSchema } from '@cuepin/server/settings'
 import express from 'express'
 import { pino } from 'pino'
-import { sampleYouTube } from '../youtube/sampleYouTube.ts'
 import { standInSummarizer } from '../youtube/standInSummarizer.ts'
 import { createDevPages } from './devPages.ts'
 import { greeting } from './greeting.ts'
@@ -19,7 +18,6 @@ await runUntilStopped(async () => {
   const settings = readSettings(serverSettingsSchema, {
     ALLOWED_SIGN_UPS: 'everyone',
     EXTRA_RETURN_ADDRESSES: `${previewReturn}, ${previewReturn.replace('localhost', '127.0.0.1')}`,
-    YOUTUBE_PAUSE_SECONDS: '1',
     // No mail is sent, and a developer signs in all day.
     MAILS_PER_ADDRESS_PER_HOUR: '10000',
     MAILS_PER_CLIENT_PER_HOUR: '10000',
@@ -34,7 +32,7 @@ await runUntilStopped(async () => {
     log: pino({ level: 'warn' }),
     mailer: inbox,
     summarizer: standInSummarizer,
-    youtube: sampleYouTube
+    youtube: null
   })
   await seedTestLogin(server)
 

@@ -24,12 +24,13 @@ export async function signIn(
   await page.getByRole('button', { name: 'Sign in', exact: true }).click()
 }
 
-export async function finishSetup(page: Page): Promise<void> {
+export async function finishSetup(page: Page, answer = 'Yes, ask YouTube'): Promise<void> {
   for (const permission of ['Display over other apps', 'Notification access']) {
     await press(page, `Allow: ${permission}`)
     await phoneIn(page).getByLabel('Allow for Cuepin').check()
     await press(page, 'Back to Cuepin')
   }
   await press(page, 'Continue')
+  await press(page, answer)
   await press(page, 'Go to the Library')
 }

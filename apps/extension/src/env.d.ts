@@ -6,6 +6,8 @@ declare global {
     readonly FIREFOX: boolean
     /** The server that a fresh install signs in to. Without it, Welcome asks for one. */
     readonly WXT_SERVER_URL?: string
+    /** "off" leaves out all that uses YouTube's unofficial interface. */
+    readonly WXT_YOUTUBE_ACCESS?: string
   }
 }
 

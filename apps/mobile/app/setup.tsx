@@ -1,3 +1,4 @@
+import { useYouTubeConsent } from '@cuepin/hooks/youtube'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -15,12 +16,14 @@ import {
   Text,
   TopBar
 } from '@/components/ui'
+import { ConsentStep } from '@/components/youtube/ConsentStep'
 import { useServices } from '@/services/services'
 
 export default function SetupScreen(): ReactNode {
   const { capture, flags } = useServices()
   const canCapture = useStore(capture.store, (state) => state.canCapture)
   const isFirstRun = useStore(flags, ({ setupDone }) => !setupDone)
+  const { consent } = useYouTubeConsent()
   const [isFinished, setIsFinished] = useState(false)
 
   function skip(): void {
@@ -36,7 +39,7 @@ export default function SetupScreen(): ReactNode {
     flags.setState({ setupDone: true })
   }
 
-  if (isFinished) return <BubbleIsOn />
+  if (isFinished) return consent === 'unasked' ? <ConsentStep /> : <BubbleIsOn />
 
   const footer = (
     <View className="flex-row gap-3">

@@ -23,8 +23,7 @@ export function createMemoryServer(overrides = {}) {
       allowance: async () => ({ remainingToday: 20 }),
       request: unavailable,
       get: unavailable
-    },
-    videos: { search: unavailable }
+    }
   }
   const calls = mapValues(defaults, (resource, name) => ({ ...resource, ...overrides[name] }))
 

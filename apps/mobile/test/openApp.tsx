@@ -11,7 +11,8 @@ const ALL_GRANTED = { overlay: true, notificationAccess: true, postNotifications
 /**
  * Opens the real routes and bubble on real SQLite: signed in, set up and online, unless told
  * otherwise. `seed(library, app)` runs before the first screen, and may return the route to open.
- * `backend` replaces calls of the server, and `services` parts of the phone.
+ * `backend` replaces calls of the server, and `services` parts of the phone. `youtube` says yes
+ * to YouTube access, and replaces calls of the fake YouTube.
  */
 export async function openApp({
   route = '/',
@@ -20,7 +21,8 @@ export async function openApp({
   flags = {},
   permissions = {},
   backend = {},
-  services = {}
+  services = {},
+  youtube = null
 } = {}) {
   jest.useFakeTimers()
   const server = createMemoryServer(backend)
@@ -32,12 +34,17 @@ export async function openApp({
   if (signedIn) await signIn(app.session)
 
   const seeded = await seed(app.library, app)
+  if (youtube) {
+    Object.assign(phone.youtube, youtube)
+    await app.session.store.getState().account.youtube.setConsent(true)
+  }
   return show(app, typeof seeded === 'string' && seeded.startsWith('/') ? seeded : route)
 }
 
 /** Ends the app as Android does, with no warning, and opens it again on the same phone. */
 export async function restartApp(ended, route = '/') {
   await ended.view.unmount()
+  ended.session.store.getState().account?.youtube.stop()
   await ended.library?.close()
   ended.session.store.setState({ phase: 'starting', account: null })
   return show(await start(ended), route)

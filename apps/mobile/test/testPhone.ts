@@ -2,6 +2,7 @@ import { textOfFile } from '@cuepin/core'
 import { createMemoryDevice } from '../../../dev/memoryDevice'
 import { behindNetwork } from '../../../dev/phone/behindNetwork'
 import { createStandInPhone } from '../../../dev/phone/standInPhone'
+import { createFakeYouTube } from './fakeYouTube'
 
 /** A phone whose storage is in memory. It outlives the app, so a test can start the app again. */
 export function createTestPhone(server) {
@@ -9,11 +10,13 @@ export function createTestPhone(server) {
   const { network } = standIns
   const { files: databases, ...device } = createMemoryDevice()
   const flags = new Map()
+  const youtube = createFakeYouTube()
   let copied = ''
 
   return {
     ...standIns,
     databases,
+    youtube,
     build: {
       version: '1.2.3',
       serverUrl: 'https://cuepin.example.org',
@@ -47,6 +50,7 @@ export function createTestPhone(server) {
     sessionServices: {
       ...device,
       network,
+      youtube: { load: async () => youtube, language: () => 'en' },
       allowsPlainHttp: () => false,
       connect: (connection) => behindNetwork(server.connect(connection), network)
     }

@@ -1,4 +1,4 @@
-import { ApiError } from '@cuepin/core'
+import { ApiError, type YouTube } from '@cuepin/core'
 import cors from 'cors'
 import express, { type Express } from 'express'
 import { accountRoutes } from './account/routes.ts'
@@ -17,6 +17,7 @@ import type { ServerSettings } from './settings.ts'
 import type { Summaries } from './summaries/summaries.ts'
 import type { ChangeFeed } from './sync/changeFeed.ts'
 import { syncRoutes } from './sync/routes.ts'
+import { forgetLookUps, youtubeRoutes } from './youtube/routes.ts'
 
 interface AppParts {
   settings: ServerSettings
@@ -24,16 +25,32 @@ interface AppParts {
   log: Log
   mailer: Mailer
   summaries: Summaries
+  youtube: YouTube | null
   feed: ChangeFeed
 }
 
-export function createApp({ settings, db, log, mailer, summaries, feed }: AppParts): Express {
+export function createApp({
+  settings,
+  db,
+  log,
+  mailer,
+  summaries,
+  youtube,
+  feed
+}: AppParts): Express {
+  /** Erases what no foreign key reaches, in the transaction that deletes the account. */
+  async function forgetUser(tx: Database, userId: string): Promise<void> {
+    await summaries.eraseJobsOf(tx, userId)
+    await forgetLookUps(tx, userId)
+  }
+
   const routes = [
     healthRoute(db, log),
     ...authRoutes(db, settings),
-    ...accountRoutes(db, summaries.forgetUser),
-    ...syncRoutes(db, feed, summaries.afterPush),
-    ...summaries.routes
+    ...accountRoutes(db, forgetUser),
+    ...syncRoutes(db, feed),
+    ...summaries.routes,
+    ...youtubeRoutes(db, youtube)
   ]
   const apiDocument = describeApi(routes)
 

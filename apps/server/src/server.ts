@@ -50,7 +50,7 @@ export async function openServer(parts: ServerParts): Promise<Server> {
   }, CLEAR_EXPIRED_EVERY_MS)
 
   return {
-    app: createApp({ settings, db, log, mailer, summaries, feed }),
+    app: createApp({ settings, db, log, mailer, summaries, youtube, feed }),
     db,
     close: async (listener) => {
       // Closing the feed answers the long polls, which the listener would otherwise wait for.

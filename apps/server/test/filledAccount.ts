@@ -18,6 +18,8 @@ export async function filledAccount(server) {
   await sync.push({
     changes: [upsertOf('clips', { ...clip, note, updatedAt, noteUpdatedAt: updatedAt })]
   })
+  const words = { ...clip, text: 'What was said in private', source: 'pasted', updatedAt }
+  await sync.push({ changes: [upsertOf('spokenWords', words)] })
   await summaries.request(clip.id)
   return { ...account, clip }
 }

@@ -5,30 +5,29 @@ import { openLibrary } from '@cuepin/library'
 import { sql } from 'kysely'
 import { onTestFinished, vi } from 'vitest'
 import { createFakeSummarizer } from './fakeSummarizer.ts'
-import { createFakeYouTube } from './fakeYouTube.ts'
 import { startTestServer } from './testServer.ts'
 
 export const waitUntil = (condition) => vi.waitUntil(condition, { timeout: 45_000, interval: 100 })
 
-/** A server with both fakes, and one signed-in device that syncs only when it is told to. */
+/** One word for each ten seconds, so that a clip at 0:10–0:30 says "ten twenty". */
+const COUNTING = '0:00 zero\n0:10 ten\n0:20 twenty\n0:30 thirty\n0:40 forty\n0:50 fifty'
+
+/** A server with a fake model, and one signed-in device that syncs only when it is told to. */
 export async function setUpSummaries({ env = {}, ...options } = {}) {
   const summarizer = createFakeSummarizer()
-  const youtube = createFakeYouTube()
   const server = await startTestServer({
     env: {
-      YOUTUBE_PAUSE_SECONDS: '0',
       DATABASE_CONNECTIONS: '4',
       REQUESTS_PER_MINUTE: '10000',
       ...env
     },
     summarizer,
-    youtube,
     ...options
   })
   onTestFinished(server.close)
 
   const addUser = (email?) => signInDevice(server, email)
-  return { server, summarizer, youtube, addUser, ...(await addUser()) }
+  return { server, summarizer, addUser, ...(await addUser()) }
 }
 
 async function signInDevice(server, email) {
@@ -39,6 +38,7 @@ async function signInDevice(server, email) {
     network: { isOnline: () => true, subscribe: () => () => {} },
     newId: randomUUID
   })
+  await library.transcripts.paste('Lecture0001', COUNTING)
 
   async function addClip({ video = {}, ...fields } = {}) {
     return library.clips.add({
@@ -86,12 +86,6 @@ async function signInDevice(server, email) {
     workDone,
     outcomeOf,
     pushClip: async (fields = {}) => (await synced(await addClip(fields))).id,
-    summarize: (id) => backend.summaries.request(id).then(() => outcomeOf(id)),
-    /** Pushes, lets the server fetch what it will, and gives the clip as the device then has it. */
-    captioned: async (id) => {
-      await library.sync.run()
-      await workDone('fillCaptions')
-      return synced(id)
-    }
+    summarize: (id) => backend.summaries.request(id).then(() => outcomeOf(id))
   }
 }

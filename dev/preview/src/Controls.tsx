@@ -9,6 +9,7 @@ import { Notifications } from './Notifications'
 import { phone } from './phone'
 import { Transport } from './Transport'
 import { useYouTube } from './youtube'
+import { YouTubeBehaviour } from './YouTubeBehaviour'
 
 const videos = Object.values(sampleVideos)
 
@@ -59,6 +60,7 @@ export function Controls(): ReactNode {
             />
           )}
         </Transport>
+        <YouTubeBehaviour />
       </Group>
       <Group title="Phone">
         <Toggle label="Network" isOn={isOnline} onChange={phone.network.setOnline} />

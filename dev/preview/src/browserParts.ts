@@ -1,6 +1,7 @@
 import { connectBackend } from '@cuepin/backend-client'
 import { YOUTUBE_HOME_LINK } from '@cuepin/core'
 import type { Network } from '@cuepin/library'
+import { createYouTube } from '@cuepin/youtube'
 import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm'
 import { getDocumentAsync } from 'expo-document-picker'
 import type { Browser } from '@/services/browser'
@@ -11,7 +12,10 @@ import type { Phone } from '@/services/startServices'
 import { browserDatabases } from '../../../apps/extension/src/database/browserDatabases'
 import { behindNetwork } from '../../phone/behindNetwork'
 import type { StandInPhone } from '../../phone/standInPhone'
+import { createStandInYouTube } from '../../youtube/standInYouTube.ts'
 import { useYouTube } from './youtube'
+
+export const standInYouTube = createStandInYouTube()
 
 const openTab = (url: string): Promise<void> => Promise.resolve(void open(url, '_blank'))
 
@@ -59,6 +63,10 @@ export function browserParts(network: Network): Omit<Phone, keyof StandInPhone> 
     flagStorage: localStorage,
     sessionServices: {
       network,
+      youtube: {
+        load: () => Promise.resolve(createYouTube(standInYouTube.send)),
+        language: () => navigator.language
+      },
       allowsPlainHttp: () => true,
       connect: (connection) => behindNetwork(connectBackend(connection), network),
       crypto: expoCrypto,

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { noteFromText } from '@cuepin/core'
 import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
 import { createSwitchableNetwork } from '@cuepin/dev/switchableNetwork'
-import { sampleYouTube } from '@cuepin/dev/youtube/sampleYouTube'
 import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
 import { openLibrary } from '@cuepin/library'
 import { startTestServer } from '@cuepin/server/test/testServer'
@@ -15,7 +14,7 @@ export { expect } from '@playwright/test'
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
   server: async ({}, provide) => {
-    const server = await startTestServer({ youtube: sampleYouTube, summarizer: standInSummarizer })
+    const server = await startTestServer({ summarizer: standInSummarizer })
     await provide(server)
     await server.close()
   },

@@ -52,6 +52,7 @@ export const words = (id, fields = {}) =>
     id,
     text: 'The moon pulls',
     source: 'captions',
+    clearedAt: 0,
     errorCode: null,
     youtubeVideoId: null,
     updatedAt: 1000,
@@ -66,6 +67,7 @@ export const summary = (id, fields = {}) =>
     status: 'ready',
     text: 'On tides',
     model: 'small',
+    wordsHash: null,
     errorCode: null,
     youtubeVideoId: null,
     ...fields

@@ -1,17 +1,17 @@
-import type { SyncApi } from '@cuepin/core'
+import type { SyncApi, YouTube } from '@cuepin/core'
 import { accountCalls, type AccountCalls } from './account.ts'
 import { authCalls, type AuthCalls } from './auth.ts'
 import { createCall, type Connection } from './http.ts'
 import { summaryCalls, type SummaryCalls } from './summaries.ts'
 import { syncCalls } from './sync.ts'
-import { videoCalls, type VideoCalls } from './videos.ts'
+import { youtubeCalls } from './youtube.ts'
 
 export interface Backend {
   auth: AuthCalls
   account: AccountCalls
   sync: SyncApi
   summaries: SummaryCalls
-  videos: VideoCalls
+  youtube: YouTube
 }
 
 export function connectBackend(connection: Connection): Backend {
@@ -21,6 +21,6 @@ export function connectBackend(connection: Connection): Backend {
     account: accountCalls(call),
     sync: syncCalls(call),
     summaries: summaryCalls(call),
-    videos: videoCalls(call)
+    youtube: youtubeCalls(call)
   }
 }

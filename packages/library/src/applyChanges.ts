@@ -4,6 +4,7 @@ import { deleteRows, upsertRows } from './database/rows.ts'
 import { markForIndexing } from './search/searchIndex.ts'
 import { keepTombstones } from './sync/tombstones.ts'
 import { updateDerivedColumns, videosTouchedBy } from './videos/derivedColumns.ts'
+import { markForFilling } from './transcripts/clipsToFill.ts'
 
 /** Writes changes to their tables and keeps up what is derived from them. Edits and sync share it. */
 export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<void> {
@@ -31,4 +32,6 @@ async function applyToTable(sqlite: Sqlite, table: Table, changes: Change[]): Pr
     if (isDeletable(table)) await keepTombstones(sqlite, deletions, { isOwn: false })
   }
   if (videoIds.length > 0) await updateDerivedColumns(sqlite, videoIds)
+  const writtenIds = rows.map(({ id }) => id)
+  if (writtenIds.length > 0) await markForFilling(sqlite, table, writtenIds)
 }

@@ -15,8 +15,10 @@ import type { Remote } from './sync/remote.ts'
 import { createSync, type Sync } from './sync/sync.ts'
 import { fillDerivedColumns } from './videos/derivedColumns.ts'
 import { createMissingTitles, type MissingTitles } from './videos/missingTitles.ts'
+import { createTranscripts, type Transcripts } from './transcripts/transcripts.ts'
 import { createVideoList, type VideoList } from './videos/videoList.ts'
 import { createVideos, type Videos } from './videos/videos.ts'
+import { createYouTubeLookups, type YouTubeLookups } from './videos/youtubeLookups.ts'
 
 export interface LibraryOptions extends Remote {
   sqlite: Sqlite
@@ -30,6 +32,8 @@ export interface Library {
   clips: ClipReads & ClipEdits & ClipLinks & AddManyClips
   videos: Videos & VideoList
   missingTitles: MissingTitles
+  transcripts: Transcripts
+  youtubeLookups: YouTubeLookups
   deletedClips: DeletedClips
   boards: Boards
   settings: AccountSettings
@@ -53,6 +57,7 @@ export async function openLibrary({
   await database.write(migrate)
   await fillDerivedColumns(database)
   const store = createStore(database, { newId, now })
+  const deviceValues = createDeviceValues(database)
   const sync = await createSync(store, { api, network })
   const missingTitles = createMissingTitles(store, network)
 
@@ -65,10 +70,12 @@ export async function openLibrary({
     },
     videos: { ...createVideos(store), ...createVideoList(store) },
     missingTitles,
+    transcripts: createTranscripts(store),
+    youtubeLookups: createYouTubeLookups(store, deviceValues),
     deletedClips: createDeletedClips(store, api),
     boards: createBoards(store),
     settings: createSettings(store),
-    deviceValues: createDeviceValues(database),
+    deviceValues,
     drafts: await openDraftStore(database),
     backups: createBackups(store),
     sync,

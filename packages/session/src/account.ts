@@ -1,7 +1,13 @@
 import type { Backend } from '@cuepin/backend-client'
-import { storageFaultOf, type User } from '@cuepin/core'
+import { storageFaultOf, type SummaryReply, type User } from '@cuepin/core'
 import { openLibrary, type Library, type Network, type Sqlite } from '@cuepin/library'
+import { requestSummary } from './requestSummary.ts'
 import type { SessionServices } from './services.ts'
+import {
+  createYouTubeAccess,
+  YOUTUBE_LEFT_OUT,
+  type YouTubeAccess
+} from './youtube/youtubeAccess.ts'
 
 /** All that a screen needs of the person who is signed in. */
 export interface Account {
@@ -9,6 +15,8 @@ export interface Account {
   library: Library
   backend: Backend
   network: Network
+  youtube: YouTubeAccess
+  requestSummary: (clipId: string) => Promise<SummaryReply>
 }
 
 interface AccountOptions extends Pick<Account, 'user' | 'backend'> {
@@ -18,7 +26,7 @@ interface AccountOptions extends Pick<Account, 'user' | 'backend'> {
 }
 
 export async function openAccount(
-  { crypto, network }: SessionServices,
+  { crypto, network, youtube: connection }: SessionServices,
   { user, backend, sqlite, onDamage }: AccountOptions
 ): Promise<Account> {
   try {
@@ -28,7 +36,17 @@ export async function openAccount(
       network,
       newId: crypto.randomUUID
     })
-    return { user, library, backend, network }
+    const youtube = connection
+      ? createYouTubeAccess(connection, { library, backend, network })
+      : YOUTUBE_LEFT_OUT
+    return {
+      user,
+      library,
+      backend,
+      network,
+      youtube,
+      requestSummary: (clipId) => requestSummary({ library, backend, youtube }, clipId)
+    }
   } catch (error) {
     // A file that is still open cannot be erased.
     await sqlite.close()

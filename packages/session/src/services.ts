@@ -1,5 +1,6 @@
 import type { Backend, Connection } from '@cuepin/backend-client'
 import type { Network, Sqlite } from '@cuepin/library'
+import type { YouTubeConnection } from './youtube/youtubeAccess.ts'
 
 /** What a session needs from the phone or the browser. */
 export interface SessionServices {
@@ -7,6 +8,8 @@ export interface SessionServices {
   allowsPlainHttp: (hostname: string) => boolean
   connect: (connection: Connection) => Backend
   network: Network
+  /** Null in a build that leaves YouTube access out. */
+  youtube: YouTubeConnection | null
   /** Storage that only Cuepin can read, such as Android's keystore. */
   secrets: {
     get: (key: string) => Promise<string | null>

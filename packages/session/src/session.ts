@@ -79,6 +79,7 @@ export function createSession(services: SessionServices): Session {
     await libraries.save({ ...stored, userId: given.user.id }).catch(() => {})
     store.setState({ phase: 'signedIn', account, notice: null })
     account.library.sync.start()
+    account.youtube.start()
   }
 
   function blockLibrary(error: unknown): Promise<void> {
@@ -105,6 +106,7 @@ export function createSession(services: SessionServices): Session {
   ): Promise<void> {
     const { account } = store.getState()
     store.setState({ phase, account: null, notice })
+    account?.youtube.stop()
     // A damaged or full file may refuse even this, which must not hold the person here.
     await account?.library.close().catch(() => {})
   }

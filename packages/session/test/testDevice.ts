@@ -29,7 +29,9 @@ export function createTestDevice(parts = {}) {
   onTestFinished(quit)
 
   async function quit() {
-    await running?.store.getState().account?.library.close()
+    const account = running?.store.getState().account
+    account?.youtube.stop()
+    await account?.library.close()
     running = null
   }
 

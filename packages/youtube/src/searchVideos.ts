@@ -1,4 +1,5 @@
 import {
+  describeFailure,
   InputError,
   knownDuration,
   onOneLine,
@@ -25,11 +26,11 @@ export async function searchVideos(
   language: string
 ): Promise<VideoMatch[]> {
   const query = onOneLine(`${video.title} ${video.channel}`.replace(SEARCH_OPERATORS, ' '))
-  if (!query) throw new InputError('no-title', 'This video has no title or channel to search for.')
+  if (!query) throw new InputError('no-title', describeFailure('no-title'))
 
   const innertube = await openInnertube(send, language)
-  const { results } = await innertube.search(query, { type: 'video' })
-  const matches = results.filterType(YTNodes.Video).flatMap((result) => matchOf(result) ?? [])
+  const { videos } = await innertube.search(query, { type: 'video' })
+  const matches = videos.filterType(YTNodes.Video).flatMap((result) => matchOf(result) ?? [])
   const distinct = uniqBy(matches, (match) => match.youtubeVideoId)
   return sortBy(distinct, [(match) => -sharedFacts(video, match).length]).slice(0, MOST_MATCHES)
 }

@@ -1,4 +1,5 @@
-import { positionSchema, videoFactsSchema, youtubeVideoIdSchema } from '@cuepin/core'
+import { logError, positionSchema, videoFactsSchema, youtubeVideoIdSchema } from '@cuepin/core'
+import { YOUTUBE_ORIGIN } from '@cuepin/youtube/send'
 import { debounce } from 'es-toolkit'
 import { browser } from 'wxt/browser'
 import { z } from 'zod'
@@ -47,6 +48,15 @@ export function serveWatchPages(home: Home): void {
     await home.account()
     // Chromium sends a service worker no such event, and all that waits for the network hears this.
     dispatchEvent(new Event('online'))
+  })
+
+  // Words may have been waiting for a tab to be asked through.
+  browser.tabs.onUpdated.addListener((_, { status }, { url }) => {
+    if (status !== 'complete' || !url?.startsWith(YOUTUBE_ORIGIN)) return
+    home
+      .account()
+      .then((account) => account?.youtube.reconnect())
+      .catch(logError)
   })
 
   messages.onMessage('hasOwnShortcut', async () => (await readOwnShortcut()) !== '')

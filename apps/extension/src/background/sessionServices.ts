@@ -4,6 +4,7 @@ import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm?url'
 import { del, get, set } from 'idb-keyval'
 import { browserDatabases } from '@/database/browserDatabases'
 import { network } from '@/services/network'
+import { youtubeConnection } from './youtubeConnection'
 
 const THIS_COMPUTER = ['localhost', '127.0.0.1', '[::1]']
 
@@ -12,6 +13,7 @@ export const sessionServices: SessionServices = {
   allowsPlainHttp: (hostname) => THIS_COMPUTER.includes(hostname),
   connect: connectBackend,
   network,
+  youtube: import.meta.env.WXT_YOUTUBE_ACCESS === 'off' ? null : youtubeConnection,
   // The extension's own IndexedDB. Unlike `storage.local`, no content script can read it.
   secrets: { get: async (key) => (await get<string>(key)) ?? null, set, remove: del },
   databases: browserDatabases(wasmUrl),

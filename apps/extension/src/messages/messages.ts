@@ -1,5 +1,6 @@
 import type { TimeRange } from '@cuepin/core'
 import type { Playback } from '@cuepin/hooks/capture'
+import type { YouTubeAnswer, YouTubeRequest } from '@cuepin/youtube/send'
 import { defineExtensionMessaging } from '@webext-core/messaging'
 import type { RemoteCall } from './remote'
 
@@ -50,6 +51,7 @@ interface ToWatchPage {
   refreshOverlay: () => void
   showNotice: (text: string) => void
   getVideoId: () => string | null
+  sendToYouTube: (request: YouTubeRequest) => YouTubeAnswer
   getPlayback: () => Playback | null
   /** Answers once nobody is typing on the card, which loading another video would cut off. */
   waitForTyping: () => void

@@ -42,6 +42,8 @@ export function answerCall(objects: object, { path, args }: RemoteCall): unknown
 /** A message keeps an error's fields but not its class, which `describeError` goes by. */
 export function throwWithItsClass(error: ApiError): never {
   if (error.name === 'InputError') throw new InputError(error.code, error.message)
-  if (error.name === 'ApiError') throw new ApiError(error.status, error.code, error.message)
+  if (error.name === 'ApiError' || error.name === 'ServiceError') {
+    throw new ApiError(error.status, error.code, error.message)
+  }
   throw error
 }

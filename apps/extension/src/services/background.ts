@@ -41,7 +41,16 @@ export function connectToBackground(): Background {
   const drafts = copyDrafts(remoteObject<DraftStore>(send, ['library', 'drafts']))
   const library = remoteLibrary(syncStatus, changeCount, drafts)
   const backend = remoteObject<Account['backend']>(send, ['backend'])
-  const accountOf = (user: User): Account => ({ user, library, backend, network })
+  const youtube = remoteObject<Account['youtube']>(send, ['youtube'])
+  const requestSummary = remoteObject<Account['requestSummary']>(send, ['requestSummary'])
+  const accountOf = (user: User): Account => ({
+    user,
+    library,
+    backend,
+    network,
+    youtube,
+    requestSummary
+  })
 
   listenForNews((news) => {
     switch (news.type) {

@@ -1,4 +1,5 @@
 import type { TimeRange, VideoFacts } from '@cuepin/core'
+import { sendWith } from '@cuepin/youtube/send'
 import { delay, isEqual } from 'es-toolkit'
 import type { ContentScriptContext } from 'wxt/utils/content-script-context'
 import { messages } from '@/messages/messages'
@@ -105,6 +106,7 @@ export function startWatchPage(context: ContentScriptContext): void {
     floating.focusCard()
     return earlyKeys.release()
   })
+  messages.onMessage('sendToYouTube', ({ data }) => sendWith(fetch)(data))
   messages.onMessage('getPlayback', readPlayback)
   messages.onMessage('play', ({ data }) => {
     playing.abort()

@@ -7,6 +7,7 @@ import { CaptureSections } from '@/components/settings/CaptureSections'
 import { DeleteAccount } from '@/components/settings/DeleteAccount'
 import { SyncSection } from '@/components/settings/SyncSection'
 import { Page, TopBar } from '@/components/ui'
+import { YouTubeSection } from '@/components/youtube/YouTubeSection'
 
 export default function SettingsScreen(): ReactNode {
   return (
@@ -14,6 +15,7 @@ export default function SettingsScreen(): ReactNode {
       <TopBar title="Settings" />
       <ScrollView contentContainerClassName="gap-section px-gutter pb-6 pt-1">
         <CaptureSections />
+        <YouTubeSection />
         <SyncSection />
         <DataSection />
         <AboutSection />

@@ -43,7 +43,7 @@ interface BubbleOptions {
 
 export async function openBubble(options: BubbleOptions): Promise<Bubble> {
   const { account, flags, device, keepAwake } = options
-  const { library } = account
+  const { library, youtube } = account
   const { android } = device
   const drafts = await openDrafts(library, device.newId)
   const settings = await library.settings.get()
@@ -55,7 +55,7 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
   const card = openCard(library, drafts, device.isScreenReaderOn)
   const toasts = createToasts()
   const getSettings = (): Settings => store.getState().settings
-  const actions = createBubbleActions({ ...options, library, drafts, toasts, getSettings })
+  const actions = createBubbleActions({ ...options, library, youtube, drafts, toasts, getSettings })
   let letRest: (() => void) | undefined
 
   async function readSettings(): Promise<void> {

@@ -1,6 +1,7 @@
 import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
 import type { Draft, Drafts, Playback } from '@cuepin/hooks/capture'
 import { UNDO_MS, type Library } from '@cuepin/library'
+import type { Account } from '@cuepin/session'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import type { CaptureDevice } from './device'
 import type { KeepAwake } from './keepAwake'
@@ -33,6 +34,7 @@ export interface BubbleActions {
 
 interface BubbleActionsOptions {
   library: Library
+  youtube: Account['youtube']
   drafts: Drafts
   toasts: Toasts
   flags: DeviceFlagsStore
@@ -52,7 +54,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
 
     if (flags.getState().saveOnTap) {
       const clip = await saveMoment()
-      if (clip) toasts.show({ ...(await savedToast(clip)), undo: () => void remove(clip) })
+      if (clip) toasts.show({ ...(await afterSave(clip)), undo: () => void remove(clip) })
     } else {
       const playback = readMoment()
       if (playback) drafts.start(playback, getSettings())
@@ -65,7 +67,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     if (toast?.openAgain) return toast.openAgain()
 
     const clip = await (drafts.store.getState().draft ? drafts.save() : saveMoment())
-    if (clip) openApp(`/clip/${clip.id}`, await savedToast(clip))
+    if (clip) openApp(`/clip/${clip.id}`, await afterSave(clip))
   }
 
   function endHere(): void {
@@ -75,7 +77,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
 
   async function save(): Promise<void> {
     const clip = await drafts.save()
-    if (clip) toasts.show(await savedToast(clip))
+    if (clip) toasts.show(await afterSave(clip))
   }
 
   function hasAccess(): boolean {
@@ -103,7 +105,9 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     return drafts.saveAtOnce(playback, getSettings())
   }
 
-  async function savedToast(draft: Draft): Promise<Toast> {
+  /** Keeps the app awake while the clip gets its link and words, and gives the toast to show. */
+  async function afterSave(draft: Draft): Promise<Toast> {
+    keepAwake.during(options.youtube.catchUp())
     const clip = await library.clips.get(draft.id).catch(logError)
     const saved = `Saved ${formatRange(draft)}`
     return { kind: 'saved', text: clip?.board ? `${saved} to ${clip.board.name}` : saved }

@@ -15,6 +15,7 @@ import { watchNetwork } from './network'
 import { androidShares } from './shares'
 import type { Phone } from './startServices'
 import { onAndroidVisibilityChange } from './visibility'
+import { youtubeConnection } from './youtube'
 
 export function createAndroidPhone(): Phone {
   return {
@@ -24,6 +25,7 @@ export function createAndroidPhone(): Phone {
       allowsPlainHttp: () => __DEV__,
       connect: connectBackend,
       network: watchNetwork(),
+      youtube: youtubeConnection,
       secrets: { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync },
       databases: androidDatabases,
       crypto: expoCrypto

@@ -1,6 +1,7 @@
 import { ACCOUNT_DELETED, upsertOf } from '@cuepin/core'
-import { sampleYouTube } from '@cuepin/dev/youtube/sampleYouTube'
 import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
+import { createStandInYouTube } from '@cuepin/dev/youtube/standInYouTube'
+import { createYouTube } from '@cuepin/youtube'
 import { expect, test } from 'vitest'
 import { allRows, stallWrites, untilStalled } from '../../test/databaseState.ts'
 import { filledAccount } from '../../test/filledAccount.ts'
@@ -8,7 +9,10 @@ import { awaitingCode } from '../../test/signInVisit.ts'
 import { serverForFile, serverForTest } from '../../test/useServer.ts'
 import { hashOf } from '../auth/secrets.ts'
 
-const server = await serverForFile({ summarizer: standInSummarizer, youtube: sampleYouTube })
+const server = await serverForFile({
+  summarizer: standInSummarizer,
+  youtube: createYouTube(createStandInYouTube().send)
+})
 const DELETED = { status: 401, code: ACCOUNT_DELETED }
 
 async function tablesThatKnow({ db }, { id, email }) {
@@ -19,7 +23,7 @@ async function tablesThatKnow({ db }, { id, email }) {
 
 test('leaves nothing of the account in any table', async () => {
   const { backend, user } = await filledAccount(server)
-  await backend.videos.search({ title: 'Entropy', channel: 'Physics', durationMs: null })
+  await backend.youtube.search({ title: 'Entropy', channel: 'Physics', durationMs: null }, 'en')
   await awaitingCode(server, user.email)
   expect(await tablesThatKnow(server, user)).toEqual(
     expect.arrayContaining([

@@ -31,6 +31,8 @@ async function askAsStranger({ method, path, requestBody }, id) {
     '/sync/push': {
       changes: [deletionOf('clips', id, { updatedAt: owner.clip.updatedAt + 1000 })]
     },
+    '/videos/captions': { youtubeVideoId: 'Lecture0001' },
+    '/videos/facts': { youtubeVideoId: 'Lecture0001' },
     '/videos/search': { title: 'Entropy', channel: 'Physics', durationMs: null }
   }[path]
   if (requestBody && !body) throw new Error(`Add a body for ${path} to this test`)

@@ -8,7 +8,7 @@ import { startTestServer } from '../../test/testServer.ts'
 /** Ends a production server while its model is working. The copy that is left has no model. */
 async function interruptSummary(signal, env = {}) {
   const setUp = await setUpSummaries({ summarizer: null })
-  const { id } = await setUp.captioned(await setUp.addClip())
+  const id = await setUp.pushClip()
   const model = await serveLocally(() => 'silence')
   const server = await startServerProcess({
     DATABASE_URL: setUp.server.databaseUrl,

@@ -13,25 +13,20 @@ export interface SummaryJob {
 interface JobData {
   summarize: SummaryJob
   summaryDeadline: SummaryJob
-  fillCaptions: { userId: string }
 }
 
 type QueueName = keyof JobData
 
 const QUEUES: Record<QueueName, Omit<Queue, 'name'>> = {
   summarize: { retryLimit: 2 },
-  summaryDeadline: { retryLimit: 10, retryDelay: 5, retryBackoff: true },
-  // Stately: however often a user pushes, they have one job waiting and one running.
-  fillCaptions: { policy: 'stately', retryLimit: 6, retryDelay: 60, retryBackoff: true }
+  summaryDeadline: { retryLimit: 10, retryDelay: 5, retryBackoff: true }
 }
 
 const WORKERS: Record<QueueName, WorkOptions> = {
   // A group is one user. Each has one call at the model at a time, so users take turns call by
   // call, and a short summary does not wait for the end of a long one.
   summarize: { localConcurrency: 16, localGroupConcurrency: 1, notifyPollingIntervalSeconds: 10 },
-  summaryDeadline: { pollingIntervalSeconds: 2, batchSize: 100 },
-  // Most of these find nothing to fetch. Those that do go one after the other.
-  fillCaptions: { pollingIntervalSeconds: 1, batchSize: 20 }
+  summaryDeadline: { pollingIntervalSeconds: 2, batchSize: 100 }
 }
 
 export interface Jobs {
@@ -62,6 +57,8 @@ export async function startJobs(connectionString: string, log: Log): Promise<Job
   // A new summary wakes the workers, so they need not poll often. This is an update because
   // `createQueue` leaves an existing queue as it is.
   await boss.updateQueue('summarize', { notify: true })
+  // 0.1.0 had this queue, and its waiting jobs would otherwise outlive their users' accounts.
+  await boss.deleteQueue('fillCaptions')
 
   return {
     add: async (tx, name, data, startAfter = 0) => {

@@ -1,10 +1,6 @@
 import { ApiError, ServiceError, SUMMARIES_PER_DAY, SUMMARY_LIMIT } from '@cuepin/core'
-import type { Store } from 'express-rate-limit'
-import { hashOf } from '../auth/secrets.ts'
 import type { Database } from '../database/database.ts'
 import { createRateLimitStore } from '../http/rateLimitStore.ts'
-
-export const LOOK_UPS_PER_HOUR = 100
 
 const MODEL_CALLS_RULE = 'model calls'
 const DAY_MS = 86_400_000
@@ -70,18 +66,4 @@ export async function modelCallsToday(db: Database): Promise<number> {
     .where((eb) => eb.and({ subject: utcDayOf(Date.now()), rule: MODEL_CALLS_RULE }))
     .executeTakeFirst()
   return row?.hits ?? 0
-}
-
-function lookUpCounts(db: Database): Store {
-  return createRateLimitStore(db, 'youtube', 3_600_000)
-}
-
-/** Counts a call to YouTube that a user asked for, from whichever of their devices. */
-export async function countLookUp(db: Database, userId: string): Promise<void> {
-  const { totalHits } = await lookUpCounts(db).increment(hashOf(userId))
-  if (totalHits > LOOK_UPS_PER_HOUR) throw new ServiceError('youtube-limit')
-}
-
-export async function forgetLookUps(db: Database, userId: string): Promise<void> {
-  await lookUpCounts(db).resetKey(hashOf(userId))
 }

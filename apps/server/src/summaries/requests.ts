@@ -1,31 +1,24 @@
 import {
-  ApiError,
   parseRow,
   ServiceError,
   timeAfter,
   type FailureCode,
+  type Passage,
   type Summary
 } from '@cuepin/core'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { readRows, writeRows } from '../sync/libraryRows.ts'
+import { readClipWords } from './clipWords.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
-
-/** Every other failure is for the server's own reasons, and does not count as one of the day's. */
-const FAULTS_OF_THE_CLIP: FailureCode[] = [
-  'no-captions',
-  'no-speech',
-  'too-long',
-  'video-unavailable'
-]
 
 /** A running job gets this long after its deadline to record why it failed. */
 const GRACE_SECONDS = 3
 
 export type Outcome =
-  | ({ status: 'ready' } & Pick<Summary, 'text' | 'model' | 'youtubeVideoId' | 'startMs' | 'endMs'>)
+  | ({ status: 'ready' } & Passage & Pick<Summary, 'text' | 'model' | 'wordsHash'>)
   | { status: 'failed'; errorCode: FailureCode }
 
 export const TIMED_OUT: Outcome = { status: 'failed', errorCode: 'timed-out' }
@@ -36,11 +29,8 @@ export function openRequest(
   clipId: string
 ): Promise<Summary> {
   return withUserLock(db, userId, async (tx) => {
-    const [clip] = await readRows(tx, userId, 'clips', [clipId])
-    if (!clip) throw new ApiError(404, 'no-such-clip', 'The server does not have this clip.')
-    const [video] = await readRows(tx, userId, 'videos', [clip.videoId])
-    if (!video?.youtubeVideoId) throw new ApiError(409, 'no-link', 'Add link first')
     if (!summarizer) throw new ServiceError('model-off')
+    const { youtubeVideoId, startMs, endMs } = await readClipWords(tx, userId, clipId)
 
     const [earlier] = await readRows(tx, userId, 'summaries', [clipId])
     const requestedAt = timeAfter(earlier?.updatedAt ?? 0, Date.now())
@@ -53,9 +43,10 @@ export function openRequest(
       id: clipId,
       text: null,
       model: summarizer.model,
-      youtubeVideoId: video.youtubeVideoId,
-      startMs: clip.startMs,
-      endMs: clip.endMs,
+      youtubeVideoId,
+      startMs,
+      endMs,
+      wordsHash: null,
       createdAt: requestedAt,
       ...earlier,
       status: 'requested',
@@ -90,7 +81,8 @@ export function closeRequest(db: Database, job: SummaryJob, outcome: Outcome): P
 
     const closed = { ...summary, ...outcome, updatedAt: timeAfter(summary.updatedAt, Date.now()) }
     await writeRows(tx, job.userId, 'summaries', [parseRow('summaries', closed)])
-    if (outcome.status === 'failed' && !FAULTS_OF_THE_CLIP.includes(outcome.errorCode)) {
+    // Any failure but the clip's own length does not count as one of the day's summaries.
+    if (outcome.status === 'failed' && outcome.errorCode !== 'too-long') {
       await uncountSummary(tx, job.userId, job.requestedAt)
     }
   })

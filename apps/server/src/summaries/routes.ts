@@ -2,16 +2,13 @@ import {
   ApiError,
   idSchema,
   serverFeaturesSchema,
-  ServiceError,
   summaryAllowanceSchema,
-  summaryReplySchema,
-  videoMatchesSchema,
-  videoSearchSchema
+  summaryReplySchema
 } from '@cuepin/core'
 import { z } from 'zod'
 import { route, type Route } from '../http/route.ts'
 import { readRows } from '../sync/libraryRows.ts'
-import { countLookUp, remainingToday } from './limits.ts'
+import { remainingToday } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
 import { openRequest } from './requests.ts'
 
@@ -29,7 +26,7 @@ export function summaryRoutes(parts: SummaryParts): Route[] {
       status: 202,
       refusals: {
         404: 'The user has no such clip',
-        409: "The clip's video has no link",
+        409: 'The clip has no link, or no spoken words',
         429: "The day's summaries are used up",
         503: "The server has no model, or has used up the day's calls to it"
       },
@@ -59,19 +56,6 @@ export function summaryRoutes(parts: SummaryParts): Route[] {
       summary: 'Count the summaries that are left until midnight UTC',
       reply: summaryAllowanceSchema,
       handle: async ({ userId }) => ({ remainingToday: await remainingToday(db, userId) })
-    }),
-    route({
-      method: 'post',
-      path: '/videos/search',
-      summary: 'Search YouTube for a video that has no link',
-      body: videoSearchSchema,
-      reply: videoMatchesSchema,
-      refusals: { 429: "The hour's look-ups are used up", 503: 'The server cannot search YouTube' },
-      handle: async ({ userId, body }) => {
-        if (!youtube) throw new ServiceError('youtube-off')
-        await countLookUp(db, userId)
-        return { matches: await youtube.search(body, 'en') }
-      }
     }),
     route({
       method: 'get',

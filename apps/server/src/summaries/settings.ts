@@ -6,11 +6,10 @@ import type { Summarizer } from './summarizer.ts'
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// address' })
 
-/** These apply to whichever summarizer and YouTube the server is handed. */
+/** These apply to whichever summarizer the server is handed. */
 export const summaryTimingSchema = z.object({
   SUMMARY_MODEL_CALLS_PER_DAY: z.coerce.number().int().positive().default(1000),
-  SUMMARY_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(600).default(120),
-  YOUTUBE_PAUSE_SECONDS: z.coerce.number().int().min(0).default(3)
+  SUMMARY_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(600).default(120)
 })
 
 export const summarySettingsSchema = z

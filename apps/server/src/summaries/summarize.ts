@@ -1,15 +1,8 @@
-import {
-  isSamePassage,
-  MAX_SUMMARY_CHARACTERS,
-  pastedText,
-  ServiceError,
-  type FailureCode
-} from '@cuepin/core'
-import type { Database } from '../database/database.ts'
-import { captionVideo, wordsOf } from './captionVideo.ts'
+import { hashOfWords, MAX_SUMMARY_CHARACTERS, ServiceError, type FailureCode } from '@cuepin/core'
+import { pick } from 'es-toolkit'
+import { readClipWords } from './clipWords.ts'
 import type { SummaryJob } from './jobs.ts'
-import { countLookUp, countModelCall } from './limits.ts'
-import { readLinkedClips, type LinkedClip } from './linkedClips.ts'
+import { countModelCall } from './limits.ts'
 import type { SummaryParts } from './parts.ts'
 import { closeRequest, findOpenRequest, TIMED_OUT, type Outcome } from './requests.ts'
 import { cutAtSentence } from './sentences.ts'
@@ -25,8 +18,7 @@ export async function summarize(
   stopping: AbortSignal
 ): Promise<void> {
   const { db, log, settings, summarizer } = parts
-  const clip = await findRequestedClip(db, job)
-  if (!clip || !summarizer) return
+  if (!summarizer || !(await findOpenRequest(db, job))) return
 
   const timeLeftMs = job.requestedAt + settings.SUMMARY_TIMEOUT_SECONDS * 1000 - Date.now()
   if (timeLeftMs <= 0) return closeRequest(db, job, TIMED_OUT)
@@ -35,7 +27,7 @@ export async function summarize(
 
   let answeredCalls = 0
   const callModel = async (passage: string): Promise<string> => {
-    if (!(await findRequestedClip(db, job))) throw new RequestWithdrawn()
+    if (!(await findOpenRequest(db, job))) throw new RequestWithdrawn()
     await countModelCall(db, settings.SUMMARY_MODEL_CALLS_PER_DAY)
     const answer = await summarizer.summarize(passage, signal)
     answeredCalls++
@@ -44,11 +36,13 @@ export async function summarize(
 
   let outcome: Outcome
   try {
-    const words = await spokenText(parts, job.userId, clip)
-    const answer = await summarizeInParts(words, summarizer.inputBytes, callModel)
+    const words = await readClipWords(db, job.userId, job.clipId)
+    const answer = await summarizeInParts(words.text, summarizer.inputBytes, callModel)
     const text = cutAtSentence(answer, MAX_SUMMARY_CHARACTERS)
-    const { youtubeVideoId, startMs, endMs } = clip
-    outcome = { status: 'ready', text, model: summarizer.model, youtubeVideoId, startMs, endMs }
+    // Pasted words keep their video and range when the clip moves, and so does their summary.
+    const passage = pick(words, ['youtubeVideoId', 'startMs', 'endMs'])
+    const wordsHash = hashOfWords(words.text)
+    outcome = { status: 'ready', text, model: summarizer.model, ...passage, wordsHash }
   } catch (err) {
     stopping.throwIfAborted()
     if (err instanceof RequestWithdrawn) {
@@ -62,21 +56,4 @@ export async function summarize(
     outcome = { status: 'failed', errorCode }
   }
   await closeRequest(db, job, outcome)
-}
-
-async function findRequestedClip(db: Database, job: SummaryJob): Promise<LinkedClip | undefined> {
-  if (!(await findOpenRequest(db, job))) return undefined
-  const [clip] = await readLinkedClips(db, job.userId, [job.clipId])
-  return clip
-}
-
-/** The words that the server holds for the clip, or else those that it can fetch now. */
-async function spokenText(parts: SummaryParts, userId: string, clip: LinkedClip): Promise<string> {
-  const { words } = clip
-  if (words?.text && (pastedText(words) || isSamePassage(words, clip))) return words.text
-
-  await countLookUp(parts.db, userId)
-  const { text, errorCode } = wordsOf(await captionVideo(parts, userId, clip.youtubeVideoId), clip)
-  if (errorCode) throw new ServiceError(errorCode)
-  return text
 }

@@ -1,33 +1,22 @@
 import {
   ApiError,
-  changeOf,
   checkEnvelope,
   isRefusal,
   mergePush,
   PROTOCOL_VERSION,
   SYNC_LIMITS,
-  type Change,
   type Envelope,
   type PushReply,
   type StoredRow
 } from '@cuepin/core'
-import { sql, type Transaction } from 'kysely'
+import { sql } from 'kysely'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
-import type { Tables } from '../database/tables.ts'
 import { keepEarlierNotes } from './earlierNotes.ts'
 import { readPosition } from './epoch.ts'
 import { rowsWithIds, STORED_ROW, storeRows, totalBytes, type Size } from './libraryRows.ts'
 
-/** Hears of the rows that a push changed, inside its transaction and under the user's lock. */
-export type AfterPush = (tx: Transaction<Tables>, userId: string, stored: Change[]) => Promise<void>
-
-export function push(
-  db: Database,
-  userId: string,
-  pushed: unknown[],
-  afterPush: AfterPush
-): Promise<PushReply> {
+export function push(db: Database, userId: string, pushed: unknown[]): Promise<PushReply> {
   const changes = pushed.map(checkEnvelope)
   const named = changes.filter((change): change is Envelope => !isRefusal(change))
 
@@ -39,7 +28,6 @@ export function push(
     const through = await storeRows(tx, userId, merged.answered)
     if (merged.sideEffects.length > 0) await storeRows(tx, userId, merged.sideEffects)
     await keepEarlierNotes(tx, userId, merged.earlierNotes)
-    await afterPush(tx, userId, [...merged.answered, ...merged.sideEffects].map(changeOf))
 
     return {
       version: PROTOCOL_VERSION,

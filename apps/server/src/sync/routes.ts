@@ -25,12 +25,12 @@ import { eraseDeletedRows, listDeletedClips } from './deletedClips.ts'
 import { eraseEarlierNotes, listEarlierNotes } from './earlierNotes.ts'
 import { findChange } from './libraryRows.ts'
 import { pull } from './pull.ts'
-import { push, type AfterPush } from './push.ts'
+import { push } from './push.ts'
 import { waitForChanges } from './wait.ts'
 
 const clipParams = z.object({ id: idSchema })
 
-export function syncRoutes(db: Database, feed: ChangeFeed, afterPush: AfterPush): Route[] {
+export function syncRoutes(db: Database, feed: ChangeFeed): Route[] {
   return [
     route({
       method: 'post',
@@ -46,7 +46,7 @@ export function syncRoutes(db: Database, feed: ChangeFeed, afterPush: AfterPush)
       },
       handle: ({ userId, query, body }) => {
         if (query.version > PROTOCOL_VERSION) throw serverTooOld()
-        return push(db, userId, body.changes, afterPush)
+        return push(db, userId, body.changes)
       }
     }),
     route({

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { positionSchema } from '../model/fields.ts'
 import {
   durationsAgree,
   videoSchema,
@@ -17,6 +18,10 @@ export const videoMatchSchema = videoSearchSchema.extend({
 })
 
 export const videoMatchesSchema = z.object({ matches: z.array(videoMatchSchema) })
+
+export const captionsSchema = z.object({
+  lines: z.array(z.object({ startMs: positionSchema, text: z.string() }))
+})
 
 export type VideoSearch = z.infer<typeof videoSearchSchema>
 export type VideoMatch = z.infer<typeof videoMatchSchema>

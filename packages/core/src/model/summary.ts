@@ -19,6 +19,8 @@ export const summarySchema = z.object({
   youtubeVideoId: youtubeVideoIdSchema.nullable().default(null),
   startMs: positionSchema,
   endMs: positionSchema,
+  /** Tells whether the words have changed since the text was made from them. */
+  wordsHash: idSchema.nullable().default(null),
   createdAt: instantSchema,
   updatedAt: instantSchema
 })

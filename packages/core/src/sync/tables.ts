@@ -5,6 +5,7 @@ import { clipSchema } from '../model/clip.ts'
 import { DEFAULT_SETTINGS, settingsSchema } from '../model/settings.ts'
 import { mergeSpokenWords, spokenWordsSchema } from '../model/spokenWords.ts'
 import { mergeSummaries, summarySchema, withRequestEnded } from '../model/summary.ts'
+import { transcriptSectionSchema } from '../model/transcript.ts'
 import {
   NO_CORRECTIONS,
   UNKNOWN_VIDEO,
@@ -87,7 +88,8 @@ const SYNCED_TABLES = {
     schema: spokenWordsSchema,
     merge: mergeSpokenWords,
     deletion: 'withClip'
-  })
+  }),
+  transcripts: defineTable({ version: 2, schema: transcriptSectionSchema, deletion: 'never' })
 }
 
 export type Table = keyof typeof SYNCED_TABLES

@@ -19,3 +19,8 @@ export function formatExactTime(ms: number): string {
   const fraction = pad(ms % 1000, 3).replace(/0+$/, '')
   return fraction ? `${formatTime(ms)}.${fraction}` : formatTime(ms)
 }
+
+/** An instant on this device's clock, such as "4:05 PM" or "16:05". */
+export function formatTimeOfDay(instant: number): string {
+  return new Date(instant).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+}

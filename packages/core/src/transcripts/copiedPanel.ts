@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit'
 import { onOneLine } from '../text/characters.ts'
 import { withWesternDigits } from '../text/fold.ts'
 import { CLOCK, clockMs } from './clock.ts'
@@ -22,8 +23,9 @@ interface Entry {
   rows: string[]
 }
 
-export function startsWithTime(row: string): boolean {
-  return LEADING_TIME.test(withWesternDigits(onOneLine(row)))
+export function wordsBeforeFirstTime(rows: string[]): string[] {
+  const hasNoTime = (row: string): boolean => !LEADING_TIME.test(withWesternDigits(row))
+  return takeWhile(rows.map(onOneLine), hasNoTime).filter((row) => row && !CHAPTER.test(row))
 }
 
 /** The lines of a transcript that was copied from YouTube's panel, or from a site like it. */

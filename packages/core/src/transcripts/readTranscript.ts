@@ -28,8 +28,12 @@ export function readTranscript(text: string): TranscriptLine[] {
 /** The same lines one by one, as they are written, for a caller that must pause in a long text. */
 export function eachTranscriptLine(text: string): Iterable<TranscriptLine> {
   if (text.length > MAX_TRANSCRIPT_FILE_BYTES) throw transcriptTooLong()
-  const rows = text.split(/\r\n|[\r\n\u2028]/)
+  const rows = rowsOf(text)
   return isSubtitleFile(rows) ? linesOfCues(subtitleCues(rows)) : copiedLines(rows)
+}
+
+export function rowsOf(text: string): string[] {
+  return text.split(/\r\n|[\r\n\u2028]/)
 }
 
 /** Gathers lines with pauses, so that a long transcript does not freeze the app. */

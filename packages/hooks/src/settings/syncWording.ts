@@ -13,7 +13,8 @@ const KINDS: Record<Table, string> = {
   boards: 'Board',
   clips: 'Clip',
   summaries: 'Summary',
-  spokenWords: 'Spoken words'
+  spokenWords: 'Spoken words',
+  transcripts: 'Transcript'
 }
 
 export function describeRefusedRow({ table, name }: RefusedRow): string {

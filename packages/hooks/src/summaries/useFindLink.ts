@@ -1,18 +1,15 @@
-import {
-  describeError,
-  describeFailure,
-  searchLink,
-  sharedFacts,
-  type ShownVideo,
-  type VideoMatch
-} from '@cuepin/core'
-import { useQuery } from '@tanstack/react-query'
-import { pick } from 'es-toolkit'
+import { searchLink, sharedFacts, type ShownVideo, type VideoMatch } from '@cuepin/core'
+import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
 import { useSetLink } from '../links/useSetLink.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
-import { useServerFeatures } from './useServerFeatures.ts'
+import { useLookup } from '../youtube/useLookup.ts'
+import {
+  useConsentQuestion,
+  useYouTubeConsent,
+  type ConsentQuestion
+} from '../youtube/useYouTubeConsent.ts'
 
 export interface LinkMatch extends VideoMatch {
   /** What speaks for the match, such as "Same title and length". */
@@ -25,46 +22,59 @@ export interface LinkSearch {
   matches: LinkMatch[]
   /** Why there are no matches. */
   notice: string | null
-  /** Null unless the search failed. */
-  retry: (() => void) | null
+  /** The step that would bring matches, or newer ones. */
+  action: { label: string; run: () => void } | null
+  /** The action may open this. */
+  question: ConsentQuestion
   /** The same search on YouTube itself, from where the person can share the video back. */
   youtubeLink: string
   /** Gives the match's link to every clip of the video. */
   attach: (match: VideoMatch) => Promise<void>
 }
 
-/** When this is false, "Find link" opens `searchLink(video)` and asks the server nothing. */
+/** When this is false, "Find link" opens `searchLink(video)`, and Cuepin asks YouTube nothing. */
 export function useCanSearch(): boolean {
-  return useServerFeatures().youtube
+  const { consent } = useYouTubeConsent()
+  return consent !== 'refused' && consent !== 'leftOut'
 }
 
-/** Searches as soon as it is mounted, so mount it only once the person has asked. */
+/** Shows what the video's one search found, and makes that search if it has not been made yet. */
 export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
-  const { backend, library } = useAccount()
+  const { library } = useAccount()
   const setLink = useSetLink(toasts)
   const isOnline = useIsOnline()
-  const canSearch = useCanSearch()
-  const facts = pick(video, ['title', 'channel', 'durationMs'])
-  const search = useQuery({
-    queryKey: ['videoSearch', facts],
-    queryFn: () => backend.videos.search(facts),
-    enabled: isOnline && canSearch,
-    staleTime: Infinity
-  })
-  const matches = search.data ?? []
+  const question = useConsentQuestion()
+  const { consent, isDone, isAsking, problem, askNow, ...lookup } = useLookup(video.id)
+  const matches = lookup.matches ?? []
 
-  function findNotice(): string | null {
-    if (search.isFetching || matches.length > 0) return null
+  const canAsk = consent === 'given' && isOnline
+  const isDue = canAsk && !isDone && !problem
+  useEffect(() => {
+    if (isDue) askNow()
+  }, [isDue, askNow])
+
+  const isSearching = isDue || isAsking
+  const isAtALoss = consent !== undefined && !isSearching && matches.length === 0
+
+  function findNotice(): string {
+    if (consent === 'unasked') return 'Cuepin can look for this video on YouTube.'
+    if (consent === 'refused') return 'Getting links from YouTube is off in Settings.'
+    if (consent === 'leftOut') return 'This version of Cuepin does not search YouTube.'
     if (!isOnline) return 'Finding a link needs a connection.'
-    if (!canSearch) return describeFailure('youtube-off')
-    return search.error ? describeError(search.error) : 'YouTube found no video like this one.'
+    return problem ?? 'YouTube found no video like this one.'
+  }
+
+  function findAction(): LinkSearch['action'] {
+    if (consent === 'unasked') return { label: 'Look for it', run: () => question.open() }
+    return canAsk && !isSearching ? { label: 'Search again', run: () => askNow() } : null
   }
 
   return {
-    isSearching: search.isFetching,
+    isSearching,
     matches: matches.map((match) => ({ ...match, likeness: likenessOf(video, match) })),
-    notice: findNotice(),
-    retry: search.error && isOnline && canSearch ? () => void search.refetch() : null,
+    notice: isAtALoss ? findNotice() : null,
+    action: findAction(),
+    question,
     youtubeLink: searchLink(video),
     attach: async (match) => {
       const [clipId] = await library.clips.ids({ videoId: video.id })

@@ -1,83 +1,70 @@
 import {
-  awaitsCaptions,
   describeFailure,
+  fitsClip,
   formatRange,
-  pastedText,
+  needsTranscript,
   quoteClip,
-  withoutTranscriptTimes,
-  type FullClip
+  wordsOfClip,
+  type FullClip,
+  type SpokenWords
 } from '@cuepin/core'
-import { useQuery } from '@tanstack/react-query'
-import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useIsOnline } from '../account/useIsOnline.ts'
 import { useCitationStyle } from '../exports/useCitationStyle.ts'
-import { useServerFeatures } from './useServerFeatures.ts'
+import { useTranscriptStatus, type WordsProgress } from '../transcripts/useTranscript.ts'
 
-const FIRST_POLL_MS = 2000
-const SLOWEST_POLL_MS = 30_000
-
-export interface SpokenWordsView {
+export interface SpokenWordsView extends WordsProgress {
   /** Blank when there are none. */
   text: string
   /** Where the text came from and which range it covers. */
   byline: string | null
-  /** Why there are no words, or none yet for the clip's current range. */
-  notice: string | null
-  /** The server is fetching the captions. */
-  isFetching: boolean
-  /** The text in quotation marks, with its citation. */
-  quote: () => string
-  /** Saves the person's own text, or throws an `InputError`. Blank text goes back to captions. */
-  paste: (text: string) => Promise<void>
+  /** The text is of another range or video than the clip now has. */
+  isOutOfDate: boolean
+  /** The text in quotation marks, with its citation. Null if there is none that can be cited. */
+  quote: (() => string) | null
+  /** Says that pasted words still fit the clip. Null unless they are out of date. */
+  keep: (() => Promise<void>) | null
+  /** The video that could be given a transcript, if it has none and none is on its way. */
+  videoToTranscribe: string | null
 }
 
 export function useSpokenWords(clip: FullClip): SpokenWordsView {
   const { library } = useAccount()
   const { style } = useCitationStyle()
-  const isOnline = useIsOnline()
-  const features = useServerFeatures()
-  const canSync = useStore(library.sync.status, ({ problem }) => isOnline && problem === null)
+  const { youtubeVideoId } = clip.video
+  const transcript = useTranscriptStatus(youtubeVideoId)
 
-  const { video, spokenWords } = clip
-  const isPasted = pastedText(spokenWords) !== ''
-  // Captions of the video that the clip was linked to before are not shown at all.
-  const words =
-    isPasted || spokenWords?.youtubeVideoId === video.youtubeVideoId ? spokenWords : null
-  const { startMs, endMs } = words ?? clip
-  const isTrimmedSince = startMs !== clip.startMs || endMs !== clip.endMs
-
-  const isAwaited = video.youtubeVideoId !== null && awaitsCaptions(words, { ...video, ...clip })
-  const isFetching = isAwaited && features.youtube && canSync
-  useSyncWhile(isFetching, [clip.id, clip.updatedAt])
+  const words = wordsOfClip(clip)
+  const isPasted = words?.source === 'pasted'
+  const isOutOfDate = words !== null && !fitsClip(words, clip)
+  const isOfThisVideo = words?.youtubeVideoId === youtubeVideoId
+  const awaitsTranscript = needsTranscript(clip) && transcript.notice !== null
 
   function findNotice(): string | null {
-    if (isPasted) return isTrimmedSince ? 'The clip’s times have changed since.' : null
-    if (!video.youtubeVideoId) return 'Add the link to get the captions, or paste the words.'
-    if (!isAwaited) return words?.errorCode ? describeFailure(words.errorCode) : null
-    if (!features.youtube) return describeFailure('youtube-off')
-    return canSync ? 'Getting the captions…' : 'The captions come once this clip can sync.'
+    if (isPasted && !isOfThisVideo) return 'These words were pasted when the clip had another link.'
+    if (isPasted) return isOutOfDate ? 'The clip’s times have changed since.' : null
+    if (!youtubeVideoId) return 'Add the link to get the captions, or paste the words.'
+    if (awaitsTranscript) return transcript.notice
+    const errorCode = transcript.origin && clip.spokenWords?.errorCode
+    return errorCode ? describeFailure(errorCode) : null
   }
 
-  const origin = isPasted ? 'Pasted by you for' : 'From the captions of'
+  // The citation names the range that the words are from, even if the clip was trimmed since.
+  const quote = ({ startMs, endMs }: SpokenWords): string =>
+    quoteClip({ ...clip, startMs, endMs }, style)
+
+  const source = transcript.origin === 'pasted' ? 'your transcript' : 'the captions'
   return {
     text: words?.text ?? '',
-    byline: words?.text ? `${origin} ${formatRange(words)}` : null,
+    byline:
+      words && `${isPasted ? 'Pasted by you for' : `From ${source} of`} ${formatRange(words)}`,
+    isOutOfDate,
     notice: findNotice(),
-    isFetching,
-    // The citation names the range that the words are from, even if the clip was trimmed since.
-    quote: () => quoteClip({ ...clip, startMs, endMs }, style),
-    paste: (text) => library.clips.pasteSpokenWords(clip.id, withoutTranscriptTimes(text))
+    isFetching: awaitsTranscript && transcript.isFetching,
+    action: awaitsTranscript ? transcript.action : null,
+    question: transcript.question,
+    quote: words && isOfThisVideo ? () => quote(words) : null,
+    keep:
+      isPasted && isOutOfDate ? () => library.clips.pasteSpokenWords(clip.id, words.text) : null,
+    videoToTranscribe: awaitsTranscript && !transcript.isFetching ? youtubeVideoId : null
   }
-}
-
-/** Pulls again and again, ever more slowly, for a row that the server is still making. */
-function useSyncWhile(isWaiting: boolean, key: readonly unknown[]): void {
-  const { library } = useAccount()
-  useQuery({
-    queryKey: ['syncWhile', ...key],
-    queryFn: () => library.sync.runDue().then(() => null),
-    enabled: isWaiting,
-    refetchInterval: ({ state }) => Math.min(FIRST_POLL_MS * state.dataUpdateCount, SLOWEST_POLL_MS)
-  })
 }

@@ -1,16 +1,22 @@
 import {
   describeError,
   describeFailure,
+  fitsClip,
   formatRange,
-  isSamePassage,
-  pastedText,
+  formatTimeOfDay,
+  isSummaryOutOfDate,
+  needsTranscript,
   SUMMARIES_PER_DAY,
   SUMMARY_LIMIT,
+  wordsOfClip,
   type FullClip,
   type Summary
 } from '@cuepin/core'
+import { useMemo } from 'react'
 import { useIsOnline } from '../account/useIsOnline.ts'
-import { useServerFeatures } from './useServerFeatures.ts'
+import { useTranscriptStatus } from '../transcripts/useTranscript.ts'
+import { useYouTubeConsent, type ConsentQuestion } from '../youtube/useYouTubeConsent.ts'
+import { useHasModel } from './useHasModel.ts'
 import { useSummaryRequest, type SummaryRequest } from './useSummaryRequest.ts'
 
 const LABELS = {
@@ -21,11 +27,11 @@ const LABELS = {
   failed: { statusLabel: 'Failed', buttonLabel: 'Retry' }
 }
 
-const CURED_BY_PASTING = /^(no-captions|no-speech|video-unavailable|youtube-.+)$/
-
 export type SummaryStatus = keyof typeof LABELS
 
 export interface SummaryView {
+  /** The one line to show in place of all of this, when there is no summary and no model. */
+  notSetUp: string | null
   status: SummaryStatus
   statusLabel: string | null
   /** Plain text. The last one stays while another is requested, and if that one fails. */
@@ -36,59 +42,88 @@ export interface SummaryView {
   problem: string | null
   buttonLabel: string
   canSummarize: boolean
+  /** The clip has no words and none can come, so the person is offered to paste them. */
+  needsPastedWords: boolean
   /** Beside the button: why it is disabled, or else how many summaries are left today. */
   hint: string | null
   summarize: () => void
+  /** `summarize` opens this first, if the words must come from YouTube and nobody has been asked. */
+  question: ConsentQuestion
 }
 
 export function useSummary(clip: FullClip, hasUnsavedTimes = false): SummaryView {
   const isOnline = useIsOnline()
-  const features = useServerFeatures()
+  const hasModel = useHasModel()
+  const { consent } = useYouTubeConsent()
+  const { mayCome, notice, question } = useTranscriptStatus(clip.video.youtubeVideoId)
   const request = useSummaryRequest(clip)
   const { summary, remainingToday } = request
+  const isOutOfDate = useMemo(
+    () => summary !== null && isSummaryOutOfDate(summary, clip),
+    [summary, clip]
+  )
+  const lacksWords = needsTranscript(clip) && !wordsOfClip(clip)
+  const needsPastedWords = lacksWords && !mayCome && !request.isSending
+
+  function findStatus(): SummaryStatus {
+    if (request.isSending) return 'requested'
+    if (request.error || (request.foundNoWords && lacksWords)) return 'failed'
+    if (summary?.status !== 'ready') return summary?.status ?? 'none'
+    return isOutOfDate ? 'outOfDate' : 'ready'
+  }
 
   function findObstacle(): string | null {
     if (!clip.video.youtubeVideoId) return 'Add link first'
+    if (needsPastedWords) return 'A summary needs the spoken words'
     if (!isOnline) return 'Summaries need a connection'
-    if (!features.summaries) return 'Not set up on this server'
-    if (remainingToday === 0) return SUMMARY_LIMIT.message
+    if (!hasModel) return 'Not set up on this server'
+    if (remainingToday === 0) return describeLimit()
     if (hasUnsavedTimes) return 'Save the new times first'
-    if (!features.youtube && !pastedText(clip.spokenWords)) return 'Paste the spoken words first'
     return null
   }
 
-  const status = statusOf(request, clip)
+  function summarize(): void {
+    if (consent === 'unasked' && mayCome && needsTranscript(clip)) question.open(request.send)
+    else request.send()
+  }
+
+  const status = findStatus()
   const obstacle = findObstacle()
   const allowance = remainingToday ? `${remainingToday} of ${SUMMARIES_PER_DAY} left today` : null
 
   return {
+    notSetUp: hasModel || summary?.text ? null : describeFailure('model-off'),
     status,
     ...LABELS[status],
     text: summary?.text ?? null,
-    byline: summary?.text ? bylineOf(summary, clip) : null,
-    problem: status === 'failed' ? problemOf(request) : null,
-    canSummarize: obstacle === null && status !== 'requested',
+    byline: summary?.text ? bylineOf(summary, clip, isOutOfDate) : null,
+    problem: status === 'failed' ? problemOf(request, lacksWords ? notice : null) : null,
+    canSummarize: obstacle === null && status !== 'requested' && consent !== undefined,
+    needsPastedWords,
     hint: obstacle ?? allowance,
-    summarize: request.send
+    summarize,
+    question
   }
 }
 
-function statusOf({ summary, isSending, error }: SummaryRequest, clip: FullClip): SummaryStatus {
-  if (isSending) return 'requested'
-  if (error) return 'failed'
-  if (summary?.status !== 'ready') return summary?.status ?? 'none'
-  return isSamePassage(summary, { ...clip.video, ...clip }) ? 'ready' : 'outOfDate'
+/** The server counts by the UTC day. */
+function describeLimit(): string {
+  const nextMidnightUtc = new Date().setUTCHours(24, 0, 0, 0)
+  return `${SUMMARY_LIMIT.message}. It resets at ${formatTimeOfDay(nextMidnightUtc)}.`
 }
 
-function bylineOf(summary: Summary, { video }: FullClip): string {
-  const isSameVideo = summary.youtubeVideoId === video.youtubeVideoId
+function bylineOf(summary: Summary, clip: FullClip, isOutOfDate: boolean): string {
+  const isSameVideo = summary.youtubeVideoId === clip.video.youtubeVideoId
   const passage = isSameVideo ? formatRange(summary) : 'another video'
-  return `Written by ${summary.model} from the words of ${passage}`
+  const words = isOutOfDate && fitsClip(summary, clip) ? 'earlier words' : 'the words'
+  return `Written by ${summary.model} from ${words} of ${passage}`
 }
 
-function problemOf({ summary, error }: SummaryRequest): string {
+function problemOf(
+  { summary, error, foundNoWords }: SummaryRequest,
+  whyNoWords: string | null
+): string {
   if (error) return describeError(error)
-  const code = summary?.errorCode ?? ''
-  const advice = CURED_BY_PASTING.test(code) ? ' Paste the spoken words, then retry.' : ''
-  return describeFailure(code) + advice
+  if (foundNoWords) return whyNoWords ?? describeFailure('no-words')
+  return describeFailure(summary?.errorCode ?? null)
 }

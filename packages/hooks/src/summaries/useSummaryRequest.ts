@@ -1,12 +1,10 @@
 import {
   ApiError,
-  InputError,
   SUMMARY_LIMIT,
   type FullClip,
   type Summary,
   type SummaryReply
 } from '@cuepin/core'
-import type { Library } from '@cuepin/library'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
@@ -19,13 +17,15 @@ export interface SummaryRequest {
   isSending: boolean
   /** Why the last call to the server failed. The daily limit shows in `remainingToday` instead. */
   error: Error | null
+  /** The last request got no further, since no words could be fetched. It is no `error` either. */
+  foundNoWords: boolean
   remainingToday: number | undefined
   send: () => void
 }
 
 /** Asks the server for a clip's summary, and follows the request to its end. */
 export function useSummaryRequest(clip: FullClip): SummaryRequest {
-  const { backend, library } = useAccount()
+  const { backend, library, requestSummary } = useAccount()
   const isOnline = useIsOnline()
   const queries = useQueryClient()
   const summaryKey = ['summary', clip.id]
@@ -53,32 +53,25 @@ export function useSummaryRequest(clip: FullClip): SummaryRequest {
   const request = useMutation({
     mutationKey: summaryKey,
     mutationFn: async () => {
-      await pushClip(library, clip.id)
-      queries.setQueryData(summaryKey, takeReply(await backend.summaries.request(clip.id)))
+      queries.setQueryData(summaryKey, takeReply(await requestSummary(clip.id)))
     },
     onError: (error) => {
-      if (isOverLimit(error)) queries.setQueryData(ALLOWANCE_KEY, { remainingToday: 0 })
+      if (hasCode(error, SUMMARY_LIMIT.code))
+        queries.setQueryData(ALLOWANCE_KEY, { remainingToday: 0 })
     }
   })
 
   const summary = laterOf(clip.summary, poll.data)
   const pollError = summary?.status === 'requested' ? poll.error : null
+  const isOverLimit = hasCode(request.error, SUMMARY_LIMIT.code)
+  const foundNoWords = hasCode(request.error, 'no-words')
   return {
     summary,
     isSending: request.isPending,
-    error: isOverLimit(request.error) ? null : (request.error ?? pollError),
+    error: isOverLimit || foundNoWords ? null : (request.error ?? pollError),
+    foundNoWords,
     remainingToday: allowance.data?.remainingToday,
     send: () => request.mutate()
-  }
-}
-
-/** The server summarizes its own copy of the clip, so that copy must be current. */
-async function pushClip(library: Library, clipId: string): Promise<void> {
-  await library.sync.run()
-  const { problem } = library.sync.status.getState()
-  if (problem) throw new InputError('not-synced', problem)
-  if ((await library.clips.get(clipId))?.syncState === 'failed') {
-    throw new InputError('not-synced', 'This clip could not sync. Settings says why.')
   }
 }
 
@@ -86,6 +79,6 @@ function laterOf(stored: Summary | null, replied: Summary | undefined): Summary 
   return replied && replied.updatedAt > (stored?.updatedAt ?? -1) ? replied : stored
 }
 
-function isOverLimit(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === SUMMARY_LIMIT.code
+function hasCode(error: Error | null, code: string): boolean {
+  return error instanceof ApiError && error.code === code
 }

@@ -27,7 +27,10 @@ const IS_BACKED_UP: Record<Table, string> = {
   boards: 'deletedAt IS NULL',
   clips: 'deletedAt IS NULL AND videoId IN (SELECT id FROM videos)',
   summaries: `text != '' AND ${hasClip('clips.id = summaries.id')}`,
-  spokenWords: `text != '' AND ${hasClip('clips.id = spokenWords.id')}`
+  spokenWords: `text != '' AND ${hasClip('clips.id = spokenWords.id')}`,
+  transcripts: `lines != '' AND youtubeVideoId IN (
+    SELECT youtubeVideoId FROM videos JOIN clips ON clips.videoId = videos.id WHERE deletedAt IS NULL
+  )`
 }
 
 export function createBackups(store: Store): Backups {

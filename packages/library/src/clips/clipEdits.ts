@@ -1,9 +1,10 @@
 import {
+  collectLines,
+  eachTranscriptLine,
   editRow,
   InputError,
   placeAt,
   rangeProblem,
-  timeAfter,
   type Clip,
   type Row,
   type TimeRange,
@@ -15,6 +16,7 @@ import type { Edit } from '../edit.ts'
 import { endOfBoard, moveRow, type Move, type PlacedRow } from '../places.ts'
 import type { Store } from '../store.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
+import { pasteSpokenWords } from '../transcripts/pasteSpokenWords.ts'
 import { findOrAddVideo } from '../videos/matchVideo.ts'
 
 export interface NewClip extends Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId' | 'source'> {
@@ -37,7 +39,7 @@ export interface ClipEdits {
   move: (ids: string[], boardId: string | null) => Promise<void>
   /** Puts a clip after another on its board, or first. */
   reorder: (id: string, afterId: string | null) => Promise<void>
-  /** Blank text clears the words, which lets the server fill in captions again. */
+  /** Blank text clears the words, which lets the video's transcript fill them again. */
   pasteSpokenWords: (id: string, text: string) => Promise<void>
   /** Gives the deleted clips, for Undo to hand to `bringBack`. */
   remove: (ids: string[]) => Promise<Clip[]>
@@ -48,7 +50,11 @@ export function createClipEdits(store: Store): ClipEdits {
   return {
     add: (clip) => store.edit((edit) => addClip(edit, clip)),
     edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
-    pasteSpokenWords: (id, text) => store.edit((edit) => pasteSpokenWords(edit, id, text)),
+    pasteSpokenWords: async (id, text) => {
+      // Reading a long transcript takes a while, and no capture may have to wait for it.
+      const lines = await collectLines(eachTranscriptLine(text))
+      await store.edit(async (edit) => pasteSpokenWords(edit, await getClip(edit, id), text, lines))
+    },
     move: (ids, boardId) =>
       store.edit(async (edit) => fileClips(edit, await findClips(edit, ids), boardId)),
     reorder: (id, afterId) => store.edit((edit) => reorderClip(edit, { id, afterId })),
@@ -100,27 +106,6 @@ async function reorderClip(edit: Edit, move: Move): Promise<void> {
     [move.id]
   )
   await moveRow(edit, 'clips', onItsBoard, move)
-}
-
-async function pasteSpokenWords(edit: Edit, id: string, text: string): Promise<void> {
-  const clip = await getClip(edit, id)
-  // So that a device that has not seen these words cannot delete them.
-  await edit.keep('clips', [clip])
-  const { startMs, endMs } = clip
-  const previous = await findRow(edit.sqlite, 'spokenWords', id)
-  const updatedAt = timeAfter(previous?.updatedAt ?? 0, edit.now)
-  await edit.save('spokenWords', [
-    {
-      id,
-      text: text.trim(),
-      source: 'pasted',
-      errorCode: null,
-      youtubeVideoId: null,
-      startMs,
-      endMs,
-      updatedAt
-    }
-  ])
 }
 
 async function removeClips(edit: Edit, ids: string[]): Promise<Clip[]> {

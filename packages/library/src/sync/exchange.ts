@@ -1,5 +1,6 @@
 import { ApiError, PROTOCOL_VERSION, SYNC_LIMITS } from '@cuepin/core'
 import { linkAfterPull } from '../videos/automaticLinks.ts'
+import { fillSpokenWords } from '../transcripts/fillSpokenWords.ts'
 import { postponeDueEntries } from './backoff.ts'
 import { nextBatch, refuseEntries, type OutboxEntry } from './outbox.ts'
 import { readProgress } from './progress.ts'
@@ -21,7 +22,7 @@ export async function exchange(run: Run): Promise<void> {
       throw error
     }
     await pullChanges(run)
-    // A pull that meets a restored server fills the outbox again.
+    // A pull that meets a restored server, or brings a transcript, fills the outbox again.
   } while ((await readBatch(run, 1)).length > 0)
 }
 
@@ -47,6 +48,9 @@ async function pullChanges(run: Run): Promise<void> {
   let hasMore = true
   while (hasMore) hasMore = await pullPage(run)
   await linkAfterPull(run.store)
+
+  const { database, device, announce } = run.store
+  if (await fillSpokenWords(database, device)) announce('sync')
 }
 
 /** Stores the next page, and tells whether more follows. */

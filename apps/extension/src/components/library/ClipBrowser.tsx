@@ -6,6 +6,7 @@ import { useParams } from 'react-router'
 import { OverruledBanner } from '@/components/deletions/OverruledBanner'
 import { ContinueEditing } from '@/components/drafts/ContinueEditing'
 import { Tabs } from '@/components/ui'
+import { ConsentBanner } from '@/components/youtube/ConsentBanner'
 import { setFilters, useFilters } from '@/hooks/useFilters'
 import { ClipRow } from './ClipRow'
 import { FilterChips } from './FilterChips'
@@ -39,6 +40,7 @@ export function ClipBrowser(): ReactNode {
     <section aria-label="Library" className="flex h-full flex-col" onKeyDown={moveBetweenRows}>
       <WatchedClips />
       <ContinueEditing />
+      <ConsentBanner />
       <OverruledBanner />
       <div className="flex flex-col gap-2 px-card pb-1 pt-2.5">
         <div className="flex gap-2">

@@ -13,6 +13,7 @@ import {
   showUndo,
   Thumbnail
 } from '@/components/ui'
+import { ConsentDialog } from '@/components/youtube/ConsentDialog'
 
 export function FindLink({ video }: { video: ShownVideo }): ReactNode {
   const canSearch = useCanSearch()
@@ -38,7 +39,7 @@ export function FindLink({ video }: { video: ShownVideo }): ReactNode {
 }
 
 function Matches({ video }: { video: ShownVideo }): ReactNode {
-  const { isSearching, matches, notice, retry, attach } = useFindLink(video, {
+  const { isSearching, matches, notice, action, question, attach } = useFindLink(video, {
     showToast,
     showUndo
   })
@@ -47,7 +48,6 @@ function Matches({ video }: { video: ShownVideo }): ReactNode {
   return (
     <>
       <Banner>{notice}</Banner>
-      {retry && <Button onClick={retry}>Try again</Button>}
       {matches.map((match) => (
         <button
           key={match.youtubeVideoId}
@@ -65,6 +65,12 @@ function Matches({ video }: { video: ShownVideo }): ReactNode {
           </span>
         </button>
       ))}
+      {action && (
+        <Button icon={Search} onClick={action.run}>
+          {action.label}
+        </Button>
+      )}
+      <ConsentDialog question={question} />
     </>
   )
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { DataSection } from '@/components/exports/DataSection'
 import { Screen } from '@/components/ui'
+import { YouTubeSection } from '@/components/youtube/YouTubeSection'
 import { AccountSection } from './AccountSection'
 import { CaptureSection } from './CaptureSection'
 import { DeleteAccount } from './DeleteAccount'
@@ -11,6 +12,7 @@ export function Settings(): ReactNode {
     <Screen title="Settings">
       <SyncSection />
       <CaptureSection />
+      <YouTubeSection />
       <DataSection />
       <AccountSection />
       <DeleteAccount />

@@ -1,38 +1,52 @@
 import type { FullClip } from '@cuepin/core'
 import { useHasDraft } from '@cuepin/hooks/drafts'
-import { useSpokenWords, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
-import { Copy, Pencil } from 'lucide-react'
+import { useSpokenWords } from '@cuepin/hooks/summaries'
+import { Check, Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { Button, Card, copyText, Hint, Section } from '@/components/ui'
+import { Button, Card, copyText, Hint, Section, showError } from '@/components/ui'
+import { TranscriptButton } from '@/components/youtube/TranscriptButton'
+import { TranscriptNotice } from '@/components/youtube/TranscriptNotice'
 import { WordsDialog } from './WordsDialog'
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
   const words = useSpokenWords(clip)
   const [isEditing, setEditing] = useState(useHasDraft('words', clip.id))
+  const { quote, keep, videoToTranscribe } = words
+  const status = words.isOutOfDate && (
+    <span className="text-meta font-semibold text-warning">Out of date</span>
+  )
 
   return (
-    <Section title="Spoken words">
+    <Section title="Spoken words" actions={status}>
       <Card>
         {words.text && (
           <p className="users-text max-h-56 overflow-y-auto whitespace-pre-line leading-relaxed">
             {words.text}
           </p>
         )}
-        {words.notice && <p role="status">{words.notice}</p>}
-        <Hint>{words.byline ?? WHAT_IS_SENT.spokenWords}</Hint>
+        <Hint>{words.byline}</Hint>
+        <TranscriptNotice status={words} />
         <div className="flex flex-wrap gap-2">
-          {words.text && (
-            <Button icon={Copy} onClick={() => copyText('Quote', words.quote())}>
+          {quote && (
+            <Button icon={Copy} onClick={() => copyText('Quote', quote())}>
               Copy quote
             </Button>
           )}
           <Button icon={Pencil} onClick={() => setEditing(true)}>
             {words.text ? 'Edit words' : 'Paste words'}
           </Button>
+          {keep && (
+            <Button icon={Check} onClick={() => void keep().catch(showError)}>
+              They still fit
+            </Button>
+          )}
+          {videoToTranscribe && (
+            <TranscriptButton youtubeVideoId={videoToTranscribe} origin={null} />
+          )}
         </div>
       </Card>
       {isEditing && (
-        <WordsDialog clipId={clip.id} words={words} onClose={() => setEditing(false)} />
+        <WordsDialog clipId={clip.id} savedText={words.text} onClose={() => setEditing(false)} />
       )}
     </Section>
   )

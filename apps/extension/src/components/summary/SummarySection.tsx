@@ -1,8 +1,10 @@
 import type { FullClip } from '@cuepin/core'
 import { useSummary, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
-import { TextAlignStart } from 'lucide-react'
-import type { ReactNode } from 'react'
+import { Pencil, TextAlignStart } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
 import { Button, Card, Hint, Problem, Section } from '@/components/ui'
+import { ConsentDialog } from '@/components/youtube/ConsentDialog'
+import { WordsDialog } from './WordsDialog'
 
 interface SummarySectionProps {
   clip: FullClip
@@ -11,6 +13,8 @@ interface SummarySectionProps {
 
 export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): ReactNode {
   const summary = useSummary(clip, hasUnsavedTimes)
+  const [isPasting, setPasting] = useState(false)
+  if (summary.notSetUp) return <Hint>{summary.notSetUp}</Hint>
 
   return (
     <Section
@@ -28,17 +32,25 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
         <Hint>{summary.byline ?? WHAT_IS_SENT.summary}</Hint>
         <Problem>{summary.problem}</Problem>
         <div className="flex items-center gap-3">
-          <Button
-            icon={TextAlignStart}
-            isBusy={summary.status === 'requested'}
-            disabled={!summary.canSummarize}
-            onClick={() => summary.summarize()}
-          >
-            {summary.buttonLabel}
-          </Button>
+          {summary.needsPastedWords ? (
+            <Button icon={Pencil} onClick={() => setPasting(true)}>
+              Paste the words
+            </Button>
+          ) : (
+            <Button
+              icon={TextAlignStart}
+              isBusy={summary.status === 'requested'}
+              disabled={!summary.canSummarize}
+              onClick={() => summary.summarize()}
+            >
+              {summary.buttonLabel}
+            </Button>
+          )}
           <Hint>{summary.hint}</Hint>
         </div>
       </Card>
+      <ConsentDialog question={summary.question} />
+      {isPasting && <WordsDialog clipId={clip.id} savedText="" onClose={() => setPasting(false)} />}
     </Section>
   )
 }

@@ -1,47 +1,34 @@
-import { describeError } from '@cuepin/core'
-import { useDraft } from '@cuepin/hooks/drafts'
-import type { SpokenWordsView } from '@cuepin/hooks/summaries'
-import { useMutation } from '@tanstack/react-query'
+import { PASTE_WORDS_HINT, useWordsForm } from '@cuepin/hooks/summaries'
 import type { ReactNode } from 'react'
 import { Button, Form, FormDialog, Hint, Problem } from '@/components/ui'
 
 interface WordsDialogProps {
   clipId: string
-  words: SpokenWordsView
+  savedText: string
   onClose: () => void
 }
 
-export function WordsDialog({ clipId, words, onClose }: WordsDialogProps): ReactNode {
-  const draft = useDraft('words', clipId, { text: words.text })
-  const { hasChanges } = draft
-  const { text } = draft.values
-  const saving = useMutation({
-    mutationFn: async () => {
-      await words.paste(text)
-      draft.markSaved({ text })
-    },
-    onSuccess: onClose
-  })
-
+export function WordsDialog({ clipId, savedText, onClose }: WordsDialogProps): ReactNode {
+  const form = useWordsForm(clipId, savedText, onClose)
   return (
     <FormDialog
       title="Spoken words"
-      hasChanges={hasChanges}
-      onDiscard={draft.discard}
+      hasChanges={form.hasChanges}
+      onDiscard={form.discard}
       onClose={onClose}
     >
-      <Form onSubmit={() => saving.mutate()}>
+      <Form onSubmit={form.save}>
         <textarea
           dir="auto"
           rows={10}
           aria-label="Spoken words"
           className="field py-2"
-          value={text}
-          onChange={(event) => draft.change({ text: event.target.value })}
+          value={form.text}
+          onChange={(event) => form.type(event.target.value)}
         />
-        <Hint>Leave it blank to go back to the video’s captions.</Hint>
-        <Problem>{saving.error && describeError(saving.error)}</Problem>
-        <Button type="submit" variant="primary" disabled={!hasChanges}>
+        <Hint>{PASTE_WORDS_HINT}</Hint>
+        <Problem>{form.problem}</Problem>
+        <Button type="submit" variant="primary" isBusy={form.isSaving} disabled={!form.hasChanges}>
           Save
         </Button>
       </Form>

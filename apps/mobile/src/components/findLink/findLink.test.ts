@@ -1,27 +1,27 @@
-import { ApiError } from '@cuepin/core'
 import { addClip } from '@test/clips'
 import { press } from '@test/controls'
+import { failingWith } from '@test/fakeYouTube'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
 const YOUTUBE_SEARCH = 'https://www.youtube.com/results?search_query=Entropy%20Open%20Physics'
 
 async function findOne({ title, channel }) {
-  return [{ youtubeVideoId: title.padEnd(11, '0'), title, channel, durationMs: 600_000 }]
+  return [
+    {
+      youtubeVideoId: title.padEnd(11, '0'),
+      title,
+      channel,
+      durationMs: 600_000,
+      otherChannelNames: []
+    }
+  ]
 }
 
 /** Opens the last of these clips, none of which has a link. */
-async function openUnlinked({
-  titles = ['Entropy'],
-  route,
-  youtube = true,
-  search = findOne
-} = {}) {
+async function openUnlinked({ titles = ['Entropy'], route, youtube = { search: findOne } } = {}) {
   const app = await openApp({
-    backend: {
-      videos: { search },
-      summaries: { features: async () => ({ summaries: false, youtube }) }
-    },
+    youtube,
     seed: async (library) => {
       let id
       for (const title of titles) id = await addClip(library, { title })
@@ -43,7 +43,7 @@ test('one tap on a match links every clip of that video', async () => {
   expect(await links()).toEqual(['Entropy0000', 'Entropy0000', null])
 })
 
-test('even a lone, exact match waits for the tap', async () => {
+test('a match that is less than certain waits for the tap', async () => {
   const { links } = await openUnlinked()
 
   await press('Find link')
@@ -52,20 +52,30 @@ test('even a lone, exact match waits for the tap', async () => {
   expect(await links()).toEqual([null])
 })
 
-test('on a server that cannot search, the button opens the search in YouTube', async () => {
-  const { browser } = await openUnlinked({ youtube: false })
+test('after a no to the question, the button opens the search in YouTube', async () => {
+  const { browser, session } = await openUnlinked()
+  await act(() => session.store.getState().account.youtube.setConsent(false))
 
   await press('Find link')
 
   expect(browser.openLink).toHaveBeenCalledWith(YOUTUBE_SEARCH)
 })
 
-test('a failed search says why, and offers the search in YouTube', async () => {
-  const blocked = new ApiError(503, 'youtube-blocked', 'YouTube is blocking this server for now.')
-  const { browser } = await openUnlinked({ search: () => Promise.reject(blocked) })
+test('Find link searches after a yes to the question', async () => {
+  await openUnlinked({ youtube: null })
 
   await press('Find link')
-  expect(await screen.findByText(blocked.message)).toBeVisible()
+  await press('Look for it')
+  await press('Yes, ask YouTube')
+
+  expect(await screen.findByText('Same title and channel')).toBeVisible()
+})
+
+test('a failed search says why, and offers the search in YouTube', async () => {
+  const { browser } = await openUnlinked({ youtube: { search: failingWith('youtube-blocked') } })
+
+  await press('Find link')
+  expect(await screen.findByText(/turning Cuepin away/)).toBeVisible()
 
   await press('Search in YouTube')
   expect(browser.openLink).toHaveBeenCalledWith(YOUTUBE_SEARCH)

@@ -58,14 +58,25 @@ test('starts the bubble on Continue, and says that it is on', async () => {
   await grantBothAndReturn(phone)
 
   await press('Continue')
+  await press('No thanks')
 
   expect(await screen.findByRole('heading', { name: 'The bubble is on' })).toBeVisible()
   expect(phone.captureDevice.store.getState().isRunning).toBe(true)
 })
 
+test('asks about YouTube after Continue, and keeps the answer', async () => {
+  const { library } = await openApp({ flags: { setupDone: false } })
+  await press('Continue')
+
+  await press('Yes, ask YouTube')
+
+  expect(await library.youtubeLookups.state()).toMatchObject({ consent: 'given' })
+})
+
 test('ends with a way to YouTube', async () => {
   const { browser } = await openApp({ flags: { setupDone: false } })
   await press('Continue')
+  await press('No thanks')
 
   await press('Open YouTube')
 
@@ -75,6 +86,7 @@ test('ends with a way to YouTube', async () => {
 test('leads to an empty Library that says where the bubble is', async () => {
   await openApp({ flags: { setupDone: false } })
   await press('Continue')
+  await press('No thanks')
 
   await press('Go to the Library')
 

@@ -1,23 +1,33 @@
 import type { FullClip } from '@cuepin/core'
-import { useSpokenWords, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
-import type { ReactNode } from 'react'
+import { useHasDraft } from '@cuepin/hooks/drafts'
+import { useSpokenWords } from '@cuepin/hooks/summaries'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { ActivityIndicator } from 'react-native-paper'
 import { Button, Card, Section, showError, showToast, Text } from '@/components/ui'
+import { TranscriptButton } from '@/components/youtube/TranscriptButton'
+import { TranscriptNotice } from '@/components/youtube/TranscriptNotice'
 import { useServices } from '@/services/services'
 import { FoldedText } from './FoldedText'
-import { PasteWordsButton } from './PasteWordsButton'
+import { WordsSheet } from './WordsSheet'
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
   const { clipboard } = useServices()
   const words = useSpokenWords(clip)
+  const [isEditing, setIsEditing] = useState(useHasDraft('words', clip.id))
+  const { quote, keep, videoToTranscribe } = words
 
-  function copyQuote(): void {
-    clipboard.copy(words.quote()).then(() => showToast('Quote copied'), showError)
+  function copyQuote(text: string): void {
+    clipboard.copy(text).then(() => showToast('Quote copied'), showError)
   }
 
+  const status = words.isOutOfDate && (
+    <Text variant="meta" tone="warning" className="font-semibold">
+      Out of date
+    </Text>
+  )
+
   return (
-    <Section title="Spoken words">
+    <Section title="Spoken words" trailing={status}>
       <Card>
         {words.text !== '' && (
           <>
@@ -27,32 +37,44 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
             </Text>
           </>
         )}
-        {words.notice && (
-          <View className="flex-row items-center gap-3">
-            {words.isFetching && <ActivityIndicator aria-hidden size={16} />}
-            <Text aria-live="polite" tone="quiet" className="flex-1">
-              {words.notice}
-            </Text>
-          </View>
-        )}
-        {words.isFetching && (
-          <Text variant="meta" tone="quiet">
-            {WHAT_IS_SENT.spokenWords}
-          </Text>
-        )}
+        <TranscriptNotice status={words} />
         <View className="flex-row flex-wrap gap-2">
-          {words.text !== '' && (
+          {quote && (
             <Button
               label="Copy quote"
               icon="copy"
               variant="secondary"
               className="grow"
-              onPress={copyQuote}
+              onPress={() => copyQuote(quote())}
             />
           )}
-          <PasteWordsButton clipId={clip.id} savedText={words.text} onSave={words.paste} />
+          <Button
+            label={words.text ? 'Edit words' : 'Paste words'}
+            icon={words.text ? 'edit-2' : 'clipboard'}
+            variant="secondary"
+            className="grow"
+            onPress={() => setIsEditing(true)}
+          />
+          {keep && (
+            <Button
+              label="They still fit"
+              icon="check"
+              variant="secondary"
+              className="grow"
+              onPress={() => void keep().catch(showError)}
+            />
+          )}
+          {videoToTranscribe && (
+            <TranscriptButton youtubeVideoId={videoToTranscribe} origin={null} />
+          )}
         </View>
       </Card>
+      <WordsSheet
+        clipId={clip.id}
+        savedText={words.text}
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
     </Section>
   )
 }

@@ -1,28 +1,34 @@
-import { ApiError, noteFromText, SUMMARY_LIMIT } from '@cuepin/core'
+import { ApiError, hashOfWords, noteFromText, SUMMARY_LIMIT } from '@cuepin/core'
 import { addClip } from '@test/clips'
-import { findButton, press } from '@test/controls'
+import { fill, findButton, press } from '@test/controls'
+import { failingWith, hanging } from '@test/fakeYouTube'
 import { openApp } from '@test/openApp'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 const PASSAGE = { youtubeVideoId: 'entropy0001', startMs: 60_000, endMs: 90_000 }
-const READY = { status: 'ready', text: 'Heat moves to the cold side.' }
+const READY = {
+  status: 'ready',
+  text: 'Heat moves to the cold side.',
+  wordsHash: hashOfWords('Heat flows.')
+}
 const nextPoll = () => act(() => jest.advanceTimersByTimeAsync(1000))
 
 /** Opens a clip, on a server whose requests end with these outcomes in turn. */
-async function openClip({ outcomes = [READY], clip = {}, ...calls } = {}) {
+async function openClip({ outcomes = [READY], clip = {}, youtube = {}, ...calls } = {}) {
   let summary = { ...PASSAGE, text: null, model: 'small-model', createdAt: 0, updatedAt: 0 }
   const reply = (fields) => {
     summary = { ...summary, errorCode: null, ...fields, updatedAt: summary.updatedAt + 1 }
     return { summary, remainingToday: 19 }
   }
   const summaries = {
-    features: async () => ({ summaries: true, youtube: true }),
+    features: async () => ({ summaries: true, youtube: false }),
     request: async (id) => reply({ id, status: 'requested', createdAt: Date.now() }),
     get: async () => reply(Date.now() - summary.createdAt < 1000 ? {} : outcomes.shift()),
     ...calls
   }
   return openApp({
     backend: { summaries },
+    youtube,
     seed: async (library) => `/clip/${await addClip(library, { ...PASSAGE, ...clip })}`
   })
 }
@@ -39,13 +45,13 @@ test('Summarize shows the request, then the text and how many are left', async (
   expect(screen.getByText('19 of 20 left today')).toBeVisible()
 })
 
-test('a request over the daily limit shows the limit message', async () => {
+test('a request over the daily limit says so, and when it resets', async () => {
   const refusal = new ApiError(429, SUMMARY_LIMIT.code, SUMMARY_LIMIT.message)
   await openClip({ request: () => Promise.reject(refusal) })
 
   await press('Summarize')
 
-  expect(await screen.findByText('Daily summary limit reached')).toBeVisible()
+  expect(await screen.findByText(/^Daily summary limit reached\. It resets at \d/)).toBeVisible()
   expect(await findButton('Summarize')).toBeDisabled()
 })
 
@@ -100,15 +106,69 @@ test('a trim makes the summary out of date, and it names the range that it cover
   expect(screen.getByText(/from the words of 1:00–1:30/)).toBeVisible()
 })
 
-test.each([
-  ['Add link first', { clip: { youtubeVideoId: null } }],
-  ['Not set up on this server', { features: async () => ({ summaries: false, youtube: true }) }],
-  ['Paste the spoken words first', { features: async () => ({ summaries: true, youtube: false }) }]
-])('Summarize is disabled with the hint "%s"', async (hint, options) => {
-  await openClip(options)
+test('editing the words makes the summary out of date', async () => {
+  const { library } = await openClip()
+  await press('Summarize')
+  await nextPoll()
 
-  expect(await screen.findByText(hint)).toBeVisible()
+  const [id] = await library.clips.ids({})
+  await act(() => library.clips.pasteSpokenWords(id, 'Heat flows downhill.'))
+
+  expect(await screen.findByText('Out of date')).toBeVisible()
+})
+
+test('Summarize asks the question, and the server has the words before it is asked', async () => {
+  let wordsOnServer
+  const request = async () => {
+    wordsOnServer = await server.rows('spokenWords')
+    return hanging()
+  }
+  const { server } = await openClip({ youtube: null, request })
+
+  await press('Summarize')
+  await press('Yes, ask YouTube')
+
+  await waitFor(() => expect(wordsOnServer).toMatchObject([{ text: 'Heat flows.' }]))
+})
+
+test('Summarize shows the request while the words are on their way', async () => {
+  await openClip({ youtube: { captions: hanging } })
+  await press('Summarize')
+  expect(await screen.findByText('Requested')).toBeVisible()
+})
+
+test('Summarize fails without asking the server while YouTube blocks the words', async () => {
+  const request = jest.fn()
+  await openClip({ youtube: { captions: failingWith('youtube-blocked') }, request })
+
+  await press('Summarize')
+
+  expect(await screen.findByText('Failed')).toBeVisible()
+  expect(request).not.toHaveBeenCalled()
+})
+
+test('a clip that is known to have no words offers to paste them', async () => {
+  await openClip({ youtube: { captions: failingWith('no-captions') } })
+
+  await press('Paste the words')
+  await fill('What is said in this clip', 'Heat flows.')
+  await press('Save words')
+
+  expect(await findButton('Summarize')).toBeEnabled()
+})
+
+test('Summarize is disabled without a link', async () => {
+  await openClip({ clip: { youtubeVideoId: null } })
+
+  expect(await screen.findByText('Add link first')).toBeVisible()
   expect(await findButton('Summarize')).toBeDisabled()
+})
+
+test('a server with no model gets one line, and no button', async () => {
+  await openClip({ features: async () => ({ summaries: false, youtube: false }) })
+
+  expect(await screen.findByText('Summaries are not set up on this server.')).toBeVisible()
+  expect(screen.queryByRole('button', { name: 'Summarize' })).toBeNull()
 })
 
 test('Summarize is disabled offline', async () => {

@@ -1,8 +1,10 @@
 import type { FullClip } from '@cuepin/core'
 import { useSummary, WHAT_IS_SENT, type SummaryStatus } from '@cuepin/hooks/summaries'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'
+import { ConsentDialog } from '@/components/youtube/ConsentDialog'
+import { WordsSheet } from './WordsSheet'
 
 const STATUS_TONES: Record<SummaryStatus, Tone> = {
   none: 'quiet',
@@ -19,6 +21,15 @@ interface SummarySectionProps {
 
 export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): ReactNode {
   const summary = useSummary(clip, hasUnsavedTimes)
+  const [isPasting, setIsPasting] = useState(false)
+  if (summary.notSetUp) {
+    return (
+      <Text variant="meta" tone="quiet">
+        {summary.notSetUp}
+      </Text>
+    )
+  }
+
   const status = (
     <Text
       aria-live="polite"
@@ -39,19 +50,35 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
         </Text>
         {summary.problem && <Banner icon="alert-circle" tone="danger" message={summary.problem} />}
         <View className="flex-row items-center gap-3">
-          <Button
-            label={summary.buttonLabel}
-            icon={summary.status === 'none' ? 'zap' : 'refresh-cw'}
-            variant="secondary"
-            loading={summary.status === 'requested'}
-            disabled={!summary.canSummarize}
-            onPress={summary.summarize}
-          />
+          {summary.needsPastedWords ? (
+            <Button
+              label="Paste the words"
+              icon="clipboard"
+              variant="secondary"
+              onPress={() => setIsPasting(true)}
+            />
+          ) : (
+            <Button
+              label={summary.buttonLabel}
+              icon={summary.status === 'none' ? 'zap' : 'refresh-cw'}
+              variant="secondary"
+              loading={summary.status === 'requested'}
+              disabled={!summary.canSummarize}
+              onPress={summary.summarize}
+            />
+          )}
           <Text aria-live="polite" variant="meta" tone="quiet" className="flex-1 text-right">
             {summary.hint}
           </Text>
         </View>
       </Card>
+      <ConsentDialog question={summary.question} />
+      <WordsSheet
+        clipId={clip.id}
+        savedText=""
+        isOpen={isPasting}
+        onClose={() => setIsPasting(false)}
+      />
     </Section>
   )
 }

@@ -1,0 +1,67 @@
+import type { TranscriptOrigin } from '@cuepin/core'
+import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/transcripts'
+import { Captions, FolderOpen } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import { outlets } from '@/components/exports/outlets'
+import { Button, Form, FormDialog, Problem, showUndo } from '@/components/ui'
+
+interface TranscriptProps {
+  youtubeVideoId: string
+  /** Where the video's present transcript is from, if it has one. */
+  origin: TranscriptOrigin | null
+}
+
+export function TranscriptButton(props: TranscriptProps): ReactNode {
+  const [isOpen, setOpen] = useState(false)
+  return (
+    <>
+      {props.origin ? (
+        <Button variant="plain" aria-label="Replace transcript" onClick={() => setOpen(true)}>
+          Replace
+        </Button>
+      ) : (
+        <Button icon={Captions} onClick={() => setOpen(true)}>
+          Add transcript
+        </Button>
+      )}
+      {isOpen && <TranscriptDialog {...props} onDone={() => setOpen(false)} />}
+    </>
+  )
+}
+
+function TranscriptDialog({
+  youtubeVideoId,
+  origin,
+  onDone
+}: TranscriptProps & { onDone: () => void }): ReactNode {
+  const [text, setText] = useState('')
+  const input = useTranscriptInput(youtubeVideoId, { pickFile: outlets.pickFile, showUndo, onDone })
+
+  return (
+    <FormDialog title="The video’s transcript" hasChanges={text !== ''} onClose={onDone}>
+      <Form onSubmit={() => input.paste(text)}>
+        <p className="text-quiet">{HOW_TO_ADD_A_TRANSCRIPT}</p>
+        <textarea
+          dir="auto"
+          rows={7}
+          aria-label="Transcript"
+          className="field py-2"
+          value={text}
+          onChange={(event) => setText(event.target.value)}
+        />
+        <Problem>{input.problem}</Problem>
+        <Button type="submit" variant="primary" isBusy={input.isSaving} disabled={text === ''}>
+          Save
+        </Button>
+        <Button icon={FolderOpen} onClick={input.chooseFile}>
+          Choose a file
+        </Button>
+        {origin === 'pasted' && (
+          <Button variant="danger" onClick={input.remove}>
+            Remove transcript
+          </Button>
+        )}
+      </Form>
+    </FormDialog>
+  )
+}

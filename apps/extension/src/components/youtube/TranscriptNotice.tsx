@@ -1,0 +1,26 @@
+import type { WordsProgress } from '@cuepin/hooks/transcripts'
+import { LoaderCircle } from 'lucide-react'
+import type { ReactNode } from 'react'
+import { Button } from '@/components/ui'
+import { ConsentDialog } from './ConsentDialog'
+
+/** Says that words are on their way, or why they are not, beside the step that would bring them. */
+export function TranscriptNotice({ status }: { status: WordsProgress }): ReactNode {
+  const { notice, isFetching, action, question } = status
+  if (!notice) return null
+
+  return (
+    <div className="flex items-center gap-2.5">
+      {isFetching && <LoaderCircle size={16} className="animate-spin text-accent" />}
+      <p role="status" className="flex-1 text-quiet">
+        {notice}
+      </p>
+      {action && (
+        <Button variant="plain" onClick={action.run}>
+          {action.label}
+        </Button>
+      )}
+      <ConsentDialog question={question} />
+    </div>
+  )
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { BEHAVIOURS, type StandInYouTube } from '../../youtube/standInYouTube.ts'
+import { standInYouTube } from './browserParts'
+
+function setBehaviour(behaviour: string): void {
+  standInYouTube.behaviour = behaviour as StandInYouTube['behaviour']
+}
+
+export function YouTubeBehaviour(): ReactNode {
+  return (
+    <label className="flex items-center justify-between gap-3">
+      Search and captions
+      <select
+        className="min-h-9 rounded-md border border-line bg-page px-2"
+        onChange={({ target }) => setBehaviour(target.value)}
+      >
+        {BEHAVIOURS.map((behaviour) => (
+          <option key={behaviour}>{behaviour}</option>
+        ))}
+      </select>
+    </label>
+  )
+}

@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest'
+import { readPastedWords } from './pastedWords.ts'
+import { readTranscript } from './readTranscript.ts'
+
+const clip = { startMs: 60_000, endMs: 90_000 }
+const read = (text) => readPastedWords(text, readTranscript(text), clip)
+
+test.each([
+  ['1:00\nwatch the dough\n1:04\nnot the clock', 'watch the dough not the clock'],
+  ['1:041 minute, 4 secondsnot the clock', 'not the clock'],
+  ['the dough\n1:041 minute, 4 secondsnot the clock', 'the dough not the clock'],
+  ['1\n00:01:00,000 --> 00:01:04,000\nwatch the dough', 'watch the dough']
+])('the clip’s own lines %j lose their times', (pasted, words) => {
+  expect(read(pasted)).toEqual({ words })
+})
+
+test.each(['We meet at 10:30\nor later.\n\n[Laughs] Bring notes.', '10:30 is when we meet'])(
+  'the typed words %j stay as they are',
+  (words) => {
+    expect(read(words)).toEqual({ words })
+  }
+)
+
+test('lines that cover much more than the clip are a transcript', () => {
+  const { transcript } = read('0:00 mix\n1:04 wait\n9:00 bake')
+  expect(transcript).toHaveLength(3)
+})

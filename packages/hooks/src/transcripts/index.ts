@@ -1,0 +1,2 @@
+export * from './useTranscript.ts'
+export * from './useTranscriptInput.ts'

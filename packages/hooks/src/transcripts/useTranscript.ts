@@ -1,0 +1,98 @@
+import type { TimedLine, TimeRange, TranscriptOrigin } from '@cuepin/core'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { useIsOnline } from '../account/useIsOnline.ts'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import { useLookup } from '../youtube/useLookup.ts'
+import { useConsentQuestion, type ConsentQuestion } from '../youtube/useYouTubeConsent.ts'
+
+const BYLINES: Record<TranscriptOrigin, string> = {
+  captions: 'From YouTube’s captions',
+  pasted: 'Added by you'
+}
+
+const NOTICES = {
+  loading: null,
+  stored: null,
+  unlinked: 'Add the link to get the video’s words.',
+  leftOut: 'This video has no transcript yet.',
+  unasked: 'Cuepin can get the words from the video’s captions.',
+  refused: 'Getting words from YouTube is off in Settings.',
+  offline: 'The words come once you are online.',
+  fetching: 'Getting the words from YouTube…'
+}
+
+type Stage = keyof typeof NOTICES | 'paused' | 'failed'
+
+const STAGES_WITH_HOPE: Stage[] = ['loading', 'unasked', 'offline', 'fetching', 'paused']
+
+export interface WordsProgress {
+  /** That the words are on their way, or why they are not. */
+  notice: string | null
+  isFetching: boolean
+  /** The step that would bring the captions. */
+  action: { label: string; run: () => void } | null
+  /** The action may open this. */
+  question: ConsentQuestion
+}
+
+export interface TranscriptStatus extends WordsProgress {
+  /** Null while the video has no transcript. */
+  origin: TranscriptOrigin | null
+  byline: string | null
+  /** There is no transcript yet, and asking YouTube may still bring one. */
+  mayCome: boolean
+}
+
+/** The lines that are at least partly in the range, or else all of them. */
+export function useTranscriptLines(
+  youtubeVideoId: string | null,
+  range?: TimeRange
+): UseQueryResult<TimedLine[]> {
+  return useLibraryQuery(
+    ['transcript', youtubeVideoId, range?.startMs, range?.endMs],
+    async (library) => (youtubeVideoId ? library.transcripts.lines(youtubeVideoId, range) : [])
+  )
+}
+
+/** A video that is on screen need not wait its turn, so this also has its captions fetched next. */
+export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptStatus {
+  const isOnline = useIsOnline()
+  const question = useConsentQuestion()
+  const { consent, isDone, problem, askNow } = useLookup(youtubeVideoId ?? '')
+  const { data: origin } = useLibraryQuery(['transcriptOrigin', youtubeVideoId], (library) =>
+    library.transcripts.origin(youtubeVideoId ?? '')
+  )
+
+  function findStage(): Stage {
+    if (!youtubeVideoId) return 'unlinked'
+    if (origin) return 'stored'
+    if (origin === undefined || consent === undefined) return 'loading'
+    if (consent !== 'given') return consent
+    if (isDone && problem) return 'failed'
+    if (!isOnline) return 'offline'
+    return problem ? 'paused' : 'fetching'
+  }
+
+  const stage = findStage()
+  const hasProblem = stage === 'failed' || stage === 'paused'
+  const isWaitingItsTurn = stage === 'fetching' && !isDone
+  useEffect(() => {
+    if (isWaitingItsTurn) askNow()
+  }, [isWaitingItsTurn, askNow])
+
+  function findAction(): TranscriptStatus['action'] {
+    if (stage === 'unasked') return { label: 'Get words', run: () => question.open() }
+    return hasProblem && isOnline ? { label: 'Try again', run: () => askNow() } : null
+  }
+
+  return {
+    origin: origin ?? null,
+    byline: origin ? BYLINES[origin] : null,
+    notice: hasProblem ? problem : NOTICES[stage],
+    isFetching: stage === 'fetching',
+    mayCome: STAGES_WITH_HOPE.includes(stage),
+    action: findAction(),
+    question
+  }
+}

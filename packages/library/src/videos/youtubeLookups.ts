@@ -1,0 +1,109 @@
+import type { VideoMatch } from '@cuepin/core'
+import { z } from 'zod'
+import type { DeviceValues } from '../deviceValues.ts'
+import type { Store } from '../store.ts'
+import { HAS_TRANSCRIPT } from '../transcripts/clipsToFill.ts'
+
+const STATE_KEY = 'youtubeLookups'
+
+const pauseSchema = z.object({
+  until: z.number(),
+  errorCode: z.string(),
+  /** How many look-ups in a row have failed. */
+  failures: z.int()
+})
+
+const stateSchema = z.object({
+  consent: z.enum(['unasked', 'given', 'refused']),
+  pause: pauseSchema.nullable()
+})
+
+export type LookupPause = z.infer<typeof pauseSchema>
+export type LookupState = z.infer<typeof stateSchema>
+
+/** What came of asking YouTube for a video's link or, once it has one, for its captions. */
+export interface YouTubeLookup {
+  tries: number
+  /** False while Cuepin may still ask by itself. */
+  isDone: boolean
+  /** Why the last try failed. */
+  errorCode: string | null
+  /** What a search found. */
+  matches: VideoMatch[] | null
+}
+
+const NOT_TRIED: YouTubeLookup = { tries: 0, isDone: false, errorCode: null, matches: null }
+
+/** This device's record of what it has asked YouTube. None of it syncs. */
+export interface YouTubeLookups {
+  state: () => Promise<LookupState>
+  saveState: (fields: Partial<LookupState>) => Promise<void>
+  /** Of the videos that wait for a link or a transcript, the one that was clipped last. */
+  nextVideoId: () => Promise<string | null>
+  get: (videoId: string) => Promise<YouTubeLookup>
+  save: (videoId: string, lookup: YouTubeLookup) => Promise<void>
+}
+
+// Without a title, channel and length no result could be certain, so no search is made unasked.
+// A video that has failed goes to the back of the line, where it holds up no other.
+const NEXT_VIDEO = `
+  SELECT coalesce(youtubeVideoId, videos.id) AS id, (
+    SELECT max(createdAt) FROM clips WHERE clips.videoId = videos.id AND deletedAt IS NULL
+  ) AS newestClipAt
+  FROM videos
+  LEFT JOIN youtubeLookups AS lookup ON lookup.videoId = coalesce(youtubeVideoId, videos.id)
+  WHERE isDone IS NOT true AND NOT ${HAS_TRANSCRIPT} AND newestClipAt IS NOT NULL
+    AND (youtubeVideoId IS NOT NULL OR (title != '' AND channel != '' AND durationMs IS NOT NULL))
+  ORDER BY tries NULLS FIRST, newestClipAt DESC
+  LIMIT 1`
+
+interface LookupRow extends Pick<YouTubeLookup, 'tries' | 'errorCode'> {
+  isDone: number
+  matches: string
+}
+
+export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): YouTubeLookups {
+  const { database } = store
+
+  async function state(): Promise<LookupState> {
+    const consent = await deviceValues.get(`${STATE_KEY}.consent`, stateSchema.shape.consent)
+    const pause = await deviceValues.get(`${STATE_KEY}.pause`, pauseSchema)
+    return { consent: consent ?? 'unasked', pause }
+  }
+
+  return {
+    state,
+    // Each field has a key of its own, so that saving a pause can never undo a refusal.
+    saveState: async (fields) => {
+      for (const [name, value] of Object.entries(fields)) {
+        await deviceValues.set(`${STATE_KEY}.${name}`, value)
+      }
+      store.announce('lookup')
+    },
+
+    nextVideoId: async () => {
+      const [next] = await database.read((sqlite) => sqlite.query<{ id: string }>(NEXT_VIDEO))
+      return next?.id ?? null
+    },
+
+    get: async (videoId) => {
+      const [row] = await database.read((sqlite) =>
+        sqlite.query<LookupRow>(
+          'SELECT tries, isDone, errorCode, matches FROM youtubeLookups WHERE videoId = ?',
+          [videoId]
+        )
+      )
+      if (!row) return NOT_TRIED
+      const matches = JSON.parse(row.matches) as YouTubeLookup['matches']
+      return { ...row, isDone: Boolean(row.isDone), matches }
+    },
+
+    save: async (videoId, { tries, isDone, errorCode, matches }) => {
+      const values = [videoId, tries, Number(isDone), errorCode, JSON.stringify(matches)]
+      await database.write((sqlite) =>
+        sqlite.query('REPLACE INTO youtubeLookups VALUES (?, ?, ?, ?, ?)', values)
+      )
+      store.announce('lookup')
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import type { Backend } from '@cuepin/backend-client'
+import { ApiError, type YouTube } from '@cuepin/core'
+import { isTemporary } from './pause.ts'
+
+/** Failures that are about the video, and so hold whichever way it was asked for. */
+const VIDEO_FAULTS = ['no-captions', 'video-unavailable']
+
+/**
+ * Asks from this device. If that is blocked or fails, it asks through a server that has YouTube
+ * access, and keeps to the server for as long as that works.
+ */
+export function throughDeviceOrServer(load: () => Promise<YouTube>, backend: Backend): YouTube {
+  let device: YouTube | undefined
+  let prefersServer = false
+
+  async function ask<Answer>(call: (youtube: YouTube) => Promise<Answer>): Promise<Answer> {
+    const wasServerAsked = prefersServer
+    const early = wasServerAsked && (await askServer(call))
+    if (early) return early.answer
+
+    try {
+      device ??= await load()
+      return await call(device)
+    } catch (error) {
+      const mayHelp = !wasServerAsked && error instanceof ApiError && isTemporary(error.code)
+      const late = mayHelp && (await serverHasAccess()) && (await askServer(call))
+      if (late) return late.answer
+      throw error
+    }
+  }
+
+  /** Null if the server is of no help just now. */
+  async function askServer<Answer>(
+    call: (youtube: YouTube) => Promise<Answer>
+  ): Promise<{ answer: Answer } | null> {
+    try {
+      prefersServer = true
+      return { answer: await call(backend.youtube) }
+    } catch (error) {
+      if (error instanceof ApiError && VIDEO_FAULTS.includes(error.code)) throw error
+      prefersServer = false
+      return null
+    }
+  }
+
+  async function serverHasAccess(): Promise<boolean> {
+    const features = await backend.summaries.features().catch(() => null)
+    return features?.youtube ?? false
+  }
+
+  return {
+    captions: (videoId) => ask((youtube) => youtube.captions(videoId)),
+    facts: (videoId) => ask((youtube) => youtube.facts(videoId)),
+    search: (video, language) => ask((youtube) => youtube.search(video, language))
+  }
+}
