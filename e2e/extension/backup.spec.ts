@@ -6,6 +6,7 @@ import { keyBy, range } from 'es-toolkit'
 import { signIn } from './support/desktop.ts'
 import { chooseFileWith, downloadWith } from './support/files.ts'
 import { button, expect, test } from './support/fixtures.ts'
+import { lecture } from './support/youtube.ts'
 
 const row = (panel, name) =>
   panel.getByRole('region', { name: 'Your data' }).getByRole('button', { name })
@@ -18,6 +19,7 @@ async function rowsOnServer({ backend }) {
 /** Backs up a clip with a board, a note and a summary, and restores it into a new account. */
 async function moveToAnotherAccount({ panel, phone, server }) {
   const boardId = await phone.library.boards.add({ name: 'Thesis', color: '#38bdf8' })
+  await phone.library.transcripts.paste(lecture.youtubeVideoId, '1:00 Heat flows.')
   await phone.clip({ text: 'المد 🌊', boardId })
   const [clip] = await phone.clips()
   await phone.backend.summaries.request(clip.id)

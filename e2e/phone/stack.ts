@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createServer, type AddressInfo } from 'node:net'
 import { join } from 'node:path'
+import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
 import { startTestServer, type TestServer } from '@cuepin/server/test/testServer'
 import { expect } from '@playwright/test'
 
@@ -18,7 +19,8 @@ export async function withStack(
   const port = await freePort()
   const previewUrl = `http://localhost:${port}`
   const server = await startTestServer({
-    env: { EXTRA_RETURN_ADDRESSES: `${previewUrl}/sign-in-return` }
+    env: { EXTRA_RETURN_ADDRESSES: `${previewUrl}/sign-in-return` },
+    summarizer: standInSummarizer
   })
   const preview = spawn('npm', ['run', 'dev', '--', '--port', String(port), ...expoOptions], {
     cwd: join(import.meta.dirname, '../../dev/preview'),

@@ -3,11 +3,12 @@ import { noteFromText } from '@cuepin/core'
 import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
 import { createSwitchableNetwork } from '@cuepin/dev/switchableNetwork'
 import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
+import { createStandInYouTube } from '@cuepin/dev/youtube/standInYouTube'
 import { openLibrary } from '@cuepin/library'
 import { startTestServer } from '@cuepin/server/test/testServer'
 import { test as base } from '@playwright/test'
 import { launchDesktop, openPanel, signIn } from './desktop.ts'
-import { lecture, standInForYouTube } from './youtube.ts'
+import { lecture, serveEndpoints, standInForYouTube } from './youtube.ts'
 
 export { expect } from '@playwright/test'
 
@@ -19,10 +20,15 @@ export const test = base.extend({
     await server.close()
   },
 
+  /** The search, player and captions behind the stand-in watch page. */
+  // eslint-disable-next-line no-empty-pattern -- as above
+  youtube: ({}, provide) => provide(createStandInYouTube()),
+
   // It names the server so that the browser closes first.
-  context: async ({ server: _ }, provide) => {
+  context: async ({ server: _, youtube }, provide) => {
     const context = await launchDesktop()
     await standInForYouTube(context)
+    await serveEndpoints(context, youtube)
     await provide(context)
     await context.close()
   },

@@ -23,6 +23,14 @@ export async function standInForYouTube(context) {
   await context.route('https://www.youtube.com/video/*', sendFilm)
 }
 
+export function serveEndpoints(context, standIn) {
+  return context.route(/^https:\/\/www\.youtube\.com\/(youtubei|api)\//, async (route) => {
+    const { pathname, search } = new URL(route.request().url())
+    const body = route.request().postData()
+    await route.fulfill(await standIn.send({ path: pathname + search, body }))
+  })
+}
+
 function sendDescription(route) {
   const video = [lecture, workshop].find((each) =>
     route.request().url().endsWith(each.youtubeVideoId)

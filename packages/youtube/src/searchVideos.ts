@@ -28,7 +28,8 @@ export async function searchVideos(
   const query = onOneLine(`${video.title} ${video.channel}`.replace(SEARCH_OPERATORS, ' '))
   if (!query) throw new InputError('no-title', describeFailure('no-title'))
 
-  const innertube = await openInnertube(send, language)
+  // A device's tag may end in preferences, as "ar-EG-u-nu-latn" does.
+  const innertube = await openInnertube(send, language.replace(/-u-.*/, ''))
   const { videos } = await innertube.search(query, { type: 'video' })
   const matches = videos.filterType(YTNodes.Video).flatMap((result) => matchOf(result) ?? [])
   const distinct = uniqBy(matches, (match) => match.youtubeVideoId)

@@ -28,6 +28,8 @@ export function serveWatchPages(home: Home): void {
     const playback = playbackSchema.parse(data)
     const account = await home.account()
     account?.drafts.start(playback, await account.library.settings.get())
+    // This tab is awake, which it may not have been when words were last asked for.
+    account?.youtube.reconnect().catch(logError)
     return account !== null
   })
 

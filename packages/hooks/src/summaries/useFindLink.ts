@@ -44,16 +44,16 @@ export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
   const setLink = useSetLink(toasts)
   const isOnline = useIsOnline()
   const question = useConsentQuestion()
-  const { consent, isDone, isAsking, problem, askNow, ...lookup } = useLookup(video.id)
+  const { consent, isWaiting, isAsking, problem, askNow, ...lookup } = useLookup(video.id)
   const matches = lookup.matches ?? []
 
   const canAsk = consent === 'given' && isOnline
-  const isDue = canAsk && !isDone && !problem
+  const isDue = canAsk && isWaiting
   useEffect(() => {
     if (isDue) askNow()
   }, [isDue, askNow])
 
-  const isSearching = isDue || isAsking
+  const isSearching = isAsking || (isDue && !problem)
   const isAtALoss = consent !== undefined && !isSearching && matches.length === 0
 
   function findNotice(): string {

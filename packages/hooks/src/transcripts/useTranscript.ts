@@ -16,6 +16,7 @@ const NOTICES = {
   stored: null,
   unlinked: 'Add the link to get the video’s words.',
   leftOut: 'This video has no transcript yet.',
+  removed: 'This video’s transcript was removed.',
   unasked: 'Cuepin can get the words from the video’s captions.',
   refused: 'Getting words from YouTube is off in Settings.',
   offline: 'The words come once you are online.',
@@ -59,7 +60,7 @@ export function useTranscriptLines(
 export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptStatus {
   const isOnline = useIsOnline()
   const question = useConsentQuestion()
-  const { consent, isDone, problem, askNow } = useLookup(youtubeVideoId ?? '')
+  const { consent, isDone, isWaiting, isAsking, problem, askNow } = useLookup(youtubeVideoId ?? '')
   const { data: origin } = useLibraryQuery(['transcriptOrigin', youtubeVideoId], (library) =>
     library.transcripts.origin(youtubeVideoId ?? '')
   )
@@ -69,20 +70,24 @@ export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptSt
     if (origin) return 'stored'
     if (origin === undefined || consent === undefined) return 'loading'
     if (consent !== 'given') return consent
-    if (isDone && problem) return 'failed'
+    if (isAsking) return 'fetching'
+    if (isDone) return problem ? 'failed' : 'removed'
     if (!isOnline) return 'offline'
     return problem ? 'paused' : 'fetching'
   }
 
   const stage = findStage()
   const hasProblem = stage === 'failed' || stage === 'paused'
-  const isWaitingItsTurn = stage === 'fetching' && !isDone
+  const isFetching = stage === 'fetching'
+  const canAsk = youtubeVideoId !== null && consent === 'given' && isOnline
+  const isDue = canAsk && origin === null && isWaiting
   useEffect(() => {
-    if (isWaitingItsTurn) askNow()
-  }, [isWaitingItsTurn, askNow])
+    if (isDue) askNow()
+  }, [isDue, youtubeVideoId, askNow])
 
   function findAction(): TranscriptStatus['action'] {
     if (stage === 'unasked') return { label: 'Get words', run: () => question.open() }
+    if (stage === 'removed' && isOnline) return { label: 'Get words', run: () => askNow() }
     return hasProblem && isOnline ? { label: 'Try again', run: () => askNow() } : null
   }
 
@@ -90,7 +95,7 @@ export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptSt
     origin: origin ?? null,
     byline: origin ? BYLINES[origin] : null,
     notice: hasProblem ? problem : NOTICES[stage],
-    isFetching: stage === 'fetching',
+    isFetching,
     mayCome: STAGES_WITH_HOPE.includes(stage),
     action: findAction(),
     question

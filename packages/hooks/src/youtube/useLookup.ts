@@ -11,6 +11,8 @@ export interface Lookup {
   consent: YouTubeStatus['consent'] | undefined
   /** Cuepin will not ask again by itself. */
   isDone: boolean
+  /** Neither done nor paused: the video waits for its turn, or is being asked for. */
+  isWaiting: boolean
   matches: VideoMatch[] | null
   /** Why YouTube has given nothing, and when Cuepin asks again. */
   problem: string | null
@@ -40,6 +42,7 @@ export function useLookup(videoId: string): Lookup {
   return {
     consent,
     isDone,
+    isWaiting: !isDone && !pause,
     matches,
     problem: asking.isPending ? null : findProblem(),
     isAsking: asking.isPending,

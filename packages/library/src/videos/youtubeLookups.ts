@@ -1,4 +1,4 @@
-import type { VideoMatch } from '@cuepin/core'
+import { NEVER_GIVEN, type VideoMatch } from '@cuepin/core'
 import { z } from 'zod'
 import type { DeviceValues } from '../deviceValues.ts'
 import type { Store } from '../store.ts'
@@ -44,7 +44,10 @@ export interface YouTubeLookups {
   save: (videoId: string, lookup: YouTubeLookup) => Promise<void>
 }
 
-// Without a title, channel and length no result could be certain, so no search is made unasked.
+/** No search is made unasked unless one of its results could be linked. */
+const MAY_BE_FOUND = `(title != '' AND channel != '' AND durationMs IS NOT NULL
+  AND origin != 'clip' AND linkUpdatedAt = ${NEVER_GIVEN})`
+
 // A video that has failed goes to the back of the line, where it holds up no other.
 const NEXT_VIDEO = `
   SELECT coalesce(youtubeVideoId, videos.id) AS id, (
@@ -53,7 +56,7 @@ const NEXT_VIDEO = `
   FROM videos
   LEFT JOIN youtubeLookups AS lookup ON lookup.videoId = coalesce(youtubeVideoId, videos.id)
   WHERE isDone IS NOT true AND NOT ${HAS_TRANSCRIPT} AND newestClipAt IS NOT NULL
-    AND (youtubeVideoId IS NOT NULL OR (title != '' AND channel != '' AND durationMs IS NOT NULL))
+    AND (youtubeVideoId IS NOT NULL OR ${MAY_BE_FOUND})
   ORDER BY tries NULLS FIRST, newestClipAt DESC
   LIMIT 1`
 

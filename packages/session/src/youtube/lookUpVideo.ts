@@ -39,11 +39,11 @@ export async function lookUpVideo(parts: LookupParts, videoId: string): Promise<
     else lookup.matches = await findLink(parts, video)
     lookup.errorCode = null
   } catch (error) {
-    if (!(error instanceof ApiError || error instanceof InputError)) throw error
+    if (!(await parts.isAllowed())) return
+    lookup.errorCode = codeOf(error)
     // Losing the connection, like having no tab to ask through, is no fault of the video's.
     if (!network.isOnline()) return
-    if (error.code === 'youtube-no-tab') return startPause(library, error.code)
-    lookup.errorCode = error.code
+    if (lookup.errorCode === 'youtube-no-tab') return startPause(library, lookup.errorCode)
   }
 
   if (lookup.errorCode && isTemporary(lookup.errorCode)) {
@@ -53,6 +53,12 @@ export async function lookUpVideo(parts: LookupParts, videoId: string): Promise<
   await youtubeLookups.save(video.id, lookup)
   await youtubeLookups.saveState({ pause: null })
   if (lookup.errorCode !== 'video-unavailable') await fetchUploadDate(parts, video)
+}
+
+function codeOf(error: unknown): string {
+  if (error instanceof ApiError || error instanceof InputError) return error.code
+  logError(error)
+  return 'youtube-failed'
 }
 
 async function startPause({ youtubeLookups }: Library, errorCode: string): Promise<void> {

@@ -97,7 +97,9 @@ export function createYouTubeAccess(
         continue
       }
       await lookUpNow(videoId)
-      const isJustLinked = (await library.videos.get(videoId))?.id !== videoId
+      // A video that has just been linked goes by a new id, and its words follow at once.
+      const video = await library.videos.get(videoId)
+      const isJustLinked = video !== null && video.id !== videoId
       if (!isJustLinked) restsUntil = Date.now() + REST_MS
     }
   }

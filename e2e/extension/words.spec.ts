@@ -1,0 +1,129 @@
+import { sampleVideos } from '@cuepin/dev/sample/videos'
+import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { lecture, watch } from './support/youtube.ts'
+
+/** What the lecture says at 1:00. */
+const SAID = sampleVideos.entropy.script[1]
+const SRT = '1\n00:01:02,000 --> 00:01:05,000\nFrom the file.'
+
+const wordsIn = (panel) => panel.getByRole('region', { name: 'Spoken words' })
+const summaryIn = (panel) => panel.getByRole('region', { name: 'Summary' })
+
+async function answerQuestion(panel, answer = 'Yes, ask YouTube') {
+  await button(panel, 'Set up').click()
+  await button(panel, answer).click()
+}
+
+/** Clips the lecture at 1:00 with Alt+C, and opens the clip in the panel. */
+async function clipAndOpen(context, panel) {
+  const tab = await watch(context, lecture)
+  await tab.pauseAt(63)
+  await tab.pressShortcut()
+  await tab.note.press('Enter')
+  await panel.bringToFront()
+  await rowsOf(panel).click()
+}
+
+test('Alt+C gives a clip with its words, which Summarize sums up', async ({ context, panel }) => {
+  await answerQuestion(panel)
+  await clipAndOpen(context, panel)
+  await expect(wordsIn(panel)).toContainText(SAID)
+
+  await button(panel, 'Summarize').click()
+
+  await expect(summaryIn(panel)).toContainText('Stand-in summary')
+})
+
+test('no request to YouTube carries the person’s cookies', async ({ context, panel }) => {
+  await context.addCookies([{ name: 'SID', value: 'signed-in', url: 'https://www.youtube.com' }])
+  const playerRequest = context.waitForEvent('request', (sent) => sent.url().includes('/v1/player'))
+  await answerQuestion(panel)
+  await clipAndOpen(context, panel)
+
+  expect(await (await playerRequest).allHeaders()).not.toHaveProperty('cookie')
+})
+
+test('a block says when Cuepin tries again', async ({ context, panel, youtube }) => {
+  youtube.behaviour = 'blocking'
+  await answerQuestion(panel)
+  await clipAndOpen(context, panel)
+
+  await expect(wordsIn(panel)).toContainText(/turning Cuepin away.* tries again at/)
+  expect(youtube.requests).toHaveLength(1)
+})
+
+test('while YouTube hangs, Summarize gives up at no cost', async ({ context, panel, youtube }) => {
+  youtube.behaviour = 'hanging'
+  await answerQuestion(panel)
+  await clipAndOpen(context, panel)
+
+  await button(panel, 'Summarize').click()
+
+  await expect(summaryIn(panel)).toContainText('no usable answer', { timeout: 60_000 })
+  await expect(summaryIn(panel)).toContainText('20 of 20 left today')
+})
+
+test('after a no, YouTube is not asked, and a file gives the words', async ({
+  context,
+  panel,
+  youtube
+}) => {
+  await answerQuestion(panel, 'No thanks')
+  await clipAndOpen(context, panel)
+
+  await button(panel, 'Add transcript').click()
+  const choosing = panel.waitForEvent('filechooser')
+  await button(panel, 'Choose a file').click()
+  await (
+    await choosing
+  ).setFiles({ name: 'talk.srt', mimeType: 'text/plain', buffer: Buffer.from(SRT) })
+
+  await expect(wordsIn(panel)).toContainText('From the file.')
+  expect(youtube.requests).toEqual([])
+})
+
+test('words wait for a YouTube tab, and come once one is open', async ({
+  context,
+  panel,
+  phone
+}) => {
+  await answerQuestion(panel)
+  await phone.clip()
+  await rowsOf(panel).click()
+  await expect(wordsIn(panel)).toContainText('through an open YouTube tab')
+
+  await watch(context, lecture)
+
+  await expect(wordsIn(panel)).toContainText(SAID)
+})
+
+test('a phone’s capture gets its link and words through any tab', async ({
+  context,
+  panel,
+  phone
+}) => {
+  await answerQuestion(panel)
+  await watch(context, lecture)
+  const { title, channel, durationMs, youtubeVideoId } = sampleVideos.cutting
+
+  await phone.clip({
+    video: { title, channel, durationMs, youtubeVideoId: null, uploadedOn: null }
+  })
+
+  await expect
+    .poll(phone.clips)
+    .toMatchObject([{ video: { youtubeVideoId }, spokenWords: { source: 'captions' } }])
+})
+
+test('Find link offers a match that is less than certain', async ({ context, panel, phone }) => {
+  await answerQuestion(panel)
+  const { title, channel, youtubeVideoId } = sampleVideos.cutting
+  await phone.clip({ video: { ...lecture, title, channel, youtubeVideoId: null } })
+  await rowsOf(panel).click()
+  await watch(context, lecture)
+
+  await button(panel, 'Find link').click()
+  await panel.getByRole('button', { name: 'Same title and channel' }).click()
+
+  await expect.poll(phone.clips).toMatchObject([{ video: { youtubeVideoId } }])
+})
