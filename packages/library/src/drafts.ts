@@ -50,22 +50,20 @@ function isBlank({ fields }: StoredDraft): boolean {
 
 async function readDrafts(database: Database): Promise<StoredDraft[]> {
   const rows = await database.read((sqlite) =>
-    sqlite.query<{ key: string; json: string }>(
-      `SELECT key, json FROM deviceValues WHERE key LIKE '%:%' ORDER BY rowid`
-    )
+    sqlite.query<Record<keyof StoredDraft, string>>('SELECT * FROM drafts ORDER BY rowid')
   )
-  return rows.map(({ key, json }) => {
-    const [prefix = '', subject = ''] = key.split(':')
-    const fields = JSON.parse(json) as StoredDraft['fields']
-    return { kind: prefix === 'clipDraft' ? 'clip' : prefix, subject, fields }
-  })
+  return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) as StoredDraft['fields'] }))
 }
 
 async function writeDraft(database: Database, draft: StoredDraft): Promise<void> {
-  const key = `${draft.kind === 'clip' ? 'clipDraft' : draft.kind}:${draft.subject}`
+  const { kind, subject, fields } = draft
   await database.write((sqlite) =>
     isBlank(draft)
-      ? sqlite.query('DELETE FROM deviceValues WHERE key = ?', [key])
-      : sqlite.query('REPLACE INTO deviceValues VALUES (?, ?)', [key, JSON.stringify(draft.fields)])
+      ? sqlite.query('DELETE FROM drafts WHERE kind = ? AND subject = ?', [kind, subject])
+      : sqlite.query('REPLACE INTO drafts VALUES (?, ?, ?)', [
+          kind,
+          subject,
+          JSON.stringify(fields)
+        ])
   )
 }

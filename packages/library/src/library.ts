@@ -5,6 +5,7 @@ import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
 import { createClipLinks, type ClipLinks } from './clips/clipLinks.ts'
 import { createClipReads, type ClipReads } from './clips/clipReads.ts'
 import { createDeletedClips, type DeletedClips } from './clips/deletedClips.ts'
+import { createUnsentNotes, type UnsentNotes } from './clips/unsentNotes.ts'
 import { createDatabase, type Sqlite } from './database/database.ts'
 import { migrate } from './database/migrations.ts'
 import { createDeviceValues, type DeviceValues } from './deviceValues.ts'
@@ -39,6 +40,7 @@ export interface Library {
   settings: AccountSettings
   deviceValues: DeviceValues
   drafts: DraftStore
+  unsentNotes: UnsentNotes
   backups: Backups
   sync: Sync
   /** Calls the listener after each change, whether the person made it or sync brought it. */
@@ -77,6 +79,7 @@ export async function openLibrary({
     settings: createSettings(store),
     deviceValues,
     drafts: await openDraftStore(database),
+    unsentNotes: createUnsentNotes(database),
     backups: createBackups(store),
     sync,
     subscribe: store.subscribe,

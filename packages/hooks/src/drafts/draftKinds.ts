@@ -1,3 +1,4 @@
+import { noteText, videoTitle } from '@cuepin/core'
 import type { StoredDraft } from '@cuepin/library'
 import { z } from 'zod'
 import { draftSchema as captureSchema } from '../capture/draft.ts'
@@ -43,4 +44,40 @@ export function findFields(
   subject: string
 ): StoredDraft['fields'] | undefined {
   return drafts.find((draft) => draft.kind === kind && draft.subject === subject)?.fields
+}
+
+interface DraftSummary {
+  label: string
+  /** The typed words, as plain text. */
+  text: string
+  /** Left out if the subject is a clip, whose video gives the title. */
+  title?: string
+}
+
+export function summaryOf({ kind, fields }: StoredDraft): DraftSummary {
+  switch (kind) {
+    case 'link':
+      return { label: 'Link', text: readDraft(kind, fields).text ?? '' }
+    case 'words':
+      return { label: 'Spoken words', text: readDraft(kind, fields).text ?? '' }
+    case 'clipList':
+      return {
+        label: 'Not imported yet',
+        text: readDraft(kind, fields).text ?? '',
+        title: 'A list'
+      }
+    case 'newClip': {
+      const { title, note, link = '' } = readDraft(kind, fields)
+      return { label: 'Not added yet', text: note || link, title: title || 'New clip' }
+    }
+    case 'capture': {
+      const latest = readDraft(kind, fields).captures?.at(-1)
+      const title = latest && videoTitle(latest.video)
+      return { label: 'On the card', text: latest?.note ?? '', title }
+    }
+    default: {
+      const { note } = readDraft('clip', fields)
+      return note ? { label: 'Note', text: noteText(note) } : { label: 'Unsaved changes', text: '' }
+    }
+  }
 }

@@ -1,10 +1,10 @@
-import { countOf, noteText, videoTitle } from '@cuepin/core'
+import { countOf, videoTitle } from '@cuepin/core'
 import type { StoredDraft } from '@cuepin/library'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { saveKeptCaptures } from '../capture/keptDrafts.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
-import { readDraft } from './draftKinds.ts'
+import { summaryOf } from './draftKinds.ts'
 
 /** The Library is for clips, so it shows a few drafts. The rest move up as these are finished. */
 const MOST_SHOWN = 2
@@ -64,63 +64,5 @@ export function useUnfinishedWork(draft: StoredDraft): UnfinishedWork {
       return { kind: 'clip', subject: await saveKeptCaptures(library, draft.subject) }
     },
     discard: () => library.drafts.put({ ...draft, fields: {} })
-  }
-}
-
-export interface LeftText {
-  message: string
-  text: string
-  discard: () => Promise<void>
-}
-
-/** What was typed for a clip that has since been deleted. Null if nothing was. */
-export function useLeftText(clipId: string): LeftText | null {
-  const { drafts } = useAccount().library
-  const left = useStore(drafts.store).filter(({ subject }) => subject === clipId)
-  const texts = left.map((draft) => summaryOf(draft).text).filter(Boolean)
-  if (texts.length === 0) return null
-
-  return {
-    message: 'This clip was deleted before you saved what you typed.',
-    text: texts.join('\n\n'),
-    discard: async () => {
-      await Promise.all(left.map((draft) => drafts.put({ ...draft, fields: {} })))
-    }
-  }
-}
-
-interface DraftSummary {
-  label: string
-  /** The typed words, as plain text. */
-  text: string
-  /** Left out if the subject is a clip, whose video gives the title. */
-  title?: string
-}
-
-function summaryOf({ kind, fields }: StoredDraft): DraftSummary {
-  switch (kind) {
-    case 'link':
-      return { label: 'Link', text: readDraft(kind, fields).text ?? '' }
-    case 'words':
-      return { label: 'Spoken words', text: readDraft(kind, fields).text ?? '' }
-    case 'clipList':
-      return {
-        label: 'Not imported yet',
-        text: readDraft(kind, fields).text ?? '',
-        title: 'A list'
-      }
-    case 'newClip': {
-      const { title, note, link = '' } = readDraft(kind, fields)
-      return { label: 'Not added yet', text: note || link, title: title || 'New clip' }
-    }
-    case 'capture': {
-      const latest = readDraft(kind, fields).captures?.at(-1)
-      const title = latest && videoTitle(latest.video)
-      return { label: 'On the card', text: latest?.note ?? '', title }
-    }
-    default: {
-      const { note } = readDraft('clip', fields)
-      return note ? { label: 'Note', text: noteText(note) } : { label: 'Unsaved changes', text: '' }
-    }
   }
 }

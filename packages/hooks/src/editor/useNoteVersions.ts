@@ -1,23 +1,25 @@
 import { describeError, type NoteVersion } from '@cuepin/core'
 import type { LibraryClip } from '@cuepin/library'
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query'
+import { orderBy, uniqBy } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export const NO_NOTE_VERSIONS =
-  'None yet. When this note changes, on any device, the text that it replaces is kept here.'
+  'None yet. When you save a change to this note, the text that it replaces is kept here.'
 
 export const CLEAR_NOTE_VERSIONS = {
   title: 'Clear earlier versions?',
-  message: 'They are erased for good, on all your devices. The current note stays.'
+  message: 'They are erased for good, here and on the server. The current note stays.'
 }
 
-const OFFLINE = 'You are offline. Earlier versions are kept on the server, so connect to see them.'
+const OFFLINE = 'You are offline. Connect to see the versions that are kept on the server.'
 
 export interface NoteVersions {
-  /** Newest first, and undefined until they arrive. Restore one with the form's `setNote`. */
+  /** Newest first, and undefined while they load. Restore one with the form's `setNote`. */
   versions: NoteVersion[] | undefined
-  /** Why they could not be fetched or cleared. */
+  /** Why the server's could not be fetched or cleared. This device's own are listed even then. */
   problem: string | null
   retry: () => void
   clear: () => void
@@ -25,10 +27,11 @@ export interface NoteVersions {
 
 /** Asks the server as soon as it is used, so use it only while the list is on screen. */
 export function useNoteVersions({ id, note, syncState }: LibraryClip): NoteVersions {
-  const { backend } = useAccount()
+  const { backend, library } = useAccount()
   const isOnline = useIsOnline()
 
-  const versions = useQuery({
+  const unsent = useLibraryQuery(['unsentNotes', id], ({ unsentNotes }) => unsentNotes.list(id))
+  const sent = useQuery({
     // The list grows when a note reaches the server, from this device or another.
     queryKey: ['noteVersions', id, note, syncState],
     queryFn: () => backend.sync.listNoteVersions(id),
@@ -36,17 +39,25 @@ export function useNoteVersions({ id, note, syncState }: LibraryClip): NoteVersi
     enabled: isOnline
   })
   const clearing = useMutation({
-    mutationFn: () => backend.sync.clearNoteVersions(id),
-    onSuccess: () => versions.refetch()
+    mutationFn: async () => {
+      await backend.sync.clearNoteVersions(id)
+      await library.unsentNotes.clear(id)
+    },
+    onSuccess: () => Promise.all([sent.refetch(), unsent.refetch()])
   })
 
-  const error = clearing.error ?? versions.error
+  const error = clearing.error ?? sent.error ?? unsent.error
+  const problem = isOnline ? error && describeError(error) : OFFLINE
+  const isLoading = !problem && !(sent.data && unsent.data)
+  const all = orderBy([...(sent.data ?? []), ...(unsent.data ?? [])], ['writtenAt'], ['desc'])
+  const earlier = uniqBy(all, (version) => version.note).filter((version) => version.note !== note)
+
   return {
-    versions: versions.data,
-    problem: isOnline ? error && describeError(error) : OFFLINE,
+    versions: isLoading ? undefined : earlier,
+    problem,
     retry: () => {
       clearing.reset()
-      void versions.refetch()
+      void sent.refetch()
     },
     clear: () => clearing.mutate()
   }

@@ -18,6 +18,7 @@ import type { Store } from '../store.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
 import { pasteSpokenWords } from '../transcripts/pasteSpokenWords.ts'
 import { findOrAddVideo } from '../videos/matchVideo.ts'
+import { keepNoteIfUnsent } from './unsentNotes.ts'
 
 export interface NewClip extends Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId' | 'source'> {
   /** A draft that brings its own id can be saved twice and still be one clip. */
@@ -86,6 +87,7 @@ async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise
   }
   const isFiled = edited.boardId !== clip.boardId
   const place = isFiled ? placeAt(await endOfBoard(edit, edited.boardId)) : {}
+  if (edited.note !== clip.note) await keepNoteIfUnsent(edit.sqlite, clip)
   await edit.update('clips', [clip], { ...fields, ...place })
 }
 

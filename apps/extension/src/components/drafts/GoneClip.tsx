@@ -1,18 +1,18 @@
-import { useLeftText } from '@cuepin/hooks/drafts'
+import { useDeletedClipDraft } from '@cuepin/hooks/drafts'
 import { Copy, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { Banner, BlankState, Button, Card, copyText, Screen } from '@/components/ui'
+import { Banner, BlankState, Button, Card, copyText, Problem, Screen } from '@/components/ui'
 import { DiscardQuestion } from './DiscardQuestion'
 
 /** Takes a deleted clip's place, and offers back what was typed for it. */
 export function GoneClip({ clipId }: { clipId: string }): ReactNode {
   const navigate = useNavigate()
-  const left = useLeftText(clipId)
+  const draft = useDeletedClipDraft(clipId)
   const [isAsking, setAsking] = useState(false)
   const close = (): void => void navigate('/')
 
-  if (!left) {
+  if (!draft) {
     return (
       <BlankState icon={Trash2} title="This clip is gone" message="It has been deleted.">
         <Button onClick={close}>Back to the library</Button>
@@ -22,10 +22,19 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
 
   return (
     <Screen title="Deleted clip" onBack={close}>
-      <Banner>{left.message}</Banner>
-      <Card className="users-text whitespace-pre-wrap">{left.text}</Card>
+      <Banner>{draft.message}</Banner>
+      <Card className="users-text whitespace-pre-wrap">{draft.text}</Card>
+      <Problem>{draft.problem}</Problem>
       <div className="flex flex-wrap gap-2 *:grow">
-        <Button icon={Copy} onClick={() => copyText('Text', left.text)}>
+        <Button
+          variant="primary"
+          className="w-full"
+          isBusy={draft.isRestoring}
+          onClick={draft.restoreClip}
+        >
+          Restore the clip
+        </Button>
+        <Button icon={Copy} onClick={() => copyText('Text', draft.text)}>
           Copy text
         </Button>
         <Button variant="danger" onClick={() => setAsking(true)}>
@@ -34,7 +43,7 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
       </div>
       {isAsking && (
         <DiscardQuestion
-          discard={() => left.discard().then(close)}
+          discard={() => draft.discard().then(close)}
           onClose={() => setAsking(false)}
         />
       )}

@@ -57,7 +57,7 @@ export function NoteVersions({ clip, onRestore, onClose }: NoteVersionsProps): R
           </div>
         </Card>
       ))}
-      {Boolean(versions?.length) && (
+      {!problem && Boolean(versions?.length) && (
         <Button variant="danger" onClick={() => setAsking(true)}>
           Clear earlier versions
         </Button>

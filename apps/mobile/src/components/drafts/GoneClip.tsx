@@ -1,4 +1,4 @@
-import { DISCARD_DRAFT, useLeftText } from '@cuepin/hooks/drafts'
+import { DISCARD_DRAFT, useDeletedClipDraft } from '@cuepin/hooks/drafts'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import {
@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   ConfirmDialog,
+  FieldError,
   goBack,
   showError,
   showToast,
@@ -17,9 +18,9 @@ import { useServices } from '@/services/services'
 /** Takes a deleted clip's place, and offers back what was typed for it. */
 export function GoneClip({ clipId }: { clipId: string }): ReactNode {
   const { clipboard } = useServices()
-  const left = useLeftText(clipId)
+  const draft = useDeletedClipDraft(clipId)
   const [isAsking, setIsAsking] = useState(false)
-  if (!left) {
+  if (!draft) {
     return (
       <BlankState
         icon="film"
@@ -31,20 +32,22 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
   }
 
   const copy = (): void =>
-    void clipboard.copy(left.text).then(() => showToast('Text copied'), showError)
-  const discard = (): void => void left.discard().then(goBack, showError)
+    void clipboard.copy(draft.text).then(() => showToast('Text copied'), showError)
+  const discard = (): void => void draft.discard().then(goBack, showError)
 
   return (
     <>
       <ScrollView contentContainerClassName="gap-3 px-gutter pb-3">
-        <Banner icon="trash-2" tone="warning" message={left.message} />
+        <Banner icon="trash-2" tone="warning" message={draft.message} />
         <Card>
           <Text selectable variant="lead">
-            {left.text}
+            {draft.text}
           </Text>
         </Card>
       </ScrollView>
       <View className="gap-2 px-gutter py-2">
+        <FieldError message={draft.problem} />
+        <Button label="Restore the clip" loading={draft.isRestoring} onPress={draft.restoreClip} />
         <Button label="Copy text" icon="copy" variant="secondary" onPress={copy} />
         <Button label="Discard text" variant="plainDanger" onPress={() => setIsAsking(true)} />
       </View>

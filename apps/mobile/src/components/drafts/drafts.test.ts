@@ -75,6 +75,16 @@ test('a note whose clip another device deleted is offered back after a restart',
   expect(await clipboard.paste()).toBe('Half a thought')
 })
 
+test('restoring the deleted clip opens its editor with the note', async () => {
+  const editor = await leaveNoteUnsaved()
+  await changeElsewhere(editor, null)
+  await restartApp(editor, `/clip/${editor.id}`)
+
+  await press('Restore the clip')
+
+  expect(await findField('Edit note')).toHaveTextContent(/Half a thought/)
+})
+
 test('signing out asks first about an unsaved note', async () => {
   await restartApp(await leaveNoteUnsaved(), '/settings')
 

@@ -18,6 +18,17 @@ test('restores a note that another device replaced', async () => {
   expect((await saved()).note).toBe(noteFromText('First thought'))
 })
 
+test('lists a note that was saved and replaced while offline', async () => {
+  const { network, writeNote, save } = await openEditor()
+  await act(() => network.setOnline(false))
+  for (const text of ['First thought', 'Second thought']) {
+    await writeNote(text)
+    await save()
+  }
+  await press('Earlier versions')
+  expect(await screen.findByText('First thought')).toBeVisible()
+})
+
 test('asks before a version replaces unsaved typing', async () => {
   const { writeNote } = await openReplacedNote()
   await writeNote('Not saved')
@@ -46,7 +57,7 @@ test('says that they need the network, and fetches them when it returns', async 
   const { network } = await openReplacedNote()
   await act(() => network.setOnline(false))
   await press('Earlier versions')
-  expect(await screen.findByText(/Earlier versions are kept on the server/)).toBeVisible()
+  expect(await screen.findByText(/versions that are kept on the server/)).toBeVisible()
   await act(() => network.setOnline(true))
   expect(await screen.findByText('First thought')).toBeVisible()
 })

@@ -31,15 +31,19 @@ export function EarlierVersions({
   const { versions, problem, retry, clear } = useNoteVersions(clip)
   const [noteToRestore, setNoteToRestore] = useState<string | null>(null)
 
-  if (problem) {
-    const action = { label: 'Retry', onPress: retry }
-    return <Banner icon="cloud-off" tone="warning" message={problem} action={action} />
-  }
   if (!versions) return <LoadingState />
-  if (versions.length === 0) return <Text tone="quiet">{NO_NOTE_VERSIONS}</Text>
+  if (versions.length === 0 && !problem) return <Text tone="quiet">{NO_NOTE_VERSIONS}</Text>
 
   return (
     <>
+      {problem && (
+        <Banner
+          icon="cloud-off"
+          tone="warning"
+          message={problem}
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      )}
       {versions.map((version) => (
         <Version
           key={version.note}
@@ -47,7 +51,7 @@ export function EarlierVersions({
           onRestore={hasUnsavedNote ? setNoteToRestore : onRestore}
         />
       ))}
-      <ClearButton onClear={clear} />
+      {!problem && <ClearButton onClear={clear} />}
       {noteToRestore !== null && (
         <ConfirmDialog
           isOpen
