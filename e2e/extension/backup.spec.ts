@@ -33,7 +33,7 @@ async function moveToAnotherAccount({ panel, phone, server }) {
   const other = await server.signIn()
   await signIn(panel, server, other.user.email)
   await panel.getByRole('link', { name: 'Settings' }).click()
-  await chooseFileWith(row(panel, 'Restore'), path)
+  await chooseFileWith(row(panel, /^Restore/), path)
   await button(panel, 'Restore backup').press('Enter')
   await expect(row(panel, 'Restored 1 clip and 1 board')).toBeVisible()
   await expect.poll(() => rowsOnServer(other)).toHaveProperty([`summaries ${clip.id}`])
@@ -56,7 +56,7 @@ test("a restored summary uses up none of the day's 20", async ({ panel, phone, s
 
 test('a file that is no backup is refused with the cause', async ({ panel }) => {
   await panel.getByRole('link', { name: 'Settings' }).click()
-  await chooseFileWith(row(panel, 'Restore'), `${import.meta.dirname}/support/watch.html`)
+  await chooseFileWith(row(panel, /^Restore/), `${import.meta.dirname}/support/watch.html`)
 
   await expect(panel.getByRole('alert')).toHaveText('That file is not a Cuepin backup')
 })
@@ -73,7 +73,7 @@ test('a library larger than any one message is restored, backed up and exported'
   await panel.getByRole('link', { name: 'Settings' }).click()
   await context.setOffline(true)
 
-  await chooseFileWith(row(panel, 'Restore'), file)
+  await chooseFileWith(row(panel, /^Restore/), file)
   await button(panel, 'Restore backup').click()
   await row(panel, 'Restored 250 clips').waitFor()
   const backup = await downloadWith(row(panel, 'Back up'))
