@@ -34,13 +34,18 @@ const importClips: RouteObject = {
   lazy: { Component: async () => (await import('@/components/imports/ImportScreen')).ImportScreen }
 }
 
+const videoPage: RouteObject = {
+  path: 'videos/:videoId',
+  lazy: { Component: async () => (await import('@/components/video/VideoScreen')).VideoScreen }
+}
+
 const router = createHashRouter([
   {
     Component: Frame,
     ErrorBoundary: CrashScreen,
     HydrateFallback: () => null,
     children: [
-      { path: '/', Component: Library, children: [clipEditor] },
+      { path: '/', Component: Library, children: [clipEditor, videoPage] },
       addClip,
       importClips,
       { path: '/boards', Component: Boards },

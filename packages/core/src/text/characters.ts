@@ -18,7 +18,13 @@ export function fitsCharacters(text: string, most: number): boolean {
 }
 
 export function firstCharacters(text: string, most: number): string {
-  return text.length <= most ? text : [...splitGraphemes(text)].slice(0, most).join('')
+  if (text.length <= most) return text
+  const characters: string[] = []
+  for (const character of splitGraphemes(text)) {
+    if (characters.length >= most) break
+    characters.push(character)
+  }
+  return characters.join('')
 }
 
 export function lastCharacters(text: string, most: number): string {

@@ -21,6 +21,10 @@ export function formatRange({ startMs, endMs }: TimeRange): string {
   return `${formatTime(startMs)}–${formatTime(endMs)}`
 }
 
+export function overlaps(one: TimeRange, other: TimeRange): boolean {
+  return one.startMs < other.endMs && one.endMs > other.startMs
+}
+
 /** Players report zero or less for a live stream, whose duration is unknown. */
 export function knownDuration(reportedMs: number | null): number | null {
   const isKnown = reportedMs !== null && Number.isFinite(reportedMs) && reportedMs >= MIN_CLIP_MS

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../time/range.ts'
+import { overlaps, type TimeRange } from '../time/range.ts'
 
 export interface TranscriptLine {
   startMs: number
@@ -41,8 +41,8 @@ export function withEnds(lines: TranscriptLine[]): TimedLine[] {
 }
 
 /** Every line that is at least partly in the range. */
-export function linesInRange(lines: TimedLine[], { startMs, endMs }: TimeRange): TimedLine[] {
-  return lines.filter((line) => line.startMs < endMs && line.endMs > startMs)
+export function linesInRange(lines: TimedLine[], range: TimeRange): TimedLine[] {
+  return lines.filter((line) => overlaps(line, range))
 }
 
 export function wordsInRange(lines: TimedLine[], range: TimeRange): string {

@@ -1,4 +1,4 @@
-import { countOf, matchingWords, noteText, onOneLine, tagsOf } from '@cuepin/core'
+import { countOf, endsPastVideo, matchingWords, noteText, onOneLine, tagsOf } from '@cuepin/core'
 import type { LibraryClip, ListedVideo } from '@cuepin/library'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 
@@ -13,6 +13,7 @@ export const NO_MATCHES = {
 export const BADGE_LABELS = {
   summary: 'Summary',
   linkMissing: 'Link missing',
+  pastEnd: 'Past the end',
   pending: 'Pending',
   failed: 'Sync failed'
 }
@@ -20,10 +21,12 @@ export const BADGE_LABELS = {
 export type Badge = keyof typeof BADGE_LABELS
 
 /** What sets a clip apart. Being synced is usual, and has no badge. */
-export function badgesOf({ summary, video, syncState }: LibraryClip): Badge[] {
+export function badgesOf(clip: LibraryClip): Badge[] {
+  const { summary, video, syncState } = clip
   const badges: Badge[] = []
   if (summary?.text) badges.push('summary')
   if (!video.youtubeVideoId) badges.push('linkMissing')
+  if (endsPastVideo(clip)) badges.push('pastEnd')
   if (syncState !== 'synced') badges.push(syncState)
   return badges
 }

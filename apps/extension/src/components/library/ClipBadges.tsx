@@ -1,26 +1,31 @@
 import { BADGE_LABELS, badgesOf, rowTagsOf, type Badge } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
-import { CircleAlert, CloudUpload, Link2, TextAlignStart, type LucideIcon } from 'lucide-react'
+import { CircleAlert, CloudUpload, Link2, TextAlignStart, TriangleAlert, type LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ColorDot } from '@/components/ui'
 
 const LOOKS: Record<Badge, { Icon: LucideIcon; tone: string }> = {
   summary: { Icon: TextAlignStart, tone: 'text-success' },
   linkMissing: { Icon: Link2, tone: 'text-warning' },
+  pastEnd: { Icon: TriangleAlert, tone: 'text-warning' },
   pending: { Icon: CloudUpload, tone: 'text-quiet' },
   failed: { Icon: CircleAlert, tone: 'text-danger' }
 }
 
 interface ClipBadgesProps {
   clip: LibraryClip
+  /** For a video's own page, which says it once. */
+  hidesLinkMissing?: boolean
   /** Given this, the note's tags show as chips. The keyboard has the same ones above the list. */
   onTagClick?: (tag: string) => void
 }
 
 /** A clip's board, and whatever sets it apart. */
-export function ClipBadges({ clip, onTagClick }: ClipBadgesProps): ReactNode {
+export function ClipBadges({ clip, hidesLinkMissing, onTagClick }: ClipBadgesProps): ReactNode {
   const { board } = clip
+  const badges = badgesOf(clip).filter((badge) => badge !== 'linkMissing' || !hidesLinkMissing)
+
   return (
     <span className="flex flex-wrap items-center gap-x-3 gap-y-1 text-badge font-semibold empty:hidden">
       {board && (
@@ -43,7 +48,7 @@ export function ClipBadges({ clip, onTagClick }: ClipBadgesProps): ReactNode {
             #{tag}
           </span>
         ))}
-      {badgesOf(clip).map((badge) => {
+      {badges.map((badge) => {
         const { Icon, tone } = LOOKS[badge]
         return (
           <span key={badge} className={joinClasses('flex items-center gap-1', tone)}>

@@ -16,7 +16,7 @@ import { moveBetweenRows, returnFocusToRow } from './rowFocus'
 import { SearchField } from './SearchField'
 import { SelectionTools } from './SelectionTools'
 import { VideoRow } from './VideoRow'
-import { WatchedClips } from './WatchedClips'
+import { WatchedVideo } from './WatchedVideo'
 
 export function ClipBrowser(): ReactNode {
   const filters = useFilters()
@@ -38,7 +38,7 @@ export function ClipBrowser(): ReactNode {
 
   return (
     <section aria-label="Library" className="flex h-full flex-col" onKeyDown={moveBetweenRows}>
-      <WatchedClips />
+      <WatchedVideo />
       <ContinueEditing />
       <ConsentBanner />
       <OverruledBanner />

@@ -9,6 +9,7 @@ import { MarkedText } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
 import { ClipBadges } from './ClipBadges'
 import { ClipHeadline } from './ClipHeadline'
+import { ClipMenu } from './ClipMenu'
 
 export const rowClasses = cva(
   'relative flex cursor-pointer scroll-my-2 flex-col gap-2 rounded-lg border p-3 !-outline-offset-2',
@@ -47,21 +48,26 @@ export function ClipRow({ clip, search, isOpen, selection }: ClipRowProps): Reac
   }
 
   return (
-    <Link
-      to={`/clips/${id}`}
-      data-row={id}
-      aria-current={isOpen}
-      className={rowClasses({ isChosen: isOpen })}
-    >
-      <Content clip={clip} search={search} />
-    </Link>
+    <div className="relative">
+      <Link
+        to={`/clips/${id}`}
+        data-row={id}
+        aria-current={isOpen}
+        className={rowClasses({ isChosen: isOpen })}
+      >
+        <Content clip={clip} search={search} />
+      </Link>
+      <ClipMenu clip={clip} leadsTo="video" className="absolute right-0.5 top-0.5 w-8" />
+    </div>
   )
 }
 
 const Content = memo(function Content({ clip, search }: ContentProps): ReactNode {
   return (
     <>
-      <ClipHeadline clip={clip} search={search} />
+      <span className="pr-5">
+        <ClipHeadline clip={clip} search={search} />
+      </span>
       <ExcerptLine {...excerptOf(clip, search)} search={search} />
       <ClipBadges clip={clip} onTagClick={(tag) => setFilters({ tag })} />
     </>

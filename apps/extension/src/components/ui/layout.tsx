@@ -9,28 +9,30 @@ interface Titled {
   children: ReactNode
 }
 
+interface TitleBarProps extends Omit<Titled, 'children'> {
+  onBack?: () => void
+}
+
+export function TitleBar({ title, actions, onBack }: TitleBarProps): ReactNode {
+  return (
+    <header className="mx-auto flex h-header w-full max-w-2xl shrink-0 items-center gap-1 px-card">
+      {onBack && (
+        <IconButton autoFocus icon={ChevronLeft} label="Back" className="-ml-2" onClick={onBack} />
+      )}
+      <h1 className="flex-1 truncate text-header font-bold">{title}</h1>
+      {actions}
+    </header>
+  )
+}
+
 /** A title bar that stays, over one scrolling column. */
 export function Screen({
-  title,
-  actions,
-  onBack,
-  children
-}: Titled & { onBack?: () => void }): ReactNode {
+  children,
+  ...titleBar
+}: TitleBarProps & { children: ReactNode }): ReactNode {
   return (
-    <section aria-label={title} className="flex size-full min-h-0 flex-col">
-      <header className="mx-auto flex h-header w-full max-w-2xl shrink-0 items-center gap-1 px-card">
-        {onBack && (
-          <IconButton
-            autoFocus
-            icon={ChevronLeft}
-            label="Back"
-            className="-ml-2"
-            onClick={onBack}
-          />
-        )}
-        <h1 className="flex-1 truncate text-header font-bold">{title}</h1>
-        {actions}
-      </header>
+    <section aria-label={titleBar.title} className="flex size-full min-h-0 flex-col">
+      <TitleBar {...titleBar} />
       <div className="relative overflow-y-auto">
         <div className="mx-auto flex max-w-2xl flex-col gap-section px-card pb-8 pt-1">
           {children}

@@ -20,6 +20,7 @@ export function GuardedStack(): ReactNode {
         <Stack.Protected guard={home === '(tabs)'} redirectTo={home}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="clip/[id]" />
+          <Stack.Screen name="video/[id]" />
           <Stack.Screen name="add-clip" />
           <Stack.Screen name="import" />
           <Stack.Screen name="board/[id]" />

@@ -8,6 +8,7 @@ import { ColorDot, Icon, Text, type IconName, type Tone } from '@/components/ui'
 const LOOKS: Record<Badge, { name: IconName; tone: Tone }> = {
   summary: { name: 'align-left', tone: 'success' },
   linkMissing: { name: 'link-2', tone: 'warning' },
+  pastEnd: { name: 'alert-triangle', tone: 'warning' },
   pending: { name: 'upload-cloud', tone: 'quiet' },
   failed: { name: 'alert-circle', tone: 'danger' }
 }
@@ -16,14 +17,18 @@ const TAG_HIT_SLOP = { top: 14, bottom: 14, left: 4, right: 4 }
 
 export interface ClipBadgesProps {
   clip: LibraryClip
+  /** For a board's own screen. */
   hidesBoard?: boolean
+  /** For a video's own page, which says it once. */
+  hidesLinkMissing?: boolean
   /** Given this, the note's tags show as chips. */
   onTagPress?: (tag: string) => void
 }
 
 /** A clip's range and board, and what sets it apart. */
-export function ClipBadges({ clip, hidesBoard, onTagPress }: ClipBadgesProps): ReactNode {
+export function ClipBadges({ clip, hidesBoard, hidesLinkMissing, onTagPress }: ClipBadgesProps): ReactNode {
   const { board } = clip
+  const badges = badgesOf(clip).filter((badge) => badge !== 'linkMissing' || !hidesLinkMissing)
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
@@ -52,7 +57,7 @@ export function ClipBadges({ clip, hidesBoard, onTagPress }: ClipBadgesProps): R
             </Text>
           </Pressable>
         ))}
-      {badgesOf(clip).map((badge) => (
+      {badges.map((badge) => (
         <View key={badge} className="flex-row items-center gap-1">
           <Icon size={12} {...LOOKS[badge]} />
           <Text variant="badge" tone={LOOKS[badge].tone}>

@@ -1,7 +1,8 @@
 import type { Selection } from '@cuepin/hooks/selection'
 import type { LibraryClip } from '@cuepin/library'
 import { router } from 'expo-router'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { ClipMenu, ClipMenuButton } from './ClipMenu'
 import { ClipRow } from './ClipRow'
 import { PagedRows, type PagedRowsProps } from './PagedRows'
 import { selectableRow } from './selectableRow'
@@ -14,6 +15,8 @@ interface ClipListProps extends Pick<PagedRowsProps<LibraryClip>, 'list' | 'head
 }
 
 export function ClipList({ selection, hidesBoard, onTagPress, ...rows }: ClipListProps): ReactNode {
+  const [menuClip, setMenuClip] = useState<LibraryClip | null>(null)
+
   function drawClip(clip: LibraryClip): ReactElement {
     return (
       <ClipRow
@@ -21,10 +24,18 @@ export function ClipList({ selection, hidesBoard, onTagPress, ...rows }: ClipLis
         search={rows.list.query.search}
         hidesBoard={hidesBoard}
         onTagPress={selection.isActive ? () => selection.toggle(clip.id) : onTagPress}
+        menuButton={
+          !selection.isActive && <ClipMenuButton clip={clip} onPress={() => setMenuClip(clip)} />
+        }
         {...selectableRow(selection, clip.id, () => router.navigate(`/clip/${clip.id}`))}
       />
     )
   }
 
-  return <PagedRows testID="clips" drawRow={drawClip} {...rows} />
+  return (
+    <>
+      <PagedRows testID="clips" drawRow={drawClip} {...rows} />
+      {menuClip && <ClipMenu clip={menuClip} leadsTo="video" onClose={() => setMenuClip(null)} />}
+    </>
+  )
 }

@@ -11,10 +11,13 @@ import { Tick, type SelectableRowProps } from './selectableRow'
 interface ClipRowProps extends SelectableRowProps, ClipBadgesProps {
   /** The search that found the clip, whose matching words then take the note's place. */
   search?: string
+  /** Lies over the row's top right corner. */
+  menuButton?: ReactNode
 }
 
 export function ClipRow({
   search = '',
+  menuButton,
   isSelected,
   onPress,
   onLongPress,
@@ -25,35 +28,38 @@ export function ClipRow({
   const excerpt = excerptOf(clip, search)
 
   return (
-    <Pressable
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
-      className={joinClasses(
-        'gap-2 rounded-lg border p-3 active:bg-raised',
-        isSelected ? 'border-accent bg-accent/10' : 'border-line bg-card'
-      )}
-      onPress={onPress}
-      onLongPress={onLongPress}
-    >
-      <View className="flex-row items-start gap-3">
-        <Thumbnail video={clip.video} lengthMs={clip.endMs - clip.startMs} />
-        {isSelecting && <Tick isOn={isSelected} className="absolute left-1 top-1" />}
-        <View className="flex-1 gap-1">
-          <Text variant="label" numberOfLines={2}>
-            <MarkedText text={videoTitle(clip.video)} search={search} />
-          </Text>
-          <Text variant="meta" tone="quiet" numberOfLines={1}>
-            <MarkedText text={clip.video.channel} search={search} />
-          </Text>
+    <View>
+      <Pressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        className={joinClasses(
+          'gap-2 rounded-lg border p-3 active:bg-raised',
+          isSelected ? 'border-accent bg-accent/10' : 'border-line bg-card'
+        )}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      >
+        <View className="flex-row items-start gap-3">
+          <Thumbnail video={clip.video} lengthMs={clip.endMs - clip.startMs} />
+          {isSelecting && <Tick isOn={isSelected} className="absolute left-1 top-1" />}
+          <View className={joinClasses('flex-1 gap-1', menuButton ? 'mr-5' : 'mr-0')}>
+            <Text variant="label" numberOfLines={2}>
+              <MarkedText text={videoTitle(clip.video)} search={search} />
+            </Text>
+            <Text variant="meta" tone="quiet" numberOfLines={1}>
+              <MarkedText text={clip.video.channel} search={search} />
+            </Text>
+          </View>
         </View>
-      </View>
-      {excerpt.text !== '' && (
-        <Text tone="quiet" numberOfLines={excerpt.prefix ? 2 : 1}>
-          {excerpt.prefix}
-          <MarkedText text={excerpt.text} search={search} />
-        </Text>
-      )}
-      <ClipBadges {...badges} />
-    </Pressable>
+        {excerpt.text !== '' && (
+          <Text tone="quiet" numberOfLines={excerpt.prefix ? 2 : 1}>
+            {excerpt.prefix}
+            <MarkedText text={excerpt.text} search={search} />
+          </Text>
+        )}
+        <ClipBadges {...badges} />
+      </Pressable>
+      {menuButton && <View className="absolute right-0 top-0">{menuButton}</View>}
+    </View>
   )
 }

@@ -5,14 +5,12 @@ import { Searchbar } from 'react-native-paper'
 
 interface SearchFieldProps {
   label?: string
-  autoFocus?: boolean
   search: string
   onChange: (search: string) => void
 }
 
 export function SearchField({
   label = 'Search clips',
-  autoFocus,
   search,
   onChange
 }: SearchFieldProps): ReactNode {
@@ -21,7 +19,6 @@ export function SearchField({
       <Searchbar
         aria-label={label}
         placeholder={label}
-        autoFocus={autoFocus}
         icon="search"
         clearIcon="x"
         searchAccessibilityLabel="Search"

@@ -1,0 +1,48 @@
+import type { VideoFacts } from '@cuepin/core'
+import type { Playback } from '@cuepin/hooks/capture'
+import { useEffect, useState } from 'react'
+import { createStore, type StoreApi } from 'zustand'
+import { messages } from '@/messages/messages'
+import { findYouTubeTabs } from '@/services/youtubeTabs'
+
+const ASK_EVERY_MS = 250
+
+interface VideoTabState {
+  /** Null while no tab shows the video, and during an ad. */
+  positionMs: number | null
+  /** What the tab last said of the video. */
+  facts: VideoFacts | null
+}
+
+export type VideoTab = StoreApi<VideoTabState>
+
+/** Follows the tab of this window that shows a video. On the desktop, that tab is the player. */
+export function useVideoTab(youtubeVideoId: string | null): VideoTab {
+  const [store] = useState(() =>
+    createStore<VideoTabState>(() => ({ positionMs: null, facts: null }))
+  )
+
+  useEffect(() => {
+    async function ask(): Promise<void> {
+      if (document.hidden) return
+      const playback = youtubeVideoId ? await readPlaybackOf(youtubeVideoId) : null
+      if (playback) store.setState({ positionMs: playback.positionMs, facts: playback.video })
+      else store.setState({ positionMs: null })
+    }
+
+    void ask()
+    const timer = setInterval(() => void ask(), ASK_EVERY_MS)
+    return () => clearInterval(timer)
+  }, [store, youtubeVideoId])
+
+  return store
+}
+
+async function readPlaybackOf(youtubeVideoId: string): Promise<Playback | null> {
+  const tabs = await findYouTubeTabs({ currentWindow: true })
+  const showing = tabs.filter((tab) => tab.youtubeVideoId === youtubeVideoId)
+  const tab = showing.find(({ isActive }) => isActive) ?? showing[0]
+  if (!tab) return null
+  // A tab that is still loading gives no answer.
+  return messages.sendMessage('getPlayback', undefined, tab.id).catch(() => null)
+}

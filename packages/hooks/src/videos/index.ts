@@ -1,0 +1,8 @@
+export * from './playback.ts'
+export * from './timeline.ts'
+export * from './useAddToVideo.ts'
+export * from './useLineSelection.ts'
+export type { TranscriptSearch } from './useTranscriptSearch.ts'
+export * from './useTranscriptView.ts'
+export * from './useVideoPage.ts'
+export * from './videoWording.ts'

@@ -1,0 +1,34 @@
+import { captureRange, formatRange, type ShownVideo, type TimeRange } from '@cuepin/core'
+import { useAccount } from '../account/AccountProvider.tsx'
+import type { Toasts } from '../selection/useClipActions.ts'
+
+export interface AddToVideo {
+  /** Keeps the moment as a tap on the bubble would. */
+  clipAt: (positionMs: number) => Promise<void>
+  clipRange: (range: TimeRange) => Promise<void>
+}
+
+export function useAddToVideo(video: ShownVideo, showUndo: Toasts['showUndo']): AddToVideo {
+  const { library } = useAccount()
+
+  async function clipRange(range: TimeRange): Promise<void> {
+    const id = await library.clips.add({
+      ...range,
+      video,
+      note: '',
+      boardId: null,
+      source: 'manual'
+    })
+    showUndo(`Saved ${formatRange(range)}`, async () => {
+      await library.clips.remove([id])
+    })
+  }
+
+  return {
+    clipRange,
+    clipAt: async (positionMs) => {
+      const settings = await library.settings.get()
+      await clipRange(captureRange({ positionMs, durationMs: video.durationMs }, settings))
+    }
+  }
+}
