@@ -27,3 +27,9 @@ export function noteCounter(note: string): string {
     .map((count) => count.toLocaleString('en-US'))
     .join(' / ')
 }
+
+/** Whether a note is shown folded. Either limit is more than a folded note shows on a phone. */
+export function isLongNote(note: string): boolean {
+  const text = noteText(note)
+  return text.length > 450 || text.split('\n').length > 7
+}

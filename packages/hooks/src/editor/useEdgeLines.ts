@@ -1,9 +1,12 @@
-import { countOf, type ShownVideo, type TimeRange } from '@cuepin/core'
+import { countOf } from '@cuepin/core'
+import { useMemo } from 'react'
 import { useTranscriptLines } from '../transcripts/index.ts'
 import { edgeLines, type EdgeLine, type EdgeLines } from './edgeLines.ts'
+import type { ClipForm } from './useClipForm.ts'
 
 export const TRIM_BY_WORDS = {
   title: 'Trim by words',
+  cut: 'Cut',
   between: (count: number): string => `… ${countOf(count, 'more line')} …`
 }
 
@@ -14,8 +17,14 @@ export const EDGE_LINE_ACTIONS: Record<EdgeLine['state'], string> = {
   inside: 'Leave out'
 }
 
-/** Null while the video has no transcript. */
-export function useEdgeLines(video: ShownVideo, range: TimeRange): EdgeLines | null {
-  const { data: lines = [] } = useTranscriptLines(video.youtubeVideoId)
-  return lines.length > 0 ? edgeLines(lines, range, video.durationMs) : null
+/** The lines at the edges of the range in the form. Null while the video has no transcript. */
+export function useEdgeLines({ clip, rangeFields }: ClipForm): EdgeLines | null {
+  const { youtubeVideoId, durationMs } = clip.video
+  const { startMs, endMs } = rangeFields.range ?? clip
+  const { data: lines } = useTranscriptLines(youtubeVideoId)
+
+  return useMemo(
+    () => (lines?.length ? edgeLines(lines, { startMs, endMs }, durationMs) : null),
+    [lines, startMs, endMs, durationMs]
+  )
 }

@@ -25,6 +25,11 @@ export interface NoteVersions {
   clear: () => void
 }
 
+/** A note that has not changed since its clip was made has replaced nothing. */
+export function mayHaveNoteVersions({ noteUpdatedAt, createdAt }: LibraryClip): boolean {
+  return noteUpdatedAt !== createdAt
+}
+
 /** Asks the server as soon as it is used, so use it only while the list is on screen. */
 export function useNoteVersions({ id, note, syncState }: LibraryClip): NoteVersions {
   const { backend, library } = useAccount()

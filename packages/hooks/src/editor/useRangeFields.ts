@@ -24,6 +24,7 @@ export interface RangeFields extends TypedRange {
   notice: string | null
   /** Takes the text as typed. One that makes no clip shows in `problems`. */
   type: (edge: RangeEdge, text: string) => void
+  set: (range: TimeRange) => void
   /** For steppers and handles, which clamp. Gives where the edge stopped, or null without `times`. */
   move: (edge: RangeEdge, toMs: number) => number | null
 }
@@ -45,6 +46,10 @@ export function useRangeFields({
     type: (edge, text) => {
       setNotice(null)
       onChange(edge, text)
+    },
+    set: (range) => {
+      setNotice(null)
+      for (const { edge } of RANGE_EDGES) onChange(edge, formatExactTime(range[edge]))
     },
     move: (edge, toMs) => {
       if (!typed.times) return null

@@ -5,6 +5,7 @@ import { syncStatesOf, type SyncState } from '../sync/outbox.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
 
 export interface LibraryClip extends FullClip {
+  noteUpdatedAt: number
   syncState: SyncState
 }
 

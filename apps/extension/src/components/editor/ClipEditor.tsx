@@ -1,21 +1,32 @@
-import { useClipForm, type OpenedClip } from '@cuepin/hooks/editor'
+import { useClipForm, useClipPlace, type OpenedClip } from '@cuepin/hooks/editor'
 import { useClipActions } from '@cuepin/hooks/selection'
-import { Trash2 } from 'lucide-react'
+import { ChevronDown, ChevronUp, Trash2 } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useHotkeys, type Options } from 'react-hotkeys-hook'
-import { useNavigate } from 'react-router'
+import { useLocation, useNavigate } from 'react-router'
 import { BoardField } from '@/components/boards/BoardField'
 import { LinkNotices } from '@/components/links/LinkNotices'
 import { MissingLink } from '@/components/links/MissingLink'
 import { NoteSection } from '@/components/note/NoteSection'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
 import { SummarySection } from '@/components/summary/SummarySection'
-import { Banner, Button, Screen, Section, showError, showToast, showUndo } from '@/components/ui'
+import {
+  Banner,
+  Button,
+  IconButton,
+  Screen,
+  Section,
+  showError,
+  showToast,
+  showUndo
+} from '@/components/ui'
 import { useLink } from '@/hooks/useLink'
+import { ClipActions } from './ClipActions'
 import { ClipOverview } from './ClipOverview'
+import { useRouteUnderEditor } from './editorRoute'
 import { LeaveQuestion, WITHOUT_ASKING } from './LeaveQuestion'
 import { TimeFields } from './TimeFields'
-import { VideoSection } from './VideoSection'
+import { TrimByWords } from './TrimByWords'
 
 const FROM_ANY_FIELD: Options = {
   enableOnFormTags: true,
@@ -32,46 +43,69 @@ const OUTSIDE_SEARCH: Options = {
 
 export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const navigate = useNavigate()
+  const { search } = useLocation()
   const actions = useClipActions({ showToast, showUndo })
   const form = useClipForm(opened)
   const { clip } = form
-  const { range } = form.rangeFields
+  const trimmed = { ...clip, ...form.rangeFields.range }
+  const place = useClipPlace(clip)
+  const routeUnder = useRouteUnderEditor(clip)
   const link = useLink(clip.id)
   const isLinkMissing = !clip.video.youtubeVideoId
 
   const save = (): void => form.save(() => showToast('Saved'))
-  const close = (): void => void navigate('/')
+  const close = (): void => void navigate(routeUnder)
+  const open = (clipId?: string): void => void navigate(`/clips/${clipId}${search}`)
   useHotkeys('mod+s', save, FROM_ANY_FIELD)
   useHotkeys('escape', close, OUTSIDE_SEARCH)
 
   async function remove(): Promise<void> {
-    await navigate('/', { state: WITHOUT_ASKING })
+    await navigate(routeUnder, { state: WITHOUT_ASKING })
     await actions.remove([clip.id])
     form.discard()
   }
 
   return (
     <Screen
-      title="Clip"
+      title={place.label ?? 'Clip'}
       onBack={close}
       actions={
-        <Button variant="primary" disabled={!form.canSave} onClick={save}>
-          Save
-        </Button>
+        <>
+          {place.label && (
+            <>
+              <IconButton
+                icon={ChevronUp}
+                label="Previous clip"
+                disabled={!place.previousId}
+                onClick={() => open(place.previousId)}
+              />
+              <IconButton
+                icon={ChevronDown}
+                label="Next clip"
+                disabled={!place.nextId}
+                onClick={() => open(place.nextId)}
+              />
+            </>
+          )}
+          <Button variant="primary" disabled={!form.canSave} onClick={save}>
+            Save
+          </Button>
+        </>
       }
     >
       <Banner>{form.saveProblem ?? form.notice}</Banner>
-      <ClipOverview clip={{ ...clip, ...range }} />
-      <LinkNotices clip={{ ...clip, ...range }} />
+      <ClipOverview clip={trimmed} pageLabel={place.pageLabel} />
+      <LinkNotices clip={trimmed} />
       {isLinkMissing && <MissingLink link={link} video={clip.video} />}
       <TimeFields fields={form.rangeFields} youtubeVideoId={clip.video.youtubeVideoId} />
       <NoteSection form={form} />
       <Section title="Board">
         <BoardField boardId={form.boardId} onChange={form.setBoardId} />
       </Section>
-      <SummarySection clip={clip} hasUnsavedTimes={form.hasUnsavedTimes} />
+      <TrimByWords form={form} />
       <SpokenWordsSection clip={clip} />
-      <VideoSection clip={clip} />
+      <SummarySection clip={clip} hasUnsavedTimes={form.hasUnsavedTimes} />
+      <ClipActions clip={trimmed} />
       <Button
         variant="danger"
         icon={Trash2}

@@ -1,27 +1,43 @@
-import { citeClip, videoTitle, type FullClip } from '@cuepin/core'
-import { Play, Quote } from 'lucide-react'
-import type { ReactNode } from 'react'
-import { ClipExports } from '@/components/exports/ClipExports'
+import { videoTitle, type FullClip } from '@cuepin/core'
+import { videoFactsLine } from '@cuepin/hooks/videos'
+import { ChevronRight, Pencil, Play } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import { Link } from 'react-router'
 import { playClip } from '@/components/library/playClip'
-import { Button, copyText, Hint, Thumbnail } from '@/components/ui'
+import { DetailsDialog } from '@/components/links/DetailsDialog'
+import { Button, IconButton, Thumbnail } from '@/components/ui'
 
-/** Which video the clip is from, and what can be done with it. */
-export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
+/** Which video the clip is from, with the ways to play the clip and to reach the video's page. */
+export function ClipOverview({
+  clip,
+  pageLabel
+}: {
+  clip: FullClip
+  pageLabel: string
+}): ReactNode {
   const { video } = clip
+  const [isEditing, setEditing] = useState(false)
+
   return (
     <div className="flex flex-col gap-3">
       <div className="flex items-center gap-3 xl:gap-card">
         <Thumbnail
           video={video}
           lengthMs={clip.endMs - clip.startMs}
-          className="w-28 self-start xl:w-48"
+          className="self-start xl:w-48"
         />
-        <div className="min-w-0">
-          <h2 className="users-text text-input font-semibold leading-snug xl:text-sheet">
+        <div className="min-w-0 flex-1">
+          <h2 className="users-text font-semibold leading-snug xl:text-sheet">
             {videoTitle(video)}
           </h2>
-          <Hint>{video.channel}</Hint>
+          <p className="text-meta text-quiet">{videoFactsLine(video)}</p>
         </div>
+        <IconButton
+          icon={Pencil}
+          label="Edit video details"
+          className="-mx-2 self-start"
+          onClick={() => setEditing(true)}
+        />
       </div>
       <div className="flex gap-2">
         <Button
@@ -32,15 +48,15 @@ export function ClipOverview({ clip }: { clip: FullClip }): ReactNode {
         >
           Play clip
         </Button>
-        <Button
-          icon={Quote}
-          className="flex-1"
-          onClick={() => copyText('Citation', citeClip(clip))}
+        <Link
+          to={`/videos/${video.id}`}
+          className="flex flex-1 items-center justify-center gap-0.5 whitespace-nowrap rounded-md pl-1 font-semibold text-accentSoft hover:bg-raised"
         >
-          Copy citation
-        </Button>
+          {pageLabel}
+          <ChevronRight size={16} />
+        </Link>
       </div>
-      <ClipExports clip={clip} />
+      {isEditing && <DetailsDialog video={video} onClose={() => setEditing(false)} />}
     </div>
   )
 }

@@ -1,7 +1,14 @@
 import { BADGE_LABELS, badgesOf, rowTagsOf, type Badge } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
-import { CircleAlert, CloudUpload, Link2, TextAlignStart, TriangleAlert, type LucideIcon } from 'lucide-react'
+import {
+  CircleAlert,
+  CloudUpload,
+  Link2,
+  TextAlignStart,
+  TriangleAlert,
+  type LucideIcon
+} from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ColorDot } from '@/components/ui'
 

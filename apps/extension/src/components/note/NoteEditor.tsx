@@ -22,10 +22,11 @@ const editorProps = {
 
 interface NoteEditorProps {
   note: string
+  isFolded?: boolean
   onChange: (note: string) => void
 }
 
-export function NoteEditor({ note, onChange }: NoteEditorProps): ReactNode {
+export function NoteEditor({ note, isFolded, onChange }: NoteEditorProps): ReactNode {
   const [content] = useState(() => noteDocument(note))
   const editor = useEditor({
     extensions,
@@ -55,7 +56,10 @@ export function NoteEditor({ note, onChange }: NoteEditorProps): ReactNode {
   return (
     <div className="group relative rounded-lg border bg-card has-[.ProseMirror-focused]:border-accentSoft">
       <NoteToolbar editor={editor} />
-      <EditorContent editor={editor} />
+      <EditorContent
+        editor={editor}
+        className={isFolded ? 'max-h-40 overflow-hidden' : undefined}
+      />
       <TagSuggestions beforeCaret={beforeCaret} onPick={takeSuggestion} />
     </div>
   )

@@ -1,12 +1,17 @@
-import { formatRange } from '@cuepin/core'
-import { useClipForm, type OpenedClip } from '@cuepin/hooks/editor'
+import { clipLink, formatRange } from '@cuepin/core'
+import { noteCounter, useClipForm, useClipPlace, type OpenedClip } from '@cuepin/hooks/editor'
+import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { BoardField } from '@/components/boards/BoardField'
 import { LinkNotices } from '@/components/links/LinkNotices'
 import { MissingLink } from '@/components/links/MissingLink'
 import { NoteField } from '@/components/note/NoteField'
 import { NoteWriter } from '@/components/note/NoteWriter'
+import { PlayerLayout } from '@/components/player/PlayerLayout'
+import { useVideoPlayer } from '@/components/player/useVideoPlayer'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
 import { SummarySection } from '@/components/summary/SummarySection'
 import {
@@ -14,27 +19,33 @@ import {
   Banner,
   Button,
   haptics,
+  IconButton,
   Page,
   ScrollingForm,
   showToast,
-  TopBar
+  TopBar,
+  type IconName
 } from '@/components/ui'
+import { ClipActions } from './ClipActions'
 import { DeleteClip } from './DeleteClip'
-import { SiblingClips } from './SiblingClips'
-import { SourceRows } from './SourceRows'
+import { TrimByWords } from './TrimByWords'
 import { Trimmer } from './Trimmer'
 import { UnsavedGuard } from './UnsavedGuard'
 import { VideoHeading } from './VideoHeading'
 
 export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const form = useClipForm(opened)
-  const [isWriting, setIsWriting] = useState(false)
   const { clip } = form
   const trimmed = { ...clip, ...form.rangeFields.range }
+  const place = useClipPlace(clip)
+  const player = useVideoPlayer(clip.video, trimmed.startMs)
+  const { bottom } = useSafeAreaInsets()
+  const [isWriting, setIsWriting] = useState(false)
+  const stopWriting = (): void => setIsWriting(false)
 
   function save(onSaved?: () => void): void {
     Keyboard.dismiss()
-    setIsWriting(false)
+    stopWriting()
     form.save(() => {
       haptics.confirm()
       showToast('Clip saved')
@@ -45,49 +56,88 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const saveButton = (
     <Button
       label="Save"
-      className="mr-3 min-w-20"
+      className="ml-1 mr-3 min-w-20"
       disabled={!form.canSave}
       onPress={() => save()}
     />
   )
+  const problem = form.saveProblem ?? (isWriting ? form.noteProblem : null)
 
   return (
-    <>
-      <View aria-hidden={isWriting} collapsable={false} className="flex-1">
-        <Page>
-          <TopBar title="Clip" subtitle={formatRange(trimmed)} leading={<BackButton />}>
+    // The form minds the keyboard by itself, so this is only for the note.
+    <KeyboardAvoidingView
+      enabled={isWriting}
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1 }}
+    >
+      <Page>
+        {isWriting ? (
+          <TopBar
+            title="Note"
+            subtitle={noteCounter(form.note)}
+            leading={
+              <IconButton icon="arrow-left" label="Back to the clip" onPress={stopWriting} />
+            }
+          >
             {saveButton}
           </TopBar>
-          {form.saveProblem && (
-            <Banner
-              icon="alert-circle"
-              tone="danger"
-              message={form.saveProblem}
-              className="mx-gutter mb-2"
-            />
-          )}
-          {form.notice && <Banner icon="info" message={form.notice} className="mx-gutter mb-2" />}
+        ) : (
+          <TopBar
+            title={place.label ?? 'Clip'}
+            subtitle={formatRange(trimmed)}
+            leading={<BackButton />}
+          >
+            {place.label && (
+              <>
+                <OtherClipButton
+                  icon="chevron-up"
+                  label="Previous clip"
+                  clipId={place.previousId}
+                />
+                <OtherClipButton icon="chevron-down" label="Next clip" clipId={place.nextId} />
+              </>
+            )}
+            {saveButton}
+          </TopBar>
+        )}
+        {problem && (
+          <Banner icon="alert-circle" tone="danger" message={problem} className="mx-gutter mb-2" />
+        )}
+        {form.notice && <Banner icon="info" message={form.notice} className="mx-gutter mb-2" />}
 
-          <ScrollingForm>
-            <VideoHeading video={clip.video} />
-            <LinkNotices clip={trimmed} />
-            {!clip.video.youtubeVideoId && <MissingLink form={form} />}
-            <Trimmer key={clip.video.youtubeVideoId} form={form} isCovered={isWriting} />
-            <NoteField form={form} onEdit={() => setIsWriting(true)} />
-            <BoardField boardId={form.boardId} onChange={form.setBoardId} />
-            <SourceRows clip={trimmed} />
-            <SummarySection clip={clip} hasUnsavedTimes={form.hasUnsavedTimes} />
-            <SpokenWordsSection clip={clip} />
-            <SiblingClips clip={clip} />
-            <DeleteClip form={form} />
-          </ScrollingForm>
-        </Page>
-      </View>
-
-      {isWriting && (
-        <NoteWriter form={form} action={saveButton} onClose={() => setIsWriting(false)} />
-      )}
+        <PlayerLayout player={player} link={clipLink(trimmed)} controls={<View className="h-2" />}>
+          <View aria-hidden={isWriting} collapsable={false} className="flex-1">
+            <ScrollingForm>
+              <VideoHeading video={clip.video} pageLabel={place.pageLabel} />
+              <LinkNotices clip={trimmed} />
+              {!clip.video.youtubeVideoId && <MissingLink form={form} />}
+              <Trimmer form={form} player={player} />
+              <NoteField form={form} onEdit={() => setIsWriting(true)} />
+              <BoardField boardId={form.boardId} onChange={form.setBoardId} />
+              <TrimByWords form={form} />
+              <SpokenWordsSection clip={clip} />
+              <SummarySection clip={clip} hasUnsavedTimes={form.hasUnsavedTimes} />
+              <ClipActions clip={trimmed} />
+              <DeleteClip form={form} />
+            </ScrollingForm>
+          </View>
+          {isWriting && <NoteWriter form={form} onClose={stopWriting} />}
+        </PlayerLayout>
+      </Page>
       <UnsavedGuard {...form} save={save} />
-    </>
+    </KeyboardAvoidingView>
+  )
+}
+
+interface OtherClipButtonProps {
+  icon: IconName
+  label: string
+  clipId: string | undefined
+}
+
+function OtherClipButton({ clipId, ...button }: OtherClipButtonProps): ReactNode {
+  return (
+    <IconButton {...button} disabled={!clipId} onPress={() => router.replace(`/clip/${clipId}`)} />
   )
 }

@@ -125,11 +125,10 @@ describe('the player', () => {
     expect(await screen.findByText('Paused at 1:00')).toBeVisible()
   })
 
-  test('pauses when the note covers it', async () => {
+  test('plays on in view while a note is written', async () => {
     await openEditor()
     await press('Play clip')
     await press('Edit note')
-    await press('Back to the clip')
-    expect(screen.getByText(/Paused at/)).toBeVisible()
+    expect(screen.getByText(/Playing at/)).toBeVisible()
   })
 })

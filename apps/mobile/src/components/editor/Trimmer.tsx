@@ -1,9 +1,8 @@
-import { clipLink, formatExactTime, type RangeEdge } from '@cuepin/core'
+import { formatExactTime, type RangeEdge } from '@cuepin/core'
 import type { ClipForm } from '@cuepin/hooks/editor'
-import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { PlayerFrame } from '@/components/player/PlayerFrame'
-import { usePlayer } from '@/components/player/usePlayer'
+import type { VideoPlayer } from '@/components/player/useVideoPlayer'
 import { haptics, Text } from '@/components/ui'
 import { EdgeSteppers } from './EdgeSteppers'
 import { PlaybackButtons } from './PlaybackButtons'
@@ -12,29 +11,17 @@ import { TrimTrack } from './TrimTrack'
 
 interface TrimmerProps {
   form: ClipForm
-  isCovered: boolean
+  player: VideoPlayer
 }
 
-/** The player, and every way to set the clip's start and end. */
-export function Trimmer({
-  form: { clip, rangeFields: fields },
-  isCovered
-}: TrimmerProps): ReactNode {
-  const { youtubeVideoId: videoId, durationMs } = clip.video
-  const player = usePlayer({ video: clip.video, isCovered })
+/** The ways to set the clip's start and end by time. */
+export function Trimmer({ form: { clip, rangeFields: fields }, player }: TrimmerProps): ReactNode {
   const { startMs, endMs } = fields.range ?? clip
-
-  function cue(atMs: number): void {
-    if (videoId) player.send({ type: 'cue', videoId, atMs })
-  }
-
-  const cueStart = useEffectEvent(() => cue(startMs))
-  useEffect(() => cueStart(), [player.isReady])
 
   /** The player shows the frame that the edge lands on. */
   function move(edge: RangeEdge, toMs: number): void {
     const stoppedMs = fields.move(edge, toMs)
-    if (stoppedMs !== null) cue(stoppedMs)
+    if (stoppedMs !== null) player.cue(stoppedMs)
     if (stoppedMs === toMs) haptics.tick()
     else haptics.refuse()
   }
@@ -48,21 +35,18 @@ export function Trimmer({
 
   return (
     <View className="gap-3">
-      {videoId && (
-        <View className="gap-2">
-          <PlayerFrame player={player} link={clipLink({ ...clip, startMs })} />
-          <PlaybackButtons
-            player={player}
-            canPlay={fields.range !== null}
-            onPlay={() => player.send({ type: 'playClip', videoId, startMs, endMs })}
-            onSetHere={setHere}
-          />
-        </View>
+      {player.youtubeVideoId && (
+        <PlaybackButtons
+          player={player}
+          canPlay={fields.range !== null}
+          onPlay={() => player.play({ startMs, endMs })}
+          onSetHere={setHere}
+        />
       )}
       <View className={fields.range ? 'opacity-100' : 'pointer-events-none opacity-40'}>
         <TrimTrack
           range={{ startMs, endMs }}
-          durationMs={durationMs}
+          durationMs={clip.video.durationMs}
           playback={player.isReady ? player.playback : null}
           onMove={move}
         />

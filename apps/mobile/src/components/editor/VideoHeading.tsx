@@ -1,25 +1,42 @@
-import { formatUploadDate, videoTitle, type ShownVideo } from '@cuepin/core'
+import { videoTitle, type ShownVideo } from '@cuepin/core'
+import { videoFactsLine } from '@cuepin/hooks/videos'
+import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { VideoDetailsSheet } from '@/components/links/VideoDetailsSheet'
-import { IconButton, Text } from '@/components/ui'
+import { Icon, IconButton, Text } from '@/components/ui'
 
-export function VideoHeading({ video }: { video: ShownVideo }): ReactNode {
+/** Names the clip's video, and leads to its page. */
+export function VideoHeading({
+  video,
+  pageLabel
+}: {
+  video: ShownVideo
+  pageLabel: string
+}): ReactNode {
   const [isEditing, setIsEditing] = useState(false)
 
   return (
-    <View className="-mr-3 flex-row items-start gap-1">
-      <View className="min-h-control flex-1 justify-center gap-0.5">
-        <Text role="heading" variant="section" numberOfLines={3}>
+    <View className="-mb-1 -mr-3 flex-row items-start gap-1">
+      <Pressable
+        role="link"
+        className="flex-1 gap-0.5 active:opacity-70"
+        // If the editor was opened from that page, this goes back to it and starts no second player.
+        onPress={() => router.dismissTo(`/video/${video.id}`)}
+      >
+        <Text role="heading" variant="section" numberOfLines={2}>
           {videoTitle(video)}
         </Text>
-        <View className="flex-row flex-wrap gap-x-3">
-          {video.channel ? <Text tone="quiet">{video.channel}</Text> : null}
-          {video.uploadedOn && (
-            <Text tone="quiet">{formatUploadDate(video.uploadedOn, 'd MMM y')}</Text>
-          )}
+        <Text variant="meta" tone="quiet" numberOfLines={1}>
+          {videoFactsLine(video)}
+        </Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="label" tone="accentSoft">
+            {pageLabel}
+          </Text>
+          <Icon name="chevron-right" size={16} tone="accentSoft" />
         </View>
-      </View>
+      </Pressable>
       <IconButton
         icon="edit-2"
         label="Edit video details"

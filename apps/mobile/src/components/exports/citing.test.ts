@@ -8,6 +8,7 @@ import { screen } from '@testing-library/react-native'
 describe('Cite in a style', () => {
   async function openCitation() {
     const app = await openEditor({}, { clipboard: { copy: jest.fn(async () => {}) } })
+    await press('Clip options')
     await press(/Cite in a style/)
     return app
   }
@@ -35,6 +36,7 @@ describe('Cite in a style', () => {
     await openCitation()
     await press('BibTeX')
     await press('Close')
+    await press('Clip options')
     await press(/Cite in a style/)
 
     expect(await screen.findByRole('button', { name: 'BibTeX', selected: true })).toBeVisible()

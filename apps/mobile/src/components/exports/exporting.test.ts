@@ -59,6 +59,7 @@ test('a format for one video says why clips of several cannot have it', async ()
 
 test("the editor copies the list of a video's times", async () => {
   const { clipboard } = await openEditor({ note: 'The second law' })
+  await press('Clip options')
   await press(/Export this video/)
   await press('Copy List of times')
 

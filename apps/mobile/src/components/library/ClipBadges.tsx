@@ -26,7 +26,12 @@ export interface ClipBadgesProps {
 }
 
 /** A clip's range and board, and what sets it apart. */
-export function ClipBadges({ clip, hidesBoard, hidesLinkMissing, onTagPress }: ClipBadgesProps): ReactNode {
+export function ClipBadges({
+  clip,
+  hidesBoard,
+  hidesLinkMissing,
+  onTagPress
+}: ClipBadgesProps): ReactNode {
   const { board } = clip
   const badges = badgesOf(clip).filter((badge) => badge !== 'linkMissing' || !hidesLinkMissing)
 

@@ -17,6 +17,7 @@ async function openSheet() {
       return `/clip/${id}`
     }
   })
+  await press('Clip options')
   await press(/Video link/)
 
   async function linksOldestFirst() {

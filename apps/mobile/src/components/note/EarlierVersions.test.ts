@@ -72,3 +72,8 @@ test('can be tried again after the server fails', async () => {
   await press('Retry')
   expect(await screen.findByText('First thought')).toBeVisible()
 })
+
+test('are not offered for a note that has never changed', async () => {
+  await openEditor({ note: 'First thought' })
+  expect(screen.queryByRole('button', { name: 'Earlier versions' })).toBeNull()
+})

@@ -1,8 +1,14 @@
 import { noteText } from '@cuepin/core'
-import { NOTE_PLACEHOLDER, type ClipForm } from '@cuepin/hooks/editor'
+import {
+  isLongNote,
+  mayHaveNoteVersions,
+  NOTE_PLACEHOLDER,
+  type ClipForm
+} from '@cuepin/hooks/editor'
 import { joinClasses } from '@cuepin/theme'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { FoldButton } from '@/components/summary/FoldedText'
 import { Button, FieldError, Icon, Sheet, showToast, Text } from '@/components/ui'
 import { EarlierVersions } from './EarlierVersions'
 import { FormattedNote } from './FormattedNote'
@@ -15,6 +21,9 @@ interface NoteFieldProps {
 /** The note as it reads. A tap opens it for writing. */
 export function NoteField({ form, onEdit }: NoteFieldProps): ReactNode {
   const [showsVersions, setShowsVersions] = useState(false)
+  const [isUnfolded, setIsUnfolded] = useState(false)
+  const hasVersions = mayHaveNoteVersions(form.clip)
+  const isLong = isLongNote(form.note)
 
   function restore(note: string): void {
     setShowsVersions(false)
@@ -23,10 +32,17 @@ export function NoteField({ form, onEdit }: NoteFieldProps): ReactNode {
   }
 
   return (
-    <View className="-mt-3">
-      <View className="-mr-3 flex-row items-center justify-between">
+    <View>
+      <View
+        className={joinClasses(
+          '-mr-3 flex-row items-center justify-between',
+          hasVersions ? '-mt-3' : 'mb-1.5'
+        )}
+      >
         <Text variant="label">Note</Text>
-        <Button label="Earlier versions" variant="plain" onPress={() => setShowsVersions(true)} />
+        {hasVersions && (
+          <Button label="Earlier versions" variant="plain" onPress={() => setShowsVersions(true)} />
+        )}
       </View>
       <View className="gap-1.5">
         <Pressable
@@ -34,12 +50,14 @@ export function NoteField({ form, onEdit }: NoteFieldProps): ReactNode {
           aria-label="Edit note"
           accessibilityValue={{ text: noteText(form.note) }}
           className={joinClasses(
-            'min-h-24 flex-row gap-2 rounded-lg border bg-card p-card active:bg-raised',
+            'min-h-tab flex-row gap-2 rounded-lg border bg-card p-card active:bg-raised',
             form.noteProblem ? 'border-danger' : 'border-line'
           )}
           onPress={onEdit}
         >
-          <View className="flex-1">
+          <View
+            className={joinClasses('flex-1 overflow-hidden', isLong && !isUnfolded && 'max-h-36')}
+          >
             {form.note ? (
               <FormattedNote note={form.note} />
             ) : (
@@ -50,6 +68,7 @@ export function NoteField({ form, onEdit }: NoteFieldProps): ReactNode {
           </View>
           <Icon name="edit-3" size={18} />
         </Pressable>
+        {isLong && <FoldButton isOpen={isUnfolded} onChange={setIsUnfolded} />}
         <FieldError message={form.noteProblem} />
       </View>
 

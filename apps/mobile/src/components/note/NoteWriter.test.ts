@@ -53,3 +53,16 @@ test("keeps the typing when another device's note arrives", async () => {
   await editor.save()
   expect((await editor.saved()).note).toBe(noteFromText('From the phone'))
 })
+
+test('offers a known tag while one is typed', async () => {
+  const { user } = await startWriting({ note: '#試験' })
+  await user.type(field('Note'), ' #試')
+  await press('Add #試験')
+  expect(field('Note')).toHaveDisplayValue('#試験 #試験 ')
+})
+
+test('a long note is folded once it is written', async () => {
+  const { writeNote } = await openEditor()
+  await writeNote('A line\n'.repeat(20))
+  expect(button('Show all')).toBeVisible()
+})

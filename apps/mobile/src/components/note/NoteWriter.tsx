@@ -1,10 +1,10 @@
 import { noteDocument, noteFromEditor } from '@cuepin/core'
-import { CLIP_IS_DELETED, noteCounter, type ClipForm, type NoteFormat } from '@cuepin/hooks/editor'
+import type { ClipForm, NoteFormat } from '@cuepin/hooks/editor'
+import { joinClasses } from '@cuepin/theme'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Banner, IconButton, Page, TopBar, useBackPress } from '@/components/ui'
+import { useWindowDimensions, View } from 'react-native'
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller'
+import { useBackPress } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { FormatBar } from './FormatBar'
 import type { NoteEditorHandle, NoteEditorProps } from './noteEditorProtocol'
@@ -12,18 +12,15 @@ import { TagSuggestions } from './TagSuggestions'
 
 interface NoteWriterProps {
   form: ClipForm
-  /** The control at the end of the top bar. */
-  action: ReactNode
   onClose: () => void
 }
 
 /**
- * Covers the screen while a note is written. A WebView inside a scrolling page cannot keep its
+ * Covers the form while a note is written. A WebView inside a scrolling page cannot keep its
  * caret above the keyboard, and one that fills the room left by the keyboard can.
  */
-export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNode {
+export function NoteWriter({ form, onClose }: NoteWriterProps): ReactNode {
   const { NoteEditor } = useServices()
-  const { bottom } = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const editor = useRef<NoteEditorHandle>(null)
   const [formats, setFormats] = useState<NoteFormat[]>([])
@@ -33,59 +30,31 @@ export function NoteWriter({ form, action, onClose }: NoteWriterProps): ReactNod
   // React Native closes only a keyboard that one of its own fields opened.
   useEffect(() => () => void KeyboardController.dismiss(), [])
 
-  // On its side, a phone has no height to spare for a bar of its own.
-  const isSideways = width > height
-  const formatBar = (
-    <View className="flex-row">
-      <TagSuggestions
-        beforeCaret={beforeCaret}
-        onPick={(suggestion) => editor.current?.takeSuggestion(suggestion)}
-      />
-      <FormatBar activeFormats={formats} onPress={(command) => editor.current?.run(command)} />
-    </View>
-  )
+  // On its side and with the keyboard up, a phone has no height to spare for a bar under the note.
+  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && width > height
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={StyleSheet.absoluteFill}
-    >
-      <Page>
-        <TopBar
-          title="Note"
-          subtitle={noteCounter(form.note)}
-          leading={<IconButton icon="arrow-left" label="Back to the clip" onPress={onClose} />}
-        >
-          {isSideways && <View className="mr-3 w-3/5">{formatBar}</View>}
-          {action}
-        </TopBar>
-        {form.isDeleted && (
-          <Banner
-            icon="trash-2"
-            tone="warning"
-            message={CLIP_IS_DELETED}
-            className="mx-gutter mb-2"
-          />
+    <View className={joinClasses('absolute inset-0 bg-page', isCramped && 'flex-row')}>
+      <NoteEditor
+        key={key}
+        ref={editor}
+        onFormatsChange={setFormats}
+        onCaretMove={setBeforeCaret}
+        {...content}
+      />
+      <View
+        className={joinClasses(
+          'flex-row border-t border-line bg-card py-1',
+          isCramped && 'w-1/3 self-end'
         )}
-        {form.noteProblem && (
-          <Banner
-            icon="alert-circle"
-            tone="danger"
-            message={form.noteProblem}
-            className="mx-gutter mb-2"
-          />
-        )}
-        <NoteEditor
-          key={key}
-          ref={editor}
-          onFormatsChange={setFormats}
-          onCaretMove={setBeforeCaret}
-          {...content}
+      >
+        <TagSuggestions
+          beforeCaret={beforeCaret}
+          onPick={(suggestion) => editor.current?.takeSuggestion(suggestion)}
         />
-        {!isSideways && <View className="border-t border-line bg-card py-1">{formatBar}</View>}
-      </Page>
-    </KeyboardAvoidingView>
+        <FormatBar activeFormats={formats} onPress={(command) => editor.current?.run(command)} />
+      </View>
+    </View>
   )
 }
 

@@ -16,13 +16,24 @@ export function FoldedText({ text }: { text: string }): ReactNode {
       <Text selectable={isOpen} numberOfLines={isOpen ? undefined : FOLDED_LINES}>
         {text}
       </Text>
-      <Button
-        label={isOpen ? 'Show less' : 'Show all'}
-        icon={isOpen ? 'chevron-up' : 'chevron-down'}
-        variant="plain"
-        className="-mb-2"
-        onPress={() => setIsOpen(!isOpen)}
-      />
+      <FoldButton isOpen={isOpen} onChange={setIsOpen} />
     </View>
+  )
+}
+
+interface FoldButtonProps {
+  isOpen: boolean
+  onChange: (isOpen: boolean) => void
+}
+
+export function FoldButton({ isOpen, onChange }: FoldButtonProps): ReactNode {
+  return (
+    <Button
+      label={isOpen ? 'Show less' : 'Show all'}
+      icon={isOpen ? 'chevron-up' : 'chevron-down'}
+      variant="plain"
+      className="-mb-2"
+      onPress={() => onChange(!isOpen)}
+    />
   )
 }

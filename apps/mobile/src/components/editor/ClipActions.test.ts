@@ -12,6 +12,7 @@ test('Copy citation copies the clip as it is on screen, in one tap', async () =>
 
 test("Open in YouTube opens the video at the clip's start", async () => {
   const { phone } = await openEditor()
+  await press('Clip options')
   await press(/Open in YouTube/)
   expect(phone.browser.openLink).toHaveBeenCalledWith('https://youtu.be/Sample00001?t=60')
 })

@@ -1,25 +1,16 @@
 import type { FullClip } from '@cuepin/core'
 import { useCitation, useCopy, type Citation } from '@cuepin/hooks/exports'
-import { useState, type ReactNode } from 'react'
-import { Banner, Button, Row, Sheet } from '@/components/ui'
+import type { ReactNode } from 'react'
+import { Banner, Button, Sheet, type SheetProps } from '@/components/ui'
 import { CitationCard } from './CitationCard'
 import { StyleChips } from './StyleChips'
 import { useOutlets } from './useOutlets'
 
-export function CiteRow({ clip }: { clip: FullClip }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false)
+export function CiteSheet({ clip, ...sheet }: SheetProps & { clip: FullClip }): ReactNode {
   return (
-    <>
-      <Row
-        icon="book-open"
-        title="Cite in a style"
-        detail="APA, MLA, Chicago or BibTeX"
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet title="Cite in a style" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <StyledCitation clip={clip} />
-      </Sheet>
-    </>
+    <Sheet title="Cite in a style" {...sheet}>
+      <StyledCitation clip={clip} />
+    </Sheet>
   )
 }
 

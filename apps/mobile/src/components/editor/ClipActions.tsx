@@ -1,0 +1,66 @@
+import { clipLink, type FullClip } from '@cuepin/core'
+import { clipsOf } from '@cuepin/hooks/exports'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { CiteSheet } from '@/components/exports/CiteSheet'
+import { ExportSheet } from '@/components/exports/ExportSheet'
+import { ShareSheet } from '@/components/exports/ShareSheet'
+import { useCopyCitation } from '@/components/library/ClipMenu'
+import { LinkSheet } from '@/components/links/LinkSheet'
+import { Button, IconButton, Row, Rows, Sheet, showError } from '@/components/ui'
+import { useServices } from '@/services/services'
+
+/** The ways to cite a clip, hand it on and reach its video. */
+export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
+  const { browser } = useServices()
+  const copyCitation = useCopyCitation(clip)
+  const [step, setStep] = useState<'share' | 'menu' | 'cite' | 'export' | 'link' | null>(null)
+  const close = (): void => setStep(null)
+  const link = clipLink(clip)
+
+  return (
+    <View className="-mr-3 flex-row">
+      <Button
+        label="Copy citation"
+        icon="copy"
+        variant="secondary"
+        className="mr-2 grow"
+        onPress={copyCitation}
+      />
+      <Button
+        label="Share"
+        icon="share-2"
+        variant="secondary"
+        className="grow"
+        onPress={() => setStep('share')}
+      />
+      <IconButton icon="more-vertical" label="Clip options" onPress={() => setStep('menu')} />
+
+      <Sheet title="Clip options" isOpen={step === 'menu'} onClose={close}>
+        <Rows>
+          <Row
+            icon="book-open"
+            title="Cite in a style"
+            detail="APA, MLA, Chicago or BibTeX"
+            onPress={() => setStep('cite')}
+          />
+          <Row icon="share" title="Export this video’s clips" onPress={() => setStep('export')} />
+          {link && (
+            <>
+              <Row
+                icon="external-link"
+                title="Open in YouTube"
+                onPress={() => void browser.openLink(link).then(close, showError)}
+              />
+              <Row icon="link" title="Video link" detail={link} onPress={() => setStep('link')} />
+            </>
+          )}
+        </Rows>
+      </Sheet>
+      <ShareSheet source={clipsOf.clip(clip)} isOpen={step === 'share'} onClose={close} />
+      <CiteSheet clip={clip} isOpen={step === 'cite'} onClose={close} />
+      <ExportSheet source={clipsOf.video(clip.video)} isOpen={step === 'export'} onClose={close} />
+      <LinkSheet clip={clip} isOpen={step === 'link'} onClose={close} />
+    </View>
+  )
+}
