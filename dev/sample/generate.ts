@@ -1,8 +1,11 @@
 import {
+  derivedId,
   NO_CORRECTIONS,
   noteFromText,
+  packLines,
   placeAt,
   timeOrderedId,
+  TRANSCRIPT_SECTION_MS,
   upsertOf,
   withPartTimes,
   youtubeRowId,
@@ -12,29 +15,41 @@ import {
   type Video
 } from '@cuepin/core'
 import { base, en, Faker } from '@faker-js/faker'
+import { range } from 'es-toolkit'
 
 export interface LibraryShape {
   clipCount: number
   seed: number
   /** Gives every clip its spoken words and a summary. */
   withWords?: boolean
+  /** Gives the first video a link and a transcript of this length. */
+  transcriptMinutes?: number
 }
 
 const BOARD_COUNT = 8
 const CLIPS_PER_VIDEO = 5
 const WORDS_PER_SECOND = 2.5
+const LINE_MS = 3000
+const TRANSCRIBED_VIDEO = 'Generated01'
 const FIRST_DAY = Date.UTC(2024, 0, 1)
 // About half of all speech is a few short words, which are also the dearest to search for.
 const COMMON_WORDS = 'the of and to a in is that it you this we so for with'.split(' ')
 const OTHER_SCRIPTS = ['量子力学入門', '线性代数的本质', 'محاضرة', 'Лекция', 'Résumé', '강의']
 
 /** The rows of a made-up library of any size. The same seed gives the same rows. */
-export function generateLibrary({ clipCount, seed, withWords }: LibraryShape): Change[] {
+export function generateLibrary({
+  clipCount,
+  seed,
+  withWords,
+  transcriptMinutes = 0
+}: LibraryShape): Change[] {
   const faker = new Faker({ locale: [en, base], seed })
   const boards = Array.from({ length: BOARD_COUNT }, (_, index) => makeBoard(faker, index))
   const videos = Array.from({ length: Math.ceil(clipCount / CLIPS_PER_VIDEO) }, () =>
     makeVideo(faker)
   )
+  const transcript = transcriptMinutes > 0 ? makeTranscript(faker, transcriptMinutes) : []
+  if (videos[0] && transcript.length > 0) videos[0].youtubeVideoId = TRANSCRIBED_VIDEO
   const clips = Array.from({ length: clipCount }, (_, index) =>
     makeClip(faker, index, videos, boards)
   )
@@ -44,6 +59,7 @@ export function generateLibrary({ clipCount, seed, withWords }: LibraryShape): C
     ...videos.map((video) => upsertOf('videos', withPartTimes('videos', video))),
     ...videos.flatMap(makeYouTubeVideo),
     ...clips.map((clip) => upsertOf('clips', withPartTimes('clips', clip))),
+    ...transcript,
     ...(withWords ? clips.flatMap((clip) => makeWordsAndSummary(faker, clip)) : [])
   ]
 }
@@ -81,7 +97,8 @@ function makeClip(faker: Faker, index: number, videos: Video[], boards: Board[])
   return {
     ...row,
     ...placeAt(row.createdAt),
-    videoId: faker.helpers.arrayElement(videos).id,
+    // The first clips take one video each, so that none is left without a clip.
+    videoId: (videos[index] ?? faker.helpers.arrayElement(videos)).id,
     boardId: board?.id ?? null,
     startMs,
     endMs: startMs + faker.number.int({ min: 15_000, max: 90_000 }),
@@ -104,6 +121,23 @@ function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Cl
       createdAt: updatedAt
     })
   ]
+}
+
+function makeTranscript(faker: Faker, minutes: number): Change[] {
+  return range(0, minutes * 60_000, TRANSCRIPT_SECTION_MS).map((sectionMs) => {
+    const lines = range(sectionMs, sectionMs + TRANSCRIPT_SECTION_MS, LINE_MS).map((startMs) => ({
+      startMs,
+      text: speech(faker, Math.round((LINE_MS / 1000) * WORDS_PER_SECOND))
+    }))
+    return upsertOf('transcripts', {
+      id: derivedId('transcript', TRANSCRIBED_VIDEO, sectionMs),
+      youtubeVideoId: TRANSCRIBED_VIDEO,
+      startMs: sectionMs,
+      source: 'captions',
+      lines: packLines(lines),
+      updatedAt: FIRST_DAY
+    })
+  })
 }
 
 function newRow(faker: Faker, minute: number): Pick<Clip, 'id' | 'createdAt' | 'updatedAt'> {

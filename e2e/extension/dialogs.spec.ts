@@ -7,9 +7,16 @@ test.beforeEach(async ({ panel, phone }) => {
   await rowsOf(panel).click()
 })
 
-for (const opener of ['New board', 'Change link', 'Edit video details', 'Edit words']) {
-  test(`Escape, even twice, drops nothing typed under "${opener}"`, async ({ panel }) => {
-    await button(panel, opener).click()
+const WAYS_TO_A_FORM = [
+  ['New board'],
+  ['Clip options', 'Change link'],
+  ['Edit video details'],
+  ['Edit words']
+]
+
+for (const openers of WAYS_TO_A_FORM) {
+  test(`Escape, even twice, drops nothing typed under "${openers.at(-1)}"`, async ({ panel }) => {
+    for (const opener of openers) await button(panel, opener).click()
     const field = panel.getByRole('dialog').getByRole('textbox').first()
     await field.fill('Half typed')
 
@@ -23,13 +30,14 @@ for (const opener of ['New board', 'Change link', 'Edit video details', 'Edit wo
 }
 
 test('Discard closes the dialog, and the focus goes back to its button', async ({ panel }) => {
+  await button(panel, 'Clip options').click()
   await button(panel, 'Change link').click()
   await panel.keyboard.type('youtu')
   await panel.keyboard.press('Escape')
 
   await button(question(panel), 'Discard').click()
 
-  await expect(button(panel, 'Change link')).toBeFocused()
+  await expect(button(panel, 'Clip options')).toBeFocused()
 })
 
 test('Escape closes an untouched dialog, and not the clip behind it', async ({ panel }) => {

@@ -79,6 +79,7 @@ test('a shared web page shows a note as text once notes are included', async ({
 test('the arrow keys choose a citation style', async ({ panel, phone }) => {
   await phone.clip()
   await rowsOf(panel).click()
+  await button(panel, 'Clip options').click()
   await button(panel, 'Cite in a style').press('Enter')
 
   await panel.keyboard.press('ArrowRight')
@@ -89,6 +90,7 @@ test('the arrow keys choose a citation style', async ({ panel, phone }) => {
 test('a copied reference keeps its italics when it is pasted', async ({ panel, phone }) => {
   await phone.clip()
   await rowsOf(panel).click()
+  await button(panel, 'Clip options').click()
   await button(panel, 'Cite in a style').click()
   await button(panel, 'Copy Reference').click()
   await button(panel, 'Copied Reference').press('Escape')

@@ -27,7 +27,8 @@ test('the marks and the panel follow the page to the next video', async ({
   await phone.clip({ text: 'From the workshop', video: workshop })
   await phone.clip({ startMs: 200_000, video: workshop })
   const youtube = await watch(context, lecture)
-  const listed = panel.getByRole('group', { name: 'In this video' }).getByRole('listitem')
+  await panel.getByRole('link', { name: 'In this video' }).click()
+  const listed = panel.getByRole('list', { name: 'In this video' }).getByRole('listitem')
   await expect(listed).toHaveText([/From the lecture/])
 
   await youtube.autoplayNext(workshop)

@@ -33,3 +33,12 @@ export async function addBoard(library, name, titles = []) {
   for (const title of titles) await addClip(library, { title, boardId })
   return boardId
 }
+
+/** Gives a video five minutes of captions: "Line 0" at 0:00, "Line 1" at 0:05, and so on. */
+export function addTranscript(library, youtubeVideoId) {
+  const lines = Array.from({ length: 60 }, (_, index) => ({
+    startMs: index * 5000,
+    text: `Line ${index}`
+  }))
+  return library.transcripts.saveCaptions(youtubeVideoId, lines)
+}

@@ -4,8 +4,11 @@ import type { YouTubeAnswer, YouTubeRequest } from '@cuepin/youtube/send'
 import { defineExtensionMessaging } from '@webext-core/messaging'
 import type { RemoteCall } from './remote'
 
-export interface Passage extends TimeRange {
+export interface Passage {
   youtubeVideoId: string
+  startMs: number
+  /** Null plays on, and counts as 'left' once it has started. */
+  endMs: number | null
 }
 
 /** 'left' means that the tab shows something else, and 'closed' that it is gone. */

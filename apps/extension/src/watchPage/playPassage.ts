@@ -21,7 +21,6 @@ export async function playPassage(
     const video = findVideo()
     const playback = readPlayback()
     if (video && playback) {
-      const pastEndMs = playback.positionMs - endMs
       if (!hasStarted) {
         if (startMs >= (playback.video.durationMs ?? Infinity)) {
           return { type: 'unplayable', reason: 'The video ends before the clip starts' }
@@ -30,9 +29,11 @@ export async function playPassage(
         video.currentTime = startMs / 1000
         // Where the browser forbids autoplay, the video waits at the start for a press on Play.
         video.play().catch(() => {})
-      } else if (pastEndMs > SKIPPED_AHEAD_MS) {
+      } else if (endMs === null) {
+        break
+      } else if (playback.positionMs > endMs + SKIPPED_AHEAD_MS) {
         return { type: 'soughtPastEnd' }
-      } else if (pastEndMs >= 0 || video.ended) {
+      } else if (playback.positionMs >= endMs || video.ended) {
         video.pause()
         return { type: 'ended' }
       }

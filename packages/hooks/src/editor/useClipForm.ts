@@ -10,7 +10,7 @@ import { rangeTexts } from './typedRange.ts'
 import type { OpenedClip } from './useOpenedClip.ts'
 import { useRangeFields, type RangeFields } from './useRangeFields.ts'
 
-export const CLIP_IS_DELETED = 'This clip has been deleted. Save brings it back.'
+const CLIP_IS_DELETED = 'This clip has been deleted. Save brings it back.'
 
 export interface ClipForm extends OpenedClip {
   rangeFields: RangeFields

@@ -1,4 +1,4 @@
-import { countOf } from '@cuepin/core'
+import { countOf, sectionStartOf, TRANSCRIPT_SECTION_MS } from '@cuepin/core'
 import { useMemo } from 'react'
 import { useTranscriptLines } from '../transcripts/index.ts'
 import { edgeLines, type EdgeLine, type EdgeLines } from './edgeLines.ts'
@@ -21,7 +21,11 @@ export const EDGE_LINE_ACTIONS: Record<EdgeLine['state'], string> = {
 export function useEdgeLines({ clip, rangeFields }: ClipForm): EdgeLines | null {
   const { youtubeVideoId, durationMs } = clip.video
   const { startMs, endMs } = rangeFields.range ?? clip
-  const { data: lines } = useTranscriptLines(youtubeVideoId)
+  // Whole sections are read, so that a small trim needs no new read.
+  const { data: lines } = useTranscriptLines(youtubeVideoId, {
+    startMs: sectionStartOf(startMs) - TRANSCRIPT_SECTION_MS,
+    endMs: sectionStartOf(endMs) + 2 * TRANSCRIPT_SECTION_MS
+  })
 
   return useMemo(
     () => (lines?.length ? edgeLines(lines, { startMs, endMs }, durationMs) : null),

@@ -1,9 +1,17 @@
-import type { FullClip } from '@cuepin/core'
+import type { FullClip, ShownVideo } from '@cuepin/core'
 import { showError, showToast } from '@/components/ui'
 import { createPlayerTab } from '@/services/playerTab'
 
-/** Plays a clip on YouTube, and says why if it cannot. */
-export function playClip({ video: { youtubeVideoId }, startMs, endMs }: FullClip): void {
+export function playClip({ video, startMs, endMs }: FullClip): void {
+  play(video, startMs, endMs)
+}
+
+export function playFrom(video: ShownVideo, startMs: number): void {
+  play(video, startMs, null)
+}
+
+/** Plays on YouTube, and says why if it cannot. */
+function play({ youtubeVideoId }: ShownVideo, startMs: number, endMs: number | null): void {
   if (!youtubeVideoId) return showToast('Add link first')
   createPlayerTab()
     .play({ youtubeVideoId, startMs, endMs })
