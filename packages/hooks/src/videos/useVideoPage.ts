@@ -1,8 +1,8 @@
 import type { ShownVideo } from '@cuepin/core'
 import type { ClipQuery, LibraryClip } from '@cuepin/library'
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useState } from 'react'
-import { useClip, useLibraryQuery } from '../library/useLibraryQuery.ts'
+import { useRef } from 'react'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export interface VideoWithClips {
   video: ShownVideo
@@ -14,24 +14,22 @@ export function clipsOfVideo(videoId: string): ClipQuery {
   return { videoId, sort: 'start' }
 }
 
-/**
- * Loads a video's page, whose data is null if the library has no such video. When all of its clips
- * are given another link, the page goes with them. Give each `openedId` a component of its own.
- */
-export function useVideoPage(openedId: string): UseQueryResult<VideoWithClips | null> {
-  const [id, setId] = useState(openedId)
-  const page = useLibraryQuery(['videoPage', id], async ({ videos, clips }) => {
-    const video = await videos.get(id)
-    return video && { video, clips: await clips.list(clipsOfVideo(id)) }
+/** Its data is null if the library has no such video. Give each id a component of its own. */
+export function useVideoPage(id: string): UseQueryResult<VideoWithClips | null> {
+  const shownClip = useRef<LibraryClip>(undefined)
+
+  return useLibraryQuery(['videoPage', id], async (library) => {
+    let video = await library.videos.get(id)
+    // A video leaves the library with its last clip. If its clips were given another link, the page
+    // goes with them. If they were deleted, it stays open for Undo and for new ones.
+    if (!video && shownClip.current) {
+      const moved = await library.clips.get(shownClip.current.id)
+      video = (moved ?? shownClip.current).video
+    }
+    if (!video) return null
+
+    const clips = await library.clips.list(clipsOfVideo(video.id))
+    shownClip.current = clips[0] ?? shownClip.current
+    return { video, clips }
   })
-
-  const firstClipId = page.data?.clips[0]?.id
-  const [followedId, setFollowedId] = useState('')
-  const { data: followed } = useClip(followedId)
-  if (firstClipId && firstClipId !== followedId) setFollowedId(firstClipId)
-
-  const isEmptied = page.isSuccess && !firstClipId
-  if (isEmptied && followed && followed.video.id !== id) setId(followed.video.id)
-
-  return page
 }
