@@ -29,10 +29,7 @@ jobs:
         run: npx expo prebuild --platform android --no-install
       - name: Build for the processors that phones have
         working-directory: apps/mobile/android
-        run: >-
-          ./gradlew assembleRelease --no-daemon
-          -PreactNativeArchitectures=arm64-v8a,armeabi-v7a
-          -Dorg.gradle.jvmargs='-Xmx4g -XX:MaxMetaspaceSize=1g'
+        run: ./gradlew assembleRelease --no-daemon -PreactNativeArchitectures=arm64-v8a,armeabi-v7a
       - uses: actions/upload-artifact@v7
         with:
           name: apk-with-debug-key
