@@ -30,10 +30,8 @@ export async function installApp(server) {
     network,
     signIn: async (email) => {
       await session.beginSignIn('cuepin://sign-in-return')
-      await session.finishSignIn({
-        code: email,
-        state: JSON.parse(await storage.secrets.get('signInAttempt')).state
-      })
+      const [attempt] = JSON.parse(await storage.secrets.get('signInAttempts'))
+      await session.finishSignIn({ code: email, state: attempt.state })
       await session.resume()
     },
     addClip: (note) => addClipTo(state().account.library, note),
