@@ -51,3 +51,13 @@ test.each([
   await pass(1000)
   expect(screen.queryByText(/^This may be/)).toBeNull()
 })
+
+test('a short video with the same title gets no warning in a player that names it', async () => {
+  const { device, flags } = await watchKnownLecture()
+  const artworkUri = 'https://i.ytimg.com/vi/Sample00001/hqdefault.jpg'
+  const otherPlayback = { 'org.schabi.newpipe': { ...LECTURE, ...AD, artworkUri } }
+  flags.setState({ otherPlayers: true, saveOnTap: true })
+  device.store.setState({ playback: null, otherPlayback })
+  await tapBubble()
+  expect(await screen.findByText('Saved 0:05–0:15')).toBeVisible()
+})

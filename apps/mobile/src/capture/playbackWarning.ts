@@ -11,6 +11,9 @@ export async function playbackWarning(
     return positionMs === 0 ? 'This may be live, and has no time' : null
   }
 
+  // The players that name their video show no ads.
+  if (video.youtubeVideoId) return null
+
   // During an ad, YouTube keeps the video's title but reports the ad's position and length.
   const knownMs = await library.videos.longestDuration(video).catch(logError)
   return knownMs && video.durationMs < knownMs / 2 ? 'This may be an ad, not the video' : null
