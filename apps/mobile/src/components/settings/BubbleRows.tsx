@@ -2,16 +2,15 @@ import type { Settings } from '@cuepin/core'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { Row, Rows, showError } from '@/components/ui'
+import { Row, Rows, showError, type IconName } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { BubbleSizeRow } from './BubbleSizeRow'
 import { RowValue } from './RowValue'
 import { SwitchRow } from './SwitchRow'
 
 export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
-  const { capture, flags } = useServices()
+  const { capture } = useServices()
   const { canCapture, permissions } = useStore(capture.store)
-  const { saveOnTap, onlyWithVideo, otherPlayers } = useStore(flags)
   const missing = Object.values(permissions).filter((isGranted) => !isGranted).length
 
   function switchBubble(isOn: boolean): void {
@@ -28,27 +27,24 @@ export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
         isOn={canCapture && settings.bubbleEnabled}
         onChange={switchBubble}
       />
-      <SwitchRow
+      <FlagRow
+        flag="onlyWithVideo"
         icon="eye"
         title="Only while a video is open"
         detail="Hides the bubble the rest of the time"
-        isOn={onlyWithVideo}
-        onChange={(isOn) => flags.setState({ onlyWithVideo: isOn })}
       />
       <BubbleSizeRow size={settings.bubbleSize} />
-      <SwitchRow
+      <FlagRow
+        flag="saveOnTap"
         icon="zap"
         title="Save on tap"
         detail="Skips the card, and offers Undo"
-        isOn={saveOnTap}
-        onChange={(isOn) => flags.setState({ saveOnTap: isOn })}
       />
-      <SwitchRow
+      <FlagRow
+        flag="otherPlayers"
         icon="play-circle"
         title="Other YouTube players"
         detail="NewPipe, LibreTube and renamed builds of YouTube's app"
-        isOn={otherPlayers}
-        onChange={(isOn) => flags.setState({ otherPlayers: isOn })}
       />
       <Row
         icon="shield"
@@ -64,4 +60,18 @@ export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
       />
     </Rows>
   )
+}
+
+interface FlagRowProps {
+  flag: 'onlyWithVideo' | 'saveOnTap' | 'otherPlayers'
+  icon: IconName
+  title: string
+  detail: string
+}
+
+/** A switch that belongs to this phone, and does not sync. */
+function FlagRow({ flag, ...row }: FlagRowProps): ReactNode {
+  const { flags } = useServices()
+  const isOn = useStore(flags, (state) => state[flag])
+  return <SwitchRow {...row} isOn={isOn} onChange={(value) => flags.setState({ [flag]: value })} />
 }
