@@ -2,6 +2,7 @@ import { noteFromText, PROTOCOL_VERSION } from '@cuepin/core'
 import { pick, uniq } from 'es-toolkit'
 import { describe, expect, test, vi } from 'vitest'
 import { openDevice, sync } from './support/device.ts'
+import { edited, video, withoutPartTimes } from './support/rows.ts'
 import { later, storiesOnRealServer } from './support/story.ts'
 
 const twoDevices = await storiesOnRealServer()
@@ -39,6 +40,29 @@ describe('a client that names no version, and knows only `updatedAt`,', () => {
     await sync(phone)
     const { results } = await push('upsert', { ...clip, endMs: 5000, updatedAt: Date.now() - 1 })
     expect(results).toMatchObject([{ outcome: 'merged', change: { payload: { endMs: 10_000 } } }])
+  })
+
+  test('undoes nothing by repeating a push', async () => {
+    const { phone, id, clip, push } = await withSimpleClient()
+    await phone.edit(id, { endMs: 10_000 })
+    later()
+    const rewritten = { ...clip, note: noteFromText('Second') }
+    await push('upsert', rewritten)
+    await sync(phone)
+    await push('upsert', rewritten)
+    await sync(phone)
+    expect(await phone.clip(id)).toMatchObject({ endMs: 10_000, note: rewritten.note })
+  })
+
+  test('does not remove an automatic link by sending its old copy of the video', async () => {
+    const { phone, api } = await twoDevices()
+    const captured = video({ durationMs: 600_000 })
+    await api.push({ changes: [edited(captured, { title: 'Tides, part 2' })] })
+    await sync(phone)
+    await phone.library.videos.linkAutomatically(captured.rowId, { youtubeVideoId: 'Qw8_zX-41aB' })
+    await sync(phone)
+    await api.push({ changes: [{ ...captured, payload: withoutPartTimes(captured.payload) }] })
+    expect((await api.fetchRow(captured)).payload.youtubeVideoId).toBe('Qw8_zX-41aB')
   })
 
   test('does not erase a field that it does not know', async () => {

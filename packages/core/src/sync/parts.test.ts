@@ -19,6 +19,11 @@ describe('an edit', () => {
     expect(editRow('clips', stored, { endMs: 5000 }, 3).rangeUpdatedAt).toBe(11)
   })
 
+  test("does not give the other parts the time of a newer version's part", () => {
+    const pulled = { ...stored, updatedAt: 15 }
+    expect(editRow('clips', pulled, { note: 'Second' }, 20).rangeUpdatedAt).toBe(10)
+  })
+
   test('is none if it changes nothing', () => {
     expect(editRow('clips', stored, { endMs: 9000 }, 20)).toBeNull()
   })

@@ -57,7 +57,11 @@ export function withPartTimes<T extends Table>(
     // Version 1 has a time for the note alone, which holds whatever `updatedAt` says.
     const isOtherNote = part.name === 'note' && sentTime !== before[part.timeField]
     if (sentTime !== undefined && (!areTimesStale || isOtherNote)) continue
-    row[part.timeField] = differs(part, row, before) ? sent.updatedAt : timeOf(part, row)
+
+    if (!differs(part, row, before)) row[part.timeField] = timeOf(part, row)
+    else if (stored && isBehind(table, part, row, stored))
+      row[part.timeField] = timeOf(part, stored)
+    else row[part.timeField] = sent.updatedAt
   }
 
   // A later `updatedAt` with nothing changed is how such a client brings a deleted row back.
@@ -66,6 +70,18 @@ export function withPartTimes<T extends Table>(
     row.keptUpdatedAt = sent.updatedAt
   }
   return finished(table, row)
+}
+
+/**
+ * Whether a part differs only because a client that knows just `updatedAt` has yet to pull it. Such a
+ * client sends rows that it has not edited when it repeats a push, and at each new epoch.
+ */
+function isBehind(table: Table, part: Part, sent: AnyRow, stored: Times): boolean {
+  if (sent.updatedAt > stored.updatedAt) return false
+  const { parts, unset = {} } = describeTable(table)
+  const wasMergedBefore = parts.some((each) => timeOf(each, stored) === sent.updatedAt)
+  const lacksFilledInValue = timeOf(part, stored) === FILLED_IN && !differs(part, sent, unset)
+  return wasMergedBefore || lacksFilledInValue
 }
 
 /** The later version of each part. On a tie the stored one stays, so that a push can be repeated. */
@@ -89,7 +105,7 @@ export function editRow<T extends Table>(
   fields: Partial<RowInput<T>>,
   now: number
 ): Row<T> | null {
-  const edited: AnyRow = { ...withPartTimes(table, row), ...fields }
+  const edited: AnyRow = { ...withOwnTimes(table, row), ...fields }
   const changed = describeTable(table).parts.filter((part) => differs(part, edited, row))
   for (const { timeField } of changed) edited[timeField] = timeAfter(row.updatedAt, now)
   return changed.length > 0 ? finished(table, edited) : null
@@ -101,7 +117,7 @@ export function fillInRow<T extends Table>(
   row: RowInput<T>,
   fields: Partial<RowInput<T>>
 ): Row<T> | null {
-  const filled: AnyRow = withPartTimes(table, row)
+  const filled = withOwnTimes(table, row)
   const offered: AnyRow = { ...filled, ...fields }
   const gaps = describeTable(table).parts.filter(
     (part) => timeOf(part, filled) === NEVER_GIVEN && differs(part, offered, filled)
@@ -111,6 +127,11 @@ export function fillInRow<T extends Table>(
     filled[part.timeField] = FILLED_IN
   }
   return gaps.length > 0 ? finished(table, filled) : null
+}
+
+/** A row keeps the times that it has: a later `updatedAt` is that of a part from a newer version. */
+function withOwnTimes<T extends Table>(table: T, row: RowInput<T>): AnyRow {
+  return { ...withPartTimes(table, row), ...row }
 }
 
 function differs(part: Part, first: Partial<AnyRow>, second: Partial<AnyRow>): boolean {
