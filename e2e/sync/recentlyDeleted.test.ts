@@ -137,3 +137,20 @@ test('a late deletion from another device does not list an erased clip again', a
   await desktop.flush()
   expect(await deletedOn(phone)).toEqual([])
 })
+
+test.each([29, 31])(
+  'a note that is written and deleted %i days after an unseen deletion gets its own 30 days',
+  async (days) => {
+    const { phone, desktop, id, server } = await twoDevices()
+    await phone.library.clips.remove([id])
+    await phone.flush()
+    later(days * DAY_MS)
+    await eraseExpiredDeletions(server.db)
+
+    await desktop.writeNote(id, 'Second')
+    await desktop.library.clips.remove([id])
+    await desktop.flush()
+    later(29 * DAY_MS)
+    expect(await deletedNotesOn(desktop)).toEqual(['Second'])
+  }
+)

@@ -58,16 +58,19 @@ export function mergeIncoming(
     const clamped = clampTimes(table, incoming.row, clamping)
     row = row ? mergeRows(table, row, clamped) : clamped
   }
+  const wasLiving = isLiving(table, row, tombstone)
   if (incoming.tombstone) {
     const clamped = clampTimes(table, incoming.tombstone, clamping)
     tombstone = tombstone ? mergeTombstones(table, tombstone, clamped) : clamped
   }
 
   const merged = { table, rowId, row, tombstone, deletedAt: null, futureTimes }
-  if (row && (!tombstone || hasUnseenEdit(table, row, tombstone))) return merged
+  if (isLiving(table, row, tombstone)) return merged
+  // This includes a deleted row that the deletion's own edit would have brought back.
+  if (wasLiving || !stored) return { ...merged, deletedAt: now }
   // A late copy of a row that was deleted for good must not put it back among the recently deleted.
-  const wasErased = stored?.row === null
-  return { ...merged, row: wasErased ? null : row, deletedAt: stored?.deletedAt ?? now }
+  const wasErased = stored.row === null
+  return { ...merged, row: wasErased ? null : row, deletedAt: stored.deletedAt }
 }
 
 /** A summary or spoken words, living, deleted or erased as their clip is. */
@@ -88,8 +91,11 @@ function mergeTombstones(table: Table, stored: Times, incoming: Times): Times {
   return { ...merged, updatedAt: latestTime(table, merged) }
 }
 
-/** Moving a row says nothing of whether it is wanted, so a new place overrules no deletion. */
-function hasUnseenEdit(table: Table, row: Row, tombstone: Times): boolean {
+/** A row lives while it has an edit that no deletion had seen. */
+function isLiving(table: Table, row: Row | null, tombstone: Times | null): boolean {
+  if (!row) return false
+  if (!tombstone) return true
+  // Moving a row says nothing of whether it is wanted, so a new place overrules no deletion.
   return describeTable(table).parts.some(
     (part) => part.name !== 'place' && timeOf(part, row) > timeOf(part, tombstone)
   )
