@@ -110,3 +110,17 @@ test('words pasted before the edit that brings a clip back survive, even in a pu
   await sync(desktop, phone)
   expect((await phone.clip(id)).spokenWords.text).toBe('As I heard it')
 })
+
+test('words pasted on an erased clip wait for that clip, though it has run out of attempts', async () => {
+  const { phone, desktop, id, api } = await twoDevices()
+  await deleteAndSync(phone, id)
+  await api.eraseDeletedClip(id)
+  await desktop.library.clips.pasteSpokenWords(id, 'As I heard it')
+  const push = vi.spyOn(desktop.api, 'push').mockRejectedValue(failure(503))
+  while ((await desktop.unsynced()).failed === 0) await sync(desktop)
+  push.mockRestore()
+
+  await desktop.library.sync.runDue()
+  await sync(desktop, phone)
+  expect((await phone.clip(id)).spokenWords.text).toBe('As I heard it')
+})

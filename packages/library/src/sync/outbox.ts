@@ -21,7 +21,7 @@ export const IS_FAILED = `(refusal IS NOT NULL OR attempts >= ${MAX_ATTEMPTS})`
 export const IS_SENDABLE = `NOT ${IS_FAILED} AND NOT (
   "table" IN (${CLIP_ATTACHMENTS.map((table) => `'${table}'`).join()}) AND EXISTS (
     SELECT 1 FROM outbox AS clip
-    WHERE clip.rowId = outbox.rowId AND clip."table" = 'clips' AND NOT ${IS_FAILED}))`
+    WHERE clip.rowId = outbox.rowId AND clip."table" = 'clips' AND clip.refusal IS NULL))`
 
 export interface OutboxEntry {
   id: number
