@@ -87,6 +87,13 @@ describe("a phone's library", () => {
     expect(await library.boards.list()).toMatchObject([{ name: 'To read' }, { name: 'Thesis' }])
   })
 
+  test('sends an unsynced deletion with its clip, which the server may never have had', async () => {
+    const phone = await openOldPhone()
+    await phone.flush()
+    const { clips } = await phone.library.deletedClips.page(0)
+    expect(clips.map(({ clip }) => noteText(clip.note))).toEqual(['Deleted offline'])
+  })
+
   test('can be searched', async () => {
     const phone = await openOldPhone()
     expect(await phone.notes({ search: 'moon' })).toEqual(['Spring tide'])

@@ -2,8 +2,31 @@ import { addSyncedColumns, TIME, type NewColumn } from './addSyncedColumns.ts'
 
 const FIRST_RANK: NewColumn = ['sortRank', `TEXT NOT NULL DEFAULT ''`, `'a0'`]
 
+const TOMBSTONES = `
+  CREATE TABLE tombstones (
+    id TEXT PRIMARY KEY,
+    "table" TEXT NOT NULL,
+    times TEXT NOT NULL,
+    isOwn INTEGER NOT NULL
+  );
+  INSERT INTO tombstones SELECT id, "table", json_object('updatedAt', deletedAt), false
+  FROM deletedIds WHERE id NOT IN (SELECT id FROM clips UNION ALL SELECT id FROM boards);
+  REPLACE INTO tombstones SELECT outbox.rowId, "table", payload, true FROM outbox WHERE op = 'delete';
+  DROP TABLE deletedIds;
+  CREATE TABLE overruledDeletions (id TEXT PRIMARY KEY);`
+
+// A clip's waiting deletion gets its row, which may hold a note that was never sent.
+const WHOLE_DELETIONS = `
+  UPDATE outbox SET payload = json_object(
+    'id', clips.id, 'videoId', videoId, 'boardId', boardId, 'startMs', startMs, 'endMs', endMs,
+    'note', note, 'source', source, 'createdAt', createdAt, 'updatedAt', updatedAt,
+    'noteUpdatedAt', noteUpdatedAt)
+  FROM clips WHERE op = 'delete' AND outbox.rowId = clips.id;`
+
 // Each part is as old as its row, except that a blank fact of a video was never given.
 export const PART_TIMES = `
+  ${TOMBSTONES}
+  ${WHOLE_DELETIONS}
   ${addSyncedColumns('settings', [
     ['bubbleEnabledUpdatedAt', TIME, 'updatedAt'],
     ['bubbleSizeUpdatedAt', TIME, 'updatedAt'],
@@ -34,18 +57,5 @@ export const PART_TIMES = `
     ['keptUpdatedAt', TIME, '0']
   ])}
   CREATE INDEX clipsInBoardOrder ON clips (boardId, sortOrder, sortRank, id) WHERE deletedAt IS NULL;
-
-  CREATE TABLE tombstones (
-    id TEXT PRIMARY KEY,
-    "table" TEXT NOT NULL,
-    times TEXT NOT NULL,
-    isOwn INTEGER NOT NULL
-  );
-  INSERT INTO tombstones SELECT id, "table", json_object('updatedAt', deletedAt), false
-  FROM deletedIds WHERE id NOT IN (SELECT id FROM clips UNION ALL SELECT id FROM boards);
-  REPLACE INTO tombstones SELECT outbox.rowId, "table", payload, true FROM outbox WHERE op = 'delete';
-  DROP TABLE deletedIds;
-  CREATE TABLE overruledDeletions (id TEXT PRIMARY KEY);
-
   ALTER TABLE syncProgress ADD COLUMN serverVersion INTEGER NOT NULL DEFAULT 1;
 `
