@@ -21,6 +21,13 @@ test("a refusal keeps the server's code and words", async () => {
   })
 })
 
+test('a server that has no Recently deleted is said to need an update', async () => {
+  const error = { code: 'no-such-route', message: 'There is nothing at this address.' }
+  const { sync } = connectBackend(await serverAnswering(404, { error }))
+
+  await expect(sync.listDeletedClips(0)).rejects.toMatchObject({ code: 'server-too-old' })
+})
+
 test("a proxy's error page is an unavailable server", async () => {
   const server = await serverAnswering(502, '<h1>Bad Gateway</h1>')
 

@@ -1,10 +1,12 @@
 import {
+  ApiError,
   deletedClipsReplySchema,
   noteVersionsReplySchema,
   PROTOCOL_VERSION,
   pullReplySchema,
   pushReplySchema,
   rowReplySchema,
+  serverTooOld,
   SYNC_LIMITS,
   TABLES,
   waitReplySchema,
@@ -32,6 +34,9 @@ export function syncCalls(callServer: Call): SyncApi {
     callServer(schema, {
       ...request,
       params: { ...(request.params as object), version: PROTOCOL_VERSION }
+    }).catch((error: unknown) => {
+      const lacksRoute = error instanceof ApiError && error.code === 'no-such-route'
+      throw lacksRoute ? serverTooOld() : error
     })
 
   return {
