@@ -139,8 +139,8 @@ function notesLeftOut(versions: (StoredRow | CheckedChange)[], rows: RowsByKey):
   for (const version of versions) {
     const clip = version.row
     const current = rows.get(keyOf(version))?.row
-    if (!isClip(clip) || !isClip(current) || clip.note === '' || clip.note === current.note)
-      continue
+    if (!isClip(clip) || !isClip(current)) continue
+    if (clip.note === '' || clip.note === current.note) continue
     notes.push({ clipId: clip.id, note: clip.note, writtenAt: clip.noteUpdatedAt })
   }
   return uniqBy(notes, ({ clipId, note }) => clipId + note)

@@ -58,10 +58,14 @@ export function withPartTimes<T extends Table>(
     const isOtherNote = part.name === 'note' && sentTime !== before[part.timeField]
     if (sentTime !== undefined && (!areTimesStale || isOtherNote)) continue
 
-    if (!differs(part, row, before)) row[part.timeField] = timeOf(part, row)
-    else if (stored && isBehind(table, part, row, stored))
+    if (!differs(part, row, before)) {
+      row[part.timeField] = timeOf(part, row)
+    } else if (stored && isBehind(table, part, row, stored)) {
+      // A tie, so that the stored part stays.
       row[part.timeField] = timeOf(part, stored)
-    else row[part.timeField] = sent.updatedAt
+    } else {
+      row[part.timeField] = sent.updatedAt
+    }
   }
 
   // A later `updatedAt` with nothing changed is how such a client brings a deleted row back.
