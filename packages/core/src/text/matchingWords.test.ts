@@ -30,3 +30,8 @@ test('a word is found inside a Japanese sentence', () => {
 test('a match in the title alone has no passage', () => {
   expect(matchingWords(fullClip({ note: noteFromText('Revise') }), 'tides')).toBeNull()
 })
+
+test('a word that the title lacks is shown before one that it has', () => {
+  const clip = fullClip({ note: noteFromText('Moon'), spokenWords: { text: 'Two tides a day' } })
+  expect(matchingWords(clip, 'tides moon')).toEqual({ source: 'Note', text: 'Moon' })
+})

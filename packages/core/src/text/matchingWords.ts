@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit'
 import type { FullClip } from '../model/fullClip.ts'
 import { noteText } from '../notes/note.ts'
 import { firstCharacters, lastCharacters, onOneLine } from './characters.ts'
@@ -16,13 +17,17 @@ export function matchingWords(clip: FullClip, search: string): MatchingWords | n
   const longestFirst = searchWords(search).sort((a, b) => b.length - a.length)
   if (longestFirst.length === 0) return null
 
+  // A row shows its title and channel anyway, so a word that is in neither says more.
+  const names = searchableText(`${clip.video.title} ${clip.video.channel}`)
+  const [inNames, elsewhere] = partition(longestFirst, (word) => wordPattern(word).test(names))
+
   const passages = [
     { source: 'Note', text: noteText(clip.note) },
     { source: 'Spoken', text: clip.spokenWords?.text ?? '' },
     { source: 'Summary', text: clip.summary?.text ?? '' }
   ] as const
 
-  for (const word of longestFirst) {
+  for (const word of [...elsewhere, ...inNames]) {
     const passage = passages.find(({ text }) => wordPattern(word).test(searchableText(text)))
     if (passage) return { source: passage.source, text: excerpt(onOneLine(passage.text), word) }
   }

@@ -30,10 +30,10 @@ export function videoTabs(clipCount: number): { value: VideoView; label: string 
 /** "Open Physics · 45:10 · 5 Mar 2024". */
 export function videoFactsLine({ channel, durationMs, uploadedOn }: ShownVideo): string {
   const facts = compact([
-    // The isolates keep an Arabic name from reordering the numbers after it.
-    channel && `\u2068${channel}\u2069`,
+    // The left-to-right marks keep an Arabic name from reordering the numbers after it.
+    channel && `\u200e${channel}\u200e`,
     durationMs && formatTime(durationMs),
-    uploadedOn && formatUploadDate(uploadedOn, 'd MMM y')
+    uploadedOn && formatUploadDate(uploadedOn, 'd\u00a0MMM\u00a0y')
   ])
   return facts.join(' · ')
 }

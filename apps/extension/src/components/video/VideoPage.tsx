@@ -48,7 +48,7 @@ export function VideoPage(page: VideoPageProps): ReactNode {
             <h2 className="users-text line-clamp-3 font-semibold leading-snug xl:text-sheet">
               {videoTitle(video)}
             </h2>
-            <p className="truncate text-meta text-quiet">{videoFactsLine(video)}</p>
+            <p className="text-meta text-quiet">{videoFactsLine(video)}</p>
           </div>
         </div>
         {video.youtubeVideoId && <Timeline video={video} clips={clips} position={tab} />}

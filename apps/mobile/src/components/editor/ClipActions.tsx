@@ -44,7 +44,11 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
             detail="APA, MLA, Chicago or BibTeX"
             onPress={() => setStep('cite')}
           />
-          <Row icon="share" title="Export this video’s clips" onPress={() => setStep('export')} />
+          <Row
+            icon="download"
+            title="Export this video’s clips"
+            onPress={() => setStep('export')}
+          />
           {link && (
             <>
               <Row

@@ -17,28 +17,32 @@ export function FilterChips({ chips }: { chips: FilterChip[] }): ReactNode {
     scroller.current?.scrollTo({ x: Math.max(0, left - PEEK) })
   }, [chosenKey])
 
+  if (chips.length === 0) return null
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-2 pl-2 pr-gutter"
-    >
-      {chips.map(({ key, label, color, isChosen, press }) => (
-        <View
-          key={key}
-          onLayout={({ nativeEvent }) => lefts.current.set(key, nativeEvent.layout.x)}
-        >
-          <Chip
-            label={label}
-            accessibilityLabel={`Show ${label}`}
-            color={color}
-            selected={isChosen}
-            onPress={press}
-          />
-        </View>
-      ))}
-    </ScrollView>
+    <>
+      <View className="my-3 ml-2.5 w-px bg-line" />{' '}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 pl-2.5 pr-gutter"
+      >
+        {chips.map(({ key, label, color, isChosen, press }) => (
+          <View
+            key={key}
+            onLayout={({ nativeEvent }) => lefts.current.set(key, nativeEvent.layout.x)}
+          >
+            <Chip
+              label={label}
+              accessibilityLabel={`Show ${label}`}
+              color={color}
+              selected={isChosen}
+              onPress={press}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </>
   )
 }

@@ -27,7 +27,7 @@ export function PlayerLayout({ player, link, controls, children }: PlayerLayoutP
             player.hasRoom ? 'landscape:w-[45%]' : 'h-0 w-0'
           )}
         >
-          <View className="px-gutter landscape:pr-0">
+          <View className="px-gutter landscape:pr-2">
             <PlayerFrame key={player.youtubeVideoId} player={player} link={link} />
             {controls}
           </View>

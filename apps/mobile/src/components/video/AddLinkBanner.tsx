@@ -14,7 +14,7 @@ export function AddLinkBanner({ clip }: { clip: FullClip }): ReactNode {
       <Banner
         icon="link-2"
         tone="warning"
-        message="This video needs its link to play"
+        message="It needs a link to play"
         action={{ label: 'Add link', onPress: () => setIsOpen(true) }}
       />
       <Sheet title="Add the link" isOpen={isOpen} onClose={() => setIsOpen(false)}>

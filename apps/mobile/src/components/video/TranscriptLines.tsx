@@ -24,7 +24,7 @@ export function TranscriptLines({
 }: TranscriptLinesProps): ReactNode {
   const list = useRef<FlashListRef<TimedLine>>(null)
   const { indexInView } = view
-  const [firstIndex] = useState(indexInView)
+  const [firstIndex] = useState(indexInView ? indexInView - 1 : undefined)
   const [isLaidOut, setIsLaidOut] = useState(false)
 
   useEffect(() => {

@@ -41,7 +41,7 @@ export function TranscriptTab(props: TranscriptTabProps): ReactNode {
     <>
       <View className="flex-row py-0.5 pl-gutter pr-3">
         {props.tabs}
-        <View className="w-28" />
+        <View className="w-32" />
       </View>
       <ScrollView contentContainerClassName="px-gutter pb-6">
         {transcript.isPending && <LoadingState />}
@@ -83,7 +83,7 @@ function Transcript({
       ) : (
         <View className="flex-row py-0.5 pl-gutter pr-3">
           {tabs}
-          <View className="w-28 flex-row justify-end">
+          <View className="w-32 flex-row justify-end">
             <IconButton
               icon="search"
               label="Search the transcript"

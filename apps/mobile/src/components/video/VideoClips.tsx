@@ -40,7 +40,7 @@ export function VideoClips({ tabs, clips, player, selection }: VideoClipsProps):
           label="Select"
           accessibilityLabel="Select clips"
           variant="plain"
-          className="w-28 items-end"
+          className="w-32 items-end"
           disabled={clips.length === 0 || selection.isActive}
           onPress={selection.start}
         />

@@ -28,7 +28,7 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
         {firstClip && (
           <Rows>
             <Row icon="share-2" title="Share" onPress={() => setStep('share')} />
-            <Row icon="share" title="Export" onPress={() => setStep('export')} />
+            <Row icon="download" title="Export" onPress={() => setStep('export')} />
             <Row icon="book-open" title="Reference list" onPress={() => setStep('references')} />
           </Rows>
         )}
