@@ -20,6 +20,7 @@ export async function standInForYouTube(context) {
     })
   )
   await context.route('https://www.youtube.com/description/*', sendDescription)
+  await context.route('https://www.youtube.com/oembed?**', sendTitle)
   await context.route('https://www.youtube.com/video/*', sendFilm)
 }
 
@@ -31,10 +32,17 @@ export function serveEndpoints(context, standIn) {
   })
 }
 
+const videoOf = (route) =>
+  [lecture, workshop].find((each) => route.request().url().endsWith(each.youtubeVideoId))
+
+function sendTitle(route) {
+  const video = videoOf(route)
+  if (!video) return route.fulfill({ status: 404 })
+  return route.fulfill({ json: { title: video.title, author_name: video.channel } })
+}
+
 function sendDescription(route) {
-  const video = [lecture, workshop].find((each) =>
-    route.request().url().endsWith(each.youtubeVideoId)
-  )
+  const video = videoOf(route)
   if (!video) return route.fulfill({ status: 404 })
   return route.fulfill({
     json: {

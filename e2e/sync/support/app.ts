@@ -12,6 +12,7 @@ export async function installApp(server) {
   const session = createSession({
     ...storage,
     defaultServerUrl: server.url,
+    lookUpTitle: async () => null,
     allowsPlainHttp: () => true,
     network,
     // The sign-in page has tests of its own. Here the code that it returns is the person's address.

@@ -1,4 +1,5 @@
 import type { Backend, Connection } from '@cuepin/backend-client'
+import type { LookUpTitle } from '@cuepin/core'
 import type { Network, Sqlite } from '@cuepin/library'
 import type { YouTubeConnection } from './youtube/youtubeAccess.ts'
 
@@ -8,6 +9,7 @@ export interface SessionServices {
   allowsPlainHttp: (hostname: string) => boolean
   connect: (connection: Connection) => Backend
   network: Network
+  lookUpTitle: LookUpTitle
   /** Null in a build that leaves YouTube access out. */
   youtube: YouTubeConnection | null
   /** Storage that only Cuepin can read, such as Android's keystore. */

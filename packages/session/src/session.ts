@@ -79,6 +79,7 @@ export function createSession(services: SessionServices): Session {
     await libraries.save({ ...stored, userId: given.user.id }).catch(() => {})
     store.setState({ phase: 'signedIn', account, notice: null })
     account.library.sync.start()
+    account.library.missingTitles.start(services.lookUpTitle)
     account.youtube.start()
   }
 

@@ -43,6 +43,7 @@ export function createTestDevice(parts = {}) {
       connect,
       network,
       defaultServerUrl: 'https://example.org',
+      lookUpTitle: async () => null,
       allowsPlainHttp: () => false
     })
     running = session

@@ -15,15 +15,6 @@ const playbackSchema = z.object({ positionMs: positionSchema, video: videoFactsS
 
 /** Answers the content script. It shares a process with YouTube, so it can read no one's words. */
 export function serveWatchPages(home: Home): void {
-  messages.onMessage('videoOpened', async ({ data }) => {
-    const video = videoFactsSchema.parse(data)
-    const account = await home.account()
-    // The phone's latest clips may be the ones to link.
-    await account?.library.sync.runDue()
-    const { youtubeVideoId } = video
-    if (youtubeVideoId) await account?.library.videos.saveFacts({ ...video, youtubeVideoId })
-  })
-
   messages.onMessage('startDraft', async ({ data }) => {
     const playback = playbackSchema.parse(data)
     const account = await home.account()

@@ -1,6 +1,7 @@
 import { browser } from 'wxt/browser'
 import { defineBackground } from 'wxt/utils/define-background'
 import { openHome } from '@/background/home'
+import { linkOpenVideos } from '@/background/linkOpenVideos'
 import { publishNews } from '@/background/publishNews'
 import { servePages } from '@/background/servePages'
 import { serveWatchPages } from '@/background/serveWatchPages'
@@ -14,6 +15,7 @@ export default defineBackground({
     const home = openHome(sessionServices)
     servePages(home)
     serveWatchPages(home)
+    linkOpenVideos(home)
     publishNews(home)
     syncWhileVisible(home)
     browser.action.onClicked.addListener(({ windowId }) => void openPanel(windowId))

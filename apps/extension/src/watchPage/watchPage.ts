@@ -44,8 +44,6 @@ export function startWatchPage(context: ContentScriptContext): void {
       const isSignedIn = await messages.sendMessage('startDraft', playback)
       if (!isSignedIn) return refuse(REFUSALS.signedOut)
       floating.showCard()
-      // The phone may have clipped this video since it was opened here.
-      introduced = null
       return true
     } catch {
       return refuse(REFUSALS.failed)

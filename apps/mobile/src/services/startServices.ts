@@ -7,7 +7,7 @@ import type { Services } from './services'
 
 /** The parts that differ between a real phone and a stand-in for one. */
 export interface Phone extends Omit<Services, 'session' | 'capture' | 'flags'> {
-  sessionServices: Omit<SessionServices, 'defaultServerUrl'>
+  sessionServices: Omit<SessionServices, 'defaultServerUrl' | 'lookUpTitle'>
   captureDevice: CaptureDevice
   flagStorage: StateStorage
 }
@@ -16,7 +16,11 @@ export interface Phone extends Omit<Services, 'session' | 'capture' | 'flags'> {
 export function startServices(phone: Phone): Services {
   const { sessionServices, captureDevice, flagStorage, ...given } = phone
   const flags = createDeviceFlags(flagStorage)
-  const session = createSession({ ...sessionServices, defaultServerUrl: phone.build.serverUrl })
+  const session = createSession({
+    ...sessionServices,
+    defaultServerUrl: phone.build.serverUrl,
+    lookUpTitle: phone.lookUpTitle
+  })
   const capture = createCapture({ session, flags, device: captureDevice })
 
   // A share that was waiting for one person must not open for the next.

@@ -28,7 +28,7 @@ async function addBatch(edit: Edit, { clips, boardId, laterCount }: ClipBatch): 
 
   for (const [index, { video, ...clip }] of clips.entries()) {
     const key = JSON.stringify(video)
-    const videoId = videoIds.get(key) ?? (await findOrAddVideo(edit, video))
+    const videoId = videoIds.get(key) ?? (await findOrAddVideo(edit, video, 'manual'))
     videoIds.set(key, videoId)
     // Each clip is a millisecond older than the next, so that sorting by date keeps the list's order.
     const createdAt = edit.now - laterCount - (clips.length - 1 - index)

@@ -123,6 +123,30 @@ describe('a share while the card is open', () => {
   })
 })
 
+test('a share of a video that Cuepin has just linked offers its newest clip first', async () => {
+  const video = { title: 'Entropy', channel: 'Open Physics', durationMs: 600_000 }
+  const seed = async (library) => {
+    await addClipsInOrder(library, [video, { ...video, startMs: 120_000 }])
+    await library.videos.saveFacts({ ...video, youtubeVideoId: 'entropy0001' })
+  }
+  await share({ text: LINK }, { seed })
+
+  const [first] = await screen.findAllByRole('button', { name: /New clip|Open your clip/ })
+
+  expect(first).toHaveAccessibleName(/Open your clip, 2:00–2:30/)
+})
+
+test('the title of a link that was shared offline arrives with the network', async () => {
+  const seed = (_library, { network }) => network.setOnline(false)
+  const { network } = await share({ text: 'https://youtu.be/Sample00003' }, { seed })
+  await press('Save')
+  await screen.findByText('Untitled video')
+
+  await act(() => network.setOnline(true))
+
+  expect(await screen.findByText(/J-cuts/)).toBeVisible()
+})
+
 test('does not ask about a clip from last week', async () => {
   const seed = async (library) => {
     await addClip(library, { title: 'Baking' })
