@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { BEHAVIOURS, type StandInYouTube } from '../../youtube/standInYouTube.ts'
-import { standInYouTube } from './browserParts'
+import { BEHAVIOURS, type Behaviour } from '../../youtube/catalogue.ts'
+import { previewYouTube } from '../../youtube/previewYouTube.ts'
 
 function setBehaviour(behaviour: string): void {
-  standInYouTube.behaviour = behaviour as StandInYouTube['behaviour']
+  previewYouTube.behaviour = behaviour as Behaviour
 }
 
 export function YouTubeBehaviour(): ReactNode {

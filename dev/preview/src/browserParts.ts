@@ -1,7 +1,6 @@
 import { connectBackend } from '@cuepin/backend-client'
 import { YOUTUBE_HOME_LINK } from '@cuepin/core'
 import type { Network } from '@cuepin/library'
-import { createYouTube } from '@cuepin/youtube'
 import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm'
 import { getDocumentAsync } from 'expo-document-picker'
 import type { Browser } from '@/services/browser'
@@ -12,10 +11,8 @@ import type { Phone } from '@/services/startServices'
 import { browserDatabases } from '../../../apps/extension/src/database/browserDatabases'
 import { behindNetwork } from '../../phone/behindNetwork'
 import type { StandInPhone } from '../../phone/standInPhone'
-import { createStandInYouTube } from '../../youtube/standInYouTube.ts'
+import { previewYouTube } from '../../youtube/previewYouTube.ts'
 import { useYouTube } from './youtube'
-
-export const standInYouTube = createStandInYouTube()
 
 const openTab = (url: string): Promise<void> => Promise.resolve(void open(url, '_blank'))
 
@@ -64,7 +61,7 @@ export function browserParts(network: Network): Omit<Phone, keyof StandInPhone> 
     sessionServices: {
       network,
       youtube: {
-        load: () => Promise.resolve(createYouTube(standInYouTube.send)),
+        load: () => Promise.resolve(previewYouTube),
         language: () => navigator.language
       },
       allowsPlainHttp: () => true,
