@@ -10,14 +10,13 @@ import { createApiRouter } from './http/apiRouter.ts'
 import { healthRoute } from './http/health.ts'
 import { describeApi } from './http/openApi.ts'
 import { refuseInJson } from './http/refusals.ts'
-import { logRequests } from './http/requestLog.ts'
 import { forbidCaching, securityHeaders } from './http/securityHeaders.ts'
-import type { Log } from './log.ts'
+import { logRequests, type Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
 import type { Summaries } from './summaries/summaries.ts'
 import type { ChangeFeed } from './sync/changeFeed.ts'
 import { syncRoutes } from './sync/routes.ts'
-import { forgetLookUps, youtubeRoutes } from './youtube/routes.ts'
+import { youtubeRoutes } from './youtube/routes.ts'
 
 interface AppParts {
   settings: ServerSettings
@@ -29,25 +28,12 @@ interface AppParts {
   feed: ChangeFeed
 }
 
-export function createApp({
-  settings,
-  db,
-  log,
-  mailer,
-  summaries,
-  youtube,
-  feed
-}: AppParts): Express {
-  /** Erases what no foreign key reaches, in the transaction that deletes the account. */
-  async function forgetUser(tx: Database, userId: string): Promise<void> {
-    await summaries.eraseJobsOf(tx, userId)
-    await forgetLookUps(tx, userId)
-  }
-
+export function createApp(parts: AppParts): Express {
+  const { settings, db, log, mailer, summaries, youtube, feed } = parts
   const routes = [
     healthRoute(db, log),
     ...authRoutes(db, settings),
-    ...accountRoutes(db, forgetUser),
+    ...accountRoutes(db, summaries.eraseJobsOf),
     ...syncRoutes(db, feed),
     ...summaries.routes,
     ...youtubeRoutes(db, youtube)

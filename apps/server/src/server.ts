@@ -3,18 +3,14 @@ import type { YouTube } from '@cuepin/core'
 import { createApp } from './app.ts'
 import type { Mailer } from './auth/mailer.ts'
 import { checkSomebodyCanSignIn } from './auth/signUps.ts'
-import { clearExpired } from './database/clearExpired.ts'
-import { openDatabase, type Database } from './database/database.ts'
-import { migrate } from './database/migrate.ts'
+import { startCleanUp } from './cleanUp.ts'
+import { migrate, openDatabase, type Database } from './database/database.ts'
 import type { Listener } from './http/listen.ts'
 import type { Log } from './log.ts'
 import type { ServerSettings } from './settings.ts'
 import { startSummaries } from './summaries/summaries.ts'
 import type { Summarizer } from './summaries/summarizer.ts'
 import { openChangeFeed } from './sync/changeFeed.ts'
-import { eraseExpiredDeletions } from './sync/deletedClips.ts'
-
-const CLEAR_EXPIRED_EVERY_MS = 10 * 60_000
 
 export interface ServerParts {
   settings: ServerSettings
@@ -40,14 +36,8 @@ export async function openServer(parts: ServerParts): Promise<Server> {
   await migrate(db)
   await checkSomebodyCanSignIn(db, settings.ALLOWED_SIGN_UPS)
   const summaries = await startSummaries({ settings, db, log, summarizer, youtube })
-
   const feed = openChangeFeed(settings, log)
-
-  const cleanUp = (): Promise<void> => clearExpired(db).then(() => eraseExpiredDeletions(db))
-  await cleanUp()
-  const clearing = setInterval(() => {
-    cleanUp().catch((err: unknown) => log.warn({ err }, 'Expired rows were not cleared'))
-  }, CLEAR_EXPIRED_EVERY_MS)
+  const cleanUp = await startCleanUp(db, log)
 
   return {
     app: createApp({ settings, db, log, mailer, summaries, youtube, feed }),
@@ -55,7 +45,7 @@ export async function openServer(parts: ServerParts): Promise<Server> {
     close: async (listener) => {
       // Closing the feed answers the long polls, which the listener would otherwise wait for.
       await Promise.all([listener.close(), feed.close()])
-      clearInterval(clearing)
+      cleanUp.stop()
       await summaries.stop()
       await db.destroy()
     }

@@ -6,8 +6,8 @@ import {
   type SignedIn,
   type SignInStart
 } from '@cuepin/core'
-import { fromNow, NOW } from '../database/clock.ts'
-import type { Database } from '../database/database.ts'
+import { fromNow, NOW, type Database } from '../database/database.ts'
+import type { ServerSettings } from '../settings.ts'
 import { MAILED_CODE } from './mailedCode.ts'
 import { hashOf, newSecret } from './secrets.ts'
 import { openSession } from './sessions.ts'
@@ -19,11 +19,21 @@ import { maySignIn } from './signUps.ts'
 const PAGE_MINUTES = 60
 const RETURN_CODE_MINUTES = 5
 
+const PHONE_APP = 'cuepin://sign-in-return'
+// A browser derives each of these from the extension's id, and hands it to no other extension.
+const CHROMIUM_EXTENSION = 'https://dnnbgomkhbnldkkbplkmkaojfigpapmk.chromiumapp.org/'
+const FIREFOX_EXTENSION = 'https://99b2c2b3a535ae92f8ac6da8859e15f16d9a6085.extensions.allizom.org/'
+
 export interface Attempt {
   /** The secret in the page's address. */
   id: string
   /** Where the latest code was mailed. */
   email: string | null
+}
+
+/** The only addresses to which the sign-in page hands a code. Each must match exactly. */
+export function returnAddresses(settings: ServerSettings): string[] {
+  return [PHONE_APP, CHROMIUM_EXTENSION, FIREFOX_EXTENSION, ...settings.EXTRA_RETURN_ADDRESSES]
 }
 
 /** Gives the new attempt's id. */

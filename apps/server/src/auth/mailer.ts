@@ -39,9 +39,10 @@ export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): 
  */
 function withTlsDefaults(address: string): string {
   const url = new URL(address)
-  const defaults: Record<string, string> = THIS_MACHINE.test(url.hostname)
-    ? { 'tls.rejectUnauthorized': 'false' }
-    : { requireTLS: 'true' }
-  url.search = String(new URLSearchParams({ ...defaults, ...Object.fromEntries(url.searchParams) }))
+  const setDefault = (option: string, value: string): void => {
+    if (!url.searchParams.has(option)) url.searchParams.set(option, value)
+  }
+  if (THIS_MACHINE.test(url.hostname)) setDefault('tls.rejectUnauthorized', 'false')
+  else setDefault('requireTLS', 'true')
   return url.href
 }

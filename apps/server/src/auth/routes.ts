@@ -9,8 +9,7 @@ import { trimEnd } from 'es-toolkit'
 import type { Database } from '../database/database.ts'
 import { publicRoute, route, type Route } from '../http/route.ts'
 import type { ServerSettings } from '../settings.ts'
-import { exchangeReturnCode, startAttempt } from './attempts.ts'
-import { returnAddresses } from './returnAddresses.ts'
+import { exchangeReturnCode, returnAddresses, startAttempt } from './attempts.ts'
 import { closeSession } from './sessions.ts'
 
 export function authRoutes(db: Database, settings: ServerSettings): Route[] {

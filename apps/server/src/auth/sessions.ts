@@ -1,7 +1,6 @@
 import { ApiError, type SignedIn } from '@cuepin/core'
 import { accountDeleted } from '../account/userLock.ts'
-import { fromNow, NOW } from '../database/clock.ts'
-import type { Database } from '../database/database.ts'
+import { fromNow, NOW, type Database } from '../database/database.ts'
 import { hashOf, newSecret } from './secrets.ts'
 
 /** A session ends after this long without a request. */

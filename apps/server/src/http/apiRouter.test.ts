@@ -18,7 +18,7 @@ async function serveRoutes() {
       method: 'get',
       path: '/wait',
       summary: '',
-      takesNoTurn: true,
+      skipsQueue: true,
       handle: async ({ signal }) => {
         signals.push(signal)
         await setTimeout(60_000, null, { signal })
@@ -45,7 +45,7 @@ async function serveRoutes() {
   return { url, token, signals, errors, startWaiting, hangUp }
 }
 
-test('a route that takes no turn leaves the user’s turns free', async () => {
+test('a route that skips the queue holds up none of the user’s other requests', async () => {
   const { url, token, startWaiting } = await serveRoutes()
   await startWaiting(5)
 

@@ -5,8 +5,8 @@ import type { Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
 import { createBodyReader, expectedBodyBytes } from './jsonBody.ts'
 import { clientOf, limitRate } from './rateLimit.ts'
+import { createRequestQueues } from './requestQueues.ts'
 import { BODY_BYTES, type Route } from './route.ts'
-import { createTurns } from './turns.ts'
 
 const sessionOf = (response: Response): Session => response.locals.session as Session
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash
@@ -34,7 +34,7 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
     return [...guards, limitRate(db, { name: path, limit: perMinute, per: 'minute', subjectOf })]
   }
 
-  const inTurn = createTurns()
+  const queues = createRequestQueues()
 
   function answerWith(route: Route): RequestHandler {
     const { status = 200, bodyBytes = BODY_BYTES } = route
@@ -43,7 +43,7 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
     return async (request, response) => {
       const session = sessionOf(response)
       const signal = hangUpSignal(response)
-      // The body is read in the user's turn, so that waiting requests take up no memory.
+      // The body is not read before this runs, so requests that wait in a queue take no memory.
       const answer = async (): Promise<unknown> => {
         await readBody(request, response)
         if (route.access === 'public') return route.answer(request)
@@ -51,9 +51,9 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
       }
 
       try {
-        const takesTurn = route.access === 'signedIn' && !route.takesNoTurn
+        const isQueued = route.access === 'signedIn' && !route.skipsQueue
         const bytes = expectedBodyBytes(request, bodyBytes)
-        const reply = await (takesTurn ? inTurn(session.userId, bytes, answer) : answer())
+        const reply = await (isQueued ? queues.run(session.userId, bytes, answer) : answer())
         if (route.reply) response.status(status).type('json').send(reply)
         else response.status(204).end()
       } catch (error) {
@@ -64,8 +64,9 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
   }
 
   const router = Router()
-  for (const route of routes)
+  for (const route of routes) {
     router[route.method](route.path, ...guardsOf(route), answerWith(route))
+  }
   return router
 }
 

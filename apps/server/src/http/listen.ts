@@ -9,7 +9,7 @@ const FINISH_WITHIN_MS = 8000
 const TIMEOUTS = {
   // Longer than a proxy keeps an idle connection, so it never reuses one that is being closed.
   keepAliveTimeout: 125_000,
-  // An upload that stalls holds one of its user's turns, and by now the apps have given it up.
+  // An upload that stalls holds up its user's queue, and by now the apps have given it up.
   requestTimeout: 120_000
 }
 
@@ -30,10 +30,12 @@ export async function listen(
       if (!http.listening) http.closeIdleConnections()
     })
   })
-  await once(http.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error
+  try {
+    await once(http.listen(PORT, HOST), 'listening')
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error
     throw new InputError('port-in-use', `Port ${PORT} is in use. Stop what holds it, or set PORT.`)
-  })
+  }
 
   return {
     port: (http.address() as AddressInfo).port,

@@ -1,48 +1,44 @@
 import { ApiError } from '@cuepin/core'
 import type { Request, RequestHandler, Response } from 'express'
-import { ipKeyGenerator, rateLimit } from 'express-rate-limit'
+import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit'
 import { hashOf } from '../auth/secrets.ts'
 import type { Database } from '../database/database.ts'
-import { createRateLimitStore } from './rateLimitStore.ts'
+import { addHit, removeHit, resetHits } from '../database/rateLimits.ts'
 
 const WINDOW_MS = { minute: 60_000, hour: 3_600_000 }
 
-interface RateRule {
+export interface RateRule {
   name: string
   limit: number
   per: keyof typeof WINDOW_MS
+  /** Requests that have the same subject share one count. */
   subjectOf: (request: Request, response: Response) => string
   status?: number
   message?: string
-  /** A request that ends in this status failed for the server's own reasons, and is given back. */
-  uncountedStatus?: number
 }
 
-export function limitRate(
-  db: Database,
-  {
-    name,
-    limit,
-    per,
-    subjectOf,
-    status = 429,
-    message = 'Too many requests. Try again in a minute.',
-    uncountedStatus
-  }: RateRule
-): RequestHandler {
-  const windowMs = WINDOW_MS[per]
+/** Counts each request, and refuses those that are over the rule's limit. */
+export function limitRate(db: Database, rule: RateRule): RequestHandler {
+  const { status = 429, message = 'Too many requests. Try again in a minute.' } = rule
+  const windowMs = WINDOW_MS[rule.per]
   return rateLimit({
-    limit,
+    limit: rule.limit,
     windowMs,
-    keyGenerator: subjectOf,
-    store: createRateLimitStore(db, name, windowMs),
-    // Not `skipFailedRequests`, which also gives back a request whose caller hangs up.
-    skipSuccessfulRequests: uncountedStatus !== undefined,
-    requestWasSuccessful: (_request, response) => response.statusCode === uncountedStatus,
+    keyGenerator: rule.subjectOf,
+    store: createStore(db, rule.name, windowMs),
     standardHeaders: true,
     legacyHeaders: false,
     handler: (_request, _response, next) => next(new ApiError(status, 'too-many-requests', message))
   })
+}
+
+function createStore(db: Database, rule: string, windowMs: number): Store {
+  return {
+    prefix: rule,
+    increment: (subject) => addHit(db, { rule, subject }, windowMs),
+    decrement: (subject) => removeHit(db, { rule, subject }),
+    resetKey: (subject) => resetHits(db, { rule, subject })
+  }
 }
 
 /** The caller's network address as the trusted proxies report it. One IPv6 network is one client. */

@@ -24,8 +24,8 @@ interface Contract<Params = unknown, Query = unknown, Body = unknown, Reply = un
   bodyBytes?: number
   /** How often one device may call this route, or one network address if the route is public. */
   perMinute?: number
-  /** For a route that mostly waits. It must hold no database connection while it does. */
-  takesNoTurn?: boolean
+  /** Keeps a long poll out of its user's queue. It must hold no database connection as it waits. */
+  skipsQueue?: boolean
 }
 
 /** The signed-in device that made a request. */

@@ -1,6 +1,6 @@
 import { ApiError, ServiceError, SUMMARIES_PER_DAY, SUMMARY_LIMIT } from '@cuepin/core'
 import type { Database } from '../database/database.ts'
-import { createRateLimitStore } from '../http/rateLimitStore.ts'
+import { addHit } from '../database/rateLimits.ts'
 
 const MODEL_CALLS_RULE = 'model calls'
 const DAY_MS = 86_400_000
@@ -54,8 +54,8 @@ export async function uncountSummary(
  * count belongs to no user, so deleting an account gives none of it back.
  */
 export async function countModelCall(db: Database, callsPerDay: number): Promise<void> {
-  const counts = createRateLimitStore(db, MODEL_CALLS_RULE, DAY_MS)
-  const { totalHits } = await counts.increment(utcDayOf(Date.now()))
+  const counter = { rule: MODEL_CALLS_RULE, subject: utcDayOf(Date.now()) }
+  const { totalHits } = await addHit(db, counter, DAY_MS)
   if (totalHits > callsPerDay) throw new ServiceError('model-limit')
 }
 

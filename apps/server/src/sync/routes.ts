@@ -63,7 +63,7 @@ export function syncRoutes(db: Database, feed: ChangeFeed): Route[] {
       summary: `Wait up to ${SYNC_LIMITS.waitMs / 1000} seconds for something to pull`,
       query: waitRequestSchema,
       reply: waitReplySchema,
-      takesNoTurn: true,
+      skipsQueue: true,
       handle: async ({ query, ...caller }) => ({
         hasChanges: await waitForChanges(db, feed, caller, query.since)
       })

@@ -7,14 +7,14 @@ import {
   youtubeVideoIdSchema,
   type YouTube
 } from '@cuepin/core'
-import type { Store } from 'express-rate-limit'
 import { z } from 'zod'
 import { hashOf } from '../auth/secrets.ts'
 import type { Database } from '../database/database.ts'
-import { createRateLimitStore } from '../http/rateLimitStore.ts'
+import { addHit } from '../database/rateLimits.ts'
 import { route, type Route } from '../http/route.ts'
 
 export const LOOK_UPS_PER_HOUR = 100
+const HOUR_MS = 3_600_000
 
 const linkedVideoSchema = z.object({ youtubeVideoId: youtubeVideoIdSchema })
 const languageSchema = z.string().regex(/^[a-z]{2,3}(-\w{1,8}){0,8}$/)
@@ -26,7 +26,7 @@ export function youtubeRoutes(db: Database, youtube: YouTube | null): Route[] {
   /** Counts one look-up for the user, from whichever of their devices. */
   async function youtubeFor(userId: string): Promise<YouTube> {
     if (!youtube) throw new ServiceError('youtube-off')
-    const { totalHits } = await lookUpCounts(db).increment(hashOf(userId))
+    const { totalHits } = await addHit(db, { rule: 'youtube', subject: hashOf(userId) }, HOUR_MS)
     if (totalHits > LOOK_UPS_PER_HOUR) throw new ServiceError('youtube-limit')
     return youtube
   }
@@ -69,12 +69,4 @@ export function youtubeRoutes(db: Database, youtube: YouTube | null): Route[] {
       }
     })
   ]
-}
-
-function lookUpCounts(db: Database): Store {
-  return createRateLimitStore(db, 'youtube', 3_600_000)
-}
-
-export async function forgetLookUps(db: Database, userId: string): Promise<void> {
-  await lookUpCounts(db).resetKey(hashOf(userId))
 }

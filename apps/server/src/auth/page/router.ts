@@ -9,7 +9,7 @@ import { mailWithCode, newMailedCode, parseMailedCode } from '../mailedCode.ts'
 import type { Mailer } from '../mailer.ts'
 import { maySignIn } from '../signUps.ts'
 import { attemptIdOf, emailOf, formOf, readForm } from './form.ts'
-import { createLimits, NOT_MAILED_STATUS } from './limits.ts'
+import { createSignInLimits } from './limits.ts'
 import { codeView, emailView, noAccountView, stoppedView, type View } from './views.ts'
 
 interface PageParts {
@@ -23,6 +23,8 @@ const attemptOf = (response: Response): Attempt => response.locals.attempt as At
 
 /** The hosted page: plain forms that ask for an address, and then for the code mailed to it. */
 export function createSignInPage({ settings, db, log, mailer }: PageParts): Router {
+  const limits = createSignInLimits(db, settings)
+
   const loadAttempt: RequestHandler = async (request, response, next) => {
     response.locals.attempt = await findAttempt(db, attemptIdOf(request))
     next()
@@ -39,16 +41,22 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
     const attempt = attemptOf(response)
     const email = emailOf(request)
     const code = newMailedCode()
-    await mailer.send(mailWithCode(email, code)).catch((err: unknown) => {
+    try {
+      await mailer.send(mailWithCode(email, code))
+    } catch (err) {
       log.error({ err }, 'A sign-in code was not mailed')
+      await limits.uncountMail(request, response)
       throw new ApiError(
-        NOT_MAILED_STATUS,
+        502,
         'not-mailed',
         'The email could not be sent. Check the address and try again.'
       )
-    })
+    }
     await expectMailedCode(db, attempt.id, email, code)
-    response.redirect(303, `code?attempt=${attempt.id}${email === attempt.email ? '&resent' : ''}`)
+
+    const codePage = `code?attempt=${attempt.id}`
+    const isResent = email === attempt.email
+    response.redirect(303, isResent ? `${codePage}&resent` : codePage)
   }
 
   const returnToApp: RequestHandler = async (request, response) => {
@@ -64,17 +72,16 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
     (error, request, response, _next) => {
       const { status, message: problem } = refusalFor(error, log)
       const page = view({ ...attemptOf(response), typed: formOf(request), problem })
-      // A browser that may not keep this page asks, at Back, to send the form again.
+      // The browser may keep this page. With `no-store`, Back would ask to send the form again.
       response.set('Cache-Control', 'private, max-age=0')
       response.status(status).send(page)
     }
 
-  const { visits, mails } = createLimits(db, settings)
   return Router({ strict: true })
-    .use('/sign-in', visits, readForm, loadAttempt, showProblemOn(stoppedView))
+    .use('/sign-in', limits.visits, readForm, loadAttempt, showProblemOn(stoppedView))
     .get('/sign-in/email', show(emailView))
-    .post('/sign-in/email', ...mails, mailCode, showProblemOn(emailView))
+    .post('/sign-in/email', ...limits.mails, mailCode, showProblemOn(emailView))
     .get(['/sign-in/code', '/sign-in/resend'], show(codeView))
     .post('/sign-in/code', returnToApp, showProblemOn(codeView))
-    .post('/sign-in/resend', ...mails, mailCode, showProblemOn(codeView))
+    .post('/sign-in/resend', ...limits.mails, mailCode, showProblemOn(codeView))
 }

@@ -1,9 +1,9 @@
 import { ACCOUNT_DELETED } from '@cuepin/core'
 import { expect, test } from 'vitest'
-import { allRows, passTime } from '../../test/databaseState.ts'
-import { awaitingCode } from '../../test/signInVisit.ts'
-import { serverForTest } from '../../test/useServer.ts'
-import { clearExpired } from './clearExpired.ts'
+import { allRows, passTime } from '../test/databaseState.ts'
+import { awaitingCode } from '../test/signInVisit.ts'
+import { serverForTest } from '../test/useServer.ts'
+import { clearExpired } from './cleanUp.ts'
 
 async function tablesWithRowsAfter(interval) {
   const server = await serverForTest()
