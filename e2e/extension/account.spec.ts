@@ -44,6 +44,18 @@ test('signing out asks first when a change has not synced', async ({ context, pa
   await expect.poll(librariesIn(panel)).toEqual([])
 })
 
+test('signing out first sends a deletion that could still be undone', async ({ panel, phone }) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await button(panel, 'Delete clip').click()
+  await panel.getByRole('link', { name: 'Settings' }).click()
+
+  await button(panel, 'Sign out').press('Enter')
+
+  await button(panel, 'Sign in / Create account').waitFor()
+  expect(await phone.clips()).toEqual([])
+})
+
 test('a sign-in finishes though the panel was closed while the code was fetched', async ({
   context,
   server

@@ -54,6 +54,32 @@ test("a restored summary uses up none of the day's 20", async ({ panel, phone, s
   expect(await other.backend.summaries.allowance()).toEqual({ remainingToday: 20 })
 })
 
+test.describe('in a browser whose first sync failed', () => {
+  test.beforeEach(({ context }) => context.route('**/sync/pull*', (route) => route.abort()))
+
+  test('the library says that it could not load', async ({ panel }) => {
+    await expect(panel.getByText('Your clips could not load')).toBeVisible()
+  })
+
+  test('Back up warns before it writes a file', async ({ panel }) => {
+    await panel.getByRole('link', { name: 'Settings' }).click()
+    await row(panel, 'Back up').click()
+
+    await expect(panel.getByRole('dialog', { name: 'Your library has not loaded' })).toBeVisible()
+  })
+})
+
+test('a backup can skip a sync that hangs', async ({ context, panel }) => {
+  await panel.getByText('No clips yet').waitFor()
+  await context.route('**/sync/pull*', () => {})
+  await panel.getByRole('link', { name: 'Settings' }).click()
+  await row(panel, 'Back up').click()
+
+  await downloadWith(button(panel, 'Skip'))
+
+  await expect(row(panel, 'Back up')).toContainText('could not sync first')
+})
+
 test('a file that is no backup is refused with the cause', async ({ panel }) => {
   await panel.getByRole('link', { name: 'Settings' }).click()
   await chooseFileWith(row(panel, /^Restore/), `${import.meta.dirname}/support/watch.html`)

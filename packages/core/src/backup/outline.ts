@@ -41,7 +41,7 @@ export async function outlineOf(
       if (depth === ROW_DEPTH) rowStart = at
     } else if (byte === CLOSE_OBJECT || byte === CLOSE_LIST) {
       if (depth === ROW_DEPTH) {
-        outline += `${decodeText(bytes, rowEnd, rowStart)}[${rowStart},${at + 1}]`
+        outline += `${decodeUtf8(bytes, rowEnd, rowStart)}[${rowStart},${at + 1}]`
         rowEnd = at + 1
         rowCount++
       }
@@ -56,7 +56,7 @@ export async function outlineOf(
       nextPause = at + BYTES_BETWEEN_PAUSES
     }
   }
-  return outline + decodeText(bytes, rowEnd, bytes.length)
+  return outline + decodeUtf8(bytes, rowEnd, bytes.length)
 }
 
 /** Where the string that opens here ends, or the file's end if it never does. */
@@ -74,7 +74,7 @@ function isEscaped(bytes: Uint8Array, at: number): boolean {
 
 const decoder = new TextDecoder('utf-8', { fatal: true })
 
-export function decodeText(bytes: Uint8Array, start: number, end: number): string {
+export function decodeUtf8(bytes: Uint8Array, start: number, end: number): string {
   try {
     return decoder.decode(bytes.subarray(start, end))
   } catch {

@@ -10,7 +10,7 @@ import {
   MAX_BACKUP_MEGABYTES,
   type Backup
 } from './backupFile.ts'
-import { decodeText, outlineOf } from './outline.ts'
+import { decodeUtf8, outlineOf } from './outline.ts'
 import { upgradeVideos } from './upgradeVideos.ts'
 
 /** A file that the person chose. Its size is known before it is read. */
@@ -86,7 +86,7 @@ function placesIn(outline: Record<string, unknown>, table: Table): unknown[] {
 function valueAt(bytes: Uint8Array, place: unknown): unknown {
   if (!Array.isArray(place)) return place
   const [start, end] = place as [number, number]
-  return parseJson(decodeText(bytes, start, end))
+  return parseJson(decodeUtf8(bytes, start, end))
 }
 
 function checkRow(table: Table, index: number, value: unknown): RowInput {

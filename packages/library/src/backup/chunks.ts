@@ -13,7 +13,7 @@ import { chunk, difference } from 'es-toolkit'
  * Few enough not to hold up the phone's thread, and to fit one of the extension's 64 MB messages
  * even with the longest spoken words.
  */
-export const ROWS_PER_CHUNK = 100
+export const ROWS_PER_CHUNK = 50
 
 /** The first chunk has the settings and every board. The other tables follow in their order. */
 export async function splitBackup(backup: Backup): Promise<Backup[]> {
