@@ -47,7 +47,7 @@ test('deleting a board can keep its clips', async ({ panel, phone }) => {
   await button(panel, 'Move to No board').click()
 
   await expect(panel.getByText('Create a board to group clips.')).toBeVisible()
-  await expect.poll(phone.clips).toMatchObject([{ boardId: null }])
+  await expect.poll(phone.clips).toMatchObject([{ board: null }])
 })
 
 test('a board moves down while its menu stays open', async ({ panel, phone }) => {

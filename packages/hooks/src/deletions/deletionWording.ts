@@ -18,7 +18,7 @@ export const DELETED_CLIPS_STAY = `Deleted clips stay in Recently deleted, in Se
 
 export const RECENTLY_DELETED = {
   title: 'Recently deleted',
-  detail: `Restore a clip from the last ${DAYS} days`
+  detail: `Clips that you deleted in the last ${DAYS} days`
 }
 
 export const HOW_LONG_CLIPS_STAY = `A deleted clip stays here for ${DAYS} days, with its notes, words and summary. Then it is erased.`
