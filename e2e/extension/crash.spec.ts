@@ -23,3 +23,11 @@ test("the crash screen copies the error's place, without its message", async ({ 
     /^Cuepin \S+ for the desktop\s*RangeError\s+at /
   )
 })
+
+test('a crash is logged without its message', async ({ panel }) => {
+  await crashSettings(panel)
+
+  const log = (await panel.consoleMessages()).map((message) => message.text()).join('\n')
+  expect(log).toMatch(/^Cuepin: RangeError\n +at /m)
+  expect(log).not.toMatch('A private note')
+})

@@ -1,3 +1,4 @@
+import { logError } from '@cuepin/core'
 import { createHashRouter, type RouteObject } from 'react-router'
 import { RouterProvider } from 'react-router/dom'
 import { Boards } from '@/components/boards/Boards'
@@ -61,4 +62,4 @@ if (isInPanel()) {
   onHandOver((route) => void router.navigate(route))
   onShortcut(() => void captureInFrontTab())
 }
-renderPage(<RouterProvider router={router} />)
+renderPage(<RouterProvider router={router} onError={logError} />)
