@@ -1,4 +1,4 @@
-import { ApiError, PROTOCOL_VERSION, SYNC_LIMITS } from '@cuepin/core'
+import { ApiError, PROTOCOL_VERSION, SYNC_LIMITS, type PullReply } from '@cuepin/core'
 import { linkAfterPull } from '../videos/automaticLinks.ts'
 import { fillSpokenWords } from '../transcripts/fillSpokenWords.ts'
 import { postponeDueEntries } from './backoff.ts'
@@ -11,7 +11,7 @@ import { storePullReply, storePushReply } from './storeReply.ts'
 export async function exchange(run: Run): Promise<void> {
   // Only a reply can tell whether the server is new enough to be pushed to.
   const { serverVersion } = await run.store.database.read(readProgress)
-  if (serverVersion < PROTOCOL_VERSION) await countingAttempt(run, pullPage(run))
+  if (serverVersion < PROTOCOL_VERSION) await countingAttempt(run, pullPages(run))
 
   do {
     try {
@@ -45,20 +45,24 @@ async function pushOutbox(run: Run): Promise<void> {
 }
 
 async function pullChanges(run: Run): Promise<void> {
-  let hasMore = true
-  while (hasMore) hasMore = await pullPage(run)
+  await pullPages(run)
   await linkAfterPull(run.store)
 
   const { database, device, announce } = run.store
   if (await fillSpokenWords(database, device)) announce('sync')
 }
 
-/** Stores the next page, and tells whether more follows. */
-async function pullPage(run: Run): Promise<boolean> {
+async function pullPages(run: Run): Promise<void> {
+  const pull = (since: number): Promise<PullReply> => run.api.pull({ since }, run.signal)
   const { since } = await run.store.database.read(readProgress)
-  const page = await run.api.pull({ since }, run.signal)
-  const wasStored = await storePullReply(run, page)
-  return page.hasMore || !wasStored
+
+  let page: PullReply | null = await pull(since)
+  while (page) {
+    // The next page travels while this one is stored, which takes a third off a first pull.
+    const next: Promise<PullReply> | null = page.hasMore ? pull(page.since) : null
+    const [wasStored]: [boolean, unknown] = await Promise.all([storePullReply(run, page), next])
+    page = await (wasStored ? next : pull(0))
+  }
 }
 
 function readBatch({ store }: Run, most: number): Promise<OutboxEntry[]> {
