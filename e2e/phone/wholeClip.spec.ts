@@ -35,15 +35,16 @@ test('one tap gives a clip with its link and words, which Summarize sums up', as
   await expect(phone.getByText(/Stand-in summary/)).toBeVisible()
 })
 
-test('while YouTube blocks, the clip is kept and Find link says why', async ({ page, stack }) => {
+test('while YouTube blocks, the clip is kept and says when Cuepin tries again', async ({
+  page,
+  stack
+}) => {
   const phone = await captureAndOpen(page, stack, { behaviour: 'blocking' })
-  await press(page, 'Find link')
   await expect(phone.getByText(/turning Cuepin away.* tries again at/)).toBeVisible()
 })
 
 test('while YouTube hangs, the clip is kept and the search gives up', async ({ page, stack }) => {
   const phone = await captureAndOpen(page, stack, { behaviour: 'hanging' })
-  await press(page, 'Find link')
   await expect(phone.getByText(/no usable answer/)).toBeVisible({ timeout: 60_000 })
 })
 

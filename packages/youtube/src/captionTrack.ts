@@ -1,4 +1,4 @@
-import { collectLines, linesOfCues, type Cue, type TranscriptLine } from '@cuepin/core'
+import { collectLines, createPacer, linesOfCues, type Cue, type TranscriptLine } from '@cuepin/core'
 import { z } from 'zod'
 
 const trackSchema = z.object({
@@ -56,8 +56,11 @@ const eventSchema = z.object({
 })
 
 /** Reads a caption track in YouTube's json3 format. */
-export function readTrack(json: string): Promise<TranscriptLine[]> {
-  const { events } = json3Schema.parse(JSON.parse(json))
+export async function readTrack(json: string): Promise<TranscriptLine[]> {
+  const pace = createPacer()
+  const track: unknown = JSON.parse(json)
+  await pace()
+  const { events } = json3Schema.parse(track)
   return collectLines(linesOfCues(cuesOf(events)))
 }
 

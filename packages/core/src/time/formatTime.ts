@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format'
+
 function pad(value: number, digits = 2): string {
   return String(value).padStart(digits, '0')
 }
@@ -20,7 +22,7 @@ export function formatExactTime(ms: number): string {
   return fraction ? `${formatTime(ms)}.${fraction}` : formatTime(ms)
 }
 
-/** An instant on this device's clock, such as "4:05 PM" or "16:05". */
+/** An instant on this device's clock, such as "16:05". */
 export function formatTimeOfDay(instant: number): string {
-  return new Date(instant).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+  return format(instant, 'HH:mm')
 }

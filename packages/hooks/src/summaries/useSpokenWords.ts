@@ -11,6 +11,7 @@ import {
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useCitationStyle } from '../exports/useCitationStyle.ts'
 import { useTranscriptStatus, type WordsProgress } from '../transcripts/useTranscript.ts'
+import { useLinkProgress } from './useLinkProgress.ts'
 
 export interface SpokenWordsView extends WordsProgress {
   /** Blank when there are none. */
@@ -32,6 +33,7 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
   const { style } = useCitationStyle()
   const { youtubeVideoId } = clip.video
   const transcript = useTranscriptStatus(youtubeVideoId)
+  const link = useLinkProgress(clip.video.id)
 
   const words = wordsOfClip(clip)
   const isPasted = words?.source === 'pasted'
@@ -39,11 +41,17 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
   const isOfThisVideo = words?.youtubeVideoId === youtubeVideoId
   const awaitsTranscript = needsTranscript(clip) && transcript.notice !== null
 
+  /** What the words wait for, if anything. */
+  function findAwaited(): WordsProgress | null {
+    if (awaitsTranscript) return transcript
+    return youtubeVideoId || isPasted ? null : link
+  }
+  const awaited = findAwaited()
+
   function findNotice(): string | null {
     if (isPasted && !isOfThisVideo) return 'These words were pasted when the clip had another link.'
     if (isPasted) return isOutOfDate ? 'The clip’s times have changed since.' : null
-    if (!youtubeVideoId) return 'Add the link to get the captions, or paste the words.'
-    if (awaitsTranscript) return transcript.notice
+    if (awaited) return awaited.notice
     const errorCode = transcript.origin && clip.spokenWords?.errorCode
     return errorCode ? describeFailure(errorCode) : null
   }
@@ -59,9 +67,9 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
       words && `${isPasted ? 'Pasted by you for' : `From ${source} of`} ${formatRange(words)}`,
     isOutOfDate,
     notice: findNotice(),
-    isFetching: awaitsTranscript && transcript.isFetching,
-    action: awaitsTranscript ? transcript.action : null,
-    question: transcript.question,
+    isFetching: awaited?.isFetching ?? false,
+    action: awaited?.action ?? null,
+    question: (awaited ?? transcript).question,
     quote: words && isOfThisVideo ? () => quote(words) : null,
     keep:
       isPasted && isOutOfDate ? () => library.clips.pasteSpokenWords(clip.id, words.text) : null,

@@ -12,9 +12,11 @@ import {
   type TranscriptOrigin,
   type TranscriptSection
 } from '@cuepin/core'
-import { groupBy, union } from 'es-toolkit'
+import { chunk, groupBy, union } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import type { Edit } from '../edit.ts'
+
+const SECTIONS_PER_WRITE = 12
 
 export interface Transcript {
   source: TranscriptOrigin
@@ -68,16 +70,20 @@ export async function writeSections(
     [youtubeVideoId]
   )
   const storedTimes = new Map(stored.map(({ startMs, updatedAt }) => [startMs, updatedAt]))
+  const pace = createPacer()
   const linesBySection = groupBy(lines, (line) => sectionStartOf(line.startMs))
-
   const starts = union(Object.keys(linesBySection).map(Number), [...storedTimes.keys()])
-  const sections = starts.map((startMs) => ({
-    id: derivedId('transcript', youtubeVideoId, startMs),
-    youtubeVideoId,
-    startMs,
-    source,
-    lines: packLines(linesBySection[startMs] ?? []),
-    updatedAt: timeAfter(storedTimes.get(startMs) ?? 0)
-  }))
-  await save('transcripts', sections)
+
+  for (const someStarts of chunk(starts, SECTIONS_PER_WRITE)) {
+    await pace()
+    const sections = someStarts.map((startMs) => ({
+      id: derivedId('transcript', youtubeVideoId, startMs),
+      youtubeVideoId,
+      startMs,
+      source,
+      lines: packLines(linesBySection[startMs] ?? []),
+      updatedAt: timeAfter(storedTimes.get(startMs) ?? 0)
+    }))
+    await save('transcripts', sections)
+  }
 }

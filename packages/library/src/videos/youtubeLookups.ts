@@ -40,6 +40,8 @@ export interface YouTubeLookups {
   saveState: (fields: Partial<LookupState>) => Promise<void>
   /** Of the videos that wait for a link or a transcript, the one that was clipped last. */
   nextVideoId: () => Promise<string | null>
+  /** Whether a search could link this video by itself. */
+  mayBeFound: (videoId: string) => Promise<boolean>
   get: (videoId: string) => Promise<YouTubeLookup>
   save: (videoId: string, lookup: YouTubeLookup) => Promise<void>
 }
@@ -87,6 +89,13 @@ export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): 
     nextVideoId: async () => {
       const [next] = await database.read((sqlite) => sqlite.query<{ id: string }>(NEXT_VIDEO))
       return next?.id ?? null
+    },
+
+    mayBeFound: async (videoId) => {
+      const rows = await database.read((sqlite) =>
+        sqlite.query(`SELECT 1 FROM videos WHERE id = ? AND ${MAY_BE_FOUND}`, [videoId])
+      )
+      return rows.length > 0
     },
 
     get: async (videoId) => {

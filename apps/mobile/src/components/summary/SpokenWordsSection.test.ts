@@ -95,6 +95,14 @@ describe('captions', () => {
   })
 })
 
+test('a clip whose link is being searched for says so', async () => {
+  await openApp({
+    youtube: { search: hanging },
+    seed: async (library) => `/clip/${await addClip(library, { durationMs: 600_000 })}`
+  })
+  expect(await screen.findByText('Looking for the video on YouTube…')).toBeVisible()
+})
+
 describe('pasted words', () => {
   test('lose the times and labels of YouTube’s panel', async () => {
     await openClip()
