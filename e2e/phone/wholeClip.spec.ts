@@ -18,7 +18,10 @@ async function captureAndOpen(page, stack, { answer, behaviour = 'answering' } =
   await press(page, 'Capture this moment')
   await press(page, 'Save')
   await press(page, 'Switch to Cuepin')
-  await phoneIn(page).getByText('12:07–12:37', { exact: true }).click()
+  await phoneIn(page)
+    .getByRole('button', { name: /Entropy/ })
+    .getByText('12:07–12:37')
+    .click()
   return phoneIn(page)
 }
 

@@ -32,7 +32,9 @@ test('takes a newcomer from sign-in to a captured clip in PostgreSQL', async ({ 
 
     const clips = stack.server.db
       .selectFrom('library_rows')
+      .innerJoin('users', 'users.id', 'user_id')
       .select('payload')
+      .where('email', '=', 'newcomer@example.org')
       .where('table_name', '=', 'clips')
     await expect
       .poll(() => clips.execute())
