@@ -22,8 +22,8 @@ export interface Line {
 const LONGEST_LINE = 30_000
 const CHUNK_LENGTH = 2000
 
-const FRONT_MATTER = /^---\n([^]{0,10000}?)\n---(?:\n|$)/
-const MARKDOWN_SIGNS = /\]\(|\{\{|```|\*\*\S|`\d|^#{1,6} |^\| |^---\n\w+:/m
+const FRONT_MATTER = /^--- *\n([^]{0,10000}?)\n--- *(?:\n|$)/
+const MARKDOWN_SIGNS = /\]\(|\{\{|```|\*\*\S|`\d|^#{1,6} |^\| |^--- *\n\w+:/m
 const FORMATTING_TAG = /^<(?:!--|\/?(?:[abisu]|em|strong|del|mark|span|img|div|p)\b)/i
 const LOGSEQ_VIDEO = /\{\{(?:video|youtube) +([^\s}]+) *\}\}/
 const LOGSEQ_TIME = /\{\{(?:youtube|video)-timestamp +([\d:.]+) *\}\}/g

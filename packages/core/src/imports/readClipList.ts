@@ -101,7 +101,7 @@ function chooseReader(text: string, fileName: string, list: ClipList): Reading {
   const isMarkdown = /\.(?:md|markdown)$/i.test(fileName) || looksLikeMarkdown(head)
   // A sheet's notes can hold Markdown, and Markdown can hold rows, so the first line tells them apart.
   const startsAsMarkdown =
-    isMarkdown && !isNamedAsSheet && /^(?:#{1,6} |---\n|[-*|] |<!--|```)/.test(head)
+    isMarkdown && !isNamedAsSheet && /^(?:#{1,6} |---|[-*|] |<!--|```)/.test(head)
   const sheet = startsAsMarkdown ? null : findSheet(head, isNamedAsSheet)
   if (sheet) return readSheet(text, sheet, list)
   if (isOwnMarkdown(head)) return readOwnMarkdown(text, list)

@@ -40,6 +40,13 @@ describe('a spreadsheet', () => {
     expect(clipsIn(text)).toEqual(['knots 0:08.5-0:20 Over', 'sails 2:07-2:19 Up, then down'])
   })
 
+  test.each(['8.5,"2,300",Over', '8,5;2.300;Over', '8.5E+00,2300,Over'])(
+    'tells thousands from fractions in %j',
+    (text) => {
+      expect(clipsIn(text)).toEqual(['0:08.5-38:20 Over'])
+    }
+  )
+
   test("takes a link's time where there is no start", () => {
     expect(clipsIn(`link,note\n${KNOTS}&t=1m5s,Over`)).toEqual(['knots 1:05 Over'])
   })
@@ -71,6 +78,7 @@ describe('a spreadsheet', () => {
     ],
     [`link,start,end\n${KNOTS},1.30,2.15`, /1\.30 could be seconds or 1:30/],
     [`link,start,note\n${KNOTS},5,"Open\n${KNOTS},9,Next`, /quotation mark in row 2/],
+    ['start;end\n2.300;2.400', /2\.300 could be thousands of seconds/],
     ['link,start\nhttps://example.org/a.mp4,5', /not to YouTube/]
   ])('refuses %j with the cause', (text, cause) => {
     expect(() => readClipList(text)).toThrow(cause)

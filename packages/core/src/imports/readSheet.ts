@@ -14,9 +14,17 @@ import {
   type Reading
 } from './clipList.ts'
 import { findLayout, type SheetLayout } from './sheetLayout.ts'
+import {
+  findDecimalSign,
+  readSheetTime,
+  refuseAmbiguousTimes,
+  timeCells,
+  type DecimalSign
+} from './sheetTimes.ts'
 
 export interface Sheet extends SheetLayout {
   delimiter: string
+  decimalSign: DecimalSign
 }
 
 /** The comma is last, because it is also the decimal sign in sheets that have semicolons. */
@@ -24,9 +32,6 @@ const DELIMITERS = ['\t', ';', '|', ',']
 const ROWS_SAMPLED = 40
 const MOST_COLUMNS = 60
 const ROWS_PER_PARSE = 200
-
-const NUMBER = /^\d+(?:\.\d+)?$/
-const WITH_THOUSANDS = /^\d{1,3}(?:([,.'\s])\d{3})+(?:(?!\1)[.,]\d+)?$/
 
 /** Null unless the text is rows and columns. `head` is the start of the text. */
 export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
@@ -45,8 +50,9 @@ export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
     if (headings.length === 0 && !hasSeveralFacts && !isTabbed && !hasMarkers && !isNamedAsSheet)
       continue
 
-    refuseAmbiguousTimes(rows.slice(layout.rowsAbove), layout)
-    return { ...layout, delimiter }
+    const cells = timeCells(rows.slice(layout.rowsAbove), layout)
+    refuseAmbiguousTimes(cells, layout)
+    return { ...layout, delimiter, decimalSign: findDecimalSign(cells, delimiter) }
   }
   return null
 }
@@ -100,7 +106,7 @@ function readRow(row: string[], sheet: Sheet): ListedClip {
   const cells = tidy(withSpillJoined(row, sheet))
   const cellAt = (column = -1): string => cells[column] ?? ''
   const timeIn = (cell: string | undefined, column = -1): number | null =>
-    cell ? readTime(cell, sheet.headings[column] ?? '', sheet.delimiter) : null
+    cell ? readSheetTime(cell, sheet.headings[column] ?? '', sheet.decimalSign) : null
 
   const address = cellAt(sheet.link)
   const link = YOUTUBE_VIDEO_ID.test(address)
@@ -130,55 +136,4 @@ function readRow(row: string[], sheet: Sheet): ListedClip {
 function withSpillJoined(row: string[], { width, notes, delimiter }: Sheet): string[] {
   const spills = notes.includes(width - 1) && row.slice(width).some((cell) => cell.trim())
   return spills ? [...row.slice(0, width - 1), row.slice(width - 1).join(delimiter)] : row
-}
-
-/** A number is seconds, unless its heading names another unit. */
-function readTime(cell: string, heading: string, delimiter: string): number {
-  const isMilliseconds = /\b(?:ms|milli\w*)\b/.test(heading)
-  const [, separator = ''] = WITH_THOUSANDS.exec(cell) ?? []
-  // "1.250" is a fraction of a second, unless a fraction follows or the unit is too small for one.
-  const isGrouped = separator && (isMilliseconds || !/^\d+[.,]\d+$/.test(cell))
-  const isAmbiguous = separator === ',' && !isGrouped && delimiter !== ';'
-  const number = (isGrouped ? cell.replaceAll(separator, '') : cell).replace(',', '.')
-  if (isAmbiguous || !NUMBER.test(number)) return parseTime(cell)
-
-  if (/\bframes?\b/.test(heading))
-    throw new InputError('frames', 'Its times are in frames, not seconds')
-  if (isMilliseconds) return parseTime(`${(Number(number) / 1000).toFixed(3)}s`)
-  return parseTime(/\bmin(?:ute)?s?$/.test(heading) ? `${number}m` : `${number}s`)
-}
-
-/** Either reading of these would give clips that look right, so neither is guessed. */
-function refuseAmbiguousTimes(
-  rows: string[][],
-  { headings, link, start = -1, end = -1 }: SheetLayout
-): void {
-  const cells = rows
-    .flatMap((row) => [row[start] ?? '', row[end] ?? ''])
-    .filter((cell) => /^\d/.test(cell))
-
-  const withHours = cells.filter((cell) => /^\d+:\d\d:\d\d/.test(cell))
-  const padded = withHours.filter((cell) => /:00(?: ?[AP]M)?$/i.test(cell))
-  const example = padded.find((cell) => parseInt(cell) >= (padded.length > 1 ? 1 : 24))
-  if (example && padded.length === withHours.length) {
-    throw new InputError(
-      'ambiguous',
-      `A spreadsheet may have turned minutes and seconds into hours and minutes, as in ${example}. Give the times in seconds, or as 2m07s`
-    )
-  }
-
-  const areAllDotted = cells.every((cell) => /^\d{1,2}\.[0-5]\d$/.test(cell))
-  const dotted = cells.find((cell) => /\.[1-5]0$/.test(cell))
-  // LosslessCut's files, which have no links, are always in seconds.
-  if (
-    dotted &&
-    areAllDotted &&
-    link !== undefined &&
-    !/\bs(?:ec\w*)?$/.test(headings[start] ?? '')
-  ) {
-    throw new InputError(
-      'ambiguous',
-      `${dotted} could be seconds or ${dotted.replace('.', ':')}. Write the times with a colon, or head the column "Start (seconds)"`
-    )
-  }
 }

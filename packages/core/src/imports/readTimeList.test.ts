@@ -151,7 +151,7 @@ describe('Markdown notes', () => {
   })
 
   test('find the video in the front matter, whose dates are no clips', () => {
-    const page = `---\ncreated: 14:20\nmedia: "${KNOTS}"\n---\n[03:08]() - Wet the rope`
+    const page = `--- \ncreated: 14:20\nmedia: "${KNOTS}"\n---\n[03:08]() - Wet the rope`
     expect(clipsIn(page)).toEqual(['knots 3:08 Wet the rope'])
   })
 

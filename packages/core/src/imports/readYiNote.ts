@@ -21,7 +21,9 @@ const pageSchema = z.object({
   notes: listSchema.default([])
 })
 const noteSchema = z.object({
-  timestamp: z.number().min(0).max(MAX_SECONDS),
+  timestamp: z
+    .union([z.number(), z.string().min(1)])
+    .pipe(z.coerce.number<number | string>().min(0).max(MAX_SECONDS)),
   content: z.string().nullish()
 })
 

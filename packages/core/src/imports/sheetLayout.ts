@@ -35,7 +35,7 @@ type Meaning = keyof typeof MEANINGS
 
 const LINK_CELL = /^(?:https?:\/\/|www\.|youtu)[^\s,;|]+$/i
 const VIDEO_ID_CELL = /^(?=.*[A-Za-z])[\w-]{11}$/
-const TIME_CELL = /^\d{1,7}(?:[:.,]\d{1,20}){0,3}$/
+const TIME_CELL = /^\d{1,7}(?:[:.,]\d{1,20}){0,3}(?:e[+-]\d\d?)?$/i
 
 /** Works out the columns from a sheet's first rows. Null if these rows are no sheet of clips. */
 export function findLayout(rows: string[][]): SheetLayout | null {
