@@ -63,10 +63,10 @@ export function* plainLines(text: string): Iterable<Line> {
 }
 
 /** The text is parsed a chunk at a time, and is cut only before a line that is not indented. */
-export function* markdownLines(markdown: string): Iterable<Line> {
+export function* markdownLines(sourceLines: Iterable<Line>): Iterable<Line> {
   let chunk = ''
   let isInFence = false
-  for (const { text, depth, done } of plainLines(markdown)) {
+  for (const { text, depth, done } of sourceLines) {
     const isGoodCut = depth === 0 && text !== '' && !isInFence
     if (chunk.length > (isGoodCut ? CHUNK_LENGTH : LONGEST_LINE)) {
       yield* chunkLines(chunk, done)

@@ -61,7 +61,7 @@ test.each([
   ['{"version":"1.7.0","data":[{"me', 'damaged'],
   ['{"name":"a package"}', 'foreign'],
   ['{\n"format":"cuepin-backup"}', 'backup'],
-  ['PK\u0003\u0004\0\0', 'not-utf-8']
+  ['PK\u0003\u0004\0\0', 'not-text']
 ])('%j is refused as %s', (text, code) => {
   expect(() => readClipList(text)).toThrow(expect.objectContaining({ code }))
 })
@@ -76,7 +76,11 @@ test('a file of over 20 MB is refused without being read', async () => {
 
 test('a file in another encoding is refused, with the way to mend it', async () => {
   const file = new Blob([Buffer.from('1:00 Café', 'latin1')])
-  await expect(readListFile(file)).rejects.toThrow('CSV UTF-8')
+  await expect(readListFile(file)).rejects.toThrow('save it as UTF-8')
+})
+
+test('a workbook is refused, with the way to save it', async () => {
+  await expect(readListFile(new File(['PK'], 'clips.xlsx'))).rejects.toThrow('CSV UTF-8')
 })
 
 test('reading a long list stops when its progress report throws', async () => {

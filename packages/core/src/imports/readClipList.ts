@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit'
 import type { ChosenFile } from '../backup/readBackupFile.ts'
 import { InputError } from '../errors.ts'
 import { createPacer } from '../pacer.ts'
+import { decodeText } from '../text/decodeText.ts'
 import { NO_TIME, NOT_YOUTUBE, videoLinkIn, type ClipList, type Reading } from './clipList.ts'
 import {
   looksLikeMarkdown,
@@ -49,14 +50,10 @@ export async function readLongClipList(
 }
 
 /** The text of a file that is to be read as a list. */
-export async function readListFile(file: ChosenFile): Promise<string> {
+export async function readListFile(file: ChosenFile & { name?: string }): Promise<string> {
   checkSize(file.size)
-  const bytes = await file.bytes()
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
-  } catch {
-    throw notText()
-  }
+  if (/\.(?:xlsx?|ods|numbers|docx?|pdf|zip)$/i.test(file.name ?? '')) throw notText()
+  return decodeText(await file.bytes())
 }
 
 /** Whether text that was given as a link says more than one link can. */
@@ -79,11 +76,11 @@ function countClips(text: string): number {
 
 function* readInSteps(input: string, fileName: string, list: ClipList): Reading {
   checkSize(input.length)
-  const text = input
-    .replace(/^\ufeff?(?: *\r?\n)*/, '')
-    .replaceAll('\r\n', '\n')
-    .replaceAll('\r', '\n')
-  yield 0
+  let text = input.slice(/^\ufeff?(?: *\r?\n)*/.exec(input)?.[0].length)
+  for (const lineBreak of ['\r\n', '\r']) {
+    text = text.split(lineBreak).join('\n')
+    yield 0
+  }
   yield* chooseReader(text, fileName, list)
   if (list.clips.length === 0) throw whyNoClips(list)
 }
@@ -114,7 +111,7 @@ function* noteLines(markdown: string): Iterable<Line> {
   for (const [address] of frontMatter.matchAll(/https?:[^\s"']+/g)) {
     if (videoLinkIn(address)) yield { text: address, depth: 0, namesVideo: true, done: 0 }
   }
-  yield* withoutLogseqSyntax(markdownLines(body))
+  yield* withoutLogseqSyntax(markdownLines(plainLines(body)))
 }
 
 function whyNoClips({ unreadLines }: ClipList): InputError {
@@ -143,7 +140,7 @@ function checkSize(size: number): void {
 
 function notText(): InputError {
   return new InputError(
-    'not-utf-8',
-    'That file is not UTF-8 text. Save a spreadsheet as “CSV UTF-8”, and unpack a zip first'
+    'not-text',
+    'That file is not plain text. Save a spreadsheet as “CSV UTF-8”, and unpack a zip first'
   )
 }

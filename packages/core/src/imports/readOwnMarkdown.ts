@@ -11,10 +11,11 @@ import {
   type ListedClip,
   type Reading
 } from './clipList.ts'
-import { markdownLines, splitFrontMatter, type Line } from './lines.ts'
+import { markdownLines, plainLines, splitFrontMatter, type Line } from './lines.ts'
 import { findTimes } from './timesInLine.ts'
 
 const CLIP_HEADING = /^### (?:[\d:.]+–[\d:.]+|\[[\d:.]+–[\d:.]+\]\(https:\/\/youtu\.be\/\S+\)) *$/m
+const LABEL = new RegExp(`^(?:> )?${AFTER_THE_NOTE.source}`)
 const UPLOAD_DATE = /(?:^| · )\d\d? [A-Z][a-z]+ \d{4}$/
 
 const namesSchema = z.object({ title: z.string().optional(), channel: z.string().optional() })
@@ -37,7 +38,7 @@ export function* readOwnMarkdown(text: string, list: ClipList): Reading {
     open = undefined
   }
 
-  for (const line of markdownLines(body)) {
+  for (const line of markdownLines(withBareLabels(plainLines(body)))) {
     const clip = clipOfHeading(line)
     if (clip) {
       closeClip()
@@ -50,7 +51,7 @@ export function* readOwnMarkdown(text: string, list: ClipList): Reading {
     } else if (expected === 'byline') {
       names = { ...names, channel: line.text.replace(UPLOAD_DATE, '') || undefined }
       expected = 'clip'
-    } else if (line.source?.search(AFTER_THE_NOTE) === 0) {
+    } else if (LABEL.test(line.source ?? '')) {
       expected = 'extras'
     } else if (expected === 'note' && open) {
       open.clip.note += `${line.text}\n`
@@ -60,6 +61,11 @@ export function* readOwnMarkdown(text: string, list: ClipList): Reading {
     yield line.done
   }
   closeClip()
+}
+
+/** Spoken words and summaries are most of a file and are not imported, so they are not parsed. */
+function* withBareLabels(sourceLines: Iterable<Line>): Iterable<Line> {
+  for (const line of sourceLines) yield { ...line, text: LABEL.exec(line.text)?.[0] ?? line.text }
 }
 
 function clipOfHeading({ text, headingLevel }: Line): ListedClip | null {

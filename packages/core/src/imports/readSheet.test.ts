@@ -56,6 +56,10 @@ describe('a spreadsheet', () => {
     expect(clips).toMatchObject([{ title: 'Knots', channel: 'Harbour School', note: '' }])
   })
 
+  test('takes no link from another column when it has one for links', () => {
+    expect(clipsIn(`Link,Start,Note,Summary\n,5,Over,${KNOTS}`)).toEqual(['0:05 Over'])
+  })
+
   test('loses no row of a long sheet', () => {
     const rows = range(1000).map((second) => `${second},${second + 5},"Line\n${second}"\n`)
     expect(readClipList(rows.join('')).clips.map(({ startMs }) => startMs / 1000)).toEqual(

@@ -9,7 +9,7 @@ import {
   type ClipList,
   type Reading
 } from './clipList.ts'
-import { looksLikeMarkdown, markdownLines } from './lines.ts'
+import { looksLikeMarkdown, markdownLines, plainLines } from './lines.ts'
 
 const MAX_SECONDS = 3_600_000
 
@@ -71,5 +71,5 @@ function pagesOf(text: string): unknown[] {
 /** YiNote's editor takes Markdown. */
 function asPlainText(content: string): string {
   if (!looksLikeMarkdown(content)) return content
-  return [...markdownLines(content)].map(({ text }) => text).join('\n')
+  return [...markdownLines(plainLines(content))].map(({ text }) => text).join('\n')
 }

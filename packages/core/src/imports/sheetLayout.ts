@@ -33,7 +33,7 @@ const MEANINGS = {
 
 type Meaning = keyof typeof MEANINGS
 
-const LINK_CELL = /^(?:https?:\/\/|www\.|youtu)[^\s,;|]+$/i
+const LINK_CELL = /^(?:https?:\/\/|www\.|(?:m\.)?youtu)[^\s,;|]+$/i
 const VIDEO_ID_CELL = /^(?=.*[A-Za-z])[\w-]{11}$/
 const TIME_CELL = /^\d{1,7}(?:[:.,]\d{1,20}){0,3}(?:e[+-]\d\d?)?$/i
 
@@ -80,13 +80,17 @@ function layoutByHeader(rows: string[][], headerIndex: number): SheetLayout | nu
     range(header.length).filter((column) => meanings[column] === meaning)
 
   // "Video" and "Source" head a link in one sheet and a title in another, so the cells decide.
+  const holdsLinks = (column: number): boolean => hasAny(body, column, LINK_CELL)
+  const holdsYouTubeLinks = (column: number): boolean =>
+    holdsLinks(column) && hasAny(body, column, /youtu\.?be/i)
   const link =
-    [...named('link'), ...named('time'), ...named()].find((column) =>
-      hasAny(body, column, /youtu\.?be/)
-    ) ??
+    named('link').find(holdsYouTubeLinks) ??
     named('link').find(
-      (column) => hasAny(body, column, LINK_CELL) || mostlyHolds(body, column, VIDEO_ID_CELL)
-    )
+      (column) => holdsLinks(column) || mostlyHolds(body, column, VIDEO_ID_CELL)
+    ) ??
+    // In Cuepin's own file the first clips may all be without a link.
+    named('link').find((column) => /link|url/i.test(header[column] ?? '')) ??
+    [...named('time'), ...named()].find(holdsYouTubeLinks)
   const start = [...named('start'), ...named('time')].find((column) => column !== link)
   // Prose above a list can pass for a header, but then no cell below it is a time or a link alone.
   const isSheet = link !== undefined || body.flat().some((cell) => /^\d[\d:.,hms –-]*$/.test(cell))

@@ -1,24 +1,11 @@
-import {
-  countOf,
-  formatRange,
-  logError,
-  onOneLine,
-  watchLink,
-  type ClipList,
-  type LookUpTitle,
-  type UnreadLine
-} from '@cuepin/core'
-import { importClips, planImport, type Library, type PlannedClip } from '@cuepin/library'
-import { uniq } from 'es-toolkit'
+import { countOf, watchLink, type ClipList, type LookUpTitle, type ListedClip } from '@cuepin/core'
+import { importClips, planImport } from '@cuepin/library'
 import { useEffect, useMemo, useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useLongWork, type Progress } from '../exports/useLongWork.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
+import { previewTabs, type PreviewItem, type PreviewTab } from './previewRows.ts'
 import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo.ts'
-
-export type PreviewItem = PlannedClip | UnreadLine
-
-type PreviewTab = 'new' | 'skipped' | 'unread'
 
 interface PreviewOptions {
   list: ClipList
@@ -39,9 +26,9 @@ export interface Previewing {
   video: LinkedVideo
   boardId: string | null
   chooseBoard: (boardId: string | null) => void
-  tabs: { value: PreviewTab; label: string }[]
-  tab: PreviewTab
-  chooseTab: (tab: PreviewTab) => void
+  tabs: PreviewTab[]
+  tab: PreviewTab['value']
+  chooseTab: (tab: PreviewTab['value']) => void
   /** Says what the chosen tab lists. */
   explanation: string
   items: PreviewItem[]
@@ -60,7 +47,7 @@ export function useImportPreview(options: PreviewOptions): Previewing {
   const { onlyVideoId, lacksVideo } = useMemo(() => videosNamedIn(list), [list])
   const [linkText, setLinkText] = useState(onlyVideoId ? watchLink(onlyVideoId) : '')
   const [boardId, chooseBoard] = useState(options.firstBoardId)
-  const [chosenTab, chooseTab] = useState<PreviewTab>('new')
+  const [chosenTab, chooseTab] = useState<PreviewTab['value']>('new')
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false)
   const video = useLinkedVideo(linkText, lookUpTitle)
   const hasLinkField = lacksVideo || onlyVideoId !== null
@@ -83,8 +70,9 @@ export function useImportPreview(options: PreviewOptions): Previewing {
   const importing = useLongWork(async (_: void, steps) => {
     const undo = await importClips(library, newClips, boardId, steps.measure('Importing…'))
     options.showUndo(`${countOf(newClips.length, 'clip')} imported`, undo)
-    lookUpMissingTitles(newClips, library, lookUpTitle).catch(logError)
   })
+  // Leaving the screen cancels the import, since its progress and its Cancel would be out of sight.
+  useEffect(() => importing.reset, [importing.reset])
 
   function confirm(): void {
     setHasTriedToConfirm(true)
@@ -94,23 +82,8 @@ export function useImportPreview(options: PreviewOptions): Previewing {
     importing.start(undefined, { onSuccess: () => options.onImported(boardId) })
   }
 
-  const groups = [
-    { value: 'new', name: 'New', items: newClips, explanation: 'These clips will be added.' },
-    {
-      value: 'skipped',
-      name: 'Skipped',
-      items: skippedClips,
-      explanation: 'You already have these clips.'
-    },
-    {
-      value: 'unread',
-      name: 'Not read',
-      items: [...impossibleClips, ...list.unreadLines],
-      explanation: 'These lines give no clip.'
-    }
-  ] as const
-  const filledGroups = groups.filter(({ items }) => planning.result && items.length > 0)
-  const shown = filledGroups.find(({ value }) => value === chosenTab) ?? filledGroups[0]
+  const tabs = planning.result ? previewTabs(planning.result, list.unreadLines) : []
+  const shown = tabs.find(({ value }) => value === chosenTab) ?? tabs[0]
 
   const link = {
     text: linkText,
@@ -123,14 +96,11 @@ export function useImportPreview(options: PreviewOptions): Previewing {
     video,
     boardId,
     chooseBoard,
-    tabs: filledGroups.map(({ value, name, items }) => ({
-      value,
-      label: countOf(items.length, name, name).toLowerCase()
-    })),
+    tabs,
     tab: shown?.value ?? chosenTab,
     chooseTab,
     explanation: shown?.explanation ?? '',
-    items: shown ? [...shown.items] : [],
+    items: shown?.items ?? [],
     progress:
       importing.progress ?? (planning.progress && { ...planning.progress, cancel: undefined }),
     problem:
@@ -145,7 +115,7 @@ export function useImportPreview(options: PreviewOptions): Previewing {
 }
 
 /** A title is enough: Cuepin's own exports have no link for a clip that never got one. */
-function hasNoVideo({ youtubeVideoId, title }: ClipList['clips'][number]): boolean {
+function hasNoVideo({ youtubeVideoId, title }: ListedClip): boolean {
   return youtubeVideoId === null && title === undefined
 }
 
@@ -153,37 +123,4 @@ function videosNamedIn({ clips }: ClipList): { onlyVideoId: string | null; lacks
   const firstId = clips[0]?.youtubeVideoId ?? null
   const isOneVideo = clips.every(({ youtubeVideoId }) => youtubeVideoId === firstId)
   return { onlyVideoId: isOneVideo ? firstId : null, lacksVideo: clips.some(hasNoVideo) }
-}
-
-/** After the import and one at a time, so that neither a slow network nor none holds it up. */
-async function lookUpMissingTitles(
-  clips: PlannedClip[],
-  library: Library,
-  lookUpTitle: LookUpTitle
-): Promise<void> {
-  const untitledIds = clips.flatMap(({ video }) =>
-    video.title ? [] : (video.youtubeVideoId ?? [])
-  )
-  for (const youtubeVideoId of uniq(untitledIds)) {
-    const names = await lookUpTitle(youtubeVideoId)
-    if (names) await library.videos.saveFacts({ ...names, youtubeVideoId })
-  }
-}
-
-export interface PreviewRow {
-  range?: string
-  text: string
-  detail: string
-}
-
-/** With `namesVideo`, a clip's row says which video it is from. */
-export function previewRow(item: PreviewItem, namesVideo: boolean): PreviewRow {
-  if ('reason' in item) return { text: item.text, detail: item.reason }
-  const { title, youtubeVideoId } = item.video
-  const videoName = title || (youtubeVideoId ? `youtu.be/${youtubeVideoId}` : '')
-  return {
-    range: formatRange(item),
-    text: onOneLine(item.note) || 'No note',
-    detail: namesVideo ? videoName : ''
-  }
 }

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit'
 import type { Library } from '../library.ts'
 import type { PlannedClip } from './planImport.ts'
 
-const CLIPS_PER_WRITE = 50
+const CLIPS_PER_WRITE = 30
 
 /**
  * Adds the clips at the end of the board, and gives the function that takes them back. If it fails,
