@@ -28,8 +28,8 @@ test('clips of two videos play in one tab, in the order shown', async ({
 })
 
 test('the next video waits for a note that is being typed', async ({ context, panel, phone }) => {
-  await phone.clip({ startMs: 100_000, endMs: 200_000 })
   await phone.clip({ video: workshop })
+  await phone.clip({ startMs: 100_000, endMs: 200_000 })
   await expect(rowsOf(panel)).toHaveCount(2)
   const youtube = await watch(context, lecture)
   await button(panel, 'Play all').click()
@@ -115,7 +115,7 @@ test("the reel says so when the video is sought past the clip's end", async ({
   phone
 }) => {
   const page = await startReel({ context, panel, phone })
-  await page.locator('video').evaluate((video) => (video.currentTime = 400))
+  await page.locator('#movie_player video').evaluate((video) => (video.currentTime = 400))
   await expect(panel.getByRole('alert')).toContainText('you skipped past the end')
 })
 

@@ -27,7 +27,8 @@ export async function arrangeClips(
   let count = 0
   for (const batch of chunk(ids, CLIPS_PER_WRITE)) {
     onProgress?.(count / ids.length)
-    await boards.placeClips(batch, count)
+    // Places start at 1, because 0 stands for a clip that has none.
+    await boards.placeClips(batch, count + 1)
     count += batch.length
     await pace()
   }

@@ -5,7 +5,7 @@ import { sharedFile } from '@test/sharedFile'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { sortBy } from 'es-toolkit'
 
-function openBoard(route = '/board/') {
+function openBoard() {
   return openApp({
     seed: async (library) => {
       const boardId = await addBoard(library, 'Thesis')
@@ -14,7 +14,7 @@ function openBoard(route = '/board/') {
         library,
         titles.map((title) => ({ title, boardId }))
       )
-      return route + boardId
+      return `/board/${boardId}`
     }
   })
 }
@@ -65,14 +65,18 @@ test.each([
   ['Title', ['Entropy', 'Optics', 'Tides']],
   ['Newest', ['Optics', 'Entropy', 'Tides']]
 ])('one tap sorts the board by %s', async (sort, titles) => {
-  await openBoard('/clip-order?boardId=')
+  await openBoard()
+  await press('Reorder clips')
   await press(`Sort by ${sort}`)
+  await press('Done')
   await expectOrder(...titles)
 })
 
 test('Undo brings back the order from before a sort', async () => {
-  await openBoard('/clip-order?boardId=')
+  await openBoard()
+  await press('Reorder clips')
   await press('Sort by Title')
+  await press('Done')
   await expectOrder('Entropy', 'Optics', 'Tides')
   await press('Undo')
   await expectOrder('Tides', 'Entropy', 'Optics')
