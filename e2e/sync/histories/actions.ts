@@ -1,4 +1,4 @@
-import { noteFromText, SETTINGS_ID } from '@cuepin/core'
+import { noteFromText, SETTINGS_ID, youtubeRowId } from '@cuepin/core'
 import { sortBy } from 'es-toolkit'
 import { DAY_MS } from '../support/device.ts'
 import { backUpAccount } from './serverBackup.ts'
@@ -56,9 +56,17 @@ const CLIP_EDITS = {
     const { videoId } = await device.clip(clip.id)
     if (videoId !== clip.videoId) world.ledger.edited('clips', clip.id, { video: { videoId } })
   }),
+  correctTitle: onClip(async ({ video }, { device, world }) => {
+    const correctedTitle = `Title ${world.nextNumber()}`
+    await device.library.videos.correct(video.id, { title: correctedTitle })
+    const edit = { correctedTitle: { correctedTitle } }
+    if (video.youtubeVideoId) world.ledger.edited('youtubeVideos', youtubeRowId(video.id), edit)
+    else world.ledger.edited('videos', video.id, edit)
+  }),
   pasteWords: onClip(async ({ id }, { device, world }) => {
-    await device.library.clips.pasteSpokenWords(id, `Words ${world.nextNumber()}`)
-    world.ledger.edited('clips', id, { kept: {} })
+    const text = `Words ${world.nextNumber()}`
+    await device.library.clips.pasteSpokenWords(id, text)
+    world.ledger.pastedWords(id, text)
   }),
   deleteClip: onClip(async ({ id }, { device, world }) => {
     world.ledger.deleted('clips', await device.library.clips.remove([id]))

@@ -12,6 +12,8 @@ export function createLedger() {
         deletions: [],
         /** The notes that were written, and that nobody has replaced or deleted knowingly. */
         owedNotes: new Set(),
+        /** The words that were pasted last, if any. */
+        words: undefined,
         /** Devices drop a deleted row, so what the server then loses of it is gone. */
         mayBeErased: false
       })
@@ -37,6 +39,11 @@ export function createLedger() {
     wroteNote: (id, note, replacedNote) => {
       edited('clips', id, { note: { note } })
       entryOf('clips', id).owedNotes.add(note).delete(replacedNote)
+    },
+
+    pastedWords: (id, text) => {
+      edited('clips', id, { kept: {} })
+      entryOf('clips', id).words = text
     },
 
     deleted: (table, rows) => {
