@@ -18,15 +18,27 @@ export function withDatabaseName(url: string, name: string): string {
 
 export function createDatabaseIfMissing(url: string): Promise<void> {
   return administer(url, async (client, name) => {
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [name])
-    if (rowCount === 0) await client.query(`create database ${pg.escapeIdentifier(name)}`)
+    if (await hasDatabase(client, name)) return
+    await client.query(`create database ${pg.escapeIdentifier(name)}`)
   })
 }
 
+/** Not `with (force)`, which fails for a role that is no superuser while autovacuum is at work. */
 export function dropDatabase(url: string): Promise<void> {
   return administer(url, async (client, name) => {
-    await client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`)
+    if (!(await hasDatabase(client, name))) return
+    await client.query(`alter database ${pg.escapeIdentifier(name)} allow_connections false`)
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [name]
+    )
+    await client.query(`drop database ${pg.escapeIdentifier(name)}`)
   })
+}
+
+async function hasDatabase(client: pg.Client, name: string): Promise<boolean> {
+  const { rows } = await client.query('select from pg_database where datname = $1', [name])
+  return rows.length > 0
 }
 
 /** A database is made and dropped from a connection to another one on the same server. */
