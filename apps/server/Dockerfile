@@ -3,8 +3,9 @@ FROM node:24-slim
 ENV NODE_ENV=production
 WORKDIR /cuepin
 
-# Dockerfile.dockerignore lists what this copies.
-COPY . .
+# Dockerfile.dockerignore lists what this copies. The files keep their modes, and in some clones
+# only the owner may read them.
+COPY --chown=node:node . .
 RUN npm ci --omit=dev --ignore-scripts -w @cuepin/server && npm cache clean --force
 
 USER node
