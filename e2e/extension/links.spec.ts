@@ -68,6 +68,7 @@ test.describe('a wrong link on two captures', () => {
     await phone.library.clips.setLink((await phone.clips())[0].id, workshop)
     await phone.library.sync.run()
     await rowsOf(panel).first().click()
+    await button(panel, 'Clip options').click()
     await button(panel, 'Change link').click()
     await attach(panel, 'New link', lecture)
     await expect(panel.getByText('Link changed for 2 clips, at 1:00 and 2:00')).toBeVisible()

@@ -13,8 +13,6 @@ const MOST_CLIPS_NAMED = 4
 
 export const LINK_MISSING = 'Link missing – paste or share link'
 
-export const MOVES_ONE_CLIP = 'Only this clip changes. Its times and note stay.'
-
 export const AUTOMATIC_LINK = { message: 'Cuepin found this link.', remove: 'Not this video' }
 
 export const UNDO_CORRECTIONS = {
@@ -59,6 +57,10 @@ export function firstLinkHint(clips: TimeRange[]): string | undefined {
   return clips.length > 1 ? `The link goes to ${nameClips(clips)}.` : undefined
 }
 
+export function oneClipHint(clip: TimeRange): string {
+  return `Only the clip at ${formatRange(clip)} changes. Its times and note stay.`
+}
+
 /** The two sets of clips that a changed link can go to. */
 export function linkScopes(all: TimeRange[], thisClip: TimeRange): LinkScope[] {
   return [
@@ -76,6 +78,6 @@ export function describeLinkChange({ from, to, clips }: LinkChange): string {
 /** Null unless the clip ends after its video does. */
 export function describePastEnd(clip: FullClip): string | null {
   if (!endsPastVideo(clip)) return null
-  const videoEnd = formatTime(clip.video.durationMs ?? 0)
-  return `This clip lies past the end of the video, at ${videoEnd}. Check its link and its times.`
+  const length = formatTime(clip.video.durationMs ?? 0)
+  return `This clip lies past the end of the video, which is ${length} long. Check its link and times.`
 }

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { linkScopes, MOVES_ONE_CLIP, UNDO_CORRECTIONS, type LinkField } from '@cuepin/hooks/links'
+import { linkScopes, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cuepin/hooks/links'
 import { Unlink } from 'lucide-react'
 import type { ComponentProps, ReactNode } from 'react'
 import { Button, Card, FormDialog, Hint } from '@/components/ui'
@@ -41,7 +41,7 @@ export function LinkDialog({ clip, onClose }: { clip: FullClip; onClose: () => v
 }
 
 function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): ReactNode {
-  if (link.clips.length <= 1) return <Hint>{MOVES_ONE_CLIP}</Hint>
+  if (link.clips.length <= 1) return <Hint>{oneClipHint(clip)}</Hint>
 
   return (
     <Card role="radiogroup" aria-label="Clips to change">

@@ -14,7 +14,9 @@ test('a clip at 30:00 of a video of 16:08 says that it lies past the end', async
 
   await press('Play clip')
 
-  expect(await screen.findByText(/lies past the end of the video, at 16:08/)).toBeVisible()
+  expect(
+    await screen.findByText(/lies past the end of the video, which is 16:08 long/)
+  ).toBeVisible()
 })
 
 test('"Not this video" removes a link that Cuepin found', async () => {

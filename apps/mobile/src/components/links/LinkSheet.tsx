@@ -1,7 +1,7 @@
 import type { FullClip } from '@cuepin/core'
 import {
   linkScopes,
-  MOVES_ONE_CLIP,
+  oneClipHint,
   UNDO_CORRECTIONS,
   useLinkField,
   type LinkField
@@ -61,7 +61,7 @@ function LinkChangeForm({ clip, onSaved }: { clip: FullClip; onSaved: () => void
 }
 
 function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): ReactNode {
-  if (link.clips.length <= 1) return <Text tone="quiet">{MOVES_ONE_CLIP}</Text>
+  if (link.clips.length <= 1) return <Text tone="quiet">{oneClipHint(clip)}</Text>
 
   return (
     <Rows>
