@@ -34,7 +34,7 @@ export async function openLinkingDevice(api, sqlite?) {
 
   async function lookUpTitle(id) {
     const video = ON_YOUTUBE.find(({ youtubeVideoId }) => youtubeVideoId === id)
-    return network.isOnline() ? pick(video, ['title', 'channel']) : null
+    return video && network.isOnline() ? pick(video, ['title', 'channel']) : null
   }
   library.missingTitles.start(lookUpTitle)
 

@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { readBackupFile, UNKNOWN_VIDEO } from '@cuepin/core'
+import { readBackupFile, UNKNOWN_VIDEO, upsertOf } from '@cuepin/core'
 import { createMemorySyncApi } from '@cuepin/dev/memorySyncApi'
 import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
 import { restoreBackup } from '@cuepin/library'
@@ -46,7 +46,7 @@ const clips = {
 }
 const tables = { videos: Object.values(videos), clips: Object.values(clips) }
 
-async function fromDevice() {
+async function fromDevice(api = createMemorySyncApi()) {
   const sqlite = openNodeSqlite()
   await sqlite.exec(`${FIRST_SCHEMA} PRAGMA user_version = 1`)
   for (const [table, rows] of Object.entries(tables)) {
@@ -56,7 +56,7 @@ async function fromDevice() {
       await sqlite.query(`INSERT INTO ${table} (${Object.keys(row)}) VALUES (${places})`, values)
     }
   }
-  return openLinkingDevice(createMemorySyncApi(), sqlite)
+  return openLinkingDevice(api, sqlite)
 }
 
 async function fromServer() {
@@ -131,4 +131,18 @@ describe.each([
     expect((await device.videoOf(clips.snow.id)).youtubeVideoId).toBe('Snow0000001')
     expect((await device.videoOf(clips.lavaOnSnowsRow.id)).title).toBe('Lava')
   })
+})
+
+test("a mistake made in 0.1.0 after the server's upgrade is mended when that device upgrades", async () => {
+  const api = createMemorySyncApi()
+  for (const [table, rows] of Object.entries(tables)) {
+    await api.push({ changes: rows.map((row) => upsertOf(table, row)) })
+  }
+  const device = await fromDevice(api)
+  onTestFinished(device.library.close)
+
+  await device.sync()
+  await device.reconnect()
+
+  expect((await device.videoOf(clips.lavaOnTidesRow.id)).title).toBe('Lava')
 })

@@ -3,8 +3,8 @@ import type { Sqlite } from './database/database.ts'
 import { deleteRows, upsertRows } from './database/rows.ts'
 import { markForIndexing } from './search/searchIndex.ts'
 import { keepTombstones } from './sync/tombstones.ts'
-import { updateDerivedColumns, videosTouchedBy } from './videos/derivedColumns.ts'
 import { markForFilling } from './transcripts/clipsToFill.ts'
+import { updateDerivedColumns, videosTouchedBy } from './videos/derivedColumns.ts'
 
 /** Writes changes to their tables and keeps up what is derived from them. Edits and sync share it. */
 export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<void> {

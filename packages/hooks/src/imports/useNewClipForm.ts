@@ -58,11 +58,14 @@ export function useNewClipForm(options: NewClipOptions): NewClipForm {
   const { given, sharedVideoId = '', lookUpTitle, onList, onError } = options
   const { library } = useAccount()
   const draft = useDraft('newClip', sharedVideoId, { ...BLANK, ...given })
-  const { values: fields, change } = draft
+  const { values, change } = draft
   const source = sharedVideoId ? 'share' : 'manual'
   const [hasTriedToSave, setHasTriedToSave] = useState(false)
 
-  const video = useLinkedVideo(fields.link, lookUpTitle)
+  const video = useLinkedVideo(values.link, lookUpTitle)
+  // The title that came with a share must not stay on another link that is typed over it.
+  const isSharedVideo = video.link?.videoId === sharedVideoId
+  const fields = isSharedVideo ? values : { ...values, title: draft.changes.title ?? '' }
   const times = useTimes(fields, video, change)
   const note = noteFromText(fields.note)
   const problems = {

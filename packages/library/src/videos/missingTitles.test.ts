@@ -52,3 +52,16 @@ test('a video that never gives a title is asked about seven times in its first d
 
   expect(lookUpTitle).toHaveBeenCalledTimes(7)
 })
+
+test("a corrected link does not wait out the wrong one's failures", async () => {
+  const lookUpTitle = async (id) => (id === YOUTUBE_ID ? FOUND : null)
+  const { addClip, clips, videos, missingTitles } = await libraryThatLooksUp(lookUpTitle, [])
+  const { id } = await addClip({ video: { title: 'Marées' } })
+  await clips.setLink(id, { youtubeVideoId: 'Private0001' })
+  await missingTitles.catchUp()
+
+  await clips.setLink(id, { youtubeVideoId: YOUTUBE_ID })
+  await missingTitles.catchUp()
+
+  expect((await videos.get(YOUTUBE_ID)).title).toBe('Tides')
+})

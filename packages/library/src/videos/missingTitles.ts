@@ -11,8 +11,8 @@ const LONGEST_WAIT_MS = 86_400_000
 
 interface MissingTitle {
   youtubeVideoId: string
-  titleAttempts: number
-  titleDueAt: number
+  attempts: number
+  nextTryAt: number
 }
 
 /** Looks up the titles of linked videos that have none, one at a time, whenever it is online. */
@@ -42,7 +42,7 @@ export function createMissingTitles(store: Store, network: Network): MissingTitl
       const next = await readNext(store)
       if (!next || !lookUpTitle) return
 
-      const waitMs = next.titleDueAt - store.device.now()
+      const waitMs = next.nextTryAt - store.device.now()
       // A wait can be longer than the longest only because the clock was set back.
       if (waitMs > 0 && waitMs <= LONGEST_WAIT_MS) {
         timer = setTimeout(() => void catchUp(), waitMs)
@@ -70,10 +70,11 @@ export function createMissingTitles(store: Store, network: Network): MissingTitl
 async function readNext({ database }: Store): Promise<MissingTitle | undefined> {
   const [next] = await database.read((sqlite) =>
     sqlite.query<MissingTitle>(
-      `SELECT youtubeVideoId, titleAttempts, titleDueAt FROM videos
+      `SELECT youtubeVideoId, ifnull(attempts, 0) AS attempts, ifnull(nextTryAt, 0) AS nextTryAt
+       FROM videos LEFT JOIN titleAttempts USING (youtubeVideoId)
        WHERE needsTitle
          AND EXISTS (SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL)
-       ORDER BY titleDueAt, createdAt DESC LIMIT 1`
+       ORDER BY nextTryAt, createdAt DESC LIMIT 1`
     )
   )
   return next
@@ -81,16 +82,16 @@ async function readNext({ database }: Store): Promise<MissingTitle | undefined> 
 
 async function lookUp(
   store: Store,
-  { youtubeVideoId, titleAttempts }: MissingTitle,
+  { youtubeVideoId, attempts }: MissingTitle,
   lookUpTitle: LookUpTitle
 ): Promise<void> {
   // The next try is set first, so that no kind of failure can make this one repeat at once.
-  const waitMs = Math.min(FIRST_WAIT_MS * WAIT_GROWTH ** titleAttempts, LONGEST_WAIT_MS)
+  const waitMs = Math.min(FIRST_WAIT_MS * WAIT_GROWTH ** attempts, LONGEST_WAIT_MS)
   await store.database.write((sqlite) =>
-    sqlite.query('UPDATE videos SET titleAttempts = ?, titleDueAt = ? WHERE youtubeVideoId = ?', [
-      titleAttempts + 1,
-      store.device.now() + waitMs,
-      youtubeVideoId
+    sqlite.query('REPLACE INTO titleAttempts VALUES (?, ?, ?)', [
+      youtubeVideoId,
+      attempts + 1,
+      store.device.now() + waitMs
     ])
   )
   const found = await lookUpTitle(youtubeVideoId)

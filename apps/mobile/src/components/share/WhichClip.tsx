@@ -90,5 +90,6 @@ export function WhichClip({
 
 function describe({ channel, clipCount, newestClipAt }: UnlinkedVideo): string {
   const age = formatDistanceToNow(newestClipAt, { addSuffix: true })
-  return compact([channel, countOf(clipCount, 'clip'), age]).join(' · ')
+  // On one line, a right-to-left channel name would reorder the words beside it.
+  return compact([`${countOf(clipCount, 'clip')} · ${age}`, channel]).join('\n')
 }

@@ -1,6 +1,6 @@
 import { tapBubble, watchLecture } from '@test/bubble'
 import { addClip, addClipsInOrder } from '@test/clips'
-import { press } from '@test/controls'
+import { fill, press } from '@test/controls'
 import { openApp, restartApp, signIn } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 import { addDays } from 'date-fns/addDays'
@@ -166,6 +166,14 @@ test('a link that belongs to no clip starts a new one at 0:00', async () => {
   expect(await library.clips.list({})).toMatchObject([
     { startMs: 0, endMs: 30_000, source: 'share', video: { title: '100% entropy & more' } }
   ])
+})
+
+test("a shared video's title does not stay on another link that is typed over it", async () => {
+  await share({ text: LINK, title: 'Entropy' })
+
+  await fill('Video link', 'https://youtu.be/another0001')
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('')
 })
 
 test('offers the time in a shared link as the start', async () => {

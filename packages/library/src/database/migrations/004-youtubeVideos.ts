@@ -10,6 +10,15 @@ const HAS_TWO_LINKS = `${hasClips('videos')} AND EXISTS (
   WHERE other.title = videos.title AND other.channel = videos.channel
     AND other.youtubeVideoId != videos.youtubeVideoId AND ${hasClips('other')})`
 
+const VIDEO_FIELDS =
+  `id youtubeVideoId origin title channel durationMs uploadedOn createdAt updatedAt
+  correctedTitle correctedChannel correctedUploadedOn linkUpdatedAt originUpdatedAt titleUpdatedAt
+  channelUpdatedAt durationUpdatedAt uploadedOnUpdatedAt correctedTitleUpdatedAt
+  correctedChannelUpdatedAt correctedUploadedOnUpdatedAt`
+    .split(/\s+/)
+    .map((column) => `'${column}', ${column}`)
+    .join()
+
 // No row of 0.1.0 says where its facts came from, so none is taken as known of a YouTube video.
 export const YOUTUBE_VIDEOS = `
   CREATE TABLE youtubeVideos (
@@ -45,10 +54,17 @@ export const YOUTUBE_VIDEOS = `
     ['correctedUploadedOnUpdatedAt', TIME, '0']
   ])}
 
+  -- The server's own migration cannot have seen a mistake that was made here after it ran.
+  INSERT OR IGNORE INTO outbox ("table", rowId, op, payload, heldUntil)
+  SELECT 'videos', id, 'upsert', json_object(${VIDEO_FIELDS}), 0 FROM videos WHERE origin = 'clip';
+
   ALTER TABLE videos ADD needsTitle INTEGER NOT NULL DEFAULT false;
-  ALTER TABLE videos ADD titleAttempts INTEGER NOT NULL DEFAULT 0;
-  ALTER TABLE videos ADD titleDueAt INTEGER NOT NULL DEFAULT 0;
-  CREATE INDEX videosNeedingTitle ON videos (titleDueAt, createdAt DESC) WHERE needsTitle;
+  CREATE INDEX videosNeedingTitle ON videos (createdAt) WHERE needsTitle;
+  CREATE TABLE titleAttempts (
+    youtubeVideoId TEXT PRIMARY KEY,
+    attempts INTEGER NOT NULL,
+    nextTryAt INTEGER NOT NULL
+  );
 
   UPDATE videos SET sortKey = '';
 `
