@@ -104,7 +104,7 @@ test('a library larger than any one message is restored, backed up and exported'
   await row(panel, 'Restored 250 clips').waitFor()
   const backup = await downloadWith(row(panel, 'Back up'))
   await row(panel, 'Export everything').click()
-  const markdown = await downloadWith(panel.getByRole('button', { name: 'Obsidian' }))
+  const markdown = await downloadWith(panel.getByRole('button', { name: /^Markdown/ }))
 
   expect(statSync(backup.path).size).toBeGreaterThan(largestMessage)
   expect(statSync(markdown.path).size).toBeGreaterThan(largestMessage)

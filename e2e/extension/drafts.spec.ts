@@ -69,6 +69,14 @@ test.describe('with half a note in the panel', () => {
     )
   })
 
+  test('undoing its clip’s deletion brings the note back too', async ({ panel }) => {
+    await button(panel, 'Delete clip').click()
+    await button(panel, 'Undo').click()
+    await rowsOf(panel).click()
+
+    await expect(note(panel)).toHaveText('Half a thought')
+  })
+
   test('signing out asks first about an unsaved note', async ({ context }) => {
     const tab = await openLibraryTab(context)
     await tab.getByRole('link', { name: 'Settings' }).click()

@@ -59,10 +59,10 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   useHotkeys('mod+s', save, FROM_ANY_FIELD)
   useHotkeys('escape', close, OUTSIDE_SEARCH)
 
+  // Nothing is asked, so unsaved typing stays a draft, and comes back with Undo.
   async function remove(): Promise<void> {
     await navigate(routeUnder, { state: WITHOUT_ASKING })
     await actions.remove([clip.id])
-    form.discard()
   }
 
   return (
