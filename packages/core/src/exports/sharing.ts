@@ -40,7 +40,8 @@ ol { margin: 0; padding: 0; list-style: none }
 li { display: flex; align-items: start; gap: 1rem; padding: 1rem 0; border-top: 1px solid #d5dae3;
   break-inside: avoid }
 li > div { min-width: 0 }
-svg { flex: none; width: min(10rem, 32%); border-radius: 6px }
+.picture { flex: none; width: min(10rem, 32%); aspect-ratio: 16 / 9; border-radius: 6px;
+  background: #e6e9ef center / cover; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 h1, h2, p { unicode-bidi: plaintext; text-align: left }
 h2, p { margin: 0 0 0.25rem; font-size: 1rem }
 a { color: #075985 }
@@ -48,10 +49,6 @@ a { color: #075985 }
 .note { margin-top: 0.5rem; white-space: pre-wrap }
 footer { padding: 1rem 0; border-top: 1px solid #d5dae3 }
 @media print { body { max-width: none; margin: 0 } }`
-
-/** Shows where a video has no link, and until a thumbnail has loaded. */
-const BLANK_PICTURE =
-  '<rect width="320" height="180" fill="#e6e9ef"/><path d="M140 62v56l48-28z" fill="#8792a6"/>'
 
 /** One page with no script, which holds its own styles and pictures. */
 export async function* writeWebPage(
@@ -85,7 +82,7 @@ function pageItem(clip: FullClip, picture: string, note: string): string {
   const link = clipLink(clip)
   const channel = clip.video.channel && ` · <bdi>${escape(clip.video.channel)}</bdi>`
   const lines = [
-    `<li><svg viewBox="0 0 320 180" aria-hidden="true">${BLANK_PICTURE}${picture}</svg><div>`,
+    `<li>${picture}<div>`,
     `<h2>${escape(videoTitle(clip.video))}</h2>`,
     `<p class="details">${formatRange(clip)}${channel}</p>`,
     // The address is written out so that it is still there on paper.
@@ -96,16 +93,16 @@ function pageItem(clip: FullClip, picture: string, note: string): string {
   return lines.filter(Boolean).join('\n')
 }
 
-/** Each thumbnail is in the page once, and the video's later clips point at it. */
+/** Each thumbnail is in the page once, as a style that the video's later clips use too. */
 function createPictures(download?: DownloadThumbnail): (videoId: string | null) => Promise<string> {
   const embedded = new Set<string>()
 
   return async (videoId) => {
-    if (!videoId) return ''
-    if (embedded.has(videoId)) return `<use href="#video-${videoId}"/>`
+    const picture = `<div class="picture video-${videoId ?? 'unknown'}"></div>`
+    if (!videoId || embedded.has(videoId)) return picture
     embedded.add(videoId)
     // A page that is made offline fetches its pictures when it is opened.
     const address = (await download?.(videoId)) ?? thumbnailLink(videoId)
-    return `<image id="video-${videoId}" width="320" height="180" href="${escape(address)}"/>`
+    return `<style>.video-${videoId} { background-image: url("${address}") }</style>${picture}`
   }
 }

@@ -73,8 +73,10 @@ export function* markdownLines(sourceLines: Iterable<Line>): Iterable<Line> {
       chunk = ''
     }
     if (/^\s*```[^`]*$/.test(text)) isInFence = !isInFence
+    // Obsidian's callouts start with their kind, such as "[!note]".
+    const words = text.replace(/^> \[![\w-]+\][+-]?/, '>')
     // A still from the video can be in the line as a very long address.
-    chunk += `${text.replace(/!\[[^\]]{0,200}\]\(data:[^)]*\)?/g, '')}\n`
+    chunk += `${words.replace(/!\[[^\]]{0,200}\]\(data:[^)]*\)?/g, '')}\n`
   }
   yield* chunkLines(chunk, 1)
 }

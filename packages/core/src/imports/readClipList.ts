@@ -76,7 +76,8 @@ function countClips(text: string): number {
 
 function* readInSteps(input: string, fileName: string, list: ClipList): Reading {
   checkSize(input.length)
-  let text = input.slice(/^\ufeff?(?: *\r?\n)*/.exec(input)?.[0].length)
+  // Empty lines at the top go, and so does a byte-order mark.
+  let text = input.slice(input.lastIndexOf('\n', input.search(/\S/)) + 1).replace(/^\ufeff/, '')
   for (const lineBreak of ['\r\n', '\r']) {
     text = text.split(lineBreak).join('\n')
     yield 0

@@ -6,6 +6,7 @@ import { parseTime } from '../time/parseTime.ts'
 import {
   addClip,
   addUnread,
+  checkLineCount,
   NO_TIME,
   NOT_YOUTUBE,
   videoLinkIn,
@@ -40,21 +41,22 @@ export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
       tidy(row.slice(0, MOST_COLUMNS))
     )
     const layout = findLayout(rows)
-    if (!layout) continue
-
-    // "1:20, the knot, at last" is a line of a list, and so is a line that is indented with a tab.
-    const { headings, link, start, end } = layout
-    const hasSeveralFacts = [link, start, end].filter((column) => column !== undefined).length > 1
-    const isTabbed = delimiter === '\t' && !/^\t/m.test(head)
-    const hasMarkers = /^[\d.]+,,/.test(head)
-    if (headings.length === 0 && !hasSeveralFacts && !isTabbed && !hasMarkers && !isNamedAsSheet)
-      continue
+    if (!layout || (!isNamedAsSheet && couldBeTimeList(head, delimiter, layout))) continue
 
     const cells = timeCells(rows.slice(layout.rowsAbove), layout)
     refuseAmbiguousTimes(cells, layout)
     return { ...layout, delimiter, decimalSign: findDecimalSign(cells, delimiter) }
   }
   return null
+}
+
+/** "1:20, the knot, at last" is a line of a list, and so is a line that is indented with a tab. */
+function couldBeTimeList(head: string, delimiter: string, layout: SheetLayout): boolean {
+  const facts = [layout.link, layout.start, layout.end].filter((column) => column !== undefined)
+  if (layout.headings.length > 0 || facts.length > 1) return false
+  if (delimiter === '\t') return /^\t/m.test(head)
+  // Only a sheet starts with a quoted cell, or with one of LosslessCut's markers.
+  return !/^(?:"|[\d.]+,,)/.test(head)
 }
 
 export function* readSheet(text: string, sheet: Sheet, list: ClipList): Reading {
@@ -71,7 +73,9 @@ export function* readSheet(text: string, sheet: Sheet, list: ClipList): Reading 
     position += meta.cursor
 
     for (const row of data) {
-      if (++rowCount > sheet.rowsAbove) addRow(row, sheet, list)
+      rowCount++
+      checkLineCount(rowCount)
+      if (rowCount > sheet.rowsAbove) addRow(row, sheet, list)
       yield position / text.length
     }
   }
@@ -97,7 +101,7 @@ function addRow(row: string[], sheet: Sheet, list: ClipList): void {
   try {
     addClip(list, readRow(row, sheet), line)
   } catch (error) {
-    if (!(error instanceof InputError) || error.code === 'too-large') throw error
+    if (!(error instanceof InputError)) throw error
     addUnread(list, line, error.message)
   }
 }

@@ -21,6 +21,8 @@ describe('a list of times', () => {
     'Rope\n0:00\nThe bowline\n4:30',
     '0:00 Rope 4:30 The bowline',
     'Chapters: (0:00) Rope, (4:30) The bowline',
+    '0:00 - Rope / 4:30 - The bowline',
+    'Filmed on Friday at 19:30\nRope - 0:00\nThe bowline - 4:30\nSee John 6:19',
     'Rope 0:00, The bowline 4:30',
     '- **0:00** Rope\n- `4:30` The _bowline_',
     '| Time | What |\n| --- | --- |\n| 0:00 | Rope |\n| 4:30 | The bowline |',
@@ -37,16 +39,34 @@ describe('a list of times', () => {
     }
   )
 
+  test('tells a verse from the time that is set off after it', () => {
+    expect(clipsIn('Hello - 0:00\nMark 4:39 - 12:00\n1999 - 15:00')).toEqual([
+      '0:00 Hello',
+      '12:00 Mark 4:39',
+      '15:00 1999'
+    ])
+  })
+
+  test('takes times in the middle of lines if they rise from zero', () => {
+    expect(clipsIn('Part 1 - 0:00 - Rope\nPart 2 - 4:30 - Sail')).toEqual([
+      '0:00 Part 1 Rope',
+      '4:30 Part 2 Sail'
+    ])
+  })
+
   test('takes minutes past 59', () => {
     expect(clipsIn('75:30 Late')).toEqual(['1:15:30 Late'])
   })
 
-  test.each(['Mark 4:39-41, then Acts 27:14', '-3 dB here', 'Left - then right', '2*3*4 <b>'])(
-    'keeps the note %j whole',
-    (note) => {
-      expect(clipsIn(`1:00 ${note}\n9:00 End`)).toEqual([`1:00 ${note}`, '9:00 End'])
-    }
-  )
+  test.each([
+    'Mark 4:39-41, then Acts 27:14',
+    '-3 dB here',
+    'Left - then right',
+    '2*3*4 <b>',
+    '???'
+  ])('keeps the note %j whole', (note) => {
+    expect(clipsIn(`1:00 ${note}\n9:00 End`)).toEqual([`1:00 ${note}`, '9:00 End'])
+  })
 
   test('leaves a verse in its note when the line breaks are lost', () => {
     expect(clipsIn('0:00 Hello 2:10 Acts 27:14 read 5:00 Bye')).toEqual([

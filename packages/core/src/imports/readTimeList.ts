@@ -1,4 +1,4 @@
-import { sumBy, uniq } from 'es-toolkit'
+import { uniq } from 'es-toolkit'
 import {
   addClip,
   addUnread,
@@ -12,15 +12,14 @@ import {
 import type { Line } from './lines.ts'
 import {
   clipInLine,
-  isLastTimeSetOff,
   linkBehind,
   scanLine,
   timedLinks,
   unflatten,
   wordsAround,
-  type Edge,
   type ScannedLine
 } from './timedLine.ts'
+import { findTimePlace, timeAt } from './timePlace.ts'
 import type { Span } from './timesInLine.ts'
 
 export const TIME_IN_PROSE =
@@ -46,7 +45,7 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): Reading {
   }
   const lines = withNotesBelow(splitFlattened(scanned))
   yield 0.5
-  const edge = edgeOfTimes(lines)
+  const place = findTimePlace(lines)
   const linksNameVideos = hasLinkOnEachLine(lines)
   // Null below a video on another site.
   let video: NamedVideo | null = { youtubeVideoId: onlyVideoNamed(lines) }
@@ -61,7 +60,7 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): Reading {
     yield 0.5 + line.done / 2
     const clip = headsAList(line, lines.slice(index + 1, index + 4))
       ? null
-      : clipInLine(line, edge, linksNameVideos)
+      : clipInLine(line, timeAt(place, line), linksNameVideos)
     if (!clip && open && continuesNote(line, open)) {
       open.clip.note += `\n${line.text.trim()}`
       continue
@@ -113,21 +112,8 @@ function withNotesBelow(lines: ScannedLine[]): ScannedLine[] {
   const takeTurns = filled.every((line, index) =>
     index % 2 === 0 ? !isTimed(line) && line.links.length === 0 : isTimed(line) && hasNoWords(line)
   )
-  if (!takeTurns || filled.length % 2 === 1) return lines
+  if (!takeTurns || filled.length < 4 || filled.length % 2 === 1) return lines
   return filled.map((line, index) => filled[index % 2 === 0 ? index + 1 : index - 1] ?? line)
-}
-
-/** Verses, scores and times of day look like times, so a list's times must all be at one edge. */
-function edgeOfTimes(lines: ScannedLine[]): Edge {
-  const endInTime = lines.filter(({ last }) => last)
-  if (lines.filter(({ first }) => first).length >= endInTime.length) return 'first'
-
-  // Prose can end in a verse, so times that come last must also be set off, or mostly rise.
-  const startsMs = endInTime.map(({ last }) => last?.startMs ?? 0)
-  const rises = sumBy(startsMs, (ms, index) => Number(ms > (startsMs[index - 1] ?? Infinity)))
-  return rises >= startsMs.length / 2 || endInTime.slice(0, 20).every(isLastTimeSetOff)
-    ? 'last'
-    : 'first'
 }
 
 function hasLinkOnEachLine(lines: ScannedLine[]): boolean {

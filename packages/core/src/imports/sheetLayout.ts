@@ -22,7 +22,7 @@ const MEANINGS = {
   other: /\b(?:date|created|updated|saved|added|published|file ?name|video (?:length|duration))\b/,
   start: /\b(?:start|begin)|^(?:from|in|in ?point|time in)(?: m?s| sec\w*)?$/,
   end: /\b(?:end|stop|finish)|^(?:to|until|out|out ?point|time out)(?: m?s| sec\w*)?$/,
-  duration: /duration|length/,
+  duration: /\bdur(?:ation)?\b|length/,
   channel: /channel|uploader|creator/,
   videoTitle: /^video ?(?:title|name)$/,
   link: /url|link|youtube|^(?:video ?id|yt ?id|id|video|source)$/,
@@ -131,7 +131,9 @@ function layoutByContent(rows: string[][]): SheetLayout | null {
   const hasRowNumbers = body.length > 1 && body.every(([cell], index) => cell === String(index + 1))
   const shortestRow = Math.min(...body.map((row) => row.length))
   const columns = range(hasRowNumbers ? 1 : 0, shortestRow)
-  const link = columns.find((column) => mostlyHolds(body, column, LINK_CELL))
+  const startsWithId = body.length > 1 && body.every(([cell = '']) => VIDEO_ID_CELL.test(cell))
+  const linkColumn = columns.find((column) => mostlyHolds(body, column, LINK_CELL))
+  const link = linkColumn ?? (startsWithId ? 0 : undefined)
   const times = columns.filter((column) => mostlyHolds(body, column, TIME_CELL))
   // LosslessCut leaves a start of zero empty.
   if (times.join() === '1' && !hasAny(body, 0, /./) && link === undefined) times.unshift(0)

@@ -19,8 +19,6 @@ export interface ScannedLine extends Line {
   last: TimeInLine | undefined
 }
 
-export type Edge = 'first' | 'last'
-
 /** Bullets, numbers, emoji and brackets, then a task's tick or "at". */
 const BEFORE_A_FIRST_TIME = /^\P{L}{0,40}(?:(?:x\]|at|from) \P{L}{0,3})?$/iu
 const AFTER_A_LAST_TIME = /^[^\p{L}\p{N}]*$/u
@@ -29,8 +27,9 @@ const STATES_A_LENGTH =
 
 // "-3 dB" keeps its sign, and "Scales - left hand" its dash.
 const AFTER_A_TIME = /^[\])）】」]?(?:[.,;](?!\.))?\s*(?:[–—―:：|｜•·>→►➤=~]+|-+(?![\d-])>?)?/
-const BEFORE_A_TIME = /(?:[-–—―:：|｜•·→@,\t]|\.{2,40}|…)?\s{0,8}[[(（【「]?$/
+export const BEFORE_A_TIME = /(?: \/|[-–—―:：|｜•·→@,\t]|\.{2,40}|…)?\s{0,8}[[(（【「]?$/
 const BULLET = /^\s*(?:[-*•]|\d{1,3}[.)])\s+/
+const ONLY_SEPARATORS = /^[\s()[\]|.,:;–—-]*$/
 const HAS_WORDS = /[\p{L}\p{N}\p{So}]/u
 
 /** What Copy citation and Share write: the title, perhaps a channel, the range and a timed link. */
@@ -54,11 +53,6 @@ export function scanLine(line: Line): ScannedLine {
     first: isFirst ? first : undefined,
     last: isLast ? last : undefined
   }
-}
-
-/** Whether a dash, a bracket or the like parts the line's last time from its words. */
-export function isLastTimeSetOff({ text, last }: ScannedLine): boolean {
-  return Boolean(BEFORE_A_TIME.exec(text.slice(0, last?.from))?.[0].replaceAll(' ', ''))
 }
 
 export function timedLinks({ links }: ScannedLine): LinkInLine[] {
@@ -96,13 +90,13 @@ export function unflatten(line: ScannedLine): ScannedLine[] {
 /** The clip that a line states, if it does. `linksNameVideos` is for a list with a link on each line. */
 export function clipInLine(
   line: ScannedLine,
-  edge: Edge,
+  timeInPlace: TimeInLine | undefined,
   linksNameVideos: boolean
 ): ListedClip | null {
   const { text, times } = line
   // Square brackets make a time out of what could be a verse, wherever it stands.
   const bracketed = times.find(({ from, to }) => text[from - 1] === '[' && text[to] === ']')
-  const time = line[edge] ?? bracketed
+  const time = timeInPlace ?? bracketed
 
   // Any other link is part of the note, such as a video that the speaker recommends.
   const isOwn = (link: LinkInLine): boolean =>
@@ -141,7 +135,10 @@ function clipAtLink(line: ScannedLine, link: LinkInLine, statedTime?: TimeInLine
 }
 
 /** The line without these spans, and without the bullet and the separators that went with them. */
-export function wordsAround({ text, first }: ScannedLine, spans: (Span | undefined)[]): string {
+export function wordsAround(
+  { text, first, last }: ScannedLine,
+  spans: (Span | undefined)[]
+): string {
   const inOrder = spans.filter((span) => span !== undefined).sort((a, b) => a.from - b.from)
   const pieces: string[] = []
   let position = 0
@@ -149,8 +146,9 @@ export function wordsAround({ text, first }: ScannedLine, spans: (Span | undefin
     let piece = text.slice(position, span?.from)
     piece = piece.replace(position === 0 ? BULLET : AFTER_A_TIME, '')
     if (span) piece = piece.replace(BEFORE_A_TIME, '')
-    const isOnlyALeadIn = span !== undefined && span === first
-    if (HAS_WORDS.test(piece) && !isOnlyALeadIn) pieces.push(piece.trim())
+    // What comes before a first time is a bullet, unless it is all that the line has, as in "1999 7:10".
+    const isOnlyALeadIn = span && span === first && !(span === last && /\d/.test(piece))
+    if (!ONLY_SEPARATORS.test(piece) && !isOnlyALeadIn) pieces.push(piece.trim())
     position = span?.to ?? position
   }
   return pieces.join(' ')

@@ -11,6 +11,8 @@ export interface Span {
 export interface TimeInLine extends Span {
   startMs: number
   endMs: number | null
+  /** A range's end, as a time of its own. */
+  endAlone?: TimeInLine
 }
 
 export interface LinkInLine extends Span {
@@ -71,7 +73,10 @@ export function findTimes(line: string, links: Span[]): TimeInLine[] {
       AFTER_A_TIME_OF_DAY.test(line.slice(to, to + 10)) ||
       DATE_BEFORE.test(line.slice(Math.max(0, from - 20), from))
     if (isInLink || isTimeOfDay) continue
-    times.push({ from, to, startMs: parseTime(start), endMs: end ? parseTime(end) : null })
+    const endAlone = end
+      ? { from: to - end.length, to, startMs: parseTime(end), endMs: null }
+      : undefined
+    times.push({ from, to, startMs: parseTime(start), endMs: endAlone?.startMs ?? null, endAlone })
   }
   return times
 }

@@ -49,7 +49,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
           </Button>
         )}
       </Form>
-      <div className="flex flex-col gap-2">
+      <div className="flex flex-col items-start gap-2">
         {tabs.length > 1 && <Tabs tabs={tabs} chosen={preview.tab} onChange={preview.chooseTab} />}
         <Hint>{preview.explanation}</Hint>
         <VList

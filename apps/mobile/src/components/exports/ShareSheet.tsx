@@ -1,19 +1,9 @@
 import { useShare, type ClipSource } from '@cuepin/hooks/exports'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { SwitchRow } from '@/components/settings/SwitchRow'
-import { Banner, Row, Rows, Sheet, Text, type SheetProps } from '@/components/ui'
+import { Banner, Rows, Sheet, Text, type SheetProps } from '@/components/ui'
 import { WorkRow } from './ProgressRow'
 import { useOutlets } from './useOutlets'
-
-export function ShareRow({ title, source }: { title: string; source: ClipSource }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false)
-  return (
-    <>
-      <Row icon="share-2" title={title} onPress={() => setIsOpen(true)} />
-      <ShareSheet source={source} isOpen={isOpen} onClose={() => setIsOpen(false)} />
-    </>
-  )
-}
 
 export function ShareSheet({ source, ...sheet }: SheetProps & { source: ClipSource }): ReactNode {
   return (

@@ -55,7 +55,7 @@ test('a board is shared as a web page that holds its thumbnails', async () => {
 
   expect(await sharedFile(files)).toMatchObject({
     name: 'Cuepin Client.html',
-    text: expect.stringContaining('href="data:image/')
+    text: expect.stringContaining('url("data:image/')
   })
 })
 
