@@ -17,15 +17,16 @@ export async function* writeObsidianZip(clips: AsyncIterable<FullClip>): AsyncIt
     ready.push(bytes)
   })
 
+  let videoId: string | undefined
   let file: ZipPassThrough | undefined
   const endFile = (): void => file?.push(new Uint8Array(), true)
 
   for await (const clip of clips) {
-    const name = videoFileName(clip.video, 'md')
-    if (name !== file?.filename) {
+    if (clip.video.id !== videoId) {
+      videoId = clip.video.id
       endFile()
       // Not compressed, which on a phone would take longer than all the rest.
-      file = new ZipPassThrough(name)
+      file = new ZipPassThrough(videoFileName(clip.video, 'md'))
       zip.add(file)
       file.push(strToU8(frontMatter(clip.video)))
     }

@@ -82,7 +82,7 @@ describe('a spreadsheet', () => {
     ],
     [`link,start,end\n${KNOTS},1.30,2.15`, /1\.30 could be seconds or 1:30/],
     [`link,start,note\n${KNOTS},5,"Open\n${KNOTS},9,Next`, /quotation mark in row 2/],
-    ['start;end\n2.300;2.400', /2\.300 could be thousands of seconds/],
+    ['start;end\n2.300;2.400', /could be thousands of seconds/],
     ['link,start\nhttps://example.org/a.mp4,5', /not to YouTube/]
   ])('refuses %j with the cause', (text, cause) => {
     expect(() => readClipList(text)).toThrow(cause)

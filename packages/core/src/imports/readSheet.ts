@@ -2,7 +2,6 @@ import Papa from 'papaparse'
 import { InputError } from '../errors.ts'
 import { withoutFormulaGuard } from '../exports/formulas.ts'
 import { YOUTUBE_VIDEO_ID } from '../links/youtubeLinks.ts'
-import { parseTime } from '../time/parseTime.ts'
 import {
   addClip,
   addUnread,

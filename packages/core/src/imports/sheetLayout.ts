@@ -93,7 +93,9 @@ function layoutByHeader(rows: string[][], headerIndex: number): SheetLayout | nu
     [...named('time'), ...named()].find(holdsYouTubeLinks)
   const start = [...named('start'), ...named('time')].find((column) => column !== link)
   // Prose above a list can pass for a header, but then no cell below it is a time or a link alone.
-  const isSheet = link !== undefined || body.flat().some((cell) => /^\d[\d:.,hms –-]*$/.test(cell))
+  const isSheet = body
+    .flat()
+    .some((cell) => LINK_CELL.test(cell) || /^\d[\d:.,hms –-]*$/.test(cell))
   if (!isSheet) return null
 
   const [channel] = named('channel')

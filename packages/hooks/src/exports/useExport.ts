@@ -98,7 +98,7 @@ export function useExport(
 
   function choiceOf(description: FormatDescription): FormatChoice {
     const { format, name, purpose, needsOneVideo, goesByVideo } = description
-    const inOrder: ClipQuery = goesByVideo ? { ...query, sort: 'title' } : query
+    const inOrder: ClipQuery = goesByVideo ? { ...query, sort: 'video' } : query
     const job = { format, title, query: inOrder, deliver: outlets.saveFile }
     const hasTooManyVideos = needsOneVideo && extent?.hasSeveralVideos
     const choice: FormatChoice = {

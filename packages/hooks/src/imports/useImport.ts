@@ -27,21 +27,19 @@ export interface Importing {
 
 /** The first step of an import, from text or a file to a list of clips. */
 export function useImport({ pickFile, showError }: Outlets): Importing {
-  const reading = useLongWork(async (source: ListSource, steps) => {
-    const onProgress = steps.measure('Reading the list…')
-    if (typeof source === 'string') return readLongClipList(source, '', onProgress)
-    return readLongClipList(await readListFile(source), source.name, onProgress)
-  })
-
   // A pasted list waits in the field, to be corrected there. Only what is then typed is a draft.
   const [pasted, setPasted] = useState('')
   const draft = useDraft('clipList', '', { text: pasted })
   const { text } = draft.values
 
-  function read(source: ListSource): void {
-    if (typeof source === 'string' && source.length <= LONGEST_IN_FIELD) setPasted(source)
-    reading.start(source)
-  }
+  const reading = useLongWork(async (source: ListSource, steps) => {
+    const onProgress = steps.measure('Reading the list…')
+    if (typeof source !== 'string')
+      return readLongClipList(await readListFile(source), source.name, onProgress)
+    if (source.length <= LONGEST_IN_FIELD) setPasted(source)
+    return readLongClipList(source, '', onProgress)
+  })
+  const read = (source: ListSource): void => reading.start(source)
 
   const readHandedOver = useEffectEvent(() => {
     const source = takeHandedOverList()

@@ -66,7 +66,7 @@ export function useImportPreview(options: PreviewOptions): Previewing {
     return stopPlanning
   }, [plan, stopPlanning, linkedId])
 
-  const { newClips = [], skippedClips = [], impossibleClips = [] } = planning.result ?? {}
+  const newClips = planning.result?.newClips ?? []
   const importing = useLongWork(async (_: void, steps) => {
     const undo = await importClips(library, newClips, boardId, steps.measure('Importing…'))
     options.showUndo(`${countOf(newClips.length, 'clip')} imported`, undo)

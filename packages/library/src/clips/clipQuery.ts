@@ -7,7 +7,7 @@ import { IS_ROW_OF_VIDEO } from '../videos/loadVideos.ts'
 export const NO_BOARD = 'none'
 
 /** By title, the clips of one video follow each other by their start. */
-export type ClipSort = 'newest' | 'title' | 'start' | 'board'
+export type ClipSort = 'newest' | 'title' | 'start' | 'board' | 'video'
 
 export interface ClipQuery {
   search?: string
@@ -40,6 +40,11 @@ const SORTS = {
   newest: { columns: ['clips.createdAt', 'clips.id'], isAscending: false },
   title: { columns: ['videos.sortKey', 'clips.startMs', 'clips.id'], isAscending: true },
   board: { columns: ['clips.sortOrder', 'clips.sortRank', 'clips.id'], isAscending: true },
+  // By title, a video that was given two titles is in two places. This keeps its clips together.
+  video: {
+    columns: ['coalesce(videos.youtubeVideoId, videos.id)', 'clips.startMs', 'clips.id'],
+    isAscending: true
+  },
   start: { columns: ['clips.startMs', 'clips.id'], isAscending: true }
 }
 

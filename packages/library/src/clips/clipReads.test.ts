@@ -80,3 +80,19 @@ describe.each(['newest', 'title'])('pages by %s', (sort) => {
     expect(idsOf(await clips.page({ sort }, second.next))).toEqual(idsOf(first))
   })
 })
+
+test('by video, clips stay together even if their video was given two titles', async () => {
+  const library = await testLibrary()
+  for (const [youtubeVideoId, title] of [
+    ['Aaaaaaaaaaa', 'Apple'],
+    ['Bbbbbbbbbbb', 'Mango'],
+    ['Aaaaaaaaaaa', 'Zebra']
+  ]) {
+    await library.addClip({
+      source: 'manual',
+      note: youtubeVideoId[0],
+      video: { youtubeVideoId, title }
+    })
+  }
+  expect(await library.notesOf({ sort: 'video' })).toEqual(['A', 'A', 'B'])
+})

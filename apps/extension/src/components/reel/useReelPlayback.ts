@@ -18,20 +18,25 @@ export function useReelPlayback({ clip, turn, next, skip }: Reel): string | null
   const [player] = useState(createPlayerTab)
   const [stop, setStop] = useState<{ turn: number; reason: string }>()
 
-  const playTurn = useEffectEvent(async (signal: AbortSignal) => {
-    if (!clip) return
-    const outcome = await player
-      .play(clip, signal)
-      .catch((error): PlayOutcome => ({ type: 'unplayable', reason: describeError(error) }))
-    if (signal.aborted) return
+  const moveOn = useEffectEvent((outcome: PlayOutcome) => {
     if (outcome.type === 'ended') next()
     else if (outcome.type === 'unplayable') skip(outcome.reason)
     else setStop({ turn, reason: WHY_STOPPED[outcome.type] })
   })
 
+  const playTurn = useEffectEvent((signal: AbortSignal) => {
+    if (!clip) return
+    void player
+      .play(clip, signal)
+      .catch((error): PlayOutcome => ({ type: 'unplayable', reason: describeError(error) }))
+      .then((outcome) => {
+        if (!signal.aborted) moveOn(outcome)
+      })
+  })
+
   useEffect(() => {
     const playing = new AbortController()
-    void playTurn(playing.signal)
+    playTurn(playing.signal)
     return () => playing.abort()
   }, [turn, clip?.id])
 
