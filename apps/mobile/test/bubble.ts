@@ -1,6 +1,6 @@
+import { DOUBLE_TAP_MS } from '@cuepin/hooks'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
-import { DOUBLE_TAP_MS } from '@/capture/bubbleActions'
 import { openApp } from './openApp'
 
 export const LECTURE = {

@@ -1,4 +1,5 @@
 import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
+import { DOUBLE_TAP_MS } from '@cuepin/hooks'
 import type { Draft, Drafts, Playback } from '@cuepin/hooks/capture'
 import { UNDO_MS, type Library } from '@cuepin/library'
 import type { Account } from '@cuepin/session'
@@ -8,9 +9,6 @@ import type { KeepAwake } from './keepAwake'
 import { readPlayback } from './playback'
 import { playbackWarning } from './playbackWarning'
 import type { Toast, Toasts } from './toasts'
-
-/** A second tap this soon is a slip of the finger, and not another moment. */
-export const DOUBLE_TAP_MS = 400
 
 /** A deletion is sent shortly after its Undo has expired. */
 const UNTIL_DELETION_IS_SENT_MS = UNDO_MS + 3000

@@ -21,6 +21,8 @@ function AccountScope({ account, children }: AccountProviderProps): ReactNode {
   const [queries] = useState(createQueryClient)
 
   useEffect(() => followLibrary(account.library, queries), [account, queries])
+  // Tags wait for the search index, which can be seconds behind. No list should wait with them.
+  useEffect(() => followLibrary(account.library, queries, ['tags']), [account, queries])
 
   return (
     <AccountContext value={account}>

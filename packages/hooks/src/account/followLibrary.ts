@@ -1,7 +1,5 @@
 import type { Library } from '@cuepin/library'
-import type { QueryClient } from '@tanstack/react-query'
-
-const LIBRARY_READS = { queryKey: ['library'] }
+import type { QueryClient, QueryKey } from '@tanstack/react-query'
 
 /**
  * Reads the library's queries again when it changes, one round at a time. All the changes that
@@ -9,7 +7,8 @@ const LIBRARY_READS = { queryKey: ['library'] }
  */
 export function followLibrary(
   library: Pick<Library, 'subscribe'>,
-  queries: QueryClient
+  queries: QueryClient,
+  queryKey: QueryKey = ['library']
 ): () => void {
   let lastRound = Promise.resolve()
   let isRoundWaiting = false
@@ -17,11 +16,8 @@ export function followLibrary(
   async function readAgain(): Promise<void> {
     isRoundWaiting = false
     // A first read that began before the change would be kept as current, so it finishes first.
-    await queries.refetchQueries(
-      { ...LIBRARY_READS, fetchStatus: 'fetching' },
-      { cancelRefetch: false }
-    )
-    await queries.invalidateQueries(LIBRARY_READS)
+    await queries.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false })
+    await queries.invalidateQueries({ queryKey })
   }
 
   return library.subscribe(() => {

@@ -76,10 +76,11 @@ function useBoardChips({ boardId }: Filters, change: ChangeFilters): FilterChip[
 }
 
 function useTagChips({ tag }: Filters, change: ChangeFilters): FilterChip[] {
-  const { data: names = [], isSuccess, isFetching } = useTags()
+  const { data: names = [], isSuccess, isEnabled, isFetching } = useTags()
   const chosen = tag && names.find((name) => tagKey(name) === tagKey(tag))
 
-  const isGone = isSuccess && !isFetching && tag !== undefined && !chosen
+  const isUpToDate = isSuccess && isEnabled && !isFetching
+  const isGone = isUpToDate && tag !== undefined && !chosen
   useEffect(() => {
     if (isGone) change({ tag: undefined })
   }, [isGone, change])

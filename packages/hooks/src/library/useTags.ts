@@ -1,9 +1,22 @@
 import { suggestTags, unfinishedTag } from '@cuepin/core'
-import type { UseQueryResult } from '@tanstack/react-query'
-import { useLibraryQuery } from './useLibraryQuery.ts'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useStore } from 'zustand'
+import { useAccount } from '../account/AccountProvider.tsx'
 
 export function useTags(isNeeded = true): UseQueryResult<string[]> {
-  return useLibraryQuery(['tags'], ({ clips }) => clips.tags(), { enabled: isNeeded })
+  const { library } = useAccount()
+  // Reading tags brings the search index up to date, which would slow a long pull.
+  const areClipsArriving = useStore(
+    library.sync.status,
+    ({ phase, receivedClips }) => phase === 'syncing' && receivedClips > 0
+  )
+
+  return useQuery({
+    queryKey: ['tags'],
+    queryFn: () => library.clips.tags(),
+    enabled: isNeeded && !areClipsArriving,
+    staleTime: Infinity
+  })
 }
 
 export interface TagSuggestion {

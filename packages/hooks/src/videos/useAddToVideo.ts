@@ -1,5 +1,7 @@
 import { captureRange, formatRange, type ShownVideo, type TimeRange } from '@cuepin/core'
+import { useRef } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { DOUBLE_TAP_MS } from '../doubleTap.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
 
 export interface AddToVideo {
@@ -10,6 +12,7 @@ export interface AddToVideo {
 
 export function useAddToVideo(video: ShownVideo, showUndo: Toasts['showUndo']): AddToVideo {
   const { library } = useAccount()
+  const lastTapAt = useRef(-Infinity)
 
   async function clipRange(range: TimeRange): Promise<void> {
     const id = await library.clips.add({
@@ -27,6 +30,9 @@ export function useAddToVideo(video: ShownVideo, showUndo: Toasts['showUndo']): 
   return {
     clipRange,
     clipAt: async (positionMs) => {
+      if (performance.now() - lastTapAt.current < DOUBLE_TAP_MS) return
+      lastTapAt.current = performance.now()
+
       const settings = await library.settings.get()
       await clipRange(captureRange({ positionMs, durationMs: video.durationMs }, settings))
     }

@@ -1,6 +1,8 @@
 import { noteFromText } from '@cuepin/core'
+import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
 import { expect, test } from 'vitest'
 import { testLibrary, testServer } from '../../test/testLibrary.ts'
+import { FIRST_SCHEMA } from '../database/migrations/001-firstSchema.ts'
 
 async function libraryWith(notes) {
   const library = await testLibrary()
@@ -50,4 +52,18 @@ test('a tag reaches another device with its note', async () => {
   await desktop.sync.run()
 
   expect(await desktop.clips.tags()).toEqual(['exam'])
+})
+
+test('a note that 0.1.0 had already indexed gets its tags', async () => {
+  const sqlite = openNodeSqlite()
+  await sqlite.exec(`${FIRST_SCHEMA}; PRAGMA user_version = 1`)
+  await sqlite.query(
+    `INSERT INTO clips (id, videoId, startMs, endMs, source, createdAt, updatedAt, noteUpdatedAt, note)
+     VALUES ('clip', 'video', 0, 1000, 'bubble', 1, 1, 1, ?)`,
+    [noteFromText('#exam')]
+  )
+
+  const { clips } = await testLibrary({ sqlite })
+
+  expect(await clips.tags()).toEqual(['exam'])
 })

@@ -1,7 +1,7 @@
 import { useBoards } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import { ArrowDownUp, Play, Plus, SquareCheck } from 'lucide-react'
-import type { ReactNode } from 'react'
+import type { MouseEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'
 import { BoardSummary } from '@/components/boards/BoardSummary'
 import { usePlayAll } from '@/components/reel/usePlayAll'
@@ -27,6 +27,11 @@ export function ListTools({
   const sorts = SORTS.filter(({ sort }) => board || sort !== 'board')
   const index = sorts.findIndex(({ sort }) => sort === query.sort)
 
+  // This button takes the place of the selection's Delete, and so the second of a double click on it.
+  function playAllOnce({ detail: clickCount }: MouseEvent): void {
+    if (clickCount < 2) playAll(query)
+  }
+
   return (
     <>
       {board && <BoardSummary board={board} />}
@@ -42,7 +47,7 @@ export function ListTools({
         </Button>
         <IconButton icon={Plus} label="Add a clip" onClick={() => void navigate('/add-clip')} />
         <IconButton icon={SquareCheck} label="Select clips" onClick={onSelect} />
-        <Button variant="plain" icon={Play} onClick={() => playAll(query)}>
+        <Button variant="plain" icon={Play} onClick={playAllOnce}>
           Play all
         </Button>
       </div>

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_MS } from '@cuepin/hooks'
 import { clipsOf } from '@cuepin/hooks/exports'
 import { useClipActions, type Selection } from '@cuepin/hooks/selection'
 import { joinClasses } from '@cuepin/theme'
@@ -16,8 +17,6 @@ import {
   type IconName,
   type Tone
 } from '@/components/ui'
-
-const DOUBLE_TAP_MS = 400
 
 interface SelectionActionsProps {
   selection: Selection

@@ -25,6 +25,7 @@ export function useVideoPlayer(video: ShownVideo, restMs: number): VideoPlayer {
   const { youtubeVideoId: videoId } = video
   const hasRoom = useHasRoom()
   const player = usePlayer({ video, isCovered: !hasRoom })
+  const canPlay = videoId !== null && (player.isReady || player.status.phase === 'loading')
   const canStart = useIsFocused() && hasRoom && player.isReady
   const waitingRange = useRef<TimeRange | null>(null)
 
@@ -39,8 +40,9 @@ export function useVideoPlayer(video: ShownVideo, restMs: number): VideoPlayer {
   }
 
   function play({ startMs, endMs }: TimeRange): void {
+    if (!canPlay) return
     waitingRange.current = canStart ? null : { startMs, endMs }
-    if (canStart && videoId) player.send({ type: 'playClip', videoId, startMs, endMs })
+    if (canStart) player.send({ type: 'playClip', videoId, startMs, endMs })
     if (!hasRoom) void KeyboardController.dismiss()
   }
 
@@ -56,7 +58,7 @@ export function useVideoPlayer(video: ShownVideo, restMs: number): VideoPlayer {
     ...player,
     youtubeVideoId: videoId,
     hasRoom,
-    canPlay: videoId !== null && (player.isReady || player.status.phase === 'loading'),
+    canPlay,
     cue,
     play,
     // A command travels as JSON, which has no infinity.

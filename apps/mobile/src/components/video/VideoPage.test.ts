@@ -1,7 +1,7 @@
 import { addClip, addTranscript } from '@test/clips'
-import { fill, findButton, findField, press } from '@test/controls'
+import { button, fill, findButton, findField, press } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 const youtubeVideoId = 'Sample00001'
 
@@ -50,6 +50,16 @@ test('Clip here keeps the moment that the player is at', async () => {
   await press('Clip here')
 
   expect(await findButton(/No note.*0:17–0:47/)).toBeVisible()
+})
+
+test('a double tap on Clip here makes one clip', async () => {
+  const { library } = await openVideo()
+
+  await fireEvent.press(button('Clip here'))
+  await fireEvent.press(button('Clip here'))
+
+  await screen.findAllByText(/^Saved/)
+  expect(await library.clips.count({})).toBe(3)
 })
 
 test("Play all plays the video's clips from the first", async () => {

@@ -9,6 +9,7 @@ export const TAGS = `
   CREATE INDEX clipTagsByClip ON clipTags (searchId);
   INSERT OR IGNORE INTO clipsToIndex SELECT searchId FROM clips;
 
+  -- With these columns the list of videos is counted without reading any clip's row.
   DROP INDEX clipsByVideo;
-  CREATE INDEX clipsByVideo ON clips (videoId, createdAt);
+  CREATE INDEX clipsByVideo ON clips (videoId, deletedAt, createdAt, id);
 `
