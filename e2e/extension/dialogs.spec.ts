@@ -11,7 +11,7 @@ const WAYS_TO_A_FORM = [
   ['New board'],
   ['Clip options', 'Change link'],
   ['Edit video details'],
-  ['Edit words']
+  ['Paste words']
 ]
 
 for (const openers of WAYS_TO_A_FORM) {

@@ -88,8 +88,8 @@ test('a pasted table whose cells are paragraphs gives each cell a line', async (
 test('the text before the caret is known inside a list', async ({ page }) => {
   const editor = await openNoteEditor(page)
   await editor.run('bulletList')
-  await editor.surface.pressSequentially('One\nFor #ex later')
-  for (const _ of ' later') await page.keyboard.press('ArrowLeft')
+  await editor.surface.pressSequentially('One\nFor #ex.')
+  await page.keyboard.press('ArrowLeft')
   await expect.poll(editor.beforeCaret).toMatch(/\nFor #ex$/)
 })
 

@@ -7,7 +7,7 @@ import { useAccount } from '../account/AccountProvider.tsx'
 export function useLibraryQuery<Result>(
   key: readonly unknown[],
   read: (library: Library) => Promise<Result>,
-  options?: Pick<UseQueryOptions<Result>, 'enabled' | 'placeholderData'>
+  options?: Pick<UseQueryOptions<Result>, 'placeholderData'>
 ): UseQueryResult<Result> {
   const { library } = useAccount()
   return useQuery({

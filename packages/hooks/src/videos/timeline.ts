@@ -1,12 +1,22 @@
 import type { ShownVideo, TimeRange } from '@cuepin/core'
 import { clamp, maxBy } from 'es-toolkit'
 
+type Percent = `${number}%`
+
 /** How much time a video's timeline spans. Until its length is known, that is up to its last clip. */
 export function timelineLength({ durationMs }: ShownVideo, clips: TimeRange[]): number {
   const lastEndMs = maxBy(clips, ({ endMs }) => endMs)?.endMs ?? 0
   return Math.max(durationMs ?? 0, lastEndMs)
 }
 
-export function percentOf(ms: number, lengthMs: number): `${number}%` {
+export function percentOf(ms: number, lengthMs: number): Percent {
   return `${clamp((100 * ms) / lengthMs, 0, 100)}%`
+}
+
+/** The style that puts a clip's mark on the timeline. */
+export function markPlace(
+  { startMs, endMs }: TimeRange,
+  lengthMs: number
+): { left: Percent; width: Percent } {
+  return { left: percentOf(startMs, lengthMs), width: percentOf(endMs - startMs, lengthMs) }
 }

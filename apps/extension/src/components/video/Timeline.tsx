@@ -1,5 +1,6 @@
 import { countOf, formatTime } from '@cuepin/core'
 import {
+  markPlace,
   percentOf,
   timelineLength,
   type PositionStore,
@@ -34,14 +35,11 @@ export function Timeline({
         onClick={seek}
       >
         <div className="relative h-2 flex-1 overflow-hidden rounded-full bg-line">
-          {clips.map(({ id, startMs, endMs }) => (
+          {clips.map((clip) => (
             <span
-              key={id}
+              key={clip.id}
               className="absolute h-full min-w-0.5 bg-accent"
-              style={{
-                left: percentOf(startMs, lengthMs),
-                width: percentOf(endMs - startMs, lengthMs)
-              }}
+              style={markPlace(clip, lengthMs)}
             />
           ))}
         </div>

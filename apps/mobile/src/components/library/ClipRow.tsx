@@ -1,6 +1,5 @@
 import { videoTitle } from '@cuepin/core'
 import { excerptOf } from '@cuepin/hooks'
-import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

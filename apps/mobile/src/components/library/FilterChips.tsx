@@ -20,7 +20,7 @@ export function FilterChips({ chips }: { chips: FilterChip[] }): ReactNode {
   if (chips.length === 0) return null
   return (
     <>
-      <View className="my-3 ml-2.5 w-px bg-line" />{' '}
+      <View className="my-3 ml-2.5 w-px bg-line" />
       <ScrollView
         ref={scroller}
         horizontal

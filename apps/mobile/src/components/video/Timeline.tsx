@@ -1,5 +1,5 @@
 import { countOf, formatTime, type Clip } from '@cuepin/core'
-import { percentOf, timelineLength, type VideoWithClips } from '@cuepin/hooks/videos'
+import { markPlace, percentOf, timelineLength, type VideoWithClips } from '@cuepin/hooks/videos'
 import { memo, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler'
@@ -60,14 +60,11 @@ interface MarksProps {
 const Marks = memo(function Marks({ clips, lengthMs }: MarksProps): ReactNode {
   return (
     <View className="h-2 overflow-hidden rounded-full bg-line">
-      {clips.map(({ id, startMs, endMs }) => (
+      {clips.map((clip) => (
         <View
-          key={id}
+          key={clip.id}
           className="absolute h-full min-w-0.5 bg-accent"
-          style={{
-            left: percentOf(startMs, lengthMs),
-            width: percentOf(endMs - startMs, lengthMs)
-          }}
+          style={markPlace(clip, lengthMs)}
         />
       ))}
     </View>
