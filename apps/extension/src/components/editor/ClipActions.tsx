@@ -15,7 +15,7 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
   const link = clipLink(clip)
 
   return (
-    <div className="-mr-2 flex">
+    <div className="-mr-2 flex flex-wrap gap-y-2">
       <Button
         icon={Quote}
         className="mr-2 flex-1"
@@ -27,6 +27,16 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
         Share
       </Button>
       <IconButton icon={EllipsisVertical} label="Clip options" onClick={() => show('menu')} />
+      {link && (
+        <a
+          href={link}
+          target="_blank"
+          rel="noreferrer"
+          className="w-full text-meta text-quiet underline"
+        >
+          {link}
+        </a>
+      )}
 
       {shown === 'menu' && (
         <Dialog title="Clip options" onClose={close}>
@@ -37,19 +47,9 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
             Export this video’s clips
           </Button>
           {link && (
-            <>
-              <Button icon={Link2} onClick={() => show('link')}>
-                Change link
-              </Button>
-              <a
-                href={link}
-                target="_blank"
-                rel="noreferrer"
-                className="text-center text-meta text-quiet underline"
-              >
-                {link}
-              </a>
-            </>
+            <Button icon={Link2} onClick={() => show('link')}>
+              Change link
+            </Button>
           )}
         </Dialog>
       )}

@@ -1,13 +1,13 @@
 import { clipLink, type FullClip } from '@cuepin/core'
 import { clipsOf } from '@cuepin/hooks/exports'
 import { useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { CiteSheet } from '@/components/exports/CiteSheet'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ShareSheet } from '@/components/exports/ShareSheet'
 import { useCopyCitation } from '@/components/library/ClipMenu'
 import { LinkSheet } from '@/components/links/LinkSheet'
-import { Button, IconButton, Row, Rows, Sheet, showError } from '@/components/ui'
+import { Button, Icon, IconButton, Row, Rows, Sheet, showError, Text } from '@/components/ui'
 import { useServices } from '@/services/services'
 
 /** The ways to cite a clip, hand it on and reach its video. */
@@ -19,22 +19,37 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
   const link = clipLink(clip)
 
   return (
-    <View className="-mr-3 flex-row">
-      <Button
-        label="Copy citation"
-        icon="copy"
-        variant="secondary"
-        className="mr-2 grow"
-        onPress={copyCitation}
-      />
-      <Button
-        label="Share"
-        icon="share-2"
-        variant="secondary"
-        className="grow"
-        onPress={() => setStep('share')}
-      />
-      <IconButton icon="more-vertical" label="Clip options" onPress={() => setStep('menu')} />
+    <View>
+      <View className="-mr-3 flex-row">
+        <Button
+          label="Copy citation"
+          icon="copy"
+          variant="secondary"
+          className="mr-2 grow"
+          onPress={copyCitation}
+        />
+        <Button
+          label="Share"
+          icon="share-2"
+          variant="secondary"
+          className="grow"
+          onPress={() => setStep('share')}
+        />
+        <IconButton icon="more-vertical" label="Clip options" onPress={() => setStep('menu')} />
+      </View>
+      {link && (
+        <Pressable
+          role="button"
+          accessibilityHint="Changes or removes the link"
+          className="min-h-control flex-row items-center gap-2 active:opacity-70"
+          onPress={() => setStep('link')}
+        >
+          <Icon name="link" size={16} tone="accentSoft" />
+          <Text tone="quiet" numberOfLines={1} className="flex-1">
+            {link}
+          </Text>
+        </Pressable>
+      )}
 
       <Sheet title="Clip options" isOpen={step === 'menu'} onClose={close}>
         <Rows>
@@ -56,7 +71,12 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
                 title="Open in YouTube"
                 onPress={() => void browser.openLink(link).then(close, showError)}
               />
-              <Row icon="link" title="Video link" detail={link} onPress={() => setStep('link')} />
+              <Row
+                icon="link"
+                title="Video link"
+                detail="Change or remove it"
+                onPress={() => setStep('link')}
+              />
             </>
           )}
         </Rows>
