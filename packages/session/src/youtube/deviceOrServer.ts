@@ -15,17 +15,20 @@ export function throughDeviceOrServer(load: () => Promise<YouTube>, backend: Bac
 
   async function ask<Answer>(call: (youtube: YouTube) => Promise<Answer>): Promise<Answer> {
     const wasServerAsked = prefersServer
-    const early = wasServerAsked && (await askServer(call))
-    if (early) return early.answer
+    if (prefersServer) {
+      const reply = await askServer(call)
+      if (reply) return reply.answer
+    }
 
     try {
       device ??= await load()
       return await call(device)
     } catch (error) {
       const mayHelp = !wasServerAsked && error instanceof ApiError && isTemporary(error.code)
-      const late = mayHelp && (await serverHasAccess()) && (await askServer(call))
-      if (late) return late.answer
-      throw error
+      if (!mayHelp || !(await serverHasAccess())) throw error
+      const reply = await askServer(call)
+      if (!reply) throw error
+      return reply.answer
     }
   }
 

@@ -51,7 +51,7 @@ export async function lookUpVideo(parts: LookupParts, videoId: string): Promise<
     return youtubeLookups.save(video.id, { ...lookup, isDone: lookup.tries >= MOST_TRIES })
   }
   await youtubeLookups.save(video.id, lookup)
-  await youtubeLookups.saveState({ pause: null })
+  await endPause(library, video)
   if (lookup.errorCode !== 'video-unavailable') await fetchUploadDate(parts, video)
 }
 
@@ -64,6 +64,14 @@ function codeOf(error: unknown): string {
 async function startPause({ youtubeLookups }: Library, errorCode: string): Promise<void> {
   const { pause } = await youtubeLookups.state()
   await youtubeLookups.saveState({ pause: pauseAfter(errorCode, pause) })
+}
+
+/** YouTube often answers searches while it blocks captions, so a search does not reset the count. */
+async function endPause({ youtubeLookups }: Library, answered: ShownVideo): Promise<void> {
+  const { pause } = await youtubeLookups.state()
+  if (!pause) return
+  const wasSearch = answered.youtubeVideoId === null
+  await youtubeLookups.saveState({ pause: wasSearch ? { ...pause, until: 0 } : null })
 }
 
 /** Searches once, links the video if one match is certain, and gives all of the matches. */

@@ -164,6 +164,29 @@ describe('after a block, Cuepin', () => {
     expect(minutesOfRequests).toEqual([1, 5, 21])
   })
 
+  test('lets the pause grow while searches work and only captions are blocked', async () => {
+    const { capture, access, youtube } = await openPhone()
+    const { send } = youtube
+    youtube.send = async (request) =>
+      request.path.includes('/search') ? send(request) : { status: 429, body: '' }
+    await capture(entropy)
+    await capture(cutting)
+
+    await pass(2 * MINUTE)
+
+    expect((await access.status()).pause.failures).toBe(2)
+  })
+
+  test('drops the look-ups that were waiting behind the blocked one', async () => {
+    const { capture, access, youtube, readClip } = await openBlocked()
+    const clips = [await readClip(), await (await capture(cutting))()]
+    youtube.requests = []
+
+    await Promise.all(clips.map(({ video }) => access.lookUpNow(video.id)))
+
+    expect(youtube.requests).toHaveLength(1)
+  })
+
   test('keeps the pause through a new capture, a new network and a restart', async () => {
     const { capture, network, device, youtube } = await openBlocked()
 

@@ -68,11 +68,19 @@ export function createYouTubeAccess(
     return isStarted() && (await youtubeLookups.state()).consent === 'given'
   }
 
-  async function lookUpNow(videoId: string): Promise<void> {
+  async function readProgress(videoId: string): Promise<{ tries: number; failures: number }> {
     const { tries } = await youtubeLookups.get(videoId)
+    const { pause } = await youtubeLookups.state()
+    return { tries, failures: pause?.failures ?? 0 }
+  }
+
+  async function lookUpNow(videoId: string): Promise<void> {
+    const before = await readProgress(videoId)
     await oneLookupAtATime.runExclusive(async () => {
-      const wasTriedMeanwhile = (await youtubeLookups.get(videoId)).tries > tries
-      if (wasTriedMeanwhile || !network.isOnline() || !(await isAllowed())) return
+      // The look-up that this one waited for may have been of the same video, or have met a block.
+      const now = await readProgress(videoId)
+      if (now.tries > before.tries || now.failures > before.failures) return
+      if (!network.isOnline() || !(await isAllowed())) return
       await lookUpVideo({ library, network, youtube, language, isAllowed }, videoId)
     })
   }

@@ -13,7 +13,7 @@ export function ConsentBanner(): ReactNode {
   return (
     <div className="mx-card mt-2.5 flex items-center gap-2.5 rounded-lg border border-accent/30 bg-accent/10 py-1 pl-3 pr-1">
       <Captions size={18} className="text-accent" />
-      <p className="flex-1">Clips can get their words</p>
+      <p className="flex-1">Get words from YouTube</p>
       <Button variant="plain" onClick={() => question.open()}>
         Set up
       </Button>

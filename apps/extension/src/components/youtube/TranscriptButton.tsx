@@ -3,7 +3,7 @@ import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/trans
 import { Captions, FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { outlets } from '@/components/exports/outlets'
-import { Button, Form, FormDialog, Problem, showUndo } from '@/components/ui'
+import { Button, Form, FormDialog, showUndo, TextArea } from '@/components/ui'
 
 interface TranscriptProps {
   youtubeVideoId: string
@@ -41,15 +41,13 @@ function TranscriptDialog({
     <FormDialog title="The video’s transcript" hasChanges={text !== ''} onClose={onDone}>
       <Form onSubmit={() => input.paste(text)}>
         <p className="text-quiet">{HOW_TO_ADD_A_TRANSCRIPT}</p>
-        <textarea
-          dir="auto"
+        <TextArea
+          label="Transcript"
           rows={7}
-          aria-label="Transcript"
-          className="field py-2"
           value={text}
-          onChange={(event) => setText(event.target.value)}
+          problem={input.problem}
+          onType={setText}
         />
-        <Problem>{input.problem}</Problem>
         <Button type="submit" variant="primary" isBusy={input.isSaving} disabled={text === ''}>
           Save
         </Button>
