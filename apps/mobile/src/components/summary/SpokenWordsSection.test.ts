@@ -22,6 +22,9 @@ async function openClip({ pasted, ...options } = {}) {
   return { ...app, relink, trim: (range) => act(() => app.library.clips.edit(clip, range)) }
 }
 
+/** Trim by words shows the same line, above the clip's words. */
+const findWords = async (text) => (await screen.findAllByText(text)).at(-1)
+
 async function pasteWords(text) {
   await press('Paste words')
   await fill('What is said in this clip', text)
@@ -31,7 +34,7 @@ async function pasteWords(text) {
 describe('captions', () => {
   test('appear by themselves', async () => {
     await openClip({ youtube: {} })
-    expect(await screen.findByText('Heat flows.')).toBeVisible()
+    expect(await findWords('Heat flows.')).toBeVisible()
   })
 
   test('are said to be on their way', async () => {
@@ -45,7 +48,7 @@ describe('captions', () => {
     await press('Get words')
     await press('Yes, ask YouTube')
 
-    expect(await screen.findByText('Heat flows.')).toBeVisible()
+    expect(await findWords('Heat flows.')).toBeVisible()
   })
 
   test('are not asked for after a no', async () => {
@@ -75,12 +78,12 @@ describe('captions', () => {
 
     await press('Try again')
 
-    expect(await screen.findByText('At last.')).toBeVisible()
+    expect(await findWords('At last.')).toBeVisible()
   })
 
   test('follow a trim that is made offline', async () => {
     const { network, trim } = await openClip({ youtube: {} })
-    await screen.findByText('Heat flows.')
+    await findWords('Heat flows.')
     await act(() => network.setOnline(false))
 
     await trim({ endMs: 95_000 })
@@ -149,7 +152,7 @@ describe('Add transcript', () => {
     await press('Add transcript')
     await press('Choose a file')
 
-    expect(await screen.findByText('From the file.')).toBeVisible()
+    expect(await findWords('From the file.')).toBeVisible()
   })
 
   test('says why text with no times is of no use', async () => {

@@ -3,7 +3,7 @@ import { addClip } from '@test/clips'
 import { press } from '@test/controls'
 import { ENTROPY, hanging } from '@test/fakeYouTube'
 import { openApp, restartApp } from '@test/openApp'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 const findSwitch = (state = {}) =>
   screen.findByRole('switch', { name: /Get links and words/, ...state })
@@ -12,12 +12,9 @@ test('a capture gets its link with no screen open', async () => {
   const { library } = await watchLecture({ youtube: {}, flags: { saveOnTap: true } })
 
   await tapBubble()
+  await pass(1000)
 
-  await waitFor(async () =>
-    expect(await library.clips.list({})).toMatchObject([
-      { video: { youtubeVideoId: 'entropy0001' } }
-    ])
-  )
+  expect(await library.clips.list({})).toMatchObject([{ video: { youtubeVideoId: 'entropy0001' } }])
 })
 
 test('a capture is saved at once while YouTube hangs', async () => {
