@@ -81,7 +81,7 @@ test.describe('a wrong link on two captures', () => {
   test('comes back with Undo', async ({ panel }) => {
     await button(panel, 'Undo').click()
 
-    await expect(panel.getByText(workshop.title)).toBeVisible()
+    await expect(panel.getByRole('heading', { name: workshop.title })).toBeVisible()
   })
 })
 
