@@ -1,4 +1,11 @@
-import { queryBubble, watchLecture } from '@test/bubble'
+import {
+  longPressBubble,
+  pass,
+  pressOnPanel,
+  queryBubble,
+  tapBubble,
+  watchLecture
+} from '@test/bubble'
 import { openApp } from '@test/openApp'
 import { act, waitFor } from '@testing-library/react-native'
 
@@ -48,4 +55,22 @@ describe('with "Only while a video is open"', () => {
     await act(() => device.setPermissions({ notificationAccess: false }))
     expect(queryBubble()).toBeVisible()
   })
+})
+
+async function saveOnPill() {
+  await tapBubble()
+  await pressOnPanel('Fold the card')
+  await pressOnPanel('Save')
+}
+
+test.each([
+  ['Save on the pill', saveOnPill, {}],
+  ['Save on tap', tapBubble, { saveOnTap: true }],
+  ['a long press', longPressBubble, {}]
+])('React Native stays awake while %s waits for the database', async (_, save, flags) => {
+  const { device, library } = await watchLecture({ flags })
+  library.clips.add = () => new Promise(() => {})
+  await save()
+  await pass(1000)
+  expect(device.store.getState().isBusy).toBe(true)
 })

@@ -131,5 +131,17 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     }
   }
 
-  return { tap, longPress, endHere, save }
+  /** A save can outlast the touch that woke React Native, and would then stall at its next timer. */
+  async function runAwake(action: () => Promise<void>): Promise<void> {
+    const work = action()
+    keepAwake.during(work)
+    await work
+  }
+
+  return {
+    tap: () => runAwake(tap),
+    longPress: () => runAwake(longPress),
+    save: () => runAwake(save),
+    endHere
+  }
 }

@@ -162,6 +162,19 @@ test('a service that started at boot is left running while the library opens', a
   expect(wasRunning).not.toContain(false)
 })
 
+test('React Native is awake while the library opens under a service that started first', async () => {
+  const app = await watchLecture()
+  const { databases } = app.phone.sessionServices
+  const { open } = databases
+  let wasAwake = false
+  databases.open = (name) => {
+    wasAwake = app.device.store.getState().isBusy
+    return open(name)
+  }
+  await restartApp(app)
+  expect(wasAwake).toBe(true)
+})
+
 test('the overlay stays busy until a saved clip has had its try at syncing', async () => {
   const { device, server } = await watchLecture()
   const { push } = server.sync

@@ -1,3 +1,4 @@
+import { logError } from '@cuepin/core'
 import { createSession, type SessionServices } from '@cuepin/session'
 import type { StateStorage } from 'zustand/middleware'
 import { createCapture } from '@/capture/capture'
@@ -30,7 +31,10 @@ export function startServices(phone: Phone): Services {
   })
 
   // The flags come first, as they decide the first screen once the session has started.
-  void Promise.resolve(flags.persist.rehydrate()).then(session.start)
+  const started = Promise.resolve(flags.persist.rehydrate()).then(session.start).catch(logError)
+  // After an update, Android starts the bubble alone, and upgrading the library needs timers.
+  capture.keepAwake.during(started)
+
   phone.onVisibilityChange((isVisible) => {
     if (!isVisible) return
     capture.refresh()
