@@ -1,8 +1,9 @@
 const { addToMainActivity } = require('./addToMainActivity')
 
-const IMPORTS = ['android.content.Intent']
+const IMPORTS = ['android.content.Intent', 'java.util.concurrent.CopyOnWriteArraySet']
 
-const MEMBERS = `  private val awaitedResults = mutableSetOf<Int>()
+const MEMBERS = `  // Expo's modules start activities from a thread of their own.
+  private val awaitedResults = CopyOnWriteArraySet<Int>()
 
   @Suppress("DEPRECATION", "OVERRIDE_DEPRECATION")
   override fun startActivityForResult(intent: Intent, requestCode: Int) {
