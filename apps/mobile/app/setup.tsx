@@ -21,9 +21,10 @@ import { useServices } from '@/services/services'
 
 export default function SetupScreen(): ReactNode {
   const { capture, flags } = useServices()
-  const canCapture = useStore(capture.store, (state) => state.canCapture)
+  const { canCapture, isRunning } = useStore(capture.store)
   const isFirstRun = useStore(flags, ({ setupDone }) => !setupDone)
   const { consent } = useYouTubeConsent()
+  const [cameWithoutPermissions] = useState(!canCapture)
   const [isFinished, setIsFinished] = useState(false)
 
   function skip(): void {
@@ -32,11 +33,16 @@ export default function SetupScreen(): ReactNode {
   }
 
   async function finish(): Promise<void> {
-    // Later visits are about the permissions, and leave a stopped bubble stopped.
-    if (!isFirstRun) return goBack()
-    await capture.setEnabled(true)
-    setIsFinished(true)
-    flags.setState({ setupDone: true })
+    if (isFirstRun) {
+      await capture.setEnabled(true)
+      setIsFinished(true)
+      flags.setState({ setupDone: true })
+    } else if (cameWithoutPermissions && isRunning) {
+      setIsFinished(true)
+    } else {
+      // A later visit leaves a stopped bubble stopped.
+      goBack()
+    }
   }
 
   if (isFinished) return consent === 'unasked' ? <ConsentStep /> : <BubbleIsOn />

@@ -1,14 +1,19 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
-import { BlankState, Button, goBack, Page } from '@/components/ui'
+import { BlankState, Button, Page } from '@/components/ui'
 import { useBubbleHint } from './useBubbleHint'
 
 /** The end of Setup. The bubble hides while Cuepin is in front, so nothing else shows that it is on. */
 export function BubbleIsOn(): ReactNode {
   const { whenItShows, openYouTube } = useBubbleHint()
 
+  function goToLibrary(): void {
+    router.dismissTo('/')
+  }
+
   function leaveForYouTube(): void {
-    goBack()
+    goToLibrary()
     openYouTube()
   }
 
@@ -21,7 +26,7 @@ export function BubbleIsOn(): ReactNode {
           message={`${whenItShows} Play a video and tap the bubble to keep the moment.`}
           action={{ label: 'Open YouTube', onPress: leaveForYouTube }}
         >
-          <Button label="Go to the Library" variant="plain" onPress={goBack} />
+          <Button label="Go to the Library" variant="plain" onPress={goToLibrary} />
         </BlankState>
       </ScrollView>
     </Page>

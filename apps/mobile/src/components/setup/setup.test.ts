@@ -118,6 +118,30 @@ test('starts a stopped bubble whose switch led to Setup', async () => {
   expect(phone.captureDevice.store.getState().isRunning).toBe(true)
 })
 
+describe('a later visit that grants the permissions', () => {
+  async function finishSetupFromSettings() {
+    const { phone } = await openApp({ route: '/settings', permissions: FRESH_INSTALL.permissions })
+    await press(/Permissions/)
+    await grantBothAndReturn(phone)
+    await press('Continue')
+    await press('No thanks')
+  }
+
+  test('says that the bubble is on', async () => {
+    await finishSetupFromSettings()
+
+    expect(await screen.findByRole('heading', { name: 'The bubble is on' })).toBeVisible()
+  })
+
+  test('leads to the Library', async () => {
+    await finishSetupFromSettings()
+
+    await press('Go to the Library')
+
+    expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible()
+  })
+})
+
 const SECOND_USER = { ...ACCOUNT, id: crypto.randomUUID(), email: 'second@example.org' }
 
 test.each([
