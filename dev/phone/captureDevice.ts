@@ -8,7 +8,7 @@ import type {
   WindowName
 } from '@cuepin/android-capture'
 import { createStore, type StoreApi } from 'zustand'
-import type { CaptureDevice, Notice, SettingsPage } from '@/capture/device'
+import type { CaptureDevice, NotificationText, SettingsPage } from '@/capture/device'
 import { YOUTUBE_PACKAGE } from '@/capture/playback'
 
 export interface AndroidState {
@@ -23,7 +23,7 @@ export interface AndroidState {
   isRunning: boolean
   isBusy: boolean
   frames: Record<WindowName, WindowFrame | null>
-  notice: Notice | null
+  notification: NotificationText | null
   /** The page of Android's settings that was opened last. */
   settingsPage: SettingsPage | null
 }
@@ -46,7 +46,7 @@ const FRESH_INSTALL: AndroidState = {
   isRunning: false,
   isBusy: false,
   frames: { bubble: null, panel: null },
-  notice: null,
+  notification: null,
   settingsPage: null
 }
 
@@ -115,10 +115,10 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
     permissionLagMs: 0,
     openApp,
     openSettings: (settingsPage) => Promise.resolve(setState({ settingsPage })),
-    askToNotify: () => Promise.resolve(false),
-    setNotice: (notice) =>
+    requestPostNotifications: () => Promise.resolve(false),
+    setNotification: (text) =>
       Promise.resolve(
-        setState({ notice: getState().permissions.postNotifications ? notice : null })
+        setState({ notification: getState().permissions.postNotifications ? text : null })
       ),
     vibrate: () => {},
     newId: () => crypto.randomUUID()

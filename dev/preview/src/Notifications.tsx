@@ -6,7 +6,7 @@ import { phone } from './phone'
 /** What Android's notification shade would hold. */
 export function Notifications(): ReactNode {
   const { store, emit } = phone.captureDevice
-  const { notice, isRunning, permissions } = useStore(store)
+  const { notification, isRunning, permissions } = useStore(store)
 
   if (!permissions.postNotifications) return <p className="text-quiet">Not allowed</p>
   if (isRunning) {
@@ -17,5 +17,9 @@ export function Notifications(): ReactNode {
       </div>
     )
   }
-  return <p className="text-quiet">{notice ? `${notice.title}. ${notice.body}` : 'None'}</p>
+  return (
+    <p className="text-quiet">
+      {notification ? `${notification.title}. ${notification.body}` : 'None'}
+    </p>
+  )
 }

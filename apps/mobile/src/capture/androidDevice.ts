@@ -8,12 +8,13 @@ import { haptics } from '@/components/ui/haptics'
 import type { CaptureDevice } from './device'
 import { openSettingsPage } from './settingsPages'
 
-const NOTICE = 'capture-notice'
+/** The id of the "Capture is off" notification, and of its channel. */
+const NOTIFICATION_ID = 'capture-notice'
 const ANDROID_8_0 = 26
 
 const apiLevel = Number(Platform.Version)
 
-const SHOWN: Notifications.NotificationBehavior = {
+const SHOW_SILENTLY: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
   shouldPlaySound: false,
@@ -33,25 +34,27 @@ export const androidDevice: CaptureDevice = {
   permissionLagMs: apiLevel === ANDROID_8_0 ? 15_000 : 0,
   openSettings: (page) => openSettingsPage(page, androidCapture, apiLevel),
 
-  askToNotify: async () => {
+  requestPostNotifications: async () => {
     const { canAskAgain } = await Notifications.getPermissionsAsync()
     if (canAskAgain) await Notifications.requestPermissionsAsync()
     return canAskAgain
   },
 
-  setNotice: async (notice) => {
-    if (!notice) return Notifications.dismissNotificationAsync(NOTICE)
+  setNotification: async (text) => {
+    if (!text) return Notifications.dismissNotificationAsync(NOTIFICATION_ID)
 
     // With no handler, the library drops a notification while Cuepin is on screen.
-    Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(SHOWN) })
-    await Notifications.setNotificationChannelAsync(NOTICE, {
+    Notifications.setNotificationHandler({
+      handleNotification: () => Promise.resolve(SHOW_SILENTLY)
+    })
+    await Notifications.setNotificationChannelAsync(NOTIFICATION_ID, {
       name: 'Capture is off',
       importance: Notifications.AndroidImportance.DEFAULT
     })
     await Notifications.scheduleNotificationAsync({
-      identifier: NOTICE,
-      content: notice,
-      trigger: { channelId: NOTICE }
+      identifier: NOTIFICATION_ID,
+      content: text,
+      trigger: { channelId: NOTIFICATION_ID }
     })
   },
 

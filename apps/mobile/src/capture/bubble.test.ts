@@ -1,3 +1,4 @@
+import { ApiError } from '@cuepin/core'
 import {
   longPressBubble,
   pass,
@@ -7,7 +8,8 @@ import {
   watchLecture
 } from '@test/bubble'
 import { openApp } from '@test/openApp'
-import { act, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { TOAST_MS } from './toasts'
 
 test('a bubble that starts while Cuepin is in front has no window', async () => {
   const { store } = (await openApp()).phone.captureDevice
@@ -73,4 +75,55 @@ test.each([
   await save()
   await pass(1000)
   expect(device.store.getState().isBusy).toBe(true)
+})
+
+test('React Native stays awake until a saved clip has had its try at syncing', async () => {
+  const { device, server } = await watchLecture()
+  const { push } = server.sync
+  const answer = Promise.withResolvers()
+  server.sync.push = (request) => answer.promise.then(() => push(request))
+  await tapBubble()
+  await pressOnPanel('Save')
+  await screen.findByText('Saved 12:07–12:37')
+  await act(() => jest.advanceTimersByTimeAsync(TOAST_MS))
+  expect(device.store.getState().isBusy).toBe(true)
+
+  answer.resolve()
+  await waitFor(() => expect(device.store.getState().isBusy).toBe(false))
+})
+
+describe('when a request fails over YouTube', () => {
+  const noAnswer = new ApiError(null, 'unreachable', 'No answer')
+
+  async function saveOffline() {
+    const app = await watchLecture()
+    await act(() => app.network.setOnline(false))
+    await tapBubble()
+    await pressOnPanel('Save')
+    await pass(2 * TOAST_MS)
+    return app
+  }
+
+  /** On a phone, timers stand still once the overlay is no longer busy. */
+  async function passWhileAwake(device, ms) {
+    for (let passed = 0; passed < ms && device.store.getState().isBusy; passed += 500) {
+      await pass(500)
+    }
+  }
+
+  test('the clip is still synced within 10 s of the network returning', async () => {
+    const { device, network, server } = await saveOffline()
+    jest.spyOn(server.sync, 'push').mockRejectedValueOnce(noAnswer)
+    await act(() => network.setOnline(true))
+    await passWhileAwake(device, 10_000)
+    expect(await server.rows('clips')).toHaveLength(1)
+  })
+
+  test('React Native rests once the first retry has failed too', async () => {
+    const { device, network, server } = await saveOffline()
+    jest.spyOn(server.sync, 'push').mockRejectedValue(noAnswer)
+    await act(() => network.setOnline(true))
+    await passWhileAwake(device, 15_000)
+    expect(device.store.getState().isBusy).toBe(false)
+  })
 })

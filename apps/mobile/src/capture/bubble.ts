@@ -8,7 +8,7 @@ import { createBubbleActions, type BubbleActions } from './bubbleActions'
 import { openCard, type Card } from './card'
 import type { CaptureDevice } from './device'
 import type { KeepAwake } from './keepAwake'
-import { openPlayers } from './playback'
+import { activePlayers } from './playback'
 import { createToasts, type Toasts } from './toasts'
 
 /** Sync first retries after 5 s. Its later retries wait for a touch or a change of network. */
@@ -43,7 +43,7 @@ interface BubbleOptions {
 
 export async function openBubble(options: BubbleOptions): Promise<Bubble> {
   const { account, flags, device, keepAwake } = options
-  const { library, youtube } = account
+  const { library } = account
   const { android } = device
   const drafts = await openDrafts(library, device.newId)
   const settings = await library.settings.get()
@@ -55,8 +55,8 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
   const card = openCard(library, drafts, device.isScreenReaderOn)
   const toasts = createToasts()
   const getSettings = (): Settings => store.getState().settings
-  const actions = createBubbleActions({ ...options, library, youtube, drafts, toasts, getSettings })
-  let letRest: (() => void) | undefined
+  const actions = createBubbleActions({ ...options, drafts, toasts, getSettings })
+  let releaseHold: (() => void) | null = null
 
   async function readSettings(): Promise<void> {
     store.setState({ settings: await library.settings.get() })
@@ -67,7 +67,7 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
     // Without notification access no video can be seen, so the bubble stays and a tap says why.
     const needsVideo =
       flags.getState().onlyWithVideo && android.readPermissions().notificationAccess
-    return needsVideo && openPlayers(android, flags.getState()).length === 0
+    return needsVideo && activePlayers(android, flags.getState()).length === 0
   }
 
   function updateVisibility(): void {
@@ -83,20 +83,16 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
     store.setState({ screen: android.readScreen() })
   }
 
-  /** An open draft stays in view as a pill, so that nobody takes it for saved. */
-  function makeWayForApp(): void {
-    if (!android.isAppInFront()) return
-    toasts.show(null)
-    card.fold()
-  }
-
   function stayAwakeWhileBusy(): void {
     const isCardShown = drafts.store.getState().draft !== null && !card.store.getState().isFolded
     const isToastShown = toasts.store.getState().toast !== null
     const isSyncing = library.sync.status.getState().phase === 'syncing'
-    const releaseLastHold = letRest
-    letRest = isCardShown || isToastShown || isSyncing ? keepAwake.hold() : undefined
-    releaseLastHold?.()
+    if (isCardShown || isToastShown || isSyncing) {
+      releaseHold ??= keepAwake.hold()
+    } else {
+      releaseHold?.()
+      releaseHold = null
+    }
   }
 
   const listeners = [
@@ -105,7 +101,11 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
     android.addListener('appInFrontChanged', () => {
       // The person may have changed the bubble's switches or its permissions meanwhile.
       watchPlayers()
-      makeWayForApp()
+      if (android.isAppInFront()) {
+        toasts.show(null)
+        // An open draft stays in view as a pill, so that nobody thinks that it is saved.
+        card.fold()
+      }
     }),
     android.addListener('statusChanged', () => {
       // A service that has just started saw no earlier rotation.
@@ -136,7 +136,7 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
     android.watchMediaApps(false)
     toasts.show(null)
     card.close()
-    letRest?.()
+    releaseHold?.()
   }
 
   return { ...actions, account, android, store, drafts, card, toasts, readSettings, close }

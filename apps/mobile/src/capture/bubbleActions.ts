@@ -1,7 +1,7 @@
 import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
 import { DOUBLE_TAP_MS } from '@cuepin/hooks'
 import type { Draft, Drafts, Playback } from '@cuepin/hooks/capture'
-import { UNDO_MS, type Library } from '@cuepin/library'
+import { UNDO_MS } from '@cuepin/library'
 import type { Account } from '@cuepin/session'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import type { CaptureDevice } from './device'
@@ -31,8 +31,7 @@ export interface BubbleActions {
 }
 
 interface BubbleActionsOptions {
-  library: Library
-  youtube: Account['youtube']
+  account: Account
   drafts: Drafts
   toasts: Toasts
   flags: DeviceFlagsStore
@@ -42,7 +41,8 @@ interface BubbleActionsOptions {
 }
 
 export function createBubbleActions(options: BubbleActionsOptions): BubbleActions {
-  const { library, drafts, toasts, flags, device, keepAwake, getSettings } = options
+  const { account, drafts, toasts, flags, device, keepAwake, getSettings } = options
+  const { library, youtube } = account
   const { android } = device
   let lastTapAt = -Infinity
 
@@ -52,7 +52,9 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
 
     if (flags.getState().saveOnTap) {
       const clip = await saveMoment()
-      if (clip) toasts.show({ ...(await afterSave(clip)), undo: () => void remove(clip) })
+      if (!clip) return
+      const toast = await finishSave(clip)
+      toasts.show({ ...toast, undo: () => void remove(clip) })
     } else {
       const playback = readMoment()
       if (playback) drafts.start(playback, getSettings())
@@ -64,21 +66,22 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     const { toast } = toasts.store.getState()
     if (toast?.openAgain) return toast.openAgain()
 
-    const clip = await (drafts.store.getState().draft ? drafts.save() : saveMoment())
-    if (clip) openApp(`/clip/${clip.id}`, await afterSave(clip))
+    const hasDraft = drafts.store.getState().draft !== null
+    const clip = hasDraft ? await drafts.save() : await saveMoment()
+    if (clip) openApp(`/clip/${clip.id}`, await finishSave(clip))
   }
 
   function endHere(): void {
-    if (hasAccess()) drafts.endHere(readPlayback(android, flags.getState()))
+    if (hasNotificationAccess()) drafts.endHere(readPlayback(android, flags.getState()))
     else toasts.show(NO_ACCESS)
   }
 
   async function save(): Promise<void> {
     const clip = await drafts.save()
-    if (clip) toasts.show(await afterSave(clip))
+    if (clip) toasts.show(await finishSave(clip))
   }
 
-  function hasAccess(): boolean {
+  function hasNotificationAccess(): boolean {
     return android.readPermissions().notificationAccess
   }
 
@@ -87,7 +90,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     const playback = readPlayback(android, flags.getState())
     device.vibrate()
     if (playback) toasts.show(null)
-    else if (hasAccess()) toasts.show(NO_VIDEO)
+    else if (hasNotificationAccess()) toasts.show(NO_VIDEO)
     else openApp('/setup', NO_ACCESS)
     return playback
   }
@@ -104,16 +107,16 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
   }
 
   /** Keeps the app awake while the clip gets its link and words, and gives the toast to show. */
-  async function afterSave(draft: Draft): Promise<Toast> {
-    keepAwake.during(options.youtube.catchUp())
+  async function finishSave(draft: Draft): Promise<Toast> {
+    keepAwake.during(youtube.catchUp())
     const clip = await library.clips.get(draft.id).catch(logError)
     const saved = `Saved ${formatRange(draft)}`
     return { kind: 'saved', text: clip?.board ? `${saved} to ${clip.board.name}` : saved }
   }
 
   /**
-   * Xiaomi's phones ignore a request from the background, and report nothing. Toasts are hidden as
-   * soon as Cuepin is in front, so the second one here shows only if it never got there.
+   * Xiaomi's phones can ignore a request to open the app, and report nothing. Toasts are hidden as
+   * soon as Cuepin is in front, so `NOT_OPENED` shows only if it never got there.
    */
   function openApp(route: string, toast: Toast): void {
     const openAgain = (): void => openApp(route, toast)

@@ -1,8 +1,7 @@
 import { ApiError, noteText } from '@cuepin/core'
-import { panel, pass, pressOnPanel, queryBubble, tapBubble, watchLecture } from '@test/bubble'
+import { panel, pass, queryBubble, tapBubble, watchLecture } from '@test/bubble'
 import { openApp, restartApp, signIn } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { TOAST_MS } from './toasts'
 
 const ENDED = new ApiError(401, 'expired', 'Your sign-in has ended.')
 
@@ -12,21 +11,40 @@ async function endSignIn({ library, server }) {
   await pass(0)
 }
 
-test('revoking overlay access removes the bubble and says that capture is off', async () => {
-  const { device } = await watchLecture()
-  await act(() => device.setPermissions({ overlay: false }))
-  expect(queryBubble()).toBeNull()
-  expect(device.store.getState().notice.title).toBe('Capture is off')
-})
+describe('when overlay access is revoked', () => {
+  async function revoke() {
+    const app = await watchLecture()
+    await act(() => app.device.setPermissions({ overlay: false }))
+    return app
+  }
 
-test('granting overlay access again brings the bubble back and clears the notice', async () => {
-  const { device, leaveApp, phone } = await watchLecture()
-  await act(() => device.setPermissions({ overlay: false }))
-  await act(() => device.setPermissions({ overlay: true }))
-  await act(() => phone.returnToApp())
-  await leaveApp()
-  expect(queryBubble()).toBeVisible()
-  expect(device.store.getState().notice).toBeNull()
+  async function revokeAndGrant() {
+    const app = await revoke()
+    await act(() => app.device.setPermissions({ overlay: true }))
+    await act(app.phone.returnToApp)
+    return app
+  }
+
+  test('the bubble disappears', async () => {
+    await revoke()
+    expect(queryBubble()).toBeNull()
+  })
+
+  test('a notification says that capture is off', async () => {
+    const { device } = await revoke()
+    expect(device.store.getState().notification.title).toBe('Capture is off')
+  })
+
+  test('granting it again brings the bubble back', async () => {
+    const { leaveApp } = await revokeAndGrant()
+    await leaveApp()
+    expect(queryBubble()).toBeVisible()
+  })
+
+  test('granting it again removes the notification', async () => {
+    const { device } = await revokeAndGrant()
+    expect(device.store.getState().notification).toBeNull()
+  })
 })
 
 test('the bubble waits for the end of Setup', async () => {
@@ -67,7 +85,7 @@ test('a draft that cannot be saved when the service ends is reported', async () 
   await tapBubble()
   library.clips.add = () => Promise.reject(new ApiError(null, 'full', 'The storage is full.'))
   await act(() => device.android.stopService())
-  await waitFor(() => expect(device.store.getState().notice.body).toMatch('not saved yet'))
+  await waitFor(() => expect(device.store.getState().notification.body).toMatch('not saved yet'))
 })
 
 test('the switch starts a stopped bubble', async () => {
@@ -98,7 +116,7 @@ test('a service that starts with a draft open keeps React Native awake for it', 
 
 test('notifications are asked for in place, while Android is still willing to ask', async () => {
   const { capture, device } = await watchLecture({ permissions: { postNotifications: false } })
-  device.askToNotify = async () => {
+  device.requestPostNotifications = async () => {
     device.setPermissions({ postNotifications: true })
     return true
   }
@@ -110,13 +128,13 @@ test('notifications are asked for in place, while Android is still willing to as
 test('signing out stops the service, with no notification', async () => {
   const { device, session } = await watchLecture()
   await act(() => session.signOut())
-  expect(device.store.getState()).toMatchObject({ isRunning: false, notice: null })
+  expect(device.store.getState()).toMatchObject({ isRunning: false, notification: null })
 })
 
 test('a sign-in that ends during a lecture says that capture is off, and why', async () => {
   const app = await watchLecture()
   await endSignIn(app)
-  expect(app.device.store.getState().notice).toEqual({
+  expect(app.device.store.getState().notification).toEqual({
     title: 'Capture is off',
     body: ENDED.message
   })
@@ -142,7 +160,7 @@ describe('on a phone that reports the overlay permission late', () => {
     await pass(5000)
     stale.mockRestore()
     await pass(1000)
-    expect(device.store.getState().notice.title).toBe('Capture is off')
+    expect(device.store.getState().notification.title).toBe('Capture is off')
   })
 })
 
@@ -173,55 +191,4 @@ test('React Native is awake while the library opens under a service that started
   }
   await restartApp(app)
   expect(wasAwake).toBe(true)
-})
-
-test('the overlay stays busy until a saved clip has had its try at syncing', async () => {
-  const { device, server } = await watchLecture()
-  const { push } = server.sync
-  const answer = Promise.withResolvers()
-  server.sync.push = (request) => answer.promise.then(() => push(request))
-  await tapBubble()
-  await pressOnPanel('Save')
-  await screen.findByText('Saved 12:07–12:37')
-  await act(() => jest.advanceTimersByTimeAsync(TOAST_MS))
-  expect(device.store.getState().isBusy).toBe(true)
-
-  answer.resolve()
-  await waitFor(() => expect(device.store.getState().isBusy).toBe(false))
-})
-
-describe('when a request fails over YouTube', () => {
-  const noAnswer = new ApiError(null, 'unreachable', 'No answer')
-
-  async function saveOffline() {
-    const app = await watchLecture()
-    await act(() => app.network.setOnline(false))
-    await tapBubble()
-    await pressOnPanel('Save')
-    await pass(2 * TOAST_MS)
-    return app
-  }
-
-  /** On a phone, timers stand still once the overlay is no longer busy. */
-  async function passWhileAwake(device, ms) {
-    for (let passed = 0; passed < ms && device.store.getState().isBusy; passed += 500) {
-      await pass(500)
-    }
-  }
-
-  test('the clip is still synced within 10 s of the network returning', async () => {
-    const { device, network, server } = await saveOffline()
-    jest.spyOn(server.sync, 'push').mockRejectedValueOnce(noAnswer)
-    await act(() => network.setOnline(true))
-    await passWhileAwake(device, 10_000)
-    expect(await server.rows('clips')).toHaveLength(1)
-  })
-
-  test('React Native rests once the first retry has failed too', async () => {
-    const { device, network, server } = await saveOffline()
-    jest.spyOn(server.sync, 'push').mockRejectedValue(noAnswer)
-    await act(() => network.setOnline(true))
-    await passWhileAwake(device, 15_000)
-    expect(device.store.getState().isBusy).toBe(false)
-  })
 })

@@ -53,7 +53,7 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
   }
 
   function sayCaptureIsOff(reason: string): void {
-    device.setNotice({ title: 'Capture is off', body: reason }).catch(logError)
+    device.setNotification({ title: 'Capture is off', body: reason }).catch(logError)
   }
 
   function updateStatus(): void {
@@ -72,7 +72,7 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
     }
   }
 
-  /** The card goes with the service, and its draft would be nowhere to be seen. */
+  /** The card closes when the service ends, so what is on it has to be saved now. */
   async function saveOpenDraft(): Promise<void> {
     const drafts = store.getState().bubble?.drafts
     if (!drafts?.store.getState().draft) return
@@ -85,18 +85,18 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
     const { bubble, canCapture, isRunning } = store.getState()
     const { phase, notice } = session.store.getState()
     // After a reboot the service runs first, and must not be stopped while the library opens.
-    const isOpening = phase === 'starting' || (account && !bubble)
+    const isOpening = phase === 'starting' || (account !== null && bubble === null)
     if (isOpening) return
 
     if (!bubble) {
       android.stopService()
-      // Signing out leaves no notice, and whoever deletes their account needs none.
+      // Someone who signs out or deletes their account knows why. Only a fault needs explaining.
       if (isRunning && notice && phase !== 'deleting') sayCaptureIsOff(notice)
     } else if (!bubble.store.getState().settings.bubbleEnabled) {
       android.stopService()
     } else if (!isRunning && canCapture && flags.getState().setupDone) {
       android.startService()
-      device.setNotice(null).catch(logError)
+      device.setNotification(null).catch(logError)
     }
   }
 
@@ -160,9 +160,11 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
   }
 
   async function openSettings(page: SettingsPage): Promise<void> {
-    const mayAsk = page === 'postNotifications' && !store.getState().permissions.postNotifications
-    const wasAsked = mayAsk && (await device.askToNotify())
-    if (!wasAsked) await device.openSettings(page)
+    let wasAskedInDialog = false
+    if (page === 'postNotifications' && !store.getState().permissions.postNotifications) {
+      wasAskedInDialog = await device.requestPostNotifications()
+    }
+    if (!wasAskedInDialog) await device.openSettings(page)
     refresh()
   }
 

@@ -10,7 +10,7 @@ export interface CardState {
   /** Whether the open draft shows as a pill. */
   isFolded: boolean
   isTyping: boolean
-  /** Never while the note is typed, or under a screen reader, which would lose its place. */
+  /** False while the note is typed, and under a screen reader, which would lose its place. */
   canFold: boolean
   /** Why the open draft may not be the moment that the person saw. */
   warning: string | null
@@ -51,7 +51,12 @@ export function openCard(
   }
 
   function setTyping(isTyping: boolean): void {
-    store.setState({ isTyping, canFold: !isTyping && !isScreenReaderOn.getState() })
+    store.setState({ isTyping })
+    updateCanFold()
+  }
+
+  function updateCanFold(): void {
+    store.setState({ canFold: !store.getState().isTyping && !isScreenReaderOn.getState() })
     unfold()
   }
 
@@ -63,15 +68,22 @@ export function openCard(
   }
 
   function followDrafts({ draft, notice, problem }: DraftsState, before?: DraftsState): void {
-    if (!draft) setTyping(false)
-    else if (draft.id !== before?.draft?.id) void showNewDraft(draft)
-    // An edit on the card puts its folding off. The pill has no room to say what went wrong.
-    else if (!store.getState().isFolded || notice || problem) unfold()
+    if (!draft) {
+      setTyping(false)
+    } else if (draft.id !== before?.draft?.id) {
+      void showNewDraft(draft)
+    } else if (notice || problem) {
+      // The pill has no room to say what went wrong.
+      unfold()
+    } else {
+      // Any other edit starts the idle time again.
+      foldWhenIdle()
+    }
   }
 
   const subscriptions = [
     drafts.store.subscribe(followDrafts),
-    isScreenReaderOn.subscribe(() => setTyping(store.getState().isTyping))
+    isScreenReaderOn.subscribe(updateCanFold)
   ]
   followDrafts(drafts.store.getState())
 

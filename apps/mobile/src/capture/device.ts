@@ -5,7 +5,7 @@ export type Permission = keyof Permissions
 
 export type SettingsPage = Permission | 'appInfo'
 
-export interface Notice {
+export interface NotificationText {
   title: string
   body: string
 }
@@ -18,10 +18,10 @@ export interface CaptureDevice {
   permissionLagMs: number
   /** Settles once the person is back. */
   openSettings: (page: SettingsPage) => Promise<void>
-  /** Shows Android's own question. False if Android will no longer ask it. */
-  askToNotify: () => Promise<boolean>
+  /** Shows Android's permission dialog. False if Android will no longer show it. */
+  requestPostNotifications: () => Promise<boolean>
   /** Posts the one notification that Cuepin has besides the service's. Null removes it. */
-  setNotice: (notice: Notice | null) => Promise<void>
+  setNotification: (text: NotificationText | null) => Promise<void>
   /** Brings the app to the front, at a route such as `/setup`. Some phones ignore it. */
   openApp: (route: string) => void
   vibrate: () => void

@@ -8,11 +8,11 @@ export const MAX_BACKGROUND_MS = 30_000
  * keeps it awake for as long as anyone needs it.
  */
 export interface KeepAwake {
-  /** Until the function that it returns is called. */
+  /** Stays awake until the function that it returns is called. */
   hold: () => () => void
-  /** For long enough that a timer set by other code can fire. */
+  /** Stays awake for a fixed time, so that a timer set by other code can fire. */
   holdFor: (ms: number) => void
-  /** Until the work settles, or for `MAX_BACKGROUND_MS`. Its errors are left to the caller. */
+  /** Stays awake until the work settles, for `MAX_BACKGROUND_MS` at most. It reports no error. */
   during: (work: Promise<unknown>) => void
 }
 

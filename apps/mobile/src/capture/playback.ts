@@ -8,14 +8,14 @@ const NEWPIPE_PACKAGE = 'org.schabi.newpipe'
 const LIBRETUBE_PACKAGE = 'com.github.libretube'
 
 /** These give the address of the video's thumbnail, which holds its id. */
-const LINKING_PLAYERS = [NEWPIPE_PACKAGE, LIBRETUBE_PACKAGE]
+const PLAYERS_WITH_VIDEO_ID = [NEWPIPE_PACKAGE, LIBRETUBE_PACKAGE]
 
-interface OpenVideo extends MediaSession {
+interface VideoSession extends MediaSession {
   youtubeVideoId: string | null
 }
 
 /** The players that Cuepin may read and that have a media session now, YouTube's own app first. */
-export function openPlayers(android: AndroidCapture, { otherPlayers }: DeviceFlags): string[] {
+export function activePlayers(android: AndroidCapture, { otherPlayers }: DeviceFlags): string[] {
   const apps = android.readMediaApps()
   const youtube = apps.filter((app) => app === YOUTUBE_PACKAGE)
   return otherPlayers ? [...youtube, ...apps.filter(isOtherPlayer)] : youtube
@@ -24,12 +24,12 @@ export function openPlayers(android: AndroidCapture, { otherPlayers }: DeviceFla
 function isOtherPlayer(app: string): boolean {
   // Renamed builds keep the name's last part, as in app.revanced.android.youtube.
   const isRenamedYouTube = app.endsWith('.youtube') && app !== YOUTUBE_PACKAGE
-  return isRenamedYouTube || LINKING_PLAYERS.includes(app)
+  return isRenamedYouTube || PLAYERS_WITH_VIDEO_ID.includes(app)
 }
 
 /** The video that is playing, or else one that is paused, or null if there is neither. */
 export function readPlayback(android: AndroidCapture, flags: DeviceFlags): Playback | null {
-  const videos = openPlayers(android, flags).flatMap((player) => videosIn(android, player))
+  const videos = activePlayers(android, flags).flatMap((player) => videosIn(android, player))
   const chosen = videos.find(({ state }) => state === 'playing') ?? videos[0]
   if (!chosen) return null
 
@@ -38,13 +38,15 @@ export function readPlayback(android: AndroidCapture, flags: DeviceFlags): Playb
   return { positionMs, video: { ...UNKNOWN_VIDEO, youtubeVideoId, title, channel, durationMs } }
 }
 
-function videosIn(android: AndroidCapture, player: string): OpenVideo[] {
-  const videos: OpenVideo[] = []
+function videosIn(android: AndroidCapture, player: string): VideoSession[] {
+  const videos: VideoSession[] = []
   for (const session of android.readMediaSessions(player)) {
     const { state, positionMs, artworkUri } = session
     if (state === 'stopped' || positionMs < 0) continue
 
-    const youtubeVideoId = LINKING_PLAYERS.includes(player) ? videoIdOfThumbnail(artworkUri) : null
+    const youtubeVideoId = PLAYERS_WITH_VIDEO_ID.includes(player)
+      ? videoIdOfThumbnail(artworkUri)
+      : null
     // NewPipe also plays other sites, such as SoundCloud, whose pictures have other addresses.
     const isOtherSite = player === NEWPIPE_PACKAGE && artworkUri !== '' && !youtubeVideoId
     if (!isOtherSite) videos.push({ ...session, youtubeVideoId })

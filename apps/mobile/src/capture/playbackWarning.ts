@@ -11,7 +11,7 @@ export async function playbackWarning(
     return positionMs === 0 ? 'This may be live, and has no time' : null
   }
 
-  // The players that name their video show no ads.
+  // Only NewPipe and LibreTube give the video's id, and they show no ads.
   if (video.youtubeVideoId) return null
 
   // During an ad, YouTube keeps the video's title but reports the ad's position and length.

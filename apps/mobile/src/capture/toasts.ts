@@ -7,7 +7,7 @@ export interface Toast {
   kind: 'saved' | 'removed' | 'refused'
   text: string
   undo?: () => void
-  /** Set while the app has been asked to open. It asks once more. */
+  /** Repeats the request to open the app that this toast came with. */
   openAgain?: () => void
   /** It has more to read, and stays as long as one with Undo. */
   isLong?: boolean

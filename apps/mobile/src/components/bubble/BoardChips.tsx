@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip'
 
 interface BoardChipsProps {
   boards: Board[]
+  /** The board to list before the others. */
   firstId: string | null
   boardId: string | null
   onPick: (boardId: string | null) => void

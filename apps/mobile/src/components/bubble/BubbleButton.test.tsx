@@ -14,15 +14,27 @@ import { getAnimatedStyle } from 'react-native-reanimated'
 import { TOAST_MS } from '@/capture/toasts'
 
 describe('a tap', () => {
-  test('at 12:10 shows 12:07–12:37, and Save puts the clip in the Library', async () => {
+  test("at 12:10 shows a card with 12:07–12:37 and the video's title", async () => {
     await watchLecture()
     await tapBubble()
     expect(panel().getByText('12:07–12:37')).toBeVisible()
     expect(panel().getByText('Entropy, part 2')).toBeVisible()
+  })
 
+  test('and Save put the clip in the Library', async () => {
+    await watchLecture()
+    await tapBubble()
     await pressOnPanel('Save')
-    expect(await screen.findByText('Saved 12:07–12:37')).toBeVisible()
+    await screen.findByText('Saved 12:07–12:37')
     expect(await screen.findByRole('button', { name: /Entropy, part 2/ })).toBeVisible()
+  })
+
+  test('and Save leave YouTube in front, so that the video plays on', async () => {
+    const { device } = await watchLecture()
+    await tapBubble()
+    await pressOnPanel('Save')
+    await screen.findByText('Saved 12:07–12:37')
+    expect(device.store.getState().isAppInFront).toBe(false)
   })
 
   test('captures a paused video too', async () => {

@@ -15,12 +15,14 @@ import Animated, {
 import { useStore } from 'zustand'
 import type { Bubble } from '@/capture/bubble'
 import { BubbleCircle } from './BubbleCircle'
-import { MARGIN } from './placement'
-import { useAnchor } from './useAnchor'
+import { MARGIN, useAnchor } from './placement'
 import { useBubbleDrag } from './useBubbleDrag'
 
-const SHAKE = [-MARGIN, MARGIN, -MARGIN, MARGIN / 2, 0]
-const SPOKEN_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Open in the editor' }]
+const SHAKE_OFFSETS = [-MARGIN, MARGIN, -MARGIN, MARGIN / 2, 0]
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'activate' },
+  { name: 'longpress', label: 'Open in the editor' }
+]
 
 export function BubbleButton({ bubble }: { bubble: Bubble }): ReactNode {
   const anchor = useAnchor(bubble)
@@ -48,14 +50,15 @@ export function BubbleButton({ bubble }: { bubble: Bubble }): ReactNode {
         accessible
         role="button"
         aria-label="Capture this moment"
-        accessibilityActions={SPOKEN_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          void (nativeEvent.actionName === 'activate' ? bubble.tap() : bubble.longPress())
-        }
-        style={{ width: anchor.side, height: anchor.side, padding: MARGIN }}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'activate') void bubble.tap()
+          else void bubble.longPress()
+        }}
+        style={{ width: anchor.size, height: anchor.size, padding: MARGIN }}
       >
         <ShakeOnRefusal bubble={bubble}>
-          <BubbleCircle side={anchor.side} isPressed={isPressed} />
+          <BubbleCircle size={anchor.size} isPressed={isPressed} />
         </ShakeOnRefusal>
       </View>
     </GestureDetector>
@@ -65,15 +68,15 @@ export function BubbleButton({ bubble }: { bubble: Bubble }): ReactNode {
 function ShakeOnRefusal({ bubble, children }: { bubble: Bubble; children: ReactNode }): ReactNode {
   const { toast } = useStore(bubble.toasts.store)
   const offset = useSharedValue(0)
-  const shaken = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
+  const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
 
   useEffect(() => {
     if (toast?.kind !== 'refused') return
-    offset.set(withSequence(...SHAKE.map((x) => withTiming(x, { duration: 60 }))))
+    offset.set(withSequence(...SHAKE_OFFSETS.map((x) => withTiming(x, { duration: 60 }))))
   }, [toast, offset])
 
   return (
-    <Animated.View testID="bubble-circle" style={[{ flex: 1 }, shaken]}>
+    <Animated.View testID="bubble-circle" style={[{ flex: 1 }, shakeStyle]}>
       {children}
     </Animated.View>
   )

@@ -5,13 +5,13 @@ import { Logo } from '@/components/ui/Logo'
 import { MARGIN } from './placement'
 
 interface BubbleCircleProps {
-  /** The side of the bubble's window. */
-  side: number
+  /** The width and height of the bubble's window. */
+  size: number
   isPressed?: boolean
 }
 
-export function BubbleCircle({ side, isPressed }: BubbleCircleProps): ReactNode {
-  const diameter = side - 2 * MARGIN
+export function BubbleCircle({ size, isPressed }: BubbleCircleProps): ReactNode {
+  const diameter = size - 2 * MARGIN
   return (
     <View
       className={joinClasses(
@@ -20,7 +20,7 @@ export function BubbleCircle({ side, isPressed }: BubbleCircleProps): ReactNode 
       )}
       style={{ width: diameter, height: diameter }}
     >
-      <Logo size={side * 0.45} tone="onAccent" />
+      <Logo size={size * 0.45} tone="onAccent" />
     </View>
   )
 }

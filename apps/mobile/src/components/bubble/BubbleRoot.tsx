@@ -3,10 +3,13 @@ import { AccountProvider } from '@cuepin/hooks'
 import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
+import type { Bubble } from '@/capture/bubble'
 import { useServices } from '@/services/services'
 import { PaperTheme } from '@/theme/PaperTheme'
 import { BubbleButton } from './BubbleButton'
-import { Panel } from './Panel'
+import { BubbleToast } from './BubbleToast'
+import { CaptureCard } from './CaptureCard'
+import { Pill } from './Pill'
 
 /** The name under which Android's overlay windows look for `BubbleRoot`. */
 export const BUBBLE_ROOT = 'bubble'
@@ -35,5 +38,20 @@ export function BubbleRoot({ window }: BubbleRootProps): ReactNode {
         </AccountProvider>
       )}
     </GestureHandlerRootView>
+  )
+}
+
+/** The window beside the bubble: a draft's card or pill, or else a toast, or nothing. */
+function Panel({ bubble }: { bubble: Bubble }): ReactNode {
+  const draft = useStore(bubble.drafts.store, (state) => state.draft)
+  const isFolded = useStore(bubble.card.store, (state) => state.isFolded)
+  const { toast } = useStore(bubble.toasts.store)
+
+  return (
+    <>
+      <CaptureCard bubble={bubble} />
+      {draft && isFolded && <Pill bubble={bubble} draft={draft} />}
+      {!draft && toast && <BubbleToast bubble={bubble} toast={toast} />}
+    </>
   )
 }

@@ -14,6 +14,7 @@ import { EdgeSteppers } from './EdgeSteppers'
 import { NoteField } from './NoteField'
 import { PanelWindow } from './PanelWindow'
 
+/** What the hidden card draws between two drafts. */
 const NO_DRAFT = { startMs: 0, endMs: 0, video: UNKNOWN_VIDEO, note: '' }
 
 const CardButton = memo(Button)
@@ -33,14 +34,15 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
   const { toast } = useStore(bubble.toasts.store)
   const { isFolded, isTyping, canFold, warning: playbackWarning } = useStore(card.store)
   const isWide = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
-  // The remembered board comes first, where it is seen. A new choice stays under the finger.
-  const [firstBoardId, setFirstBoardId] = useState(draft.boardId)
   const saveDraft = useCallback(() => void bubble.save(), [bubble])
 
+  // The last board used is listed first, where it needs no scrolling. The order changes only while
+  // the card is closed, so that a chip does not move when it is pressed.
+  const [firstBoardId, setFirstBoardId] = useState(draft.boardId)
   if (!openDraft && firstBoardId !== lastBoardId) setFirstBoardId(lastBoardId)
 
   const warning = toast?.kind === 'refused' ? toast.text : (notice ?? playbackWarning)
-  const fold = (
+  const foldButton = (
     <CardIconButton
       icon="minimize-2"
       label="Fold the card"
@@ -48,8 +50,10 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
       onPress={card.fold}
     />
   )
-  const discard = <CardButton label="Discard" variant="plainDanger" onPress={drafts.discard} />
-  const save = (
+  const discardButton = (
+    <CardButton label="Discard" variant="plainDanger" onPress={drafts.discard} />
+  )
+  const saveButton = (
     <CardButton label="Save" className={isWide ? 'min-w-16' : 'flex-1'} onPress={saveDraft} />
   )
 
@@ -76,10 +80,10 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
             {warning ?? videoTitle(draft.video)}
           </Text>
         </View>
-        {isWide && discard}
+        {isWide && discardButton}
         <CardButton label="End here" variant="secondary" onPress={bubble.endHere} />
-        {isWide && save}
-        {isWide && fold}
+        {isWide && saveButton}
+        {isWide && foldButton}
       </View>
       <FieldError message={problem} />
 
@@ -96,7 +100,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
         )}
         <View className="flex-row flex-wrap gap-x-1.5">
           <View className="grow basis-56">
-            {/* A hidden field would keep its focus. */}
+            {/* The field is unmounted between drafts, because a hidden one would keep its focus. */}
             {openDraft && (
               <NoteField bubble={bubble} note={draft.note} onTypingChange={card.setTyping} />
             )}
@@ -116,9 +120,9 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
       </ScrollView>
       {!isWide && (
         <View className="flex-row gap-2">
-          {discard}
-          {save}
-          {fold}
+          {discardButton}
+          {saveButton}
+          {foldButton}
         </View>
       )}
     </PanelWindow>

@@ -10,43 +10,43 @@ import { bubblePoint, settledPosition, type Anchor, type Point } from './placeme
 /** Keeps the bubble's window at its anchor or hidden, and gives the gesture that moves the anchor. */
 export function useBubbleDrag({ android, store }: Bubble, anchor: Anchor): PanGesture {
   const { flags } = useServices()
-  const { side } = anchor
+  const { size } = anchor
   const isHidden = useStore(store, (state) => state.isHidden)
-  const corner = useSharedValue(bubblePoint(anchor))
-  const grip = useSharedValue<Point>({ x: 0, y: 0 })
+  const topLeft = useSharedValue(bubblePoint(anchor))
+  const fingerOffset = useSharedValue<Point>({ x: 0, y: 0 })
 
   const place = useCallback(
     ({ x, y }: Point) => {
-      // Read afresh, because a frame of the glide can arrive after the bubble has been hidden.
-      const frame = store.getState().isHidden ? null : { x, y, width: side, height: side }
+      // Read afresh, because a frame of the animation can arrive after the bubble has been hidden.
+      const frame = store.getState().isHidden ? null : { x, y, width: size, height: size }
       android.placeWindow('bubble', frame)
     },
-    [android, side, store]
+    [android, size, store]
   )
   const settle = (point: Point): void => {
     flags.setState({ bubblePosition: settledPosition(point, anchor) })
   }
 
   useAnimatedReaction(
-    () => corner.get(),
+    () => topLeft.get(),
     (point) => scheduleOnRN(place, point)
   )
 
   useEffect(() => {
-    // Placing the window also wakes React Native, without which the glide would not run.
-    place(corner.get())
-    corner.set(withTiming({ ...bubblePoint(anchor) }, { duration: 180 }))
-  }, [anchor, corner, isHidden, place])
+    // Placing the window also wakes React Native, without which the animation would not run.
+    place(topLeft.get())
+    topLeft.set(withTiming({ ...bubblePoint(anchor) }, { duration: 180 }))
+  }, [anchor, topLeft, isHidden, place])
 
   // The window moves under the finger, so only the event's screen coordinates stay true.
   return usePanGesture({
     testID: 'bubble-drag',
     onBegin: ({ absoluteX, absoluteY }) => {
-      grip.set({ x: absoluteX - corner.get().x, y: absoluteY - corner.get().y })
+      fingerOffset.set({ x: absoluteX - topLeft.get().x, y: absoluteY - topLeft.get().y })
     },
     onUpdate: ({ absoluteX, absoluteY }) => {
-      corner.set({ x: absoluteX - grip.get().x, y: absoluteY - grip.get().y })
+      topLeft.set({ x: absoluteX - fingerOffset.get().x, y: absoluteY - fingerOffset.get().y })
     },
-    onDeactivate: () => scheduleOnRN(settle, corner.get())
+    onDeactivate: () => scheduleOnRN(settle, topLeft.get())
   })
 }

@@ -4,7 +4,7 @@ import { capitalize } from 'es-toolkit'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { BubbleCircle } from '@/components/bubble/BubbleCircle'
-import { BUBBLE_SIDES } from '@/components/bubble/placement'
+import { BUBBLE_SIZES } from '@/components/bubble/placement'
 import { ChoiceRow, Row, Rows, Sheet, showError } from '@/components/ui'
 import { RowValue } from './RowValue'
 
@@ -29,8 +29,8 @@ export function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): React
               key={bubbleSize}
               title={capitalize(bubbleSize)}
               leading={
-                <View className="items-center" style={{ width: BUBBLE_SIDES.large }}>
-                  <BubbleCircle side={BUBBLE_SIDES[bubbleSize]} />
+                <View className="items-center" style={{ width: BUBBLE_SIZES.large }}>
+                  <BubbleCircle size={BUBBLE_SIZES[bubbleSize]} />
                 </View>
               }
               isChosen={bubbleSize === size}

@@ -1,0 +1,78 @@
+import { useYouTubeConsent } from '@cuepin/hooks/youtube'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import {
+  BackButton,
+  Button,
+  goBack,
+  Page,
+  ScrollingForm,
+  showError,
+  Text,
+  TopBar
+} from '@/components/ui'
+import { ConsentStep } from '@/components/youtube/ConsentStep'
+import { useServices } from '@/services/services'
+import { BubbleIsOn } from './BubbleIsOn'
+import { PermissionCard } from './PermissionCard'
+import { PERMISSIONS } from './permissions'
+import { RestrictedSettingsHelp } from './RestrictedSettingsHelp'
+
+export function SetupScreen(): ReactNode {
+  const { capture, flags } = useServices()
+  const { canCapture, isRunning } = useStore(capture.store)
+  const isFirstRun = useStore(flags, ({ setupDone }) => !setupDone)
+  const { consent } = useYouTubeConsent()
+  const [cameWithoutPermissions] = useState(!canCapture)
+  const [isFinished, setIsFinished] = useState(false)
+
+  function skip(): void {
+    flags.setState({ setupDone: true })
+    goBack()
+  }
+
+  async function finish(): Promise<void> {
+    if (isFirstRun) {
+      await capture.setEnabled(true)
+      setIsFinished(true)
+      flags.setState({ setupDone: true })
+    } else if (cameWithoutPermissions && isRunning) {
+      setIsFinished(true)
+    } else {
+      // A later visit leaves a stopped bubble stopped.
+      goBack()
+    }
+  }
+
+  if (isFinished) return consent === 'unasked' ? <ConsentStep /> : <BubbleIsOn />
+
+  const footer = (
+    <View className="flex-row gap-3">
+      <Button label="Skip" variant="secondary" className="flex-1" onPress={skip} />
+      <Button
+        label="Continue"
+        className="flex-[2]"
+        disabled={!canCapture}
+        onPress={() => void finish().catch(showError)}
+      />
+    </View>
+  )
+
+  return (
+    <Page>
+      <TopBar title="Set up capture" leading={!isFirstRun && <BackButton />} />
+      <ScrollingForm footer={footer}>
+        <View className="gap-3">
+          <Text tone="quiet">
+            The bubble needs the first two. Without them, you can still share or paste links.
+          </Text>
+          {PERMISSIONS.map((guide) => (
+            <PermissionCard key={guide.permission} {...guide} />
+          ))}
+          {!canCapture && <RestrictedSettingsHelp />}
+        </View>
+      </ScrollingForm>
+    </Page>
+  )
+}
