@@ -1,6 +1,6 @@
 import { exportClips, textOfFile } from '../src/index.ts'
 
-export async function* oneByOne(clips) {
+async function* oneByOne(clips) {
   yield* clips
 }
 

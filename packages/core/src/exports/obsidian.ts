@@ -22,7 +22,7 @@ export async function* writeObsidianZip(clips: AsyncIterable<FullClip>): AsyncIt
   const endFile = (): void => file?.push(new Uint8Array(), true)
 
   for await (const clip of clips) {
-    if (clip.video.id !== videoId) {
+    if (!file || clip.video.id !== videoId) {
       videoId = clip.video.id
       endFile()
       // Not compressed, which on a phone would take longer than all the rest.

@@ -22,7 +22,7 @@ export interface Line {
 const LONGEST_LINE = 30_000
 const CHUNK_LENGTH = 2000
 
-const FRONT_MATTER = /^--- *\n([^]{0,10000}?)\n--- *(?:\n|$)/
+const FRONT_MATTER = /^--- *\r?\n([^]{0,10000}?)\n--- *\r?(?:\n|$)/
 const MARKDOWN_SIGNS = /\]\(|\{\{|```|\*\*\S|`\d|^#{1,6} |^\| |^--- *\n\w+:/m
 const FORMATTING_TAG = /^<(?:!--|\/?(?:[abisu]|em|strong|del|mark|span|img|div|p)\b)/i
 const LOGSEQ_VIDEO = /\{\{(?:video|youtube) +([^\s}]+) *\}\}/
@@ -56,7 +56,7 @@ export function* plainLines(text: string): Iterable<Line> {
   for (let start = 0; start < text.length;) {
     const lineBreak = text.indexOf('\n', start)
     const end = lineBreak < 0 ? text.length : lineBreak
-    const line = text.slice(start, Math.min(end, start + LONGEST_LINE))
+    const line = text.slice(start, Math.min(end, start + LONGEST_LINE)).replaceAll('\r', '')
     yield { text: line, depth: line.length - line.trimStart().length, done: end / text.length }
     start = end + 1
   }

@@ -78,17 +78,17 @@ function* readInSteps(input: string, fileName: string, list: ClipList): Reading 
   checkSize(input.length)
   // Empty lines at the top go, and so does a byte-order mark.
   let text = input.slice(input.lastIndexOf('\n', input.search(/\S/)) + 1).replace(/^\ufeff/, '')
-  for (const lineBreak of ['\r\n', '\r']) {
-    text = text.split(lineBreak).join('\n')
-    yield 0
-  }
+  // Old Mac programs end a line with "\r" alone. The readers deal with "\r\n" a line at a time,
+  // because copying a whole long text would hold up the thread.
+  if (!text.includes('\n')) text = text.replaceAll('\r', '\n')
+  yield 0
   yield* chooseReader(text, fileName, list)
   if (list.clips.length === 0) throw whyNoClips(list)
 }
 
 /** The content decides, since a paste has no name and a file can have the wrong one. */
 function chooseReader(text: string, fileName: string, list: ClipList): Reading {
-  const head = text.slice(0, HEAD_LENGTH)
+  const head = text.slice(0, HEAD_LENGTH).replaceAll('\r', '')
   if (head.includes('\0')) throw notText()
   if (/^\s*\{\s*"format":\s*"cuepin-backup"/.test(head)) {
     throw new InputError('backup', 'That is a Cuepin backup. Open it with Restore, in Settings')

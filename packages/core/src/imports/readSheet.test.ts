@@ -60,6 +60,13 @@ describe('a spreadsheet', () => {
     expect(clipsIn(`Link,Start,Note,Summary\n,5,Over,${KNOTS}`)).toEqual(['0:05 Over'])
   })
 
+  test("keeps Windows' line ends out of a note", () => {
+    expect(clipsIn('5,10,"Over\r\nunder"\r\n20,30,"Up"\r\n')).toEqual([
+      '0:05-0:10 Over\nunder',
+      '0:20-0:30 Up'
+    ])
+  })
+
   test('loses no row of a long sheet', () => {
     const rows = range(1000).map((second) => `${second},${second + 5},"Line\n${second}"\n`)
     expect(readClipList(rows.join('')).clips.map(({ startMs }) => startMs / 1000)).toEqual(

@@ -91,7 +91,7 @@ function parseRows(text: string, delimiter: string, rowCount: number): Papa.Pars
 }
 
 function tidy(row: string[]): string[] {
-  return row.map((cell) => withoutFormulaGuard(cell.trim()).trim())
+  return row.map((cell) => withoutFormulaGuard(cell.replaceAll('\r\n', '\n').trim()).trim())
 }
 
 function addRow(row: string[], sheet: Sheet, list: ClipList): void {

@@ -1,7 +1,7 @@
 import type { RestoreQuestion, Restoring } from '@cuepin/hooks/exports'
 import { CirclePlus, RefreshCw, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Banner, Button, Card, Dialog, Row } from '@/components/ui'
+import { Banner, Button, Card, CheckboxRow, Dialog, Row } from '@/components/ui'
 
 /** Asks before a restore, or says why it failed. */
 export function RestoreDialog({ restore }: { restore: Restoring }): ReactNode {
@@ -40,18 +40,7 @@ function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): R
         {changes.map(({ isAddition, text }) => (
           <Row key={text} icon={isAddition ? CirclePlus : RefreshCw} title={text} />
         ))}
-        {bringBack && (
-          <label className="cursor-pointer">
-            <Row icon={RotateCcw} title={bringBack.title} detail={bringBack.detail}>
-              <input
-                type="checkbox"
-                className="size-4 focus-visible:outline-offset-2"
-                checked={bringBack.isOn}
-                onChange={(event) => bringBack.onChange(event.target.checked)}
-              />
-            </Row>
-          </label>
-        )}
+        {bringBack && <CheckboxRow icon={RotateCcw} {...bringBack} />}
       </Card>
       <Button variant="primary" disabled={!canConfirm} onClick={confirm}>
         Restore backup

@@ -1,7 +1,7 @@
 import { useShare } from '@cuepin/hooks/exports'
 import { Copy, PanelsTopLeft, PenLine } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Banner, Card, Dialog, Problem, Row } from '@/components/ui'
+import { Banner, Card, CheckboxRow, Dialog, Problem } from '@/components/ui'
 import type { SourceDialogProps } from './ExportDialog'
 import { outlets } from './outlets'
 import { ActionRow, ActionRows } from './rows'
@@ -13,16 +13,7 @@ export function ShareDialog({ source, onClose }: SourceDialogProps): ReactNode {
       <p className="text-quiet">{summary}</p>
       <Banner>{warning}</Banner>
       <Card>
-        <label className="cursor-pointer">
-          <Row icon={PenLine} title={notes.title} detail={notes.detail}>
-            <input
-              type="checkbox"
-              className="size-4 focus-visible:outline-offset-2"
-              checked={notes.isOn}
-              onChange={(event) => notes.onChange(event.target.checked)}
-            />
-          </Row>
-        </label>
+        <CheckboxRow icon={PenLine} {...notes} />
       </Card>
       <ActionRows>
         <ActionRow

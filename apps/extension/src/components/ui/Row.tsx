@@ -22,3 +22,23 @@ export function Row({ icon: Icon, title, detail, children }: RowProps): ReactNod
     </div>
   )
 }
+
+interface CheckboxRowProps extends RowProps {
+  isOn: boolean
+  onChange: (isOn: boolean) => void
+}
+
+export function CheckboxRow({ isOn, onChange, ...row }: CheckboxRowProps): ReactNode {
+  return (
+    <label className="cursor-pointer">
+      <Row {...row}>
+        <input
+          type="checkbox"
+          className="size-4 focus-visible:outline-offset-2"
+          checked={isOn}
+          onChange={(event) => onChange(event.target.checked)}
+        />
+      </Row>
+    </label>
+  )
+}
