@@ -6,13 +6,14 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: '75%',
   reporter: 'list',
   use: { launchOptions: { executablePath: chromiumPath() }, screenshot: 'only-on-failure' },
   projects: [
     { name: 'webviews', testDir: 'e2e/webviews' },
     { name: 'extension-build', testDir: 'e2e/extension', testMatch: 'build.setup.ts' },
     { name: 'extension', testDir: 'e2e/extension', dependencies: ['extension-build'] },
-    { name: 'phone', testDir: 'e2e/phone' }
+    // Two previews at once would write the same cache of styles.
+    { name: 'phone', testDir: 'e2e/phone', workers: 1 }
   ]
 })
