@@ -57,6 +57,7 @@ test('Play clip opens the video at the start and pauses at the end', async ({
   const youtube = await watch(context, workshop)
   await rowsOf(panel).click()
   await button(panel, 'Play clip').click()
+  await button(panel, 'Play in this tab').click()
 
   await expect(youtube.page).toHaveURL(/v=Sample00001&t=300/)
   await expect.poll(youtube.seconds).toBeGreaterThanOrEqual(302)

@@ -1,22 +1,23 @@
 import { videoTitle } from '@cuepin/core'
 import { clipsOf } from '@cuepin/hooks/exports'
 import type { VideoWithClips } from '@cuepin/hooks/videos'
-import { BookOpen, Download, EllipsisVertical, Link2, Pencil, Share2 } from 'lucide-react'
+import { BookOpen, Download, EllipsisVertical, Pencil, Share2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { ExportDialog } from '@/components/exports/ExportDialog'
 import { ReferenceDialog } from '@/components/exports/ReferenceDialog'
 import { ShareDialog } from '@/components/exports/ShareDialog'
 import { DetailsDialog } from '@/components/links/DetailsDialog'
-import { LinkDialog } from '@/components/links/LinkDialog'
+import { LinkNotices } from '@/components/links/LinkNotices'
 import { Button, Dialog, IconButton } from '@/components/ui'
 
-type Shown = 'menu' | 'share' | 'export' | 'references' | 'details' | 'link'
+type Shown = 'menu' | 'share' | 'export' | 'references' | 'details'
 
-export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactNode {
+export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
   const [shown, show] = useState<Shown | null>(null)
   const close = (): void => show(null)
   const source = clipsOf.video(video)
-  if (!firstClip) return null
+  const linkedByCuepin = clips.find((clip) => clip.video.isLinkAutomatic)
+  if (clips.length === 0) return null
 
   return (
     <>
@@ -28,8 +29,9 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
       />
       {shown === 'menu' && (
         <Dialog title={videoTitle(video)} onClose={close}>
+          {linkedByCuepin && <LinkNotices clip={linkedByCuepin} />}
           <div className="grid grid-cols-2 gap-2">
-            <Button icon={Share2} className="col-span-2" onClick={() => show('share')}>
+            <Button icon={Share2} onClick={() => show('share')}>
               Share
             </Button>
             <Button icon={Download} onClick={() => show('export')}>
@@ -41,9 +43,6 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
             <Button icon={Pencil} onClick={() => show('details')}>
               Video details
             </Button>
-            <Button icon={Link2} disabled={!video.youtubeVideoId} onClick={() => show('link')}>
-              Change link
-            </Button>
           </div>
         </Dialog>
       )}
@@ -51,7 +50,6 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
       {shown === 'export' && <ExportDialog source={source} onClose={close} />}
       {shown === 'references' && <ReferenceDialog source={source} onClose={close} />}
       {shown === 'details' && <DetailsDialog video={video} onClose={close} />}
-      {shown === 'link' && <LinkDialog clip={firstClip} onClose={close} />}
     </>
   )
 }

@@ -1,23 +1,23 @@
 import { videoTitle, watchLink } from '@cuepin/core'
 import { clipsOf } from '@cuepin/hooks/exports'
-import { AUTOMATIC_LINK } from '@cuepin/hooks/links'
 import type { VideoWithClips } from '@cuepin/hooks/videos'
 import { useState, type ReactNode } from 'react'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
 import { ShareSheet } from '@/components/exports/ShareSheet'
-import { LinkSheet } from '@/components/links/LinkSheet'
+import { LinkNotices } from '@/components/links/LinkNotices'
 import { VideoDetailsSheet } from '@/components/links/VideoDetailsSheet'
 import { IconButton, Row, Rows, Sheet, showError } from '@/components/ui'
 import { useServices } from '@/services/services'
 
-type Step = 'menu' | 'share' | 'export' | 'references' | 'details' | 'link'
+type Step = 'menu' | 'share' | 'export' | 'references' | 'details'
 
 /** The button that opens a video's menu, with the sheets that follow from it. */
-export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactNode {
+export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
   const { browser } = useServices()
   const [step, setStep] = useState<Step | null>(null)
   const close = (): void => setStep(null)
+  const linkedByCuepin = clips.find((clip) => clip.video.isLinkAutomatic)
   const source = clipsOf.video(video)
   const link = video.youtubeVideoId && watchLink(video.youtubeVideoId)
 
@@ -25,7 +25,8 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
     <>
       <IconButton icon="more-vertical" label="Video options" onPress={() => setStep('menu')} />
       <Sheet title={videoTitle(video)} isOpen={step === 'menu'} onClose={close}>
-        {firstClip && (
+        {linkedByCuepin && <LinkNotices clip={linkedByCuepin} />}
+        {clips.length > 0 && (
           <Rows>
             <Row icon="share-2" title="Share" onPress={() => setStep('share')} />
             <Row icon="download" title="Export" onPress={() => setStep('export')} />
@@ -34,14 +35,6 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
         )}
         <Rows>
           <Row icon="edit-2" title="Video details" onPress={() => setStep('details')} />
-          {link && firstClip && (
-            <Row
-              icon="link"
-              title="Video link"
-              detail={video.isLinkAutomatic ? AUTOMATIC_LINK.message : link}
-              onPress={() => setStep('link')}
-            />
-          )}
           {link && (
             <Row
               icon="external-link"
@@ -55,7 +48,6 @@ export function VideoMenu({ video, clips: [firstClip] }: VideoWithClips): ReactN
       <ExportSheet source={source} isOpen={step === 'export'} onClose={close} />
       <ReferenceSheet source={source} isOpen={step === 'references'} onClose={close} />
       <VideoDetailsSheet video={video} isOpen={step === 'details'} onClose={close} />
-      {firstClip && <LinkSheet clip={firstClip} isOpen={step === 'link'} onClose={close} />}
     </>
   )
 }
