@@ -90,8 +90,11 @@ test('badges a clip that has a summary', async () => {
     const { id, startMs, endMs, createdAt } = await library.clips.get(await addClip(library))
     const text = { status: 'ready', text: 'Disorder is likelier.', model: 'any', errorCode: null }
     const summary = { id, startMs, endMs, createdAt, updatedAt: createdAt, ...text }
-    const page = await server.sync.pull({ since: 0 })
-    server.sync.pull = async () => ({ ...page, changes: [upsertOf('summaries', summary)] })
+    const { pull } = server.sync
+    server.sync.pull = async (request) => ({
+      ...(await pull(request)),
+      changes: [upsertOf('summaries', summary)]
+    })
     await library.sync.run()
   }
   await openApp({ seed })

@@ -94,8 +94,9 @@ test('the page goes with its clips when a link that Cuepin found is removed', as
   await openApp({
     route: `/video/${youtubeVideoId}`,
     seed: async (library) => {
-      const { video } = await library.clips.get(await addClip(library))
-      await library.videos.linkAutomatically(video.id, { youtubeVideoId })
+      const seen = { title: 'Entropy', channel: 'Open Physics', durationMs: 600_000 }
+      await addClip(library, seen)
+      await library.videos.saveFacts({ ...seen, youtubeVideoId })
     }
   })
   await press('Video options')
