@@ -1,4 +1,7 @@
-export * from './backup/index.ts'
+export { backUp } from './backup/backUp.ts'
+export type { OnProgress } from './backup/chunks.ts'
+export { previewRestore, restoreBackup } from './backup/restoreBackup.ts'
+export type { RestorePreview } from './backup/restoreChunk.ts'
 export type { BoardFields, CountedBoard, RemovedBoard } from './boards/boards.ts'
 export { arrangeClips } from './boards/clipOrder.ts'
 export type { ClipFields, NewClip } from './clips/clipEdits.ts'

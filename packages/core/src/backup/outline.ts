@@ -15,7 +15,7 @@ const CLOSE_LIST = codeOf(']')
 const ROW_DEPTH = 3
 /** More than fit in the largest backup. */
 const MAX_ROWS = 1_000_000
-const BYTES_BETWEEN_PAUSES = 50_000
+const BYTES_BETWEEN_PAUSES = 5000
 
 /**
  * Gives the file's JSON with `[start, end]`, the place of its bytes, in place of each row. Whether

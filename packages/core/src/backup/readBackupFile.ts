@@ -41,6 +41,7 @@ export async function readBackupFile(
     return pace()
   }
 
+  // Finding the rows is the first half of the progress, and checking them the second.
   const outline = parseOutline(await outlineOf(bytes, (done) => pause(done / 2)))
   const rowCount = sumBy(TABLES, (table) => placesIn(outline, table).length)
   const backup = emptyBackup()
@@ -54,7 +55,8 @@ export async function readBackupFile(
       if (ids.has(row.id)) throw damagedRow(table, rows.length, 'An id appears twice')
       ids.add(row.id)
       rows.push(row)
-      await pause(0.5 + ++rowsRead / rowCount / 2)
+      rowsRead++
+      await pause((1 + rowsRead / rowCount) / 2)
     }
   }
   checkVideos(backup)

@@ -20,7 +20,7 @@ export function describeChanges(preview: RestorePreview): RestoreChange[] {
     changesSettings && updates('your capture settings')
   ])
   if (changes.length > 0 || !changesAnything) return changes
-  return [updates('boards, video details, summaries or spoken words')]
+  return [updates('boards, video details, summaries, spoken words or transcripts')]
 }
 
 /** The offer to bring back what was deleted since the backup. Null if nothing was. */

@@ -15,6 +15,7 @@ import { useSyncFirst } from './useSyncFirst.ts'
 
 const NOT_SYNCED =
   'Cuepin could not sync first, so these counts leave out what your other devices did since.'
+const NOTHING_CHANGED = 'Nothing in your library was changed.'
 const KEPT_SO_FAR = 'What was restored so far is kept. Choose the same file again to finish.'
 
 export interface RestoreQuestion {
@@ -42,7 +43,7 @@ export interface Restoring extends DataTask {
   dismiss: () => void
 }
 
-interface Checked {
+interface CheckedBackup {
   backup: Backup
   isSynced: boolean
   preview: RestorePreview
@@ -54,7 +55,7 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
   const syncFirst = useSyncFirst()
   const [bringBackDeleted, setBringBackDeleted] = useState(false)
 
-  const checking = useLongWork(async (file: ChosenFile, steps): Promise<Checked> => {
+  const checking = useLongWork(async (file: ChosenFile, steps): Promise<CheckedBackup> => {
     const backup = await readBackupFile(file, steps.measure('Checking the file…'))
     // So that a clip deleted on another device counts as deleted.
     const isSynced = await syncFirst.run(steps)
@@ -62,7 +63,7 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
     return { backup, isSynced, preview: await previewRestore(library, backup, comparing) }
   })
 
-  const restoring = useLongWork(async ({ backup, preview }: Checked, steps) => {
+  const restoring = useLongWork(async ({ backup, preview }: CheckedBackup, steps) => {
     await restoreBackup(
       library,
       backup,
@@ -94,7 +95,7 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
     pickFile(['.json']).then((file) => file && checking.start(file), showError)
   }
 
-  function questionAbout(checked: Checked): RestoreQuestion {
+  function questionAbout(checked: CheckedBackup): RestoreQuestion {
     const { preview, isSynced } = checked
     const deleted = describeDeleted(preview)
     const hasChoice = preview.changesAnything || deleted !== null
@@ -126,17 +127,15 @@ export function useRestore({ pickFile, showToast, showError }: Outlets): Restori
   }
 }
 
-function failureOf(refusal: string | null, breakdown: string | null): Restoring['failure'] {
-  if (refusal)
-    return {
-      title: 'Cannot restore this file',
-      cause: refusal,
-      advice: 'Nothing in your library was changed.'
-    }
-  if (!breakdown) return null
-  return {
-    title: 'The restore stopped',
-    cause: breakdown,
-    advice: KEPT_SO_FAR
+function failureOf(
+  fileProblem: string | null,
+  restoreProblem: string | null
+): Restoring['failure'] {
+  if (fileProblem) {
+    return { title: 'Cannot restore this file', cause: fileProblem, advice: NOTHING_CHANGED }
   }
+  if (restoreProblem) {
+    return { title: 'The restore stopped', cause: restoreProblem, advice: KEPT_SO_FAR }
+  }
+  return null
 }

@@ -16,7 +16,7 @@ export function useSyncFirst(): SyncFirst {
   const { sync } = useAccount().library
   const [offer, setOffer] = useState<Pick<Progress, 'skip'>>({})
 
-  async function run({ begin, signal }: Steps): Promise<boolean> {
+  async function run({ begin, signal, throwIfCancelled }: Steps): Promise<boolean> {
     await begin('Syncing first…')
     let timer: ReturnType<typeof setTimeout> | undefined
     const skipped = new Promise<boolean>((resolve) => {
@@ -26,7 +26,9 @@ export function useSyncFirst(): SyncFirst {
     })
 
     try {
-      return await Promise.race([sync.catchUp(), skipped])
+      const isSynced = await Promise.race([sync.catchUp(), skipped])
+      throwIfCancelled()
+      return isSynced
     } finally {
       clearTimeout(timer)
       setOffer({})

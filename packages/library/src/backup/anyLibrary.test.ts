@@ -3,7 +3,7 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { createBackup } from '../../test/createBackup.ts'
 import { testLibrary, testServer } from '../../test/testLibrary.ts'
-import { restoreBackup } from './wholeLibrary.ts'
+import { restoreBackup } from './restoreBackup.ts'
 
 const anyText = fc.oneof(
   fc.string(),
@@ -24,6 +24,8 @@ const anyClip = fc.record({
   board: fc.nat(4),
   words: fc.option(anyText),
   summary: fc.option(anyText),
+  transcript: fc.option(fc.lorem()),
+  correctedTitle: fc.option(anyText),
   isDeleted: fc.boolean()
 })
 
@@ -41,8 +43,18 @@ async function build({ preRollSec, boardNames, clips }) {
     boardNames.map((name, index) => library.addBoard(`${index} ${name}`))
   )
 
-  for (const { video, startMs, note, board, words, summary, isDeleted } of clips) {
+  for (const { video, startMs, note, board, ...later } of clips) {
+    const { words, summary, transcript, correctedTitle, isDeleted } = later
     const clip = await library.addClip({ video, startMs, note, boardId: boardIds[board] ?? null })
+    if (correctedTitle !== null)
+      await library.videos.correct(clip.video.id, { title: correctedTitle })
+    if (video.youtubeVideoId && transcript !== null) {
+      await library.videos.saveFacts(video)
+      await library.transcripts.replace(video.youtubeVideoId, {
+        source: 'pasted',
+        lines: [{ startMs, text: transcript }]
+      })
+    }
     if (words !== null) await library.clips.pasteSpokenWords(clip.id, `Said ${words}`)
     if (summary !== null) {
       const row = {
@@ -60,11 +72,14 @@ async function build({ preRollSec, boardNames, clips }) {
   return library
 }
 
-async function contentOf({ settings, boards, clips }) {
+async function contentOf({ settings, boards, clips, transcripts }) {
+  const allClips = await clips.list({ sort: 'title' })
   return {
     settings: await settings.get(),
     boards: await boards.list(),
-    clips: await clips.list({ sort: 'title' })
+    // That a clip has no words is not backed up, but found again from its transcript.
+    clips: allClips.map((clip) => (clip.spokenWords?.text ? clip : { ...clip, spokenWords: null })),
+    transcripts: await Promise.all(allClips.map(({ video }) => transcripts.lines(video.id)))
   }
 }
 

@@ -2,7 +2,12 @@ import type { Backup, RowInput, Table } from '@cuepin/core'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 import type { Store } from '../store.ts'
-import { previewChunk, restoreChunk, type RestoreOptions, type RestorePreview } from './restore.ts'
+import {
+  previewChunk,
+  restoreChunk,
+  type RestoreOptions,
+  type RestorePreview
+} from './restoreChunk.ts'
 
 /** The single steps of `backUp`, `previewRestore` and `restoreBackup`. */
 export interface Backups {

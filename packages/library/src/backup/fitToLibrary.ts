@@ -41,18 +41,19 @@ async function withBoardsMatchedByName(sqlite: Sqlite, backup: Backup): Promise<
   const own = await selectRows(sqlite, 'boards')
   const ownIds = new Set(own.map(({ id }) => id))
   const ownIdsByName = new Map(own.map(({ id, name }) => [boardNameKey(name), id]))
-  const matches = new Map(
-    backup.boards
-      .filter(({ id }) => !ownIds.has(id))
-      .map(({ id, name }) => [id, ownIdsByName.get(boardNameKey(name))])
-  )
+
+  const matchingIds = new Map<string | null, string>()
+  for (const { id, name } of backup.boards) {
+    const ownId = ownIdsByName.get(boardNameKey(name))
+    if (ownId && !ownIds.has(id)) matchingIds.set(id, ownId)
+  }
 
   return {
     ...backup,
-    boards: backup.boards.filter(({ id }) => !matches.get(id)),
+    boards: backup.boards.filter(({ id }) => !matchingIds.has(id)),
     clips: backup.clips.map((clip) => ({
       ...clip,
-      boardId: matches.get(clip.boardId ?? '') ?? clip.boardId
+      boardId: matchingIds.get(clip.boardId) ?? clip.boardId
     }))
   }
 }

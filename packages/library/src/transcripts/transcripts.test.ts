@@ -3,7 +3,7 @@ import { range } from 'es-toolkit'
 import { describe, expect, test } from 'vitest'
 import { createBackup } from '../../test/createBackup.ts'
 import { testLibrary, testServer, YOUTUBE_ID } from '../../test/testLibrary.ts'
-import { restoreBackup } from '../backup/wholeLibrary.ts'
+import { restoreBackup } from '../backup/restoreBackup.ts'
 
 const TRANSCRIPT = '0:56 good morning\n1:00 the tide turns\n1:05 the boats lift\n9:00 goodbye'
 const CAPTIONS = [{ startMs: 60_000, text: 'the tied terns' }]

@@ -3,7 +3,7 @@ import { addBoard } from '@test/clips'
 import { button, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { sharedFile } from '@test/sharedFile'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 /** Settings, on a library of one board and two clips that has just been backed up. */
 async function backUp() {
@@ -121,6 +121,32 @@ test('a restore can skip a sync that hangs', async () => {
   await skipTheSync()
 
   expect(await screen.findByText(/could not sync first/)).toBeVisible()
+})
+
+test('Cancel stops a backup before its file is finished', async () => {
+  const { files } = await openApp({ route: '/settings' })
+  files.write.mockImplementationOnce(() => new Promise(() => {}))
+  await press(/Back up/)
+  await waitFor(() => expect(files.write).toHaveBeenCalled())
+
+  await press('Cancel')
+
+  await expect(Array.fromAsync(files.write.mock.lastCall[0].parts)).rejects.toThrow('cancelled')
+})
+
+test('Cancel stops a restore, and keeps what it had restored', async () => {
+  const { app, text } = await inAnotherAccount()
+  const { restoreChunk } = app.library.backups
+  const slowDisk = Promise.withResolvers()
+  app.library.backups.restoreChunk = (...call) => slowDisk.promise.then(() => restoreChunk(...call))
+  await choose(app, text)
+  await press('Restore backup')
+
+  await press('Cancel')
+  slowDisk.resolve()
+  await act(() => jest.advanceTimersByTimeAsync(1000))
+
+  expect(await app.library.boards.list()).toMatchObject([{ name: 'Thesis', clipCount: 0 }])
 })
 
 test('a damaged file is refused with the cause, and changes nothing', async () => {

@@ -10,6 +10,7 @@ import { isEqual } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
+import { markForFilling } from '../transcripts/clipsToFill.ts'
 import { deletedFromLibrary, fitToLibrary } from './fitToLibrary.ts'
 
 export interface RestorePreview {
@@ -69,24 +70,28 @@ export async function restoreChunk(
     const { added, updated } = await compare(sqlite, table, rows[table])
     await save(table, [...added, ...updated])
   }
+  // Where the library's own transcript is the newer one, the restored clips take their words from it.
+  const sectionIds = rows.transcripts.map(({ id }) => id)
+  if (sectionIds.length > 0) await markForFilling(sqlite, 'transcripts', sectionIds)
 }
 
 /** A backup's row meets the library's by the rule of sync, so it never replaces a newer edit. */
 async function compare(sqlite: Sqlite, table: Table, rows: RowInput[]): Promise<Differences> {
-  const ownRows = await rowsById(
-    sqlite,
-    table,
-    rows.map(({ id }) => id)
-  )
-  return {
-    added: rows.filter(({ id }) => !ownRows.has(id)),
-    updated: rows.flatMap((row) => {
-      const own = ownRows.get(row.id)
-      if (!own) return []
-      // Sync prefers pasted words to captions at any age, which would undo their clearing.
-      if (table === 'spokenWords' && own.updatedAt > row.updatedAt) return []
-      const merged = mergeRows(table, own, withPartTimes(table, row, own))
-      return isEqual(merged, own) ? [] : merged
-    })
+  const ids = rows.map(({ id }) => id)
+  const ownRows = await rowsById(sqlite, table, ids)
+  const added: RowInput[] = []
+  const updated: RowInput[] = []
+
+  for (const row of rows) {
+    const own = ownRows.get(row.id)
+    if (!own) {
+      added.push(row)
+      continue
+    }
+    // Sync prefers pasted words to captions at any age, which would undo their clearing.
+    if (table === 'spokenWords' && own.updatedAt > row.updatedAt) continue
+    const merged = mergeRows(table, own, withPartTimes(table, row, own))
+    if (!isEqual(merged, own)) updated.push(merged)
   }
+  return { added, updated }
 }

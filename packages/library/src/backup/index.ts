@@ -1,2 +1,0 @@
-export type { RestorePreview } from './restore.ts'
-export * from './wholeLibrary.ts'
