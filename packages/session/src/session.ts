@@ -5,9 +5,8 @@ import { debounce } from 'es-toolkit'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { openAccount, type Account } from './account.ts'
-import { secretAt } from './secret.ts'
 import { parseServerAddress } from './serverAddress.ts'
-import type { SessionServices } from './services.ts'
+import { storedSecret, type SessionServices } from './services.ts'
 import { STARTING, type Session, type SessionState } from './sessionState.ts'
 import { createSignIn, credentialsSchema, type Credentials, type SignInReturn } from './signIn.ts'
 import { createStoredLibraries, type StoredLibrary } from './storedLibraries.ts'
@@ -20,11 +19,12 @@ const ERASED_HERE_ONLY =
 
 export function createSession(services: SessionServices): Session {
   const store = createStore(() => ({ ...STARTING, serverUrl: services.defaultServerUrl }))
-  const savedCredentials = secretAt(services, 'credentials', credentialsSchema)
-  const chosenServer = secretAt(services, 'serverUrl', z.string())
+  const savedCredentials = storedSecret(services, 'credentials', credentialsSchema)
+  const chosenServer = storedSecret(services, 'serverUrl', z.string())
   const libraries = createStoredLibraries(services)
   const signIn = createSignIn(services)
   const retryDeletionLater = debounce(() => void sendDeletion(), DELETION_RETRY_MS)
+  // Changes of phase run one at a time, so that a sign-out cannot overtake the opening of a library.
   const transitions = new Mutex()
   const transition = (step: () => Promise<void>): Promise<void> => transitions.runExclusive(step)
   const isIn = (phase: SessionState['phase']): boolean => store.getState().phase === phase
@@ -35,7 +35,7 @@ export function createSession(services: SessionServices): Session {
     try {
       store.setState({ serverUrl: (await chosenServer.get()) ?? services.defaultServerUrl })
       const saved = await savedCredentials.get()
-      if (saved) await enter(saved)
+      if (saved) await openWith(saved)
       else store.setState({ phase: 'signedOut', keptLibraries: await libraries.list() })
     } catch (error) {
       await closeAccount('signedOut', describeError(error))
@@ -48,7 +48,7 @@ export function createSession(services: SessionServices): Session {
     try {
       const granted = await signIn.finish(link)
       await savedCredentials.set(granted)
-      await enter(granted)
+      await openWith(granted)
     } catch (error) {
       // The screen that began the sign-in may have closed, so the next one says what happened.
       store.setState({ notice: describeError(error), offersRetry: true })
@@ -56,27 +56,27 @@ export function createSession(services: SessionServices): Session {
     }
   }
 
-  async function enter(given: Credentials): Promise<void> {
-    credentials = given
-    store.setState({ serverUrl: given.serverUrl, offersRetry: false, keptLibraries: [] })
-    if (given.deletionRequestedAt) await closeAccount('deleting')
-    else await openLibraryOf(given).catch(blockLibrary)
+  async function openWith(signedIn: Credentials): Promise<void> {
+    credentials = signedIn
+    store.setState({ serverUrl: signedIn.serverUrl, offersRetry: false, keptLibraries: [] })
+    if (signedIn.deletionRequestedAt) await closeAccount('deleting')
+    else await openLibraryOf(signedIn).catch(blockLibrary)
   }
 
-  async function openLibraryOf(given: Credentials): Promise<void> {
-    const stored = await libraries.find(given)
+  async function openLibraryOf(signedIn: Credentials): Promise<void> {
+    const stored = await libraries.find(signedIn)
     const account = await openAccount(services, {
-      user: given.user,
-      backend: connect(given),
+      user: signedIn.user,
+      backend: connect(signedIn),
       sqlite: await libraries.open(stored),
-      onDamage: (error) => void ifStillCurrent(given, () => blockLibrary(error))
+      onDamage: (error) => void ifStillCurrent(signedIn, () => blockLibrary(error))
     })
-    if (isOtherAccounts(stored, account)) {
+    if (belongsToOtherAccount(stored, account)) {
       await account.library.close()
       return closeAccount('otherAccount')
     }
     // If a full disk refuses this, the library is still of use, and the next launch records it.
-    await libraries.save({ ...stored, userId: given.user.id }).catch(() => {})
+    await libraries.save({ ...stored, userId: signedIn.user.id }).catch(() => {})
     store.setState({ phase: 'signedIn', account, notice: null })
     account.library.sync.start()
     account.library.missingTitles.start(services.lookUpTitle)
@@ -88,10 +88,14 @@ export function createSession(services: SessionServices): Session {
     return closeAccount(isDamaged ? 'damaged' : 'unopened', describeError(error))
   }
 
-  function connect(given: Credentials): Backend {
+  function connect(signedIn: Credentials): Backend {
     const onUnauthorized = (error: ApiError): void =>
-      void ifStillCurrent(given, () => leaveRefused(error))
-    return services.connect({ serverUrl: given.serverUrl, token: given.token, onUnauthorized })
+      void ifStillCurrent(signedIn, () => endRefusedSignIn(error))
+    return services.connect({
+      serverUrl: signedIn.serverUrl,
+      token: signedIn.token,
+      onUnauthorized
+    })
   }
 
   /** For the outcome of a call, which may arrive after its sign-in has ended. */
@@ -112,20 +116,20 @@ export function createSession(services: SessionServices): Session {
     await account?.library.close().catch(() => {})
   }
 
-  async function leave(library: 'keep' | 'erase', notice: string | null): Promise<void> {
-    const leaving = credentials
+  async function endSignIn(library: 'keep' | 'erase', notice: string | null): Promise<void> {
+    const ended = credentials
     credentials = null
     retryDeletionLater.cancel()
     await closeAccount('signedOut', notice)
     // The token goes last, so a restart in between cannot leave a library that nobody will erase.
-    if (leaving && library === 'erase') await libraries.erase(await libraries.find(leaving))
+    if (ended && library === 'erase') await libraries.erase(await libraries.find(ended))
     await savedCredentials.remove()
     store.setState({ offersRetry: library === 'keep', keptLibraries: await libraries.list() })
   }
 
-  function leaveRefused(error: ApiError): Promise<void> {
-    if (error.code === ACCOUNT_DELETED) return leave('erase', error.message)
-    return leave('keep', isIn('deleting') ? ENDED_BEFORE_DELETION : error.message)
+  function endRefusedSignIn(error: ApiError): Promise<void> {
+    if (error.code === ACCOUNT_DELETED) return endSignIn('erase', error.message)
+    return endSignIn('keep', isIn('deleting') ? ENDED_BEFORE_DELETION : error.message)
   }
 
   async function signOut(): Promise<void> {
@@ -133,14 +137,14 @@ export function createSession(services: SessionServices): Session {
     // Signing out works offline too. The token is forgotten here, and expires on the server.
     const { auth } = connect(credentials)
     auth.signOut().catch(() => {})
-    await leave('erase', isIn('deleting') ? ERASED_HERE_ONLY : null)
+    await endSignIn('erase', isIn('deleting') ? ERASED_HERE_ONLY : null)
   }
 
   async function requestDeletion(): Promise<void> {
     if (!credentials) return
     const deleting = { ...credentials, deletionRequestedAt: Date.now() }
     await savedCredentials.set(deleting)
-    await enter(deleting)
+    await openWith(deleting)
   }
 
   // Not a transition, so that a server that hangs cannot hold up erasing this device.
@@ -149,7 +153,7 @@ export function createSession(services: SessionServices): Session {
     if (!deleting || !isIn('deleting')) return
     try {
       await connect(deleting).account.remove()
-      await ifStillCurrent(deleting, () => leave('erase', null))
+      await ifStillCurrent(deleting, () => endSignIn('erase', null))
     } catch (error) {
       if (!isIn('deleting')) return
       store.setState({ notice: describeError(error) })
@@ -158,14 +162,14 @@ export function createSession(services: SessionServices): Session {
   }
 
   async function openAgain(): Promise<void> {
-    if (credentials && isIn('unopened')) await enter(credentials)
+    if (credentials && isIn('unopened')) await openWith(credentials)
   }
 
   async function downloadAgain(): Promise<void> {
     if (!credentials || !isIn('damaged')) return
     const stored = await libraries.find(credentials)
     await libraries.save({ ...stored, userId: null, damagedFiles: stored.damagedFiles + 1 })
-    await enter(credentials)
+    await openWith(credentials)
   }
 
   async function settleEarlierLibrary(choice: 'add' | 'erase'): Promise<void> {
@@ -173,7 +177,7 @@ export function createSession(services: SessionServices): Session {
     const stored = await libraries.find(credentials)
     if (choice === 'erase') await libraries.erase(stored)
     else await libraries.save({ ...stored, userId: credentials.user.id })
-    await enter(credentials)
+    await openWith(credentials)
   }
 
   async function eraseKeptLibrary(library: StoredLibrary): Promise<void> {
@@ -205,9 +209,9 @@ export function createSession(services: SessionServices): Session {
   }
 }
 
-function isOtherAccounts({ userId }: StoredLibrary, { user, library }: Account): boolean {
+function belongsToOtherAccount({ userId }: StoredLibrary, { user, library }: Account): boolean {
   if (userId) return userId !== user.id
-  // With no record of its account, a library that last synced before this one was made is not its.
+  // Nothing records whose it is. If it last synced before this account was made, it is another's.
   const { lastSyncedAt } = library.sync.status.getState()
   return lastSyncedAt !== null && lastSyncedAt < user.createdAt
 }

@@ -1,8 +1,6 @@
 import { InputError, signedInSchema } from '@cuepin/core'
 import { z } from 'zod'
-import { secretAt } from './secret.ts'
-import type { SessionServices } from './services.ts'
-import { sha256Base64Url } from './sha256.ts'
+import { sha256Base64Url, storedSecret, type SessionServices } from './services.ts'
 
 /** A token stays beside the address of the server that gave it, and goes to no other. */
 export const credentialsSchema = signedInSchema.extend({
@@ -35,7 +33,7 @@ const KEPT_ATTEMPTS = 5
 export function createSignIn(services: SessionServices): SignIn {
   const { connect, crypto } = services
   // Stored, because Android may end the process while the person reads their mail.
-  const attempts = secretAt(services, 'signInAttempts', attemptSchema.array())
+  const attempts = storedSecret(services, 'signInAttempts', attemptSchema.array())
 
   return {
     begin: async (serverUrl, redirectUri) => {
@@ -43,8 +41,9 @@ export function createSignIn(services: SessionServices): SignIn {
       const codeVerifier = crypto.randomUUID() + crypto.randomUUID()
       const codeChallenge = await sha256Base64Url(services, codeVerifier)
       const { url } = await connect({ serverUrl }).auth.start({ redirectUri, state, codeChallenge })
+      const stored = (await attempts.get()) ?? []
       // Choosing another server ends the attempts at the last one.
-      const earlier = ((await attempts.get()) ?? []).filter((each) => each.serverUrl === serverUrl)
+      const earlier = stored.filter((attempt) => attempt.serverUrl === serverUrl)
       await attempts.set([...earlier, { serverUrl, state, codeVerifier }].slice(-KEPT_ATTEMPTS))
       return url
     },

@@ -1,8 +1,6 @@
 import type { Sqlite } from '@cuepin/library'
 import { z } from 'zod'
-import { secretAt } from './secret.ts'
-import type { SessionServices } from './services.ts'
-import { sha256Base64Url } from './sha256.ts'
+import { sha256Base64Url, storedSecret, type SessionServices } from './services.ts'
 import type { Credentials } from './signIn.ts'
 
 const storedLibrarySchema = z.object({
@@ -30,7 +28,7 @@ export interface StoredLibraries {
 }
 
 export function createStoredLibraries(services: SessionServices): StoredLibraries {
-  const saved = secretAt(services, 'libraries', storedLibrarySchema.array())
+  const saved = storedSecret(services, 'libraries', storedLibrarySchema.array())
   const list = async (): Promise<StoredLibrary[]> => (await saved.get()) ?? []
 
   async function listWithout(library: StoredLibrary): Promise<StoredLibrary[]> {

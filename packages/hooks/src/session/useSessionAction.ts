@@ -26,17 +26,17 @@ export interface SessionButton {
 export function useSessionAction({ run, confirmation }: SessionAction): SessionButton {
   const [step, setStep] = useState<'idle' | 'asking' | 'running'>('idle')
   const [problem, setProblem] = useState<string | null>(null)
-  const rest = (): void => setStep('idle')
+  const finish = (): void => setStep('idle')
 
   function start(): void {
     setProblem(null)
     setStep('running')
     run()
       .catch((error: unknown) => setProblem(describeError(error)))
-      .finally(rest)
+      .finally(finish)
   }
 
-  const question = confirmation && { ...confirmation, confirm: start, cancel: rest }
+  const question = confirmation && { ...confirmation, confirm: start, cancel: finish }
   return {
     press: question ? () => setStep('asking') : start,
     isBusy: step === 'running',
