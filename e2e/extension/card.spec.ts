@@ -58,7 +58,7 @@ test('Enter before the card appears saves the clip', async ({ context, panel }) 
   await expect(rowsOf(panel)).toContainText('Quick one')
 })
 
-test('Escape discards a draft with no note', async ({ context, panel }) => {
+test('Escape discards a moment with no note', async ({ context, panel }) => {
   const youtube = await watch(context, lecture)
   await youtube.pressPin()
   await youtube.note.press('Escape')
@@ -67,7 +67,7 @@ test('Escape discards a draft with no note', async ({ context, panel }) => {
   await expect(panel.getByText('No clips yet')).toBeVisible()
 })
 
-test('Escape leaves a draft that has a note', async ({ context, panel }) => {
+test('Escape leaves a moment that has a note', async ({ context, panel }) => {
   const youtube = await watch(context, lecture)
   await youtube.pressPin()
   await youtube.note.fill('Still wanted')
@@ -112,7 +112,7 @@ test('a card that is open when full screen begins stays usable', async ({ contex
   await expect(rowsOf(panel)).toContainText('Before')
 })
 
-test('a draft whose tab was closed comes back on the next watch page', async ({
+test('a moment whose tab was closed comes back on the next watch page', async ({
   context,
   panel: _
 }) => {

@@ -49,3 +49,11 @@ test('holding Alt+C makes one clip', async ({ context, panel }) => {
 
   await expect(rowsOf(panel)).toHaveText([/Only one/])
 })
+
+test('Alt+C in the side panel clips the video beside it', async ({ context, panel }) => {
+  const youtube = await watch(context, lecture)
+
+  await panel.keyboard.press('Alt+c')
+
+  await expect(youtube.note).toBeVisible()
+})

@@ -79,7 +79,7 @@ test("a refused change shows the server's reason, and Retry sends it again", asy
   await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('On the train') }])
 })
 
-test('a draft is saved although the service worker stopped while it was open', async ({
+test('a moment is saved although the service worker stopped while it was open', async ({
   context,
   panel,
   phone

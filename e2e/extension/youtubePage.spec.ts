@@ -6,7 +6,7 @@ async function captureAndSave(youtube) {
   await youtube.note.press('Enter')
 }
 
-test('after autoplay a draft stays with its video, and the next capture gets the new one', async ({
+test('after autoplay a moment stays with its video, and the next capture gets the new one', async ({
   context,
   panel
 }) => {

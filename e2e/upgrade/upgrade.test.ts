@@ -8,7 +8,7 @@ import { join } from 'node:path'
 import { formatRange, noteFromText, noteText, readBackupFile } from '@cuepin/core'
 import { createMemorySyncApi } from '@cuepin/dev/memorySyncApi'
 import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
-import { openDrafts } from '@cuepin/hooks/capture'
+import { openMoments } from '@cuepin/hooks/capture'
 import { restoreBackup } from '@cuepin/library'
 import { createTestDatabase } from '@cuepin/server/test/testDatabase'
 import { serverForTest } from '@cuepin/server/test/useServer'
@@ -109,8 +109,8 @@ describe("a phone's library", () => {
   })
 
   test('has the capture that was open on its card', async () => {
-    const card = await openDrafts((await openOldPhone()).library, randomUUID)
-    expect(card.store.getState().draft).toMatchObject({ note: 'Half a card', startMs: 200_000 })
+    const card = await openMoments((await openOldPhone()).library, randomUUID)
+    expect(card.store.getState().moment).toMatchObject({ note: 'Half a card', startMs: 200_000 })
   })
 })
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Database } from './database/database.ts'
 
 /** What a person has typed in one form and not saved. It stays on the device, and never syncs. */
-export interface StoredDraft {
+export interface Draft {
   /** Which form it was typed in. */
   kind: string
   /** What the form was about, such as a clip's id. */
@@ -13,13 +13,13 @@ export interface StoredDraft {
 /** The one owner of a device's drafts. Every form, in every page, shows what it holds. */
 export interface DraftStore {
   /** All drafts, with the one that changed last at the end. */
-  store: StoreApi<StoredDraft[]>
-  list: () => Promise<StoredDraft[]>
+  store: StoreApi<Draft[]>
+  list: () => Promise<Draft[]>
   /**
    * Replaces a draft, or removes it if it has no fields. The store changes at once, and keeps the
    * change even if writing it to the disk then fails.
    */
-  put: (draft: StoredDraft) => Promise<void>
+  put: (draft: Draft) => Promise<void>
 }
 
 export async function openDraftStore(database: Database): Promise<DraftStore> {
@@ -37,25 +37,25 @@ export async function openDraftStore(database: Database): Promise<DraftStore> {
 }
 
 /** The list as `put` leaves it. */
-export function withDraft(drafts: StoredDraft[], draft: StoredDraft): StoredDraft[] {
+export function withDraft(drafts: Draft[], draft: Draft): Draft[] {
   const others = drafts.filter(
     ({ kind, subject }) => kind !== draft.kind || subject !== draft.subject
   )
   return isBlank(draft) ? others : [...others, draft]
 }
 
-function isBlank({ fields }: StoredDraft): boolean {
+function isBlank({ fields }: Draft): boolean {
   return Object.keys(fields).length === 0
 }
 
-async function readDrafts(database: Database): Promise<StoredDraft[]> {
+async function readDrafts(database: Database): Promise<Draft[]> {
   const rows = await database.read((sqlite) =>
-    sqlite.query<Record<keyof StoredDraft, string>>('SELECT * FROM drafts ORDER BY rowid')
+    sqlite.query<Record<keyof Draft, string>>('SELECT * FROM drafts ORDER BY rowid')
   )
-  return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) as StoredDraft['fields'] }))
+  return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) as Draft['fields'] }))
 }
 
-async function writeDraft(database: Database, draft: StoredDraft): Promise<void> {
+async function writeDraft(database: Database, draft: Draft): Promise<void> {
   const { kind, subject, fields } = draft
   await database.write((sqlite) =>
     isBlank(draft)

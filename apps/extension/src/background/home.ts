@@ -1,13 +1,13 @@
-import { openDrafts, type Drafts } from '@cuepin/hooks/capture'
+import { openMoments, type Moments } from '@cuepin/hooks/capture'
 import { createSession, type Account, type Session, type SessionServices } from '@cuepin/session'
 
 export interface OpenAccount extends Account {
-  drafts: Drafts
+  moments: Moments
 }
 
 export type Topic = 'session' | 'sync' | 'card' | 'drafts' | 'library'
 
-/** The browser's one session, library and capture draft, which every page and tab works on. */
+/** The browser's one session, library and capture card, which every page and tab works on. */
 export interface Home {
   session: Session
   /** Waits for start-up, since any message may be the one that woke the background. */
@@ -23,12 +23,12 @@ export function openHome(services: SessionServices): Home {
 
   async function open(account: Account): Promise<OpenAccount> {
     const { library } = account
-    const drafts = await openDrafts(library, services.crypto.randomUUID)
+    const moments = await openMoments(library, services.crypto.randomUUID)
     library.subscribe(() => announce('library'))
     library.sync.status.subscribe(() => announce('sync'))
     library.drafts.store.subscribe(() => announce('drafts'))
-    drafts.store.subscribe(() => announce('card'))
-    return { ...account, drafts }
+    moments.store.subscribe(() => announce('card'))
+    return { ...account, moments }
   }
 
   session.store.subscribe(({ account }, before) => {

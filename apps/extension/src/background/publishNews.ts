@@ -21,7 +21,7 @@ export function publishNews(home: Home): void {
       post({ type: 'sync', state: open.library.sync.status.getState() })
     }
     if (open && topics.includes('card')) {
-      post({ type: 'card', state: open.drafts.store.getState() })
+      post({ type: 'card', state: open.moments.store.getState() })
     }
     if (open && topics.includes('drafts')) post({ type: 'draftsChanged' })
     if (open && topics.includes('library')) post({ type: 'libraryChanged' })

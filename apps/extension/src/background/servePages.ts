@@ -32,9 +32,9 @@ export function servePages(home: Home): void {
     return (await signedInAccount()).library.deviceValues.get(key, z.unknown())
   })
 
-  messages.onMessage('saveDraft', async ({ sender }) => {
+  messages.onMessage('saveMoment', async ({ sender }) => {
     checkIsOwnPage(sender)
-    const saved = await (await signedInAccount()).drafts.save()
+    const saved = await (await signedInAccount()).moments.save()
     if (!saved) return
     await messages.sendMessage('showNotice', `Saved ${formatRange(saved)}`, tabOf(sender))
   })
@@ -46,10 +46,10 @@ export function servePages(home: Home): void {
     })
   }
 
-  messages.onMessage('endDraftHere', async ({ sender }) => {
+  messages.onMessage('endMomentHere', async ({ sender }) => {
     checkIsOwnPage(sender)
     const playback = await messages.sendMessage('getPlayback', undefined, tabOf(sender))
-    const { drafts } = await signedInAccount()
-    drafts.endHere(playback)
+    const { moments } = await signedInAccount()
+    moments.endHere(playback)
   })
 }

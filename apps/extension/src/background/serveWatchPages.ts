@@ -15,10 +15,10 @@ const playbackSchema = z.object({ positionMs: positionSchema, video: videoFactsS
 
 /** Answers the content script. It shares a process with YouTube, so it can read no one's words. */
 export function serveWatchPages(home: Home): void {
-  messages.onMessage('startDraft', async ({ data }) => {
+  messages.onMessage('startMoment', async ({ data }) => {
     const playback = playbackSchema.parse(data)
     const account = await home.account()
-    account?.drafts.start(playback, await account.library.settings.get())
+    account?.moments.start(playback, await account.library.settings.get())
     // This tab is awake, which it may not have been when words were last asked for.
     account?.youtube.reconnect().catch(logError)
     return account !== null
@@ -27,12 +27,12 @@ export function serveWatchPages(home: Home): void {
   messages.onMessage('getOverlay', async ({ data }) => {
     const youtubeVideoId = youtubeVideoIdSchema.nullable().parse(data)
     const account = await home.account()
-    if (!account) return { marks: [], hasDraft: false }
+    if (!account) return { marks: [], hasMoment: false }
 
     const clips = youtubeVideoId ? await account.library.clips.list({ youtubeVideoId }) : []
     return {
       marks: clips.map(({ startMs, endMs }) => ({ startMs, endMs })),
-      hasDraft: account.drafts.store.getState().draft !== null
+      hasMoment: account.moments.store.getState().moment !== null
     }
   })
 

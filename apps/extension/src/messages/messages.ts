@@ -20,7 +20,7 @@ export type PlayOutcome =
 /** All that a YouTube tab is told about the library. */
 export interface Overlay {
   marks: TimeRange[]
-  hasDraft: boolean
+  hasMoment: boolean
 }
 
 /** What was typed on the page before the capture card was ready. */
@@ -34,15 +34,15 @@ interface FromOwnPages {
   call: (call: RemoteCall) => unknown
   signIn: () => void
   getDeviceValue: (key: string) => unknown
-  saveDraft: () => void
-  endDraftHere: () => void
+  saveMoment: () => void
+  endMomentHere: () => void
 }
 
 /** To the background. */
 interface FromWatchPage {
   videoOpened: (video: Playback['video']) => void
   /** Answers false if nobody is signed in. */
-  startDraft: (playback: Playback) => boolean
+  startMoment: (playback: Playback) => boolean
   /** Whether the person has set a shortcut in the browser, in place of Alt+C. */
   hasOwnShortcut: () => boolean
   backOnline: () => void
@@ -64,7 +64,7 @@ interface ToWatchPage {
 
 /** To the watch page that holds the card, by way of the background. */
 interface FromCard {
-  /** False for a draft that merely comes back, as in another tab. */
+  /** False for a moment that merely comes back, as in another tab. */
   isHoldingKeys: () => boolean
   takeKeys: () => EarlyTyping | null
   /** A capture during which the card keeps the keyboard. Answers false if it was refused. */

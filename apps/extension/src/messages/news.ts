@@ -1,5 +1,5 @@
 import type { User } from '@cuepin/core'
-import type { DraftsState } from '@cuepin/hooks/capture'
+import type { MomentsState } from '@cuepin/hooks/capture'
 import type { SyncStatus } from '@cuepin/library'
 import type { SessionState } from '@cuepin/session'
 
@@ -11,6 +11,6 @@ export interface SessionView extends Omit<SessionState, 'account'> {
 export type News =
   | { type: 'session'; state: SessionView }
   | { type: 'sync'; state: SyncStatus }
-  | { type: 'card'; state: DraftsState }
+  | { type: 'card'; state: MomentsState }
   | { type: 'draftsChanged' }
   | { type: 'libraryChanged' }

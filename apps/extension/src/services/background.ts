@@ -1,5 +1,5 @@
 import type { User } from '@cuepin/core'
-import type { Drafts, DraftsState } from '@cuepin/hooks/capture'
+import type { Moments, MomentsState } from '@cuepin/hooks/capture'
 import type { DraftStore, Library, SyncStatus } from '@cuepin/library'
 import { STARTING, type Account, type Session } from '@cuepin/session'
 import { browser } from 'wxt/browser'
@@ -12,10 +12,10 @@ import { copyDrafts } from './remoteDrafts'
 
 const RECONNECT_MS = 250
 
-/** The background's session and draft, in the shapes that the shared hooks expect. */
+/** The background's session and capture card, in the shapes that the shared hooks expect. */
 export interface Background {
   session: Session
-  drafts: Drafts
+  moments: Moments
   signIn: () => Promise<void>
 }
 
@@ -24,8 +24,8 @@ const send = (call: RemoteCall): Promise<unknown> => messages.sendMessage('call'
 /** Calls go to the background as messages. Its stores are copied here from the news that it posts. */
 export function connectToBackground(): Background {
   const session = createStore(() => STARTING)
-  const card = createStore<DraftsState>(() => ({
-    draft: null,
+  const card = createStore<MomentsState>(() => ({
+    moment: null,
     lastBoardId: null,
     notice: null,
     problem: null
@@ -74,7 +74,7 @@ export function connectToBackground(): Background {
 
   return {
     session: remoteObject<Session>(send, ['session'], { store: session }),
-    drafts: remoteObject<Drafts>(send, ['drafts'], { store: card }),
+    moments: remoteObject<Moments>(send, ['moments'], { store: card }),
     signIn: () => messages.sendMessage('signIn').catch(throwWithItsClass)
   }
 }

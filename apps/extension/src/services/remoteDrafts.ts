@@ -1,4 +1,4 @@
-import { withDraft, type DraftStore, type StoredDraft } from '@cuepin/library'
+import { withDraft, type DraftStore, type Draft } from '@cuepin/library'
 import { isEqual } from 'es-toolkit'
 import { createStore } from 'zustand/vanilla'
 
@@ -12,10 +12,10 @@ export interface RemoteDrafts extends DraftStore {
  * key, so the page's own changes show at once, and stand until the background has stored them.
  */
 export function copyDrafts(background: Pick<DraftStore, 'list' | 'put'>): RemoteDrafts {
-  const store = createStore<StoredDraft[]>(() => [])
-  const unconfirmed = new Map<string, StoredDraft>()
+  const store = createStore<Draft[]>(() => [])
+  const unconfirmed = new Map<string, Draft>()
 
-  async function put(draft: StoredDraft): Promise<void> {
+  async function put(draft: Draft): Promise<void> {
     const key = `${draft.kind} ${draft.subject}`
     unconfirmed.set(key, draft)
     store.setState((drafts) => withDraft(drafts, draft), true)

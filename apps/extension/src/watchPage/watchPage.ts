@@ -33,15 +33,15 @@ export function startWatchPage(context: ContentScriptContext): void {
   async function capture(): Promise<void> {
     earlyKeys.hold()
     floating.blurCard()
-    if (!(await startDraft())) earlyKeys.release()
+    if (!(await startMoment())) earlyKeys.release()
   }
 
   /** Gives false, and says why, if the moment could not be captured. */
-  async function startDraft(): Promise<boolean> {
+  async function startMoment(): Promise<boolean> {
     const playback = readPlayback()
     if (!playback) return refuse(isAdShowing() ? REFUSALS.ad : REFUSALS.noVideo)
     try {
-      const isSignedIn = await messages.sendMessage('startDraft', playback)
+      const isSignedIn = await messages.sendMessage('startMoment', playback)
       if (!isSignedIn) return refuse(REFUSALS.signedOut)
       floating.showCard()
       return true
@@ -67,7 +67,7 @@ export function startWatchPage(context: ContentScriptContext): void {
     const overlay = await messages.sendMessage('getOverlay', askedFor)
     if (askedFor !== videoId) return
     marks = overlay.marks
-    if (overlay.hasDraft && !document.hidden) floating.showCard()
+    if (overlay.hasMoment && !document.hidden) floating.showCard()
     else floating.hideCard()
   }
 
@@ -94,7 +94,7 @@ export function startWatchPage(context: ContentScriptContext): void {
 
   onShortcut(() => void capture(), context.signal)
   messages.onMessage('capture', capture)
-  messages.onMessage('captureAgain', startDraft)
+  messages.onMessage('captureAgain', startMoment)
   messages.onMessage('waitForTyping', waitForTyping)
   messages.onMessage('refreshOverlay', refreshOverlay)
   messages.onMessage('showNotice', ({ data }) => floating.showNotice(data))

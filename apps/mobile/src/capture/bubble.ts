@@ -1,6 +1,6 @@
 import type { AndroidCapture, Size } from '@cuepin/android-capture'
 import { logError, type Settings } from '@cuepin/core'
-import { openDrafts, type Drafts } from '@cuepin/hooks/capture'
+import { openMoments, type Moments } from '@cuepin/hooks/capture'
 import type { Account } from '@cuepin/session'
 import { createStore, type StoreApi } from 'zustand'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
@@ -27,7 +27,7 @@ export interface Bubble extends BubbleActions {
   account: Account
   android: AndroidCapture
   store: StoreApi<BubbleState>
-  drafts: Drafts
+  moments: Moments
   card: Card
   toasts: Toasts
   readSettings: () => Promise<void>
@@ -45,17 +45,17 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
   const { account, flags, device, keepAwake } = options
   const { library } = account
   const { android } = device
-  const drafts = await openDrafts(library, device.newId)
+  const moments = await openMoments(library, device.newId)
   const settings = await library.settings.get()
   const store = createStore<BubbleState>(() => ({
     settings,
     screen: android.readScreen(),
     isHidden: shouldHide()
   }))
-  const card = openCard(library, drafts, device.isScreenReaderOn)
+  const card = openCard(library, moments, device.isScreenReaderOn)
   const toasts = createToasts()
   const getSettings = (): Settings => store.getState().settings
-  const actions = createBubbleActions({ ...options, drafts, toasts, getSettings })
+  const actions = createBubbleActions({ ...options, moments, toasts, getSettings })
   let releaseHold: (() => void) | null = null
 
   async function readSettings(): Promise<void> {
@@ -84,7 +84,7 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
   }
 
   function stayAwakeWhileBusy(): void {
-    const isCardShown = drafts.store.getState().draft !== null && !card.store.getState().isFolded
+    const isCardShown = moments.store.getState().moment !== null && !card.store.getState().isFolded
     const isToastShown = toasts.store.getState().toast !== null
     const isSyncing = library.sync.status.getState().phase === 'syncing'
     if (isCardShown || isToastShown || isSyncing) {
@@ -103,7 +103,7 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
       watchPlayers()
       if (android.isAppInFront()) {
         toasts.show(null)
-        // An open draft stays in view as a pill, so that nobody thinks that it is saved.
+        // An open moment stays in view as a pill, so that nobody thinks that it is saved.
         card.fold()
       }
     }),
@@ -120,11 +120,11 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
       stayAwakeWhileBusy()
     }),
     toasts.store.subscribe(({ toast }) => {
-      // While a draft is open, a refusal shows on its card.
+      // While a moment is open, a refusal shows on its card.
       if (toast?.kind === 'refused') card.unfold()
       stayAwakeWhileBusy()
     }),
-    drafts.store.subscribe(stayAwakeWhileBusy),
+    moments.store.subscribe(stayAwakeWhileBusy),
     card.store.subscribe(stayAwakeWhileBusy)
   ]
   watchPlayers()
@@ -139,5 +139,5 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
     releaseHold?.()
   }
 
-  return { ...actions, account, android, store, drafts, card, toasts, readSettings, close }
+  return { ...actions, account, android, store, moments, card, toasts, readSettings, close }
 }

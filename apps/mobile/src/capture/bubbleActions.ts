@@ -1,6 +1,6 @@
 import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
 import { DOUBLE_TAP_MS } from '@cuepin/hooks'
-import type { Draft, Drafts, Playback } from '@cuepin/hooks/capture'
+import type { Moment, Moments, Playback } from '@cuepin/hooks/capture'
 import { UNDO_MS } from '@cuepin/library'
 import type { Account } from '@cuepin/session'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
@@ -24,7 +24,7 @@ const NOT_OPENED: Toast = {
 /** What a finger on the bubble, its card or its pill can do. */
 export interface BubbleActions {
   tap: () => Promise<void>
-  /** Saves the open draft, or else the moment that is playing, and opens it in the editor. */
+  /** Saves the open moment, or else the moment that is playing, and opens it in the editor. */
   longPress: () => Promise<void>
   endHere: () => void
   save: () => Promise<void>
@@ -32,7 +32,7 @@ export interface BubbleActions {
 
 interface BubbleActionsOptions {
   account: Account
-  drafts: Drafts
+  moments: Moments
   toasts: Toasts
   flags: DeviceFlagsStore
   device: CaptureDevice
@@ -41,7 +41,7 @@ interface BubbleActionsOptions {
 }
 
 export function createBubbleActions(options: BubbleActionsOptions): BubbleActions {
-  const { account, drafts, toasts, flags, device, keepAwake, getSettings } = options
+  const { account, moments, toasts, flags, device, keepAwake, getSettings } = options
   const { library, youtube } = account
   const { android } = device
   let lastTapAt = -Infinity
@@ -51,13 +51,13 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     lastTapAt = performance.now()
 
     if (flags.getState().saveOnTap) {
-      const clip = await saveMoment()
+      const clip = await savePlayingMoment()
       if (!clip) return
       const toast = await finishSave(clip)
       toasts.show({ ...toast, undo: () => void remove(clip) })
     } else {
       const playback = readMoment()
-      if (playback) drafts.start(playback, getSettings())
+      if (playback) moments.start(playback, getSettings())
     }
   }
 
@@ -66,18 +66,18 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     const { toast } = toasts.store.getState()
     if (toast?.openAgain) return toast.openAgain()
 
-    const hasDraft = drafts.store.getState().draft !== null
-    const clip = hasDraft ? await drafts.save() : await saveMoment()
+    const hasMoment = moments.store.getState().moment !== null
+    const clip = hasMoment ? await moments.save() : await savePlayingMoment()
     if (clip) openApp(`/clip/${clip.id}`, await finishSave(clip))
   }
 
   function endHere(): void {
-    if (hasNotificationAccess()) drafts.endHere(readPlayback(android, flags.getState()))
+    if (hasNotificationAccess()) moments.endHere(readPlayback(android, flags.getState()))
     else toasts.show(NO_ACCESS)
   }
 
   async function save(): Promise<void> {
-    const clip = await drafts.save()
+    const clip = await moments.save()
     if (clip) toasts.show(await finishSave(clip))
   }
 
@@ -96,21 +96,21 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
   }
 
   /** A moment that may be the wrong one is not saved unseen. It goes on the card, which says why. */
-  async function saveMoment(): Promise<Draft | null> {
+  async function savePlayingMoment(): Promise<Moment | null> {
     const playback = readMoment()
     if (!playback) return null
     if (await playbackWarning(library, playback)) {
-      drafts.start(playback, getSettings())
+      moments.start(playback, getSettings())
       return null
     }
-    return drafts.saveAtOnce(playback, getSettings())
+    return moments.saveAtOnce(playback, getSettings())
   }
 
   /** Keeps the app awake while the clip gets its link and words, and gives the toast to show. */
-  async function finishSave(draft: Draft): Promise<Toast> {
+  async function finishSave(moment: Moment): Promise<Toast> {
     keepAwake.during(youtube.catchUp())
-    const clip = await library.clips.get(draft.id).catch(logError)
-    const saved = `Saved ${formatRange(draft)}`
+    const clip = await library.clips.get(moment.id).catch(logError)
+    const saved = `Saved ${formatRange(moment)}`
     return { kind: 'saved', text: clip?.board ? `${saved} to ${clip.board.name}` : saved }
   }
 
@@ -124,7 +124,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     device.openApp(route)
   }
 
-  async function remove(clip: Draft): Promise<void> {
+  async function remove(clip: Moment): Promise<void> {
     try {
       await library.clips.remove([clip.id])
       toasts.show({ kind: 'removed', text: 'Clip removed' })

@@ -80,7 +80,7 @@ test('Stop on the notification saves what was typed on the card', async () => {
   expect((await savedClips()).map(({ note }) => noteText(note))).toEqual(['The key idea'])
 })
 
-test('a draft that cannot be saved when the service ends is reported', async () => {
+test('a moment that cannot be saved when the service ends is reported', async () => {
   const { device, library } = await watchLecture()
   await tapBubble()
   library.clips.add = () => Promise.reject(new ApiError(null, 'full', 'The storage is full.'))
@@ -104,7 +104,7 @@ test('a bubble that was off during a rotation starts at the new edge', async () 
   await waitFor(() => expect(frames().bubble.x + frames().bubble.width).toBe(640))
 })
 
-test('a service that starts with a draft open keeps React Native awake for it', async () => {
+test('a service that starts with a moment open keeps React Native awake for it', async () => {
   const app = await watchLecture()
   await tapBubble()
   await endSignIn(app)

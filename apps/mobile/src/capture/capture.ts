@@ -62,7 +62,7 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
     const { isRunning, permissions } = store.getState()
 
     if (!isRunning) {
-      if (before.isRunning) void saveOpenDraft()
+      if (before.isRunning) void saveOpenMoment()
     } else if (!permissions.overlay) {
       android.stopService()
       sayCaptureIsOff(NO_OVERLAY)
@@ -73,10 +73,10 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
   }
 
   /** The card closes when the service ends, so what is on it has to be saved now. */
-  async function saveOpenDraft(): Promise<void> {
-    const drafts = store.getState().bubble?.drafts
-    if (!drafts?.store.getState().draft) return
-    const clip = await drafts.save()
+  async function saveOpenMoment(): Promise<void> {
+    const moments = store.getState().bubble?.moments
+    if (!moments?.store.getState().moment) return
+    const clip = await moments.save()
     if (!clip) sayCaptureIsOff(NOT_SAVED)
   }
 

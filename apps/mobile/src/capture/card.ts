@@ -1,4 +1,4 @@
-import type { Draft, Drafts, DraftsState } from '@cuepin/hooks/capture'
+import type { Moment, Moments, MomentsState } from '@cuepin/hooks/capture'
 import type { Library } from '@cuepin/library'
 import { debounce } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand'
@@ -7,16 +7,16 @@ import { playbackWarning } from './playbackWarning'
 export const FOLD_AFTER_MS = 6000
 
 export interface CardState {
-  /** Whether the open draft shows as a pill. */
+  /** Whether the open moment shows as a pill. */
   isFolded: boolean
   isTyping: boolean
   /** False while the note is typed, and under a screen reader, which would lose its place. */
   canFold: boolean
-  /** Why the open draft may not be the moment that the person saw. */
+  /** Why the open moment may not be the one that the person saw. */
   warning: string | null
 }
 
-/** How the open draft shows: as a card while it is in use, and otherwise as a pill. */
+/** How the open moment shows: as a card while it is in use, and otherwise as a pill. */
 export interface Card {
   store: StoreApi<CardState>
   fold: () => void
@@ -28,7 +28,7 @@ export interface Card {
 
 export function openCard(
   library: Library,
-  drafts: Drafts,
+  moments: Moments,
   isScreenReaderOn: StoreApi<boolean>
 ): Card {
   const store = createStore<CardState>(() => ({
@@ -40,7 +40,7 @@ export function openCard(
   const foldWhenIdle = debounce(fold, FOLD_AFTER_MS)
 
   function fold(): void {
-    if (drafts.store.getState().draft && store.getState().canFold) {
+    if (moments.store.getState().moment && store.getState().canFold) {
       store.setState({ isFolded: true })
     }
   }
@@ -60,18 +60,18 @@ export function openCard(
     unfold()
   }
 
-  async function showNewDraft({ id, video, startMs }: Draft): Promise<void> {
+  async function showNewMoment({ id, video, startMs }: Moment): Promise<void> {
     store.setState({ warning: null })
     unfold()
     const warning = await playbackWarning(library, { video, positionMs: startMs })
-    if (warning && drafts.store.getState().draft?.id === id) store.setState({ warning })
+    if (warning && moments.store.getState().moment?.id === id) store.setState({ warning })
   }
 
-  function followDrafts({ draft, notice, problem }: DraftsState, before?: DraftsState): void {
-    if (!draft) {
+  function followMoments({ moment, notice, problem }: MomentsState, before?: MomentsState): void {
+    if (!moment) {
       setTyping(false)
-    } else if (draft.id !== before?.draft?.id) {
-      void showNewDraft(draft)
+    } else if (moment.id !== before?.moment?.id) {
+      void showNewMoment(moment)
     } else if (notice || problem) {
       // The pill has no room to say what went wrong.
       unfold()
@@ -82,10 +82,10 @@ export function openCard(
   }
 
   const subscriptions = [
-    drafts.store.subscribe(followDrafts),
+    moments.store.subscribe(followMoments),
     isScreenReaderOn.subscribe(updateCanFold)
   ]
-  followDrafts(drafts.store.getState())
+  followMoments(moments.store.getState())
 
   function close(): void {
     for (const unsubscribe of subscriptions) unsubscribe()

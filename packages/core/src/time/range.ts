@@ -41,7 +41,7 @@ export function rangeFrom(
   return { startMs: Math.min(startMs, endMs - MIN_CLIP_MS), endMs }
 }
 
-/** The draft for a tap at `positionMs`. */
+/** The range for a tap at `positionMs`. */
 export function captureRange(
   { positionMs, durationMs }: { positionMs: number; durationMs: number | null },
   { preRollSec, defaultLengthSec }: Pick<Settings, 'preRollSec' | 'defaultLengthSec'>

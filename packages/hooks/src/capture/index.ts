@@ -1,2 +1,2 @@
-export { STEPS_SEC, stepLabel, type Draft, type Playback } from './draft.ts'
-export { openDrafts, type Drafts, type DraftsState } from './drafts.ts'
+export { STEPS_SEC, stepLabel, type Moment, type Playback } from './moment.ts'
+export { openMoments, type Moments, type MomentsState } from './moments.ts'

@@ -1,7 +1,7 @@
 import { noteText, videoTitle } from '@cuepin/core'
-import type { StoredDraft } from '@cuepin/library'
+import type { Draft } from '@cuepin/library'
 import { z } from 'zod'
-import { draftSchema as captureSchema } from '../capture/draft.ts'
+import { momentSchema } from '../capture/moment.ts'
 
 const oneText = z.object({ text: z.string() })
 
@@ -15,8 +15,8 @@ const clipFields = z.object({
 
 /** The fields of each form that keeps a draft. Drafts are stored under these names. */
 export const DRAFT_SCHEMAS = {
-  /** A capture card. The subject is the card's key. */
-  capture: z.object({ captures: captureSchema.array() }),
+  /** The capture card. The subject is ''. */
+  card: z.object({ moments: momentSchema.array() }),
   /** The editor. The subject is the clip's id. */
   clip: clipFields,
   /** The link field. The subject is the clip's id. */
@@ -34,19 +34,22 @@ export type DraftKind = keyof typeof DRAFT_SCHEMAS
 /** A draft holds only the fields that the person has changed. */
 export type DraftFields<Kind extends DraftKind> = Partial<z.infer<(typeof DRAFT_SCHEMAS)[Kind]>>
 
-export function readDraft<Kind extends DraftKind>(kind: Kind, fields: unknown): DraftFields<Kind> {
+export function parseFields<Kind extends DraftKind>(
+  kind: Kind,
+  fields: unknown
+): DraftFields<Kind> {
   return (DRAFT_SCHEMAS[kind].partial().safeParse(fields).data ?? {}) as DraftFields<Kind>
 }
 
 export function findFields(
-  drafts: StoredDraft[],
+  drafts: Draft[],
   kind: DraftKind,
   subject: string
-): StoredDraft['fields'] | undefined {
+): Draft['fields'] | undefined {
   return drafts.find((draft) => draft.kind === kind && draft.subject === subject)?.fields
 }
 
-interface DraftSummary {
+interface DraftDescription {
   label: string
   /** The typed words, as plain text. */
   text: string
@@ -54,29 +57,29 @@ interface DraftSummary {
   title?: string
 }
 
-export function summaryOf({ kind, fields }: StoredDraft): DraftSummary {
+export function describeDraft({ kind, fields }: Draft): DraftDescription {
   switch (kind) {
     case 'link':
-      return { label: 'Link', text: readDraft(kind, fields).text ?? '' }
+      return { label: 'Link', text: parseFields(kind, fields).text ?? '' }
     case 'words':
-      return { label: 'Spoken words', text: readDraft(kind, fields).text ?? '' }
+      return { label: 'Spoken words', text: parseFields(kind, fields).text ?? '' }
     case 'clipList':
       return {
         label: 'Not imported yet',
-        text: readDraft(kind, fields).text ?? '',
+        text: parseFields(kind, fields).text ?? '',
         title: 'A list'
       }
     case 'newClip': {
-      const { title, note, link = '' } = readDraft(kind, fields)
+      const { title, note, link = '' } = parseFields(kind, fields)
       return { label: 'Not added yet', text: note || link, title: title || 'New clip' }
     }
-    case 'capture': {
-      const latest = readDraft(kind, fields).captures?.at(-1)
+    case 'card': {
+      const latest = parseFields(kind, fields).moments?.at(-1)
       const title = latest && videoTitle(latest.video)
       return { label: 'On the card', text: latest?.note ?? '', title }
     }
     default: {
-      const { note } = readDraft('clip', fields)
+      const { note } = parseFields('clip', fields)
       return note ? { label: 'Note', text: noteText(note) } : { label: 'Unsaved changes', text: '' }
     }
   }

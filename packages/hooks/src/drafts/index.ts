@@ -1,4 +1,4 @@
 export type { DraftFields, DraftKind } from './draftKinds.ts'
 export * from './useDeletedClipDraft.ts'
 export * from './useDraft.ts'
-export * from './useUnfinishedWork.ts'
+export * from './useContinueEditing.ts'

@@ -3,7 +3,7 @@ import type { Library } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { summaryOf } from './draftKinds.ts'
+import { describeDraft } from './draftKinds.ts'
 
 export interface DeletedClipDraft {
   message: string
@@ -21,7 +21,7 @@ export function useDeletedClipDraft(clipId: string): DeletedClipDraft | null {
   const { library } = useAccount()
   const restoring = useMutation({ mutationFn: () => restoreClip(library, clipId) })
   const drafts = useStore(library.drafts.store).filter(({ subject }) => subject === clipId)
-  const texts = drafts.map((draft) => summaryOf(draft).text).filter(Boolean)
+  const texts = drafts.map((draft) => describeDraft(draft).text).filter(Boolean)
   if (texts.length === 0) return null
 
   return {

@@ -1,13 +1,13 @@
-import type { StoredDraft } from '@cuepin/library'
+import type { Draft } from '@cuepin/library'
 import { pickBy } from 'es-toolkit'
 import { useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { findFields, readDraft, type DraftFields, type DraftKind } from './draftKinds.ts'
+import { findFields, parseFields, type DraftFields, type DraftKind } from './draftKinds.ts'
 
 export const DRAFT_IS_BACK = 'Your unsaved changes from last time are back.'
 
-type Fields = StoredDraft['fields']
+type Fields = Draft['fields']
 
 export interface FormDraft<Changes, Saved> {
   /** What the form shows: the saved values, with the person's changes over them. */
@@ -32,7 +32,7 @@ export function useDraft<Kind extends DraftKind, Saved extends DraftFields<Kind>
   const { drafts } = useAccount().library
   const stored = useStore(drafts.store, (all) => findFields(all, kind, subject))
   const [storedAtFirst] = useState(stored)
-  const changes = useMemo(() => readDraft(kind, stored), [kind, stored])
+  const changes = useMemo(() => parseFields(kind, stored), [kind, stored])
   const hasChanges = stored !== undefined
 
   // Read from the store and not from this render, so that two changes in one event both count.

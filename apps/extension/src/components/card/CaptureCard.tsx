@@ -1,6 +1,6 @@
 import { MAX_NOTE_CHARACTERS, videoTitle } from '@cuepin/core'
 import type { TagSuggestion } from '@cuepin/hooks'
-import type { Draft } from '@cuepin/hooks/capture'
+import type { Moment } from '@cuepin/hooks/capture'
 import { RANGE_EDGES } from '@cuepin/hooks/editor'
 import { useState, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react'
 import { BoardSelect } from '@/components/boards/BoardSelect'
@@ -12,27 +12,27 @@ import { EdgeSteppers } from './EdgeSteppers'
 import { useNoteField } from './useNoteField'
 
 export function CaptureCard({
-  draft,
+  moment,
   message
 }: {
-  draft: Draft
+  moment: Moment
   message: string | null
 }): ReactNode {
-  const { drafts } = useBackground()
-  const { field, save } = useNoteField(draft)
+  const { moments } = useBackground()
+  const { field, save } = useNoteField(moment)
   const [beforeCaret, setBeforeCaret] = useState('')
 
   function takeSuggestion({ replacedLength, text }: TagSuggestion): void {
     if (!field.current) return
     field.current.setRangeText(text, beforeCaret.length - replacedLength, beforeCaret.length, 'end')
     field.current.focus()
-    drafts.setNote(field.current.value)
+    moments.setNote(field.current.value)
     setBeforeCaret('')
   }
 
   // Typed words take a press on Discard.
   function discardIfBlank({ key, nativeEvent }: KeyboardEvent): void {
-    if (key === 'Escape' && !nativeEvent.isComposing && !field.current?.value) drafts.discard()
+    if (key === 'Escape' && !nativeEvent.isComposing && !field.current?.value) moments.discard()
   }
 
   // Enter would otherwise press the clicked button again. A click made with a key counts no clicks.
@@ -49,10 +49,10 @@ export function CaptureCard({
     >
       <div className="flex items-center gap-2">
         <Logo size={20} />
-        <h1 className="users-text truncate font-semibold">{videoTitle(draft.video)}</h1>
+        <h1 className="users-text truncate font-semibold">{videoTitle(moment.video)}</h1>
       </div>
       {RANGE_EDGES.map(({ edge, label }) => (
-        <EdgeSteppers key={edge} edge={edge} label={label} positionMs={draft[edge]} />
+        <EdgeSteppers key={edge} edge={edge} label={label} positionMs={moment[edge]} />
       ))}
       <div className="group relative">
         <input
@@ -62,15 +62,15 @@ export function CaptureCard({
           placeholder="Add a note"
           className="field bg-page"
           maxLength={MAX_NOTE_CHARACTERS}
-          defaultValue={draft.note}
-          onChange={(event) => drafts.setNote(event.target.value)}
+          defaultValue={moment.note}
+          onChange={(event) => moments.setNote(event.target.value)}
           onSelect={({ currentTarget: input }) =>
             setBeforeCaret(input.value.slice(0, input.selectionStart ?? 0))
           }
         />
         <TagSuggestions beforeCaret={beforeCaret} onPick={takeSuggestion} />
       </div>
-      <BoardSelect boardId={draft.boardId} onChange={(boardId) => drafts.setBoard(boardId)} />
+      <BoardSelect boardId={moment.boardId} onChange={(boardId) => moments.setBoard(boardId)} />
       <p
         role="status"
         className="-my-1 min-h-0 flex-1 overflow-hidden text-meta leading-snug text-warning"
@@ -78,10 +78,10 @@ export function CaptureCard({
         {message}
       </p>
       <div className="flex gap-2">
-        <Button variant="plain" className="mr-auto text-quiet" onClick={() => drafts.discard()}>
+        <Button variant="plain" className="mr-auto text-quiet" onClick={() => moments.discard()}>
           Discard
         </Button>
-        <Button onClick={() => void messages.sendMessage('endDraftHere')}>End here</Button>
+        <Button onClick={() => void messages.sendMessage('endMomentHere')}>End here</Button>
         <Button type="submit" variant="primary" className="px-7">
           Save
         </Button>

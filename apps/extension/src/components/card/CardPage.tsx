@@ -6,12 +6,12 @@ import { CaptureCard } from './CaptureCard'
 
 export function CardPage(): ReactNode {
   const { account } = useSessionState()
-  const { draft, notice, problem } = useStore(useBackground().drafts.store)
-  if (!account || !draft) return null
+  const { moment, notice, problem } = useStore(useBackground().moments.store)
+  if (!account || !moment) return null
 
   return (
     <AccountProvider account={account}>
-      <CaptureCard key={draft.id} draft={draft} message={problem ?? notice} />
+      <CaptureCard key={moment.id} moment={moment} message={problem ?? notice} />
     </AccountProvider>
   )
 }

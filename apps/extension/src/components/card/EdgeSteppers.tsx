@@ -11,14 +11,18 @@ interface EdgeSteppersProps {
 }
 
 export function EdgeSteppers({ edge, label, positionMs }: EdgeSteppersProps): ReactNode {
-  const { drafts } = useBackground()
+  const { moments } = useBackground()
   return (
     <div className="grid grid-cols-[2.5rem_1fr_12rem] items-center">
       <span className="text-meta font-semibold text-quiet">{label}</span>
       <output aria-label={label} className="text-section font-semibold tabular-nums">
         {formatTime(positionMs)}
       </output>
-      <Steppers edge={edge} stepsSec={STEPS_SEC} onStep={(seconds) => drafts.step(edge, seconds)} />
+      <Steppers
+        edge={edge}
+        stepsSec={STEPS_SEC}
+        onStep={(seconds) => moments.step(edge, seconds)}
+      />
     </div>
   )
 }

@@ -1,4 +1,4 @@
-import type { Draft } from '@cuepin/hooks/capture'
+import type { Moment } from '@cuepin/hooks/capture'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react'
 import { useBackground } from '@/hooks/useBackground'
 import { messages, type EarlyTyping } from '@/messages/messages'
@@ -7,7 +7,7 @@ import { onShortcut } from '@/watchPage/shortcut'
 
 interface NoteField {
   field: RefObject<HTMLInputElement | null>
-  /** Saves the draft, once its note is whole. */
+  /** Saves the moment, once its note is whole. */
   save: () => Promise<void>
 }
 
@@ -15,8 +15,8 @@ interface NoteField {
 const keysForNextCard = createEarlyKeys()
 
 /** The card's note, which begins with whatever was typed between the capture and the card. */
-export function useNoteField({ note }: Draft): NoteField {
-  const { drafts } = useBackground()
+export function useNoteField({ note }: Moment): NoteField {
+  const { moments } = useBackground()
   const field = useRef<HTMLInputElement>(null)
   const handOver = useRef<Promise<void>>(null)
 
@@ -24,7 +24,7 @@ export function useNoteField({ note }: Draft): NoteField {
     const input = field.current
     if (!input) return
     if (text) input.value = place === 'start' ? text + input.value : input.value + text
-    drafts.setNote(input.value)
+    moments.setNote(input.value)
     if (isEntered) input.form?.requestSubmit()
   }
 
@@ -64,7 +64,7 @@ export function useNoteField({ note }: Draft): NoteField {
     return () => removeEventListener('focus', focusNote)
   }, [])
 
-  // A second window shows the same draft, and typing there must not undo what was typed here.
+  // A second window shows the same moment, and typing there must not undo what was typed here.
   useEffect(() => {
     if (field.current && !document.hasFocus()) field.current.value = note
   }, [note])
@@ -73,7 +73,7 @@ export function useNoteField({ note }: Draft): NoteField {
     field,
     save: async () => {
       await handOver.current
-      await messages.sendMessage('saveDraft')
+      await messages.sendMessage('saveMoment')
     }
   }
 }

@@ -1,5 +1,5 @@
-import { useContinueEditing, useUnfinishedWork } from '@cuepin/hooks/drafts'
-import type { StoredDraft } from '@cuepin/library'
+import { useContinueEditing, useDraftRow } from '@cuepin/hooks/drafts'
+import type { Draft } from '@cuepin/library'
 import { PenLine, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate, useParams } from 'react-router'
@@ -26,9 +26,9 @@ export function ContinueEditing(): ReactNode {
   )
 }
 
-function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
+function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const navigate = useNavigate()
-  const { title, detail, resume, discard } = useUnfinishedWork(draft)
+  const { title, detail, resume, discard } = useDraftRow(draft)
   const [isAsking, setAsking] = useState(false)
 
   async function open(): Promise<void> {
@@ -54,7 +54,7 @@ function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
   )
 }
 
-function routeOf({ kind, subject }: Pick<StoredDraft, 'kind' | 'subject'>): string {
+function routeOf({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): string {
   if (kind === 'clipList') return '/import'
   return kind === 'newClip' ? '/add-clip' : `/clips/${subject}`
 }

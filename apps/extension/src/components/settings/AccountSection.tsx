@@ -7,14 +7,14 @@ import { useBackground, useSessionState } from '@/hooks/useBackground'
 
 export function AccountSection(): ReactNode {
   const { user } = useAccount()
-  const { session, drafts } = useBackground()
+  const { session, moments } = useBackground()
   const { serverUrl } = useSessionState()
   const { signOutOrAsk, status, question } = useSignOut(session)
   const { isOpen: isAsking, onCancel, ...wording } = question
 
   async function signOut(): Promise<void> {
-    // A draft that is open on the capture card would go with the library.
-    await drafts.save()
+    // A moment that is open on the capture card would go with the library.
+    await moments.save()
     await signOutOrAsk()
   }
 

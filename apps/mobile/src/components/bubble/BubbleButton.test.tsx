@@ -55,7 +55,7 @@ describe('a tap', () => {
     ['nothing is playing', null],
     ['the video is stopped', { state: 'stopped' }],
     ['the position is unknown', { positionMs: -1 }]
-  ])('asks for a video and makes no draft when %s', async (_, playback) => {
+  ])('asks for a video and makes no moment when %s', async (_, playback) => {
     const { play } = await watchLecture()
     play(playback)
     await tapBubble()
@@ -170,7 +170,7 @@ describe('a long press', () => {
     expect(screen.queryByTestId('panel')).toBeNull()
   })
 
-  test('takes an open draft to the editor, and makes no second clip', async () => {
+  test('takes an open moment to the editor, and makes no second clip', async () => {
     const { savedClips } = await watchLecture()
     await tapBubble()
     await pressOnPanel('End 5 seconds later')

@@ -41,17 +41,17 @@ export function BubbleRoot({ window }: BubbleRootProps): ReactNode {
   )
 }
 
-/** The window beside the bubble: a draft's card or pill, or else a toast, or nothing. */
+/** The window beside the bubble: a moment's card or pill, or else a toast, or nothing. */
 function Panel({ bubble }: { bubble: Bubble }): ReactNode {
-  const draft = useStore(bubble.drafts.store, (state) => state.draft)
+  const moment = useStore(bubble.moments.store, (state) => state.moment)
   const isFolded = useStore(bubble.card.store, (state) => state.isFolded)
   const { toast } = useStore(bubble.toasts.store)
 
   return (
     <>
       <CaptureCard bubble={bubble} />
-      {draft && isFolded && <Pill bubble={bubble} draft={draft} />}
-      {!draft && toast && <BubbleToast bubble={bubble} toast={toast} />}
+      {moment && isFolded && <Pill bubble={bubble} moment={moment} />}
+      {!moment && toast && <BubbleToast bubble={bubble} toast={toast} />}
     </>
   )
 }

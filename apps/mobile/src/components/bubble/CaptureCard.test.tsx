@@ -77,7 +77,7 @@ test('End here says so when notification access is off', async () => {
   expect(panel().getByText('Notification access is off')).toBeVisible()
 })
 
-test('a tap after the video has stopped leaves the draft open and says why', async () => {
+test('a tap after the video has stopped leaves the moment open and says why', async () => {
   const { play } = await openCard()
   play(null)
   await tapBubble()
@@ -85,7 +85,7 @@ test('a tap after the video has stopped leaves the draft open and says why', asy
   expect(panel().getByText('Play a video in YouTube first')).toBeVisible()
 })
 
-test('a draft stays with its video after autoplay, and the next tap gets the new one', async () => {
+test('a moment stays with its video after autoplay, and the next tap gets the new one', async () => {
   const { play, savedClips } = await openCard()
   play({ title: 'Entropy, part 3', positionMs: 13_000 })
   await tapBubble()
@@ -125,7 +125,7 @@ test('the next card lists the last board before the others', async () => {
   expect(boardNames()[0]).toBe(second)
 })
 
-test('a draft outlives the process', async () => {
+test('a moment outlives the process', async () => {
   const app = await openCard()
   await app.typeNote('Half a thou')
   await restartApp(app)
@@ -133,7 +133,7 @@ test('a draft outlives the process', async () => {
   expect(panel().getByText('12:07–12:37')).toBeVisible()
 })
 
-test('a failed save keeps the draft and says so', async () => {
+test('a failed save keeps the moment and says so', async () => {
   const { phone, typeNote } = await openCard()
   await typeNote('The key idea')
   const [sqlite] = phone.databases.values()

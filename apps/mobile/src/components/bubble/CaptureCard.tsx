@@ -14,8 +14,8 @@ import { EdgeSteppers } from './EdgeSteppers'
 import { NoteField } from './NoteField'
 import { PanelWindow } from './PanelWindow'
 
-/** What the hidden card draws between two drafts. */
-const NO_DRAFT = { startMs: 0, endMs: 0, video: UNKNOWN_VIDEO, note: '' }
+/** What the hidden card draws between two moments. */
+const NO_MOMENT = { startMs: 0, endMs: 0, video: UNKNOWN_VIDEO, note: '' }
 
 const CardButton = memo(Button)
 const CardIconButton = memo(IconButton)
@@ -27,19 +27,19 @@ const CardIconButton = memo(IconButton)
  * Mounting it takes more than a frame, so it waits hidden, and a tap redraws only what has changed.
  */
 export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
-  const { drafts, card } = bubble
-  const { draft: openDraft, lastBoardId, notice, problem } = useStore(drafts.store)
-  const draft = openDraft ?? { ...NO_DRAFT, boardId: lastBoardId }
+  const { moments, card } = bubble
+  const { moment: openMoment, lastBoardId, notice, problem } = useStore(moments.store)
+  const moment = openMoment ?? { ...NO_MOMENT, boardId: lastBoardId }
   const { data: boards = [] } = useBoards()
   const { toast } = useStore(bubble.toasts.store)
   const { isFolded, isTyping, canFold, warning: playbackWarning } = useStore(card.store)
   const isWide = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
-  const saveDraft = useCallback(() => void bubble.save(), [bubble])
+  const saveMoment = useCallback(() => void bubble.save(), [bubble])
 
   // The last board used is listed first, where it needs no scrolling. The order changes only while
   // the card is closed, so that a chip does not move when it is pressed.
-  const [firstBoardId, setFirstBoardId] = useState(draft.boardId)
-  if (!openDraft && firstBoardId !== lastBoardId) setFirstBoardId(lastBoardId)
+  const [firstBoardId, setFirstBoardId] = useState(moment.boardId)
+  if (!openMoment && firstBoardId !== lastBoardId) setFirstBoardId(lastBoardId)
 
   const warning = toast?.kind === 'refused' ? toast.text : (notice ?? playbackWarning)
   const foldButton = (
@@ -51,16 +51,16 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
     />
   )
   const discardButton = (
-    <CardButton label="Discard" variant="plainDanger" onPress={drafts.discard} />
+    <CardButton label="Discard" variant="plainDanger" onPress={moments.discard} />
   )
   const saveButton = (
-    <CardButton label="Save" className={isWide ? 'min-w-16' : 'flex-1'} onPress={saveDraft} />
+    <CardButton label="Save" className={isWide ? 'min-w-16' : 'flex-1'} onPress={saveMoment} />
   )
 
   return (
     <PanelWindow
       bubble={bubble}
-      isShown={openDraft !== null && !isFolded}
+      isShown={openMoment !== null && !isFolded}
       takesKeyboard={isTyping}
       onTouchStart={card.unfold}
       className={joinClasses('gap-1.5 rounded-xl p-2.5', isWide ? 'w-[560px]' : 'w-80')}
@@ -68,7 +68,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
       <View className="flex-row items-center gap-2">
         <View className={joinClasses('flex-1 justify-center pl-1.5', !isWide && 'min-h-14')}>
           <Text role="heading" variant="sheet" tabular>
-            {formatRange(draft)}
+            {formatRange(moment)}
           </Text>
           {/* A warning takes the title's place, so that no stepper moves from under the finger. */}
           <Text
@@ -77,7 +77,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
             tone={warning ? 'warning' : 'quiet'}
             numberOfLines={isWide ? 1 : 2}
           >
-            {warning ?? videoTitle(draft.video)}
+            {warning ?? videoTitle(moment.video)}
           </Text>
         </View>
         {isWide && discardButton}
@@ -94,15 +94,15 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
       >
         {!isTyping && (
           <View className="flex-row flex-wrap gap-1.5">
-            <EdgeSteppers edge="startMs" ms={draft.startMs} onStep={drafts.step} />
-            <EdgeSteppers edge="endMs" ms={draft.endMs} onStep={drafts.step} />
+            <EdgeSteppers edge="startMs" ms={moment.startMs} onStep={moments.step} />
+            <EdgeSteppers edge="endMs" ms={moment.endMs} onStep={moments.step} />
           </View>
         )}
         <View className="flex-row flex-wrap gap-x-1.5">
           <View className="grow basis-56">
-            {/* The field is unmounted between drafts, because a hidden one would keep its focus. */}
-            {openDraft && (
-              <NoteField bubble={bubble} note={draft.note} onTypingChange={card.setTyping} />
+            {/* The field is unmounted between moments, because a hidden one would keep its focus. */}
+            {openMoment && (
+              <NoteField bubble={bubble} note={moment.note} onTypingChange={card.setTyping} />
             )}
           </View>
           {boards.length > 0 && (
@@ -111,8 +111,8 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
                 key={firstBoardId}
                 firstId={firstBoardId}
                 boards={boards}
-                boardId={draft.boardId}
-                onPick={drafts.setBoard}
+                boardId={moment.boardId}
+                onPick={moments.setBoard}
               />
             </View>
           )}

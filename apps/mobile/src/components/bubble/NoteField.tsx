@@ -37,14 +37,14 @@ export function NoteField({ bubble, note, onTypingChange }: NoteFieldProps): Rea
         maxLength={MAX_NOTE_CHARACTERS}
         enterKeyHint="done"
         disableFullscreenUI
-        onChangeText={bubble.drafts.setNote}
+        onChangeText={bubble.moments.setNote}
         onSelectionChange={({ nativeEvent }) => setCaret(nativeEvent.selection.end)}
         onFocus={() => onTypingChange(true)}
         onSubmitEditing={() => onTypingChange(false)}
       />
       <TagSuggestions
         beforeCaret={note.slice(0, caret)}
-        onPick={(suggestion) => bubble.drafts.setNote(withSuggestion(note, caret, suggestion))}
+        onPick={(suggestion) => bubble.moments.setNote(withSuggestion(note, caret, suggestion))}
       />
     </View>
   )

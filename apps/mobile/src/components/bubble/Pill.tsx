@@ -1,5 +1,5 @@
 import { formatRange } from '@cuepin/core'
-import type { Draft } from '@cuepin/hooks/capture'
+import type { Moment } from '@cuepin/hooks/capture'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -15,10 +15,10 @@ const WIDTH = 226
 const MAX_TEXT_SCALE = 1.15
 
 /** The folded card, which is small enough to stay over a video for a whole passage. */
-export function Pill({ bubble, draft }: { bubble: Bubble; draft: Draft }): ReactNode {
-  const problem = useStore(bubble.drafts.store, (state) => state.problem)
+export function Pill({ bubble, moment }: { bubble: Bubble; moment: Moment }): ReactNode {
+  const problem = useStore(bubble.moments.store, (state) => state.problem)
   const warning = useStore(bubble.card.store, (state) => state.warning)
-  const range = formatRange(draft)
+  const range = formatRange(moment)
 
   return (
     <PanelWindow bubble={bubble} className="overflow-hidden rounded-full">

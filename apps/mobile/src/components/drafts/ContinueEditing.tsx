@@ -1,6 +1,6 @@
 import { watchLink } from '@cuepin/core'
-import { DISCARD_DRAFT, useContinueEditing, useUnfinishedWork } from '@cuepin/hooks/drafts'
-import type { StoredDraft } from '@cuepin/library'
+import { DISCARD_DRAFT, useContinueEditing, useDraftRow } from '@cuepin/hooks/drafts'
+import type { Draft } from '@cuepin/library'
 import { router, type Href } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
@@ -27,8 +27,8 @@ export function ContinueEditing(): ReactNode {
   )
 }
 
-function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
-  const { title, detail, resume, discard } = useUnfinishedWork(draft)
+function DraftRow({ draft }: { draft: Draft }): ReactNode {
+  const { title, detail, resume, discard } = useDraftRow(draft)
   const [isAsking, setIsAsking] = useState(false)
 
   async function open(): Promise<void> {
@@ -66,7 +66,7 @@ function DraftRow({ draft }: { draft: StoredDraft }): ReactNode {
   )
 }
 
-function routeOf({ kind, subject }: Pick<StoredDraft, 'kind' | 'subject'>): Href {
+function routeOf({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): Href {
   if (kind === 'clipList') return '/import'
   if (kind !== 'newClip') return `/clip/${subject}`
   return { pathname: '/add-clip', params: subject ? { sharedLink: watchLink(subject) } : {} }

@@ -12,8 +12,8 @@ export function AccountSection(): ReactNode {
   const { signOutOrAsk, status, question } = useSignOut(session)
 
   async function signOut(): Promise<void> {
-    // Saved first, so that a draft on the bubble's card is not lost without the question.
-    await capture.store.getState().bubble?.drafts.save()
+    // Saved first, so that a moment on the bubble's card is not lost without the question.
+    await capture.store.getState().bubble?.moments.save()
     await signOutOrAsk()
   }
 

@@ -30,7 +30,7 @@ export function useSharedLink(share: Share): SharedLink {
   const placing = useMutation({
     mutationFn: async () => {
       // The clip on an open card is the likeliest to want this link, so it is saved first.
-      const cardClip = await capture.store.getState().bubble?.drafts.save()
+      const cardClip = await capture.store.getState().bubble?.moments.save()
       return { placement: await placeShare(share, library, lookUpTitle), cardClipId: cardClip?.id }
     }
   })

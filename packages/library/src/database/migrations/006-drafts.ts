@@ -12,7 +12,7 @@ export const DRAFTS = `
   UNION ALL
   SELECT 'newClip', replace(key, 'newClip:', ''), json FROM deviceValues WHERE key GLOB 'newClip:*'
   UNION ALL
-  SELECT 'capture', key, json_object('captures', json(json)) FROM deviceValues WHERE key = 'drafts';
+  SELECT 'card', '', json_object('moments', json(json)) FROM deviceValues WHERE key = 'drafts';
   DELETE FROM deviceValues WHERE key GLOB 'clipDraft:*' OR key GLOB 'newClip:*' OR key = 'drafts';
 
   CREATE TABLE unsentNotes (clipId TEXT NOT NULL, note TEXT NOT NULL, writtenAt INTEGER NOT NULL);

@@ -15,7 +15,7 @@ export interface Playback {
   video: VideoFacts
 }
 
-export const draftSchema = z.object({
+export const momentSchema = z.object({
   id: idSchema,
   video: videoFactsSchema,
   startMs: positionSchema,
@@ -26,7 +26,7 @@ export const draftSchema = z.object({
 })
 
 /** A captured moment that is not yet a clip. */
-export type Draft = z.infer<typeof draftSchema>
+export type Moment = z.infer<typeof momentSchema>
 
 export const STEPS_SEC = [-5, -1, 1, 5] as const
 

@@ -1,10 +1,10 @@
 import { countOf, videoTitle } from '@cuepin/core'
-import type { StoredDraft } from '@cuepin/library'
+import type { Draft } from '@cuepin/library'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { saveKeptCaptures } from '../capture/keptDrafts.ts'
+import { saveCardDraft } from '../capture/cardDraft.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
-import { summaryOf } from './draftKinds.ts'
+import { describeDraft } from './draftKinds.ts'
 
 /** The Library is for clips, so it shows a few drafts. The rest move up as these are finished. */
 const MOST_SHOWN = 2
@@ -21,7 +21,7 @@ export interface ContinueEditing {
   /** Such as "5 drafts", when some are not shown. */
   total: string | null
   /** The latest first. */
-  drafts: StoredDraft[]
+  drafts: Draft[]
 }
 
 /** The drafts for the Library to offer, without those of a clip that is open beside it. */
@@ -35,22 +35,22 @@ export function useContinueEditing(openClipId?: string): ContinueEditing {
   }
 }
 
-/** Every capture is a draft for a moment, and the list should not jump at each one. */
-function isBlankCard(draft: StoredDraft): boolean {
-  return draft.kind === 'capture' && summaryOf(draft).text === ''
+/** Every tap on the bubble makes a draft, and the list should not jump at each one. */
+function isBlankCard(draft: Draft): boolean {
+  return draft.kind === 'card' && describeDraft(draft).text === ''
 }
 
-export interface UnfinishedWork {
+export interface DraftRow {
   title: string
   detail: string
   /** Gives the draft whose screen to open. A card has none, so it becomes a clip first. */
-  resume: () => Promise<Pick<StoredDraft, 'kind' | 'subject'>>
+  resume: () => Promise<Pick<Draft, 'kind' | 'subject'>>
   discard: () => Promise<void>
 }
 
-export function useUnfinishedWork(draft: StoredDraft): UnfinishedWork {
+export function useDraftRow(draft: Draft): DraftRow {
   const { library } = useAccount()
-  const { label, text, title } = summaryOf(draft)
+  const { label, text, title } = describeDraft(draft)
   const { data: clipTitle } = useLibraryQuery(['clipTitle', draft.subject], async ({ clips }) => {
     const clip = await clips.get(draft.subject)
     return clip ? videoTitle(clip.video) : 'A deleted clip'
@@ -60,8 +60,8 @@ export function useUnfinishedWork(draft: StoredDraft): UnfinishedWork {
     title: title ?? clipTitle ?? '',
     detail: text ? `${label}: ${text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}` : label,
     resume: async () => {
-      if (draft.kind !== 'capture') return draft
-      return { kind: 'clip', subject: await saveKeptCaptures(library, draft.subject) }
+      if (draft.kind !== 'card') return draft
+      return { kind: 'clip', subject: await saveCardDraft(library) }
     },
     discard: () => library.drafts.put({ ...draft, fields: {} })
   }
