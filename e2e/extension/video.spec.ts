@@ -56,6 +56,15 @@ test("a clip that was opened from its video's page closes back to it", async ({ 
   await expect(clipsOf(panel)).toHaveCount(1)
 })
 
+test('a video that is only watched is offered no transcript', async ({ context, panel }) => {
+  await watch(context, lecture)
+  await panel.getByRole('link', { name: 'In this video' }).click()
+
+  await panel.getByRole('tab', { name: 'Transcript' }).click()
+
+  await expect(panel.getByText('once it has a clip')).toBeVisible()
+})
+
 test('the transcript follows the YouTube tab', async ({ context, panel, phone }) => {
   const youtube = await watch(context, lecture)
   await openTranscript(panel, phone)

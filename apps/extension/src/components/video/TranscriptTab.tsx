@@ -13,7 +13,7 @@ import { ChevronDown, ChevronUp, X } from 'lucide-react'
 import type { KeyboardEvent, ReactNode } from 'react'
 import { useHotkeys } from 'react-hotkeys-hook'
 import { playFrom } from '@/components/library/playClip'
-import { Button, ErrorState, IconButton, showError, showUndo } from '@/components/ui'
+import { Button, ErrorState, Hint, IconButton, showError, showUndo } from '@/components/ui'
 import { TranscriptSource } from '@/components/youtube/TranscriptSource'
 import { TranscriptLines } from './TranscriptLines'
 
@@ -27,6 +27,8 @@ export function TranscriptTab(props: TranscriptTabProps): ReactNode {
   const transcript = useTranscriptLines(youtubeVideoId)
   const selection = useLineSelection(props.video.durationMs)
   const lines = transcript.data ?? []
+  // A transcript is stored and synced, and Cuepin keeps no record of a video that is only watched.
+  const isClipped = props.clips.length > 0
 
   return (
     <>
@@ -47,7 +49,11 @@ export function TranscriptTab(props: TranscriptTabProps): ReactNode {
       )}
       {transcript.isSuccess && (
         <div className="px-card pb-2">
-          <TranscriptSource youtubeVideoId={youtubeVideoId} />
+          {isClipped ? (
+            <TranscriptSource youtubeVideoId={youtubeVideoId} />
+          ) : (
+            <Hint>A video can have a transcript once it has a clip.</Hint>
+          )}
         </div>
       )}
       {lines.length > 0 && <Transcript {...props} lines={lines} selection={selection} />}
