@@ -7,8 +7,9 @@ import type { TranscriptLine } from './lines.ts'
 import { findLabelLanguage, withoutLabel } from './timeLabels.ts'
 
 const BEFORE_TIME = String.raw`[\u200e\u200f]?[[(]?`
-const END_OF_RANGE = String.raw`(?: ?[-–] ?${CLOCK})?`
-const AFTER_TIME = String.raw`[\])]?(?: ?[-–—:|] )? ?`
+const END_OF_RANGE = String.raw`(?: ?(?:-->|[-–,]) ?${CLOCK})?`
+const MARKDOWN_LINK = String.raw`(?:\(https?:[^\s)]*\))?`
+const AFTER_TIME = String.raw`[\])]?${MARKDOWN_LINK}(?: ?[-–—:|] )? ?`
 const LEADING_TIME = new RegExp(`^${BEFORE_TIME}(${CLOCK})${END_OF_RANGE}${AFTER_TIME}`)
 
 const CHAPTER = /^Chapter \d+:/

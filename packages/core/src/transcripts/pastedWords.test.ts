@@ -14,12 +14,14 @@ test.each([
   expect(read(pasted)).toEqual({ words })
 })
 
-test.each(['We meet at 10:30\nor later.\n\n[Laughs] Bring notes.', '10:30 is when we meet'])(
-  'the typed words %j stay as they are',
-  (words) => {
-    expect(read(words)).toEqual({ words })
-  }
-)
+test.each([
+  'We meet at 10:30\nor later.\n\n[Laughs] Bring notes.',
+  '10:30 is when we meet',
+  '9:30 doors open\n10:15 the talk starts',
+  'The plan is:\n9:00 breakfast\n12:30 lunch'
+])('the typed words %j stay as they are', (words) => {
+  expect(read(words)).toEqual({ words })
+})
 
 test('lines that cover much more than the clip are a transcript', () => {
   const { transcript } = read('0:00 mix\n1:04 wait\n9:00 bake')

@@ -9,6 +9,9 @@ const SPARE_MS = 20_000
 
 const TIME_IN_A_SENTENCE = /\d:\d\d \p{L}/u
 
+/** More lines than this that start with a time were copied, and not typed. */
+const MOST_TYPED_TIMES = 5
+
 export type PastedWords = { words: string } | { transcript: TranscriptLine[] }
 
 /**
@@ -21,8 +24,7 @@ export function readPastedWords(
   clip: TimeRange
 ): PastedWords {
   const [first, last] = [lines[0], lines.at(-1)]
-  if (!first || !last) return { words: text.trim() }
-  if (lines.length === 1 && TIME_IN_A_SENTENCE.test(text)) return { words: text.trim() }
+  if (!first || !last || areTimesSpoken(text, lines, clip)) return { words: text.trim() }
 
   const spanMs = last.startMs - first.startMs
   if (spanMs > clip.endMs - clip.startMs + SPARE_MS) return { transcript: lines }
@@ -31,4 +33,13 @@ export function readPastedWords(
   const rows = rowsOf(text)
   const opening = isSubtitleFile(rows) ? [] : wordsBeforeFirstTime(rows)
   return { words: asRunningText([...opening, ...lines.map((line) => line.text)]) }
+}
+
+/** Whether the times are part of what was said, as in "9:30 is when the doors open". */
+function areTimesSpoken(text: string, lines: TranscriptLine[], clip: TimeRange): boolean {
+  if (lines.length > MOST_TYPED_TIMES || !TIME_IN_A_SENTENCE.test(text)) return false
+  if (isSubtitleFile(rowsOf(text))) return false
+  const isNearClip = ({ startMs }: TranscriptLine): boolean =>
+    startMs >= clip.startMs - SPARE_MS && startMs <= clip.endMs + SPARE_MS
+  return lines.length === 1 || !lines.some(isNearClip)
 }

@@ -21,6 +21,9 @@ describe('a copied transcript', () => {
     '00:01:04.000 fold it',
     '1:04 - fold it',
     '1:04 - 1:09 fold it',
+    '[01:04.000 --> 01:09.000]  fold it',
+    '0:01:04.000,0:01:09.000\nfold it',
+    '[1:04](https://youtu.be/Origami0001?t=64) fold it',
     '\ufeff  1:04\r\n\r\n  fold it  ',
     '١:٠٤\nfold it'
   ])('may write a line as %j', (line) => {
