@@ -38,7 +38,6 @@ export async function pasteSpokenWords(
     ownWords = pasted.words
   } else if (youtubeVideoId && (await coversStored(edit, youtubeVideoId, pasted.transcript))) {
     await replaceTranscript(edit, youtubeVideoId, { source: 'pasted', lines: pasted.transcript })
-    if (!pastedText(previous)) return
   } else {
     ownWords = wordsInRange(withEnds(pasted.transcript), clip)
     if (!ownWords) {
@@ -46,7 +45,10 @@ export async function pasteSpokenWords(
     }
   }
 
-  // So that a device that has not seen these words cannot delete them.
+  // With nothing here to clear, saving a blank could only wipe words typed on another device.
+  if (!ownWords && !pastedText(previous)) return
+
+  // Keeping the clip overrules its deletion by a device that has not seen these words.
   await edit.keep('clips', [clip])
   const updatedAt = timeAfter(previous?.updatedAt ?? 0, edit.now)
   const clearedAt = ownWords ? 0 : updatedAt

@@ -221,6 +221,16 @@ describe('on two devices', () => {
     expect((await phone.words()).text).toBe('What I heard')
   })
 
+  test('words typed on one outlast the emptying of the transcript’s words on the other', async () => {
+    const { phone, desktop } = await twoDevices()
+    await phone.transcripts.paste(YOUTUBE_ID, TRANSCRIPT)
+    await desktop.clips.pasteSpokenWords(phone.clip.id, 'What I heard')
+    await phone.clips.pasteSpokenWords(phone.clip.id, '')
+
+    await syncInTurn(phone, desktop, phone)
+    expect((await phone.words()).text).toBe('What I heard')
+  })
+
   test('a new device takes the words as they are, and pushes none', async () => {
     const { api, phone } = await twoDevices()
     await phone.transcripts.paste(YOUTUBE_ID, TRANSCRIPT)
