@@ -9,7 +9,11 @@ const VIDEO_FAULTS = ['no-captions', 'video-unavailable']
  * Asks from this device. If that is blocked or fails, it asks through a server that has YouTube
  * access, and keeps to the server for as long as that works.
  */
-export function throughDeviceOrServer(load: () => Promise<YouTube>, backend: Backend): YouTube {
+export function throughDeviceOrServer(
+  load: () => Promise<YouTube>,
+  backend: Backend,
+  isAllowed: () => Promise<boolean>
+): YouTube {
   let device: YouTube | undefined
   let prefersServer = false
 
@@ -26,6 +30,8 @@ export function throughDeviceOrServer(load: () => Promise<YouTube>, backend: Bac
     } catch (error) {
       const mayHelp = !wasServerAsked && error instanceof ApiError && isTemporary(error.code)
       if (!mayHelp || !(await serverHasAccess())) throw error
+      // The person may have switched YouTube access off while the device was waiting for an answer.
+      if (!(await isAllowed())) throw error
       const reply = await askServer(call)
       if (!reply) throw error
       return reply.answer

@@ -93,6 +93,19 @@ describe('consent', () => {
     expect(youtube.requests).toEqual(['search'])
   })
 
+  test('that is withdrawn before a block keeps the server from being asked', async () => {
+    const server = createStandInYouTube()
+    const { capture, access, youtube } = await openPhone({ server })
+    youtube.send = async () => {
+      await access.setConsent(false)
+      return { status: 429, body: '' }
+    }
+
+    await capture(entropy)
+
+    expect(server.requests).toEqual([])
+  })
+
   test('cannot be given in a build without the feature', async () => {
     const { access } = await openPhone({ youtube: null })
     expect((await access.status()).consent).toBe('leftOut')

@@ -55,7 +55,7 @@ export function createYouTubeAccess(
   { library, backend, network }: { library: Library; backend: Backend; network: Network }
 ): YouTubeAccess {
   const { youtubeLookups } = library
-  const youtube = throughDeviceOrServer(load, backend)
+  const youtube = throughDeviceOrServer(load, backend, isAllowed)
   const oneLookupAtATime = new Mutex()
   const oneRunAtATime = new Mutex()
   let nextRun: Promise<void> | null = null
