@@ -5,6 +5,7 @@ import { markForIndexing } from './search/searchIndex.ts'
 import { keepTombstones } from './sync/tombstones.ts'
 import { markForFilling } from './transcripts/clipsToFill.ts'
 import { updateDerivedColumns, videosTouchedBy } from './videos/derivedColumns.ts'
+import { forgetFetchedCaptions } from './videos/youtubeLookups.ts'
 
 /** Writes changes to their tables and keeps up what is derived from them. Edits and sync share it. */
 export async function applyChanges(sqlite: Sqlite, changes: Change[]): Promise<void> {
@@ -34,4 +35,5 @@ async function applyToTable(sqlite: Sqlite, table: Table, changes: Change[]): Pr
   if (videoIds.length > 0) await updateDerivedColumns(sqlite, videoIds)
   const writtenIds = rows.map(({ id }) => id)
   if (writtenIds.length > 0) await markForFilling(sqlite, table, writtenIds)
+  if (table === 'transcripts') await forgetFetchedCaptions(sqlite, ids)
 }

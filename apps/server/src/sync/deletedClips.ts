@@ -4,6 +4,7 @@ import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { eraseEarlierNotes } from './earlierNotes.ts'
 import { countBytes, totalBytes } from './libraryRows.ts'
+import { eraseUnusedTranscripts } from './unusedTranscripts.ts'
 
 const CLIPS_PER_PAGE = 30
 const KEPT_MS = SYNC_LIMITS.deletedClipDays * 86_400_000
@@ -38,8 +39,8 @@ interface Erasure {
 
 /**
  * Erases all but the tombstones of a user's deleted rows, or of those that are named. A clip's summary
- * and words have its id and its time of deletion, so they go with it. Devices hold only the
- * tombstones, and have nothing to hear of.
+ * and words have its id and its time of deletion, so they go with it. A video's transcript goes with
+ * its last clip.
  */
 export function eraseDeletedRows(
   db: Database,
@@ -54,13 +55,15 @@ export function eraseDeletedRows(
   return withUserLock(db, userId, async (tx) => {
     const rows = await tx
       .selectFrom('library_rows')
-      .select(['id', 'bytes'])
+      .select(['id', 'bytes', sql<string | null>`payload ->> 'videoId'`.as('videoId')])
       .where(isErased)
       .execute()
     const ids = rows.map((row) => row.id)
     await tx.updateTable('library_rows').set({ payload: null }).where(isErased).execute()
     await countBytes(tx, userId, -totalBytes(rows))
     await eraseEarlierNotes(tx, userId, ids)
+    const videoIds = rows.map((row) => row.videoId).filter((videoId) => videoId !== null)
+    await eraseUnusedTranscripts(tx, userId, videoIds)
   })
 }
 

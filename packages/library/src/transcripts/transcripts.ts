@@ -74,9 +74,5 @@ export async function replaceTranscript(
   const source = (await readOrigin(edit.sqlite, youtubeVideoId)) ?? 'pasted'
   const lines = await readLinesAround(edit.sqlite, youtubeVideoId, WHOLE_VIDEO)
   await writeSections(edit, youtubeVideoId, transcript, (time) => timeAfter(time, edit.now))
-  // Captions that were fetched before are gone now, so they may be asked for again.
-  await edit.sqlite.query('DELETE FROM youtubeLookups WHERE videoId = ? AND errorCode IS NULL', [
-    youtubeVideoId
-  ])
   return { source, lines }
 }

@@ -1,5 +1,6 @@
 import { NEVER_GIVEN, type VideoMatch } from '@cuepin/core'
 import { z } from 'zod'
+import { LIST, type Sqlite } from '../database/database.ts'
 import type { DeviceValues } from '../deviceValues.ts'
 import type { Store } from '../store.ts'
 import { HAS_TRANSCRIPT } from '../transcripts/clipsToFill.ts'
@@ -65,6 +66,15 @@ const NEXT_VIDEO = `
 interface LookupRow extends Pick<YouTubeLookup, 'tries' | 'errorCode'> {
   isDone: number
   matches: string
+}
+
+/** For sections that were overwritten: if that left a video no captions, they are fetched again. */
+export async function forgetFetchedCaptions(sqlite: Sqlite, sectionIds: string[]): Promise<void> {
+  await sqlite.query(
+    `DELETE FROM youtubeLookups WHERE errorCode IS NULL
+       AND videoId IN (SELECT youtubeVideoId FROM transcripts WHERE id IN ${LIST})`,
+    [JSON.stringify(sectionIds)]
+  )
 }
 
 export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): YouTubeLookups {
