@@ -6,12 +6,14 @@ import { createLog } from './log.ts'
 import { runUntilStopped } from './process.ts'
 import { openServer } from './server.ts'
 import { readSettings, serverSettingsSchema } from './settings.ts'
-import { createSummarizer, loadYouTube, summarySettingsSchema } from './summaries/settings.ts'
+import { createSummarizer, summarySettingsSchema } from './summaries/settings.ts'
+import { loadYouTube, youtubeSettingsSchema } from './youtube/settings.ts'
 
 const settingsSchema = serverSettingsSchema
   .required({ PUBLIC_URL: true })
   .and(mailSettingsSchema)
   .and(summarySettingsSchema)
+  .and(youtubeSettingsSchema)
 
 await runUntilStopped(async () => {
   const settings = readSettings(settingsSchema)

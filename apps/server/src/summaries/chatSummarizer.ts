@@ -49,25 +49,24 @@ export function createChatSummarizer(model: ChatModel): Summarizer {
 }
 
 async function ask(model: ChatModel, passage: string, signal: AbortSignal): Promise<string> {
-  const answer = await fetch(
-    `${model.url.replace(/\/(chat\/completions\/?)?$/, '')}/chat/completions`,
-    {
-      method: 'POST',
-      headers: {
-        'Content-Type': 'application/json',
-        ...(model.key && { Authorization: `Bearer ${model.key}` })
-      },
-      body: JSON.stringify({
-        model: model.name,
-        messages: [
-          { role: 'system', content: INSTRUCTIONS },
-          { role: 'user', content: JSON.stringify({ passage }) }
-        ]
-      }),
-      redirect: 'manual',
-      signal
-    }
-  ).catch((cause: unknown) => {
+  // An operator may give the address with a closing slash, or with the endpoint's path.
+  const baseUrl = model.url.replace(/\/(chat\/completions\/?)?$/, '')
+  const answer = await fetch(`${baseUrl}/chat/completions`, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(model.key && { Authorization: `Bearer ${model.key}` })
+    },
+    body: JSON.stringify({
+      model: model.name,
+      messages: [
+        { role: 'system', content: INSTRUCTIONS },
+        { role: 'user', content: JSON.stringify({ passage }) }
+      ]
+    }),
+    redirect: 'manual',
+    signal
+  }).catch((cause: unknown) => {
     throw new ServiceError('model-unreachable', 'The model did not answer', cause)
   })
   return textOf(answer)

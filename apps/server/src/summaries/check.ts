@@ -1,20 +1,18 @@
 import { parseVideoLink } from '@cuepin/core'
 import { runCommand } from '../process.ts'
 import { readSettings } from '../settings.ts'
+import { loadYouTube, youtubeSettingsSchema } from '../youtube/settings.ts'
 import { checkSetUp } from './checkSetUp.ts'
-import {
-  createSummarizer,
-  loadYouTube,
-  summarySettingsSchema,
-  summaryTimingSchema
-} from './settings.ts'
+import { createSummarizer, summarySettingsSchema, summaryTimingSchema } from './settings.ts'
 
 /** The first video on YouTube, which is likelier than most to stay there. */
 const DEFAULT_LINK = 'https://youtu.be/jNQXAC9IVRw'
 
 await runCommand(async () => {
   const { videoId } = parseVideoLink(process.argv[2] ?? DEFAULT_LINK)
-  const settings = readSettings(summarySettingsSchema.and(summaryTimingSchema))
+  const settings = readSettings(
+    summarySettingsSchema.and(summaryTimingSchema).and(youtubeSettingsSchema)
+  )
   const services = {
     summarizer: createSummarizer(settings),
     youtube: await loadYouTube(settings)

@@ -3,8 +3,9 @@ import { createYouTube } from '@cuepin/youtube'
 import { expect, test } from 'vitest'
 import { createFakeSummarizer } from '../../test/fakeSummarizer.ts'
 import { readSettings } from '../settings.ts'
+import { loadYouTube, youtubeSettingsSchema } from '../youtube/settings.ts'
 import { checkSetUp } from './checkSetUp.ts'
-import { createSummarizer, loadYouTube, summarySettingsSchema } from './settings.ts'
+import { createSummarizer, summarySettingsSchema } from './settings.ts'
 
 const VIDEO_ID = 'Lecture0001'
 
@@ -25,7 +26,7 @@ test('the check says which parts work, and why the others do not', async () => {
 })
 
 test('with no settings, both services are off', async () => {
-  const settings = readSettings(summarySettingsSchema, {})
+  const settings = readSettings(summarySettingsSchema.and(youtubeSettingsSchema), {})
   const findings = await check({
     summarizer: createSummarizer(settings),
     youtube: await loadYouTube(settings)

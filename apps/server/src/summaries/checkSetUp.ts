@@ -19,9 +19,13 @@ export async function* checkSetUp(
   youtubeVideoId: string,
   timeoutMs: number
 ): AsyncGenerator<Finding> {
-  yield summarizer
-    ? await attempt('Model', () => summarizer.summarize(PASSAGE, AbortSignal.timeout(timeoutMs)))
-    : { part: 'Model', verdict: 'off', note: 'Set SUMMARY_MODEL_URL and SUMMARY_MODEL_NAME.' }
+  if (summarizer) {
+    yield await attempt('Model', () =>
+      summarizer.summarize(PASSAGE, AbortSignal.timeout(timeoutMs))
+    )
+  } else {
+    yield { part: 'Model', verdict: 'off', note: 'Set SUMMARY_MODEL_URL and SUMMARY_MODEL_NAME.' }
+  }
 
   if (!youtube) {
     yield { part: 'YouTube', verdict: 'off', note: 'Set YOUTUBE_ACCESS=on.' }

@@ -1,10 +1,6 @@
-import type { YouTube } from '@cuepin/core'
-import { sendWith } from '@cuepin/youtube/send'
 import { z } from 'zod'
 import { createChatSummarizer } from './chatSummarizer.ts'
 import type { Summarizer } from './summarizer.ts'
-
-const webAddress = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// address' })
 
 /** These apply to whichever summarizer the server is handed. */
 export const summaryTimingSchema = z.object({
@@ -14,9 +10,9 @@ export const summaryTimingSchema = z.object({
 
 export const summarySettingsSchema = z
   .object({
-    YOUTUBE_ACCESS: z.stringbool({ error: 'Expected on or off' }).default(false),
-    YOUTUBE_PROXY_URL: webAddress.optional(),
-    SUMMARY_MODEL_URL: webAddress.optional(),
+    SUMMARY_MODEL_URL: z
+      .url({ protocol: /^https?$/, error: 'Expected an http:// or https:// address' })
+      .optional(),
     SUMMARY_MODEL_NAME: z.string().max(200).optional(),
     SUMMARY_MODEL_KEY: z.string().optional(),
     SUMMARY_MODEL_INPUT_BYTES: z.coerce.number().int().min(4000).default(8000)
@@ -26,20 +22,11 @@ export const summarySettingsSchema = z
   })
 
 export type SummaryTiming = z.infer<typeof summaryTimingSchema>
-export type SummarySettings = z.infer<typeof summarySettingsSchema>
+type SummarySettings = z.infer<typeof summarySettingsSchema>
 
 /** Null unless the operator has named a model. */
 export function createSummarizer(settings: SummarySettings): Summarizer | null {
   const { SUMMARY_MODEL_URL: url, SUMMARY_MODEL_NAME: name, SUMMARY_MODEL_KEY: key } = settings
   if (!url || !name) return null
   return createChatSummarizer({ url, name, key, inputBytes: settings.SUMMARY_MODEL_INPUT_BYTES })
-}
-
-/** Null unless the operator has switched it on. */
-export async function loadYouTube(settings: SummarySettings): Promise<YouTube | null> {
-  if (!settings.YOUTUBE_ACCESS) return null
-  // youtubei.js is slow to load, so a server that does not use it does not load it.
-  const { createYouTube } = await import('@cuepin/youtube')
-  const { fetchThrough } = await import('../youtube/fetchThrough.ts')
-  return createYouTube(sendWith(fetchThrough(settings.YOUTUBE_PROXY_URL)))
 }

@@ -17,10 +17,11 @@ export async function startSummaries(given: Omit<SummaryParts, 'jobs'>): Promise
   const jobs = await startJobs(given.settings.DATABASE_URL, given.log)
   const parts = { ...given, jobs }
 
-  // Even with no model, since requests may be left from when there was one.
+  // Deadlines run even with no model, since requests may be left from when there was one.
   await jobs.work('summaryDeadline', (job) => closeRequest(parts.db, job, TIMED_OUT))
-  if (parts.summarizer)
+  if (parts.summarizer) {
     await jobs.work('summarize', (job, stopping) => summarize(parts, job, stopping))
+  }
 
   return {
     routes: summaryRoutes(parts),
