@@ -8,21 +8,21 @@ const trackSchema = z.object({
   kind: z.string().optional()
 })
 
-const soundSchema = z.object({
+const audioTrackSchema = z.object({
   audioTrackId: z.string().optional(),
   defaultCaptionTrackIndex: z.int().optional()
 })
 
 export const tracklistSchema = z.object({
   captionTracks: z.array(trackSchema).default([]),
-  audioTracks: z.array(soundSchema).default([]),
+  audioTracks: z.array(audioTrackSchema).default([]),
   defaultAudioTrackIndex: z.int().default(0)
 })
 
 type Track = z.infer<typeof trackSchema>
 
-/** How the id of a dubbed video's original sound ends, as in "en-US.4". */
-const ORIGINAL_SOUND = '.4'
+/** How the id of a dubbed video's original audio track ends, as in "en-US.4". */
+const ORIGINAL_AUDIO_SUFFIX = '.4'
 
 /** Prefers the language that the video was made in, and a written track to an automatic one. */
 export function chooseTrack(tracklist?: z.infer<typeof tracklistSchema>): Track | undefined {
@@ -30,18 +30,19 @@ export function chooseTrack(tracklist?: z.infer<typeof tracklistSchema>): Track 
   const { captionTracks, audioTracks, defaultAudioTrackIndex } = tracklist
   const automatic = captionTracks.filter(({ kind }) => kind === 'asr')
   const written = captionTracks.filter(({ kind }) => !kind)
-  const sound =
-    audioTracks.find(({ audioTrackId }) => audioTrackId?.endsWith(ORIGINAL_SOUND)) ??
+  const audioTrack =
+    audioTracks.find(({ audioTrackId }) => audioTrackId?.endsWith(ORIGINAL_AUDIO_SUFFIX)) ??
     audioTracks[defaultAudioTrackIndex]
 
-  // A dubbed video names its sounds' languages. In any other, the automatic track gives it away.
-  const spoken = languageOf(sound?.audioTrackId ?? automatic[0]?.languageCode)
-  const isSpoken = (track: Track): boolean => languageOf(track.languageCode) === spoken
-  const uploadersChoice = captionTracks[sound?.defaultCaptionTrackIndex ?? 0]
+  // A dubbed video has the spoken language in its audio track's id. In any other video, it is the
+  // language of the automatic captions.
+  const spokenLanguage = languageOf(audioTrack?.audioTrackId ?? automatic[0]?.languageCode)
+  const isSpoken = (track: Track): boolean => languageOf(track.languageCode) === spokenLanguage
+  const uploadersChoice = captionTracks[audioTrack?.defaultCaptionTrackIndex ?? 0]
   return written.find(isSpoken) ?? automatic.find(isSpoken) ?? uploadersChoice
 }
 
-/** "en" of a language code such as "en-GB", or of a sound's id such as "en-US.4". */
+/** "en" of a language code such as "en-GB", or of an audio track's id such as "en-US.4". */
 function languageOf(code: string | undefined): string | undefined {
   return code?.split(/[-.]/)[0]
 }

@@ -1,7 +1,13 @@
 import { ServiceError } from '@cuepin/core'
 import { withTimeout } from 'es-toolkit'
 import { Innertube, Log } from 'youtubei.js'
-import { ANSWER_TIMEOUT_MS, YOUTUBE_ORIGIN, type Send, type YouTubeRequest } from './send.ts'
+import {
+  ANSWER_TIMEOUT_MS,
+  YOUTUBE_ORIGIN,
+  type Send,
+  type YouTubeAnswer,
+  type YouTubeRequest
+} from './send.ts'
 
 /**
  * YouTube turns an address away with a refusal, or with a redirect to a page that asks for proof.
@@ -46,14 +52,18 @@ export function pathOf({ origin, pathname, search }: URL): string {
 
 /** Sends one request, gives up in time, and says why an answer is of no use. */
 export async function bodyOfAnswer(send: Send, request: YouTubeRequest): Promise<string> {
-  // A tab that the browser has frozen would neither answer nor time out by itself.
-  const { status, body } = await withTimeout(() => send(request), ANSWER_TIMEOUT_MS).catch(
-    (cause: unknown) => {
-      if (cause instanceof ServiceError) throw cause
-      throw new ServiceError('youtube-failed', 'YouTube did not answer', cause)
-    }
-  )
+  const { status, body } = await sendInTime(send, request)
   if (status === 200) return body
   const code = BLOCKED_STATUSES.includes(status) ? 'youtube-blocked' : 'youtube-failed'
   throw new ServiceError(code, `YouTube answered with status ${status}`)
+}
+
+async function sendInTime(send: Send, request: YouTubeRequest): Promise<YouTubeAnswer> {
+  try {
+    // A tab that the browser has frozen would neither answer nor time out by itself.
+    return await withTimeout(() => send(request), ANSWER_TIMEOUT_MS)
+  } catch (cause) {
+    if (cause instanceof ServiceError) throw cause
+    throw new ServiceError('youtube-failed', 'YouTube did not answer', cause)
+  }
 }

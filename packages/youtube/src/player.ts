@@ -49,7 +49,7 @@ export function createPlayer(send: Send): Player {
   let session: Innertube | undefined
   return {
     ask: async (videoId, client) => {
-      session ??= await openVisit(send)
+      session ??= await openVisitorSession(send)
       const request = { videoId, client, contentCheckOk: true, racyCheckOk: true }
       const { data } = await session.actions.execute('/player', request)
       return playerAnswerSchema.parse(data)
@@ -57,9 +57,9 @@ export function createPlayer(send: Send): Player {
   }
 }
 
-/** The player answers only a visitor whom YouTube itself has named. */
-async function openVisit(send: Send): Promise<Innertube> {
-  // In English, since a block can be told from a missing video only by its wording.
+/** The player endpoint needs a visitor id that YouTube has issued, so this asks for one. */
+async function openVisitorSession(send: Send): Promise<Innertube> {
+  // Answers must be in English, since a block can be told from a missing video only by its wording.
   const innertube = await openInnertube(send, 'en')
   const { data } = await innertube.actions.execute('/visitor_id', { client: 'VISIONOS' })
   const { visitorData } = visitorSchema.parse(data).responseContext

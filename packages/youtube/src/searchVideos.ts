@@ -9,7 +9,7 @@ import {
   type VideoMatch,
   type VideoSearch
 } from '@cuepin/core'
-import { sortBy, uniqBy } from 'es-toolkit'
+import { isNotNil, sortBy, uniqBy } from 'es-toolkit'
 import { YTNodes } from 'youtubei.js'
 import { openInnertube } from './innertube.ts'
 import type { Send } from './send.ts'
@@ -31,7 +31,7 @@ export async function searchVideos(
   // A device's tag may end in preferences, as "ar-EG-u-nu-latn" does.
   const innertube = await openInnertube(send, language.replace(/-u-.*/, ''))
   const { videos } = await innertube.search(query, { type: 'video' })
-  const matches = videos.filterType(YTNodes.Video).flatMap((result) => matchOf(result) ?? [])
+  const matches = videos.filterType(YTNodes.Video).map(matchOf).filter(isNotNil)
   const distinct = uniqBy(matches, (match) => match.youtubeVideoId)
   return sortBy(distinct, [(match) => -sharedFacts(video, match).length]).slice(0, MOST_MATCHES)
 }

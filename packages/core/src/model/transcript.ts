@@ -21,7 +21,7 @@ export const transcriptSectionSchema = z.object({
 })
 
 export type TranscriptSection = z.infer<typeof transcriptSectionSchema>
-export type TranscriptOrigin = TranscriptSection['source']
+export type WordsSource = TranscriptSection['source']
 
 export function sectionStartOf(ms: number): number {
   return ms - (ms % TRANSCRIPT_SECTION_MS)

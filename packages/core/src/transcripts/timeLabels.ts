@@ -15,7 +15,7 @@ const LANGUAGES = `
   .split(/\s+/)
 
 /** What stands between two parts of a label is no longer than ", and ". */
-const LONGEST_JOINT = 6
+const LONGEST_SEPARATOR = 6
 const LONGEST_LABEL = 80
 
 type Unit = 'hour' | 'minute' | 'second'
@@ -56,9 +56,10 @@ function labelLength(line: TranscriptLine, language: string): number {
   for (const [unit, amount] of partsOf(line.startMs)) {
     const spaced = unitNamesIn(language)[unit](amount)
     const name = text.includes(spaced) ? spaced : spaced.replace(' ', '')
-    const joint = text.indexOf(name, length) - length
-    if (joint < 0 || joint > (length === 0 ? 0 : LONGEST_JOINT)) return 0
-    length += joint + name.length
+    const nameStart = text.indexOf(name, length)
+    const latestStart = length === 0 ? 0 : length + LONGEST_SEPARATOR
+    if (nameStart === -1 || nameStart > latestStart) return 0
+    length = nameStart + name.length
   }
   return length
 }

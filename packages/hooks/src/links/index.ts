@@ -1,5 +1,7 @@
 export * from './findFacts.ts'
 export * from './linkWording.ts'
+export * from './useFindLink.ts'
 export * from './useLinkField.ts'
+export * from './useMissingLinks.ts'
 export * from './useSetLink.ts'
 export * from './useVideoDetails.ts'

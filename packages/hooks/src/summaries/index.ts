@@ -1,6 +1,1 @@
-export * from './useFindLink.ts'
-export * from './useMissingLinks.ts'
-export * from './useSpokenWords.ts'
 export * from './useSummary.ts'
-export * from './useWordsForm.ts'
-export * from './whatIsSent.ts'

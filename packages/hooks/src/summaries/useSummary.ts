@@ -12,12 +12,16 @@ import {
   type FullClip,
   type Summary
 } from '@cuepin/core'
+import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
+import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
 import { useTranscriptStatus } from '../transcripts/useTranscript.ts'
 import { useYouTubeConsent, type ConsentQuestion } from '../youtube/useYouTubeConsent.ts'
-import { useHasModel } from './useHasModel.ts'
 import { useSummaryRequest, type SummaryRequest } from './useSummaryRequest.ts'
+
+export const WHAT_A_SUMMARY_SENDS =
+  'The server sends the spoken words to its AI model, and never your note.'
 
 const LABELS = {
   none: { statusLabel: null, buttonLabel: 'Summarize' },
@@ -55,7 +59,7 @@ export function useSummary(clip: FullClip, hasUnsavedTimes = false): SummaryView
   const isOnline = useIsOnline()
   const hasModel = useHasModel()
   const { consent } = useYouTubeConsent()
-  const { mayCome, notice, question } = useTranscriptStatus(clip.video.youtubeVideoId)
+  const { mayBeFetched, notice, question } = useTranscriptStatus(clip.video.youtubeVideoId)
   const request = useSummaryRequest(clip)
   const { summary, remainingToday } = request
   const isOutOfDate = useMemo(
@@ -63,7 +67,7 @@ export function useSummary(clip: FullClip, hasUnsavedTimes = false): SummaryView
     [summary, clip]
   )
   const lacksWords = needsTranscript(clip) && !wordsOfClip(clip)
-  const needsPastedWords = lacksWords && !mayCome && !request.isSending
+  const needsPastedWords = lacksWords && !mayBeFetched && !request.isSending
 
   function findStatus(): SummaryStatus {
     if (request.isSending) return 'requested'
@@ -83,7 +87,7 @@ export function useSummary(clip: FullClip, hasUnsavedTimes = false): SummaryView
   }
 
   function summarize(): void {
-    if (consent === 'unasked' && mayCome && needsTranscript(clip)) question.open(request.send)
+    if (consent === 'unasked' && mayBeFetched && needsTranscript(clip)) question.open(request.send)
     else request.send()
   }
 
@@ -106,7 +110,19 @@ export function useSummary(clip: FullClip, hasUnsavedTimes = false): SummaryView
   }
 }
 
-/** The server counts by the UTC day. */
+/** A server counts as having a model until it says otherwise. */
+function useHasModel(): boolean {
+  const { backend } = useAccount()
+  const isOnline = useIsOnline()
+  const features = useQuery({
+    queryKey: ['serverFeatures'],
+    queryFn: () => backend.summaries.features(),
+    enabled: isOnline
+  })
+  return features.data?.summaries ?? true
+}
+
+/** The server counts summaries by the UTC day. */
 function describeLimit(): string {
   const nextMidnightUtc = new Date().setUTCHours(24, 0, 0, 0)
   return `${SUMMARY_LIMIT.message}. It resets at ${formatTimeOfDay(nextMidnightUtc)}.`

@@ -17,7 +17,7 @@ export interface SummaryRequest {
   isSending: boolean
   /** Why the last call to the server failed. The daily limit shows in `remainingToday` instead. */
   error: Error | null
-  /** The last request got no further, since no words could be fetched. It is no `error` either. */
+  /** The last request stopped because no words could be fetched. `error` is then null. */
   foundNoWords: boolean
   remainingToday: number | undefined
   send: () => void
@@ -56,8 +56,9 @@ export function useSummaryRequest(clip: FullClip): SummaryRequest {
       queries.setQueryData(summaryKey, takeReply(await requestSummary(clip.id)))
     },
     onError: (error) => {
-      if (hasCode(error, SUMMARY_LIMIT.code))
+      if (hasCode(error, SUMMARY_LIMIT.code)) {
         queries.setQueryData(ALLOWANCE_KEY, { remainingToday: 0 })
+      }
     }
   })
 

@@ -1,2 +1,4 @@
+export * from './useSpokenWords.ts'
 export * from './useTranscript.ts'
 export * from './useTranscriptInput.ts'
+export * from './useWordsForm.ts'

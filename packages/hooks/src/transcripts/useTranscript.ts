@@ -1,4 +1,4 @@
-import type { TimedLine, TimeRange, TranscriptOrigin } from '@cuepin/core'
+import type { TimedLine, TimeRange, WordsSource } from '@cuepin/core'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useIsOnline } from '../account/useIsOnline.ts'
@@ -6,7 +6,7 @@ import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import { useLookup } from '../youtube/useLookup.ts'
 import { useConsentQuestion, type ConsentQuestion } from '../youtube/useYouTubeConsent.ts'
 
-const BYLINES: Record<TranscriptOrigin, string> = {
+const BYLINES: Record<WordsSource, string> = {
   captions: 'From YouTube’s captions',
   pasted: 'Added by you'
 }
@@ -25,7 +25,8 @@ const NOTICES = {
 
 type Stage = keyof typeof NOTICES | 'paused' | 'failed'
 
-const STAGES_WITH_HOPE: Stage[] = ['loading', 'unasked', 'offline', 'fetching', 'paused']
+/** The stages in which YouTube's captions may still arrive. */
+const PENDING_STAGES: Stage[] = ['loading', 'unasked', 'offline', 'fetching', 'paused']
 
 export interface WordsProgress {
   /** That the words are on their way, or why they are not. */
@@ -39,10 +40,10 @@ export interface WordsProgress {
 
 export interface TranscriptStatus extends WordsProgress {
   /** Null while the video has no transcript. */
-  origin: TranscriptOrigin | null
+  source: WordsSource | null
   byline: string | null
   /** There is no transcript yet, and asking YouTube may still bring one. */
-  mayCome: boolean
+  mayBeFetched: boolean
 }
 
 /** The lines that are at least partly in the range, or else all of them. */
@@ -60,17 +61,19 @@ export function useTranscriptLines(
 export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptStatus {
   const isOnline = useIsOnline()
   const question = useConsentQuestion()
-  const { consent, isDone, isWaiting, isAsking, problem, askNow } = useLookup(youtubeVideoId ?? '')
-  const { data: origin } = useLibraryQuery(['transcriptOrigin', youtubeVideoId], (library) =>
-    library.transcripts.origin(youtubeVideoId ?? '')
+  const { consent, isDone, isWaiting, isLookingUp, problem, lookUpNow } = useLookup(
+    youtubeVideoId ?? ''
+  )
+  const { data: source } = useLibraryQuery(['transcriptSource', youtubeVideoId], (library) =>
+    library.transcripts.source(youtubeVideoId ?? '')
   )
 
   function findStage(): Stage {
     if (!youtubeVideoId) return 'unlinked'
-    if (origin) return 'stored'
-    if (origin === undefined || consent === undefined) return 'loading'
+    if (source) return 'stored'
+    if (source === undefined || consent === undefined) return 'loading'
     if (consent !== 'given') return consent
-    if (isAsking) return 'fetching'
+    if (isLookingUp) return 'fetching'
     if (isDone) return problem ? 'failed' : 'removed'
     if (!isOnline) return 'offline'
     return problem ? 'paused' : 'fetching'
@@ -79,24 +82,24 @@ export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptSt
   const stage = findStage()
   const hasProblem = stage === 'failed' || stage === 'paused'
   const isFetching = stage === 'fetching'
-  const canAsk = youtubeVideoId !== null && consent === 'given' && isOnline
-  const isDue = canAsk && origin === null && isWaiting
+  const canLookUp = youtubeVideoId !== null && consent === 'given' && isOnline
+  const isDue = canLookUp && source === null && isWaiting
   useEffect(() => {
-    if (isDue) askNow()
-  }, [isDue, youtubeVideoId, askNow])
+    if (isDue) lookUpNow()
+  }, [isDue, youtubeVideoId, lookUpNow])
 
   function findAction(): TranscriptStatus['action'] {
     if (stage === 'unasked') return { label: 'Get words', run: () => question.open() }
-    if (stage === 'removed' && isOnline) return { label: 'Get words', run: () => askNow() }
-    return hasProblem && isOnline ? { label: 'Try again', run: () => askNow() } : null
+    if (stage === 'removed' && isOnline) return { label: 'Get words', run: () => lookUpNow() }
+    return hasProblem && isOnline ? { label: 'Try again', run: () => lookUpNow() } : null
   }
 
   return {
-    origin: origin ?? null,
-    byline: origin ? BYLINES[origin] : null,
+    source: source ?? null,
+    byline: source ? BYLINES[source] : null,
     notice: hasProblem ? problem : NOTICES[stage],
     isFetching,
-    mayCome: STAGES_WITH_HOPE.includes(stage),
+    mayBeFetched: PENDING_STAGES.includes(stage),
     action: findAction(),
     question
   }

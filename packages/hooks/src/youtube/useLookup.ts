@@ -16,8 +16,8 @@ export interface Lookup {
   matches: VideoMatch[] | null
   /** Why YouTube has given nothing, and when Cuepin asks again. */
   problem: string | null
-  isAsking: boolean
-  askNow: () => void
+  isLookingUp: boolean
+  lookUpNow: () => void
 }
 
 export function useLookup(videoId: string): Lookup {
@@ -26,7 +26,7 @@ export function useLookup(videoId: string): Lookup {
     ...(await youtube.status()),
     ...(await library.youtubeLookups.get(videoId))
   }))
-  const asking = useMutation({
+  const request = useMutation({
     mutationFn: () => youtube.lookUpNow(videoId),
     onSuccess: () => refetch()
   })
@@ -34,7 +34,7 @@ export function useLookup(videoId: string): Lookup {
   const pause = isDone ? null : data?.pause
 
   function findProblem(): string | null {
-    if (asking.error) return describeError(asking.error)
+    if (request.error) return describeError(request.error)
     if (pause) return describePause(pause)
     return isDone && errorCode ? describeFailure(errorCode) : null
   }
@@ -44,9 +44,9 @@ export function useLookup(videoId: string): Lookup {
     isDone,
     isWaiting: !isDone && !pause,
     matches,
-    problem: asking.isPending ? null : findProblem(),
-    isAsking: asking.isPending,
-    askNow: asking.mutate
+    problem: request.isPending ? null : findProblem(),
+    isLookingUp: request.isPending,
+    lookUpNow: request.mutate
   }
 }
 

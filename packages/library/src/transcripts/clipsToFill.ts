@@ -6,6 +6,9 @@ import { LIST, type Sqlite } from '../database/database.ts'
 
 const CLIPS_PER_BATCH = 50
 
+/** The `updatedAt` of captions that replaced nothing. */
+const FIRST_CAPTIONS_TIME = 1
+
 export interface ClipToFill extends Passage {
   id: string
 }
@@ -27,6 +30,7 @@ const WORDS_FIT = `words.source = 'captions'
 const WORDS_ARE_ANOTHER_VIDEOS = `words.source = 'captions'
   AND words.youtubeVideoId IS NOT videos.youtubeVideoId AND words.text != ''`
 
+/** With a transcript, the words must fit the clip. With none, another video's words must go. */
 const NEEDS_WORDS = `iif(${HAS_TRANSCRIPT}, (${WORDS_FIT}) IS NOT true, ${WORDS_ARE_ANOTHER_VIDEOS})`
 
 /** For each table, the condition on a clip that changed rows have touched. */
@@ -51,12 +55,13 @@ export async function markForFilling(sqlite: Sqlite, table: Table, ids: string[]
   )
   if (table !== 'transcripts') return
 
-  // A video's first captions have the time 1. Any later section may say something else than before.
+  // A section that replaced another may change the words even of clips whose range still fits.
   await sqlite.query(
     `REPLACE INTO clipsToFill (clipId, hasNewTranscript)
      SELECT clips.id, true FROM videos JOIN clips ON clips.videoId = videos.id
      WHERE videos.youtubeVideoId IN (
-       SELECT youtubeVideoId FROM transcripts WHERE id IN ${LIST} AND updatedAt > 1
+       SELECT youtubeVideoId FROM transcripts
+       WHERE id IN ${LIST} AND updatedAt > ${FIRST_CAPTIONS_TIME}
      )`,
     changed
   )

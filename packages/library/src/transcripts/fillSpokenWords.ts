@@ -10,7 +10,7 @@ import type { Database, Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
 import { beginEdit, type Device, type Edit } from '../edit.ts'
 import { readLastMark, takeClipsToFill, type ClipToFill } from './clipsToFill.ts'
-import { readLinesAround, readOrigin } from './sections.ts'
+import { readLinesAround, readSource } from './sections.ts'
 
 /**
  * Gives the marked clips the words of their video's transcript, and tells whether any changed. It
@@ -47,9 +47,9 @@ async function fillClips(
     if (pastedText(stored)) continue
 
     const { clearedAt = 0, updatedAt = 0 } = stored ?? {}
-    const said = await saidIn(sqlite, clip)
-    const words: SpokenWords = { ...clip, ...said, source: 'captions', clearedAt, updatedAt }
-    // Only just later than what they replace, so that what a person does on any device beats them.
+    const excerpt = await cutFromTranscript(sqlite, clip)
+    const words: SpokenWords = { ...clip, ...excerpt, source: 'captions', clearedAt, updatedAt }
+    // The words are timed 1 ms after those they replace, so a person's edit on any device wins.
     if (!isEqual(words, { ...stored })) filled.push({ ...words, updatedAt: updatedAt + 1 })
     await pace()
   }
@@ -57,7 +57,7 @@ async function fillClips(
   return filled.length
 }
 
-async function saidIn(
+async function cutFromTranscript(
   sqlite: Sqlite,
   { youtubeVideoId, ...range }: ClipToFill
 ): Promise<Pick<SpokenWords, 'text' | 'errorCode'>> {
@@ -65,6 +65,6 @@ async function saidIn(
 
   const text = wordsInRange(await readLinesAround(sqlite, youtubeVideoId, range), range)
   if (text.length > MAX_SPOKEN_WORDS_LENGTH) return { text: '', errorCode: 'too-long' }
-  const isSilent = text === '' && (await readOrigin(sqlite, youtubeVideoId)) !== null
+  const isSilent = text === '' && (await readSource(sqlite, youtubeVideoId)) !== null
   return { text, errorCode: isSilent ? 'no-speech' : null }
 }

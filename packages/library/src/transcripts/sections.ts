@@ -9,7 +9,7 @@ import {
   type TimedLine,
   type TimeRange,
   type TranscriptLine,
-  type TranscriptOrigin,
+  type WordsSource,
   type TranscriptSection
 } from '@cuepin/core'
 import { chunk, groupBy, union } from 'es-toolkit'
@@ -19,16 +19,16 @@ import type { Edit } from '../edit.ts'
 const SECTIONS_PER_WRITE = 12
 
 export interface Transcript {
-  source: TranscriptOrigin
+  source: WordsSource
   lines: TranscriptLine[]
 }
 
 export const WHOLE_VIDEO: TimeRange = { startMs: 0, endMs: Number.MAX_SAFE_INTEGER }
 
-export async function readOrigin(
+export async function readSource(
   sqlite: Sqlite,
   youtubeVideoId: string
-): Promise<TranscriptOrigin | null> {
+): Promise<WordsSource | null> {
   const [first] = await sqlite.query<Pick<TranscriptSection, 'source'>>(
     `SELECT source FROM transcripts WHERE youtubeVideoId = ? AND lines != ''
      ORDER BY source = 'pasted' DESC LIMIT 1`,
@@ -63,7 +63,7 @@ export async function writeSections(
   { sqlite, save }: Edit,
   youtubeVideoId: string,
   { source, lines }: Transcript,
-  timeAfter: (previous: number) => number
+  nextUpdatedAt: (previous: number) => number
 ): Promise<void> {
   const stored = await sqlite.query<Pick<TranscriptSection, 'startMs' | 'updatedAt'>>(
     'SELECT startMs, updatedAt FROM transcripts WHERE youtubeVideoId = ?',
@@ -82,7 +82,7 @@ export async function writeSections(
       startMs,
       source,
       lines: packLines(linesBySection[startMs] ?? []),
-      updatedAt: timeAfter(storedTimes.get(startMs) ?? 0)
+      updatedAt: nextUpdatedAt(storedTimes.get(startMs) ?? 0)
     }))
     await save('transcripts', sections)
   }

@@ -7,13 +7,13 @@ import {
   type TimedLine,
   type TimeRange,
   type TranscriptLine,
-  type TranscriptOrigin
+  type WordsSource
 } from '@cuepin/core'
 import type { Edit } from '../edit.ts'
 import type { Store } from '../store.ts'
 import {
   readLinesAround,
-  readOrigin,
+  readSource,
   WHOLE_VIDEO,
   writeSections,
   type Transcript
@@ -24,10 +24,10 @@ export interface Transcripts {
   /** The lines that are at least partly in the range, or else all of them. */
   lines: (youtubeVideoId: string, range?: TimeRange) => Promise<TimedLine[]>
   /** Null if the video has no transcript. */
-  origin: (youtubeVideoId: string) => Promise<TranscriptOrigin | null>
+  source: (youtubeVideoId: string) => Promise<WordsSource | null>
   /** Takes a copied transcript, or the text of an SRT or VTT file, and calls `replace`. */
   paste: (youtubeVideoId: string, text: string) => Promise<Transcript>
-  /** No lines remove the transcript. Gives the one that it replaced, for Undo to hand back. */
+  /** An empty transcript removes the stored one. Gives the one that it replaced, for Undo. */
   replace: (youtubeVideoId: string, transcript: Transcript) => Promise<Transcript>
   /** Does nothing if the video has a transcript by now. */
   saveCaptions: (youtubeVideoId: string, lines: TranscriptLine[]) => Promise<void>
@@ -40,7 +40,7 @@ export function createTranscripts(store: Store): Transcripts {
 
   return {
     replace,
-    origin: (youtubeVideoId) => database.read((sqlite) => readOrigin(sqlite, youtubeVideoId)),
+    source: (youtubeVideoId) => database.read((sqlite) => readSource(sqlite, youtubeVideoId)),
 
     lines: async (youtubeVideoId, range = WHOLE_VIDEO) => {
       const around = await database.read((sqlite) => readLinesAround(sqlite, youtubeVideoId, range))
@@ -59,8 +59,8 @@ export function createTranscripts(store: Store): Transcripts {
 
     saveCaptions: (youtubeVideoId, lines) =>
       store.edit(async (edit) => {
-        if (await readOrigin(edit.sqlite, youtubeVideoId)) return
-        // Only just later than what they replace, so that a paste on another device beats them.
+        if (await readSource(edit.sqlite, youtubeVideoId)) return
+        // Captions are timed 1 ms after what they replace, so a paste on another device wins.
         await writeSections(edit, youtubeVideoId, { source: 'captions', lines }, (time) => time + 1)
       })
   }
@@ -71,7 +71,7 @@ export async function replaceTranscript(
   youtubeVideoId: string,
   transcript: Transcript
 ): Promise<Transcript> {
-  const source = (await readOrigin(edit.sqlite, youtubeVideoId)) ?? 'pasted'
+  const source = (await readSource(edit.sqlite, youtubeVideoId)) ?? 'pasted'
   const lines = await readLinesAround(edit.sqlite, youtubeVideoId, WHOLE_VIDEO)
   await writeSections(edit, youtubeVideoId, transcript, (time) => timeAfter(time, edit.now))
   return { source, lines }

@@ -43,11 +43,13 @@ export function throughDeviceOrServer(
     call: (youtube: YouTube) => Promise<Answer>
   ): Promise<{ answer: Answer } | null> {
     try {
+      const answer = await call(backend.youtube)
       prefersServer = true
-      return { answer: await call(backend.youtube) }
+      return { answer }
     } catch (error) {
-      if (error instanceof ApiError && VIDEO_FAULTS.includes(error.code)) throw error
-      prefersServer = false
+      const reachedYouTube = error instanceof ApiError && VIDEO_FAULTS.includes(error.code)
+      prefersServer = reachedYouTube
+      if (reachedYouTube) throw error
       return null
     }
   }

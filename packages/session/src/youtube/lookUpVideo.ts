@@ -94,7 +94,7 @@ async function fetchCaptions(
   { library, youtube }: LookupParts,
   youtubeVideoId: string
 ): Promise<void> {
-  if (await library.transcripts.origin(youtubeVideoId)) return
+  if (await library.transcripts.source(youtubeVideoId)) return
   await library.transcripts.saveCaptions(youtubeVideoId, await youtube.captions(youtubeVideoId))
 }
 

@@ -31,7 +31,7 @@ export interface YouTubeAccess {
   setConsent: (isGiven: boolean) => Promise<void>
   /** Works through the videos that wait, newest clip first. It never rejects. */
   catchUp: () => Promise<void>
-  /** For a new way to reach YouTube. It ends any pause but a block's, and catches up. */
+  /** Call it when a network or a tab appears. It ends any pause but a block's, and catches up. */
   reconnect: () => Promise<void>
   /** Looks one video up next, even during a pause. The outcome is in `library.youtubeLookups`. */
   lookUpNow: (videoId: string) => Promise<void>
@@ -68,17 +68,17 @@ export function createYouTubeAccess(
     return isStarted() && (await youtubeLookups.state()).consent === 'given'
   }
 
-  async function readProgress(videoId: string): Promise<{ tries: number; failures: number }> {
+  async function countAttempts(videoId: string): Promise<{ tries: number; failures: number }> {
     const { tries } = await youtubeLookups.get(videoId)
     const { pause } = await youtubeLookups.state()
     return { tries, failures: pause?.failures ?? 0 }
   }
 
   async function lookUpNow(videoId: string): Promise<void> {
-    const before = await readProgress(videoId)
+    const before = await countAttempts(videoId)
     await oneLookupAtATime.runExclusive(async () => {
       // The look-up that this one waited for may have been of the same video, or have met a block.
-      const now = await readProgress(videoId)
+      const now = await countAttempts(videoId)
       if (now.tries > before.tries || now.failures > before.failures) return
       if (!network.isOnline() || !(await isAllowed())) return
       await lookUpVideo({ library, network, youtube, language, isAllowed }, videoId)

@@ -1,5 +1,5 @@
 import { searchLink, type ShownVideo } from '@cuepin/core'
-import { useCanSearch, useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
+import { useCanSearch, useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/hooks/links'
 import { ExternalLink, Search } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { browser } from 'wxt/browser'
@@ -31,7 +31,7 @@ export function FindLink({ video }: { video: ShownVideo }): ReactNode {
           <Button icon={ExternalLink} onClick={searchYouTube}>
             Search on YouTube
           </Button>
-          <Hint>{WHAT_IS_SENT.findLink}</Hint>
+          <Hint>{WHAT_A_SEARCH_SENDS}</Hint>
         </Dialog>
       )}
     </>

@@ -1,6 +1,6 @@
 import type { FullClip } from '@cuepin/core'
 import { useHasDraft } from '@cuepin/hooks/drafts'
-import { useSpokenWords } from '@cuepin/hooks/summaries'
+import { useSpokenWords } from '@cuepin/hooks/transcripts'
 import { Check, Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, copyText, Hint, Section, showError } from '@/components/ui'
@@ -33,7 +33,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
             </Button>
           )}
           <Button icon={Pencil} onClick={() => setEditing(true)}>
-            {words.text ? 'Edit words' : 'Paste words'}
+            {words.editLabel}
           </Button>
           {keep && (
             <Button icon={Check} onClick={() => void keep().catch(showError)}>
@@ -41,7 +41,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
             </Button>
           )}
           {videoToTranscribe && (
-            <TranscriptButton youtubeVideoId={videoToTranscribe} origin={null} />
+            <TranscriptButton youtubeVideoId={videoToTranscribe} source={null} />
           )}
         </div>
       </Card>

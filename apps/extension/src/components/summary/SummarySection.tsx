@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { useSummary, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
+import { useSummary, WHAT_A_SUMMARY_SENDS } from '@cuepin/hooks/summaries'
 import { Pencil, TextAlignStart } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, Hint, Problem, Section } from '@/components/ui'
@@ -29,7 +29,7 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
         {summary.text && (
           <p className="users-text whitespace-pre-line leading-relaxed">{summary.text}</p>
         )}
-        <Hint>{summary.byline ?? WHAT_IS_SENT.summary}</Hint>
+        <Hint>{summary.byline ?? WHAT_A_SUMMARY_SENDS}</Hint>
         <Problem>{summary.problem}</Problem>
         <div className="flex items-center gap-3">
           {summary.needsPastedWords ? (

@@ -1,4 +1,4 @@
-import type { TranscriptOrigin } from '@cuepin/core'
+import type { WordsSource } from '@cuepin/core'
 import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/transcripts'
 import { Captions, FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
@@ -8,14 +8,14 @@ import { Button, Form, FormDialog, showUndo, TextArea } from '@/components/ui'
 interface TranscriptProps {
   youtubeVideoId: string
   /** Where the video's present transcript is from, if it has one. */
-  origin: TranscriptOrigin | null
+  source: WordsSource | null
 }
 
 export function TranscriptButton(props: TranscriptProps): ReactNode {
   const [isOpen, setOpen] = useState(false)
   return (
     <>
-      {props.origin ? (
+      {props.source ? (
         <Button variant="plain" aria-label="Replace transcript" onClick={() => setOpen(true)}>
           Replace
         </Button>
@@ -31,7 +31,7 @@ export function TranscriptButton(props: TranscriptProps): ReactNode {
 
 function TranscriptDialog({
   youtubeVideoId,
-  origin,
+  source,
   onDone
 }: TranscriptProps & { onDone: () => void }): ReactNode {
   const [text, setText] = useState('')
@@ -54,7 +54,7 @@ function TranscriptDialog({
         <Button icon={FolderOpen} onClick={input.chooseFile}>
           Choose a file
         </Button>
-        {origin === 'pasted' && (
+        {source === 'pasted' && (
           <Button variant="danger" onClick={input.remove}>
             Remove transcript
           </Button>

@@ -8,10 +8,10 @@ import { TranscriptNotice } from './TranscriptNotice'
 export function TranscriptSource({ youtubeVideoId }: { youtubeVideoId: string | null }): ReactNode {
   const status = useTranscriptStatus(youtubeVideoId)
   const button = youtubeVideoId && (
-    <TranscriptButton youtubeVideoId={youtubeVideoId} origin={status.origin} />
+    <TranscriptButton youtubeVideoId={youtubeVideoId} source={status.source} />
   )
 
-  if (status.origin) {
+  if (status.source) {
     return (
       <div className="flex items-center justify-between gap-3">
         <Hint>{status.byline}</Hint>

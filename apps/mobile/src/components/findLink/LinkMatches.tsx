@@ -1,5 +1,5 @@
 import { watchLink, type ShownVideo, type VideoMatch } from '@cuepin/core'
-import { useFindLink, WHAT_IS_SENT } from '@cuepin/hooks/summaries'
+import { useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
@@ -47,7 +47,7 @@ export function LinkMatches({ video }: { video: ShownVideo }): ReactNode {
         onPress={() => open(youtubeLink)}
       />
       <Text variant="meta" tone="quiet">
-        {notice ? 'Find the video there, tap Share and choose Cuepin.' : WHAT_IS_SENT.findLink}
+        {notice ? 'Find the video there, tap Share and choose Cuepin.' : WHAT_A_SEARCH_SENDS}
       </Text>
       <ConsentDialog question={question} />
     </View>

@@ -1,6 +1,6 @@
 import type { FullClip } from '@cuepin/core'
 import { useHasDraft } from '@cuepin/hooks/drafts'
-import { useSpokenWords } from '@cuepin/hooks/summaries'
+import { useSpokenWords } from '@cuepin/hooks/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Card, Section, showError, showToast, Text } from '@/components/ui'
@@ -49,7 +49,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
             />
           )}
           <Button
-            label={words.text ? 'Edit words' : 'Paste words'}
+            label={words.editLabel}
             icon={words.text ? 'edit-2' : 'clipboard'}
             variant="secondary"
             className="grow"
@@ -65,7 +65,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
             />
           )}
           {videoToTranscribe && (
-            <TranscriptButton youtubeVideoId={videoToTranscribe} origin={null} />
+            <TranscriptButton youtubeVideoId={videoToTranscribe} source={null} />
           )}
         </View>
       </Card>

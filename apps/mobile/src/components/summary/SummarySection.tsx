@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { useSummary, WHAT_IS_SENT, type SummaryStatus } from '@cuepin/hooks/summaries'
+import { useSummary, WHAT_A_SUMMARY_SENDS, type SummaryStatus } from '@cuepin/hooks/summaries'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'
@@ -46,7 +46,7 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
       <Card>
         {summary.text ? <Text selectable>{summary.text}</Text> : null}
         <Text variant="meta" tone="quiet">
-          {summary.byline ?? WHAT_IS_SENT.summary}
+          {summary.byline ?? WHAT_A_SUMMARY_SENDS}
         </Text>
         {summary.problem && <Banner icon="alert-circle" tone="danger" message={summary.problem} />}
         <View className="flex-row items-center gap-3">

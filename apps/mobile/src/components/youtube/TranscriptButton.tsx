@@ -1,4 +1,4 @@
-import type { TranscriptOrigin } from '@cuepin/core'
+import type { WordsSource } from '@cuepin/core'
 import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -8,7 +8,7 @@ import { useServices } from '@/services/services'
 interface TranscriptProps {
   youtubeVideoId: string
   /** Where the video's present transcript is from, if it has one. */
-  origin: TranscriptOrigin | null
+  source: WordsSource | null
 }
 
 export function TranscriptButton(props: TranscriptProps): ReactNode {
@@ -18,7 +18,7 @@ export function TranscriptButton(props: TranscriptProps): ReactNode {
 
   return (
     <>
-      {props.origin ? (
+      {props.source ? (
         <Button
           label="Replace"
           accessibilityLabel="Replace transcript"
@@ -44,7 +44,7 @@ export function TranscriptButton(props: TranscriptProps): ReactNode {
 // There is no text field, since one that holds hours of speech would stall the phone.
 function TranscriptChoices({
   youtubeVideoId,
-  origin,
+  source,
   onDone
 }: TranscriptProps & { onDone: () => void }): ReactNode {
   const { clipboard, files } = useServices()
@@ -68,7 +68,7 @@ function TranscriptChoices({
           disabled={input.isSaving}
           onPress={input.chooseFile}
         />
-        {origin === 'pasted' && (
+        {source === 'pasted' && (
           <Button label="Remove transcript" variant="plainDanger" onPress={input.remove} />
         )}
       </View>

@@ -9,10 +9,10 @@ import { TranscriptNotice } from './TranscriptNotice'
 export function TranscriptSource({ youtubeVideoId }: { youtubeVideoId: string | null }): ReactNode {
   const status = useTranscriptStatus(youtubeVideoId)
   const button = youtubeVideoId && (
-    <TranscriptButton youtubeVideoId={youtubeVideoId} origin={status.origin} />
+    <TranscriptButton youtubeVideoId={youtubeVideoId} source={status.source} />
   )
 
-  if (status.origin) {
+  if (status.source) {
     return (
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="meta" tone="quiet" className="shrink">

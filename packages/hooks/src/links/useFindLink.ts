@@ -2,7 +2,7 @@ import { searchLink, sharedFacts, type ShownVideo, type VideoMatch } from '@cuep
 import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
-import { useSetLink } from '../links/useSetLink.ts'
+import { useSetLink } from './useSetLink.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
 import { useLookup } from '../youtube/useLookup.ts'
 import {
@@ -10,6 +10,9 @@ import {
   useYouTubeConsent,
   type ConsentQuestion
 } from '../youtube/useYouTubeConsent.ts'
+
+export const WHAT_A_SEARCH_SENDS =
+  'Cuepin searches YouTube for the title and channel, without your account.'
 
 export interface LinkMatch extends VideoMatch {
   /** What speaks for the match, such as "Same title and length". */
@@ -44,17 +47,17 @@ export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
   const setLink = useSetLink(toasts)
   const isOnline = useIsOnline()
   const question = useConsentQuestion()
-  const { consent, isWaiting, isAsking, problem, askNow, ...lookup } = useLookup(video.id)
+  const { consent, isWaiting, isLookingUp, problem, lookUpNow, ...lookup } = useLookup(video.id)
   const matches = lookup.matches ?? []
 
-  const canAsk = consent === 'given' && isOnline
-  const isDue = canAsk && isWaiting
+  const canLookUp = consent === 'given' && isOnline
+  const isDue = canLookUp && isWaiting
   useEffect(() => {
-    if (isDue) askNow()
-  }, [isDue, askNow])
+    if (isDue) lookUpNow()
+  }, [isDue, lookUpNow])
 
-  const isSearching = isAsking || (isDue && !problem)
-  const isAtALoss = consent !== undefined && !isSearching && matches.length === 0
+  const isSearching = isLookingUp || (isDue && !problem)
+  const hasNoMatches = consent !== undefined && !isSearching && matches.length === 0
 
   function findNotice(): string {
     if (consent === 'unasked') return 'Cuepin can look for this video on YouTube.'
@@ -66,13 +69,13 @@ export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
 
   function findAction(): LinkSearch['action'] {
     if (consent === 'unasked') return { label: 'Look for it', run: () => question.open() }
-    return canAsk && !isSearching ? { label: 'Search again', run: () => askNow() } : null
+    return canLookUp && !isSearching ? { label: 'Search again', run: () => lookUpNow() } : null
   }
 
   return {
     isSearching,
     matches: matches.map((match) => ({ ...match, likeness: likenessOf(video, match) })),
-    notice: isAtALoss ? findNotice() : null,
+    notice: hasNoMatches ? findNotice() : null,
     action: findAction(),
     question,
     youtubeLink: searchLink(video),

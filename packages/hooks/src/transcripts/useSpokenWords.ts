@@ -6,11 +6,12 @@ import {
   quoteClip,
   wordsOfClip,
   type FullClip,
-  type SpokenWords
+  type SpokenWords,
+  type WordsSource
 } from '@cuepin/core'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useCitationStyle } from '../exports/useCitationStyle.ts'
-import { useTranscriptStatus, type WordsProgress } from '../transcripts/useTranscript.ts'
+import { useTranscriptStatus, type WordsProgress } from './useTranscript.ts'
 import { useLinkProgress } from './useLinkProgress.ts'
 
 export interface SpokenWordsView extends WordsProgress {
@@ -20,6 +21,7 @@ export interface SpokenWordsView extends WordsProgress {
   byline: string | null
   /** The text is of another range or video than the clip now has. */
   isOutOfDate: boolean
+  editLabel: string
   /** The text in quotation marks, with its citation. Null if there is none that can be cited. */
   quote: (() => string) | null
   /** Says that pasted words still fit the clip. Null unless they are out of date. */
@@ -52,7 +54,7 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
     if (isPasted && !isOfThisVideo) return 'These words were pasted when the clip had another link.'
     if (isPasted) return isOutOfDate ? 'The clip’s times have changed since.' : null
     if (awaited) return awaited.notice
-    const errorCode = transcript.origin && clip.spokenWords?.errorCode
+    const errorCode = transcript.source && clip.spokenWords?.errorCode
     return errorCode ? describeFailure(errorCode) : null
   }
 
@@ -60,12 +62,11 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
   const quote = ({ startMs, endMs }: SpokenWords): string =>
     quoteClip({ ...clip, startMs, endMs }, style)
 
-  const source = transcript.origin === 'pasted' ? 'your transcript' : 'the captions'
   return {
     text: words?.text ?? '',
-    byline:
-      words && `${isPasted ? 'Pasted by you for' : `From ${source} of`} ${formatRange(words)}`,
+    byline: words && bylineOf(words, transcript.source),
     isOutOfDate,
+    editLabel: words ? 'Edit words' : 'Paste words',
     notice: findNotice(),
     isFetching: awaited?.isFetching ?? false,
     action: awaited?.action ?? null,
@@ -75,4 +76,11 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
       isPasted && isOutOfDate ? () => library.clips.pasteSpokenWords(clip.id, words.text) : null,
     videoToTranscribe: awaitsTranscript && !transcript.isFetching ? youtubeVideoId : null
   }
+}
+
+function bylineOf(words: SpokenWords, transcriptSource: WordsSource | null): string {
+  const range = formatRange(words)
+  if (words.source === 'pasted') return `Pasted by you for ${range}`
+  if (transcriptSource === 'pasted') return `From your transcript of ${range}`
+  return `From the captions of ${range}`
 }
