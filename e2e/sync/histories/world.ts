@@ -1,3 +1,6 @@
+import { PROTOCOL_VERSION } from '@cuepin/core'
+import { pull } from '@cuepin/server/sync/pull'
+import { push } from '@cuepin/server/sync/push'
 import { range } from 'es-toolkit'
 import { openDevice, type Device } from '../support/device.ts'
 import { failure } from '../support/failures.ts'
@@ -37,7 +40,12 @@ export type World = Awaited<ReturnType<typeof createWorld>>
 /** A new account on the real server, with three devices whose requests meet the fates they are dealt. */
 export async function createWorld(server, { hasWrongClocks, hasSimpleDevice }) {
   const { backend, user } = await server.signIn()
-  const api = backend.sync
+  // Leaving out HTTP, which the stories cover, makes a history much quicker.
+  const api = {
+    ...backend.sync,
+    push: ({ changes }) => push(server.db, user.id, changes),
+    pull: (request) => pull(server.db, user.id, { ...request, version: PROTOCOL_VERSION })
+  }
   const devices = await Promise.all(range(3).map(() => openDevice(api)))
   let lastNumber = 0
 
