@@ -25,6 +25,23 @@ for (const { form, field } of [
   })
 }
 
+test('video details typed in a panel that was closed can be finished in a tab', async ({
+  context,
+  panel,
+  phone
+}) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await button(panel, 'Edit video details').click()
+  await panel.getByLabel('Channel').fill('Night School')
+  const tab = await openLibraryTab(context)
+  await panel.close()
+
+  await draftRow(tab, 'Video details').click()
+
+  await expect(tab.getByLabel('Channel')).toHaveValue('Night School')
+})
+
 test.describe('with half a note in the panel', () => {
   test.beforeEach(async ({ panel, phone }) => {
     await phone.clip()

@@ -1,5 +1,6 @@
 import { noteText, videoTitle } from '@cuepin/core'
 import type { Draft } from '@cuepin/library'
+import { compact } from 'es-toolkit'
 import { z } from 'zod'
 import { momentSchema } from '../capture/moment.ts'
 
@@ -23,6 +24,8 @@ export const DRAFT_SCHEMAS = {
   link: oneText,
   /** Paste words. The subject is the clip's id. */
   words: oneText,
+  /** Video details. The subject is the video's id. */
+  videoDetails: z.object({ title: z.string(), channel: z.string(), uploadedOn: z.string() }),
   /** The list on the Import screen. The subject is ''. */
   clipList: oneText,
   /** Add Clip, whose note is plain text. The subject is a shared video's YouTube id, or ''. */
@@ -63,6 +66,10 @@ export function describeDraft({ kind, fields }: Draft): DraftDescription {
       return { label: 'Link', text: parseFields(kind, fields).text ?? '' }
     case 'words':
       return { label: 'Spoken words', text: parseFields(kind, fields).text ?? '' }
+    case 'videoDetails': {
+      const typed = compact(Object.values(parseFields(kind, fields)))
+      return { label: 'Not saved yet', text: typed.join(', '), title: 'Video details' }
+    }
     case 'clipList':
       return {
         label: 'Not imported yet',

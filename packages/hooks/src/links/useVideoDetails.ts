@@ -7,9 +7,10 @@ import {
   type ShownVideo
 } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
-import { attempt, mapValues, pickBy } from 'es-toolkit'
+import { mapValues, pickBy } from 'es-toolkit'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { useDraft } from '../drafts/useDraft.ts'
 
 export const VIDEO_DETAILS = [
   { name: 'title', label: 'Title', placeholder: "The video's title" },
@@ -34,6 +35,7 @@ export interface VideoDetails {
   /** Empty until a save is refused, since half a date is no mistake yet. */
   problems: Partial<Record<Detail, string | null>>
   hasChanges: boolean
+  discard: () => void
   save: (onSaved?: () => void) => void
   /** Why the save failed, if no field is to blame. */
   saveProblem: string | null
@@ -42,14 +44,14 @@ export interface VideoDetails {
 /** Edits a video for all of its clips. Only the details that were typed in are saved. */
 export function useVideoDetails(video: ShownVideo): VideoDetails {
   const { library } = useAccount()
-  const [typed, setTyped] = useState<Partial<Record<Detail, string>>>({})
-  const stored = {
+  // A video's id changes when its link is found, which must not empty a form that is open.
+  const [idAtFirst] = useState(video.id)
+  const draft = useDraft('videoDetails', idAtFirst, {
     title: video.title,
     channel: video.channel,
     uploadedOn: video.uploadedOn ? formatUploadDate(video.uploadedOn) : ''
-  }
-  const texts = { ...stored, ...typed }
-  const isChanged = (detail: Detail): boolean => texts[detail] !== stored[detail]
+  })
+  const texts = draft.values
 
   const saving = useMutation({
     mutationFn: async () => {
@@ -60,10 +62,10 @@ export function useVideoDetails(video: ShownVideo): VideoDetails {
       }
       await library.videos.correct(
         video.id,
-        pickBy(facts, (_, detail) => isChanged(detail))
+        pickBy(facts, (_, detail) => detail in draft.changes)
       )
-    },
-    onSuccess: () => setTyped({})
+      draft.markSaved(draft.changes)
+    }
   })
 
   const problems = saving.isError ? mapValues(texts, problemOf) : {}
@@ -73,16 +75,21 @@ export function useVideoDetails(video: ShownVideo): VideoDetails {
     texts,
     type: (detail, text) => {
       saving.reset()
-      setTyped((current) => ({ ...current, [detail]: text }))
+      draft.change({ [detail]: text })
     },
     problems,
-    hasChanges: VIDEO_DETAILS.some(({ name }) => isChanged(name)),
+    hasChanges: draft.hasChanges,
+    discard: draft.discard,
     save: (onSaved) => saving.mutate(undefined, { onSuccess: () => onSaved?.() }),
     saveProblem: saving.error && !isFieldToBlame ? describeError(saving.error) : null
   }
 }
 
 function problemOf(text: string, detail: Detail): string | null {
-  const [error] = attempt(() => READERS[detail](text))
-  return error ? describeError(error) : null
+  try {
+    READERS[detail](text)
+    return null
+  } catch (error) {
+    return describeError(error)
+  }
 }

@@ -56,5 +56,6 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
 
 function routeOf({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): string {
   if (kind === 'clipList') return '/import'
+  if (kind === 'videoDetails') return `/videos/${subject}`
   return kind === 'newClip' ? '/add-clip' : `/clips/${subject}`
 }

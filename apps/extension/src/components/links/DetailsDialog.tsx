@@ -12,7 +12,12 @@ export function DetailsDialog({
 }): ReactNode {
   const details = useVideoDetails(video)
   return (
-    <FormDialog title="Video details" hasChanges={details.hasChanges} onClose={onClose}>
+    <FormDialog
+      title="Video details"
+      hasChanges={details.hasChanges}
+      onDiscard={details.discard}
+      onClose={onClose}
+    >
       <Form onSubmit={() => details.save(onClose)}>
         {VIDEO_DETAILS.map(({ name, label, placeholder }) => (
           <TextField

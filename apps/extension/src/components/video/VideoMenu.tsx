@@ -1,4 +1,5 @@
 import { videoTitle } from '@cuepin/core'
+import { useHasDraft } from '@cuepin/hooks/drafts'
 import { clipsOf } from '@cuepin/hooks/exports'
 import type { VideoWithClips } from '@cuepin/hooks/videos'
 import { BookOpen, Download, EllipsisVertical, Pencil, Share2 } from 'lucide-react'
@@ -13,7 +14,8 @@ import { Button, Dialog, IconButton } from '@/components/ui'
 type Shown = 'menu' | 'share' | 'export' | 'references' | 'details'
 
 export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
-  const [shown, show] = useState<Shown | null>(null)
+  const hasDraft = useHasDraft('videoDetails', video.id)
+  const [shown, show] = useState<Shown | null>(hasDraft ? 'details' : null)
   const close = (): void => show(null)
   const source = clipsOf.video(video)
   const linkedByCuepin = clips.find((clip) => clip.video.isLinkAutomatic)

@@ -68,6 +68,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
 
 function routeOf({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): Href {
   if (kind === 'clipList') return '/import'
+  if (kind === 'videoDetails') return `/video/${subject}`
   if (kind !== 'newClip') return `/clip/${subject}`
   return { pathname: '/add-clip', params: subject ? { sharedLink: watchLink(subject) } : {} }
 }

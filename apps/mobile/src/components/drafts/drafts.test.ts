@@ -27,6 +27,17 @@ test('the Library leads back to a clip that was being added', async () => {
   expect(await findField(/^Note/)).toHaveDisplayValue('For chapter two')
 })
 
+test('the Library leads back to video details that were being corrected', async () => {
+  const editor = await openEditor()
+  await press('Edit video details')
+  await fill('Channel', 'Night School')
+  await restartApp(editor)
+
+  await press(/Continue editing Video details/)
+
+  expect(await findField('Channel')).toHaveDisplayValue('Night School')
+})
+
 test('a draft can be discarded from the Library', async () => {
   const { library } = await restartApp(await leaveNoteUnsaved())
 

@@ -24,7 +24,7 @@ export function VideoDetailsSheet({
 
 function DetailsForm({ video, onSaved }: { video: ShownVideo; onSaved: () => void }): ReactNode {
   const details = useVideoDetails(video)
-  useAskBeforeClosing(details.hasChanges)
+  useAskBeforeClosing(details.hasChanges, details.discard)
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { videoTitle, watchLink } from '@cuepin/core'
+import { useHasDraft } from '@cuepin/hooks/drafts'
 import { clipsOf } from '@cuepin/hooks/exports'
 import type { VideoWithClips } from '@cuepin/hooks/videos'
 import { useState, type ReactNode } from 'react'
@@ -15,7 +16,8 @@ type Step = 'menu' | 'share' | 'export' | 'references' | 'details'
 /** The button that opens a video's menu, with the sheets that follow from it. */
 export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
   const { browser } = useServices()
-  const [step, setStep] = useState<Step | null>(null)
+  const hasDraft = useHasDraft('videoDetails', video.id)
+  const [step, setStep] = useState<Step | null>(hasDraft ? 'details' : null)
   const close = (): void => setStep(null)
   const linkedByCuepin = clips.find((clip) => clip.video.isLinkAutomatic)
   const source = clipsOf.video(video)
