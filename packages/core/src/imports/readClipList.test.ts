@@ -93,6 +93,7 @@ test('reading a long list stops when its progress report throws', async () => {
 test.each([
   `${KNOTS}\n1:00 A`,
   `${KNOTS} 1:00 A 2:00 B`,
+  `${KNOTS} 1:00-2:00 A`,
   '1:00 A\n2:00 B',
   `${KNOTS}&t=5\n${SAILS}?t=9`
 ])('%j is a list, and more than a link', (text) => {

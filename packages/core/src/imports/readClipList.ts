@@ -14,8 +14,9 @@ import {
 } from './lines.ts'
 import { isOwnMarkdown, readOwnMarkdown } from './readOwnMarkdown.ts'
 import { findSheet, readSheet } from './readSheet.ts'
-import { readTimeList, TIME_IN_PROSE } from './readTimeList.ts'
+import { readTimeList, TIME_IN_PROSE, TIME_OF_DAY } from './readTimeList.ts'
 import { readYiNote } from './readYiNote.ts'
+import { withoutLinks } from './timesInLine.ts'
 
 export const MAX_LIST_MEGABYTES = 20
 
@@ -30,6 +31,7 @@ const LONGEST_LINK_TEXT = 10_000
  */
 export function readClipList(text: string, fileName = ''): ClipList {
   const list: ClipList = { clips: [], unreadLines: [] }
+  // Takes every step at once, without a pause.
   Array.from(readInSteps(text, fileName, list))
   return list
 }
@@ -59,9 +61,9 @@ export async function readListFile(file: ChosenFile & { name?: string }): Promis
 /** Whether text that was given as a link says more than one link can. */
 export function holdsClipList(text: string): boolean {
   if (text.length > LONGEST_LINK_TEXT) return true
-  // A title before a link may look like a time, but a time on a line below the link is meant as one.
-  const belowLink = /^\s*\S*youtu\S*[ \t]*\r?\n([^]*)/.exec(text)?.[1] ?? ''
-  return countClips(text) > 1 || countClips(belowLink) > 0
+  // A title before a link may look like a time, but a time after the link is meant as one.
+  const afterLink = /^\s*\S*youtu\S*\s([^]*)/.exec(text)?.[1] ?? ''
+  return countClips(text) > 1 || countClips(withoutLinks(afterLink)) > 0
 }
 
 function countClips(text: string): number {
@@ -116,7 +118,8 @@ function* noteLines(markdown: string): Iterable<Line> {
 }
 
 function whyNoClips({ unreadLines }: ClipList): InputError {
-  const refused = unreadLines.find(({ reason }) => reason !== NO_TIME && reason !== TIME_IN_PROSE)
+  const reasonsForNoTime = [NO_TIME, TIME_IN_PROSE, TIME_OF_DAY]
+  const refused = unreadLines.find(({ reason }) => !reasonsForNoTime.includes(reason))
   if (refused?.reason === NOT_YOUTUBE) {
     return new InputError('not-youtube', 'The links in this list are not to YouTube videos')
   }
@@ -127,7 +130,7 @@ function whyNoClips({ unreadLines }: ClipList): InputError {
     )
   return new InputError(
     'no-times',
-    'There are no video times here. Each clip needs a time, such as 12:04, or a link with one'
+    'There are no video times here. Each clip needs a line that starts with a time, such as 12:04, or a link with one'
   )
 }
 

@@ -47,6 +47,13 @@ describe('a spreadsheet', () => {
     }
   )
 
+  test.each(['Video;Anfang;Ende;Notiz', 'URL;Inicio;Fin;Descripción'])(
+    'finds the times under the partly known header %j',
+    (header) => {
+      expect(clipsIn(`${header}\n${KNOTS};1:00;1:30;Over`)).toEqual(['knots 1:00-1:30 Over'])
+    }
+  )
+
   test("takes a link's time where there is no start", () => {
     expect(clipsIn(`link,note\n${KNOTS}&t=1m5s,Over`)).toEqual(['knots 1:05 Over'])
   })

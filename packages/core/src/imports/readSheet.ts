@@ -29,12 +29,15 @@ export interface Sheet extends SheetLayout {
 
 /** The comma is last, because it is also the decimal sign in sheets that have semicolons. */
 const DELIMITERS = ['\t', ';', '|', ',']
+/** A subtitle's "00:00:01,000 --> 00:00:04,000" has commas, but is no row. */
+const STARTS_AS_SUBTITLES = /^(?:\d+\n)?[\d:]+,\d{3} --> /
 const ROWS_SAMPLED = 40
 const MOST_COLUMNS = 60
 const ROWS_PER_PARSE = 200
 
 /** Null unless the text is rows and columns. `head` is the start of the text. */
 export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
+  if (STARTS_AS_SUBTITLES.test(head)) return null
   for (const delimiter of DELIMITERS.filter((candidate) => head.includes(candidate))) {
     const rows = parseRows(head, delimiter, ROWS_SAMPLED).data.map((row) =>
       tidy(row.slice(0, MOST_COLUMNS))

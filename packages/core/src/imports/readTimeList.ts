@@ -10,12 +10,13 @@ import {
   type Reading
 } from './clipList.ts'
 import type { Line } from './lines.ts'
+import { normalizeLines } from './normalizeLines.ts'
 import {
   clipInLine,
+  hasNoWords,
+  isTimed,
   linkBehind,
   scanLine,
-  timedLinks,
-  unflatten,
   wordsAround,
   type ScannedLine
 } from './timedLine.ts'
@@ -24,6 +25,10 @@ import type { Span } from './timesInLine.ts'
 
 export const TIME_IN_PROSE =
   'Its time may be a verse or a score. Put it where the other lines have theirs'
+export const TIME_OF_DAY = 'Its time looks like a time of day. If it is not, put a dash after it'
+
+/** What can stand beside the link to a list's own video, as against "Watch next". */
+const LABEL_OF_OWN_VIDEO = /^(?:(?:full )?video|source|link|url|from)?$/i
 
 type NamedVideo = Pick<ListedClip, 'youtubeVideoId' | 'title'>
 
@@ -43,12 +48,14 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): Reading {
     checkLineCount(scanned.length)
     yield line.done / 2
   }
-  const lines = withNotesBelow(splitFlattened(scanned))
+  const lines = normalizeLines(scanned)
   yield 0.5
   const place = findTimePlace(lines)
   const linksNameVideos = hasLinkOnEachLine(lines)
   // Null below a video on another site.
   let video: NamedVideo | null = { youtubeVideoId: onlyVideoNamed(lines) }
+  // From a link on a line of its own to its first time, links among words are only a description's.
+  let isInDescription = false
   let open: OpenClip | undefined
 
   function closeClip(): void {
@@ -69,51 +76,33 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): Reading {
 
     if (!clip) {
       const named = videoNamedBy(line)
-      if (named || line.namesVideo) video = named
-      else addUnread(list, line.text, line.times.length > 0 ? TIME_IN_PROSE : NO_TIME)
+      const isOnlyALink = named !== null && hasNoWords(line)
+      const isOnlyMentioned = isInDescription && !isOnlyALink && !line.headingLevel
+      if (line.namesVideo || (named && !isOnlyMentioned)) video = named
+      else addUnread(list, line.text, whyNoTime(line))
+      if (isOnlyALink) isInDescription = true
     } else if (
       !clip.youtubeVideoId &&
-      (!video || line.times.some((time) => isLabelElsewhere(time, line)))
+      (!video || line.times.some((time) => linksToAnotherSite(time, line)))
     ) {
       addUnread(list, line.text, NOT_YOUTUBE)
     } else {
       const isOfNamedVideo = !clip.youtubeVideoId || clip.youtubeVideoId === video?.youtubeVideoId
       const hasNoteBelow = clip.note === '' || line.headingLevel !== undefined
       open = { clip: isOfNamedVideo ? { ...clip, ...video } : clip, line, hasNoteBelow }
+      isInDescription = false
     }
   }
   closeClip()
 }
 
-function isLabelElsewhere(time: Span, line: ScannedLine): boolean {
+function whyNoTime({ times, timeOfDay }: ScannedLine): string {
+  if (times.length > 0) return TIME_IN_PROSE
+  return timeOfDay ? TIME_OF_DAY : NO_TIME
+}
+
+function linksToAnotherSite(time: Span, line: ScannedLine): boolean {
   return linkBehind(time, line)?.videoId === null
-}
-
-function isTimed(line: ScannedLine): boolean {
-  return Boolean(line.first ?? line.last) || timedLinks(line).length > 0
-}
-
-function hasNoWords(line: ScannedLine): boolean {
-  return wordsAround(line, [line.first, ...line.links]) === ''
-}
-
-/** Several times in one line of a longer list are a time and verses, so only a lone line is split. */
-function splitFlattened(lines: ScannedLine[]): ScannedLine[] {
-  const hasOrdinaryLines = lines.some(({ first, times }) => first && times.length === 1)
-  return lines.flatMap((line) => {
-    const holdsSeveral = timedLinks(line).length > 1 || (line.times.length > 1 && !hasOrdinaryLines)
-    return holdsSeveral ? unflatten(line) : line
-  })
-}
-
-/** Where words and bare times take turns, starting with words, each pair is swapped. */
-function withNotesBelow(lines: ScannedLine[]): ScannedLine[] {
-  const filled = lines.filter(({ text }) => text.trim() !== '')
-  const takeTurns = filled.every((line, index) =>
-    index % 2 === 0 ? !isTimed(line) && line.links.length === 0 : isTimed(line) && hasNoWords(line)
-  )
-  if (!takeTurns || filled.length < 4 || filled.length % 2 === 1) return lines
-  return filled.map((line, index) => filled[index % 2 === 0 ? index + 1 : index - 1] ?? line)
 }
 
 function hasLinkOnEachLine(lines: ScannedLine[]): boolean {
@@ -124,7 +113,12 @@ function hasLinkOnEachLine(lines: ScannedLine[]): boolean {
 function onlyVideoNamed(lines: ScannedLine[]): string | null {
   const links = lines.flatMap((line) => (line.times.length > 0 ? [] : line.links))
   const [videoId, another] = uniq(links.flatMap((link) => link.videoId ?? []))
-  return another ? null : (videoId ?? null)
+  if (!videoId || another) return null
+  return lines.some(presentsVideo) ? videoId : null
+}
+
+function presentsVideo(line: ScannedLine): boolean {
+  return videoNamedBy(line) !== null && LABEL_OF_OWN_VIDEO.test(wordsAround(line, line.links))
 }
 
 /** A link that was copied partway through a video, and put above a list of its times, is no clip. */

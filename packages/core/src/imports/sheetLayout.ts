@@ -35,6 +35,7 @@ type Meaning = keyof typeof MEANINGS
 
 const LINK_CELL = /^(?:https?:\/\/|www\.|(?:m\.)?youtu)[^\s,;|]+$/i
 const VIDEO_ID_CELL = /^(?=.*[A-Za-z])[\w-]{11}$/
+const CLOCK_CELL = /^\d+(?::\d\d){1,2}(?:[.,]\d+)?$/
 const TIME_CELL = /^\d{1,7}(?:[:.,]\d{1,20}){0,3}(?:e[+-]\d\d?)?$/i
 
 /** Works out the columns from a sheet's first rows. Null if these rows are no sheet of clips. */
@@ -76,8 +77,9 @@ function layoutByHeader(rows: string[][], headerIndex: number): SheetLayout | nu
   const header = rows[headerIndex] ?? []
   const body = rows.slice(headerIndex + 1)
   const meanings = header.map(meaningOf)
-  const named = (meaning?: Meaning): number[] =>
+  const named = (meaning: Meaning): number[] =>
     range(header.length).filter((column) => meanings[column] === meaning)
+  const unnamed = range(header.length).filter((column) => meanings[column] === undefined)
 
   // "Video" and "Source" head a link in one sheet and a title in another, so the cells decide.
   const holdsLinks = (column: number): boolean => hasAny(body, column, LINK_CELL)
@@ -90,35 +92,50 @@ function layoutByHeader(rows: string[][], headerIndex: number): SheetLayout | nu
     ) ??
     // In Cuepin's own file the first clips may all be without a link.
     named('link').find((column) => /link|url/i.test(header[column] ?? '')) ??
-    [...named('time'), ...named()].find(holdsYouTubeLinks)
-  const start = [...named('start'), ...named('time')].find((column) => column !== link)
+    [...named('time'), ...unnamed].find(holdsYouTubeLinks)
   // Prose above a list can pass for a header, but then no cell below it is a time or a link alone.
   const isSheet = body
     .flat()
     .some((cell) => LINK_CELL.test(cell) || /^\d[\d:.,hms –-]*$/.test(cell))
   if (!isSheet) return null
 
+  const start = [...named('start'), ...named('time')].find((column) => column !== link)
+  const [end] = named('end')
+  const hasStarts = start !== undefined || (link !== undefined && hasAny(body, link, /[?&#]t=/))
+  const timeColumns = hasStarts ? { start, end } : findUnnamedTimes(body, unnamed, end)
+
   const [channel] = named('channel')
   const isTitleOfVideo = channel !== undefined || (link !== undefined && named('note').length > 0)
   const [title] = [...named('videoTitle'), ...(isTitleOfVideo ? named('title') : [])]
   const notes = [...named('title'), ...named('note')].filter((column) => column !== title)
+  const withWords = unnamed.filter((column) => column !== link && hasAny(body, column, /\p{L}/u))
   return {
     headings: header.map(headingWords),
     width: header.length,
     rowsAbove: headerIndex + 1,
     link,
-    start,
-    end: named('end')[0],
+    ...timeColumns,
     duration: named('duration')[0],
     title,
     channel,
-    notes:
-      notes.length > 0
-        ? notes
-        : named()
-            .filter((column) => column !== link && hasAny(body, column, /\p{L}/u))
-            .slice(0, 1)
+    notes: notes.length > 0 ? notes : withWords.slice(0, 1)
   }
+}
+
+/** For a header such as "URL, Inicio, Fin" or "Video, Anfang, Ende", which is only partly known. */
+function findUnnamedTimes(
+  body: string[][],
+  unnamed: number[],
+  namedEnd: number | undefined
+): Pick<SheetLayout, 'start' | 'end'> {
+  if (namedEnd !== undefined) {
+    const before = namedEnd - 1
+    const isStart = unnamed.includes(before) && mostlyHolds(body, before, TIME_CELL)
+    return { start: isStart ? before : undefined, end: namedEnd }
+  }
+  // Only clock times count here, since a bare number could be a rating or a count of views.
+  const [start, end] = unnamed.filter((column) => mostlyHolds(body, column, CLOCK_CELL))
+  return { start, end }
 }
 
 function layoutByContent(rows: string[][]): SheetLayout | null {

@@ -18,8 +18,9 @@ export function findTimePlace(lines: ScannedLine[]): TimePlace {
     if (mostlyRise(endInTime.map(({ last }) => last))) return 'last'
   }
   const earliest = timed.map(({ times }) => times[0])
-  const runsFromZero = earliest[0]?.startMs === 0 && mostlyRise(earliest)
-  return runsFromZero && firstCount < timed.length / 4 ? 'middle' : 'first'
+  const areSetOff = timed.every(({ text, times }) => hasSeparatorBefore(times[0], text))
+  const isList = (earliest[0]?.startMs === 0 || areSetOff) && mostlyRise(earliest)
+  return isList && firstCount < timed.length / 4 ? 'middle' : 'first'
 }
 
 /** The line's time, if it has one in that place. */
@@ -27,18 +28,18 @@ export function timeAt(place: TimePlace, line: ScannedLine): TimeInLine | undefi
   if (place === 'middle') return line.times[0]
   if (place !== 'lastAndSetOff') return line[place]
   // In such a list, "Mark 4:39 - 12:00" is a verse and a time, and not a range.
-  return line.first === line.last || hasSeparatorBeforeLastTime(line)
+  return line.first === line.last || hasSeparatorBefore(line.last, line.text)
     ? line.last
     : line.last?.endAlone
 }
 
 function isLastTimeSetOff(line: ScannedLine): boolean {
   const runsBackwards = (line.last?.endMs ?? Infinity) < (line.last?.startMs ?? 0)
-  return runsBackwards || hasSeparatorBeforeLastTime(line)
+  return runsBackwards || hasSeparatorBefore(line.last, line.text)
 }
 
-function hasSeparatorBeforeLastTime({ text, last }: ScannedLine): boolean {
-  const [separator = ''] = BEFORE_A_TIME.exec(text.slice(0, last?.from)) ?? []
+function hasSeparatorBefore(time: TimeInLine | undefined, text: string): boolean {
+  const [separator = ''] = BEFORE_A_TIME.exec(text.slice(0, time?.from)) ?? []
   return separator.replaceAll(' ', '') !== ''
 }
 

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit'
 import type { ListedClip } from './clipList.ts'
 import type { Line } from './lines.ts'
 import {
@@ -17,7 +18,12 @@ export interface ScannedLine extends Line {
   first: TimeInLine | undefined
   /** The time that has no word after it. */
   last: TimeInLine | undefined
+  /** A start such as "7:30 pm", which is not among `times`. */
+  timeOfDay: TimeInLine | undefined
 }
+
+/** YouTube puts these around a time. The joiners stay, because emoji and Persian need them. */
+const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
 /** Bullets, numbers, emoji and brackets, then a task's tick or "at". */
 const BEFORE_A_FIRST_TIME = /^\P{L}{0,40}(?:(?:x\]|at|from) \P{L}{0,3})?$/iu
@@ -40,19 +46,36 @@ const CITATION =
 const LABEL_SLACK_MS = 10_000
 
 export function scanLine(line: Line): ScannedLine {
-  const { text } = line
+  const text = line.text.replace(INVISIBLE_MARKS, '')
   const links = findLinks(text)
-  const times = STATES_A_LENGTH.test(text) ? [] : findTimes(text, links)
-  const [first, last] = [times[0], times.at(-1)]
-  const isFirst = first && BEFORE_A_FIRST_TIME.test(withoutLinks(text.slice(0, first.from)))
-  const isLast = last && AFTER_A_LAST_TIME.test(withoutLinks(text.slice(last.to)))
+  const found = STATES_A_LENGTH.test(text) ? [] : findTimes(text, links)
+  const [timesOfDay, times] = partition(found, (time) => Boolean(time.looksLikeTimeOfDay))
   return {
     ...line,
+    text,
     links,
     times,
-    first: isFirst ? first : undefined,
-    last: isLast ? last : undefined
+    first: timeAtStart(text, times),
+    last: timeAtEnd(text, times),
+    timeOfDay: timeAtStart(text, timesOfDay)
   }
+}
+
+function timeAtStart(text: string, [time]: TimeInLine[]): TimeInLine | undefined {
+  return time && BEFORE_A_FIRST_TIME.test(withoutLinks(text.slice(0, time.from))) ? time : undefined
+}
+
+function timeAtEnd(text: string, times: TimeInLine[]): TimeInLine | undefined {
+  const time = times.at(-1)
+  return time && AFTER_A_LAST_TIME.test(withoutLinks(text.slice(time.to))) ? time : undefined
+}
+
+export function isTimed(line: ScannedLine): boolean {
+  return Boolean(line.first ?? line.last) || timedLinks(line).length > 0
+}
+
+export function hasNoWords(line: ScannedLine): boolean {
+  return wordsAround(line, [line.first, ...line.links]) === ''
 }
 
 export function timedLinks({ links }: ScannedLine): LinkInLine[] {
@@ -120,7 +143,8 @@ function clipAtLink(line: ScannedLine, link: LinkInLine, statedTime?: TimeInLine
   const linkMs = link.startMs ?? 0
   const label = line.times.find(({ startMs }) => Math.abs(startMs - linkMs) < LABEL_SLACK_MS)
   const time = label ?? (statedTime === line.first ? statedTime : undefined)
-  // A link's time is cut to whole seconds, and a link that is far off was only left as it was copied.
+  // The written time wins in two cases: it is the link's own second with a fraction, or it is far
+  // from the link's time, which is then only where the video stood when the link was copied.
   const isLinkExact = !time || (label && Math.floor(label.startMs / 1000) * 1000 !== linkMs)
   const clip = {
     youtubeVideoId: link.videoId,

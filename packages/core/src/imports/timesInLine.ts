@@ -13,6 +13,8 @@ export interface TimeInLine extends Span {
   endMs: number | null
   /** A range's end, as a time of its own. */
   endAlone?: TimeInLine
+  /** A word such as "pm" follows it. */
+  looksLikeTimeOfDay?: boolean
 }
 
 export interface LinkInLine extends Span {
@@ -23,16 +25,21 @@ export interface LinkInLine extends Span {
 }
 
 const TIME = String.raw`(?:\d{1,2}:[0-5]?\d|\d{1,3}):[0-5]\d(?:\.\d{1,3}|,\d{3})?|(?:\d{1,2}h)?\d{1,3}m ?\d{1,2}s`
-const BETWEEN_TIMES = String.raw`[\])]?(?: ?(?:-->|->|[-–—~〜～→]|to) ?|\t)[[(]?`
+const BETWEEN_TIMES = String.raw`[\])]?(?: {0,8}(?:-->|->|\.\.|[-\u2010-\u2015−~〜～→]|to|until) {0,8}|\t)[[(]?`
 const TIME_OR_RANGE = new RegExp(
   String.raw`(?<!\d|\d:)(${TIME})(?:${BETWEEN_TIMES}(${TIME}))?(?!\d|:\d)`,
   'g'
 )
 
+/** How much is read on either side of a time, to tell what kind of time it is. */
+const CONTEXT_LENGTH = 20
 const AFTER_A_TIME_OF_DAY =
-  /^ ?(?:[ap]\.?m|[AP]\.?M|o['’]clock|Uhr|UTC|GMT|CES?T|[ECMP][SD]T)(?![A-Za-z])/
+  /^[ \u00a0\u202f]?(?:[ap]\.?m|[AP]\.?M|o['’]clock|Uhr|UTC|GMT|CES?T|[ECMP][SD]T)(?![A-Za-z])/
 const DATE_BEFORE =
   /(?:\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[./]\d\d?[./]\d{4}|\d, \d{4})(?:T|,? (?:\w{2,3} )?)$/
+// A copied chat starts each message with "1/8/27, 14:02" or "[14:02, 08/01/2027]".
+const CHAT_DATE_BEFORE = /^\[?\d\d?[./]\d\d?[./]\d\d, $/
+const CHAT_DATE_AFTER = /^, \d\d?[./]\d\d?[./]\d{2,4}\]/
 
 /** A link, and the brackets around it if it has both. */
 const LINK =
@@ -62,21 +69,28 @@ function fragmentTime(time: string | undefined): number | null {
   }
 }
 
-/** What could be a time in a video: anything shaped like one, but a time of day or part of a link. */
+/** What could be a time in a video: anything shaped like one, but part of a link or of a date. */
 export function findTimes(line: string, links: Span[]): TimeInLine[] {
   const times: TimeInLine[] = []
   for (const match of withPlainDigits(line).matchAll(TIME_OR_RANGE)) {
-    const { 0: whole, 1: start = '', 2: end, index: from } = match
+    const [whole, start = '', end] = match
+    const from = match.index
     const to = from + whole.length
+    const before = line.slice(Math.max(0, from - CONTEXT_LENGTH), from)
+    const after = line.slice(to, to + CONTEXT_LENGTH)
+
     const isInLink = links.some((link) => link.from <= from && from < link.to)
-    const isTimeOfDay =
-      AFTER_A_TIME_OF_DAY.test(line.slice(to, to + 10)) ||
-      DATE_BEFORE.test(line.slice(Math.max(0, from - 20), from))
-    if (isInLink || isTimeOfDay) continue
-    const endAlone = end
-      ? { from: to - end.length, to, startMs: parseTime(end), endMs: null }
-      : undefined
-    times.push({ from, to, startMs: parseTime(start), endMs: endAlone?.startMs ?? null, endAlone })
+    const isInDate =
+      DATE_BEFORE.test(before) || CHAT_DATE_BEFORE.test(before) || CHAT_DATE_AFTER.test(after)
+    if (isInLink || isInDate) continue
+
+    const time: TimeInLine = { from, to, startMs: parseTime(start), endMs: null }
+    time.looksLikeTimeOfDay = AFTER_A_TIME_OF_DAY.test(after)
+    if (end) {
+      time.endMs = parseTime(end)
+      time.endAlone = { from: to - end.length, to, startMs: time.endMs, endMs: null }
+    }
+    times.push(time)
   }
   return times
 }
