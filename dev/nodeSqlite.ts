@@ -1,16 +1,27 @@
-import { DatabaseSync } from 'node:sqlite'
+import { DatabaseSync, type StatementSync } from 'node:sqlite'
 import { FILE_PRAGMAS, type Sqlite, type SqlValue } from '@cuepin/library'
+import { memoize } from 'es-toolkit'
+
+interface NodeSqliteOptions {
+  /**
+   * For benchmarks. Node frees statements only when it collects garbage, thousands in one pause, where
+   * a phone frees each at once and on another thread.
+   */
+  reusesStatements?: boolean
+}
 
 /** Node's SQLite behind the library's interface, for tests, benchmarks and sample data. */
-export function openNodeSqlite(path = ':memory:'): Sqlite {
+export function openNodeSqlite(path = ':memory:', options: NodeSqliteOptions = {}): Sqlite {
   const database = new DatabaseSync(path)
   database.exec(FILE_PRAGMAS)
+  const prepareAnew = (sql: string): StatementSync => database.prepare(sql)
+  const prepare = options.reusesStatements ? memoize(prepareAnew) : prepareAnew
   const later = <Result>(call: () => Result): Promise<Result> => Promise.resolve().then(call)
 
   return {
     exec: (sql) => later(() => database.exec(sql)),
     query: <Result>(sql: string, params: SqlValue[] = []) =>
-      later(() => database.prepare(sql).all(...params) as Result[]),
+      later(() => prepare(sql).all(...params) as Result[]),
     close: () => later(() => database.close())
   }
 }
