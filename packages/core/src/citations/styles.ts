@@ -24,7 +24,11 @@ export const apa: Style = {
     const source = join(' ', 'YouTube.', link(video))
     // With no author, the title takes the author's place.
     return video.channel
-      ? [{ text: `${closed(video.channel, '.')} ${date} ` }, title, { text: ` [Video]. ${source}` }]
+      ? [
+          { text: `${punctuate(video.channel, '.')} ${date} ` },
+          title,
+          { text: ` [Video]. ${source}` }
+        ]
       : [title, { text: ` [Video]. ${date} ${source}` }]
   },
   moment: (video, { startMs }) => {
@@ -47,7 +51,7 @@ export const mla: Style = {
     return [
       { text: `${quotedTitle(video, '.')} ` },
       { text: 'YouTube', isItalic: true },
-      { text: closed(details && `, ${details}`, '.') }
+      { text: punctuate(details && `, ${details}`, '.') }
     ]
   },
   moment: (video, { startMs, endMs }) =>
@@ -59,7 +63,7 @@ export const chicago: Style = {
     const published = `YouTube, ${chicagoDate(video)}`
     const medium = join(', ', 'Video', runningTime(video))
     const [author, ...details] = [video.channel, published, medium, link(video)].map(
-      (part) => part && closed(part, '.')
+      (part) => part && punctuate(part, '.')
     )
     return [{ text: join(' ', author, quotedTitle(video, '.'), ...details) }]
   },
@@ -95,14 +99,14 @@ function link({ youtubeVideoId }: ShownVideo): string | null {
 
 /** Quotation marks inside the title turn single, and the closing mark goes inside the quotes. */
 function quotedTitle(video: ShownVideo, mark: string): string {
-  return `"${closed(videoTitle(video).replace(/["“”]/g, "'"), mark)}"`
+  return `"${punctuate(videoTitle(video).replace(/["“”]/g, "'"), mark)}"`
 }
 
 /** Adds the mark, unless the text ends in it, or in a question or exclamation, quoted or not. */
-function closed(text: string, mark: string): string {
+function punctuate(text: string, mark: string): string {
   const unquoted = text.replace(/['"’”»」』]+$/, '')
-  const isClosed = /[?!。？！؟]$/.test(unquoted) || unquoted.endsWith(mark)
-  return isClosed ? text : text + mark
+  const isPunctuated = /[?!。？！؟]$/.test(unquoted) || unquoted.endsWith(mark)
+  return isPunctuated ? text : text + mark
 }
 
 function join(separator: string, ...parts: (string | null | undefined)[]): string {

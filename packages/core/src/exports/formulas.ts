@@ -8,7 +8,7 @@ const MEASUREMENT = /^[+-]\d+(?:[.,]\d+)? ?(?!e[\d+-])\p{L}[^|]*$/iu
 const PLAIN_WORDS = /^[+\-@](?!.*\b[a-z]{1,3}\d)[\p{L}\p{M}\p{N} .,?%-]*!*$/iu
 
 /** For a label that another program shows as it is: only what could really run gets an apostrophe. */
-export function defuseLabel(label: string): string {
+export function withFormulaGuard(label: string): string {
   const couldRun = FORMULA_START.test(label) && !MEASUREMENT.test(label) && !PLAIN_WORDS.test(label)
   return couldRun ? `'${label}` : label
 }

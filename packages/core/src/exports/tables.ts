@@ -7,7 +7,7 @@ import { videoTitle } from '../model/video.ts'
 import { storableText } from '../text/characters.ts'
 import { formatTime } from '../time/formatTime.ts'
 import { formatRange } from '../time/range.ts'
-import { defuseLabel, FORMULA_START } from './formulas.ts'
+import { withFormulaGuard, FORMULA_START } from './formulas.ts'
 import { noteAsPlainText, noteLabel } from './noteAsPlainText.ts'
 
 /** Without it, Excel reads the file in the computer's own old encoding. */
@@ -45,7 +45,7 @@ export async function* writeCsv(clips: AsyncIterable<FullClip>): AsyncIterable<s
 /** `start,end,label` in seconds. LosslessCut wants no header and no byte-order mark. */
 export function writeLosslessCut(clips: AsyncIterable<FullClip>): AsyncIterable<string> {
   return labelledLines(clips, ({ startMs, endMs }, label) =>
-    Papa.unparse([[startMs / 1000, endMs / 1000, defuseLabel(label)]], { quotes: needsQuotes })
+    Papa.unparse([[startMs / 1000, endMs / 1000, withFormulaGuard(label)]], { quotes: needsQuotes })
   )
 }
 

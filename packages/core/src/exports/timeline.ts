@@ -16,7 +16,7 @@ export async function* writeTimeline(
 ): AsyncIterable<string> {
   const rate = framesPerSecond(frameRate)
   yield `{"OTIO_SCHEMA":"Timeline.1","name":${JSON.stringify(title)},`
-  yield `"global_start_time":${JSON.stringify(frames(0, rate))},`
+  yield `"global_start_time":${JSON.stringify(rationalTime(0, rate))},`
   yield '"tracks":{"OTIO_SCHEMA":"Stack.1","name":"tracks","children":[\n'
 
   yield trackOpening('Video')
@@ -80,14 +80,14 @@ function frameAt(ms: number, rate: number): number {
   return Math.round((ms / 1000) * rate)
 }
 
-function frames(value: number, rate: number): object {
+function rationalTime(value: number, rate: number): object {
   return { OTIO_SCHEMA: 'RationalTime.1', rate, value }
 }
 
 function frameRange(start: number, length: number, rate: number): object {
   return {
     OTIO_SCHEMA: 'TimeRange.1',
-    start_time: frames(start, rate),
-    duration: frames(length, rate)
+    start_time: rationalTime(start, rate),
+    duration: rationalTime(length, rate)
   }
 }

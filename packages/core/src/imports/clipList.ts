@@ -36,7 +36,7 @@ export interface ClipList {
  * A reader adds to a `ClipList`. After each small step it yields how much is done, from 0 to 1, so
  * that its caller can pause.
  */
-export type Reading = Iterable<number>
+export type ReadingSteps = Iterable<number>
 
 /** Adds the clip, or else its line with the reason why it cannot be a clip. */
 export function addClip(list: ClipList, clip: ListedClip, line: string): void {

@@ -113,12 +113,11 @@ function inlineText({ children }: Token): string {
     if (type === 'text' || type === 'code_inline') text += content
     else if (type === 'softbreak' || type === 'hardbreak' || /^<br\b/i.test(content)) text += '\n'
     else if (type === 'html_inline' && !FORMATTING_TAG.test(content)) text += content
-    else if (type === 'link_open')
+    else if (type === 'link_open') {
       link = { start: text.length, address: String(token.attrGet('href')) }
-    else if (type === 'link_close') {
-      text =
-        text.slice(0, link.start) +
-        linkAsPlainText(text.slice(link.start) || link.address, link.address)
+    } else if (type === 'link_close') {
+      const label = text.slice(link.start) || link.address
+      text = text.slice(0, link.start) + linkAsPlainText(label, link.address)
     } else if (type === 'image') {
       // Obsidian shows a video's player where its link is written as a picture.
       const address = String(token.attrGet('src'))

@@ -3,7 +3,7 @@ import type { ChosenFile } from '../backup/readBackupFile.ts'
 import { InputError } from '../errors.ts'
 import { createPacer } from '../pacer.ts'
 import { decodeText } from '../text/decodeText.ts'
-import { NO_TIME, NOT_YOUTUBE, videoLinkIn, type ClipList, type Reading } from './clipList.ts'
+import { NO_TIME, NOT_YOUTUBE, videoLinkIn, type ClipList, type ReadingSteps } from './clipList.ts'
 import {
   looksLikeMarkdown,
   markdownLines,
@@ -76,7 +76,7 @@ function countClips(text: string): number {
   }
 }
 
-function* readInSteps(input: string, fileName: string, list: ClipList): Reading {
+function* readInSteps(input: string, fileName: string, list: ClipList): ReadingSteps {
   checkSize(input.length)
   // Empty lines at the top go, and so does a byte-order mark.
   let text = input.slice(input.lastIndexOf('\n', input.search(/\S/)) + 1).replace(/^\ufeff/, '')
@@ -89,7 +89,7 @@ function* readInSteps(input: string, fileName: string, list: ClipList): Reading 
 }
 
 /** The content decides, since a paste has no name and a file can have the wrong one. */
-function chooseReader(text: string, fileName: string, list: ClipList): Reading {
+function chooseReader(text: string, fileName: string, list: ClipList): ReadingSteps {
   const head = text.slice(0, HEAD_LENGTH).replaceAll('\r', '')
   if (head.includes('\0')) throw notText()
   if (/^\s*\{\s*"format":\s*"cuepin-backup"/.test(head)) {

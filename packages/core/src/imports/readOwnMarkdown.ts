@@ -9,7 +9,7 @@ import {
   videoLinkIn,
   type ClipList,
   type ListedClip,
-  type Reading
+  type ReadingSteps
 } from './clipList.ts'
 import { markdownLines, plainLines, splitFrontMatter, type Line } from './lines.ts'
 import { findTimes } from './timesInLine.ts'
@@ -27,7 +27,7 @@ export function isOwnMarkdown(head: string): boolean {
 }
 
 /** Reads what the Markdown and Obsidian exports write. A time inside a note is no clip here. */
-export function* readOwnMarkdown(text: string, list: ClipList): Reading {
+export function* readOwnMarkdown(text: string, list: ClipList): ReadingSteps {
   const { frontMatter, body } = splitFrontMatter(text)
   let names = namesIn(frontMatter)
   let open: { clip: ListedClip; heading: string } | undefined

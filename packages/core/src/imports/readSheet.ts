@@ -11,7 +11,7 @@ import {
   videoLinkIn,
   type ClipList,
   type ListedClip,
-  type Reading
+  type ReadingSteps
 } from './clipList.ts'
 import { findLayout, type SheetLayout } from './sheetLayout.ts'
 import {
@@ -31,6 +31,7 @@ export interface Sheet extends SheetLayout {
 const DELIMITERS = ['\t', ';', '|', ',']
 /** A subtitle's "00:00:01,000 --> 00:00:04,000" has commas, but is no row. */
 const STARTS_AS_SUBTITLES = /^(?:\d+\n)?[\d:]+,\d{3} --> /
+const DASH_IN_A_RANGE = /(?<=\d) ?[-–] ?(?=\d+:)/
 const ROWS_SAMPLED = 40
 const MOST_COLUMNS = 60
 const ROWS_PER_PARSE = 200
@@ -61,7 +62,7 @@ function couldBeTimeList(head: string, delimiter: string, layout: SheetLayout): 
   return !/^(?:"|[\d.]+,,)/.test(head)
 }
 
-export function* readSheet(text: string, sheet: Sheet, list: ClipList): Reading {
+export function* readSheet(text: string, sheet: Sheet, list: ClipList): ReadingSteps {
   let rowCount = 0
   for (let position = 0; position < text.length;) {
     const { data, errors, meta } = parseRows(text.slice(position), sheet.delimiter, ROWS_PER_PARSE)
@@ -114,21 +115,17 @@ function readRow(row: string[], sheet: Sheet): ListedClip {
   const timeIn = (cell: string | undefined, column = -1): number | null =>
     cell ? readSheetTime(cell, sheet.headings[column] ?? '', sheet.decimalSign) : null
 
-  const address = cellAt(sheet.link)
-  const link = YOUTUBE_VIDEO_ID.test(address)
-    ? { videoId: address, startMs: null }
-    : address && videoLinkIn(address)
-  if (link === null) throw new InputError('not-youtube', NOT_YOUTUBE)
-
-  const [start, endOfRange] = cellAt(sheet.start).split(/(?<=\d) ?[-–] ?(?=\d+:)/)
+  const link = readLinkCell(cellAt(sheet.link))
+  const [start, endOfRange] = cellAt(sheet.start).split(DASH_IN_A_RANGE)
   const statedEndMs = timeIn(cellAt(sheet.end) || endOfRange, sheet.end)
-  const linkMs = link ? link.startMs : null
-  const startMs = timeIn(start, sheet.start) ?? linkMs ?? (statedEndMs === null ? null : 0)
-  if (startMs === null) throw new InputError('no-times', NO_TIME)
+  const statedStartMs = timeIn(start, sheet.start) ?? link?.startMs ?? null
+  if (statedStartMs === null && statedEndMs === null) throw new InputError('no-times', NO_TIME)
+  // LosslessCut leaves a start of zero empty.
+  const startMs = statedStartMs ?? 0
   const durationMs = statedEndMs === null ? timeIn(cellAt(sheet.duration), sheet.duration) : null
 
   const clip: ListedClip = {
-    youtubeVideoId: link ? link.videoId : null,
+    youtubeVideoId: link?.videoId ?? null,
     startMs,
     endMs: durationMs === null ? statedEndMs : startMs + durationMs,
     note: sheet.notes.map(cellAt).filter(Boolean).join('\n')
@@ -136,6 +133,15 @@ function readRow(row: string[], sheet: Sheet): ListedClip {
   if (cellAt(sheet.title)) clip.title = cellAt(sheet.title)
   if (cellAt(sheet.channel)) clip.channel = cellAt(sheet.channel)
   return clip
+}
+
+/** Null for an empty cell. */
+function readLinkCell(cell: string): { videoId: string; startMs: number | null } | null {
+  if (cell === '') return null
+  if (YOUTUBE_VIDEO_ID.test(cell)) return { videoId: cell, startMs: null }
+  const link = videoLinkIn(cell)
+  if (!link) throw new InputError('not-youtube', NOT_YOUTUBE)
+  return link
 }
 
 /** A hand-written row has no quotation marks around a last note that has commas in it. */

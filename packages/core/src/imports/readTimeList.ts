@@ -7,7 +7,7 @@ import {
   NOT_YOUTUBE,
   type ClipList,
   type ListedClip,
-  type Reading
+  type ReadingSteps
 } from './clipList.ts'
 import type { Line } from './lines.ts'
 import { normalizeLines } from './normalizeLines.ts'
@@ -21,7 +21,6 @@ import {
   type ScannedLine
 } from './timedLine.ts'
 import { findTimePlace, timeAt } from './timePlace.ts'
-import type { Span } from './timesInLine.ts'
 
 export const TIME_IN_PROSE =
   'Its time may be a verse or a score. Put it where the other lines have theirs'
@@ -41,7 +40,7 @@ interface OpenClip {
 }
 
 /** Reads a description, a comment or a page of notes: lines with a time or a timed link. */
-export function* readTimeList(source: Iterable<Line>, list: ClipList): Reading {
+export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSteps {
   const scanned: ScannedLine[] = []
   for (const line of source) {
     scanned.push(scanLine(line))
@@ -81,10 +80,7 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): Reading {
       if (line.namesVideo || (named && !isOnlyMentioned)) video = named
       else addUnread(list, line.text, whyNoTime(line))
       if (isOnlyALink) isInDescription = true
-    } else if (
-      !clip.youtubeVideoId &&
-      (!video || line.times.some((time) => linksToAnotherSite(time, line)))
-    ) {
+    } else if (!clip.youtubeVideoId && (!video || linksToAnotherSite(line))) {
       addUnread(list, line.text, NOT_YOUTUBE)
     } else {
       const isOfNamedVideo = !clip.youtubeVideoId || clip.youtubeVideoId === video?.youtubeVideoId
@@ -101,8 +97,8 @@ function whyNoTime({ times, timeOfDay }: ScannedLine): string {
   return timeOfDay ? TIME_OF_DAY : NO_TIME
 }
 
-function linksToAnotherSite(time: Span, line: ScannedLine): boolean {
-  return linkBehind(time, line)?.videoId === null
+function linksToAnotherSite(line: ScannedLine): boolean {
+  return line.times.some((time) => linkBehind(time, line)?.videoId === null)
 }
 
 function hasLinkOnEachLine(lines: ScannedLine[]): boolean {

@@ -7,7 +7,7 @@ import {
   NOT_YOUTUBE,
   videoLinkIn,
   type ClipList,
-  type Reading
+  type ReadingSteps
 } from './clipList.ts'
 import { looksLikeMarkdown, markdownLines, plainLines } from './lines.ts'
 
@@ -27,7 +27,7 @@ const noteSchema = z.object({
   content: z.string().nullish()
 })
 
-export function* readYiNote(text: string, list: ClipList): Reading {
+export function* readYiNote(text: string, list: ClipList): ReadingSteps {
   const pages = pagesOf(text)
   for (const [index, json] of pages.entries()) {
     const page = pageSchema.safeParse(json).data

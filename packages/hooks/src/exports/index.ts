@@ -1,5 +1,5 @@
 export * from './clipSource.ts'
-export * from './outlets.ts'
+export * from './platformActions.ts'
 export * from './useBackup.ts'
 export * from './useCitation.ts'
 export type { StyleChoice } from './useCitationStyle.ts'

@@ -7,17 +7,19 @@ const DETAILS = [
 
 /** Says what the references of these videos lack. Null if they are complete. */
 export function describeMissingDetails(videos: ShownVideo[]): string | null {
-  const gaps = DETAILS.map(({ field, name }) => ({
-    name,
-    count: videos.filter((video) => !video[field]).length
-  })).filter(({ count }) => count > 0)
+  const gaps: { name: string; count: number }[] = []
+  for (const { field, name } of DETAILS) {
+    const count = videos.filter((video) => !video[field]).length
+    if (count > 0) gaps.push({ name, count })
+  }
   if (gaps.length === 0) return null
 
-  const lack =
-    videos.length === 1
-      ? `This video has no ${gaps.map(({ name }) => name).join(' or ')}`
-      : gaps
-          .map(({ name, count }) => `${countOf(count, 'video has', 'videos have')} no ${name}`)
-          .join(', and ')
-  return `${lack}. Add what is missing in the clip editor.`
+  const advice = 'Add what is missing in the clip editor.'
+  if (videos.length === 1) {
+    return `This video has no ${gaps.map(({ name }) => name).join(' or ')}. ${advice}`
+  }
+  const clauses = gaps.map(
+    ({ name, count }) => `${countOf(count, 'video has', 'videos have')} no ${name}`
+  )
+  return `${clauses.join(', and ')}. ${advice}`
 }

@@ -1,6 +1,6 @@
 import { backUp } from '@cuepin/library'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { Outlets } from './outlets.ts'
+import type { PlatformActions } from './platformActions.ts'
 import { useLongWork, type Progress } from './useLongWork.ts'
 import { useSyncFirst } from './useSyncFirst.ts'
 
@@ -36,7 +36,7 @@ const NOT_LOADED = {
   confirmLabel: 'Back up what is here'
 }
 
-export function useBackup({ saveFile, showError }: Outlets): BackingUp {
+export function useBackup({ saveFile, showError }: PlatformActions): BackingUp {
   const { library } = useAccount()
   const syncFirst = useSyncFirst()
 

@@ -1,17 +1,17 @@
 import { asHtml, asPlainText, type StyledText } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import type { Outlets } from './outlets.ts'
+import type { PlatformActions } from './platformActions.ts'
 
 const COPIED_SHOWN_MS = 3000
 
-export interface Copying {
+export interface CopyState {
   copy: (paragraphs: StyledText[] | Promise<StyledText[]>) => void
   /** True for a moment after a copy. */
   isCopied: boolean
 }
 
-export function useCopy({ copy, showError }: Outlets): Copying {
+export function useCopy({ copy, showError }: PlatformActions): CopyState {
   const { mutate, reset, isSuccess } = useMutation({
     mutationFn: async (wanted: StyledText[] | Promise<StyledText[]>) => {
       const paragraphs = await wanted

@@ -10,11 +10,11 @@ import type { ClipQuery, Library } from '@cuepin/library'
 import { useState } from 'react'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { ClipSource } from './clipSource.ts'
-import type { Outlets } from './outlets.ts'
+import type { PlatformActions } from './platformActions.ts'
 import { useExportRun } from './useExportRun.ts'
 import type { Progress } from './useLongWork.ts'
 
-/** The other two are for other people, and are under Share. */
+/** The formats under Export. The list of links and the web page are under Share. */
 export type ToolFormat = Exclude<ExportFormat, 'linkList' | 'webPage'>
 
 interface FormatDescription {
@@ -24,7 +24,7 @@ interface FormatDescription {
   /** The format has times and no titles. */
   needsOneVideo?: boolean
   /** The format has each video's clips together and by start, whatever a board's order is. */
-  goesByVideo?: boolean
+  isGroupedByVideo?: boolean
 }
 
 const FORMATS: FormatDescription[] = [
@@ -33,7 +33,7 @@ const FORMATS: FormatDescription[] = [
     format: 'obsidian',
     name: 'Obsidian',
     purpose: 'A note for each video, in a zip',
-    goesByVideo: true
+    isGroupedByVideo: true
   },
   { format: 'csv', name: 'CSV', purpose: 'For a spreadsheet' },
   { format: 'zotero', name: 'Zotero', purpose: 'The videos, as CSL-JSON' },
@@ -53,7 +53,7 @@ const FORMATS: FormatDescription[] = [
     name: 'List of times',
     purpose: 'For a description or comment',
     needsOneVideo: true,
-    goesByVideo: true
+    isGroupedByVideo: true
   }
 ]
 
@@ -73,7 +73,7 @@ export interface FormatChoice {
   copy?: () => void
 }
 
-export interface Exporting {
+export interface ExportChoices {
   /** "12 clips from one video". */
   summary: string
   choices: FormatChoice[]
@@ -82,30 +82,30 @@ export interface Exporting {
 
 export function useExport(
   { title, query }: ClipSource,
-  outlets: Outlets,
+  platform: PlatformActions,
   onDone: () => void
-): Exporting {
-  const { data: extent, error } = useLibraryQuery(['extent', query], (library) =>
-    extentOf(library, query)
+): ExportChoices {
+  const { data: counts, error } = useLibraryQuery(['exportCounts', query], (library) =>
+    countClips(library, query)
   )
   const run = useExportRun(onDone)
   const [isAskingRate, setIsAskingRate] = useState(false)
 
   async function copyTimes(file: OutputFile): Promise<void> {
-    await outlets.copy(await textOfFile(file))
-    outlets.showToast('List of times copied')
+    await platform.copy(await textOfFile(file))
+    platform.showToast('List of times copied')
   }
 
   function choiceOf(description: FormatDescription): FormatChoice {
-    const { format, name, purpose, needsOneVideo, goesByVideo } = description
-    const inOrder: ClipQuery = goesByVideo ? { ...query, sort: 'video' } : query
-    const job = { format, title, query: inOrder, deliver: outlets.saveFile }
-    const hasTooManyVideos = needsOneVideo && extent?.hasSeveralVideos
+    const { format, name, purpose, needsOneVideo, isGroupedByVideo } = description
+    const inOrder: ClipQuery = isGroupedByVideo ? { ...query, sort: 'video' } : query
+    const job = { format, title, query: inOrder, deliver: platform.saveFile }
+    const hasTooManyVideos = needsOneVideo && counts?.hasSeveralVideos
     const choice: FormatChoice = {
       format,
       name,
       detail: hasTooManyVideos ? 'Only for clips of a single video' : purpose,
-      isAvailable: extent?.clipCount !== 0 && !hasTooManyVideos,
+      isAvailable: counts?.clipCount !== 0 && !hasTooManyVideos,
       progress: run.progressOf(format),
       choose: () => run.start(job)
     }
@@ -124,25 +124,25 @@ export function useExport(
   }
 
   return {
-    summary: extent ? describeExtent(extent) : 'Counting the clips…',
+    summary: counts ? describeCounts(counts) : 'Counting the clips…',
     choices: FORMATS.map(choiceOf),
     problem: error ? describeError(error) : run.problem
   }
 }
 
-interface Extent {
+interface ClipCounts {
   clipCount: number
   hasSeveralVideos: boolean
 }
 
-async function extentOf({ clips }: Library, query: ClipQuery): Promise<Extent> {
+async function countClips({ clips }: Library, query: ClipQuery): Promise<ClipCounts> {
   const clipCount = await clips.count(query)
   const [first] = (await clips.page(query)).clips
   const ofFirstVideo = first ? await clips.count({ ...query, videoId: first.video.id }) : 0
   return { clipCount, hasSeveralVideos: ofFirstVideo < clipCount }
 }
 
-function describeExtent({ clipCount, hasSeveralVideos }: Extent): string {
+function describeCounts({ clipCount, hasSeveralVideos }: ClipCounts): string {
   if (clipCount === 0) return 'There are no clips to export yet.'
   return `${countOf(clipCount, 'clip')} from ${hasSeveralVideos ? 'several videos' : 'one video'}`
 }

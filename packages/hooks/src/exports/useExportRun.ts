@@ -13,7 +13,7 @@ import { useLongWork, type Progress, type Steps } from './useLongWork.ts'
 interface ExportJob extends ExportOptions {
   query: ClipQuery
   format: ExportFormat
-  /** Takes the file's parts, which is what makes the clips be read. */
+  /** Saves, copies or shares the file. The clips are read only as it asks for the file's parts. */
   deliver: (file: OutputFile) => Promise<void>
 }
 

@@ -12,7 +12,7 @@ import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import type { ClipSource } from './clipSource.ts'
 import { describeMissingDetails } from './missingDetails.ts'
-import type { Outlets } from './outlets.ts'
+import type { PlatformActions } from './platformActions.ts'
 import { useCitationStyle, type StyleChoice } from './useCitationStyle.ts'
 import { useLongWork, type Progress } from './useLongWork.ts'
 
@@ -31,7 +31,10 @@ export interface ReferenceList extends StyleChoice {
   save: () => void
 }
 
-export function useReferenceList({ title, query }: ClipSource, outlets: Outlets): ReferenceList {
+export function useReferenceList(
+  { title, query }: ClipSource,
+  platform: PlatformActions
+): ReferenceList {
   const { library } = useAccount()
   const queries = useQueryClient()
   const { style, chooseStyle } = useCitationStyle()
@@ -62,7 +65,7 @@ export function useReferenceList({ title, query }: ClipSource, outlets: Outlets)
   const getReferences = (): Promise<StyledText[]> => queries.fetchQuery(listQuery)
 
   async function save(): Promise<void> {
-    await outlets.saveFile(referenceFile(await getReferences(), style, title))
+    await platform.saveFile(referenceFile(await getReferences(), style, title))
   }
 
   const hidden = references.length - REFERENCES_SHOWN
@@ -77,6 +80,6 @@ export function useReferenceList({ title, query }: ClipSource, outlets: Outlets)
     shown: [...references.slice(0, REFERENCES_SHOWN), ...rest],
     hint: describeMissingDetails(videos),
     getReferences,
-    save: () => void save().catch(outlets.showError)
+    save: () => void save().catch(platform.showError)
   }
 }

@@ -2,7 +2,7 @@ import { readBackupFile, type Backup, type ChosenFile } from '@cuepin/core'
 import { previewRestore, restoreBackup, type RestorePreview } from '@cuepin/library'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { Outlets } from './outlets.ts'
+import type { PlatformActions } from './platformActions.ts'
 import {
   describeChanges,
   describeDeleted,
@@ -50,7 +50,7 @@ interface CheckedBackup {
 }
 
 /** `start` picks and checks a file. Nothing changes until the question is confirmed. */
-export function useRestore({ pickFile, showToast, showError }: Outlets): Restoring {
+export function useRestore({ pickFile, showToast, showError }: PlatformActions): Restoring {
   const { library } = useAccount()
   const syncFirst = useSyncFirst()
   const [bringBackDeleted, setBringBackDeleted] = useState(false)

@@ -2,7 +2,7 @@ import { countOf, describeError, textOfFile, type OutputFile } from '@cuepin/cor
 import { useState } from 'react'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { ClipSource } from './clipSource.ts'
-import type { Outlets } from './outlets.ts'
+import type { PlatformActions } from './platformActions.ts'
 import { useExportRun } from './useExportRun.ts'
 import type { Progress } from './useLongWork.ts'
 
@@ -15,7 +15,7 @@ interface ShareChoice {
   progress: Progress | null
 }
 
-export interface Sharing {
+export interface ShareChoices {
   /** "12 clips". */
   summary: string
   warning: string | null
@@ -26,13 +26,13 @@ export interface Sharing {
   problem: string | null
 }
 
-/** Notes start out left out every time, so that an earlier choice cannot give one away. */
+/** The choice to include notes is never remembered, so that an earlier choice cannot give one away. */
 export function useShare(
   { title, query }: ClipSource,
-  outlets: Outlets,
+  platform: PlatformActions,
   onDone: () => void
-): Sharing {
-  const { shareText, saveFile, downloadThumbnail } = outlets
+): ShareChoices {
+  const { shareText, saveFile, downloadThumbnail } = platform
   const [includesNotes, setIncludesNotes] = useState(false)
   const run = useExportRun(onDone)
   const { data: counts, error } = useLibraryQuery(['shareCounts', query], async ({ clips }) => ({
@@ -51,8 +51,8 @@ export function useShare(
   }
 
   async function copyLinks(text: string): Promise<void> {
-    await outlets.copy(text)
-    outlets.showToast(isOneClip ? 'Link copied' : 'Links copied')
+    await platform.copy(text)
+    platform.showToast(isOneClip ? 'Link copied' : 'Links copied')
   }
 
   return {

@@ -1,4 +1,4 @@
-import type { PickedFile } from '../exports/outlets.ts'
+import type { PickedFile } from '../exports/platformActions.ts'
 
 export type ListSource = string | PickedFile
 

@@ -1,7 +1,7 @@
 import { readListFile, readLongClipList, type ClipList } from '@cuepin/core'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useDraft } from '../drafts/useDraft.ts'
-import type { Outlets } from '../exports/outlets.ts'
+import type { PlatformActions } from '../exports/platformActions.ts'
 import { useLongWork, type Progress } from '../exports/useLongWork.ts'
 import { takeHandedOverList, type ListSource } from './listSource.ts'
 
@@ -9,7 +9,7 @@ const FILE_KINDS = ['.txt', '.md', '.csv', '.tsv', '.json']
 /** A text field stutters with more. */
 const LONGEST_IN_FIELD = 30_000
 
-export interface Importing {
+export interface ImportForm {
   /** What the list's field holds. */
   text: string
   type: (text: string) => void
@@ -26,7 +26,7 @@ export interface Importing {
 }
 
 /** The first step of an import, from text or a file to a list of clips. */
-export function useImport({ pickFile, showError }: Outlets): Importing {
+export function useImport({ pickFile, showError }: PlatformActions): ImportForm {
   // A pasted list waits in the field, to be corrected there. Only what is then typed is a draft.
   const [pasted, setPasted] = useState('')
   const draft = useDraft('clipList', '', { text: pasted })

@@ -15,7 +15,7 @@ interface PreviewOptions {
   onImported: (boardId: string | null) => void
 }
 
-export interface Previewing {
+export interface ImportPreviewState {
   /** Null if the list names several videos, and one for every clip. */
   link: {
     text: string
@@ -41,7 +41,7 @@ export interface Previewing {
 }
 
 /** The second step of an import. Nothing changes until it is confirmed. */
-export function useImportPreview(options: PreviewOptions): Previewing {
+export function useImportPreview(options: PreviewOptions): ImportPreviewState {
   const { list, lookUpTitle } = options
   const { library } = useAccount()
   const { onlyVideoId, lacksVideo } = useMemo(() => videosNamedIn(list), [list])
@@ -77,8 +77,8 @@ export function useImportPreview(options: PreviewOptions): Previewing {
   function confirm(): void {
     setHasTriedToConfirm(true)
     // Just after the link has changed, the plan is still the one for the link before.
-    if (needsLink || planning.input !== linkedId || newClips.length === 0 || importing.progress)
-      return
+    const isPlanStale = planning.input !== linkedId
+    if (needsLink || isPlanStale || newClips.length === 0 || importing.progress) return
     importing.start(undefined, { onSuccess: () => options.onImported(boardId) })
   }
 

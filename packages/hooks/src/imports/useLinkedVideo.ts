@@ -7,7 +7,6 @@ import {
   type VideoLink
 } from '@cuepin/core'
 import { skipToken, useQuery } from '@tanstack/react-query'
-import { attempt } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { findFacts } from '../links/findFacts.ts'
 
@@ -22,7 +21,7 @@ export interface LinkedVideo {
 
 export function useLinkedVideo(text: string, lookUpTitle: LookUpTitle): LinkedVideo {
   const { library } = useAccount()
-  const [error, link] = attempt(() => parseVideoLink(text))
+  const { link, problem } = readLink(text)
 
   const lookUp = useQuery({
     queryKey: ['videoFacts', link?.videoId],
@@ -32,8 +31,16 @@ export function useLinkedVideo(text: string, lookUpTitle: LookUpTitle): LinkedVi
 
   return {
     link,
-    problem: link ? null : describeError(error),
+    problem,
     isLookingUp: lookUp.isLoading,
     facts: lookUp.data ?? UNKNOWN_VIDEO
+  }
+}
+
+function readLink(text: string): Pick<LinkedVideo, 'link' | 'problem'> {
+  try {
+    return { link: parseVideoLink(text), problem: null }
+  } catch (error) {
+    return { link: null, problem: describeError(error) }
   }
 }

@@ -10,7 +10,6 @@ import {
   type LookUpTitle
 } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
-import { attempt } from 'es-toolkit'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useDraft, type DraftFields } from '../drafts/index.ts'
@@ -115,13 +114,21 @@ function useTimes(
   const { defaultLengthSec } = useSettings().data ?? DEFAULT_SETTINGS
   const { durationMs } = facts
   const start = typed.startMs ?? formatExactTime(link?.startMs ?? 0)
-  const [, startMs] = attempt(() => parseTime(start))
-  const end =
-    typed.endMs ?? formatExactTime(rangeFrom(startMs ?? 0, defaultLengthSec, durationMs).endMs)
+  const defaultRange = rangeFrom(timeOrZero(start), defaultLengthSec, durationMs)
+  const end = typed.endMs ?? formatExactTime(defaultRange.endMs)
 
   return useRangeFields({
     texts: { startMs: start, endMs: end },
     onChange: (edge, text) => change({ [edge]: text }),
     durationMs
   })
+}
+
+/** The start's own field says what is wrong with it. */
+function timeOrZero(text: string): number {
+  try {
+    return parseTime(text)
+  } catch {
+    return 0
+  }
 }

@@ -5,7 +5,7 @@ const IDS = ['a', 'b', 'c']
 const [next, previous, restart, repeat] = ['next', 'previous', 'restart', 'toggleRepeat'].map(
   (type) => ({ type })
 )
-const skip = (id) => ({ type: 'skip', clip: { id, name: id, reason: 'Its link is missing' } })
+const skip = (id) => ({ type: 'skip', clip: { id, reason: 'Its link is missing' } })
 const after = (...actions) =>
   actions.reduce((state, action) => advanceReel(IDS, state, action), REEL_START)
 
@@ -22,7 +22,7 @@ test('goes back from the first clip to the last when repeating', () => {
 })
 
 test('plays the first clip again when there is none before it', () => {
-  expect(after(previous)).toMatchObject({ index: 0, turn: 1 })
+  expect(after(previous)).toMatchObject({ index: 0, playCount: 1 })
 })
 
 test('steps over a skipped clip on the way back', () => {

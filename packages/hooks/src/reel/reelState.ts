@@ -4,10 +4,10 @@ export interface SkippedClip {
 }
 
 export interface ReelState {
-  /** The place in the queue, or null once the reel is over. */
+  /** The index in the queue, or null once the reel is over. */
   index: number | null
-  /** Counts the starts, so that one clip played twice in a row is two turns. */
-  turn: number
+  /** Goes up each time a clip is to start, also when it is the same clip again. */
+  playCount: number
   /** A skip carries on the way that the person was going. */
   isGoingBack: boolean
   isRepeating: boolean
@@ -22,7 +22,7 @@ export type ReelAction =
 
 export const REEL_START: ReelState = {
   index: 0,
-  turn: 0,
+  playCount: 0,
   isGoingBack: false,
   isRepeating: false,
   skipped: []
@@ -50,22 +50,22 @@ export function advanceReel(ids: string[], state: ReelState, action: ReelAction)
 }
 
 function goForward(ids: string[], state: ReelState): ReelState {
-  const places = playablePlaces(ids, state)
-  const later = places.find((place) => place > (state.index ?? Infinity))
-  return goTo(state, later ?? (state.isRepeating ? places[0] : undefined))
+  const indexes = playableIndexes(ids, state)
+  const later = indexes.find((index) => index > (state.index ?? Infinity))
+  return goTo(state, later ?? (state.isRepeating ? indexes[0] : undefined))
 }
 
 function goBack(ids: string[], state: ReelState): ReelState {
-  const places = playablePlaces(ids, state)
-  const earlier = places.findLast((place) => place < (state.index ?? Infinity))
-  return { ...goTo(state, earlier ?? places.at(state.isRepeating ? -1 : 0)), isGoingBack: true }
+  const indexes = playableIndexes(ids, state)
+  const earlier = indexes.findLast((index) => index < (state.index ?? Infinity))
+  return { ...goTo(state, earlier ?? indexes.at(state.isRepeating ? -1 : 0)), isGoingBack: true }
 }
 
 function goTo(state: ReelState, index: number | undefined): ReelState {
-  return { ...state, index: index ?? null, turn: state.turn + 1, isGoingBack: false }
+  return { ...state, index: index ?? null, playCount: state.playCount + 1, isGoingBack: false }
 }
 
-function playablePlaces(ids: string[], { skipped }: ReelState): number[] {
+function playableIndexes(ids: string[], { skipped }: ReelState): number[] {
   const skippedIds = new Set(skipped.map(({ id }) => id))
-  return ids.flatMap((id, place) => (skippedIds.has(id) ? [] : place))
+  return ids.flatMap((id, index) => (skippedIds.has(id) ? [] : index))
 }

@@ -28,9 +28,9 @@ export interface Reel {
   /** The clip to play. Null between two clips, and at an ending. */
   clip: (LibraryClip & { youtubeVideoId: string }) | null
   /** Play `clip` from its start whenever this changes, even if it is the same clip. */
-  turn: number
+  playCount: number
   /** "2 of 12", or '' when no clip is on. */
-  place: string
+  position: string
   /** Set when nothing is left to play. */
   ending: keyof typeof REEL_ENDINGS | null
   error: Error | null
@@ -64,7 +64,7 @@ export function useReel(query: ClipQuery): Reel {
     staleTime: Infinity
   })
   const { ids = [], unlinked = [] } = queue.data ?? {}
-  const [{ index, turn, skipped, isRepeating }, dispatch] = useReducer(
+  const [{ index, playCount, skipped, isRepeating }, dispatch] = useReducer(
     (state: ReelState, action: ReelAction) => advanceReel(ids, state, action),
     REEL_START
   )
@@ -75,16 +75,16 @@ export function useReel(query: ClipQuery): Reel {
     sortBy(await clips.list({ ids: laterIds }), [(next) => laterIds.indexOf(next.id)])
   )
 
-  const obstacle = id && clip !== undefined ? whyUnplayable(clip) : null
+  const skipReason = id && clip !== undefined ? whyUnplayable(clip) : null
   useEffect(() => {
-    if (obstacle) dispatch({ type: 'skip', clip: { id, reason: obstacle } })
-  }, [id, obstacle])
+    if (skipReason) dispatch({ type: 'skip', clip: { id, reason: skipReason } })
+  }, [id, skipReason])
 
   const youtubeVideoId = clip?.video.youtubeVideoId
   return {
     clip: youtubeVideoId ? { ...clip, youtubeVideoId } : null,
-    turn,
-    place: id && index !== null ? `${index + 1} of ${ids.length}` : '',
+    playCount,
+    position: id && index !== null ? `${index + 1} of ${ids.length}` : '',
     ending: queue.data && !id ? endingOf(queue.data, skipped) : null,
     error: queue.error ?? error,
     upNext: (later.data ?? []).filter((next) => !skipped.some((gone) => gone.id === next.id)),

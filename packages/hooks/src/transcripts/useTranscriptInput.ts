@@ -2,7 +2,7 @@ import { decodeText, describeError, InputError, MAX_TRANSCRIPT_FILE_BYTES } from
 import type { Transcript } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { Outlets } from '../exports/outlets.ts'
+import type { PlatformActions } from '../exports/platformActions.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
 
 export const HOW_TO_ADD_A_TRANSCRIPT =
@@ -17,7 +17,8 @@ export interface TranscriptInput {
   remove: () => void
 }
 
-interface TranscriptInputOptions extends Pick<Outlets, 'pickFile'>, Pick<Toasts, 'showUndo'> {
+interface TranscriptInputOptions
+  extends Pick<PlatformActions, 'pickFile'>, Pick<Toasts, 'showUndo'> {
   onDone: () => void
 }
 

@@ -4,7 +4,7 @@ import { Check, Copy } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Dialog } from '@/components/ui'
 import { CitationCard } from './CitationCard'
-import { outlets } from './outlets'
+import { platformActions } from './platformActions'
 import { StyleRadios } from './StyleRadios'
 
 export function CiteDialog({ clip, onClose }: { clip: FullClip; onClose: () => void }): ReactNode {
@@ -21,7 +21,7 @@ export function CiteDialog({ clip, onClose }: { clip: FullClip; onClose: () => v
 }
 
 function CitationPart({ name, paragraphs }: Citation['parts'][number]): ReactNode {
-  const { copy, isCopied } = useCopy(outlets)
+  const { copy, isCopied } = useCopy(platformActions)
   const label = isCopied ? 'Copied' : 'Copy'
   const button = (
     <Button

@@ -6,15 +6,15 @@ import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
 import { Button, Question, Section } from '@/components/ui'
 import { ExportDialog } from './ExportDialog'
-import { outlets } from './outlets'
+import { platformActions } from './platformActions'
 import { RestoreDialog } from './RestoreDialog'
 import { ActionRow, ActionRows } from './rows'
 
 export function DataSection(): ReactNode {
   const navigate = useNavigate()
   const [isExporting, setExporting] = useState(false)
-  const backup = useBackup(outlets)
-  const restore = useRestore(outlets)
+  const backup = useBackup(platformActions)
+  const restore = useRestore(platformActions)
 
   return (
     <Section title="Your data">

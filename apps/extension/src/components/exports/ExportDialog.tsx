@@ -18,7 +18,7 @@ import {
 } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button, Dialog, Hint, IconButton, Problem } from '@/components/ui'
-import { outlets } from './outlets'
+import { platformActions } from './platformActions'
 import { ActionRow, ActionRows } from './rows'
 
 const ICONS: Record<ToolFormat, LucideIcon> = {
@@ -37,7 +37,7 @@ export interface SourceDialogProps {
 }
 
 export function ExportDialog({ source, onClose }: SourceDialogProps): ReactNode {
-  const { summary, choices, problem } = useExport(source, outlets, onClose)
+  const { summary, choices, problem } = useExport(source, platformActions, onClose)
   return (
     <Dialog title="Export" onClose={onClose}>
       <p className="text-quiet">{summary}</p>

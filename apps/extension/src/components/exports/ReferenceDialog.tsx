@@ -4,12 +4,12 @@ import type { ReactNode } from 'react'
 import { Banner, Button, Dialog, Problem } from '@/components/ui'
 import { CitationCard } from './CitationCard'
 import type { SourceDialogProps } from './ExportDialog'
-import { outlets } from './outlets'
+import { platformActions } from './platformActions'
 import { ProgressCard } from './ProgressCard'
 import { StyleRadios } from './StyleRadios'
 
 export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNode {
-  const list = useReferenceList(source, outlets)
+  const list = useReferenceList(source, platformActions)
   return (
     <Dialog title="Reference list" onClose={onClose}>
       <StyleRadios choice={list} />
@@ -27,7 +27,7 @@ export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNo
 }
 
 function ListActions({ list }: { list: ReferenceList }): ReactNode {
-  const { copy, isCopied } = useCopy(outlets)
+  const { copy, isCopied } = useCopy(platformActions)
   return (
     <div className="grid grid-cols-2 gap-2">
       <Button

@@ -3,11 +3,15 @@ import { Copy, PanelsTopLeft, PenLine } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Card, CheckboxRow, Dialog, Problem } from '@/components/ui'
 import type { SourceDialogProps } from './ExportDialog'
-import { outlets } from './outlets'
+import { platformActions } from './platformActions'
 import { ActionRow, ActionRows } from './rows'
 
 export function ShareDialog({ source, onClose }: SourceDialogProps): ReactNode {
-  const { summary, warning, notes, links, page, problem } = useShare(source, outlets, onClose)
+  const { summary, warning, notes, links, page, problem } = useShare(
+    source,
+    platformActions,
+    onClose
+  )
   return (
     <Dialog title="Share" onClose={onClose}>
       <p className="text-quiet">{summary}</p>

@@ -3,13 +3,13 @@ import {
   LIST_FIELD,
   useImport,
   WHAT_IS_READ,
-  type Importing
+  type ImportForm
 } from '@cuepin/hooks/imports'
 import { SHOW_ALL } from '@cuepin/hooks'
 import { FileText } from 'lucide-react'
 import type { ClipboardEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { outlets } from '@/components/exports/outlets'
+import { platformActions } from '@/components/exports/platformActions'
 import { ProgressCard } from '@/components/exports/ProgressCard'
 import { Button, Card, Form, Hint, Screen, Section, TextArea } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
@@ -17,7 +17,7 @@ import { ImportPreview } from './ImportPreview'
 
 export function ImportScreen(): ReactNode {
   const navigate = useNavigate()
-  const importing = useImport(outlets)
+  const importing = useImport(platformActions)
   const { list } = importing
 
   function showImported(boardId: string | null): void {
@@ -40,7 +40,7 @@ export function ImportScreen(): ReactNode {
   )
 }
 
-function ListForm({ importing }: { importing: Importing }): ReactNode {
+function ListForm({ importing }: { importing: ImportForm }): ReactNode {
   const { text, read, progress } = importing
 
   // A paste into the empty field is a whole list, so it goes straight to its preview.

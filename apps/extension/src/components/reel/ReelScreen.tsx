@@ -25,7 +25,7 @@ function PlayingReel(): ReactNode {
       actions={
         <>
           <span role="status" className="px-1 text-meta font-semibold tabular-nums text-quiet">
-            {reel.place}
+            {reel.position}
           </span>
           <IconButton
             icon={Repeat}
@@ -37,7 +37,7 @@ function PlayingReel(): ReactNode {
       }
     >
       {reel.error && <ErrorState error={reel.error} onRetry={reel.restart} />}
-      {reel.place && <NowPlaying reel={reel} whyStopped={whyStopped} />}
+      {reel.position && <NowPlaying reel={reel} whyStopped={whyStopped} />}
       {reel.ending && (
         <BlankState icon={ListVideo} {...REEL_ENDINGS[reel.ending]}>
           {reel.ending !== 'empty' && (

@@ -14,17 +14,17 @@ const WHY_STOPPED = {
  * Plays each of the reel's clips in a YouTube tab, and moves the reel on when one is over. Gives the
  * reason if the reel has stopped partway.
  */
-export function useReelPlayback({ clip, turn, next, skip }: Reel): string | null {
+export function useReelPlayback({ clip, playCount, next, skip }: Reel): string | null {
   const [player] = useState(createPlayerTab)
-  const [stop, setStop] = useState<{ turn: number; reason: string }>()
+  const [stop, setStop] = useState<{ playCount: number; reason: string }>()
 
   const moveOn = useEffectEvent((outcome: PlayOutcome) => {
     if (outcome.type === 'ended') next()
     else if (outcome.type === 'unplayable') skip(outcome.reason)
-    else setStop({ turn, reason: WHY_STOPPED[outcome.type] })
+    else setStop({ playCount, reason: WHY_STOPPED[outcome.type] })
   })
 
-  const playTurn = useEffectEvent((signal: AbortSignal) => {
+  const playCurrentClip = useEffectEvent((signal: AbortSignal) => {
     if (!clip) return
     void player
       .play(clip, signal)
@@ -36,9 +36,9 @@ export function useReelPlayback({ clip, turn, next, skip }: Reel): string | null
 
   useEffect(() => {
     const playing = new AbortController()
-    playTurn(playing.signal)
+    playCurrentClip(playing.signal)
     return () => playing.abort()
-  }, [turn, clip?.id])
+  }, [playCount, clip?.id])
 
-  return stop?.turn === turn ? stop.reason : null
+  return stop?.playCount === playCount ? stop.reason : null
 }

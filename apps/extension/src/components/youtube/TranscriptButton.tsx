@@ -2,7 +2,7 @@ import type { WordsSource } from '@cuepin/core'
 import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/transcripts'
 import { Captions, FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { outlets } from '@/components/exports/outlets'
+import { platformActions } from '@/components/exports/platformActions'
 import { Button, Form, FormDialog, showUndo, TextArea } from '@/components/ui'
 
 interface TranscriptProps {
@@ -35,7 +35,11 @@ function TranscriptDialog({
   onDone
 }: TranscriptProps & { onDone: () => void }): ReactNode {
   const [text, setText] = useState('')
-  const input = useTranscriptInput(youtubeVideoId, { pickFile: outlets.pickFile, showUndo, onDone })
+  const input = useTranscriptInput(youtubeVideoId, {
+    pickFile: platformActions.pickFile,
+    showUndo,
+    onDone
+  })
 
   return (
     <FormDialog title="The video’s transcript" hasChanges={text !== ''} onClose={onDone}>

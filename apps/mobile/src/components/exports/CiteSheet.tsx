@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { Banner, Button, Sheet, type SheetProps } from '@/components/ui'
 import { CitationCard } from './CitationCard'
 import { StyleChips } from './StyleChips'
-import { useOutlets } from './useOutlets'
+import { usePlatformActions } from './usePlatformActions'
 
 export function CiteSheet({ clip, ...sheet }: SheetProps & { clip: FullClip }): ReactNode {
   return (
@@ -29,7 +29,7 @@ function StyledCitation({ clip }: { clip: FullClip }): ReactNode {
 }
 
 function CitationPart({ name, paragraphs }: Citation['parts'][number]): ReactNode {
-  const { copy, isCopied } = useCopy(useOutlets())
+  const { copy, isCopied } = useCopy(usePlatformActions())
   const label = isCopied ? 'Copied' : 'Copy'
   const button = (
     <Button

@@ -13,12 +13,12 @@ import { ConfirmDialog, Row, Rows, Section, type IconName } from '@/components/u
 import { ExportRow } from './ExportRow'
 import { ProgressRow } from './ProgressRow'
 import { RestoreSheet } from './RestoreSheet'
-import { useOutlets } from './useOutlets'
+import { usePlatformActions } from './usePlatformActions'
 
 export function DataSection(): ReactNode {
-  const outlets = useOutlets()
-  const backup = useBackup(outlets)
-  const restore = useRestore(outlets)
+  const platformActions = usePlatformActions()
+  const backup = useBackup(platformActions)
+  const restore = useRestore(platformActions)
 
   return (
     <Section title="Your data">

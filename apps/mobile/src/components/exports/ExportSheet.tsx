@@ -19,7 +19,7 @@ import {
   type SheetProps
 } from '@/components/ui'
 import { WorkRow } from './ProgressRow'
-import { useOutlets } from './useOutlets'
+import { usePlatformActions } from './usePlatformActions'
 
 const ICONS: Record<ToolFormat, IconName> = {
   markdown: 'file-text',
@@ -40,7 +40,7 @@ export function ExportSheet({ source, ...sheet }: SheetProps & { source: ClipSou
 }
 
 function Formats({ source, onDone }: { source: ClipSource; onDone: () => void }): ReactNode {
-  const { summary, choices, problem } = useExport(source, useOutlets(), onDone)
+  const { summary, choices, problem } = useExport(source, usePlatformActions(), onDone)
   return (
     <>
       <Text tone="quiet">{summary}</Text>

@@ -10,7 +10,7 @@ import { Banner, Button, Rows, Sheet, type SheetProps } from '@/components/ui'
 import { CitationCard } from './CitationCard'
 import { ProgressRow } from './ProgressRow'
 import { StyleChips } from './StyleChips'
-import { useOutlets } from './useOutlets'
+import { usePlatformActions } from './usePlatformActions'
 
 export function ReferenceSheet({
   source,
@@ -24,7 +24,7 @@ export function ReferenceSheet({
 }
 
 function References({ source }: { source: ClipSource }): ReactNode {
-  const list = useReferenceList(source, useOutlets())
+  const list = useReferenceList(source, usePlatformActions())
   return (
     <>
       <StyleChips choice={list} />
@@ -46,7 +46,7 @@ function References({ source }: { source: ClipSource }): ReactNode {
 }
 
 function ListActions({ list }: { list: ReferenceList }): ReactNode {
-  const { copy, isCopied } = useCopy(useOutlets())
+  const { copy, isCopied } = useCopy(usePlatformActions())
   return (
     <View className="flex-row gap-2">
       <Button

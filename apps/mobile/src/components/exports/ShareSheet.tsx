@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { SwitchRow } from '@/components/settings/SwitchRow'
 import { Banner, Rows, Sheet, Text, type SheetProps } from '@/components/ui'
 import { WorkRow } from './ProgressRow'
-import { useOutlets } from './useOutlets'
+import { usePlatformActions } from './usePlatformActions'
 
 export function ShareSheet({ source, ...sheet }: SheetProps & { source: ClipSource }): ReactNode {
   return (
@@ -14,7 +14,11 @@ export function ShareSheet({ source, ...sheet }: SheetProps & { source: ClipSour
 }
 
 function ShareChoices({ source, onDone }: { source: ClipSource; onDone: () => void }): ReactNode {
-  const { summary, warning, notes, links, page, problem } = useShare(source, useOutlets(), onDone)
+  const { summary, warning, notes, links, page, problem } = useShare(
+    source,
+    usePlatformActions(),
+    onDone
+  )
   return (
     <>
       <Text tone="quiet">{summary}</Text>

@@ -3,7 +3,7 @@ import {
   previewRow,
   useImportPreview,
   type PreviewRow,
-  type Previewing
+  type ImportPreviewState
 } from '@cuepin/hooks/imports'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -50,7 +50,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
   )
 }
 
-function Choices({ preview }: { preview: Previewing }): ReactNode {
+function Choices({ preview }: { preview: ImportPreviewState }): ReactNode {
   const { link, video, tabs } = preview
   return (
     <View className="gap-3 px-gutter pb-2 pt-1">

@@ -4,13 +4,13 @@ import {
   LIST_FIELD,
   useImport,
   WHAT_IS_READ,
-  type Importing
+  type ImportForm
 } from '@cuepin/hooks/imports'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ProgressRow } from '@/components/exports/ProgressRow'
-import { useOutlets } from '@/components/exports/useOutlets'
+import { usePlatformActions } from '@/components/exports/usePlatformActions'
 import {
   BackButton,
   Banner,
@@ -33,7 +33,7 @@ import { ImportPreview } from './ImportPreview'
 
 export function ImportScreen(): ReactNode {
   const { boardId } = useLocalSearchParams()
-  const importing = useImport(useOutlets())
+  const importing = useImport(usePlatformActions())
   const { list, closePreview } = importing
   useBackPress(useIsFocused() && list !== undefined, closePreview)
 
@@ -64,7 +64,7 @@ export function ImportScreen(): ReactNode {
   )
 }
 
-function ListForm({ importing }: { importing: Importing }): ReactNode {
+function ListForm({ importing }: { importing: ImportForm }): ReactNode {
   const { clipboard } = useServices()
   const { text, read, progress, problem } = importing
   const footer = progress ? (

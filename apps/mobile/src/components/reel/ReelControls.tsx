@@ -34,7 +34,7 @@ export function SideControls({ reel, player, onPlay }: ReelControlsProps): React
       <BackButton />
       <View className="items-center">
         <Text variant="badge" tone="quiet" tabular className="text-center">
-          {reel.place}
+          {reel.position}
         </Text>
         <IconButton icon="skip-back" label="Previous" onPress={reel.previous} />
         <PlayButton player={player} onPlay={onPlay} />

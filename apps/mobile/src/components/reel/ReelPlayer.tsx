@@ -39,11 +39,11 @@ export function ReelPlayer({
     else playFromStart()
   }
 
-  // Coming back from the editor is no new turn, so the reel stays paused then.
-  const startTurn = useEffectEvent(() => {
+  // Coming back from the editor changes none of the effect's values, so the reel stays paused then.
+  const playIfFocused = useEffectEvent(() => {
     if (isFocused) playFromStart()
   })
-  useEffect(() => startTurn(), [player.isReady, reel.turn, clip?.id])
+  useEffect(() => playIfFocused(), [player.isReady, reel.playCount, clip?.id])
 
   const controls = { reel, player, onPlay: play }
   // The player keeps its place in the tree, so turning the phone does not load the video again.

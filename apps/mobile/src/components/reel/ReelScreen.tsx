@@ -18,7 +18,7 @@ export function ReelScreen(): ReactNode {
       {!isFullScreen && (
         <TopBar
           title="Reel"
-          subtitle={reel.place && reel.place + skipped}
+          subtitle={reel.position && reel.position + skipped}
           leading={<BackButton />}
         />
       )}
@@ -30,7 +30,7 @@ export function ReelScreen(): ReactNode {
 function Ending({ reel }: { reel: Reel }): ReactNode {
   if (!reel.ending) return <ErrorState error={reel.error} onRetry={reel.restart} />
 
-  const waysOn = {
+  const endingProps = {
     empty: { icon: 'film', action: { label: 'Go back', onPress: goBack } },
     finished: { icon: 'check', action: { label: 'Play again', onPress: reel.restart } },
     unplayable: { icon: 'video-off', action: { label: 'Try again', onPress: reel.restart } }
@@ -38,7 +38,7 @@ function Ending({ reel }: { reel: Reel }): ReactNode {
 
   return (
     <ScrollView contentContainerClassName="grow px-gutter pb-6">
-      <BlankState {...REEL_ENDINGS[reel.ending]} {...waysOn[reel.ending]} />
+      <BlankState {...REEL_ENDINGS[reel.ending]} {...endingProps[reel.ending]} />
       <SkippedClips clips={reel.skipped} />
     </ScrollView>
   )

@@ -1,9 +1,9 @@
 import { downloadPicture } from '@cuepin/backend-client'
 import { thumbnailLink, type OutputFile } from '@cuepin/core'
-import type { Outlets, PickedFile } from '@cuepin/hooks/exports'
+import type { PlatformActions, PickedFile } from '@cuepin/hooks/exports'
 import { showError, showToast } from '@/components/ui'
 
-export const outlets: Outlets = {
+export const platformActions: PlatformActions = {
   copy,
   saveFile,
   pickFile,

@@ -4,8 +4,8 @@ export interface PickedFile extends ChosenFile {
   name: string
 }
 
-/** How text leaves an app and comes back into it. */
-export interface Outlets {
+/** The clipboard, files and toasts, which the phone and the extension each supply in their own way. */
+export interface PlatformActions {
   /** `html` is the same text with its italics, for a word processor. */
   copy: (text: string, html?: string) => Promise<void>
   /** Offers text in the system's share sheet, where there is one. */

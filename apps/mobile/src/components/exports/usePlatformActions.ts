@@ -1,9 +1,9 @@
-import type { Outlets } from '@cuepin/hooks/exports'
+import type { PlatformActions } from '@cuepin/hooks/exports'
 import { showError, showToast } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { offerFile } from './ReadyFileSheet'
 
-export function useOutlets(): Outlets {
+export function usePlatformActions(): PlatformActions {
   const { clipboard, files, downloadThumbnail } = useServices()
   return {
     copy: clipboard.copy,
