@@ -30,7 +30,7 @@ const ACTIONS = {
   correct: async ({ device, clip, isLinkWrong }) => {
     if (isLinkWrong) await device.giveLink(clip.id, clip.video)
   },
-  // Undoing a rename takes back all of that video's corrections, so Lava is never renamed on purpose.
+  // A rename by mistake replaces an earlier one for good, so Lava is never renamed on purpose.
   rename: async ({ device, clip, isLinkWrong, title }) => {
     if (clip && !isLinkWrong && clip.video !== lava) await device.rename(clip.id, title)
   },

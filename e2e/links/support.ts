@@ -16,6 +16,13 @@ export const lava = {
   durationMs: 968_000,
   uploadedOn: '2020-01-01'
 }
+export const rain = {
+  youtubeVideoId: 'Rain0000001',
+  title: 'Rain',
+  channel: 'Weather',
+  durationMs: 420_000,
+  uploadedOn: null
+}
 /** The channel used the same title again a year later. */
 const tidesAgain = {
   ...tides,
@@ -25,7 +32,7 @@ const tidesAgain = {
 }
 const liveStream = { ...lava, youtubeVideoId: 'Live0000001', durationMs: null }
 
-export const ON_YOUTUBE = [tides, lava, tidesAgain, liveStream]
+export const ON_YOUTUBE = [tides, lava, rain, tidesAgain, liveStream]
 
 /** A device that makes the calls which the apps make for each thing that a person does with links. */
 export async function openLinkingDevice(api, sqlite?) {

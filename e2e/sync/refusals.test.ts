@@ -87,7 +87,7 @@ test("a device's batches fit the server's limits even when every row is the larg
 test('Discard does not take a video from under its clips', async () => {
   const { phone, id } = await twoDevices()
   await phone.addClip('Second')
-  await phone.library.clips.setLink(id, { youtubeVideoId: 'Lm3-pR_72cD' }, { onlyThisClip: true })
+  await phone.library.clips.setLink(id, { youtubeVideoId: 'Lm3-pR_72cD' }, { scope: 'thisClip' })
   const video = (await syncAndBeRefused(phone)).find(({ table }) => table === 'videos')
 
   await expect(phone.library.sync.discard(video)).rejects.toThrow('its clips first')

@@ -9,9 +9,10 @@ import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
 import { restoreBackup } from '@cuepin/library'
 import { createTestDatabase } from '@cuepin/server/test/testDatabase'
 import { serverForTest } from '@cuepin/server/test/useServer'
+import { delay } from 'es-toolkit'
 import { describe, expect, onTestFinished, test } from 'vitest'
 import { FIRST_SCHEMA } from '../../packages/library/src/database/migrations/001-firstSchema.ts'
-import { lava, openLinkingDevice, tides } from '../links/support.ts'
+import { lava, openLinkingDevice, rain, tides } from '../links/support.ts'
 import { restoreDump } from '../sync/support/dump.ts'
 
 const times = { createdAt: 1000, updatedAt: 2000 }
@@ -35,14 +36,18 @@ const videos = {
   tidesCorrected: video({ ...tides, durationMs: null, uploadedOn: null }),
   windLeftOver: video({ ...wind, youtubeVideoId: lava.youtubeVideoId }),
   snowWithLavasLink: video({ ...wind, title: 'Snow', youtubeVideoId: lava.youtubeVideoId }),
-  lavaEdited: video({ ...lava, ...edits })
+  lavaEdited: video({ ...lava, ...edits }),
+  rainAdded: video(rain),
+  unlinkedRenamed: video({ ...wind, title: 'Week 4' })
 }
 const clips = {
   tides: clip(videos.tidesCorrected, 'bubble'),
   lavaOnTidesRow: clip(videos.tidesWithLavasLink, 'manual'),
   snow: clip(videos.snowWithLavasLink, 'bubble'),
   lavaOnSnowsRow: clip(videos.snowWithLavasLink, 'share'),
-  lavaEdited: clip(videos.lavaEdited, 'bubble')
+  lavaEdited: clip(videos.lavaEdited, 'bubble'),
+  rainAdded: clip(videos.rainAdded, 'manual'),
+  unlinkedRenamed: clip(videos.unlinkedRenamed, 'bubble')
 }
 const tables = { videos: Object.values(videos), clips: Object.values(clips) }
 
@@ -112,6 +117,30 @@ describe.each([
     expect(await device.videoOf(clips.lavaEdited.id)).toMatchObject(edits)
   })
 
+  test("clearing a title that may have been edited gives YouTube's", async () => {
+    const device = await upgraded()
+
+    await device.rename(clips.lavaEdited.id, '')
+
+    expect((await device.videoOf(clips.lavaEdited.id)).title).toBe('Lava')
+  })
+
+  test('a title that the person edited stays when its video gets a link', async () => {
+    const device = await upgraded()
+
+    await device.giveLink(clips.unlinkedRenamed.id, rain)
+
+    expect((await device.videoOf(clips.unlinkedRenamed.id)).title).toBe('Week 4')
+  })
+
+  test('a new capture of a video that was added by its link takes that link', async () => {
+    const device = await upgraded()
+
+    const id = await device.capture(rain)
+
+    expect((await device.videoOf(id)).youtubeVideoId).toBe(rain.youtubeVideoId)
+  })
+
   test.each([
     ['was corrected', tides],
     ['has no clips left', wind]
@@ -145,4 +174,19 @@ test("a mistake made in 0.1.0 after the server's upgrade is mended when that dev
   await device.reconnect()
 
   expect((await device.videoOf(clips.lavaOnTidesRow.id)).title).toBe('Lava')
+})
+
+test('a rename in a 0.1.0 app shows on a video that was clipped in this version', async () => {
+  const api = createMemorySyncApi()
+  const device = await openLinkingDevice(api)
+  onTestFinished(device.library.close)
+  const { id, videoId, createdAt } = await device.clip(await device.clipOnWatchPage(tides))
+  await device.sync()
+  await delay(5)
+  const renamed = { ...tides, id: videoId, title: 'Week 3', createdAt, updatedAt: Date.now() }
+
+  await api.push({ changes: [upsertOf('videos', renamed)] })
+  await device.sync()
+
+  expect((await device.videoOf(id)).title).toBe('Week 3')
 })

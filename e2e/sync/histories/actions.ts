@@ -52,7 +52,9 @@ const CLIP_EDITS = {
   ),
   linkVideo: onClip(async (clip, { device, world, number }) => {
     const link = { youtubeVideoId: choose(LINKS, number) }
-    await device.library.clips.setLink(clip.id, link, { onlyThisClip: number < 6 })
+    await device.library.clips.setLink(clip.id, link, {
+      scope: number < 6 ? 'thisClip' : 'captures'
+    })
     const { videoId } = await device.clip(clip.id)
     if (videoId !== clip.videoId) world.ledger.edited('clips', clip.id, { video: { videoId } })
   }),

@@ -7,11 +7,15 @@ import {
   type TimeRange,
   type VideoFacts
 } from '@cuepin/core'
-import type { LinkChange } from '@cuepin/library'
+import type { LinkChange, LinkChangePreview, LinkScope } from '@cuepin/library'
 
 const MOST_CLIPS_NAMED = 4
 
 export const LINK_MISSING = 'Link missing – paste or share link'
+
+export const LINK_PLACEHOLDER = 'https://youtu.be/…'
+
+export const CHANGE_LINK = { title: 'Change link', label: 'New link', remove: 'Remove link' }
 
 export const AUTOMATIC_LINK = { message: 'Cuepin found this link.', remove: 'Not this video' }
 
@@ -36,10 +40,10 @@ export interface WrongVideoQuestion {
   cancel: () => void
 }
 
-interface LinkScope {
+export interface ScopeChoice {
+  scope: LinkScope
   title: string
   detail: string
-  onlyThisClip: boolean
 }
 
 /** "3 clips, at 1:00, 4:50 and 12:07". */
@@ -61,12 +65,18 @@ export function oneClipHint(clip: TimeRange): string {
   return `Only the clip at ${formatRange(clip)} changes. Its times and note stay.`
 }
 
-/** The two sets of clips that a changed link can go to. */
-export function linkScopes(all: TimeRange[], thisClip: TimeRange): LinkScope[] {
-  return [
-    { title: 'All captured from this video', detail: nameClips(all), onlyThisClip: false },
-    { title: 'Only this clip', detail: formatRange(thisClip), onlyThisClip: true }
-  ]
+/** The different sets of clips that a changed link can go to. The first is the default. */
+export function scopeChoices({ clips }: LinkChangePreview): ScopeChoice[] {
+  const choices: ScopeChoice[] = []
+  function offer(scope: LinkScope, title: string): void {
+    choices.push({ scope, title, detail: nameClips(clips[scope]) })
+  }
+
+  if (clips.captures.length > 1) offer('captures', 'All captured from this video')
+  offer('thisClip', 'Only this clip')
+  if (clips.everyClip.length > clips.captures.length)
+    offer('everyClip', 'Every clip with this link')
+  return choices
 }
 
 export function describeLinkChange({ from, to, clips }: LinkChange): string {

@@ -3,7 +3,6 @@ import {
   parseVideoLink,
   seemsAnotherVideo,
   type LookUpTitle,
-  type TimeRange,
   type YouTubeFacts
 } from '@cuepin/core'
 import type { LinkOptions } from '@cuepin/library'
@@ -14,7 +13,12 @@ import { useDraft } from '../drafts/useDraft.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
 import { findFacts } from './findFacts.ts'
-import type { WrongVideoQuestion } from './linkWording.ts'
+import {
+  firstLinkHint,
+  scopeChoices,
+  type ScopeChoice,
+  type WrongVideoQuestion
+} from './linkWording.ts'
 import { useSetLink } from './useSetLink.ts'
 
 export interface LinkField {
@@ -23,9 +27,11 @@ export interface LinkField {
   discard: () => void
   problem: string | null
   isSaving: boolean
-  /** This clip and the others that were captured from its video, by start. */
-  clips: TimeRange[]
-  /** Whether the person has edited the details of the video that is linked now. */
+  /** Names the clips that a first link goes to, if there are several. */
+  firstLinkHint: string | undefined
+  /** The sets of clips that a changed link can go to. */
+  scopes: ScopeChoice[]
+  /** Whether the person has edited the linked video's details since the clip got its link. */
   hasCorrections: boolean
   options: Required<LinkOptions>
   choose: (options: LinkOptions) => void
@@ -41,11 +47,13 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle, toasts: T
   const setLink = useSetLink(toasts)
   const draft = useDraft('link', clipId, { text: '' })
   const { text } = draft.values
-  const [options, setOptions] = useState({ onlyThisClip: false, undoCorrections: false })
+  const [options, setOptions] = useState<LinkOptions>({})
   const [question, setQuestion] = useState<WrongVideoQuestion | null>(null)
   const { data: preview } = useLibraryQuery(['linkChange', clipId], ({ clips }) =>
     clips.previewLinkChange(clipId)
   )
+  const scopes = preview ? scopeChoices(preview) : []
+  // Saving, confirming and removing share one mutation, so that the field has one state and error.
   const saving = useMutation({ mutationFn: (step: () => Promise<void>) => step() })
 
   async function apply(link: YouTubeFacts | null, onSaved?: () => void): Promise<void> {
@@ -78,9 +86,10 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle, toasts: T
     discard: draft.discard,
     problem: saving.error && describeError(saving.error),
     isSaving: saving.isPending,
-    clips: preview?.clips ?? [],
+    firstLinkHint: preview && firstLinkHint(preview.clips.captures),
+    scopes,
     hasCorrections: preview?.hasCorrections ?? false,
-    options,
+    options: { scope: scopes[0]?.scope ?? 'captures', undoCorrections: false, ...options },
     choose: (chosen) => setOptions({ ...options, ...chosen }),
     save: (onSaved) => saving.mutate(() => applyOrAsk(onSaved)),
     remove: (onSaved) => saving.mutate(() => apply(null, onSaved)),

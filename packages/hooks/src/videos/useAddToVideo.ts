@@ -17,7 +17,8 @@ export function useAddToVideo(video: ShownVideo, showUndo: Toasts['showUndo']): 
   async function clipRange(range: TimeRange): Promise<void> {
     const id = await library.clips.add({
       ...range,
-      video,
+      // The date may be a correction, and a copy would stay after that is undone.
+      video: { ...video, uploadedOn: null },
       note: '',
       boardId: null,
       source: 'manual'

@@ -120,7 +120,7 @@ async function findClips({ sqlite }: Edit, ids: string[]): Promise<Row<'clips'>[
   return [...(await rowsById(sqlite, 'clips', ids)).values()]
 }
 
-export async function getClip({ sqlite }: Pick<Edit, 'sqlite'>, id: string): Promise<Clip> {
+export async function getClip({ sqlite }: Pick<Edit, 'sqlite'>, id: string): Promise<Row<'clips'>> {
   const clip = await findRow(sqlite, 'clips', id)
   if (!clip) throw new InputError('clip-deleted', 'That clip has been deleted')
   return clip

@@ -61,18 +61,45 @@ describe('a clip that is changed alone', () => {
   test('leaves the others with their link', async () => {
     const { clips, first, second } = await wronglyLinked()
 
-    await clips.setLink(first.id, RIGHT, { onlyThisClip: true })
+    await clips.setLink(first.id, RIGHT, { scope: 'thisClip' })
 
     expect(await clips.ids({ youtubeVideoId: WRONG.youtubeVideoId })).toEqual([second.id])
   })
 
   test('is not moved by a later change to the others', async () => {
     const { clips, first, second, videoOf } = await wronglyLinked()
-    await clips.setLink(first.id, RIGHT, { onlyThisClip: true })
+    await clips.setLink(first.id, RIGHT, { scope: 'thisClip' })
 
     await clips.setLink(second.id, null)
 
     expect(await videoOf(first)).toMatchObject(RIGHT)
+  })
+})
+
+describe('a change for every clip with the link', () => {
+  const EVERY_CLIP = { scope: 'everyClip' }
+
+  async function withImportedClips() {
+    const library = await wronglyLinked()
+    const imported = { video: WRONG, startMs: 0, endMs: 5000, note: '' }
+    await library.clips.addMany({ clips: Array(120).fill(imported), boardId: null, laterCount: 0 })
+    return library
+  }
+
+  test('moves the imported clips and the captures together', async () => {
+    const { clips, first } = await withImportedClips()
+
+    await clips.setLink(first.id, RIGHT, EVERY_CLIP)
+
+    expect(await clips.ids(RIGHT)).toHaveLength(122)
+  })
+
+  test('can be undone', async () => {
+    const { clips, first } = await withImportedClips()
+
+    await clips.undoLinkChange(await clips.setLink(first.id, RIGHT, EVERY_CLIP))
+
+    expect(await clips.ids({ youtubeVideoId: WRONG.youtubeVideoId })).toHaveLength(122)
   })
 })
 
@@ -91,6 +118,18 @@ describe('a clip that was added with a wrong link', () => {
 
   test('keeps a title that was typed', async () => {
     expect(await titleOnceCorrected('About the sea')).toBe('About the sea')
+  })
+
+  test('gets the row that it would have had with the right one', async () => {
+    const { addClip, clips, videos } = await testLibrary()
+    const lookedUp = { ...RIGHT, title: tides.title, channel: tides.channel, durationMs: null }
+    const careful = await addClip({ source: 'manual', video: lookedUp })
+    const careless = await addClip({ source: 'manual', video: WRONG })
+    await videos.saveFacts(WRONG)
+
+    await clips.setLink(careless.id, lookedUp)
+
+    expect((await clips.get(careless.id)).videoId).toBe(careful.videoId)
   })
 })
 
@@ -117,9 +156,36 @@ describe('a rename under a wrong link', () => {
   })
 })
 
+describe('a correction that the other video had before the wrong link', () => {
+  async function correctedEarlier() {
+    const { addClip, clips, videos } = await testLibrary()
+    await addClip({ video: WRONG })
+    const { id } = await addClip()
+    await videos.correct(WRONG.youtubeVideoId, { channel: 'Dr Reed' })
+    await clips.setLink(id, WRONG)
+    return { clips, videos, id }
+  }
+
+  test('is not offered for undoing', async () => {
+    const { clips, id } = await correctedEarlier()
+
+    expect(await clips.previewLinkChange(id)).toMatchObject({ hasCorrections: false })
+  })
+
+  test('stays when a later rename is undone', async () => {
+    const { clips, videos, id } = await correctedEarlier()
+    await videos.correct(WRONG.youtubeVideoId, { title: 'Week 3' })
+
+    await clips.setLink(id, RIGHT, { undoCorrections: true })
+
+    const lava = await videos.get(WRONG.youtubeVideoId)
+    expect(lava).toMatchObject({ title: 'Lava', channel: 'Dr Reed' })
+  })
+})
+
 test.each([
   ['a new link', RIGHT, {}],
-  ['a new link for one clip', RIGHT, { onlyThisClip: true }],
+  ['a new link for one clip', RIGHT, { scope: 'thisClip' }],
   ['a removal', null, {}],
   ['undoing a rename', RIGHT, { undoCorrections: true }]
 ])('after Undo of %s, every clip shows its video as before', async (_change, link, options) => {

@@ -1,37 +1,32 @@
-import {
-  correctionsOf,
-  NO_CORRECTIONS,
-  UNKNOWN_VIDEO,
-  type Clip,
-  type Corrections,
-  type TimeRange,
-  type Video,
-  type VideoFacts,
-  type YouTubeFacts,
-  type YouTubeVideo
-} from '@cuepin/core'
-import { isEqual } from 'es-toolkit'
+import type { Corrections, TimeRange, VideoFacts, YouTubeFacts } from '@cuepin/core'
+import { mapValues } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
-import { selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import type { Store } from '../store.ts'
-import { findOrAddRow } from '../videos/matchVideo.ts'
-import { keepFacts, readYouTubeVideo } from '../videos/youtubeVideos.ts'
-import { cameWithLink, readLinkGroup, seenApartFromLink } from './linkGroup.ts'
+import { readYouTubeVideo, saveFacts } from '../videos/youtubeVideos.ts'
+import {
+  clipsInScope,
+  correctionsSinceLinked,
+  readLinkGroup,
+  seenApartFromLink,
+  type LinkGroup,
+  type LinkScope
+} from './linkGroup.ts'
+import { moveBack, moveToLink, type EditedRows } from './moveToLink.ts'
 
 export interface LinkOptions {
-  /** Leaves the other clips that were captured from the video with the link that they have. */
-  onlyThisClip?: boolean
-  /** Takes back the person's corrections to the video that was linked until now. */
+  /** 'captures' if left out. */
+  scope?: LinkScope
+  /** Takes back the corrections that were made to the old video since the clip got its link. */
   undoCorrections?: boolean
 }
 
-interface LinkChangePreview {
+export interface LinkChangePreview {
   /** What the clip knows of its video apart from its link. */
   seen: VideoFacts
-  /** The clips that a new link goes to, this one included, by start. */
-  clips: TimeRange[]
-  /** Whether the person has corrected the video that is linked now. */
+  /** The clips that a new link would go to, by start. */
+  clips: Record<LinkScope, TimeRange[]>
+  /** Whether `undoCorrections` would take anything back. */
   hasCorrections: boolean
 }
 
@@ -41,13 +36,13 @@ export interface LinkChange {
   to: string | null
   /** The clips whose link changed, by start. */
   clips: TimeRange[]
-  /** The rows that were edited, as they were. */
-  before: { videos: Video[]; clips: Clip[]; youtubeVideo: YouTubeVideo | null }
+  before: EditedRows
+  undoneCorrections: Partial<Corrections>
 }
 
 export interface ClipLinks {
   previewLinkChange: (id: string) => Promise<LinkChangePreview>
-  /** Gives, changes or removes the link of a clip and of those captured from the same video. */
+  /** Gives, changes or removes the link of a clip, and of the others in the scope. */
   setLink: (id: string, link: YouTubeFacts | null, options?: LinkOptions) => Promise<LinkChange>
   undoLinkChange: (change: LinkChange) => Promise<void>
 }
@@ -63,9 +58,13 @@ export function createClipLinks(store: Store): ClipLinks {
 async function previewLinkChange(sqlite: Sqlite, id: string): Promise<LinkChangePreview> {
   const group = await readLinkGroup(sqlite, id)
   return {
-    seen: seenApartFromLink(group),
-    clips: rangesOf(group.clips),
-    hasCorrections: !isEqual(correctionsOf(group.known ?? NO_CORRECTIONS), NO_CORRECTIONS)
+    seen: seenApartFromLink(group.clip, group.row, group.known),
+    clips: {
+      captures: rangesInScope(group, 'captures'),
+      thisClip: rangesInScope(group, 'thisClip'),
+      everyClip: rangesInScope(group, 'everyClip')
+    },
+    hasCorrections: Object.keys(correctionsSinceLinked(group)).length > 0
   }
 }
 
@@ -73,74 +72,41 @@ async function setLink(
   edit: Edit,
   id: string,
   link: YouTubeFacts | null,
-  { onlyThisClip, undoCorrections }: LinkOptions
+  { scope = 'captures', undoCorrections }: LinkOptions
 ): Promise<LinkChange> {
   const group = await readLinkGroup(edit.sqlite, id)
-  const { clip, video, known } = group
-  const from = video.youtubeVideoId
+  const from = group.row.youtubeVideoId
   const to = link?.youtubeVideoId ?? null
-  const before: LinkChange['before'] = { videos: [], clips: [], youtubeVideo: null }
-  if (to === from) return { from, to, clips: [], before }
-
-  const isAlone = cameWithLink(clip, video) || (onlyThisClip && group.clips.length > 1)
-  if (isAlone) {
-    const seen = { ...seenApartFromLink(group), youtubeVideoId: to }
-    await setApart(edit, [clip], { ...seen, ...correctionsOf(video) })
-    before.clips = [clip]
-  } else {
-    await setApart(edit, group.others, {
-      ...UNKNOWN_VIDEO,
-      ...NO_CORRECTIONS,
-      youtubeVideoId: from
-    })
-    for (const row of group.videos) await edit.update('videos', [row], withLink(row, to))
-    before.clips = group.others
-    before.videos = group.videos
+  if (to === from) {
+    return { from, to, clips: [], before: { videos: [], clips: [] }, undoneCorrections: {} }
   }
 
-  if (undoCorrections && known) {
-    await edit.update('youtubeVideos', [known], NO_CORRECTIONS)
-    before.youtubeVideo = known
-  }
-  if (link) await keepFacts(edit, link)
-  return { from, to, clips: rangesOf(isAlone ? [clip] : group.clips), before }
+  const before = await moveToLink(edit, group, scope, link)
+  const undoneCorrections = undoCorrections ? correctionsSinceLinked(group) : {}
+  await setCorrections(
+    edit,
+    from,
+    mapValues(undoneCorrections, () => null)
+  )
+  if (link) await saveFacts(edit, link)
+  return { from, to, clips: rangesInScope(group, scope), before, undoneCorrections }
 }
 
-/** Moves clips to a row that no capture joins, so that no other clip's correction moves them. */
-async function setApart(
+async function undoLinkChange(edit: Edit, change: LinkChange): Promise<void> {
+  await moveBack(edit, change.before)
+  await setCorrections(edit, change.from, change.undoneCorrections)
+}
+
+async function setCorrections(
   edit: Edit,
-  clips: Clip[],
-  values: VideoFacts & Corrections
+  youtubeVideoId: string | null,
+  corrections: Partial<Corrections>
 ): Promise<void> {
-  if (clips.length === 0) return
-  const videoId = await findOrAddRow(edit, { ...values, origin: 'clip' })
-  await edit.update('clips', clips, { videoId })
+  if (!youtubeVideoId) return
+  const known = await readYouTubeVideo(edit.sqlite, youtubeVideoId)
+  await edit.update('youtubeVideos', [known], corrections)
 }
 
-function withLink(row: Video, youtubeVideoId: string | null): Partial<Video> {
-  return {
-    youtubeVideoId,
-    // From now on the linked video's facts show before this row's.
-    origin: row.origin === 'unknown' ? 'capture' : row.origin,
-    // No capture sees a date, so the date of a linked row came with that link.
-    uploadedOn: row.youtubeVideoId ? null : row.uploadedOn
-  }
-}
-
-async function undoLinkChange({ sqlite, update }: Edit, { before }: LinkChange): Promise<void> {
-  for (const { id, youtubeVideoId, origin, uploadedOn } of before.videos) {
-    const rows = await selectRows(sqlite, 'videos', 'id = ?', [id])
-    await update('videos', rows, { youtubeVideoId, origin, uploadedOn })
-  }
-  for (const { id, videoId } of before.clips) {
-    await update('clips', await selectRows(sqlite, 'clips', 'id = ?', [id]), { videoId })
-  }
-  if (before.youtubeVideo) {
-    const known = await readYouTubeVideo(sqlite, before.youtubeVideo.youtubeVideoId)
-    await update('youtubeVideos', [known], correctionsOf(before.youtubeVideo))
-  }
-}
-
-function rangesOf(clips: Clip[]): TimeRange[] {
-  return clips.map(({ startMs, endMs }) => ({ startMs, endMs }))
+function rangesInScope(group: LinkGroup, scope: LinkScope): TimeRange[] {
+  return clipsInScope(group, scope).map(({ startMs, endMs }) => ({ startMs, endMs }))
 }

@@ -1,7 +1,7 @@
 import { tagKey } from '@cuepin/core'
 import { LIST, type SqlValue } from '../database/database.ts'
 import { matchQuery } from '../search/searchTerms.ts'
-import { IS_ROW_OF_VIDEO } from '../videos/loadVideos.ts'
+import { isRowOfVideo } from '../videos/conditions.ts'
 
 /** The board filter for clips on no board, or on one that is gone. */
 export const NO_BOARD = 'none'
@@ -88,7 +88,7 @@ function filters(query: ClipQuery): Statement[] {
   const where = (sql: string, ...params: SqlValue[]): number => conditions.push({ sql, params })
 
   where('videos.id = clips.videoId')
-  if (videoId) where(IS_ROW_OF_VIDEO, videoId, videoId, videoId)
+  if (videoId) conditions.push(isRowOfVideo(videoId))
   if (youtubeVideoId) where('videos.youtubeVideoId = ?', youtubeVideoId)
   if (hasLink !== undefined) where(`videos.youtubeVideoId IS ${hasLink ? 'NOT NULL' : 'NULL'}`)
   if (newestOfEachVideo) conditions.push(hasNoNewerSibling(query))

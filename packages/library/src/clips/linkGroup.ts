@@ -2,70 +2,116 @@ import {
   factsOf,
   InputError,
   UNKNOWN_VIDEO,
+  youtubeRowId,
   type Clip,
+  type Corrections,
+  type Row,
   type Video,
   type VideoFacts,
   type YouTubeVideo
 } from '@cuepin/core'
-import { sortBy } from 'es-toolkit'
+import { partition, sortBy } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { findRow, selectRows } from '../database/rows.ts'
 import { selectCaptures } from '../videos/matchVideo.ts'
-import { readYouTubeVideo } from '../videos/youtubeVideos.ts'
 import { getClip } from './clipEdits.ts'
 
-/** A clip, and all that a change of its link touches. */
+/**
+ * The clips that a change of link goes to: all that were captured from the clip's video, the clip
+ * alone, or every clip that has its link, however it got it.
+ */
+export type LinkScope = 'captures' | 'thisClip' | 'everyClip'
+
+/** A row of `videos` with its clips. */
+interface RowWithClips {
+  row: Row<'videos'>
+  /** These got the link through the row, and follow it to another. */
+  captured: Clip[]
+  /** These came with the link. */
+  added: Clip[]
+}
+
+/** A clip, and all that a change of its link can touch. */
 export interface LinkGroup {
-  clip: Clip
-  video: Video
+  clip: Row<'clips'>
+  row: Row<'videos'>
   /** What is known of the YouTube video that is linked now. */
-  known: YouTubeVideo | null
-  /** The rows that hold captures of the video, and have the same link as this clip. */
-  videos: Video[]
-  /** The clips that a new link goes to, this one included, by start. */
-  clips: Clip[]
-  /** The clips in `videos` that came with the link, and so keep it. */
-  others: Clip[]
+  known: Row<'youtubeVideos'> | null
+  /** The rows with captures of the clip's video. There are none if the clip came with its link. */
+  captures: RowWithClips[]
+  /** Every row that has the clip's link. */
+  withSameLink: RowWithClips[]
 }
 
 export async function readLinkGroup(sqlite: Sqlite, clipId: string): Promise<LinkGroup> {
   const clip = await getClip({ sqlite }, clipId)
-  const video = await findRow(sqlite, 'videos', clip.videoId)
-  if (!video) throw new InputError('no-video', 'This clip’s video has not synced yet')
-  const known = video.youtubeVideoId ? await readYouTubeVideo(sqlite, video.youtubeVideoId) : null
-  if (cameWithLink(clip, video))
-    return { clip, video, known, videos: [], clips: [clip], others: [] }
+  const row = await findRow(sqlite, 'videos', clip.videoId)
+  if (!row) throw new InputError('no-video', 'This clip’s video has not synced yet')
 
-  const videos = [video, ...(await otherCapturesOf(sqlite, video))]
-  const clips: Clip[] = []
-  const others: Clip[] = []
-  for (const row of videos) {
-    for (const each of await selectRows(sqlite, 'clips', 'videoId = ?', [row.id])) {
-      if (cameWithLink(each, row)) others.push(each)
-      else clips.push(each)
-    }
+  const link = row.youtubeVideoId
+  const captures = cameWithLink(clip, row) ? [] : [row, ...(await otherCapturesOf(sqlite, row))]
+  const withSameLink = await selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [link])
+  return {
+    clip,
+    row,
+    known: link ? await findRow(sqlite, 'youtubeVideos', youtubeRowId(link)) : null,
+    captures: await withClips(sqlite, captures),
+    withSameLink: await withClips(sqlite, withSameLink)
   }
-  return { clip, video, known, videos, clips: sortBy(clips, ['startMs']), others }
 }
 
-/** A row of unknown origin can hold captures beside clips that were added with its link. */
-export function cameWithLink({ source }: Clip, { origin, youtubeVideoId }: Video): boolean {
+/** Ordered by start. The group's own clip is always among them. */
+export function clipsInScope(group: LinkGroup, scope: LinkScope): Clip[] {
+  const captures = group.captures.flatMap(({ captured }) => captured)
+  const everyClip = group.withSameLink.flatMap(({ captured, added }) => [...captured, ...added])
+  const clips = { captures, everyClip, thisClip: [] }[scope]
+  return clips.length > 0 ? sortBy(clips, ['startMs']) : [group.clip]
+}
+
+/** What a clip keeps of its video when it loses its link. */
+export function seenApartFromLink(clip: Clip, row: Video, known: YouTubeVideo | null): VideoFacts {
+  const seen = { ...factsOf(row), youtubeVideoId: null, uploadedOn: null }
+  if (clip.source === 'bubble' || !cameWithLink(clip, row)) return seen
+  // Nobody saw this video play. Its title is the person's only if the link did not give it.
+  return row.title === known?.title ? UNKNOWN_VIDEO : { ...seen, durationMs: null }
+}
+
+/** The linked video's corrections that were made since the clip got its link. */
+export function correctionsSinceLinked({ clip, row, known }: LinkGroup): Partial<Corrections> {
+  const corrections: Partial<Corrections> = {}
+  if (!known) return corrections
+
+  // A link that Cuepin found has no real time, so the row's own stands in for it.
+  const rowLinkedAt = Math.max(row.linkUpdatedAt, row.createdAt)
+  const linkedAt = cameWithLink(clip, row) ? clip.videoUpdatedAt : rowLinkedAt
+  for (const field of ['correctedTitle', 'correctedChannel', 'correctedUploadedOn'] as const) {
+    const isSinceLinked = known[`${field}UpdatedAt`] >= linkedAt
+    if (known[field] !== null && isSinceLinked) corrections[field] = known[field]
+  }
+  return corrections
+}
+
+/** A row from 0.1.0 can hold captures beside clips that were added with its link. */
+function cameWithLink({ source }: Clip, { origin, youtubeVideoId }: Video): boolean {
   if (!youtubeVideoId) return false
   return origin === 'clip' || (origin === 'unknown' && source !== 'bubble')
 }
 
-/** What a clip keeps of its video when it loses its link. */
-export function seenApartFromLink({ clip, video, known }: LinkGroup): VideoFacts {
-  const seen = { ...factsOf(video), youtubeVideoId: null, uploadedOn: null }
-  if (clip.source === 'bubble' || !cameWithLink(clip, video)) return seen
-  // Nobody saw this video play. Its title is the person's only if the link did not give it.
-  return video.title === known?.title ? UNKNOWN_VIDEO : { ...seen, durationMs: null }
+/** Two devices whose players differ on a video's length make a row each. */
+async function otherCapturesOf(sqlite: Sqlite, row: Video): Promise<Row<'videos'>[]> {
+  if (row.origin === 'clip') return []
+  const captures = await selectCaptures(sqlite, row)
+  return captures.filter(
+    (other) => other.id !== row.id && other.youtubeVideoId === row.youtubeVideoId
+  )
 }
 
-async function otherCapturesOf(sqlite: Sqlite, video: Video): Promise<Video[]> {
-  if (video.origin === 'clip') return []
-  const captures = await selectCaptures(sqlite, video)
-  return captures.filter(
-    (row) => row.id !== video.id && row.youtubeVideoId === video.youtubeVideoId
-  )
+async function withClips(sqlite: Sqlite, rows: Row<'videos'>[]): Promise<RowWithClips[]> {
+  const rowsWithClips: RowWithClips[] = []
+  for (const row of rows) {
+    const clips = await selectRows(sqlite, 'clips', 'videoId = ?', [row.id])
+    const [added, captured] = partition(clips, (clip) => cameWithLink(clip, row))
+    rowsWithClips.push({ row, captured, added })
+  }
+  return rowsWithClips
 }

@@ -47,6 +47,16 @@ describe('a watch page', () => {
   })
 })
 
+test("a looked-up title and a player's length together link a capture", async () => {
+  const { addClip, videos, shown } = await libraryWithCapture()
+  await addClip({ video: { youtubeVideoId: YOUTUBE_ID }, source: 'manual' })
+  await videos.saveFacts({ ...watchPage, durationMs: null })
+
+  await videos.saveFacts({ youtubeVideoId: YOUTUBE_ID, durationMs: tides.durationMs })
+
+  expect((await shown()).youtubeVideoId).toBe(YOUTUBE_ID)
+})
+
 test('a link that was found does not replace one that the person gave meanwhile', async () => {
   const { videos, clips, clip, shown } = await libraryWithCapture()
   await clips.setLink(clip.id, { youtubeVideoId: 'Other000001' })

@@ -1,11 +1,12 @@
 // Cuepin links a capture by itself only where exactly one YouTube video, known or just found, has
 // its title, channel and length, and never where a person has given or removed a link.
-import { DURATION_TOLERANCE_MS, NEVER_GIVEN, type Row, type VideoFacts } from '@cuepin/core'
+import { NEVER_GIVEN, type Row, type VideoFacts } from '@cuepin/core'
 import { compact, uniq } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import type { Store } from '../store.ts'
+import { HAS_CLIPS, HAS_KNOWN_NAMES_AND_LENGTH } from './conditions.ts'
 import { selectSameVideo } from './sameVideo.ts'
 
 interface CertainLink {
@@ -13,22 +14,24 @@ interface CertainLink {
   youtubeVideoId: string
 }
 
-const FITS_A_KNOWN_VIDEO = `youtubeVideoId IS NULL AND EXISTS (
-  SELECT 1 FROM youtubeVideos AS known
-  WHERE known.title = videos.title AND known.channel = videos.channel
-    AND abs(known.durationMs - videos.durationMs) <= ${DURATION_TOLERANCE_MS})`
+const FITS_A_KNOWN_VIDEO = `youtubeVideoId IS NULL
+  AND EXISTS (SELECT 1 FROM youtubeVideos AS known WHERE ${HAS_KNOWN_NAMES_AND_LENGTH})`
 
 export function mayLinkAutomatically({ origin, linkUpdatedAt }: Row<'videos'>): boolean {
   return origin !== 'clip' && linkUpdatedAt === NEVER_GIVEN
 }
 
-/** For the captures with these facts. If the facts name a YouTube video, it counts as found. */
-export async function findCertainLinks(sqlite: Sqlite, facts: VideoFacts): Promise<CertainLink[]> {
-  return certainLinks(sqlite, await selectSameVideo(sqlite, 'videos', facts), facts.youtubeVideoId)
+/** Whether `linkCapturesOf` would give any clip a link. */
+export async function wouldLinkClips(sqlite: Sqlite, facts: VideoFacts): Promise<boolean> {
+  const rows = await selectSameVideo(sqlite, 'videos', facts, HAS_CLIPS)
+  const links = await certainLinks(sqlite, rows, facts.youtubeVideoId)
+  return links.length > 0
 }
 
+/** Links the captures that have these facts. If the facts name a YouTube video, it counts as found. */
 export async function linkCapturesOf(edit: Edit, facts: VideoFacts): Promise<void> {
-  await fillInLinks(edit, await findCertainLinks(edit.sqlite, facts))
+  const rows = await selectSameVideo(edit.sqlite, 'videos', facts)
+  await fillInLinks(edit, await certainLinks(edit.sqlite, rows, facts.youtubeVideoId))
 }
 
 /** For a search result, whose names the search has already compared with the capture's. */

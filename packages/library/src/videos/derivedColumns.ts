@@ -2,9 +2,22 @@
 // title sort, and `needsTitle`, whether its link should be looked up.
 import { createPacer, showVideo, titleSortKey, videoTitle, type Table } from '@cuepin/core'
 import { LIST, type Database, type Sqlite } from '../database/database.ts'
-import { followLinks } from './loadVideos.ts'
+import { HAS_CORRECTIONS, HAS_KNOWN_NAMES_AND_LENGTH } from './conditions.ts'
+import { loadVideoSources } from './loadVideos.ts'
 
 const VIDEOS_PER_BATCH = 100
+
+const JOIN_LINKED_ROWS =
+  'CROSS JOIN videos AS linked ON linked.youtubeVideoId = known.youtubeVideoId'
+
+const ROWS_LINKED_TO = `
+  SELECT linked.id FROM youtubeVideos AS known ${JOIN_LINKED_ROWS} WHERE known.id IN ${LIST}`
+
+// This goes by what the capture saw and not by its link, which may just have been taken away.
+const ROWS_SHARING_CORRECTIONS_OF = `
+  SELECT linked.id FROM videos
+  CROSS JOIN youtubeVideos AS known ON ${HAS_KNOWN_NAMES_AND_LENGTH} ${JOIN_LINKED_ROWS}
+  WHERE videos.id IN ${LIST} AND ${HAS_CORRECTIONS}`
 
 /** The rows of `videos` that may show differently once these rows of a table have changed. */
 export async function videosTouchedBy(
@@ -12,24 +25,23 @@ export async function videosTouchedBy(
   table: Table,
   ids: string[]
 ): Promise<string[]> {
-  if (table !== 'youtubeVideos') return table === 'videos' ? ids : []
-  const rows = await sqlite.query<{ id: string }>(
-    `SELECT videos.id FROM youtubeVideos CROSS JOIN videos USING (youtubeVideoId)
-     WHERE youtubeVideos.id IN ${LIST}`,
-    [JSON.stringify(ids)]
-  )
-  return rows.map(({ id }) => id)
+  async function selectIds(sql: string): Promise<string[]> {
+    const rows = await sqlite.query<{ id: string }>(sql, [JSON.stringify(ids)])
+    return rows.map(({ id }) => id)
+  }
+
+  if (table === 'youtubeVideos') return selectIds(ROWS_LINKED_TO)
+  if (table === 'videos') return [...ids, ...(await selectIds(ROWS_SHARING_CORRECTIONS_OF))]
+  return []
 }
 
 export async function updateDerivedColumns(sqlite: Sqlite, ids: string[]): Promise<void> {
-  const values = (await followLinks(sqlite, ids)).map(({ row, known }) => {
-    const video = showVideo(row, known)
-    // A title of unknown origin shows before YouTube's, so looking it up would change nothing.
-    const hasTitle = known?.title || (row.origin === 'unknown' && row.title)
+  const values = (await loadVideoSources(sqlite, ids)).map((sources) => {
+    const video = showVideo(sources)
     return {
-      id: row.id,
+      id: sources.seen.id,
       sortKey: `${titleSortKey(videoTitle(video))}\t${video.id}`,
-      needsTitle: row.youtubeVideoId !== null && !hasTitle
+      needsTitle: video.youtubeVideoId !== null && !sources.known?.title
     }
   })
   await sqlite.query(
@@ -42,9 +54,11 @@ export async function updateDerivedColumns(sqlite: Sqlite, ids: string[]): Promi
 /** A migration that outdates the columns leaves `sortKey` blank, and this works them out again. */
 export async function fillDerivedColumns(database: Database): Promise<void> {
   const pace = createPacer()
-  for (let ids = await findBlank(database); ids.length > 0; ids = await findBlank(database)) {
+  let ids = await findBlank(database)
+  while (ids.length > 0) {
     await database.write((sqlite) => updateDerivedColumns(sqlite, ids))
     await pace()
+    ids = await findBlank(database)
   }
 }
 

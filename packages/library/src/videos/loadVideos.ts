@@ -1,27 +1,42 @@
-import { showVideo, type Row, type ShownVideo, type YouTubeVideo } from '@cuepin/core'
+import { showVideo, type ShownVideo, type VideoSources } from '@cuepin/core'
+import { sortBy } from 'es-toolkit'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
+import { HAS_CORRECTIONS, HAS_KNOWN_NAMES_AND_LENGTH, linkedVideo } from './conditions.ts'
 
-/** Holds for each row of one video. It takes a YouTube id or a row's id, three times. */
-export const IS_ROW_OF_VIDEO = `(videos.id = ? OR videos.youtubeVideoId =
-  ifnull((SELECT youtubeVideoId FROM videos WHERE id = ?), ?))`
+// A link alone is not enough to share a capture's corrections, since a wrong one would then rename
+// another video's clips. YouTube's facts must be the ones that the capture saw.
+const SHARES_ITS_CORRECTIONS = `origin = 'capture' AND ${HAS_CORRECTIONS}
+  AND ${linkedVideo(HAS_KNOWN_NAMES_AND_LENGTH)}`
 
-interface LinkedRow {
-  row: Row<'videos'>
-  /** What is known of the YouTube video that the row's link points to. */
-  known: YouTubeVideo | undefined
-}
-
-/** How each of these rows shows, by its id. */
+/** How each of these rows of `videos` shows, by its id. */
 export async function loadVideos(sqlite: Sqlite, ids: string[]): Promise<Map<string, ShownVideo>> {
-  const rows = await followLinks(sqlite, ids)
-  return new Map(rows.map(({ row, known }) => [row.id, showVideo(row, known)]))
+  const allSources = await loadVideoSources(sqlite, ids)
+  return new Map(allSources.map((sources) => [sources.seen.id, showVideo(sources)]))
 }
 
-export async function followLinks(sqlite: Sqlite, ids: string[]): Promise<LinkedRow[]> {
+export async function loadVideoSources(sqlite: Sqlite, ids: string[]): Promise<VideoSources[]> {
   const rows = await selectRows(sqlite, 'videos', `id IN ${LIST}`, [JSON.stringify(ids)])
-  const links = JSON.stringify(rows.map(({ youtubeVideoId }) => youtubeVideoId))
-  const known = await selectRows(sqlite, 'youtubeVideos', `youtubeVideoId IN ${LIST}`, [links])
-  const knownByLink = new Map(known.map((video) => [video.youtubeVideoId, video]))
-  return rows.map((row) => ({ row, known: knownByLink.get(row.youtubeVideoId ?? '') }))
+  const hasLink = `youtubeVideoId IN ${LIST}`
+  const links = [JSON.stringify(rows.map((row) => row.youtubeVideoId))]
+  const known = await selectRows(sqlite, 'youtubeVideos', hasLink, links)
+  const corrected = await selectRows(
+    sqlite,
+    'videos',
+    `${hasLink} AND ${SHARES_ITS_CORRECTIONS}`,
+    links
+  )
+
+  const knownByLink = byLink(known)
+  const correctedByLink = byLink(sortBy(corrected, ['createdAt', 'id']))
+  return rows.map((seen) => ({
+    seen,
+    known: knownByLink.get(seen.youtubeVideoId),
+    earlierCorrections: correctedByLink.get(seen.youtubeVideoId)
+  }))
+}
+
+/** Of several rows with one link, the last is kept. */
+function byLink<T extends { youtubeVideoId: string | null }>(rows: T[]): Map<string | null, T> {
+  return new Map(rows.map((row) => [row.youtubeVideoId, row]))
 }

@@ -13,19 +13,23 @@ import type { Sqlite } from '../database/database.ts'
 import { findRow } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import { linkCapturesOf } from './automaticLinks.ts'
+import { HAS_CLIPS, HAS_KNOWN_NAMES, linkedVideo } from './conditions.ts'
 import { selectSameVideo } from './sameVideo.ts'
-import { keepFacts } from './youtubeVideos.ts'
+import { saveFacts } from './youtubeVideos.ts'
 
 type VideoValues = Omit<Video, 'id' | 'createdAt' | 'updatedAt'>
 
-/** The link of a row with no captured clip left may be a mistake that nobody had to correct. */
-const HAS_CAPTURED_CLIP = `origin != 'clip' AND EXISTS (
-  SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL
-    AND (origin = 'capture' OR source = 'bubble'))`
+const HAS_BUBBLE_CLIPS = `EXISTS (
+  SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL AND source = 'bubble')`
+
+// The link of a row with no captured clip left may be a mistake that nobody had to correct. A row
+// from 0.1.0 that has only added clips is trusted once YouTube has confirmed its title and channel.
+const TAKES_CAPTURES = `origin != 'clip' AND ${HAS_CLIPS}
+  AND (origin = 'capture' OR ${HAS_BUBBLE_CLIPS} OR ${linkedVideo(HAS_KNOWN_NAMES)})`
 
 /** The rows that hold earlier captures of this video. Two devices may have made one each. */
 export function selectCaptures(sqlite: Sqlite, seen: VideoFacts): Promise<Row<'videos'>[]> {
-  return selectSameVideo(sqlite, 'videos', seen, HAS_CAPTURED_CLIP)
+  return selectSameVideo(sqlite, 'videos', seen, TAKES_CAPTURES)
 }
 
 /** The id of the row for a new clip's video, which is added if the library has none. */
@@ -38,8 +42,8 @@ export async function findOrAddVideo(
   const { youtubeVideoId } = seen
   if (!youtubeVideoId) return findOrAddCapture(edit, seen)
 
-  // A player that names the id speaks for YouTube, once it has loaded as far as the channel.
-  if (source === 'bubble' && seen.channel) await keepFacts(edit, { ...seen, youtubeVideoId })
+  // The facts of a player that names the id are YouTube's own. With no channel it is still loading.
+  if (source === 'bubble' && seen.channel) await saveFacts(edit, { ...seen, youtubeVideoId })
   return findOrAddRow(edit, { ...seen, ...NO_CORRECTIONS, origin: 'clip' })
 }
 
@@ -63,11 +67,11 @@ export async function findOrAddRow(edit: Edit, values: VideoValues): Promise<str
   const canBeShared = youtubeVideoId !== null || (origin === 'capture' && title !== '')
   if (!canBeShared) return addRow(edit, values, edit.newRow().id)
 
+  // A row that has since been given a link or a correction must not pass it on, so the next id is tried.
   for (let attempt = 0; ; attempt++) {
     const id = derivedId('video', origin, youtubeVideoId, title, channel, durationMs, attempt)
     const stored = await findRow(edit.sqlite, 'videos', id)
     if (!stored) return addRow(edit, values, id)
-    // A row that has since been given a link or a correction must not pass it on.
     const isUntouched = isEqual(stored, { ...stored, ...values })
     if (isUntouched) return id
   }

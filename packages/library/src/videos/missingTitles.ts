@@ -2,7 +2,8 @@ import { logError, type LookUpTitle } from '@cuepin/core'
 import { Mutex } from 'async-mutex'
 import type { Store } from '../store.ts'
 import type { Network } from '../sync/remote.ts'
-import { keepFacts } from './youtubeVideos.ts'
+import { HAS_CLIPS } from './conditions.ts'
+import { saveFacts } from './youtubeVideos.ts'
 
 // A private or removed video never gives a title, so the waits grow from 5 seconds to a day.
 const FIRST_WAIT_MS = 5000
@@ -72,8 +73,7 @@ async function readNext({ database }: Store): Promise<MissingTitle | undefined> 
     sqlite.query<MissingTitle>(
       `SELECT youtubeVideoId, ifnull(attempts, 0) AS attempts, ifnull(nextTryAt, 0) AS nextTryAt
        FROM videos LEFT JOIN titleAttempts USING (youtubeVideoId)
-       WHERE needsTitle
-         AND EXISTS (SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL)
+       WHERE needsTitle AND ${HAS_CLIPS}
        ORDER BY nextTryAt, createdAt DESC LIMIT 1`
     )
   )
@@ -95,5 +95,5 @@ async function lookUp(
     ])
   )
   const found = await lookUpTitle(youtubeVideoId)
-  if (found) await store.edit((edit) => keepFacts(edit, { ...found, youtubeVideoId }))
+  if (found) await store.edit((edit) => saveFacts(edit, { ...found, youtubeVideoId }))
 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { testLibrary, tides, YOUTUBE_ID } from '../../test/testLibrary.ts'
 
 const watchPage = { ...tides, youtubeVideoId: YOUTUBE_ID }
@@ -49,6 +49,18 @@ test('a video that was only watched leaves no trace', async () => {
   expect(await sync.unsynced()).toMatchObject({ pending: 0 })
 })
 
+test.each([
+  ['had its link', { video: { youtubeVideoId: YOUTUBE_ID }, source: 'manual' }],
+  ['had no link', {}]
+])('watching a video leaves no trace if its one clip, which %s, is deleted', async (_had, clip) => {
+  const { addClip, clips, videos } = await testLibrary()
+  await clips.remove([(await addClip(clip)).id])
+
+  await videos.saveFacts(watchPage)
+
+  expect(await videos.knownFacts(YOUTUBE_ID)).toMatchObject({ title: '', durationMs: null })
+})
+
 test('a watch page fills in the upload date of a linked video', async () => {
   const { videos, shown } = await libraryWithLinkedClip()
 
@@ -93,12 +105,49 @@ test('clearing a corrected title gives the original back', async () => {
   expect((await shown()).title).toBe('Tides')
 })
 
-test('a title that was corrected before the link came stays', async () => {
-  const { addClip, clips, videos } = await testLibrary()
-  const { id, video } = await addClip()
-  await videos.correct(video.id, { title: 'Week 3' })
+describe('a title that was corrected before the link came', () => {
+  async function renamedAndLinked(link = watchPage) {
+    const library = await testLibrary()
+    const capture = await library.addClip()
+    await library.videos.correct(capture.video.id, { title: 'Week 3' })
+    await library.clips.setLink(capture.id, link)
+    return { ...library, capture }
+  }
 
-  await clips.setLink(id, watchPage)
+  test('stays', async () => {
+    const { clips, capture } = await renamedAndLinked()
 
-  expect((await videos.get(video.id)).title).toBe('Week 3')
+    expect((await clips.get(capture.id)).video.title).toBe('Week 3')
+  })
+
+  test("serves the video's other clips", async () => {
+    const { addClip } = await renamedAndLinked()
+
+    expect((await addClip({ video: watchPage })).video.title).toBe('Week 3')
+  })
+
+  test("does not reach a wrong video's clips, even if it has the same title", async () => {
+    const nextYears = { ...watchPage, youtubeVideoId: 'Other000001', durationMs: 900_000 }
+    const { addClip } = await renamedAndLinked(nextYears)
+
+    expect((await addClip({ video: nextYears })).video.title).toBe('Tides')
+  })
+
+  test('no longer finds the other clips in a search once the link is removed', async () => {
+    const { addClip, clips, capture } = await renamedAndLinked()
+    await addClip({ video: watchPage })
+    await clips.ids({ search: 'week' })
+
+    await clips.setLink(capture.id, null)
+
+    expect(await clips.ids({ search: 'week' })).toEqual([capture.id])
+  })
+
+  test('can be cleared', async () => {
+    const { clips, videos, capture } = await renamedAndLinked()
+
+    await videos.correct(YOUTUBE_ID, { title: '' })
+
+    expect((await clips.get(capture.id)).video.title).toBe('Tides')
+  })
 })

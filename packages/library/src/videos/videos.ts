@@ -12,9 +12,10 @@ import { rowsById, selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import type { Store } from '../store.ts'
 import { linkToFound, mayLinkAutomatically } from './automaticLinks.ts'
-import { IS_ROW_OF_VIDEO, loadVideos } from './loadVideos.ts'
-import { longestDuration } from './longestDuration.ts'
-import { areFactsUseful, keepFacts, readYouTubeVideo } from './youtubeVideos.ts'
+import { HAS_CLIPS, isRowOfVideo } from './conditions.ts'
+import { loadVideos } from './loadVideos.ts'
+import { longestDuration } from './sameVideo.ts'
+import { readYouTubeVideo, saveFacts, shouldSaveFacts } from './youtubeVideos.ts'
 
 interface ClipTotals {
   id: string
@@ -59,24 +60,21 @@ export function createVideos(store: Store): Videos {
     withoutLink: () => read(listWithoutLink),
     correct: (id, details) => store.edit((edit) => correctVideo(edit, id, details)),
     saveFacts: async (facts) => {
-      const areUseful = await read((sqlite) => areFactsUseful(sqlite, facts))
-      if (areUseful) await store.edit((edit) => keepFacts(edit, facts))
+      // Every edit starts a sync, so none is begun for nothing.
+      const shouldSave = await read((sqlite) => shouldSaveFacts(sqlite, facts))
+      if (shouldSave) await store.edit((edit) => saveFacts(edit, facts))
     },
     linkAutomatically: (id, facts) =>
       store.edit(async (edit) => {
         await linkToFound(edit, id, facts.youtubeVideoId)
-        await keepFacts(edit, facts)
+        if (await shouldSaveFacts(edit.sqlite, facts)) await saveFacts(edit, facts)
       })
   }
 }
 
 async function getVideo(sqlite: Sqlite, id: string): Promise<ShownVideo | null> {
-  const hasClips = 'EXISTS (SELECT 1 FROM clips WHERE videoId = videos.id AND deletedAt IS NULL)'
-  const rows = await selectRows(sqlite, 'videos', `${IS_ROW_OF_VIDEO} AND ${hasClips}`, [
-    id,
-    id,
-    id
-  ])
+  const { sql, params } = isRowOfVideo(id)
+  const rows = await selectRows(sqlite, 'videos', `${sql} AND ${HAS_CLIPS}`, params)
   const oldestFirst = sortBy(rows, ['createdAt', 'id'])
   const row = oldestFirst.find(({ title }) => title) ?? oldestFirst[0]
   if (!row) return null
@@ -95,34 +93,35 @@ async function listWithoutLink(sqlite: Sqlite): Promise<UnlinkedVideo[]> {
   const ids = allTotals.map(({ id }) => id)
   const rows = await rowsById(sqlite, 'videos', ids)
 
-  return allTotals.flatMap((totals) => {
+  const videos: UnlinkedVideo[] = []
+  for (const totals of allTotals) {
     const row = rows.get(totals.id)
-    if (!row) return []
-    return {
-      ...showVideo(row),
+    if (!row) continue
+    videos.push({
+      ...showVideo({ seen: row }),
       ...totals,
       seen: factsOf(row),
       mayLinkAutomatically: mayLinkAutomatically(row)
-    }
-  })
+    })
+  }
+  return videos
 }
 
 /** A linked video's corrections belong to its YouTube id, so that its later clips get them too. */
 async function correctVideo(edit: Edit, id: string, details: VideoDetails): Promise<void> {
   const corrections = asCorrections(details)
-  const rows = await selectRows(edit.sqlite, 'videos', IS_ROW_OF_VIDEO, [id, id, id])
+  const { sql, params } = isRowOfVideo(id)
+  const rows = await selectRows(edit.sqlite, 'videos', sql, params)
   const youtubeVideoId = rows[0]?.youtubeVideoId
   if (!youtubeVideoId) return edit.update('videos', rows, corrections)
 
   const known = await readYouTubeVideo(edit.sqlite, youtubeVideoId)
   await edit.update('youtubeVideos', [known], corrections)
-  // A title that was corrected before the link came would otherwise take the original's place.
-  if (details.title === '') await edit.update('videos', rows, { correctedTitle: null })
 }
 
 function asCorrections({ title, channel, uploadedOn }: VideoDetails): Partial<Corrections> {
   const corrections: Partial<Corrections> = {}
-  if (title !== undefined) corrections.correctedTitle = title || null
+  if (title !== undefined) corrections.correctedTitle = title
   if (channel !== undefined) corrections.correctedChannel = channel
   if (uploadedOn !== undefined) corrections.correctedUploadedOn = uploadedOn ?? ''
   return corrections

@@ -14,7 +14,8 @@ import {
 import type { Sqlite } from '../database/database.ts'
 import { findRow, selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
-import { findCertainLinks, linkCapturesOf } from './automaticLinks.ts'
+import { linkCapturesOf, wouldLinkClips } from './automaticLinks.ts'
+import { HAS_CLIPS } from './conditions.ts'
 
 /** The stored row, or a blank one that is ready to be edited. */
 export async function readYouTubeVideo(
@@ -27,21 +28,27 @@ export async function readYouTubeVideo(
 }
 
 /** Stores what YouTube says of a video, and links the captures that it fits exactly. */
-export async function keepFacts(edit: Edit, given: YouTubeFacts): Promise<void> {
+export async function saveFacts(edit: Edit, given: YouTubeFacts): Promise<void> {
   const facts = readFacts(given)
   const stored = await readYouTubeVideo(edit.sqlite, facts.youtubeVideoId)
   const changed = withFacts(stored, facts, edit.now)
-  if (changed) await edit.save('youtubeVideos', [changed])
+  if (changed) {
+    await edit.save('youtubeVideos', [changed])
+    // A look-up gives only the names and a player only the length, so they fit only together.
+    await linkCapturesOf(edit, changed)
+  }
+  // YouTube translates titles, so this source's may fit captures that the stored one does not.
   await linkCapturesOf(edit, facts)
 }
 
-/** False for a video that was only watched, of which the library must keep no trace. */
-export async function areFactsUseful(sqlite: Sqlite, given: YouTubeFacts): Promise<boolean> {
+/** False if the facts add nothing, or the video has no clips: watching must leave no trace. */
+export async function shouldSaveFacts(sqlite: Sqlite, given: YouTubeFacts): Promise<boolean> {
   const facts = readFacts(given)
-  if ((await findCertainLinks(sqlite, facts)).length > 0) return true
+  if (await wouldLinkClips(sqlite, facts)) return true
 
-  const linked = await selectRows(sqlite, 'videos', 'youtubeVideoId = ?', [facts.youtubeVideoId])
-  if (linked.length === 0) return false
+  const isClipped = `youtubeVideoId = ? AND ${HAS_CLIPS}`
+  const clipped = await selectRows(sqlite, 'videos', isClipped, [facts.youtubeVideoId])
+  if (clipped.length === 0) return false
   const stored = await readYouTubeVideo(sqlite, facts.youtubeVideoId)
   return withFacts(stored, facts, stored.updatedAt) !== null
 }

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { linkScopes, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cuepin/hooks/links'
+import { CHANGE_LINK, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cuepin/hooks/links'
 import { Unlink } from 'lucide-react'
 import type { ComponentProps, ReactNode } from 'react'
 import { Button, Card, FormDialog, Hint } from '@/components/ui'
@@ -11,12 +11,12 @@ export function LinkDialog({ clip, onClose }: { clip: FullClip; onClose: () => v
   const link = useLink(clip.id)
   return (
     <FormDialog
-      title="Change link"
+      title={CHANGE_LINK.title}
       hasChanges={link.text !== ''}
       onDiscard={link.discard}
       onClose={onClose}
     >
-      <LinkForm link={link} label="New link" onSaved={onClose} />
+      <LinkForm link={link} label={CHANGE_LINK.label} onSaved={onClose} />
       <ClipsToMove link={link} clip={clip} />
       {link.hasCorrections && (
         <Card>
@@ -34,26 +34,26 @@ export function LinkDialog({ clip, onClose }: { clip: FullClip; onClose: () => v
         disabled={link.isSaving}
         onClick={() => link.remove(onClose)}
       >
-        Remove link
+        {CHANGE_LINK.remove}
       </Button>
     </FormDialog>
   )
 }
 
 function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): ReactNode {
-  if (link.clips.length <= 1) return <Hint>{oneClipHint(clip)}</Hint>
+  if (link.scopes.length <= 1) return <Hint>{oneClipHint(clip)}</Hint>
 
   return (
     <Card role="radiogroup" aria-label="Clips to change">
-      {linkScopes(link.clips, clip).map(({ title, detail, onlyThisClip }) => (
+      {link.scopes.map(({ scope, title, detail }) => (
         <Choice
-          key={title}
+          key={scope}
           type="radio"
           name="clips"
           title={title}
           detail={detail}
-          checked={onlyThisClip === link.options.onlyThisClip}
-          onChange={() => link.choose({ onlyThisClip })}
+          checked={scope === link.options.scope}
+          onChange={() => link.choose({ scope })}
         />
       ))}
     </Card>

@@ -1,5 +1,10 @@
 import type { VideoFacts } from '@cuepin/core'
-import { WRONG_VIDEO_QUESTION, type LinkField, type WrongVideoQuestion } from '@cuepin/hooks/links'
+import {
+  LINK_PLACEHOLDER,
+  WRONG_VIDEO_QUESTION,
+  type LinkField,
+  type WrongVideoQuestion
+} from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { Button, Form, Hint, Question, TextField, Thumbnail } from '@/components/ui'
 
@@ -15,7 +20,7 @@ export function LinkForm({ link, label, hint, onSaved }: LinkFormProps): ReactNo
     <Form onSubmit={() => link.save(onSaved)}>
       <TextField
         label={label}
-        placeholder="https://youtu.be/…"
+        placeholder={LINK_PLACEHOLDER}
         value={link.text}
         hint={hint}
         problem={link.problem}

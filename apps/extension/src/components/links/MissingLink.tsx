@@ -1,5 +1,5 @@
 import type { ShownVideo } from '@cuepin/core'
-import { firstLinkHint, LINK_MISSING, type LinkField } from '@cuepin/hooks/links'
+import { LINK_MISSING, type LinkField } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { Card } from '@/components/ui'
 import { FindLink } from './FindLink'
@@ -8,7 +8,7 @@ import { LinkForm } from './LinkForm'
 export function MissingLink({ link, video }: { link: LinkField; video: ShownVideo }): ReactNode {
   return (
     <Card className="gap-2 border-warning/30 bg-warning/10 p-3">
-      <LinkForm link={link} label={LINK_MISSING} hint={firstLinkHint(link.clips)} />
+      <LinkForm link={link} label={LINK_MISSING} hint={link.firstLinkHint} />
       {video.title && <FindLink video={video} />}
     </Card>
   )

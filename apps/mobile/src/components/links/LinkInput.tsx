@@ -1,3 +1,4 @@
+import { LINK_PLACEHOLDER } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { Button, showError, TextField } from '@/components/ui'
 import { useServices } from '@/services/services'
@@ -17,7 +18,7 @@ export function LinkInput(props: LinkInputProps): ReactNode {
 
   return (
     <TextField
-      placeholder="https://youtu.be/…"
+      placeholder={LINK_PLACEHOLDER}
       inputMode="url"
       autoCapitalize="none"
       autoCorrect={false}

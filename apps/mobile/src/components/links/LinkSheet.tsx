@@ -1,6 +1,6 @@
 import type { FullClip } from '@cuepin/core'
 import {
-  linkScopes,
+  CHANGE_LINK,
   oneClipHint,
   UNDO_CORRECTIONS,
   useLinkField,
@@ -25,7 +25,7 @@ import { LinkForm } from './LinkForm'
 /** Changes or removes the link of a clip that has one. */
 export function LinkSheet({ clip, ...sheet }: SheetProps & { clip: FullClip }): ReactNode {
   return (
-    <Sheet title="Change the link" {...sheet}>
+    <Sheet title={CHANGE_LINK.title} {...sheet}>
       <LinkChangeForm clip={clip} onSaved={sheet.onClose} />
     </Sheet>
   )
@@ -37,7 +37,7 @@ function LinkChangeForm({ clip, onSaved }: { clip: FullClip; onSaved: () => void
 
   return (
     <>
-      <LinkForm link={link} label="New link" onSaved={onSaved}>
+      <LinkForm link={link} label={CHANGE_LINK.label} onSaved={onSaved}>
         <ClipsToMove link={link} clip={clip} />
         {link.hasCorrections && (
           <Rows>
@@ -51,7 +51,7 @@ function LinkChangeForm({ clip, onSaved }: { clip: FullClip; onSaved: () => void
         )}
       </LinkForm>
       <Button
-        label="Remove link"
+        label={CHANGE_LINK.remove}
         variant="plainDanger"
         disabled={link.isSaving}
         onPress={() => link.remove(onSaved)}
@@ -61,17 +61,17 @@ function LinkChangeForm({ clip, onSaved }: { clip: FullClip; onSaved: () => void
 }
 
 function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): ReactNode {
-  if (link.clips.length <= 1) return <Text tone="quiet">{oneClipHint(clip)}</Text>
+  if (link.scopes.length <= 1) return <Text tone="quiet">{oneClipHint(clip)}</Text>
 
   return (
     <Rows>
-      {linkScopes(link.clips, clip).map(({ title, detail, onlyThisClip }) => (
+      {link.scopes.map(({ scope, title, detail }) => (
         <ChoiceRow
-          key={title}
+          key={scope}
           title={title}
           detail={detail}
-          isChosen={onlyThisClip === link.options.onlyThisClip}
-          onPress={() => link.choose({ onlyThisClip })}
+          isChosen={scope === link.options.scope}
+          onPress={() => link.choose({ scope })}
         />
       ))}
     </Rows>

@@ -1,5 +1,5 @@
 import type { ClipForm } from '@cuepin/hooks/editor'
-import { firstLinkHint, LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
+import { LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { UnsavedGuard } from '@/components/editor/UnsavedGuard'
 import { FindLinkButton } from '@/components/findLink/FindLinkButton'
@@ -13,7 +13,7 @@ export function MissingLink({ form: { clip, hasChanges } }: { form: ClipForm }):
 
   return (
     <Card>
-      <LinkForm link={link} label={LINK_MISSING} hint={firstLinkHint(link.clips)} />
+      <LinkForm link={link} label={LINK_MISSING} hint={link.firstLinkHint} />
       <FindLinkButton video={clip.video} />
       {/* One question at a time: the clip's own changes are asked about first. */}
       <UnsavedGuard

@@ -59,7 +59,7 @@ export function usePlayer({
 
   function keepDuration(videoId: string, reportedMs: number): void {
     const durationMs = knownDuration(reportedMs)
-    if (videoId !== video?.youtubeVideoId || !durationMs || durationMs === video.durationMs) return
+    if (videoId !== video?.youtubeVideoId || !durationMs) return
     library.videos.saveFacts({ youtubeVideoId: videoId, durationMs }).catch(showError)
   }
 
