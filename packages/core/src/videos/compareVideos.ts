@@ -1,4 +1,4 @@
-import { durationsAgree, type VideoFacts } from '../model/video.ts'
+import { DURATION_TOLERANCE_MS, type VideoFacts } from '../model/video.ts'
 import { onOneLine } from '../text/characters.ts'
 import { foldText } from '../text/fold.ts'
 
@@ -17,5 +17,5 @@ export function seemsAnotherVideo(seen: Names, linked: Names): boolean {
 
 /** Players differ a little on a video's length, so a clip of its last moment does not count. */
 export function endsPastVideo({ endMs, video }: { endMs: number; video: VideoFacts }): boolean {
-  return endMs > (video.durationMs ?? Infinity) && !durationsAgree(endMs, video.durationMs)
+  return video.durationMs !== null && endMs > video.durationMs + DURATION_TOLERANCE_MS
 }

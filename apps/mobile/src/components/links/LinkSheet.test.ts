@@ -1,7 +1,7 @@
 import { addClip } from '@test/clips'
 import { field, fill, press } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { screen, userEvent, within } from '@testing-library/react-native'
+import { act, screen, userEvent, within } from '@testing-library/react-native'
 
 const ENTROPY = 'Sample00001'
 const CUTTING = 'Sample00003'
@@ -24,7 +24,7 @@ async function openSheet() {
     const clips = await app.library.clips.list({})
     return clips.map(({ video }) => video.youtubeVideoId).reverse()
   }
-  return { linksOldestFirst }
+  return { ...app, linksOldestFirst }
 }
 
 async function enterLink(youtubeVideoId) {
@@ -55,6 +55,17 @@ test('a new link can go to one clip alone', async () => {
 
   await screen.findByText('Link changed for 1 clip, at 1:00')
   expect(await linksOldestFirst()).toEqual([ENTROPY, SOURDOUGH])
+})
+
+test('a new link can also go to the clips that were added with the wrong one', async () => {
+  const { library, linksOldestFirst } = await openSheet()
+  await act(() => addClip(library, { youtubeVideoId: SOURDOUGH, startMs: 180_000 }))
+
+  await userEvent.press(await screen.findByRole('radio', { name: /Every clip with this link/ }))
+  await enterLink(ENTROPY)
+
+  await screen.findByText('Link changed for 3 clips, at 1:00, 2:00 and 3:00')
+  expect(await linksOldestFirst()).toEqual([ENTROPY, ENTROPY, ENTROPY])
 })
 
 test('a link can be removed', async () => {

@@ -50,7 +50,7 @@ function ShareOutcome({ share }: { share: Share }): ReactNode {
   if (!undecided) return <LoadingState message="Looking up the video" />
   return (
     <WhichClip
-      placement={undecided}
+      match={undecided}
       onChoose={(video) => attach(undecided, video)}
       onOpenClip={openClip}
       onNewClip={() => startNewClip(undecided)}

@@ -7,30 +7,25 @@ import { useState, type ReactNode } from 'react'
 import { VideoCard } from '@/components/addClip/VideoCard'
 import { WrongVideoDialog } from '@/components/links/WrongVideoDialog'
 import { Button, Icon, Row, Rows, ScrollingForm, Section, Text } from '@/components/ui'
-import type { Placement } from './placeShare'
+import type { ShareMatch } from './matchShare'
 
 interface WhichClipProps {
-  placement: Placement
+  match: ShareMatch
   onChoose: (video: UnlinkedVideo) => void
   onOpenClip: (id: string) => void
   onNewClip: () => void
 }
 
 /** Offers the likeliest use of a shared link first. */
-export function WhichClip({
-  placement,
-  onChoose,
-  onOpenClip,
-  onNewClip
-}: WhichClipProps): ReactNode {
-  const { facts, title, candidates, linkedClip } = placement
-  const [doubted, setDoubted] = useState<UnlinkedVideo | null>(null)
+export function WhichClip({ match, onChoose, onOpenClip, onNewClip }: WhichClipProps): ReactNode {
+  const { facts, title, candidates, linkedClip } = match
+  const [videoToConfirm, setVideoToConfirm] = useState<UnlinkedVideo | null>(null)
   const shared = { ...facts, title }
   const foundClip = linkedClip?.video.isLinkAutomatic ? linkedClip : undefined
   const isUnrelated = !foundClip && candidates.every(({ seen }) => seemsAnotherVideo(seen, shared))
 
   function chooseOrAsk(video: UnlinkedVideo): void {
-    if (seemsAnotherVideo(video.seen, shared)) setDoubted(video)
+    if (seemsAnotherVideo(video.seen, shared)) setVideoToConfirm(video)
     else onChoose(video)
   }
 
@@ -76,12 +71,12 @@ export function WhichClip({
           </Rows>
         </Section>
       )}
-      {doubted && (
+      {videoToConfirm && (
         <WrongVideoDialog
-          seen={doubted.seen}
+          seen={videoToConfirm.seen}
           linked={shared}
-          confirm={() => onChoose(doubted)}
-          cancel={() => setDoubted(null)}
+          confirm={() => onChoose(videoToConfirm)}
+          cancel={() => setVideoToConfirm(null)}
         />
       )}
     </ScrollingForm>

@@ -9,13 +9,13 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { haptics, showToast, showUndo } from '@/components/ui'
 import { useServices } from '@/services/services'
 import type { Share } from '@/services/shares'
-import { placeShare, type Placement } from './placeShare'
+import { matchShare, type ShareMatch } from './matchShare'
 
 export interface SharedLink {
   /** Set when the person has to say which clip the link belongs to. */
-  undecided: Placement | null
+  undecided: ShareMatch | null
   error: Error | null
-  attach: (placement: Placement, video: UnlinkedVideo) => void
+  attach: (match: ShareMatch, video: UnlinkedVideo) => void
   openClip: (id: string) => void
 }
 
@@ -25,17 +25,17 @@ export function useSharedLink(share: Share): SharedLink {
   const { capture, lookUpTitle } = useServices()
   const navigation = useNavigation()
   const setLink = useSetLink({ showToast, showUndo })
-  const [undecided, setUndecided] = useState<Placement | null>(null)
+  const [undecided, setUndecided] = useState<ShareMatch | null>(null)
 
-  const placing = useMutation({
+  const matching = useMutation({
     mutationFn: async () => {
       // The clip on an open card is the likeliest to want this link, so it is saved first.
       const cardClip = await capture.store.getState().bubble?.moments.save()
-      return { placement: await placeShare(share, library, lookUpTitle), cardClipId: cardClip?.id }
+      return { match: await matchShare(share, library, lookUpTitle), cardClipId: cardClip?.id }
     }
   })
   const attaching = useMutation({
-    mutationFn: ({ clipId, facts }: Placement & { clipId: string }) => setLink(clipId, facts),
+    mutationFn: ({ clipId, facts }: ShareMatch & { clipId: string }) => setLink(clipId, facts),
     onSuccess: haptics.confirm
   })
 
@@ -46,35 +46,38 @@ export function useSharedLink(share: Share): SharedLink {
     else router.replace(`/clip/${id}`)
   }
 
-  function attach(placement: Placement, { newestClipId: clipId }: UnlinkedVideo): void {
-    attaching.mutate({ ...placement, clipId }, { onSuccess: () => openClip(clipId) })
+  function attach(match: ShareMatch, { newestClipId: clipId }: UnlinkedVideo): void {
+    attaching.mutate({ ...match, clipId }, { onSuccess: () => openClip(clipId) })
   }
 
-  function goOnOrAsk(placement: Placement, cardClipId: string | undefined): void {
-    const { linkedClip, match, candidates } = placement
-    if (linkedClip && linkedClip.id === cardClipId) openClip(linkedClip.id)
-    else if (match) attach(placement, match)
-    else if (candidates.length > 0 || linkedClip?.video.isLinkAutomatic) setUndecided(placement)
-    else startNewClip(placement)
+  function followMatch(match: ShareMatch, cardClipId: string | undefined): void {
+    const { linkedClip, certainVideo, candidates } = match
+    if (linkedClip && linkedClip.id === cardClipId) return openClip(linkedClip.id)
+    if (certainVideo) return attach(match, certainVideo)
+
+    // The person may not know that Cuepin has found this link, and may not want a second clip.
+    const mayBeForAClip = candidates.length > 0 || linkedClip?.video.isLinkAutomatic
+    if (mayBeForAClip) setUndecided(match)
+    else startNewClip(match)
   }
 
   // A callback given to `mutate` is dropped if the person has left during the look-up.
-  const place = useEffectEvent(() =>
-    placing.mutate(undefined, {
-      onSuccess: ({ placement, cardClipId }) => goOnOrAsk(placement, cardClipId)
+  const handleShare = useEffectEvent(() =>
+    matching.mutate(undefined, {
+      onSuccess: ({ match, cardClipId }) => followMatch(match, cardClipId)
     })
   )
-  useEffect(() => place(), [share])
+  useEffect(() => handleShare(), [share])
 
   return {
-    undecided: placing.isPending ? null : undecided,
-    error: placing.error ?? attaching.error,
+    undecided: matching.isPending ? null : undecided,
+    error: matching.error ?? attaching.error,
     attach,
     openClip
   }
 }
 
-export function startNewClip({ link, title }: Placement): void {
+export function startNewClip({ link, title }: ShareMatch): void {
   const sharedLink = timedLink(link.videoId, link.startMs ?? 0)
   router.replace({ pathname: '/add-clip', params: { sharedLink, title } })
 }

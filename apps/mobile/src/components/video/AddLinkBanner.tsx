@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { firstLinkHint, LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
+import { LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
 import { useState, type ReactNode } from 'react'
 import { FindLinkButton } from '@/components/findLink/FindLinkButton'
 import { LinkForm } from '@/components/links/LinkForm'
@@ -29,7 +29,7 @@ function FirstLinkForm({ clip }: { clip: FullClip }): ReactNode {
   useAskBeforeClosing(link.text !== '', link.discard)
   return (
     <>
-      <LinkForm link={link} label={LINK_MISSING} hint={firstLinkHint(link.clips)} />
+      <LinkForm link={link} label={LINK_MISSING} hint={link.firstLinkHint} />
       <FindLinkButton video={clip.video} />
     </>
   )

@@ -10,6 +10,7 @@ const HAS_TWO_LINKS = `${hasClips('videos')} AND EXISTS (
   WHERE other.title = videos.title AND other.channel = videos.channel
     AND other.youtubeVideoId != videos.youtubeVideoId AND ${hasClips('other')})`
 
+/** The arguments of `json_object` that make a row's payload. */
 const VIDEO_FIELDS =
   `id youtubeVideoId origin title channel durationMs uploadedOn createdAt updatedAt
   correctedTitle correctedChannel correctedUploadedOn linkUpdatedAt originUpdatedAt titleUpdatedAt

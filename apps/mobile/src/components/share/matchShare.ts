@@ -20,14 +20,15 @@ const MOST_CANDIDATES = 10
 // YouTube's app and a browser each wrap the title in words of their own.
 const WRAPPED_TITLE = /^Watch "(.+)" on YouTube$|^(.+) - YouTube$/
 
-export interface Placement {
+/** A shared link, and the clips that it may be meant for. */
+export interface ShareMatch {
   link: VideoLink
   /** What YouTube says of the shared video. */
   facts: Required<YouTubeFacts>
   /** YouTube's title, or else the one that came with the share, or blank. */
   title: string
   /** The video that the link belongs to, if that is sure. */
-  match: UnlinkedVideo | undefined
+  certainVideo: UnlinkedVideo | undefined
   /** The videos that it may belong to, among which only the person can choose. */
   candidates: UnlinkedVideo[]
   /** The newest of the recent clips that have this link already. */
@@ -35,11 +36,11 @@ export interface Placement {
 }
 
 /** Works out where a shared link belongs, and changes nothing. Throws if it holds no video. */
-export async function placeShare(
+export async function matchShare(
   share: Share,
   library: Library,
   lookUpTitle: LookUpTitle
-): Promise<Placement> {
+): Promise<ShareMatch> {
   const link = parseVideoLink(share.text)
   const facts = await findFacts(link.videoId, library, lookUpTitle)
   const [newest] = (await library.clips.page({ youtubeVideoId: link.videoId })).clips
@@ -51,20 +52,24 @@ export async function placeShare(
   )
   const recentSince = subDays(Date.now(), RECENT_DAYS).getTime()
   const recent = unlinked.filter(({ newestClipAt }) => newestClipAt > recentSince)
-  // This keeps a share that Android delivers again from going to the next video of that title.
+  // The video must also fit the clips that have this link already. Otherwise a share that Android
+  // delivers a second time would go to the next video with that title.
   const alreadyLinked = newest?.video ?? UNKNOWN_VIDEO
+  const certainVideo = withSameTitle.find(
+    ({ seen }) => couldBeSameVideo(seen, facts) && couldBeSameVideo(seen, alreadyLinked)
+  )
 
   return {
     link,
     facts,
     title: titles[0] ?? '',
-    match: withSameTitle.find(({ seen }) => couldBe(seen, facts) && couldBe(seen, alreadyLinked)),
+    certainVideo,
     candidates: union(withSameTitle, recent).slice(0, MOST_CANDIDATES),
     linkedClip: newest && newest.createdAt > recentSince ? newest : undefined
   }
 }
 
-function couldBe(seen: VideoFacts, other: VideoFacts): boolean {
+function couldBeSameVideo(seen: VideoFacts, other: VideoFacts): boolean {
   const channelsAgree = !seen.channel || !other.channel || isSameName(seen.channel, other.channel)
   return channelsAgree && durationsAgree(seen.durationMs, other.durationMs)
 }
