@@ -37,6 +37,7 @@ const videos = {
   windLeftOver: video({ ...wind, youtubeVideoId: lava.youtubeVideoId }),
   snowWithLavasLink: video({ ...wind, title: 'Snow', youtubeVideoId: lava.youtubeVideoId }),
   lavaEdited: video({ ...lava, ...edits }),
+  hailWithLavasLink: video({ ...wind, title: 'Hail', youtubeVideoId: lava.youtubeVideoId }),
   rainAdded: video(rain),
   unlinkedRenamed: video({ ...wind, title: 'Week 4' })
 }
@@ -46,6 +47,7 @@ const clips = {
   snow: clip(videos.snowWithLavasLink, 'bubble'),
   lavaOnSnowsRow: clip(videos.snowWithLavasLink, 'share'),
   lavaEdited: clip(videos.lavaEdited, 'bubble'),
+  lavaOnHailsRow: { ...clip(videos.hailWithLavasLink, 'manual'), createdAt: 1500 },
   rainAdded: clip(videos.rainAdded, 'manual'),
   unlinkedRenamed: clip(videos.unlinkedRenamed, 'bubble')
 }
@@ -107,6 +109,12 @@ describe.each([
     const device = await upgraded()
 
     expect((await device.videoOf(clips.lavaOnTidesRow.id)).title).toBe('Lava')
+  })
+
+  test("a clip that had a deleted capture's title gets its own", async () => {
+    const device = await upgraded()
+
+    expect((await device.videoOf(clips.lavaOnHailsRow.id)).title).toBe('Lava')
   })
 
   test("details that the person edited stay when YouTube's are known", async () => {

@@ -5,6 +5,7 @@ import {
   NEVER_GIVEN,
   NO_CORRECTIONS,
   parseInput,
+  seemsAnotherVideo,
   UNKNOWN_VIDEO,
   videoFactsSchema,
   youtubeRowId,
@@ -16,6 +17,10 @@ import { findRow, selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
 import { linkCapturesOf, wouldLinkClips } from './automaticLinks.ts'
 import { HAS_CLIPS } from './conditions.ts'
+
+// 0.1.0 made a row in the same instant as its first clip.
+const HAS_LOST_FIRST_CLIP = `NOT EXISTS (
+  SELECT 1 FROM clips WHERE videoId = videos.id AND clips.createdAt = videos.createdAt)`
 
 /** The stored row, or a blank one that is ready to be edited. */
 export async function readYouTubeVideo(
@@ -34,6 +39,7 @@ export async function saveFacts(edit: Edit, given: YouTubeFacts): Promise<void> 
   const changed = withFacts(stored, facts, edit.now)
   if (changed) {
     await edit.save('youtubeVideos', [changed])
+    if (!stored.title) await setApartWrongTitles(edit, changed)
     // A look-up gives only the names and a player only the length, so they fit only together.
     await linkCapturesOf(edit, changed)
   }
@@ -51,6 +57,17 @@ export async function shouldSaveFacts(sqlite: Sqlite, given: YouTubeFacts): Prom
   if (clipped.length === 0) return false
   const stored = await readYouTubeVideo(sqlite, facts.youtubeVideoId)
   return withFacts(stored, facts, stored.updatedAt) !== null
+}
+
+/**
+ * In 0.1.0, a capture that was corrected or deleted left its row behind with the wrong link, and
+ * clips of the linked video then took that row's title. As a 'clip' row, it shows YouTube's.
+ */
+async function setApartWrongTitles(edit: Edit, known: YouTubeVideo): Promise<void> {
+  const isLeftBehind = `youtubeVideoId = ? AND origin = 'unknown' AND ${HAS_LOST_FIRST_CLIP}`
+  const rows = await selectRows(edit.sqlite, 'videos', isLeftBehind, [known.youtubeVideoId])
+  const wronglyTitled = rows.filter((row) => seemsAnotherVideo(row, known))
+  await edit.update('videos', wronglyTitled, { origin: 'clip' })
 }
 
 function readFacts(given: YouTubeFacts): Required<YouTubeFacts> {
