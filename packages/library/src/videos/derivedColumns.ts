@@ -1,6 +1,6 @@
 // Two columns of `videos` are worked out on each device and never sync: `sortKey`, its place in the
 // title sort, and `needsTitle`, whether its link should be looked up.
-import { createPacer, showVideo, titleSortKey, videoTitle, type Table } from '@cuepin/core'
+import { createPacer, showVideo, titleSortKey, videoTitle } from '@cuepin/core'
 import { LIST, type Database, type Sqlite } from '../database/database.ts'
 import { HAS_CORRECTIONS, HAS_KNOWN_NAMES_AND_LENGTH } from './conditions.ts'
 import { loadVideoSources } from './loadVideos.ts'
@@ -22,7 +22,7 @@ const ROWS_SHARING_CORRECTIONS_OF = `
 /** The rows of `videos` that may show differently once these rows of a table have changed. */
 export async function videosTouchedBy(
   sqlite: Sqlite,
-  table: Table,
+  table: 'videos' | 'youtubeVideos',
   ids: string[]
 ): Promise<string[]> {
   async function selectIds(sql: string): Promise<string[]> {
@@ -31,8 +31,7 @@ export async function videosTouchedBy(
   }
 
   if (table === 'youtubeVideos') return selectIds(ROWS_LINKED_TO)
-  if (table === 'videos') return [...ids, ...(await selectIds(ROWS_SHARING_CORRECTIONS_OF))]
-  return []
+  return [...ids, ...(await selectIds(ROWS_SHARING_CORRECTIONS_OF))]
 }
 
 export async function updateDerivedColumns(sqlite: Sqlite, ids: string[]): Promise<void> {
