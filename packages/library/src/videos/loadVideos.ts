@@ -1,5 +1,4 @@
-import { showVideo, type ShownVideo, type VideoSources } from '@cuepin/core'
-import { sortBy } from 'es-toolkit'
+import { showVideo, type Corrections, type ShownVideo, type VideoSources } from '@cuepin/core'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 import { HAS_CORRECTIONS, HAS_KNOWN_NAMES_AND_LENGTH, linkedVideo } from './conditions.ts'
@@ -17,22 +16,20 @@ export async function loadVideos(sqlite: Sqlite, ids: string[]): Promise<Map<str
 
 export async function loadVideoSources(sqlite: Sqlite, ids: string[]): Promise<VideoSources[]> {
   const rows = await selectRows(sqlite, 'videos', `id IN ${LIST}`, [JSON.stringify(ids)])
-  const hasLink = `youtubeVideoId IN ${LIST}`
   const links = [JSON.stringify(rows.map((row) => row.youtubeVideoId))]
-  const known = await selectRows(sqlite, 'youtubeVideos', hasLink, links)
-  const corrected = await selectRows(
-    sqlite,
-    'videos',
-    `${hasLink} AND ${SHARES_ITS_CORRECTIONS}`,
+  const known = await selectRows(sqlite, 'youtubeVideos', `youtubeVideoId IN ${LIST}`, links)
+  const corrections = await sqlite.query<Corrections & { youtubeVideoId: string }>(
+    `SELECT youtubeVideoId, correctedTitle, correctedChannel, correctedUploadedOn FROM videos
+     WHERE youtubeVideoId IN ${LIST} AND ${SHARES_ITS_CORRECTIONS} ORDER BY createdAt, id`,
     links
   )
 
   const knownByLink = byLink(known)
-  const correctedByLink = byLink(sortBy(corrected, ['createdAt', 'id']))
+  const correctionsByLink = byLink(corrections)
   return rows.map((seen) => ({
     seen,
     known: knownByLink.get(seen.youtubeVideoId),
-    earlierCorrections: correctedByLink.get(seen.youtubeVideoId)
+    earlierCorrections: correctionsByLink.get(seen.youtubeVideoId)
   }))
 }
 
