@@ -1,4 +1,4 @@
-import { hasNoWords, isTimed, timedLinks, unflatten, type ScannedLine } from './timedLine.ts'
+import { isTimed, timedLinks, unflatten, type ScannedLine } from './timedLine.ts'
 
 /** How far down the list's next time is looked for. */
 const LINES_AHEAD = 3
@@ -16,13 +16,17 @@ export function normalizeLines(lines: ScannedLine[]): ScannedLine[] {
 /** "1:00 2:00 Words" is a range if most lines are like it. Otherwise 2:00 starts the note. */
 function joinStartsAndEnds(lines: ScannedLine[]): ScannedLine[] {
   const timed = lines.filter(({ times }) => times.length > 0)
-  if (timed.filter(hasStartAndEnd).length <= timed.length / 2) return lines
+  const paired = timed.filter(hasStartAndEnd)
+  // After words, the first of two times can be a verse, as in "Mark 4:39 12:00". No verse is 0:00.
+  const couldBeVerses = !paired[0]?.first && paired[0]?.times[0]?.startMs !== 0
+  if (paired.length <= timed.length / 2 || couldBeVerses) return lines
   return lines.map((line) => (hasStartAndEnd(line) ? withRange(line) : line))
 }
 
-/** The line starts with two rising times side by side. Three in a row are three moments. */
-function hasStartAndEnd({ text, first: start, times }: ScannedLine): boolean {
-  const [, end, third] = times
+/** Two rising times stand side by side. Three in a row are three moments. */
+function hasStartAndEnd({ text, times }: ScannedLine): boolean {
+  if (times.length < 2) return false
+  const [start, end, third] = times
   if (start?.endMs !== null || end?.endMs !== null || end.startMs <= start.startMs) return false
   const isThirdBeside = third !== undefined && text.slice(end.to, third.from).trim() === ''
   return text.slice(start.to, end.from).trim() === '' && !isThirdBeside
@@ -35,21 +39,21 @@ function withRange(line: ScannedLine): ScannedLine {
   return {
     ...line,
     times: [range, ...others],
-    first: range,
+    first: line.first && range,
     last: line.last === end ? range : line.last
   }
 }
 
 /** Splits a list that has lost its line breaks. In an ordinary list, a later time is a verse. */
 function splitFlattened(lines: ScannedLine[]): ScannedLine[] {
-  const startingWithTime = lines.filter(({ first }) => first)
-  const isOrdinaryList = startingWithTime.some(({ times }) => times.length === 1)
+  const timed = lines.filter(({ first, last }) => first ?? last)
+  const isOrdinaryList = timed.some(({ first, times }) => first && times.length === 1)
 
   function holdsSeveralClips(line: ScannedLine): boolean {
     if (timedLinks(line).length > 1) return true
     if (isOrdinaryList) return false
     // Every line of a list can have a second time, as in "0:00 First song (3:45)".
-    const isWholeList = startingWithTime.length <= 1 || line.links.length > 0
+    const isWholeList = timed.length <= 1 || line.links.length > 0
     return line.times.length >= (isWholeList ? 2 : 3)
   }
 
@@ -84,7 +88,7 @@ function moveNotesBelowTimes(lines: ScannedLine[]): ScannedLine[] {
   for (let index = start; index < filled.length; index += 2) {
     const [note, time] = [filled[index], filled[index + 1]]
     const isNote = note && !isTimed(note) && note.links.length === 0
-    const isBareTime = time && isTimed(time) && hasNoWords(time)
+    const isBareTime = time && isTimed(time) && !time.hasWords
     // A heading above notes that are no headings is the list's title.
     const isLikeFirstNote = note?.headingLevel === filled[start]?.headingLevel
     if (!isNote || !isBareTime || !isLikeFirstNote) return lines

@@ -81,6 +81,20 @@ describe('a list of times', () => {
     ])
   })
 
+  test('takes two times after words as a range in a list from 0:00', () => {
+    expect(clipsIn('Shanty 0:00 3:45\nBallad 3:45 7:00')).toEqual([
+      '0:00-3:45 Shanty',
+      '3:45-7:00 Ballad'
+    ])
+  })
+
+  test('makes no range of a verse and the time after it', () => {
+    expect(clipsIn('John 3:16 5:00\nMark 4:39 12:00')).toEqual([
+      '5:00 John 3:16',
+      '12:00 Mark 4:39'
+    ])
+  })
+
   test.each(['PM interview', 'am Hafen'])('takes a time before %j that fits its list', (note) => {
     expect(clipsIn(`0:00 A\n5:30 ${note}\n9:00 B`)).toEqual(['0:00 A', `5:30 ${note}`, '9:00 B'])
   })

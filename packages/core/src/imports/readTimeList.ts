@@ -13,7 +13,6 @@ import type { Line } from './lines.ts'
 import { normalizeLines } from './normalizeLines.ts'
 import {
   clipInLine,
-  hasNoWords,
   isTimed,
   linkBehind,
   scanLine,
@@ -75,7 +74,7 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSt
 
     if (!clip) {
       const named = videoNamedBy(line)
-      const isOnlyALink = named !== null && hasNoWords(line)
+      const isOnlyALink = named !== null && !line.hasWords
       const isOnlyMentioned = isInDescription && !isOnlyALink && !line.headingLevel
       if (line.namesVideo || (named && !isOnlyMentioned)) video = named
       else addUnread(list, line.text, whyNoTime(line))
@@ -121,12 +120,12 @@ function presentsVideo(line: ScannedLine): boolean {
 function headsAList(line: ScannedLine, below: ScannedLine[]): boolean {
   if (line.namesVideo) return true
   const next = below.find(isTimed)
-  return line.times.length === 0 && next?.links.length === 0 && hasNoWords(line)
+  return line.times.length === 0 && next?.links.length === 0 && !line.hasWords
 }
 
 function continuesNote(line: ScannedLine, open: OpenClip): boolean {
   const startsAnew = line.headingLevel || line.text.trim() === '' || line.namesVideo
-  if (startsAnew || (videoNamedBy(line) && hasNoWords(line))) return false
+  if (startsAnew || (videoNamedBy(line) && !line.hasWords)) return false
   return open.hasNoteBelow || line.depth > open.line.depth
 }
 

@@ -20,6 +20,8 @@ export interface ScannedLine extends Line {
   last: TimeInLine | undefined
   /** A start such as "7:30 pm", which is not among `times`. */
   timeOfDay: TimeInLine | undefined
+  /** It holds more than links and a first time. */
+  hasWords: boolean
 }
 
 /** YouTube puts these around a time. The joiners stay, because emoji and Persian need them. */
@@ -50,14 +52,17 @@ export function scanLine(line: Line): ScannedLine {
   const links = findLinks(text)
   const found = STATES_A_LENGTH.test(text) ? [] : findTimes(text, links)
   const [timesOfDay, times] = partition(found, (time) => Boolean(time.looksLikeTimeOfDay))
+  const first = timeAtStart(text, times)
+  const last = timeAtEnd(text, times)
   return {
     ...line,
     text,
     links,
     times,
-    first: timeAtStart(text, times),
-    last: timeAtEnd(text, times),
-    timeOfDay: timeAtStart(text, timesOfDay)
+    first,
+    last,
+    timeOfDay: timeAtStart(text, timesOfDay),
+    hasWords: wordsAround({ text, first, last }, [first, ...links]) !== ''
   }
 }
 
@@ -72,10 +77,6 @@ function timeAtEnd(text: string, times: TimeInLine[]): TimeInLine | undefined {
 
 export function isTimed(line: ScannedLine): boolean {
   return Boolean(line.first ?? line.last) || timedLinks(line).length > 0
-}
-
-export function hasNoWords(line: ScannedLine): boolean {
-  return wordsAround(line, [line.first, ...line.links]) === ''
 }
 
 export function timedLinks({ links }: ScannedLine): LinkInLine[] {
@@ -160,7 +161,7 @@ function clipAtLink(line: ScannedLine, link: LinkInLine, statedTime?: TimeInLine
 
 /** The line without these spans, and without the bullet and the separators that went with them. */
 export function wordsAround(
-  { text, first, last }: ScannedLine,
+  { text, first, last }: Pick<ScannedLine, 'text' | 'first' | 'last'>,
   spans: (Span | undefined)[]
 ): string {
   const inOrder = spans.filter((span) => span !== undefined).sort((a, b) => a.from - b.from)
