@@ -2,6 +2,7 @@ import { colors } from '@cuepin/theme'
 import type { ExpoConfig } from 'expo/config'
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins'
 import rootPackage from '../../package.json' with { type: 'json' }
+import { buildPlayerPage } from './playerPage/build.js'
 
 /** Libraries ask for these, for features that Cuepin does not use. */
 const UNUSED_PERMISSIONS = [
@@ -50,6 +51,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
   primaryColor: colors.accent,
+  extra: { playerPage: buildPlayerPage() },
   android: {
     package: 'app.cuepin.android',
     versionCode: versionCodeOf(rootPackage.version),

@@ -1,9 +1,13 @@
 import { expect, test } from '@playwright/test'
-import { commandScript, PLAYER_PAGE } from '../../apps/mobile/src/components/player/playerPage.ts'
-import { playerEventSchema } from '../../apps/mobile/src/components/player/playerProtocol.ts'
+import { buildPlayerPage } from '../../apps/mobile/playerPage/build.js'
+import {
+  commandScript,
+  playerEventSchema
+} from '../../apps/mobile/src/components/player/playerProtocol.ts'
 import { postedMessages, showInWebView } from './webView.ts'
 import { youtubeStandIn } from './youtubeStandIn.ts'
 
+const PLAYER_PAGE = buildPlayerPage()
 const CLIP = { type: 'playClip', videoId: 'Lecture0001', startMs: 60_000, endMs: 63_000 }
 
 /** The page's clock stands still, and moves only when a test lets time pass. */

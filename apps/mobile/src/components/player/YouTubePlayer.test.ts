@@ -1,7 +1,8 @@
+import { fill, press } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { toPage } from '@test/webView'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { commandScript } from './playerPage'
+import { commandScript } from './playerProtocol'
 import { YouTubePlayer } from './YouTubePlayer'
 
 jest.mock('react-native-webview', () => jest.requireActual('@test/webView'))
@@ -15,6 +16,15 @@ test('cues the clip once the page is ready', async () => {
   await fromPage('{"type":"ready"}')
   expect(toPage.injectJavaScript).toHaveBeenLastCalledWith(
     commandScript({ type: 'cue', videoId: 'Sample00001', atMs: 60_000 })
+  )
+})
+
+test('tells the page to stop at the end that is typed, before it is saved', async () => {
+  await fromPage('{"type":"ready"}')
+  await fill('End', '1:20')
+  await press('Play clip')
+  expect(toPage.injectJavaScript).toHaveBeenLastCalledWith(
+    commandScript({ type: 'playClip', videoId: 'Sample00001', startMs: 60_000, endMs: 80_000 })
   )
 })
 

@@ -1,12 +1,18 @@
-import { attempt } from 'es-toolkit'
 import Constants from 'expo-constants'
 import { useImperativeHandle, useRef, type ReactNode } from 'react'
 import { WebView, type WebViewMessageEvent } from 'react-native-webview'
-import { commandScript, PLAYER_PAGE } from './playerPage'
-import { playerEventSchema, type PlayerProps } from './playerProtocol'
+import {
+  commandScript,
+  playerEventSchema,
+  type PlayerEvent,
+  type PlayerProps
+} from './playerProtocol'
 
-// YouTube refuses to play unless the page's address names the app that embeds it.
-const SOURCE = { html: PLAYER_PAGE, baseUrl: `https://${Constants.expoConfig?.android?.package}` }
+const SOURCE = {
+  html: Constants.expoConfig?.extra?.playerPage as string,
+  // YouTube refuses to play unless the page's address names the app that embeds it.
+  baseUrl: `https://${Constants.expoConfig?.android?.package}`
+}
 
 /** YouTube's embedded player, in a WebView. */
 export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
@@ -23,7 +29,7 @@ export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
   )
 
   function receive({ nativeEvent }: WebViewMessageEvent): void {
-    const [, event] = attempt(() => playerEventSchema.parse(JSON.parse(nativeEvent.data)))
+    const event = readEvent(nativeEvent.data)
     if (event) onEvent(event)
   }
 
@@ -39,4 +45,12 @@ export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
       onRenderProcessGone={() => onEvent({ type: 'unavailable' })}
     />
   )
+}
+
+function readEvent(message: string): PlayerEvent | null {
+  try {
+    return playerEventSchema.parse(JSON.parse(message))
+  } catch {
+    return null
+  }
 }

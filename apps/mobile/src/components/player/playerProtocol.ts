@@ -31,3 +31,8 @@ export interface PlayerProps {
   ref: Ref<PlayerHandle>
   onEvent: (event: PlayerEvent) => void
 }
+
+/** The script that hands a command to `playerPage/player.ts`. */
+export function commandScript(command: PlayerCommand): string {
+  return `window.runCommand(${JSON.stringify(command)}); true`
+}
