@@ -7,15 +7,15 @@ import { BackButton, ErrorState, LoadingState, Page, TopBar } from '@/components
 
 export default function ClipRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const { opened, error, retry } = useOpenedClip(id)
-  if (opened) return <ClipEditor key={id} opened={opened} />
+  const result = useOpenedClip(id)
+  if (result.status === 'open') return <ClipEditor key={id} opened={result.opened} />
 
   return (
     <Page>
       <TopBar title="Clip" leading={<BackButton />} />
-      {error && <ErrorState error={error} onRetry={retry} />}
-      {!error && opened === undefined && <LoadingState />}
-      {!error && opened === null && <GoneClip clipId={id} />}
+      {result.status === 'failed' && <ErrorState error={result.error} onRetry={result.retry} />}
+      {result.status === 'loading' && <LoadingState />}
+      {result.status === 'missing' && <GoneClip clipId={id} />}
     </Page>
   )
 }

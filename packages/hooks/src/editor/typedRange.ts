@@ -6,7 +6,6 @@ import {
   type RangeEdge,
   type TimeRange
 } from '@cuepin/core'
-import { attempt } from 'es-toolkit'
 
 /** What the start and end fields hold. */
 export type RangeTexts = Record<RangeEdge, string>
@@ -42,6 +41,9 @@ export function readRange(
 }
 
 function readTime(text: string): { ms: number | null; problem: string | null } {
-  const [error, ms] = attempt(() => parseTime(text))
-  return { ms, problem: error ? describeError(error) : null }
+  try {
+    return { ms: parseTime(text), problem: null }
+  } catch (error) {
+    return { ms: null, problem: describeError(error) }
+  }
 }

@@ -19,7 +19,7 @@ export interface ClipForm extends OpenedClip {
   setNote: (note: string) => void
   boardId: string | null
   setBoardId: (boardId: string | null) => void
-  /** News to show above the form: the clip was deleted elsewhere, or unsaved changes came back. */
+  /** Shown above the form: the clip was deleted elsewhere, or unsaved changes came back. */
   notice: string | null
   hasChanges: boolean
   hasUnsavedTimes: boolean

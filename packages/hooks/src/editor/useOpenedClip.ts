@@ -8,24 +8,22 @@ export interface OpenedClip {
   isDeleted: boolean
 }
 
-export interface OpeningClip {
-  /** Undefined while it loads, and null if the library has no such clip. */
-  opened: OpenedClip | null | undefined
-  error: Error | null
-  retry: () => void
-}
+export type OpenedClipResult =
+  | { status: 'loading' }
+  | { status: 'missing' }
+  | { status: 'failed'; error: Error; retry: () => void }
+  | { status: 'open'; opened: OpenedClip }
 
-/** Loads what `useClipForm` needs. */
-export function useOpenedClip(id: string): OpeningClip {
-  const stored = useClip(id)
+/** Loads what `useClipForm` needs. An open clip stays open if it is deleted, so no typing is lost. */
+export function useOpenedClip(id: string): OpenedClipResult {
+  const { data: stored, error, isPending, refetch } = useClip(id)
 
   const [lastSeen, setLastSeen] = useState<LibraryClip | null>(null)
-  if (stored.data && stored.data !== lastSeen) setLastSeen(stored.data)
-  const clip = lastSeen?.id === id ? lastSeen : stored.data
+  if (stored && stored !== lastSeen) setLastSeen(stored)
 
-  return {
-    opened: clip && { clip, isDeleted: stored.data === null },
-    error: stored.error,
-    retry: () => void stored.refetch()
-  }
+  if (stored) return { status: 'open', opened: { clip: stored, isDeleted: false } }
+  if (isPending) return { status: 'loading' }
+  if (lastSeen?.id === id) return { status: 'open', opened: { clip: lastSeen, isDeleted: true } }
+  if (error) return { status: 'failed', error, retry: () => void refetch() }
+  return { status: 'missing' }
 }

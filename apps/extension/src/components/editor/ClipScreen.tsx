@@ -7,10 +7,16 @@ import { ClipEditor } from './ClipEditor'
 
 export function ClipScreen(): ReactNode {
   const { clipId = '' } = useParams()
-  const { opened, error, retry } = useOpenedClip(clipId)
+  const result = useOpenedClip(clipId)
 
-  if (opened) return <ClipEditor key={clipId} opened={opened} />
-  if (error) return <ErrorState error={error} onRetry={retry} />
-  if (opened === undefined) return null
-  return <GoneClip clipId={clipId} />
+  switch (result.status) {
+    case 'loading':
+      return null
+    case 'missing':
+      return <GoneClip clipId={clipId} />
+    case 'failed':
+      return <ErrorState error={result.error} onRetry={result.retry} />
+    case 'open':
+      return <ClipEditor key={clipId} opened={result.opened} />
+  }
 }
