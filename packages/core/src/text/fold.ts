@@ -27,6 +27,23 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ی: 'ي',
   ک: 'ك',
   ٱ: 'ا',
+  ہ: 'ه',
+  // Hebrew letters that have another form at the end of a word.
+  ך: 'כ',
+  ם: 'מ',
+  ן: 'נ',
+  ף: 'פ',
+  ץ: 'צ',
+  // Hindi's two marks for a nasal vowel.
+  '\u0901': '\u0902',
+  // Malayalam letters that older keyboards write in two parts.
+  ൺ: 'ണ്',
+  ൻ: 'ന്',
+  ർ: 'ര്',
+  ൽ: 'ല്',
+  ൾ: 'ള്',
+  // Quotation marks, and the one inside a Hebrew acronym.
+  '\u05f4': '"',
   '“': '"',
   '”': '"'
 }
@@ -37,7 +54,7 @@ const OTHER_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५
 const OTHER_DIGIT = new RegExp(`[${OTHER_DIGITS}]`, 'g')
 
 const APOSTROPHES = /[‘’`´′\u02b9\u02bb\u02bc\u05f3]/g
-const HYPHENS = /[\u2010-\u2015\u2212\u05be\u30fb]/g
+const HYPHENS = /[\u2010-\u2015\u2212\u05be\u00b7\u30fb]/g
 
 const KATAKANA = /[\u30a1-\u30f6]/g
 const KATAKANA_TO_HIRAGANA = -0x60

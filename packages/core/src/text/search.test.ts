@@ -15,6 +15,7 @@ test.each([
   ['tide', '[Tide] after [tide]'],
   ['dont', 'We [don’t] know'],
   ['email', 'An [e-mail] first'],
+  ['well-known', 'A [well known] fact'],
   ['gpt 4', '[GPT]-[4] in 2024'],
   ['c++', 'Learn [C++]'],
   ['القمر', 'هذا [ٱلْقَمَرُ]'],

@@ -5,8 +5,12 @@ import { foldText } from './fold.ts'
 
 const BETWEEN_WORDS = /[\s,、。،]+/
 const AROUND_A_WORD = /^["'(«「¿¡]+|["')»」.?!:;]+$/g
-const JOINER = /(?<=[\p{L}\p{M}\p{N}])['-](?=[\p{L}\p{N}])/gu
+const JOINER = /(?<=[\p{L}\p{M}\p{N}])['"-](?=[\p{L}\p{N}])/gu
+const INNER_HYPHEN = /(?<=[\p{L}\p{M}\p{N}])-(?=[\p{L}\p{N}])/u
 const KOREAN_SYLLABLE = /[\uac00-\ud7a3]/g
+
+/** A Japanese keyboard shows "くじｒ" on the way to "くじら". */
+const UNFINISHED_KANA = /(?<=[\u3041-\u3096])[b-df-hj-np-tv-zｂ-ｄｆ-ｈｊ-ｎｐ-ｔｖ-ｚ]{1,2}$/
 
 /** One or two digits, or letters of the Latin, Greek, Cyrillic or Armenian alphabet. */
 const SHORT_WORD = /^[\da-z\u00c0-\u058f]{1,2}$/
@@ -42,15 +46,21 @@ export function withoutJoiners(text: string): string {
 
 /** The words of a search. A text matches when it holds all of them, in any order. */
 export function searchWords(search: string): string[] {
-  return withoutJoiners(searchableText(search))
+  return searchableText(search.replace(UNFINISHED_KANA, ''))
     .split(BETWEEN_WORDS)
     .filter(Boolean)
     .map((word) => word.replace(AROUND_A_WORD, '') || word)
 }
 
+/** "well-known" has two parts. A text may have a hyphen, a space or nothing between them. */
+export function wordParts(word: string): string[] {
+  return word.split(INNER_HYPHEN).map(withoutJoiners)
+}
+
 /** Finds one of `searchWords` in a `searchableText`. A short word is found only at a word's start. */
 export function wordPattern(word: string): RegExp {
-  const letters = [...word].map(escapeRegExp).join("['-]?")
+  const parts = wordParts(word).map((part) => [...part].map(escapeRegExp).join(`['"-]?`))
+  const letters = parts.join(`['"\\s-]?`)
   return new RegExp(SHORT_WORD.test(word) ? `(?<![\\da-z\\u00c0-\\u058f])${letters}` : letters)
 }
 

@@ -8,18 +8,27 @@ test.each([
   ['#Exam and #exam', ['Exam']],
   ['ここは重要＃試験、あとで', ['試験']],
   ['مهم #امتحان، راجع', ['امتحان']],
+  ['#İzmir #izmir', ['İzmir']],
+  ["#пам’ять #пам'ять #памʼять", ['пам’ять']],
+  ['Pour #l’été', ['l’été']],
+  ["The #exam's date, or '#quiz'", ['exam', 'quiz']],
+  ['#נאט״ו', ['נאט״ו']],
+  ['#\u200fامتحان', ['امتحان']],
   ['#परीक्षा के लिए', ['परीक्षा']],
   ['#می\u200cخواهم', ['می\u200cخواهم']]
 ])('%j has the tags %j', (text, tags) => {
   expect(tagsOf(text)).toEqual(tags)
 })
 
-test.each(['Rule #1', 'C# and F#m', '# Heading', 'https://ja.wikipedia.org/wiki/潮汐#原因'])(
-  '%j has no tag',
-  (text) => {
-    expect(tagsOf(text)).toEqual([])
-  }
-)
+test.each([
+  'Rule #1',
+  'C# and F#m',
+  'Ré#m, до#минор',
+  '# Heading',
+  'https://ja.wikipedia.org/wiki/潮汐#原因'
+])('%j has no tag', (text) => {
+  expect(tagsOf(text)).toEqual([])
+})
 
 test.each([
   ['For the #', '#'],

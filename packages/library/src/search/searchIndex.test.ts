@@ -16,6 +16,10 @@ test('a clip that lacks one of the words does not match', async () => {
   expect(await isFound('neap volcano', { note: 'Spring and neap' })).toBe(false)
 })
 
+test('a letter after katakana is part of the search', async () => {
+  expect(await isFound('ビタミンc', { note: 'ビタミンD' })).toBe(false)
+})
+
 test.each([
   ['creme', 'Crème brûlée'],
   ['BRÛL', 'creme brulee'],
@@ -44,6 +48,10 @@ test.each([
   ['x-ray', 'An xray of it'],
   ['x-', 'An X-ray of it'],
   ['covid 19', 'After COVID-19'],
+  ['covid-19', 'after covid 19 came'],
+  ['colleccio', 'Una col·lecció'],
+  ['נאטו', 'פסגת נאט״ו'],
+  ['いるｋ', 'イルカの声'],
   ["м'яч", 'червоний мʼяч'],
   ['الشمس', 'وَٱلشَّمْسُ'],
   ['いるか', 'イルカの声'],

@@ -1,4 +1,5 @@
-import { searchableText, searchWords, storableText, withoutJoiners } from '@cuepin/core'
+import { searchableText, searchWords, storableText, withoutJoiners, wordParts } from '@cuepin/core'
+import { uniq } from 'es-toolkit'
 
 // The index finds any run of three characters or more. To find shorter ones, every term is stored
 // after two spaces, which makes "a" and "ai" three characters long at the start of a word. A term
@@ -30,17 +31,23 @@ export function indexedText(text: string): string {
 function joinedWords(folded: string): string[] {
   return folded
     .split(/\s+/)
-    .filter((word) => word.includes('-') || word.includes("'"))
+    .filter((word) => /['"-]/.test(word))
     .map(withoutJoiners)
 }
 
 /** The FTS5 query for what a person typed, or '' if that holds no word. Each word is quoted. */
 export function matchQuery(search: string): string {
   return searchWords(storableText(search))
-    .map(spacedTerms)
-    .map(paddedToThree)
-    .map((terms) => `"${terms.replaceAll('"', '""')}"`)
-    .join(' ')
+    .map(wordParts)
+    .map((parts) => {
+      const spellings = uniq([parts.join(''), parts.join(' ')])
+      return `(${spellings.map(quotedTerms).join(' OR ')})`
+    })
+    .join(' AND ')
+}
+
+function quotedTerms(folded: string): string {
+  return `"${paddedToThree(spacedTerms(folded)).replaceAll('"', '""')}"`
 }
 
 // Not `padStart`, which counts an emoji as two.
