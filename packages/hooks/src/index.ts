@@ -1,6 +1,7 @@
 export * from './account/AccountProvider.tsx'
 export * from './account/useIsOnline.ts'
 export * from './doubleTap.ts'
+export * from './library/badges.ts'
 export * from './library/filters.ts'
 export * from './library/listWording.ts'
 export * from './library/useFirstSync.ts'

@@ -28,7 +28,8 @@ export function edgeLines(
   const before = lines.findLast((line) => line.endMs <= startMs)
   const after = lines.find((line) => line.startMs >= endMs)
   const [first, second] = held
-  const [nextToLast, last] = held.slice(-2)
+  // A clip's only line is shown once, as its first.
+  const [nextToLast, last] = held.length > 1 ? held.slice(-2) : []
 
   function takenIn(line: TimedLine): TimeRange {
     return { startMs: Math.min(startMs, line.startMs), endMs: Math.max(endMs, line.endMs) }

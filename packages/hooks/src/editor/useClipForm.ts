@@ -1,5 +1,5 @@
 import { describeError, noteDocument, noteFromEditor, noteProblem } from '@cuepin/core'
-import type { ClipFields } from '@cuepin/library'
+import type { ClipFields, LibraryClip } from '@cuepin/library'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { pickBy } from 'es-toolkit'
 import { useMemo } from 'react'
@@ -10,9 +10,13 @@ import { rangeTexts } from './typedRange.ts'
 import type { OpenedClip } from './useOpenedClip.ts'
 import { useRangeFields, type RangeFields } from './useRangeFields.ts'
 
+export const CLIP_SAVED = 'Clip saved'
+
 const CLIP_IS_DELETED = 'This clip has been deleted. Save brings it back.'
 
 export interface ClipForm extends OpenedClip {
+  /** The clip with the times in the form, if they make a clip. They may not be saved yet. */
+  trimmed: LibraryClip
   rangeFields: RangeFields
   note: string
   noteProblem: string | null
@@ -66,6 +70,7 @@ export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
   return {
     clip,
     isDeleted,
+    trimmed: { ...clip, ...rangeFields.range },
     rangeFields,
     note,
     noteProblem: problem,

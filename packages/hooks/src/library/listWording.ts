@@ -1,34 +1,19 @@
-import { countOf, endsPastVideo, matchingWords, noteText, onOneLine, tagsOf } from '@cuepin/core'
+import { countOf, matchingWords, noteText, onOneLine, tagsOf } from '@cuepin/core'
 import type { LibraryClip, ListedVideo } from '@cuepin/library'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 
 const MOST_TAGS_ON_A_ROW = 6
 const MINUTE_MS = 60_000
 
+export const NO_CLIPS_YET = 'No clips yet'
+
+export const NO_CLIPS_ON_BOARD = 'No clips here'
+
+export const SORT_LABELS = { newest: 'Newest', title: 'Video title', board: 'Board order' }
+
 export const NO_MATCHES = {
   title: 'No matches',
   message: 'Search looks in titles, channels, notes, summaries and spoken words.'
-}
-
-export const BADGE_LABELS = {
-  summary: 'Summary',
-  linkMissing: 'Link missing',
-  pastEnd: 'Past the end',
-  pending: 'Pending',
-  failed: 'Sync failed'
-}
-
-export type Badge = keyof typeof BADGE_LABELS
-
-/** What sets a clip apart. Being synced is usual, and has no badge. */
-export function badgesOf(clip: LibraryClip): Badge[] {
-  const { summary, video, syncState } = clip
-  const badges: Badge[] = []
-  if (summary?.text) badges.push('summary')
-  if (!video.youtubeVideoId) badges.push('linkMissing')
-  if (endsPastVideo(clip)) badges.push('pastEnd')
-  if (syncState !== 'synced') badges.push(syncState)
-  return badges
 }
 
 /** The tags that a clip's row has room for. */

@@ -1,4 +1,4 @@
-import type { ShownVideo, TimeRange } from '@cuepin/core'
+import { countOf, type ShownVideo, type TimeRange } from '@cuepin/core'
 import { clamp, maxBy } from 'es-toolkit'
 
 type Percent = `${number}%`
@@ -7,6 +7,10 @@ type Percent = `${number}%`
 export function timelineLength({ durationMs }: ShownVideo, clips: TimeRange[]): number {
   const lastEndMs = maxBy(clips, ({ endMs }) => endMs)?.endMs ?? 0
   return Math.max(durationMs ?? 0, lastEndMs)
+}
+
+export function timelineLabel(clips: TimeRange[]): string {
+  return `Timeline with ${countOf(clips.length, 'clip')}`
 }
 
 export function percentOf(ms: number, lengthMs: number): Percent {

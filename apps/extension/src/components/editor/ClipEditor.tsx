@@ -1,4 +1,4 @@
-import { useClipForm, useClipPlace, type OpenedClip } from '@cuepin/hooks/editor'
+import { CLIP_SAVED, useClipForm, useClipPlace, type OpenedClip } from '@cuepin/hooks/editor'
 import { useClipActions } from '@cuepin/hooks/selection'
 import { ChevronDown, ChevronUp, Trash2 } from 'lucide-react'
 import type { ReactNode } from 'react'
@@ -46,14 +46,13 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const { search } = useLocation()
   const actions = useClipActions({ showToast, showUndo })
   const form = useClipForm(opened)
-  const { clip } = form
-  const trimmed = { ...clip, ...form.rangeFields.range }
+  const { clip, trimmed } = form
   const place = useClipPlace(clip)
   const routeUnder = useRouteUnderEditor(clip)
   const link = useLink(clip.id)
   const isLinkMissing = !clip.video.youtubeVideoId
 
-  const save = (): void => form.save(() => showToast('Saved'))
+  const save = (): void => form.save(() => showToast(CLIP_SAVED))
   const close = (): void => void navigate(routeUnder)
   const open = (clipId?: string): void => void navigate(`/clips/${clipId}${search}`)
   useHotkeys('mod+s', save, FROM_ANY_FIELD)

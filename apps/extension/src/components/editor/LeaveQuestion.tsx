@@ -1,4 +1,4 @@
-import { DISCARD_CHANGES, type ClipForm } from '@cuepin/hooks/editor'
+import { DISCARD_CHANGES, SAVE_CHANGES, type ClipForm } from '@cuepin/hooks/editor'
 import type { LinkField } from '@cuepin/hooks/links'
 import type { ReactNode } from 'react'
 import { useBlocker } from 'react-router'
@@ -6,12 +6,6 @@ import { Button, Problem, Question } from '@/components/ui'
 
 /** As a navigation's state, this lets it pass even with unsaved changes. */
 export const WITHOUT_ASKING = 'withoutAsking'
-
-const SAVE_CHANGES = {
-  title: 'Save your changes?',
-  message: 'This clip has changes that are not saved yet.',
-  cancelLabel: 'Keep editing'
-}
 
 interface LeaveQuestionProps {
   form: ClipForm

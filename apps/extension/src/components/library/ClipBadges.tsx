@@ -1,6 +1,6 @@
-import { BADGE_LABELS, badgesOf, rowTagsOf, type Badge } from '@cuepin/hooks'
+import { BADGES, badgesOf, rowTagsOf, type Badge, type BadgeOptions } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
-import { joinClasses } from '@cuepin/theme'
+import { colors } from '@cuepin/theme'
 import {
   CircleAlert,
   CloudUpload,
@@ -12,18 +12,16 @@ import {
 import type { ReactNode } from 'react'
 import { ColorDot } from '@/components/ui'
 
-const LOOKS: Record<Badge, { Icon: LucideIcon; tone: string }> = {
-  summary: { Icon: TextAlignStart, tone: 'text-success' },
-  linkMissing: { Icon: Link2, tone: 'text-warning' },
-  pastEnd: { Icon: TriangleAlert, tone: 'text-warning' },
-  pending: { Icon: CloudUpload, tone: 'text-quiet' },
-  failed: { Icon: CircleAlert, tone: 'text-danger' }
+const ICONS: Record<Badge, LucideIcon> = {
+  summary: TextAlignStart,
+  linkMissing: Link2,
+  pastEnd: TriangleAlert,
+  pending: CloudUpload,
+  failed: CircleAlert
 }
 
-interface ClipBadgesProps {
+interface ClipBadgesProps extends BadgeOptions {
   clip: LibraryClip
-  /** For a video's own page, which says it once. */
-  hidesLinkMissing?: boolean
   /** Given this, the note's tags show as chips. The keyboard has the same ones above the list. */
   onTagClick?: (tag: string) => void
 }
@@ -31,7 +29,7 @@ interface ClipBadgesProps {
 /** A clip's board, and whatever sets it apart. */
 export function ClipBadges({ clip, hidesLinkMissing, onTagClick }: ClipBadgesProps): ReactNode {
   const { board } = clip
-  const badges = badgesOf(clip).filter((badge) => badge !== 'linkMissing' || !hidesLinkMissing)
+  const badges = badgesOf(clip, { hidesLinkMissing })
 
   return (
     <span className="flex flex-wrap items-center gap-x-3 gap-y-1 text-badge font-semibold empty:hidden">
@@ -56,11 +54,12 @@ export function ClipBadges({ clip, hidesLinkMissing, onTagClick }: ClipBadgesPro
           </span>
         ))}
       {badges.map((badge) => {
-        const { Icon, tone } = LOOKS[badge]
+        const { label, tone } = BADGES[badge]
+        const Icon = ICONS[badge]
         return (
-          <span key={badge} className={joinClasses('flex items-center gap-1', tone)}>
+          <span key={badge} className="flex items-center gap-1" style={{ color: colors[tone] }}>
             <Icon size={12} />
-            {BADGE_LABELS[badge]}
+            {label}
           </span>
         )
       })}

@@ -1,4 +1,4 @@
-import { useBoards } from '@cuepin/hooks'
+import { SORT_LABELS, useBoards } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import { ArrowDownUp, Play, Plus, SquareCheck } from 'lucide-react'
 import type { MouseEvent, ReactNode } from 'react'
@@ -9,9 +9,9 @@ import { Button, IconButton } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
 
 const SORTS = [
-  { sort: 'newest', label: 'Newest' },
-  { sort: 'title', label: 'Video title' },
-  { sort: 'board', label: 'Board order' }
+  { sort: 'newest', label: SORT_LABELS.newest },
+  { sort: 'title', label: SORT_LABELS.title },
+  { sort: 'board', label: SORT_LABELS.board }
 ] as const
 
 export function ListTools({
@@ -27,7 +27,7 @@ export function ListTools({
   const sorts = SORTS.filter(({ sort }) => board || sort !== 'board')
   const index = sorts.findIndex(({ sort }) => sort === query.sort)
 
-  // This button takes the place of the selection's Delete, and so the second of a double click on it.
+  // Play all appears where the selection's Delete was, so a double click on Delete would press it.
   function playAllOnce({ detail: clickCount }: MouseEvent): void {
     if (clickCount < 2) playAll(query)
   }

@@ -1,4 +1,4 @@
-import { NO_MATCHES, SHOW_ALL, useFirstSync } from '@cuepin/hooks'
+import { NO_CLIPS_ON_BOARD, NO_CLIPS_YET, NO_MATCHES, SHOW_ALL, useFirstSync } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import { CloudDownload, CloudOff, Film, Folder, Plus, Search } from 'lucide-react'
 import type { ReactNode } from 'react'
@@ -29,7 +29,7 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   if (query.boardId) {
     const message = 'To file a clip, open it and choose its board.'
     return (
-      <BlankState icon={Folder} title="No clips here" message={message}>
+      <BlankState icon={Folder} title={NO_CLIPS_ON_BOARD} message={message}>
         {addClip}
         {showAll}
       </BlankState>
@@ -47,7 +47,7 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   return (
     <BlankState
       icon={Film}
-      title="No clips yet"
+      title={NO_CLIPS_YET}
       message={
         <>
           Play a video on YouTube and press <Keys>{shortcut}</Keys> to keep the moment.

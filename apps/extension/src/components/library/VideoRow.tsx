@@ -1,5 +1,5 @@
 import { videoTitle } from '@cuepin/core'
-import { BADGE_LABELS, clipCountLabel, excerptOf, lastClippedLabel } from '@cuepin/hooks'
+import { BADGES, clipCountLabel, excerptOf, lastClippedLabel } from '@cuepin/hooks'
 import type { ListedVideo } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { Link } from 'react-router'
@@ -39,7 +39,7 @@ export function VideoRow({ listed, search, isOpen }: VideoRowProps): ReactNode {
         <span className="font-semibold text-accentSoft">{clipCountLabel(listed)}</span>
         <span className="text-quiet">{lastClippedLabel(listed)}</span>
         {!video.youtubeVideoId && (
-          <span className="font-semibold text-warning">{BADGE_LABELS.linkMissing}</span>
+          <span className="font-semibold text-warning">{BADGES.linkMissing.label}</span>
         )}
       </span>
     </Link>

@@ -1,7 +1,8 @@
-import { countOf, formatTime } from '@cuepin/core'
+import { formatTime } from '@cuepin/core'
 import {
   markPlace,
   percentOf,
+  timelineLabel,
   timelineLength,
   type PositionStore,
   type VideoWithClips
@@ -30,7 +31,7 @@ export function Timeline({
       <span className="font-semibold text-accentSoft">{formatTime(positionMs ?? 0)}</span>
       <div
         role="img"
-        aria-label={`Timeline with ${countOf(clips.length, 'clip')}`}
+        aria-label={timelineLabel(clips)}
         className="relative flex h-8 flex-1 cursor-pointer items-center"
         onClick={seek}
       >

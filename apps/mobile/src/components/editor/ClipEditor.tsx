@@ -1,5 +1,11 @@
 import { clipLink, formatRange } from '@cuepin/core'
-import { noteCounter, useClipForm, useClipPlace, type OpenedClip } from '@cuepin/hooks/editor'
+import {
+  CLIP_SAVED,
+  noteCounter,
+  useClipForm,
+  useClipPlace,
+  type OpenedClip
+} from '@cuepin/hooks/editor'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
@@ -35,8 +41,7 @@ import { VideoHeading } from './VideoHeading'
 
 export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const form = useClipForm(opened)
-  const { clip } = form
-  const trimmed = { ...clip, ...form.rangeFields.range }
+  const { clip, trimmed } = form
   const place = useClipPlace(clip)
   const player = useVideoPlayer(clip.video, trimmed.startMs)
   const { bottom } = useSafeAreaInsets()
@@ -48,7 +53,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
     stopWriting()
     form.save(() => {
       haptics.confirm()
-      showToast('Clip saved')
+      showToast(CLIP_SAVED)
       onSaved?.()
     })
   }

@@ -1,3 +1,4 @@
+import { DISCARD_INVALID_CHANGES, SAVE_CHANGES } from '@cuepin/hooks/editor'
 import { usePreventRemove } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { ConfirmDialog, type ButtonProps } from '@/components/ui'
@@ -35,14 +36,8 @@ export function UnsavedGuard({ hasChanges, canSave, save, discard }: UnsavedGuar
   return (
     <ConfirmDialog
       isOpen
-      title={canSave ? 'Save your changes?' : 'Discard your changes?'}
-      message={
-        canSave
-          ? 'They are lost if you leave without saving.'
-          : 'They cannot be saved until the error is fixed.'
-      }
+      {...(canSave ? SAVE_CHANGES : DISCARD_INVALID_CHANGES)}
       actions={canSave ? [saveAndLeave, discardAndLeave] : [discardAndLeave]}
-      cancelLabel="Keep editing"
       onCancel={() => setBlocked(null)}
     />
   )

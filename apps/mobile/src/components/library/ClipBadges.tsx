@@ -1,26 +1,24 @@
 import { formatRange } from '@cuepin/core'
-import { BADGE_LABELS, badgesOf, rowTagsOf, type Badge } from '@cuepin/hooks'
+import { BADGES, badgesOf, rowTagsOf, type Badge, type BadgeOptions } from '@cuepin/hooks'
 import type { LibraryClip } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { ColorDot, Icon, Text, type IconName, type Tone } from '@/components/ui'
+import { ColorDot, Icon, Text, type IconName } from '@/components/ui'
 
-const LOOKS: Record<Badge, { name: IconName; tone: Tone }> = {
-  summary: { name: 'align-left', tone: 'success' },
-  linkMissing: { name: 'link-2', tone: 'warning' },
-  pastEnd: { name: 'alert-triangle', tone: 'warning' },
-  pending: { name: 'upload-cloud', tone: 'quiet' },
-  failed: { name: 'alert-circle', tone: 'danger' }
+const ICONS: Record<Badge, IconName> = {
+  summary: 'align-left',
+  linkMissing: 'link-2',
+  pastEnd: 'alert-triangle',
+  pending: 'upload-cloud',
+  failed: 'alert-circle'
 }
 
 const TAG_HIT_SLOP = { top: 14, bottom: 14, left: 4, right: 4 }
 
-export interface ClipBadgesProps {
+export interface ClipBadgesProps extends BadgeOptions {
   clip: LibraryClip
   /** For a board's own screen. */
   hidesBoard?: boolean
-  /** For a video's own page, which says it once. */
-  hidesLinkMissing?: boolean
   /** Given this, the note's tags show as chips. */
   onTagPress?: (tag: string) => void
 }
@@ -33,7 +31,7 @@ export function ClipBadges({
   onTagPress
 }: ClipBadgesProps): ReactNode {
   const { board } = clip
-  const badges = badgesOf(clip).filter((badge) => badge !== 'linkMissing' || !hidesLinkMissing)
+  const badges = badgesOf(clip, { hidesLinkMissing })
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
@@ -64,9 +62,9 @@ export function ClipBadges({
         ))}
       {badges.map((badge) => (
         <View key={badge} className="flex-row items-center gap-1">
-          <Icon size={12} {...LOOKS[badge]} />
-          <Text variant="badge" tone={LOOKS[badge].tone}>
-            {BADGE_LABELS[badge]}
+          <Icon name={ICONS[badge]} size={12} tone={BADGES[badge].tone} />
+          <Text variant="badge" tone={BADGES[badge].tone}>
+            {BADGES[badge].label}
           </Text>
         </View>
       ))}

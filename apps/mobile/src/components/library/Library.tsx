@@ -112,7 +112,7 @@ function Videos({ query, onFilter }: ViewProps): ReactNode {
   )
 }
 
-// The empty view at the end makes the gap follow the last banner, and only if there is one.
+// A gap lies only between children, so the empty view leaves one under the last banner, if any.
 function Banners(): ReactNode {
   return (
     <View className="gap-2.5 px-gutter">

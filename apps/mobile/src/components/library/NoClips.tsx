@@ -1,4 +1,4 @@
-import { NO_MATCHES, useFirstSync } from '@cuepin/hooks'
+import { NO_CLIPS_ON_BOARD, NO_MATCHES, useFirstSync } from '@cuepin/hooks'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { BlankState, LoadingState } from '@/components/ui'
@@ -21,7 +21,7 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
     return (
       <BlankState
         icon="folder"
-        title="No clips here"
+        title={NO_CLIPS_ON_BOARD}
         message="Hold a clip in the list and choose Move to change its board."
         action={showAll}
       />

@@ -1,3 +1,4 @@
+import { NO_CLIPS_YET } from '@cuepin/hooks'
 import type { ReactNode } from 'react'
 import { useBubbleHint } from '@/components/setup/useBubbleHint'
 import { BlankState, Button, Text } from '@/components/ui'
@@ -8,7 +9,7 @@ export function NoClipsYet(): ReactNode {
   return (
     <BlankState
       icon="film"
-      title="No clips yet"
+      title={NO_CLIPS_YET}
       message="Start the bubble, open a video, tap the bubble."
     >
       {isOn && (

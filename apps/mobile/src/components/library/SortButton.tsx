@@ -1,10 +1,11 @@
+import { SORT_LABELS } from '@cuepin/hooks'
 import type { ClipSort } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { ChoiceRow, IconButton, Rows, Sheet } from '@/components/ui'
 
 const SORTS = [
-  { value: 'newest', icon: 'clock', title: 'Newest', detail: 'The latest clip comes first' },
-  { value: 'title', icon: 'type', title: 'Video title', detail: 'A to Z, then in order of play' }
+  { value: 'newest', icon: 'clock', detail: 'The latest clip comes first' },
+  { value: 'title', icon: 'type', detail: 'A to Z, then in order of play' }
 ] as const
 
 interface SortButtonProps {
@@ -28,6 +29,7 @@ export function SortButton({ sort, onChange }: SortButtonProps): ReactNode {
           {SORTS.map(({ value, ...row }) => (
             <ChoiceRow
               key={value}
+              title={SORT_LABELS[value]}
               {...row}
               isChosen={value === sort}
               onPress={() => choose(value)}

@@ -1,5 +1,5 @@
 import { videoTitle } from '@cuepin/core'
-import { BADGE_LABELS, clipCountLabel, excerptOf, lastClippedLabel } from '@cuepin/hooks'
+import { BADGES, clipCountLabel, excerptOf, lastClippedLabel } from '@cuepin/hooks'
 import type { ListedVideo } from '@cuepin/library'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -47,7 +47,7 @@ export function VideoRow({ listed, search = '' }: VideoRowProps): ReactNode {
         </Text>
         {!video.youtubeVideoId && (
           <Text variant="badge" tone="warning">
-            {BADGE_LABELS.linkMissing}
+            {BADGES.linkMissing.label}
           </Text>
         )}
       </View>

@@ -1,15 +1,15 @@
 import { countOf } from '@cuepin/core'
 import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/hooks'
-import { describeLastSync, REFUSED_SHOWN } from '@cuepin/hooks/settings'
+import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/hooks/settings'
 import type { ReactNode } from 'react'
-import { Banner, Icon, Row, Rows, Section } from '@/components/ui'
+import { Banner, Icon, Row, Rows, Section, showError } from '@/components/ui'
 import { RefusedChange } from './RefusedChange'
 
 export function SyncSection(): ReactNode {
   const { sync } = useAccount().library
   const { label, phase, problem, failed, lastSyncedAt } = useSyncStatus()
   const { data: refused = [] } = useRefusedRows()
-  const retryAll = (): void => void Promise.all([...refused.map(sync.retry), sync.run()])
+  const { retryAll } = useRetryAll(showError)
 
   return (
     <Section title="Sync">

@@ -1,5 +1,11 @@
-import { countOf, formatTime, type Clip } from '@cuepin/core'
-import { markPlace, percentOf, timelineLength, type VideoWithClips } from '@cuepin/hooks/videos'
+import { formatTime, type Clip } from '@cuepin/core'
+import {
+  markPlace,
+  percentOf,
+  timelineLabel,
+  timelineLength,
+  type VideoWithClips
+} from '@cuepin/hooks/videos'
 import { memo, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler'
@@ -33,7 +39,7 @@ export function Timeline({
           <View
             accessible
             role="img"
-            aria-label={`Timeline with ${countOf(clips.length, 'clip')}`}
+            aria-label={timelineLabel(clips)}
             className="h-control justify-center"
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
