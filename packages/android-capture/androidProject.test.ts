@@ -42,7 +42,7 @@ describe('the generated Android project', () => {
   const actionsOf = (name) => component(name)['intent-filter'][0].action.map(nameOf)
 
   beforeAll(async () => {
-    for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
+    for (const name of ['package.json', 'app.config.ts', 'assets', 'playerPage', 'plugins']) {
       cpSync(join(app, name), join(copy, name), { recursive: true })
     }
     writeFileSync(join(rootCopy, 'package.json'), JSON.stringify({ version: '1.20.3' }))
