@@ -77,3 +77,17 @@ test('"Set start here" takes the time from the video beside the panel', async ({
 
   await expect(panel.getByRole('textbox', { name: 'Start' })).toHaveValue('1:12.5')
 })
+
+test('"Set start here" can begin a passage after the old end', async ({
+  context,
+  panel,
+  phone
+}) => {
+  await phone.clip({ startMs: 60_000, endMs: 90_000 })
+  const youtube = await watch(context, lecture)
+  await youtube.pauseAt(200)
+  await rowsOf(panel).click()
+  await button(panel, 'Set start here').click()
+
+  await expect(panel.getByRole('textbox', { name: 'Start' })).toHaveValue('3:20')
+})

@@ -25,6 +25,8 @@ export interface RangeFields extends TypedRange {
   /** Takes the text as typed. One that makes no clip shows in `problems`. */
   type: (edge: RangeEdge, text: string) => void
   set: (range: TimeRange) => void
+  /** Takes a player's position. It is not clamped, so a later passage can be marked start first. */
+  setToPosition: (edge: RangeEdge, positionMs: number) => void
   /** For steppers and handles, which clamp. Gives where the edge stopped, or null without `times`. */
   move: (edge: RangeEdge, toMs: number) => number | null
 }
@@ -50,6 +52,11 @@ export function useRangeFields({
     set: (range) => {
       setNotice(null)
       for (const { edge } of RANGE_EDGES) onChange(edge, formatExactTime(range[edge]))
+    },
+    setToPosition: (edge, positionMs) => {
+      const wholeTenthsMs = positionMs - (positionMs % 100)
+      setNotice(null)
+      onChange(edge, formatExactTime(wholeTenthsMs))
     },
     move: (edge, toMs) => {
       if (!typed.times) return null

@@ -24,7 +24,7 @@ export function TimeFields({ fields, youtubeVideoId }: TimeFieldsProps): ReactNo
   async function setHere(edge: RangeEdge): Promise<void> {
     const positionMs = await readWatchedPosition()
     if (positionMs === null) showToast('Wait for the video to play')
-    else fields.move(edge, positionMs)
+    else fields.setToPosition(edge, positionMs)
   }
 
   return (

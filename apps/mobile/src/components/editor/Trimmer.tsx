@@ -1,4 +1,4 @@
-import { formatExactTime, type RangeEdge } from '@cuepin/core'
+import type { RangeEdge } from '@cuepin/core'
 import type { ClipForm } from '@cuepin/hooks/editor'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -26,10 +26,8 @@ export function Trimmer({ form: { clip, rangeFields: fields }, player }: Trimmer
     else haptics.refuse()
   }
 
-  /** Taken as typed, not clamped, so that a later passage can be marked start first. */
   function setHere(edge: RangeEdge): void {
-    const { positionMs } = player.playback.getState()
-    fields.type(edge, formatExactTime(positionMs - (positionMs % 100)))
+    fields.setToPosition(edge, player.playback.getState().positionMs)
     haptics.tick()
   }
 
