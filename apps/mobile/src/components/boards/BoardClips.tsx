@@ -1,4 +1,4 @@
-import { NO_MATCHES, useClipList } from '@cuepin/hooks'
+import { NO_CLIPS_ON_BOARD, NO_MATCHES, useClipList } from '@cuepin/hooks'
 import { useBoardSize } from '@cuepin/hooks/boards'
 import { useSelection } from '@cuepin/hooks/selection'
 import type { ClipQuery, CountedBoard } from '@cuepin/library'
@@ -23,8 +23,10 @@ import { BoardMenu } from './BoardMenu'
 
 export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
   const size = useBoardSize(board)
-  const [search, setSearch] = useState('')
-  const query: ClipQuery = { boardId: board.id, search: search.trim(), sort: 'board' }
+  // A tapped tag shows in the search field, and filters exactly until that text is changed.
+  const [{ search, tag }, setFilter] = useState<{ search: string; tag?: string }>({ search: '' })
+  const setSearch = (typed: string): void => setFilter({ search: typed })
+  const query: ClipQuery = { boardId: board.id, search: search.trim(), tag, sort: 'board' }
   const list = useClipList(query)
   const selection = useSelection(query)
   const isEmpty = board.clipCount === 0
@@ -60,13 +62,13 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
         hidesBoard
         list={list}
         selection={selection}
-        onTagPress={(tag) => setSearch(`#${tag}`)}
+        onTagPress={(tapped) => setFilter({ search: `#${tapped}`, tag: tapped })}
         header={<PlayAllButton list={list} variant="secondary" />}
         empty={
           isEmpty ? (
             <BlankState
               icon="folder"
-              title="No clips here"
+              title={NO_CLIPS_ON_BOARD}
               message="Pick this board when you save a clip, or move clips here from the Library."
               action={{ label: 'Add a clip', icon: 'plus', onPress: addClip }}
             />

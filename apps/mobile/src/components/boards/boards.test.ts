@@ -1,5 +1,5 @@
 import { colors } from '@cuepin/theme'
-import { addBoard } from '@test/clips'
+import { addBoard, addClip } from '@test/clips'
 import { fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
@@ -153,6 +153,23 @@ test("a board's search looks only in that board", async () => {
   await fill('Search this board', 'baking')
 
   expect(await screen.findByText('No matches')).toBeVisible()
+})
+
+test("a tag on a board's row leaves out the clips with a longer tag", async () => {
+  const { user } = await openApp({
+    route: '/boards',
+    seed: async (library) => {
+      const boardId = await addBoard(library, 'Thesis')
+      await addClip(library, { title: 'Algebra', note: '#exam', boardId })
+      await addClip(library, { title: 'Sampling', note: '#example', boardId })
+    }
+  })
+  await press(/Thesis.*clip/)
+
+  await user.press(await screen.findByRole('link', { name: '#exam' }))
+
+  await waitFor(() => expect(screen.queryByText('Sampling')).toBeNull())
+  expect(screen.getByText('Algebra')).toBeVisible()
 })
 
 test('deleting an open board goes back to the boards', async () => {
