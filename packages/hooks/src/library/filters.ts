@@ -36,7 +36,7 @@ export function isFiltered({ search, boardId, tag }: ClipQuery): boolean {
   return Boolean(search || boardId || tag)
 }
 
-export interface FilterChip {
+export interface FilterChoice {
   key: string
   label: string
   color?: string
@@ -45,7 +45,7 @@ export interface FilterChip {
 }
 
 /** The Library's chips. A filter ends when its chip goes, as a board's does with the board. */
-export function useFilterChips(filters: Filters, change: ChangeFilters): FilterChip[] {
+export function useFilterChips(filters: Filters, change: ChangeFilters): FilterChoice[] {
   const chips = [...useBoardChips(filters, change), ...useTagChips(filters, change)]
   const all = {
     key: 'all',
@@ -56,7 +56,7 @@ export function useFilterChips(filters: Filters, change: ChangeFilters): FilterC
   return chips.length > 0 ? [all, ...chips] : []
 }
 
-function useBoardChips({ boardId }: Filters, change: ChangeFilters): FilterChip[] {
+function useBoardChips({ boardId }: Filters, change: ChangeFilters): FilterChoice[] {
   const { data: boards = [], isSuccess } = useBoards()
   const noBoard = { id: NO_BOARD, name: 'No board', color: undefined }
   const choices = boards.length > 0 ? [...boards, noBoard] : []
@@ -75,7 +75,7 @@ function useBoardChips({ boardId }: Filters, change: ChangeFilters): FilterChip[
   }))
 }
 
-function useTagChips({ tag }: Filters, change: ChangeFilters): FilterChip[] {
+function useTagChips({ tag }: Filters, change: ChangeFilters): FilterChoice[] {
   const { data: names = [], isSuccess, isEnabled, isFetching } = useTags()
   const chosen = tag && names.find((name) => tagKey(name) === tagKey(tag))
 

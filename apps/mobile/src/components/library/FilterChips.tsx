@@ -1,4 +1,4 @@
-import type { FilterChip } from '@cuepin/hooks'
+import type { FilterChoice } from '@cuepin/hooks'
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Chip } from '@/components/ui'
@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui'
 const PEEK = 32
 
 /** One scrolling row, which keeps the chosen chip in view. */
-export function FilterChips({ chips }: { chips: FilterChip[] }): ReactNode {
+export function FilterChips({ chips }: { chips: FilterChoice[] }): ReactNode {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
   const lefts = useRef(new Map<string | undefined, number>())
   const chosenKey = chips.findLast((chip) => chip.isChosen)?.key
