@@ -1,7 +1,7 @@
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, watch } from './support/youtube.ts'
 
-test('the pin in the player keeps the moment, with all that the page knows of the video', async ({
+test('the pin in the player keeps the seconds around the moment', async ({
   context,
   panel: _,
   phone
@@ -11,9 +11,20 @@ test('the pin in the player keeps the moment, with all that the page knows of th
   await youtube.pressPin()
   await youtube.note.press('Enter')
 
-  await expect
-    .poll(phone.clips)
-    .toMatchObject([{ startMs: 127_000, endMs: 157_000, video: lecture }])
+  await expect.poll(phone.clips).toMatchObject([{ startMs: 127_000, endMs: 157_000 }])
+})
+
+test('a capture keeps all that the page knows of the video', async ({
+  context,
+  panel: _,
+  phone
+}) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pauseAt(130)
+  await youtube.pressPin()
+  await youtube.note.press('Enter')
+
+  await expect.poll(phone.clips).toMatchObject([{ video: lecture }])
 })
 
 test('a capture uses the pre-roll and length that the phone set', async ({
@@ -33,22 +44,32 @@ test('a capture uses the pre-roll and length that the phone set', async ({
   await expect(youtube.end).toHaveText('3:00')
 })
 
-test('the shortcut captures in full screen, and the note does not drive the player', async ({
-  context,
-  panel
-}) => {
+test('a moment is captured and saved without leaving full screen', async ({ context, panel }) => {
   const youtube = await watch(context, lecture)
   await youtube.page.keyboard.press('f')
   await youtube.page.locator(':fullscreen').waitFor()
 
   await youtube.pressShortcut()
   await expect(youtube.note).toBeFocused()
-  await youtube.page.keyboard.type('k f m')
+  await youtube.page.keyboard.type('proof')
   await button(youtube.card, 'Save').click()
 
-  await expect(rowsOf(panel)).toContainText('k f m')
+  await expect(rowsOf(panel)).toContainText('proof')
   await expect(youtube.page.locator(':fullscreen')).toBeVisible()
+})
+
+test('typing the player’s shortcuts in the note does not drive the player', async ({
+  context,
+  panel: _
+}) => {
+  const youtube = await watch(context, lecture)
+  await youtube.pressShortcut()
+  await expect(youtube.note).toBeFocused()
+  await youtube.page.keyboard.type('k f m')
+
+  await expect(youtube.note).toHaveValue('k f m')
   await expect(youtube.video).toHaveJSProperty('paused', false)
+  await expect(youtube.page.locator(':fullscreen')).toHaveCount(0)
   await expect(youtube.video).toHaveJSProperty('muted', true)
 })
 
