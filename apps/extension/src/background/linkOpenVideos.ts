@@ -2,17 +2,17 @@ import { logError, videoFactsSchema, type VideoFacts } from '@cuepin/core'
 import { debounce } from 'es-toolkit'
 import { messages } from '@/messages/messages'
 import { findYouTubeTabs } from '@/services/youtubeTabs'
-import type { Home } from './home'
+import type { BackgroundState } from './backgroundState'
 
 const QUIET_MS = 300
 
 /** Gives the link and details of each video that is open in a tab to the library's clips of it. */
-export function linkOpenVideos(home: Home): void {
+export function linkOpenVideos(background: BackgroundState): void {
   async function saveFacts(fromPage: VideoFacts): Promise<void> {
     const { youtubeVideoId, ...facts } = videoFactsSchema.parse(fromPage)
     // With no channel, the page has not described its video yet.
     if (!youtubeVideoId || !facts.channel) return
-    const account = await home.account()
+    const account = await background.getAccount()
     await account?.library.videos.saveFacts({ ...facts, youtubeVideoId })
   }
 
@@ -30,12 +30,12 @@ export function linkOpenVideos(home: Home): void {
   messages.onMessage('videoOpened', async ({ data: video }) => {
     await saveFacts(video)
     // The phone's latest clips may be of this video too.
-    await (await home.account())?.library.sync.runDue()
+    await (await background.getAccount())?.library.sync.runDue()
   })
 
   // Clips can arrive long after their video was opened, as after a sign-in or an outage.
   const askSoon = debounce(() => void askEveryTab().catch(logError), QUIET_MS)
-  home.onChange((topic) => {
+  background.onChange((topic) => {
     if (topic === 'session' || topic === 'library') askSoon()
   })
 }

@@ -1,30 +1,34 @@
 import { formatRange, InputError } from '@cuepin/core'
+import type { Session } from '@cuepin/session'
+import { browser } from 'wxt/browser'
 import { z } from 'zod'
 import { messages } from '@/messages/messages'
 import { answerCall } from '@/messages/remote'
-import type { Home, OpenAccount } from './home'
+import type { BackgroundState, OpenAccount } from './backgroundState'
 import { checkIsOwnPage, tabOf } from './senders'
-import { signIn } from './signIn'
+
+const KEEP_AWAKE_EVERY_MS = 20_000
 
 /** Answers the side panel, the library's tab and the capture card. */
-export function servePages(home: Home): void {
+export function servePages(background: BackgroundState): void {
   async function signedInAccount(): Promise<OpenAccount> {
-    const account = await home.account()
+    const account = await background.getAccount()
     if (!account) throw new InputError('signed-out', 'Sign in to Cuepin first')
     return account
   }
 
   messages.onMessage('call', async ({ data: call, sender }) => {
     checkIsOwnPage(sender)
+    // Only the session's own methods can be called while nobody is signed in.
     if (call.path[0] !== 'session') return answerCall(await signedInAccount(), call)
-    await home.account()
-    return answerCall({ session: home.session }, call)
+    await background.getAccount()
+    return answerCall({ session: background.session }, call)
   })
 
   messages.onMessage('signIn', async ({ sender }) => {
     checkIsOwnPage(sender)
-    await home.account()
-    await signIn(home.session)
+    await background.getAccount()
+    await signIn(background.session)
   })
 
   messages.onMessage('getDeviceValue', async ({ data: key, sender }) => {
@@ -39,6 +43,7 @@ export function servePages(home: Home): void {
     await messages.sendMessage('showNotice', `Saved ${formatRange(saved)}`, tabOf(sender))
   })
 
+  // The card is a frame, which cannot message the page around it, so these are passed on for it.
   for (const type of ['isHoldingKeys', 'takeKeys', 'captureAgain'] as const) {
     messages.onMessage(type, ({ sender }) => {
       checkIsOwnPage(sender)
@@ -52,4 +57,22 @@ export function servePages(home: Home): void {
     const { moments } = await signedInAccount()
     moments.endHere(playback)
   })
+}
+
+/**
+ * Opens the server's sign-in page in the browser's own window, and trades its code for a token.
+ * The background does this, because the panel may be closed while the person fetches their code.
+ */
+async function signIn(session: Session): Promise<void> {
+  const url = await session.beginSignIn(browser.identity.getRedirectURL())
+  // A browser ends a background that makes no call for 30 seconds, and mail can take longer.
+  const keepAwake = setInterval(() => void browser.runtime.getPlatformInfo(), KEEP_AWAKE_EVERY_MS)
+  const link = await browser.identity
+    .launchWebAuthFlow({ url, interactive: true })
+    .catch(() => null)
+  clearInterval(keepAwake)
+  if (!link) throw new InputError('not-finished', 'Sign-in was not finished. Please try again.')
+
+  const { code = '', state = '' } = Object.fromEntries(new URL(link).searchParams)
+  await session.finishSignIn({ code, state })
 }

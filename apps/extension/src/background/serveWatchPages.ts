@@ -4,29 +4,30 @@ import { debounce } from 'es-toolkit'
 import { browser } from 'wxt/browser'
 import { z } from 'zod'
 import { messages } from '@/messages/messages'
-import { untilOnlineHere } from '@/services/network'
-import { readOwnShortcut } from '@/services/shortcut'
+import { waitUntilOnline } from '@/services/network'
+import { readCustomShortcut } from '@/services/shortcut'
 import { findYouTubeTabs } from '@/services/youtubeTabs'
-import type { Home } from './home'
+import type { BackgroundState } from './backgroundState'
 
 const KEY_REPEAT_DELAY_MS = 700
+const OVERLAY_DELAY_MS = 30
 
 const playbackSchema = z.object({ positionMs: positionSchema, video: videoFactsSchema })
 
-/** Answers the content script. It shares a process with YouTube, so it can read no one's words. */
-export function serveWatchPages(home: Home): void {
+/** Answers the content script. It shares a process with YouTube, so no answer holds a note. */
+export function serveWatchPages(background: BackgroundState): void {
   messages.onMessage('startMoment', async ({ data }) => {
     const playback = playbackSchema.parse(data)
-    const account = await home.account()
+    const account = await background.getAccount()
     account?.moments.start(playback, await account.library.settings.get())
-    // This tab is awake, which it may not have been when words were last asked for.
+    // Captions are fetched through a YouTube tab. This one is awake, so retry any that are waiting.
     account?.youtube.reconnect().catch(logError)
     return account !== null
   })
 
   messages.onMessage('getOverlay', async ({ data }) => {
     const youtubeVideoId = youtubeVideoIdSchema.nullable().parse(data)
-    const account = await home.account()
+    const account = await background.getAccount()
     if (!account) return { marks: [], hasMoment: false }
 
     const clips = youtubeVideoId ? await account.library.clips.list({ youtubeVideoId }) : []
@@ -37,22 +38,22 @@ export function serveWatchPages(home: Home): void {
   })
 
   messages.onMessage('backOnline', async () => {
-    await untilOnlineHere()
-    await home.account()
-    // Chromium sends a service worker no such event, and all that waits for the network hears this.
+    await waitUntilOnline()
+    await background.getAccount()
+    // Chromium never fires this event in a service worker, where sync and lookups listen for it.
     dispatchEvent(new Event('online'))
   })
 
-  // Words may have been waiting for a tab to be asked through.
+  // Requests for captions wait while no YouTube tab is open, so retry them when one has loaded.
   browser.tabs.onUpdated.addListener((_, { status }, { url }) => {
     if (status !== 'complete' || !url?.startsWith(YOUTUBE_ORIGIN)) return
-    home
-      .account()
+    background
+      .getAccount()
       .then((account) => account?.youtube.reconnect())
       .catch(logError)
   })
 
-  messages.onMessage('hasOwnShortcut', async () => (await readOwnShortcut()) !== '')
+  messages.onMessage('hasCustomShortcut', async () => (await readCustomShortcut()) !== '')
 
   // The browser sends a command again and again for as long as its keys are held.
   const captureIn = debounce((tabId: number) => tell(tabId, 'capture'), KEY_REPEAT_DELAY_MS, {
@@ -62,17 +63,19 @@ export function serveWatchPages(home: Home): void {
     if (tab?.id) captureIn(tab.id)
   })
 
-  if (!import.meta.env.FIREFOX) browser.runtime.onInstalled.addListener(() => void joinOpenTabs())
+  if (!import.meta.env.FIREFOX)
+    browser.runtime.onInstalled.addListener(() => void injectIntoOpenTabs())
 
-  const refreshSoon = debounce(() => void refreshOverlays(), 30)
-  home.onChange((topic) => {
+  const refreshSoon = debounce(() => void refreshOverlays(), OVERLAY_DELAY_MS)
+  background.onChange((topic) => {
     if (topic !== 'sync' && topic !== 'drafts') refreshSoon()
   })
 }
 
 // Chromium runs a content script only in pages that load after an install or an update.
-async function joinOpenTabs(): Promise<void> {
-  const [{ js = [], css = [] } = {}] = browser.runtime.getManifest().content_scripts ?? []
+async function injectIntoOpenTabs(): Promise<void> {
+  const contentScript = browser.runtime.getManifest().content_scripts?.[0]
+  const { js = [], css = [] } = contentScript ?? {}
   const tabs = await findYouTubeTabs({ status: 'complete', discarded: false })
   await Promise.allSettled(
     tabs.flatMap(({ id: tabId }) => [

@@ -1,8 +1,8 @@
 import { browser } from 'wxt/browser'
 import { defineBackground } from 'wxt/utils/define-background'
-import { openHome } from '@/background/home'
+import { createBackgroundState } from '@/background/backgroundState'
 import { linkOpenVideos } from '@/background/linkOpenVideos'
-import { publishNews } from '@/background/publishNews'
+import { publishUpdates } from '@/background/publishUpdates'
 import { servePages } from '@/background/servePages'
 import { serveWatchPages } from '@/background/serveWatchPages'
 import { sessionServices } from '@/background/sessionServices'
@@ -12,17 +12,17 @@ import { openPanel } from '@/services/panel'
 export default defineBackground({
   type: 'module',
   main() {
-    const home = openHome(sessionServices)
-    servePages(home)
-    serveWatchPages(home)
-    linkOpenVideos(home)
-    publishNews(home)
-    syncWhileVisible(home)
+    const background = createBackgroundState(sessionServices)
+    servePages(background)
+    serveWatchPages(background)
+    linkOpenVideos(background)
+    publishUpdates(background)
+    syncWhileVisible(background)
     browser.action.onClicked.addListener(({ windowId }) => void openPanel(windowId))
 
     // The browser ends an idle background, retry timers and all. The alarm sends what was left.
     void browser.alarms.create('sync', { periodInMinutes: 5 })
-    browser.alarms.onAlarm.addListener(() => void home.session.resume())
-    browser.runtime.onStartup.addListener(() => void home.session.resume())
+    browser.alarms.onAlarm.addListener(() => void background.session.resume())
+    browser.runtime.onStartup.addListener(() => void background.session.resume())
   }
 })

@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query'
 import { browser } from 'wxt/browser'
 import { firefox } from '@/services/firefox'
-import { readOwnShortcut } from '@/services/shortcut'
+import { readCustomShortcut } from '@/services/shortcut'
 
 /** The keys that capture. */
 export function useShortcut(): string {
-  const { data: ownShortcut } = useQuery({
-    queryKey: ['ownShortcut'],
-    queryFn: readOwnShortcut,
+  const { data: customShortcut } = useQuery({
+    queryKey: ['customShortcut'],
+    queryFn: readCustomShortcut,
     refetchOnWindowFocus: true
   })
-  return ownShortcut || 'Alt+C'
+  return customShortcut || 'Alt+C'
 }
 
 export async function openShortcutSettings(): Promise<void> {

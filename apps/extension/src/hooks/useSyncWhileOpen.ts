@@ -1,7 +1,7 @@
 import { useAccount } from '@cuepin/hooks'
 import { useEffect, useSyncExternalStore } from 'react'
 import { messages } from '@/messages/messages'
-import { reportVisible } from '@/messages/visiblePages'
+import { reportVisible } from '@/messages/ports'
 
 /** Has the background bring in other devices' changes for as long as the page is in view. */
 export function useSyncWhileOpen(): void {

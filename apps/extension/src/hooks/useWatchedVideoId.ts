@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { browser } from 'wxt/browser'
-import { findYouTubeTabs } from '@/services/youtubeTabs'
+import { findFrontTab } from '@/services/youtubeTabs'
 
 /** The YouTube id of the video in this window's front tab, if it shows one. */
 export function useWatchedVideoId(): string | null {
@@ -8,9 +8,7 @@ export function useWatchedVideoId(): string | null {
 
   useEffect(() => {
     function look(): void {
-      void findYouTubeTabs({ active: true, currentWindow: true }).then(([tab]) =>
-        setVideoId(tab?.youtubeVideoId ?? null)
-      )
+      void findFrontTab().then((tab) => setVideoId(tab?.youtubeVideoId ?? null))
     }
 
     look()

@@ -7,7 +7,7 @@ import type { RemoteCall } from './remote'
 export interface Passage {
   youtubeVideoId: string
   startMs: number
-  /** Null plays on, and counts as 'left' once it has started. */
+  /** With null the video is never paused, and the outcome is 'left' as soon as it plays. */
   endMs: number | null
 }
 
@@ -44,7 +44,7 @@ interface FromWatchPage {
   /** Answers false if nobody is signed in. */
   startMoment: (playback: Playback) => boolean
   /** Whether the person has set a shortcut in the browser, in place of Alt+C. */
-  hasOwnShortcut: () => boolean
+  hasCustomShortcut: () => boolean
   backOnline: () => void
   getOverlay: (youtubeVideoId: string | null) => Overlay
 }
@@ -64,8 +64,9 @@ interface ToWatchPage {
 
 /** To the watch page that holds the card, by way of the background. */
 interface FromCard {
-  /** False for a moment that merely comes back, as in another tab. */
+  /** True just after a capture in this tab. False when the card reopens with an earlier moment. */
   isHoldingKeys: () => boolean
+  /** Moves the keyboard to the card, and answers with what was typed before it was ready. */
   takeKeys: () => EarlyTyping | null
   /** A capture during which the card keeps the keyboard. Answers false if it was refused. */
   captureAgain: () => boolean

@@ -8,32 +8,36 @@ export interface RemoteCall {
   args: unknown[]
 }
 
-type Send = (call: RemoteCall) => Promise<unknown>
+/** It takes its types from the interface that it is assigned to. */
+type RemoteMethod = <Result>(...args: unknown[]) => Promise<Result>
 
-/**
- * Stands for the object at `path` in another process. Its async methods work as usual, provided
- * that they take and give JSON. Any other member has to be in `local`.
- */
-export function remoteObject<Shape extends object>(
-  send: Send,
-  path: string[],
-  local: Partial<Shape> = {}
-): Shape {
-  // JSON would turn an argument that was left out into null.
-  const call = (...args: unknown[]): Promise<unknown> =>
-    send({ path, args: dropRightWhile(args, isUndefined) }).catch(throwWithItsClass)
-
-  return new Proxy(call as Shape, {
-    get: (_, key): unknown => {
-      if (key in local) return local[key as keyof Shape]
-      // With a `then`, `await` would take the object for a promise.
-      return typeof key === 'string' && key !== 'then'
-        ? remoteObject(send, [...path, key])
-        : undefined
-    }
-  })
+/** Makes functions that run the background's methods, which must take and give JSON. */
+interface RemoteCaller {
+  /** The one method at a path, such as 'library.close'. */
+  method: (path: string) => RemoteMethod
+  /** An object with the named methods of the one at a path, such as 'library.clips'. */
+  methods: <Name extends string>(path: string, names: Name[]) => Record<NoInfer<Name>, RemoteMethod>
 }
 
+export function createRemoteCaller(send: (call: RemoteCall) => Promise<unknown>): RemoteCaller {
+  function method(path: string): RemoteMethod {
+    return async <Result>(...args: unknown[]) => {
+      // JSON would turn an argument that was left out into null.
+      const call = { path: path.split('.'), args: dropRightWhile(args, isUndefined) }
+      return (await send(call).catch(throwWithItsClass)) as Result
+    }
+  }
+
+  function methods<Name extends string>(path: string, names: Name[]): Record<Name, RemoteMethod> {
+    const object = {} as Record<Name, RemoteMethod>
+    for (const name of names) object[name] = method(`${path}.${name}`)
+    return object
+  }
+
+  return { method, methods }
+}
+
+/** Runs a page's call in the background. */
 export function answerCall(objects: object, { path, args }: RemoteCall): unknown {
   const method = get(objects, path) as (...args: unknown[]) => unknown
   return method(...args)

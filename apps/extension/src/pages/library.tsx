@@ -23,7 +23,7 @@ const reel: RouteObject = {
   lazy: { Component: async () => (await import('@/components/reel/ReelScreen')).ReelScreen }
 }
 
-// These two bring the readers of Markdown and YAML.
+// These two screens load later too, because they bring the Markdown and YAML parsers.
 const addClip: RouteObject = {
   path: '/add-clip',
   lazy: {

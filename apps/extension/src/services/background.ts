@@ -1,16 +1,12 @@
-import type { User } from '@cuepin/core'
 import type { Moments, MomentsState } from '@cuepin/hooks/capture'
-import type { DraftStore, Library, SyncStatus } from '@cuepin/library'
-import { STARTING, type Account, type Session } from '@cuepin/session'
-import { browser } from 'wxt/browser'
-import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { SyncStatus } from '@cuepin/library'
+import { STARTING, type Session } from '@cuepin/session'
+import { createStore } from 'zustand/vanilla'
 import { messages } from '@/messages/messages'
-import type { News } from '@/messages/news'
-import { remoteObject, throwWithItsClass, type RemoteCall } from '@/messages/remote'
-import { network } from './network'
+import { listenForUpdates } from '@/messages/ports'
+import { throwWithItsClass } from '@/messages/remote'
 import { copyDrafts } from './remoteDrafts'
-
-const RECONNECT_MS = 250
+import { remoteAccount, remoteDraftStore, remoteMoments, remoteSession } from './remoteObjects'
 
 /** The background's session and capture card, in the shapes that the shared hooks expect. */
 export interface Background {
@@ -19,9 +15,7 @@ export interface Background {
   signIn: () => Promise<void>
 }
 
-const send = (call: RemoteCall): Promise<unknown> => messages.sendMessage('call', call)
-
-/** Calls go to the background as messages. Its stores are copied here from the news that it posts. */
+/** Calls go to the background as messages. Its stores are copied here from its updates. */
 export function connectToBackground(): Background {
   const session = createStore(() => STARTING)
   const card = createStore<MomentsState>(() => ({
@@ -38,33 +32,22 @@ export function connectToBackground(): Background {
     lastSyncedAt: null
   }))
   const changeCount = createStore(() => 0)
-  const drafts = copyDrafts(remoteObject<DraftStore>(send, ['library', 'drafts']))
-  const library = remoteLibrary(syncStatus, changeCount, drafts)
-  const backend = remoteObject<Account['backend']>(send, ['backend'])
-  const youtube = remoteObject<Account['youtube']>(send, ['youtube'])
-  const requestSummary = remoteObject<Account['requestSummary']>(send, ['requestSummary'])
-  const accountOf = (user: User): Account => ({
-    user,
-    library,
-    backend,
-    network,
-    youtube,
-    requestSummary
-  })
+  const drafts = copyDrafts(remoteDraftStore())
+  const account = remoteAccount({ syncStatus, changeCount, drafts })
 
-  listenForNews((news) => {
-    switch (news.type) {
+  listenForUpdates((update) => {
+    switch (update.type) {
       case 'session': {
-        const { user, ...state } = news.state
+        const { user, ...state } = update.state
         const shownUser = session.getState().account?.user
-        // Loading the page afresh leaves the next person no screen, search or draft of this one's.
+        // After a sign-out the page reloads, so that the next person sees no search or draft.
         if (shownUser && shownUser.id !== user?.id) return location.replace(location.pathname)
-        return session.setState({ ...state, account: user && accountOf(user) })
+        return session.setState({ ...state, account: user && { ...account, user } })
       }
       case 'sync':
-        return syncStatus.setState(news.state)
+        return syncStatus.setState(update.state)
       case 'card':
-        return card.setState(news.state)
+        return card.setState(update.state)
       case 'draftsChanged':
         return void drafts.refresh()
       case 'libraryChanged':
@@ -73,36 +56,8 @@ export function connectToBackground(): Background {
   })
 
   return {
-    session: remoteObject<Session>(send, ['session'], { store: session }),
-    moments: remoteObject<Moments>(send, ['moments'], { store: card }),
+    session: remoteSession(session),
+    moments: remoteMoments(card),
     signIn: () => messages.sendMessage('signIn').catch(throwWithItsClass)
   }
-}
-
-function remoteLibrary(
-  status: StoreApi<SyncStatus>,
-  changeCount: StoreApi<number>,
-  drafts: DraftStore
-): Library {
-  return remoteObject<Library>(send, ['library'], {
-    subscribe: (listener) => changeCount.subscribe(() => listener('sync')),
-    sync: remoteObject<Library['sync']>(send, ['library', 'sync'], { status }),
-    drafts,
-    deviceValues: remoteObject<Library['deviceValues']>(send, ['library', 'deviceValues'], {
-      // A schema cannot travel in a message, so the value is checked on this side.
-      get: async (key, schema) =>
-        schema.safeParse(await messages.sendMessage('getDeviceValue', key)).data ?? null
-    })
-  })
-}
-
-function listenForNews(listener: (news: News) => void): void {
-  const port = browser.runtime.connect()
-  port.onMessage.addListener(listener)
-  // The browser has ended the background. Connecting starts it again, which a hidden page puts off.
-  port.onDisconnect.addListener(() => {
-    const reconnect = (): void => listenForNews(listener)
-    if (document.hidden) document.addEventListener('visibilitychange', reconnect, { once: true })
-    else setTimeout(reconnect, RECONNECT_MS)
-  })
 }

@@ -14,8 +14,8 @@ export const network: Network = {
   }
 }
 
-/** The browser's processes learn one after another that the network is back. */
-export async function untilOnlineHere(): Promise<void> {
+/** A page can report that the network is back before the background's own process knows it. */
+export async function waitUntilOnline(): Promise<void> {
   const deadline = Date.now() + CATCH_UP_LIMIT_MS
   while (!network.isOnline() && Date.now() < deadline) await delay(CATCH_UP_POLL_MS)
 }

@@ -18,7 +18,7 @@ export function handOverToPanel(route: string): Promise<void> {
   return openPanel()
 }
 
-/** For the panel, which may have been open already or be opening for this. */
+/** Has the panel follow `handOverToPanel`, whether it was open already or is just opening. */
 export function onHandOver(navigate: (route: string) => void): void {
   async function take(): Promise<void> {
     // Each window can have a panel, and the click came from the one in front.

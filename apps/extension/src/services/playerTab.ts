@@ -1,9 +1,9 @@
 import { watchLink } from '@cuepin/core'
 import { delay, pick } from 'es-toolkit'
 import { browser } from 'wxt/browser'
+import { create } from 'zustand'
 import { messages, type Passage, type PlayOutcome } from '@/messages/messages'
-import { askWhereToPlay } from './whereToPlay'
-import { findYouTubeTabs, type YouTubeTab } from './youtubeTabs'
+import { findFrontTab, findYouTubeTabs, type YouTubeTab } from './youtubeTabs'
 
 const LOAD_LIMIT_MS = 30_000
 const LOAD_POLL_MS = 100
@@ -12,12 +12,23 @@ const CLOSING_MS = 500
 /** Nobody is asked before a video is replaced that Cuepin itself opened for a clip. */
 let lastOpenedVideoId: string | undefined
 
+export type WhereToPlay = 'sameTab' | 'newTab' | 'nowhere'
+
+/** Has `answer` while the question is open. `WhereToPlayQuestion` draws it. */
+export const useWhereToPlay = create<{ answer?: (where: WhereToPlay) => void }>(() => ({}))
+
+async function askWhereToPlay(): Promise<WhereToPlay> {
+  const where = await new Promise<WhereToPlay>((answer) => useWhereToPlay.setState({ answer }))
+  useWhereToPlay.setState({ answer: undefined })
+  return where
+}
+
 export interface PlayerTab {
   /** Opens the video at the passage's start, and answers when the passage is over. */
   play: (passage: Passage, signal?: AbortSignal) => Promise<PlayOutcome>
 }
 
-/** Plays on YouTube's own page. It keeps to the tab that it began in, and shows it only that once. */
+/** Plays on YouTube's own page. Later passages reuse the first one's tab without raising it. */
 export function createPlayerTab(): PlayerTab {
   let ownTabId: number | undefined
 
@@ -95,7 +106,7 @@ async function shows(tabId: number, youtubeVideoId: string): Promise<boolean> {
 
 /** Where the video in this window's front tab is. Null while it loads, and during an ad. */
 export async function readWatchedPosition(): Promise<number | null> {
-  const [tab] = await findYouTubeTabs({ active: true, currentWindow: true })
+  const tab = await findFrontTab()
   const playback = tab && (await messages.sendMessage('getPlayback', undefined, tab.id))
   return playback?.positionMs ?? null
 }

@@ -21,7 +21,7 @@ test('a page shows what another page typed after it', async () => {
   expect(panel.store.getState()).toEqual([words('half and the rest')])
 })
 
-test('typing that is still on its way is not undone by older news', async () => {
+test('typing that is still on its way is not undone by an older update', async () => {
   const page = copyDrafts({ ...backgroundWith([words('a')]), put: () => new Promise(() => {}) })
   void page.put(words('ab'))
   await page.refresh()

@@ -17,3 +17,9 @@ export async function findYouTubeTabs(filter: Browser.tabs.QueryInfo): Promise<Y
     youtubeVideoId: videoIdIn(url)
   }))
 }
+
+/** This window's front tab, if it is one of YouTube's. */
+export async function findFrontTab(): Promise<YouTubeTab | undefined> {
+  const [tab] = await findYouTubeTabs({ active: true, currentWindow: true })
+  return tab
+}

@@ -10,7 +10,7 @@ export function onShortcut(capture: () => void, signal?: AbortSignal): void {
   let isReplaced = false
 
   async function checkIfReplaced(): Promise<void> {
-    isReplaced = await messages.sendMessage('hasOwnShortcut')
+    isReplaced = await messages.sendMessage('hasCustomShortcut')
   }
 
   function onKeyDown(event: KeyboardEvent): void {

@@ -3,11 +3,10 @@ import { sendWith } from '@cuepin/youtube/send'
 import { delay, isEqual } from 'es-toolkit'
 import type { ContentScriptContext } from 'wxt/utils/content-script-context'
 import { messages } from '@/messages/messages'
-import { createCaptureButton } from './captureButton'
 import { createEarlyKeys } from './earlyKeys'
-import { createFloating } from './floating'
-import { createMarks } from './marks'
+import { createCaptureButton, createMarks } from './playerAdditions'
 import { playPassage } from './playPassage'
+import { createPopovers } from './popovers'
 import { onShortcut } from './shortcut'
 import { isAdShowing, readPlayback, readVideoId } from './youtubePage'
 
@@ -22,17 +21,17 @@ const REFUSALS = {
 
 export function startWatchPage(context: ContentScriptContext): void {
   const earlyKeys = createEarlyKeys()
-  const floating = createFloating()
+  const popovers = createPopovers()
   const placeButton = createCaptureButton(() => void capture())
   const drawMarks = createMarks()
   let videoId: string | null = null
-  let introduced: VideoFacts | null = null
+  let reportedVideo: VideoFacts | null = null
   let marks: TimeRange[] = []
   let playing = new AbortController()
 
   async function capture(): Promise<void> {
     earlyKeys.hold()
-    floating.blurCard()
+    popovers.blurCard()
     if (!(await startMoment())) earlyKeys.release()
   }
 
@@ -43,7 +42,7 @@ export function startWatchPage(context: ContentScriptContext): void {
     try {
       const isSignedIn = await messages.sendMessage('startMoment', playback)
       if (!isSignedIn) return refuse(REFUSALS.signedOut)
-      floating.showCard()
+      popovers.showCard()
       return true
     } catch {
       return refuse(REFUSALS.failed)
@@ -51,14 +50,14 @@ export function startWatchPage(context: ContentScriptContext): void {
   }
 
   function refuse(reason: string): false {
-    floating.showNotice(reason)
+    popovers.showNotice(reason)
     return false
   }
 
   async function waitForTyping(): Promise<void> {
     const isTyping = (): boolean =>
-      document.hasFocus() && (earlyKeys.isHolding() || floating.isCardFocused())
-    if (isTyping()) floating.showNotice('The next video starts when you have finished this clip')
+      document.hasFocus() && (earlyKeys.isHolding() || popovers.isCardFocused())
+    if (isTyping()) popovers.showNotice('The next video starts when you have finished this clip')
     while (isTyping()) await delay(LOOK_EVERY_MS)
   }
 
@@ -67,8 +66,8 @@ export function startWatchPage(context: ContentScriptContext): void {
     const overlay = await messages.sendMessage('getOverlay', askedFor)
     if (askedFor !== videoId) return
     marks = overlay.marks
-    if (overlay.hasMoment && !document.hidden) floating.showCard()
-    else floating.hideCard()
+    if (overlay.hasMoment && !document.hidden) popovers.showCard()
+    else popovers.hideCard()
   }
 
   // YouTube changes videos and rebuilds its player without loading a page, and its events for that
@@ -77,7 +76,7 @@ export function startWatchPage(context: ContentScriptContext): void {
     const shownId = readVideoId()
     if (videoId !== shownId) {
       videoId = shownId
-      introduced = null
+      reportedVideo = null
       marks = []
       void refreshOverlay()
     }
@@ -86,8 +85,8 @@ export function startWatchPage(context: ContentScriptContext): void {
     placeButton()
     drawMarks(marks, video?.durationMs ?? null)
     // With no channel, the page has not described this video yet.
-    if (video?.channel && !isEqual(video, introduced)) {
-      introduced = video
+    if (video?.channel && !isEqual(video, reportedVideo)) {
+      reportedVideo = video
       void messages.sendMessage('videoOpened', video)
     }
   }
@@ -97,11 +96,11 @@ export function startWatchPage(context: ContentScriptContext): void {
   messages.onMessage('captureAgain', startMoment)
   messages.onMessage('waitForTyping', waitForTyping)
   messages.onMessage('refreshOverlay', refreshOverlay)
-  messages.onMessage('showNotice', ({ data }) => floating.showNotice(data))
+  messages.onMessage('showNotice', ({ data }) => popovers.showNotice(data))
   messages.onMessage('getVideoId', readVideoId)
   messages.onMessage('isHoldingKeys', earlyKeys.isHolding)
   messages.onMessage('takeKeys', () => {
-    floating.focusCard()
+    popovers.focusCard()
     return earlyKeys.release()
   })
   messages.onMessage('sendToYouTube', ({ data }) => sendWith(fetch)(data))

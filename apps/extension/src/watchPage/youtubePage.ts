@@ -1,7 +1,6 @@
 // All that Cuepin knows of YouTube's page. A capture needs only the address and a video element.
 import { durationsAgree, knownDuration, parseVideoLink, type VideoFacts } from '@cuepin/core'
 import type { Playback } from '@cuepin/hooks/capture'
-import { attempt } from 'es-toolkit'
 import * as z from 'zod/mini'
 
 export const PLAYER_BUTTON_CLASS = 'ytp-button'
@@ -19,8 +18,11 @@ const videoObjectSchema = z.object({
 export function videoIdIn(address: string): string | null {
   // The search page can have a video's link in its query.
   if (address.includes('/results?')) return null
-  const [, link] = attempt(() => parseVideoLink(address))
-  return link?.videoId ?? null
+  try {
+    return parseVideoLink(address).videoId
+  } catch {
+    return null
+  }
 }
 
 /** Not the players of hover previews and channel trailers, which the page may hold too. */
@@ -76,7 +78,8 @@ export function readPlayback(): Playback | null {
   }
 }
 
-// After an in-page navigation each source catches up in its own time, so each must name the video.
+// After an in-page navigation the description, the media session and the tab's title can each still
+// be the previous video's, so a source is used only if it is known to be about this video.
 function readFacts(youtubeVideoId: string, durationMs: number | null): VideoFacts {
   const description = readDescription()
   if (description?.youtubeVideoId === youtubeVideoId) {
@@ -85,20 +88,24 @@ function readFacts(youtubeVideoId: string, durationMs: number | null): VideoFact
     return isOwnLength ? { ...description, durationMs } : description
   }
 
-  const session = readMediaSession()
-  if (session?.youtubeVideoId === youtubeVideoId) return { ...session, durationMs }
+  const mediaSession = readMediaSession()
+  if (mediaSession?.youtubeVideoId === youtubeVideoId) return { ...mediaSession, durationMs }
 
   const [, tabTitle = ''] = /^(?:\(\d+\+?\) )?(.*) - YouTube$/.exec(document.title) ?? []
-  const isBehind = [description?.title, session?.title].includes(tabTitle)
+  const isBehind = [description?.title, mediaSession?.title].includes(tabTitle)
   const bare = { youtubeVideoId, title: '', channel: '', durationMs: null, uploadedOn: null }
   return isBehind ? bare : { ...bare, title: tabTitle, durationMs }
 }
 
 /** A Short has none: the one in the page is left from the last watch page. */
 function readVideoObject(): z.infer<typeof videoObjectSchema> | null {
+  if (isShort()) return null
   const script = document.querySelector('#microformat script[type="application/ld+json"]')
-  const [, json] = attempt((): unknown => JSON.parse(script?.textContent ?? ''))
-  return isShort() ? null : (videoObjectSchema.safeParse(json).data ?? null)
+  try {
+    return videoObjectSchema.parse(JSON.parse(script?.textContent ?? ''))
+  } catch {
+    return null
+  }
 }
 
 function readDescription(): VideoFacts | null {

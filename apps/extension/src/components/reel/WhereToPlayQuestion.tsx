@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { Button, Question } from '@/components/ui'
-import { useWhereToPlay } from '@/services/whereToPlay'
+import { useWhereToPlay } from '@/services/playerTab'
 
 /** Mount it once. */
 export function WhereToPlayQuestion(): ReactNode {

@@ -1,22 +1,21 @@
 import { debounce } from 'es-toolkit/compat'
 import { browser, type Browser } from 'wxt/browser'
-import type { News } from '@/messages/news'
-import { VISIBLE_PAGE } from '@/messages/visiblePages'
-import type { Home, Topic } from './home'
+import { VISIBLE_PAGE_PORT, type StateUpdate } from '@/messages/ports'
+import type { BackgroundState, Topic } from './backgroundState'
 import { isOwnPage } from './senders'
 
 // A sync that is over sooner than this is never shown, or the status would flicker at each edit.
-const SYNC_NEWS_MS = 400
+const SYNC_STATUS_DELAY_MS = 400
 
 /** Keeps every open page up to date. */
-export function publishNews(home: Home): void {
+export function publishUpdates(background: BackgroundState): void {
   const pages = new Set<Browser.runtime.Port>()
-  const post = (news: News): void => pages.forEach((page) => page.postMessage(news))
+  const post = (update: StateUpdate): void => pages.forEach((page) => page.postMessage(update))
 
   async function publish(...topics: Topic[]): Promise<void> {
     // If the library cannot be read, the page still opens, and each of its reads says so.
-    const open = await home.account().catch(() => null)
-    const { account, ...session } = home.session.store.getState()
+    const open = await background.getAccount().catch(() => null)
+    const { account, ...session } = background.session.store.getState()
     if (open && topics.includes('sync')) {
       post({ type: 'sync', state: open.library.sync.status.getState() })
     }
@@ -31,9 +30,11 @@ export function publishNews(home: Home): void {
   }
 
   const publishAll = (): void => void publish('sync', 'card', 'drafts', 'library', 'session')
-  const publishSync = debounce(() => void publish('sync'), SYNC_NEWS_MS, { maxWait: SYNC_NEWS_MS })
+  const publishSync = debounce(() => void publish('sync'), SYNC_STATUS_DELAY_MS, {
+    maxWait: SYNC_STATUS_DELAY_MS
+  })
 
-  home.onChange((topic) => {
+  background.onChange((topic) => {
     if (topic === 'session') publishAll()
     else if (topic === 'sync') publishSync()
     else void publish(topic)
@@ -41,7 +42,7 @@ export function publishNews(home: Home): void {
 
   browser.runtime.onConnect.addListener((page) => {
     if (!isOwnPage(page.sender)) return page.disconnect()
-    if (page.name === VISIBLE_PAGE) return
+    if (page.name === VISIBLE_PAGE_PORT) return
     pages.add(page)
     page.onDisconnect.addListener(() => pages.delete(page))
     publishAll()

@@ -4,8 +4,8 @@ import { findPlayer } from './youtubePage'
 
 const NOTICE_MS = 3500
 
-/** What floats over the page: the capture card, and a line of news. */
-export interface Floating {
+/** What floats over the page: the capture card, and a short notice. */
+export interface Popovers {
   showCard: () => void
   focusCard: () => void
   isCardFocused: () => boolean
@@ -15,8 +15,8 @@ export interface Floating {
   showNotice: (text: string) => void
 }
 
-export function createFloating(): Floating {
-  // In a frame of its own, the card's keys never reach the player, nor its words the page.
+export function createPopovers(): Popovers {
+  // The card is a frame, so that typing does not drive the player and YouTube cannot read the note.
   const card = Object.assign(document.createElement('iframe'), {
     src: browser.runtime.getURL('/card.html'),
     title: 'New clip',

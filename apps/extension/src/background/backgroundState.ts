@@ -1,21 +1,23 @@
 import { openMoments, type Moments } from '@cuepin/hooks/capture'
 import { createSession, type Account, type Session, type SessionServices } from '@cuepin/session'
 
+/** The signed-in account, with the moments that are waiting on its capture card. */
 export interface OpenAccount extends Account {
   moments: Moments
 }
 
+/** The part of the state that has changed. */
 export type Topic = 'session' | 'sync' | 'card' | 'drafts' | 'library'
 
 /** The browser's one session, library and capture card, which every page and tab works on. */
-export interface Home {
+export interface BackgroundState {
   session: Session
   /** Waits for start-up, since any message may be the one that woke the background. */
-  account: () => Promise<OpenAccount | null>
+  getAccount: () => Promise<OpenAccount | null>
   onChange: (listener: (topic: Topic) => void) => void
 }
 
-export function openHome(services: SessionServices): Home {
+export function createBackgroundState(services: SessionServices): BackgroundState {
   const session = createSession(services)
   const listeners: ((topic: Topic) => void)[] = []
   const announce = (topic: Topic): void => listeners.forEach((listener) => listener(topic))
@@ -39,7 +41,7 @@ export function openHome(services: SessionServices): Home {
 
   return {
     session,
-    account: async () => {
+    getAccount: async () => {
       await started
       return current
     },
