@@ -1,8 +1,8 @@
+import { createCaptureStandIn } from '@cuepin/dev/phone/captureDevice'
 import { act, render, screen } from '@testing-library/react-native'
 import { setNotificationHandler } from 'expo-notifications'
 import { AppRegistry, AppState } from 'react-native'
 import { ACCOUNT } from '@test/memoryServer'
-import { createCaptureStandIn } from '../../dev/phone/captureDevice'
 
 // Only native code is replaced, by the least that starting the app asks of it.
 const mockSecrets = {
@@ -15,7 +15,7 @@ const mockSecrets = {
 }
 jest.mock('expo-secure-store', () => ({ getItemAsync: async (key) => mockSecrets[key] ?? null }))
 jest.mock('expo-sqlite', () => {
-  const { exec, query } = jest.requireActual('../../dev/nodeSqlite').openNodeSqlite()
+  const { exec, query } = jest.requireActual('@cuepin/dev/nodeSqlite').openNodeSqlite()
   return { openDatabaseAsync: async () => ({ execAsync: exec, getAllAsync: query }) }
 })
 jest.mock('expo-network', () => ({

@@ -1,8 +1,8 @@
 import type { WindowName } from '@cuepin/android-capture'
+import { BubbleRoot } from '@cuepin/mobile/src/components/bubble/BubbleRoot'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
-import { BubbleRoot } from '@/components/bubble/BubbleRoot'
 import type { CaptureStandIn } from './captureDevice'
 
 const WINDOWS: WindowName[] = ['bubble', 'panel']

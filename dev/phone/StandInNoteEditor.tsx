@@ -1,10 +1,10 @@
 import { noteText } from '@cuepin/core'
 import { withSuggestion } from '@cuepin/hooks'
 import { NOTE_HEADING_LEVEL, NOTE_PLACEHOLDER, type NoteFormat } from '@cuepin/hooks/editor'
+import type { NoteEditorProps } from '@cuepin/mobile/src/components/note/noteEditorProtocol'
 import { colors } from '@cuepin/theme'
 import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react'
 import { TextInput } from 'react-native'
-import type { NoteEditorProps } from '@/components/note/noteEditorProtocol'
 
 /** Stands in for tentap: plain text, with one format at a time for the whole note and no undo. */
 export function StandInNoteEditor({

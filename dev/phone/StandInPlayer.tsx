@@ -1,10 +1,10 @@
 import { formatTime } from '@cuepin/core'
 import { useAccount } from '@cuepin/hooks'
+import type { PlayerProps } from '@cuepin/mobile/src/components/player/playerProtocol'
+import { IconButton, Text } from '@cuepin/mobile/src/components/ui'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import type { PlayerProps } from '@/components/player/playerProtocol'
-import { IconButton, Text } from '@/components/ui'
 import { createPlaybackClock } from './playbackClock'
 import { samplePicture } from './samplePictures'
 

@@ -7,9 +7,13 @@ import type {
   WindowFrame,
   WindowName
 } from '@cuepin/android-capture'
+import type {
+  CaptureDevice,
+  NotificationText,
+  SettingsPage
+} from '@cuepin/mobile/src/capture/device'
+import { YOUTUBE_PACKAGE } from '@cuepin/mobile/src/capture/playback'
 import { createStore, type StoreApi } from 'zustand'
-import type { CaptureDevice, NotificationText, SettingsPage } from '@/capture/device'
-import { YOUTUBE_PACKAGE } from '@/capture/playback'
 
 export interface AndroidState {
   /** The YouTube app's media session. */

@@ -1,5 +1,9 @@
+import type {
+  PlayerCommand,
+  PlayerEvent,
+  PlayerHandle
+} from '@cuepin/mobile/src/components/player/playerProtocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { PlayerCommand, PlayerEvent, PlayerHandle } from '@/components/player/playerProtocol'
 import { sampleVideos } from '../sample/videos.ts'
 
 const TICK_MS = 250

@@ -1,6 +1,6 @@
+import type { Share, ShareListenerProps, Shares } from '@cuepin/mobile/src/services/shares'
 import { useEffect } from 'react'
 import { create } from 'zustand'
-import type { Share, ShareListenerProps, Shares } from '@/services/shares'
 
 export interface StandInShares extends Shares {
   /** Shares to Cuepin. As on a phone, a share sent before the app is open waits for it. */

@@ -1,5 +1,5 @@
+import type { Phone } from '@cuepin/mobile/src/services/startServices'
 import { router } from 'expo-router'
-import type { Phone } from '@/services/startServices'
 import { sampleVideos } from '../sample/videos.ts'
 import { createSwitchableNetwork, type SwitchableNetwork } from '../switchableNetwork.ts'
 import { createCaptureStandIn, type CaptureStandIn } from './captureDevice'

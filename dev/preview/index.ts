@@ -1,4 +1,4 @@
-import '../../apps/mobile/global.css'
+import '@cuepin/mobile/global.css'
 import './src/quietAnimations'
 import { registerRootComponent } from 'expo'
 import { lazy } from 'react'

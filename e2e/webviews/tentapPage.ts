@@ -1,6 +1,6 @@
+import { createRequire } from 'node:module'
 import { noteDocument } from '@cuepin/core'
 import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
-import { createRequire } from 'node:module'
 import {
   activeFormats,
   NOTE_BRIDGE_NAMES,
@@ -9,7 +9,7 @@ import {
   suggestionScript,
   TENTAP_COMMANDS,
   textBefore
-} from '../../apps/mobile/src/components/note/tentapSetup.ts'
+} from '@cuepin/mobile/src/components/note/tentapSetup.ts'
 import { postedMessages, showInWebView } from './webView.ts'
 
 // tentap's entry point needs React Native, so its page and bridges are loaded one by one.

@@ -1,6 +1,6 @@
 import { ApiError } from '@cuepin/core'
+import { createMemorySyncApi } from '@cuepin/dev/memorySyncApi'
 import { mapValues } from 'es-toolkit'
-import { createMemorySyncApi } from '../../../dev/memorySyncApi'
 
 export const ACCOUNT = {
   id: '7d1f0c52-3b1e-4c57-9a0e-5f2d8c6b4a91',

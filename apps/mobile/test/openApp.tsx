@@ -1,8 +1,8 @@
+import { OverlayWindows } from '@cuepin/dev/phone/OverlayWindows'
 import { userEvent } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import { ServicesContext } from '@/services/services'
 import { startServices } from '@/services/startServices'
-import { OverlayWindows } from '../../../dev/phone/OverlayWindows'
 import { createMemoryServer } from './memoryServer'
 import { createTestPhone } from './testPhone'
 

@@ -1,7 +1,7 @@
 import { textOfFile } from '@cuepin/core'
-import { createMemoryDevice } from '../../../dev/memoryDevice'
-import { behindNetwork } from '../../../dev/phone/behindNetwork'
-import { createStandInPhone } from '../../../dev/phone/standInPhone'
+import { createMemoryDevice } from '@cuepin/dev/memoryDevice'
+import { behindNetwork } from '@cuepin/dev/phone/behindNetwork'
+import { createStandInPhone } from '@cuepin/dev/phone/standInPhone'
 import { createFakeYouTube } from './fakeYouTube'
 
 /** A phone whose storage is in memory. It outlives the app, so a test can start the app again. */

@@ -1,7 +1,7 @@
+import { PERMISSIONS, type PermissionGuide } from '@cuepin/mobile/src/components/setup/permissions'
+import { useServices } from '@cuepin/mobile/src/services/services'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { PERMISSIONS, type PermissionGuide } from '@/components/setup/permissions'
-import { useServices } from '@/services/services'
 import { Action, Toggle } from './fields'
 import { phone } from './phone'
 

@@ -1,6 +1,6 @@
+import { PERMISSIONS } from '@cuepin/mobile/src/components/setup/permissions'
+import { useServices } from '@cuepin/mobile/src/services/services'
 import { useState, useSyncExternalStore, type ReactNode } from 'react'
-import { PERMISSIONS } from '@/components/setup/permissions'
-import { useServices } from '@/services/services'
 import { sampleVideos } from '../../sample/videos.ts'
 import { PermissionToggle } from './AndroidSettings'
 import { pressBack } from './backButton'

@@ -11,8 +11,8 @@ import {
   withPartTimes,
   type SyncApi
 } from '@cuepin/core'
+import { selectRows } from '@cuepin/library/test/internals'
 import { omitBy } from 'es-toolkit'
-import { selectRows } from '../../../packages/library/src/database/rows.ts'
 import type { Device } from './device.ts'
 
 const range = { startMs: 0, endMs: 30_000 }

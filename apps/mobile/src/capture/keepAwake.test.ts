@@ -1,4 +1,4 @@
-import { createCaptureStandIn } from '../../../../dev/phone/captureDevice'
+import { createCaptureStandIn } from '@cuepin/dev/phone/captureDevice'
 import { createKeepAwake, MAX_BACKGROUND_MS } from './keepAwake'
 
 function startService() {

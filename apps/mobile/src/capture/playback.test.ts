@@ -1,5 +1,5 @@
+import { createCaptureStandIn } from '@cuepin/dev/phone/captureDevice'
 import { LECTURE } from '@test/bubble'
-import { createCaptureStandIn } from '../../../../dev/phone/captureDevice'
 import { readPlayback } from './playback'
 
 const NEWPIPE = 'org.schabi.newpipe'

@@ -1,6 +1,6 @@
+import { testLibrary } from '@cuepin/library/test/testLibrary'
 import { range } from 'es-toolkit'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { testLibrary } from '../../../library/test/testLibrary.ts'
 import { bringBackClips, moveClips, removeClips, useBulkEditProgress } from './bulkEdit.ts'
 
 /** A library with more clips than one batch holds, in which each edit takes a second. */
