@@ -1,5 +1,5 @@
+import { chromiumPath } from '@cuepin/dev/chromium'
 import { defineConfig } from '@playwright/test'
-import { chromiumPath } from './e2e/support/chromium.ts'
 
 // There is no `webServer`: each project's fixtures start what it needs, on free ports.
 export default defineConfig({

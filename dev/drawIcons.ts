@@ -1,7 +1,7 @@
 // Redraws both apps' icons from the logo: node dev/drawIcons.ts
 import { colors, logoPath } from '@cuepin/theme'
 import { chromium } from '@playwright/test'
-import { chromiumPath } from '../e2e/support/chromium.ts'
+import { chromiumPath } from './chromium.ts'
 
 interface Icon {
   name: string

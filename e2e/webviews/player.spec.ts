@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test'
-import { buildPlayerPage } from '../../apps/mobile/playerPage/build.js'
+import { buildPlayerPage } from '@cuepin/mobile/playerPage/build.js'
 import {
   commandScript,
   playerEventSchema
-} from '../../apps/mobile/src/components/player/playerProtocol.ts'
+} from '@cuepin/mobile/src/components/player/playerProtocol.ts'
+import { expect, test } from '@playwright/test'
 import { postedMessages, showInWebView } from './webView.ts'
 import { youtubeStandIn } from './youtubeStandIn.ts'
 

@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
+import { chromiumPath } from '@cuepin/dev/chromium'
 import type { TestServer } from '@cuepin/server/test/testServer'
 import { chromium, type BrowserContext, type Page } from '@playwright/test'
-import { chromiumPath } from '../../support/chromium.ts'
 
 export const EXTENSION = 'chrome-extension://dnnbgomkhbnldkkbplkmkaojfigpapmk'
 

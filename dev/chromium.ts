@@ -3,7 +3,7 @@ import which from 'which'
 const NAMES = ['chromium', 'chromium-browser']
 
 /** The browser named by CHROMIUM_PATH, or else the Chromium on the PATH. */
-export function chromiumPath() {
+export function chromiumPath(): string {
   const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : NAMES
   const path = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
   if (path) return path
