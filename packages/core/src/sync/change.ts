@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, instantSchema } from '../model/fields.ts'
+import { idSchema } from '../model/fields.ts'
 import { parseInput } from '../model/parseInput.ts'
 import type { Times } from './defineTable.ts'
 import { withPartTimes } from './parts.ts'
