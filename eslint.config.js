@@ -14,16 +14,24 @@ const layers = {
   'packages/library': ['core'],
   'packages/youtube': ['core'],
   'packages/session': ['core', 'backend-client', 'library'],
-  'packages/hooks': ['core', 'library', 'session'],
+  'packages/features': ['core', 'library', 'session'],
   'apps/server': ['core', 'theme', 'youtube'],
-  'apps/extension': ['core', 'theme', 'backend-client', 'library', 'session', 'hooks', 'youtube'],
+  'apps/extension': [
+    'core',
+    'theme',
+    'backend-client',
+    'library',
+    'session',
+    'features',
+    'youtube'
+  ],
   'apps/mobile': [
     'core',
     'theme',
     'backend-client',
     'library',
     'session',
-    'hooks',
+    'features',
     'youtube',
     'android-capture'
   ]

@@ -1,6 +1,6 @@
 import { noteText } from '@cuepin/core'
-import { withSuggestion } from '@cuepin/hooks'
-import { NOTE_HEADING_LEVEL, NOTE_PLACEHOLDER, type NoteFormat } from '@cuepin/hooks/editor'
+import { withSuggestion } from '@cuepin/features'
+import { NOTE_HEADING_LEVEL, NOTE_PLACEHOLDER, type NoteFormat } from '@cuepin/features/editor'
 import type { NoteEditorProps } from '@cuepin/mobile/src/components/note/noteEditorProtocol'
 import { colors } from '@cuepin/theme'
 import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react'

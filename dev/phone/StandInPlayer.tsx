@@ -1,5 +1,5 @@
 import { formatTime } from '@cuepin/core'
-import { useAccount } from '@cuepin/hooks'
+import { useAccount } from '@cuepin/features'
 import type { PlayerProps } from '@cuepin/mobile/src/components/player/playerProtocol'
 import { IconButton, Text } from '@cuepin/mobile/src/components/ui'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'

@@ -6,7 +6,7 @@ import {
   noteProblem,
   noteText
 } from '@cuepin/core'
-import { NOTE_FORMATS } from '@cuepin/hooks/editor'
+import { NOTE_FORMATS } from '@cuepin/features/editor'
 import { expect, test } from '@playwright/test'
 import { pasteHtml, TABLE } from '../support/paste.ts'
 import { NOTE_WITH_EVERYTHING } from './noteWithEverything.ts'

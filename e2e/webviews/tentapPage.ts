@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module'
 import { noteDocument } from '@cuepin/core'
-import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
+import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
 import {
   activeFormats,
   NOTE_BRIDGE_NAMES,

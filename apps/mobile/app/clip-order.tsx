@@ -1,4 +1,4 @@
-import { useBoards } from '@cuepin/hooks'
+import { useBoards } from '@cuepin/features'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ClipOrderList } from '@/components/boards/ClipOrderList'

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS } from '@cuepin/hooks'
+import { DOUBLE_TAP_MS } from '@cuepin/features'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { openApp } from './openApp'

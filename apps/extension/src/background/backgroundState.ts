@@ -1,4 +1,4 @@
-import { openMoments, type Moments } from '@cuepin/hooks/capture'
+import { openMoments, type Moments } from '@cuepin/features/capture'
 import { createSession, type Account, type Session, type SessionServices } from '@cuepin/session'
 
 /** The signed-in account, with the moments that are waiting on its capture card. */

@@ -1,4 +1,4 @@
-import { FIRST_FILTERS, type Filters } from '@cuepin/hooks'
+import { FIRST_FILTERS, type Filters } from '@cuepin/features'
 import { NO_BOARD } from '@cuepin/library'
 import { create } from 'zustand'
 

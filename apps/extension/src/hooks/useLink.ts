@@ -1,4 +1,4 @@
-import { useLinkField, type LinkField } from '@cuepin/hooks/links'
+import { useLinkField, type LinkField } from '@cuepin/features/links'
 import { showToast, showUndo } from '@/components/ui'
 import { lookUpTitle } from '@/services/lookUpTitle'
 

@@ -1,4 +1,4 @@
-import { useAccount } from '@cuepin/hooks'
+import { useAccount } from '@cuepin/features'
 import { useEffect, useSyncExternalStore } from 'react'
 import { messages } from '@/messages/messages'
 import { reportVisible } from '@/messages/ports'

@@ -1,5 +1,5 @@
 import type { VideoFacts } from '@cuepin/core'
-import type { Playback } from '@cuepin/hooks/capture'
+import type { Playback } from '@cuepin/features/capture'
 import { useEffect, useState } from 'react'
 import { createStore, type StoreApi } from 'zustand'
 import { messages } from '@/messages/messages'

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@cuepin/core'
-import type { Playback } from '@cuepin/hooks/capture'
+import type { Playback } from '@cuepin/features/capture'
 import type { YouTubeAnswer, YouTubeRequest } from '@cuepin/youtube/send'
 import { defineExtensionMessaging } from '@webext-core/messaging'
 import type { RemoteCall } from './remote'

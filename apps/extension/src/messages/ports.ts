@@ -1,5 +1,5 @@
 import type { User } from '@cuepin/core'
-import type { MomentsState } from '@cuepin/hooks/capture'
+import type { MomentsState } from '@cuepin/features/capture'
 import type { SyncStatus } from '@cuepin/library'
 import type { SessionState } from '@cuepin/session'
 import { browser, type Browser } from 'wxt/browser'

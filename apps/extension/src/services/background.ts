@@ -1,4 +1,4 @@
-import type { Moments, MomentsState } from '@cuepin/hooks/capture'
+import type { Moments, MomentsState } from '@cuepin/features/capture'
 import type { SyncStatus } from '@cuepin/library'
 import { STARTING, type Session } from '@cuepin/session'
 import { createStore } from 'zustand/vanilla'

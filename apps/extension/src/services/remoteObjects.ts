@@ -1,6 +1,6 @@
 // The background's objects as a page sees them: each listed method sends a message. When one of
 // these interfaces gains a method, the type checker asks for its name here.
-import type { Moments } from '@cuepin/hooks/capture'
+import type { Moments } from '@cuepin/features/capture'
 import type { DraftStore, Library, SyncStatus } from '@cuepin/library'
 import type { Account, Session } from '@cuepin/session'
 import type { StoreApi } from 'zustand/vanilla'

@@ -1,6 +1,6 @@
 // All that Cuepin knows of YouTube's page. A capture needs only the address and a video element.
 import { durationsAgree, knownDuration, parseVideoLink, type VideoFacts } from '@cuepin/core'
-import type { Playback } from '@cuepin/hooks/capture'
+import type { Playback } from '@cuepin/features/capture'
 import * as z from 'zod/mini'
 
 export const PLAYER_BUTTON_CLASS = 'ytp-button'

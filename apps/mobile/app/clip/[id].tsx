@@ -1,4 +1,4 @@
-import { useOpenedClip } from '@cuepin/hooks/editor'
+import { useOpenedClip } from '@cuepin/features/editor'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { GoneClip } from '@/components/drafts/GoneClip'

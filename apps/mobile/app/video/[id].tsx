@@ -1,4 +1,4 @@
-import { useVideoPage, VIDEO_IS_GONE } from '@cuepin/hooks/videos'
+import { useVideoPage, VIDEO_IS_GONE } from '@cuepin/features/videos'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { BackButton, BlankState, ErrorState, LoadingState, Page, TopBar } from '@/components/ui'

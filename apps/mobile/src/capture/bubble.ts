@@ -1,6 +1,6 @@
 import type { AndroidCapture, Size } from '@cuepin/android-capture'
 import { logError, type Settings } from '@cuepin/core'
-import { openMoments, type Moments } from '@cuepin/hooks/capture'
+import { openMoments, type Moments } from '@cuepin/features/capture'
 import type { Account } from '@cuepin/session'
 import { createStore, type StoreApi } from 'zustand'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'

@@ -1,6 +1,6 @@
 import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
-import { DOUBLE_TAP_MS } from '@cuepin/hooks'
-import type { Moment, Moments, Playback } from '@cuepin/hooks/capture'
+import { DOUBLE_TAP_MS } from '@cuepin/features'
+import type { Moment, Moments, Playback } from '@cuepin/features/capture'
 import { UNDO_MS } from '@cuepin/library'
 import type { Account } from '@cuepin/session'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'

@@ -1,4 +1,4 @@
-import type { Moment, Moments, MomentsState } from '@cuepin/hooks/capture'
+import type { Moment, Moments, MomentsState } from '@cuepin/features/capture'
 import type { Library } from '@cuepin/library'
 import { debounce } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand'

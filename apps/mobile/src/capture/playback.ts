@@ -1,6 +1,6 @@
 import type { AndroidCapture, MediaSession } from '@cuepin/android-capture'
 import { knownDuration, UNKNOWN_VIDEO, videoIdOfThumbnail } from '@cuepin/core'
-import type { Playback } from '@cuepin/hooks/capture'
+import type { Playback } from '@cuepin/features/capture'
 import type { DeviceFlags } from '@/stores/deviceFlags'
 
 export const YOUTUBE_PACKAGE = 'com.google.android.youtube'

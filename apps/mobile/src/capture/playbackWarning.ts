@@ -1,5 +1,5 @@
 import { logError } from '@cuepin/core'
-import type { Playback } from '@cuepin/hooks/capture'
+import type { Playback } from '@cuepin/features/capture'
 import type { Library } from '@cuepin/library'
 
 /** Why a clip of this moment may not be what the person saw, or null. It never rejects. */

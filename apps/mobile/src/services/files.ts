@@ -1,5 +1,5 @@
 import type { OutputFile } from '@cuepin/core'
-import type { PickedFile } from '@cuepin/hooks/exports'
+import type { PickedFile } from '@cuepin/features/exports'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'

@@ -1,5 +1,5 @@
 import type { Board } from '@cuepin/core'
-import { useBoardForm } from '@cuepin/hooks/boards'
+import { useBoardForm } from '@cuepin/features/boards'
 import { boardColors } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Button, Form, FormDialog, TextField } from '@/components/ui'

@@ -1,5 +1,5 @@
-import { boardDeletion, useDeleteBoard, useMoveBoard } from '@cuepin/hooks/boards'
-import { clipsOf } from '@cuepin/hooks/exports'
+import { boardDeletion, useDeleteBoard, useMoveBoard } from '@cuepin/features/boards'
+import { clipsOf } from '@cuepin/features/exports'
 import type { CountedBoard } from '@cuepin/library'
 import {
   ArrowDown,

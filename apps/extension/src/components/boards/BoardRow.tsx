@@ -1,5 +1,5 @@
-import { useBoardSize } from '@cuepin/hooks/boards'
-import { SHOW_ALL } from '@cuepin/hooks'
+import { useBoardSize } from '@cuepin/features/boards'
+import { SHOW_ALL } from '@cuepin/features'
 import type { CountedBoard } from '@cuepin/library'
 import { Folder, Play } from 'lucide-react'
 import type { ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { useBoardSize } from '@cuepin/hooks/boards'
+import { useBoardSize } from '@cuepin/features/boards'
 import type { CountedBoard } from '@cuepin/library'
 import { ListOrdered } from 'lucide-react'
 import type { ReactNode } from 'react'

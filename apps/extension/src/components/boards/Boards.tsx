@@ -1,4 +1,4 @@
-import { useBoards } from '@cuepin/hooks'
+import { useBoards } from '@cuepin/features'
 import { Folder, Plus } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { BlankState, Button, ErrorState, Screen } from '@/components/ui'

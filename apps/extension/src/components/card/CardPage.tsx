@@ -1,4 +1,4 @@
-import { AccountProvider } from '@cuepin/hooks'
+import { AccountProvider } from '@cuepin/features'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { useBackground, useSessionState } from '@/hooks/useBackground'

@@ -1,5 +1,5 @@
 import { formatTime, type RangeEdge } from '@cuepin/core'
-import { STEPS_SEC } from '@cuepin/hooks/capture'
+import { STEPS_SEC } from '@cuepin/features/capture'
 import type { ReactNode } from 'react'
 import { Steppers } from '@/components/editor/Steppers'
 import { useBackground } from '@/hooks/useBackground'

@@ -1,4 +1,4 @@
-import type { Moment } from '@cuepin/hooks/capture'
+import type { Moment } from '@cuepin/features/capture'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react'
 import { useBackground } from '@/hooks/useBackground'
 import { messages, type EarlyTyping } from '@/messages/messages'

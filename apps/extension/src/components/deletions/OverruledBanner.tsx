@@ -1,4 +1,4 @@
-import { useOverruledDeletions } from '@cuepin/hooks/deletions'
+import { useOverruledDeletions } from '@cuepin/features/deletions'
 import type { ReactNode } from 'react'
 import { Banner, Button, showError } from '@/components/ui'
 

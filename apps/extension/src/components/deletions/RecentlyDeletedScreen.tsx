@@ -6,7 +6,7 @@ import {
   RECENTLY_DELETED,
   useRecentlyDeleted,
   type RecentlyDeleted
-} from '@cuepin/hooks/deletions'
+} from '@cuepin/features/deletions'
 import type { DeletedClip } from '@cuepin/library'
 import { CloudOff, LoaderCircle, RotateCcw, Trash2 } from 'lucide-react'
 import type { ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { useContinueEditing, useDraftRow } from '@cuepin/hooks/drafts'
+import { useContinueEditing, useDraftRow } from '@cuepin/features/drafts'
 import type { Draft } from '@cuepin/library'
 import { PenLine, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'

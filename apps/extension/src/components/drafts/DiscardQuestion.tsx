@@ -1,4 +1,4 @@
-import { DISCARD_DRAFT } from '@cuepin/hooks/drafts'
+import { DISCARD_DRAFT } from '@cuepin/features/drafts'
 import type { ReactNode } from 'react'
 import { Button, Question, showError } from '@/components/ui'
 

@@ -1,4 +1,4 @@
-import { useDeletedClipDraft } from '@cuepin/hooks/drafts'
+import { useDeletedClipDraft } from '@cuepin/features/drafts'
 import { Copy, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'

@@ -1,5 +1,5 @@
 import { citeClip, clipLink, type FullClip } from '@cuepin/core'
-import { clipsOf } from '@cuepin/hooks/exports'
+import { clipsOf } from '@cuepin/features/exports'
 import { BookOpen, Download, EllipsisVertical, Link2, Quote, Share2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { CiteDialog } from '@/components/exports/CiteDialog'

@@ -1,5 +1,5 @@
-import { CLIP_SAVED, useClipForm, useClipPlace, type OpenedClip } from '@cuepin/hooks/editor'
-import { useClipActions } from '@cuepin/hooks/selection'
+import { CLIP_SAVED, useClipForm, useClipPlace, type OpenedClip } from '@cuepin/features/editor'
+import { useClipActions } from '@cuepin/features/selection'
 import { ChevronDown, ChevronUp, Trash2 } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useHotkeys, type Options } from 'react-hotkeys-hook'

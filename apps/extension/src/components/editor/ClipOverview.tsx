@@ -1,5 +1,5 @@
 import { videoTitle, type FullClip } from '@cuepin/core'
-import { videoFactsLine } from '@cuepin/hooks/videos'
+import { videoFactsLine } from '@cuepin/features/videos'
 import { ChevronRight, Pencil, Play } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Link } from 'react-router'

@@ -1,4 +1,4 @@
-import { useOpenedClip } from '@cuepin/hooks/editor'
+import { useOpenedClip } from '@cuepin/features/editor'
 import type { ReactNode } from 'react'
 import { useParams } from 'react-router'
 import { GoneClip } from '@/components/drafts/GoneClip'

@@ -1,5 +1,5 @@
-import { DISCARD_CHANGES, SAVE_CHANGES, type ClipForm } from '@cuepin/hooks/editor'
-import type { LinkField } from '@cuepin/hooks/links'
+import { DISCARD_CHANGES, SAVE_CHANGES, type ClipForm } from '@cuepin/features/editor'
+import type { LinkField } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { useBlocker } from 'react-router'
 import { Button, Problem, Question } from '@/components/ui'

@@ -1,5 +1,5 @@
 import type { RangeEdge } from '@cuepin/core'
-import { stepLabel } from '@cuepin/hooks/capture'
+import { stepLabel } from '@cuepin/features/capture'
 import type { ReactNode } from 'react'
 
 interface SteppersProps {

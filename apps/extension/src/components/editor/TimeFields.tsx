@@ -1,5 +1,5 @@
 import type { RangeEdge } from '@cuepin/core'
-import { RANGE_EDGES, type RangeFields } from '@cuepin/hooks/editor'
+import { RANGE_EDGES, type RangeFields } from '@cuepin/features/editor'
 import type { ReactNode } from 'react'
 import { Button, showError, showToast, TextField } from '@/components/ui'
 import { useWatchedVideoId } from '@/hooks/useWatchedVideoId'

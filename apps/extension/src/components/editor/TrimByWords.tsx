@@ -4,7 +4,7 @@ import {
   useEdgeLines,
   type ClipForm,
   type EdgeLine
-} from '@cuepin/hooks/editor'
+} from '@cuepin/features/editor'
 import { cva } from 'class-variance-authority'
 import { CircleMinus, CirclePlus } from 'lucide-react'
 import type { ReactNode } from 'react'

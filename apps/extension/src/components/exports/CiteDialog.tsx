@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { useCitation, useCopy, type Citation } from '@cuepin/hooks/exports'
+import { useCitation, useCopy, type Citation } from '@cuepin/features/exports'
 import { Check, Copy } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Dialog } from '@/components/ui'

@@ -4,7 +4,7 @@ import {
   type ClipSource,
   type FormatChoice,
   type ToolFormat
-} from '@cuepin/hooks/exports'
+} from '@cuepin/features/exports'
 import {
   Book,
   Copy,

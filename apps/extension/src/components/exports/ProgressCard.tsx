@@ -1,4 +1,4 @@
-import type { Progress } from '@cuepin/hooks/exports'
+import type { Progress } from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
 import { Button, Card } from '@/components/ui'
 import { Measure } from './rows'

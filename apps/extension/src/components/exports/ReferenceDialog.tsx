@@ -1,4 +1,4 @@
-import { useCopy, useReferenceList, type ReferenceList } from '@cuepin/hooks/exports'
+import { useCopy, useReferenceList, type ReferenceList } from '@cuepin/features/exports'
 import { Check, Copy, Download } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Dialog, Problem } from '@/components/ui'

@@ -1,4 +1,4 @@
-import type { RestoreQuestion, Restoring } from '@cuepin/hooks/exports'
+import type { RestoreQuestion, Restoring } from '@cuepin/features/exports'
 import { CirclePlus, RefreshCw, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, CheckboxRow, Dialog, Row } from '@/components/ui'

@@ -1,5 +1,5 @@
-import { clipsOf } from '@cuepin/hooks/exports'
-import type { Selection } from '@cuepin/hooks/selection'
+import { clipsOf } from '@cuepin/features/exports'
+import type { Selection } from '@cuepin/features/selection'
 import { BookOpen, Download, Share2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { IconButton } from '@/components/ui'

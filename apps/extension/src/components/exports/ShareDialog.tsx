@@ -1,4 +1,4 @@
-import { useShare } from '@cuepin/hooks/exports'
+import { useShare } from '@cuepin/features/exports'
 import { Copy, PanelsTopLeft, PenLine } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Card, CheckboxRow, Dialog, Problem } from '@/components/ui'

@@ -1,6 +1,6 @@
 import { downloadPicture } from '@cuepin/backend-client'
 import { thumbnailLink, type OutputFile } from '@cuepin/core'
-import type { PlatformActions, PickedFile } from '@cuepin/hooks/exports'
+import type { PlatformActions, PickedFile } from '@cuepin/features/exports'
 import { showError, showToast } from '@/components/ui'
 
 export const platformActions: PlatformActions = {

@@ -1,4 +1,4 @@
-import type { Progress } from '@cuepin/hooks/exports'
+import type { Progress } from '@cuepin/features/exports'
 import { LoaderCircle, type LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/ui'

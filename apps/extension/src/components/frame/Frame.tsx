@@ -1,4 +1,4 @@
-import { AccountProvider } from '@cuepin/hooks'
+import { AccountProvider } from '@cuepin/features'
 import { isBlocked } from '@cuepin/session'
 import type { ReactNode } from 'react'
 import { Outlet } from 'react-router'

@@ -1,4 +1,4 @@
-import { useSyncStatus } from '@cuepin/hooks'
+import { useSyncStatus } from '@cuepin/features'
 import { Film, Folder, Maximize2, Settings } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Link, useLocation } from 'react-router'

@@ -1,5 +1,5 @@
 import type { ClipList } from '@cuepin/core'
-import { previewRow, useImportPreview, type PreviewRow } from '@cuepin/hooks/imports'
+import { previewRow, useImportPreview, type PreviewRow } from '@cuepin/features/imports'
 import type { ReactNode } from 'react'
 import { VList } from 'virtua'
 import { BoardField } from '@/components/boards/BoardField'

@@ -4,8 +4,8 @@ import {
   useImport,
   WHAT_IS_READ,
   type ImportForm
-} from '@cuepin/hooks/imports'
-import { SHOW_ALL } from '@cuepin/hooks'
+} from '@cuepin/features/imports'
+import { SHOW_ALL } from '@cuepin/features'
 import { FileText } from 'lucide-react'
 import type { ClipboardEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'

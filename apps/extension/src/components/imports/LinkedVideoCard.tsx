@@ -1,4 +1,4 @@
-import type { LinkedVideo } from '@cuepin/hooks/imports'
+import type { LinkedVideo } from '@cuepin/features/imports'
 import type { ReactNode } from 'react'
 import { Card, Hint, Thumbnail } from '@/components/ui'
 

@@ -1,4 +1,4 @@
-import { useBulkEditProgress } from '@cuepin/hooks/selection'
+import { useBulkEditProgress } from '@cuepin/features/selection'
 import type { ReactNode } from 'react'
 import { Measure } from '@/components/exports/rows'
 import { Button, Dialog } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { BADGES, badgesOf, rowTagsOf, type Badge, type BadgeOptions } from '@cuepin/hooks'
+import { BADGES, badgesOf, rowTagsOf, type Badge, type BadgeOptions } from '@cuepin/features'
 import type { LibraryClip } from '@cuepin/library'
 import { colors } from '@cuepin/theme'
 import {

@@ -1,5 +1,5 @@
-import { LIBRARY_VIEWS, queryOf, useClipList, useVideoList } from '@cuepin/hooks'
-import { useSelection, type Selection } from '@cuepin/hooks/selection'
+import { LIBRARY_VIEWS, queryOf, useClipList, useVideoList } from '@cuepin/features'
+import { useSelection, type Selection } from '@cuepin/features/selection'
 import type { ClipQuery } from '@cuepin/library'
 import { useEffect, type ReactNode } from 'react'
 import { useParams } from 'react-router'

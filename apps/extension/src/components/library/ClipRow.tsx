@@ -1,5 +1,5 @@
-import { excerptOf, type Excerpt } from '@cuepin/hooks'
-import type { Selection } from '@cuepin/hooks/selection'
+import { excerptOf, type Excerpt } from '@cuepin/features'
+import type { Selection } from '@cuepin/features/selection'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import { cva } from 'class-variance-authority'

@@ -1,4 +1,4 @@
-import { useFilterChips } from '@cuepin/hooks'
+import { useFilterChips } from '@cuepin/features'
 import type { ReactNode } from 'react'
 import { ColorDot } from '@/components/ui'
 import { setFilters, useFilters } from '@/hooks/useFilters'

@@ -1,4 +1,4 @@
-import { SORT_LABELS, useBoards } from '@cuepin/hooks'
+import { SORT_LABELS, useBoards } from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import { ArrowDownUp, Play, Plus, SquareCheck } from 'lucide-react'
 import type { MouseEvent, ReactNode } from 'react'

@@ -1,4 +1,10 @@
-import { NO_CLIPS_ON_BOARD, NO_CLIPS_YET, NO_MATCHES, SHOW_ALL, useFirstSync } from '@cuepin/hooks'
+import {
+  NO_CLIPS_ON_BOARD,
+  NO_CLIPS_YET,
+  NO_MATCHES,
+  SHOW_ALL,
+  useFirstSync
+} from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import { CloudDownload, CloudOff, Film, Folder, Plus, Search } from 'lucide-react'
 import type { ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import type { PagedList } from '@cuepin/hooks'
+import type { PagedList } from '@cuepin/features'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { ErrorState } from '@/components/ui'
 import { NoClips } from './NoClips'

@@ -1,4 +1,4 @@
-import { useClipActions, type Selection } from '@cuepin/hooks/selection'
+import { useClipActions, type Selection } from '@cuepin/features/selection'
 import { CheckCheck, FolderInput, Trash2, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useHotkeys } from 'react-hotkeys-hook'

@@ -1,5 +1,5 @@
 import { videoTitle } from '@cuepin/core'
-import { BADGES, clipCountLabel, excerptOf, lastClippedLabel } from '@cuepin/hooks'
+import { BADGES, clipCountLabel, excerptOf, lastClippedLabel } from '@cuepin/features'
 import type { ListedVideo } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { Link } from 'react-router'

@@ -1,5 +1,5 @@
 import { countOf } from '@cuepin/core'
-import { useLibraryQuery } from '@cuepin/hooks'
+import { useLibraryQuery } from '@cuepin/features'
 import { ChevronRight, MonitorPlay } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Link } from 'react-router'

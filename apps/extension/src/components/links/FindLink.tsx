@@ -1,5 +1,5 @@
 import { searchLink, type ShownVideo } from '@cuepin/core'
-import { useCanSearch, useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/hooks/links'
+import { useCanSearch, useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/features/links'
 import { ExternalLink, Search } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { browser } from 'wxt/browser'

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { CHANGE_LINK, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cuepin/hooks/links'
+import { CHANGE_LINK, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cuepin/features/links'
 import { Unlink } from 'lucide-react'
 import type { ComponentProps, ReactNode } from 'react'
 import { Button, Card, FormDialog, Hint } from '@/components/ui'

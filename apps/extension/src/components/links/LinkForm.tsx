@@ -4,7 +4,7 @@ import {
   WRONG_VIDEO_QUESTION,
   type LinkField,
   type WrongVideoQuestion
-} from '@cuepin/hooks/links'
+} from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Button, Form, Hint, Question, TextField, Thumbnail } from '@/components/ui'
 

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { AUTOMATIC_LINK, describePastEnd, useSetLink } from '@cuepin/hooks/links'
+import { AUTOMATIC_LINK, describePastEnd, useSetLink } from '@cuepin/features/links'
 import { Link2 } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, Row, showError, showToast, showUndo } from '@/components/ui'

@@ -1,5 +1,5 @@
 import type { ShownVideo } from '@cuepin/core'
-import { LINK_MISSING, type LinkField } from '@cuepin/hooks/links'
+import { LINK_MISSING, type LinkField } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Card } from '@/components/ui'
 import { FindLink } from './FindLink'

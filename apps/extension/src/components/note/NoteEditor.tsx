@@ -1,6 +1,6 @@
 import { noteDocument, noteFromEditor, tablesAsLines } from '@cuepin/core'
-import type { TagSuggestion } from '@cuepin/hooks'
-import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
+import type { TagSuggestion } from '@cuepin/features'
+import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
 import { Placeholder } from '@tiptap/extensions'
 import { EditorContent, useEditor, useEditorState } from '@tiptap/react'
 import { useLayoutEffect, useState, type ReactNode } from 'react'

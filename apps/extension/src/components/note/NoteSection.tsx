@@ -1,4 +1,9 @@
-import { isLongNote, mayHaveNoteVersions, noteCounter, type ClipForm } from '@cuepin/hooks/editor'
+import {
+  isLongNote,
+  mayHaveNoteVersions,
+  noteCounter,
+  type ClipForm
+} from '@cuepin/features/editor'
 import { ChevronDown, ChevronUp, History } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Problem, Section } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/hooks/editor'
+import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/features/editor'
 import { useEditorState, type ChainedCommands, type Editor } from '@tiptap/react'
 import {
   Bold,

@@ -1,5 +1,5 @@
 import { noteText } from '@cuepin/core'
-import { CLEAR_NOTE_VERSIONS, NO_NOTE_VERSIONS, useNoteVersions } from '@cuepin/hooks/editor'
+import { CLEAR_NOTE_VERSIONS, NO_NOTE_VERSIONS, useNoteVersions } from '@cuepin/features/editor'
 import type { LibraryClip } from '@cuepin/library'
 import { format } from 'date-fns/format'
 import { useState, type ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { useTagSuggestions, type TagSuggestion } from '@cuepin/hooks'
+import { useTagSuggestions, type TagSuggestion } from '@cuepin/features'
 import type { ReactNode } from 'react'
 
 interface TagSuggestionsProps {

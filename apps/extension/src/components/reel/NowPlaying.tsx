@@ -1,4 +1,4 @@
-import type { Reel } from '@cuepin/hooks/reel'
+import type { Reel } from '@cuepin/features/reel'
 import { Play, RotateCcw, SkipBack, SkipForward } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ClipHeadline } from '@/components/library/ClipHeadline'

@@ -1,4 +1,4 @@
-import { useSkippedClips, type Reel } from '@cuepin/hooks/reel'
+import { useSkippedClips, type Reel } from '@cuepin/features/reel'
 import { CircleSlash } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { ClipHeadline } from '@/components/library/ClipHeadline'

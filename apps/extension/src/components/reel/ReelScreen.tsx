@@ -1,4 +1,4 @@
-import { REEL_ENDINGS, reelQuery, useReel } from '@cuepin/hooks/reel'
+import { REEL_ENDINGS, reelQuery, useReel } from '@cuepin/features/reel'
 import { ListVideo, Repeat, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useLocation, useNavigate, useSearchParams } from 'react-router'

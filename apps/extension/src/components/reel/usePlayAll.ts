@@ -1,4 +1,4 @@
-import { reelRoute } from '@cuepin/hooks/reel'
+import { reelRoute } from '@cuepin/features/reel'
 import type { ClipQuery } from '@cuepin/library'
 import { useNavigate } from 'react-router'
 import { showError } from '@/components/ui'

@@ -1,5 +1,5 @@
 import { describeError } from '@cuepin/core'
-import type { Reel } from '@cuepin/hooks/reel'
+import type { Reel } from '@cuepin/features/reel'
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { PlayOutcome } from '@/messages/messages'
 import { createPlayerTab } from '@/services/playerTab'

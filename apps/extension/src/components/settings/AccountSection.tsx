@@ -1,5 +1,5 @@
-import { useAccount } from '@cuepin/hooks'
-import { useSignOut } from '@cuepin/hooks/settings'
+import { useAccount } from '@cuepin/features'
+import { useSignOut } from '@cuepin/features/settings'
 import { LogOut, User } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button, Card, Question, Row, Section, showError } from '@/components/ui'

@@ -1,5 +1,5 @@
-import { useSettings } from '@cuepin/hooks'
-import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import { useSettings } from '@cuepin/features'
+import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/features/settings'
 import { joinClasses } from '@cuepin/theme'
 import { Clock, Keyboard, Rewind } from 'lucide-react'
 import type { ReactNode } from 'react'

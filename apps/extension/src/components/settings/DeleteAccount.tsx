@@ -1,4 +1,4 @@
-import { DELETE_ACCOUNT } from '@cuepin/hooks/settings'
+import { DELETE_ACCOUNT } from '@cuepin/features/settings'
 import { Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Question, showError } from '@/components/ui'

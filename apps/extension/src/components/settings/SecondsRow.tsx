@@ -1,4 +1,4 @@
-import { useSecondsField, type SecondsSetting } from '@cuepin/hooks/settings'
+import { useSecondsField, type SecondsSetting } from '@cuepin/features/settings'
 import type { LucideIcon } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Form, Problem, Row } from '@/components/ui'

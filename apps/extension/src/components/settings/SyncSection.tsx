@@ -1,5 +1,5 @@
-import { useRefusedRows, useSyncStatus } from '@cuepin/hooks'
-import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/hooks/settings'
+import { useRefusedRows, useSyncStatus } from '@cuepin/features'
+import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/features/settings'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, Row, Section, showError } from '@/components/ui'
 import { RefusedChange } from './RefusedChange'

@@ -1,4 +1,4 @@
-import type { SyncOverview } from '@cuepin/hooks'
+import type { SyncOverview } from '@cuepin/features'
 import { Cloud, CloudAlert, CloudOff, type LucideIcon } from 'lucide-react'
 
 export function syncIcon({ phase, failed }: SyncOverview): {

@@ -1,6 +1,6 @@
 import type { FullClip } from '@cuepin/core'
-import { useHasDraft } from '@cuepin/hooks/drafts'
-import { useSpokenWords } from '@cuepin/hooks/transcripts'
+import { useHasDraft } from '@cuepin/features/drafts'
+import { useSpokenWords } from '@cuepin/features/transcripts'
 import { Check, Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, copyText, Hint, Section, showError } from '@/components/ui'

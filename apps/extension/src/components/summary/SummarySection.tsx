@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { useSummary, WHAT_A_SUMMARY_SENDS } from '@cuepin/hooks/summaries'
+import { useSummary, WHAT_A_SUMMARY_SENDS } from '@cuepin/features/summaries'
 import { Pencil, TextAlignStart } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, Hint, Problem, Section } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
+import { DISCARD_CHANGES } from '@cuepin/features/editor'
 import { X } from 'lucide-react'
 import {
   useLayoutEffect,

@@ -6,7 +6,7 @@ import {
   timelineLength,
   type PositionStore,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import type { MouseEvent, ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { playFrom } from '@/components/library/playClip'

@@ -1,5 +1,5 @@
 import { formatTime, type TimedLine } from '@cuepin/core'
-import type { LineState, TranscriptView } from '@cuepin/hooks/videos'
+import type { LineState, TranscriptView } from '@cuepin/features/videos'
 import { joinClasses } from '@cuepin/theme'
 import { Crosshair } from 'lucide-react'
 import { useEffect, useRef, type ReactNode } from 'react'

@@ -1,5 +1,5 @@
 import type { ShownVideo, TimedLine } from '@cuepin/core'
-import { useTranscriptLines } from '@cuepin/hooks/transcripts'
+import { useTranscriptLines } from '@cuepin/features/transcripts'
 import {
   useAddToVideo,
   useLineSelection,
@@ -8,7 +8,7 @@ import {
   type PositionStore,
   type TranscriptSearch,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import { ChevronDown, ChevronUp, X } from 'lucide-react'
 import type { KeyboardEvent, ReactNode } from 'react'
 import { useHotkeys } from 'react-hotkeys-hook'

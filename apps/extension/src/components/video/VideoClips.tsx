@@ -1,5 +1,5 @@
 import { formatRange } from '@cuepin/core'
-import { useSelection, type Selection } from '@cuepin/hooks/selection'
+import { useSelection, type Selection } from '@cuepin/features/selection'
 import {
   clipHeading,
   clipsOfVideo,
@@ -7,7 +7,7 @@ import {
   useIsPlayerIn,
   type PositionStore,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import { Play } from 'lucide-react'

@@ -6,7 +6,7 @@ import {
   videoTabs,
   type VideoView,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import { Play, Plus } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'

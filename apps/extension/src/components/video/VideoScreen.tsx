@@ -1,4 +1,4 @@
-import { useVideoPage, VIDEO_IS_GONE } from '@cuepin/hooks/videos'
+import { useVideoPage, VIDEO_IS_GONE } from '@cuepin/features/videos'
 import { Film, MonitorPlay } from 'lucide-react'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { useNavigate, useParams } from 'react-router'

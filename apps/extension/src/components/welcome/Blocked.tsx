@@ -1,4 +1,4 @@
-import { BLOCKED_SCREENS } from '@cuepin/hooks/session'
+import { BLOCKED_SCREENS } from '@cuepin/features/session'
 import type { BlockedPhase } from '@cuepin/session'
 import { Archive, HardDrive, Trash2, TriangleAlert, type LucideIcon } from 'lucide-react'
 import { useEffect, type ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { useSessionAction, type SessionAction } from '@cuepin/hooks/session'
+import { useSessionAction, type SessionAction } from '@cuepin/features/session'
 import type { ReactNode } from 'react'
 import { Button, Problem, Question } from '@/components/ui'
 

@@ -1,4 +1,4 @@
-import { describeKeptLibrary } from '@cuepin/hooks/session'
+import { describeKeptLibrary } from '@cuepin/features/session'
 import type { StoredLibrary } from '@cuepin/session'
 import { PenLine, Smartphone, Zap } from 'lucide-react'
 import type { ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { useConsentQuestion, useYouTubeConsent } from '@cuepin/hooks/youtube'
+import { useConsentQuestion, useYouTubeConsent } from '@cuepin/features/youtube'
 import { Captions } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/ui'

@@ -1,5 +1,5 @@
 import type { WordsSource } from '@cuepin/core'
-import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/transcripts'
+import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/features/transcripts'
 import { Captions, FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { platformActions } from '@/components/exports/platformActions'

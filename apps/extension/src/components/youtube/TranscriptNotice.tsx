@@ -1,4 +1,4 @@
-import type { WordsProgress } from '@cuepin/hooks/transcripts'
+import type { WordsProgress } from '@cuepin/features/transcripts'
 import { LoaderCircle } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/ui'

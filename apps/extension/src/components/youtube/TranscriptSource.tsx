@@ -1,4 +1,4 @@
-import { useTranscriptStatus } from '@cuepin/hooks/transcripts'
+import { useTranscriptStatus } from '@cuepin/features/transcripts'
 import type { ReactNode } from 'react'
 import { Card, Hint } from '@/components/ui'
 import { TranscriptButton } from './TranscriptButton'

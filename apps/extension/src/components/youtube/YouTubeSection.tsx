@@ -1,4 +1,4 @@
-import { useYouTubeSwitch, YOUTUBE_SWITCH } from '@cuepin/hooks/youtube'
+import { useYouTubeSwitch, YOUTUBE_SWITCH } from '@cuepin/features/youtube'
 import { Captions } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Card, Row, Section, showError } from '@/components/ui'

@@ -1,5 +1,5 @@
-import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
-import type { NewClipForm } from '@cuepin/hooks/imports'
+import { DISCARD_CHANGES } from '@cuepin/features/editor'
+import type { NewClipForm } from '@cuepin/features/imports'
 import { usePreventRemove } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Button, ConfirmDialog, goBack, haptics, showToast } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { TITLE_NOT_FOUND, type NewClipForm } from '@cuepin/hooks/imports'
+import { TITLE_NOT_FOUND, type NewClipForm } from '@cuepin/features/imports'
 import type { ReactNode } from 'react'
 import { LinkInput } from '@/components/links/LinkInput'
 import { TextField } from '@/components/ui'

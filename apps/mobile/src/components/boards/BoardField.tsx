@@ -1,4 +1,4 @@
-import { useBoards } from '@cuepin/hooks'
+import { useBoards } from '@cuepin/features'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { Icon, Text } from '@/components/ui'

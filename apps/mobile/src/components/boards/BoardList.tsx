@@ -1,4 +1,4 @@
-import { useBoards } from '@cuepin/hooks'
+import { useBoards } from '@cuepin/features'
 import type { ReactNode } from 'react'
 import Animated, { LinearTransition } from 'react-native-reanimated'
 import {

@@ -1,5 +1,5 @@
-import { boardDeletion, useDeleteBoard } from '@cuepin/hooks/boards'
-import { clipsOf } from '@cuepin/hooks/exports'
+import { boardDeletion, useDeleteBoard } from '@cuepin/features/boards'
+import { clipsOf } from '@cuepin/features/exports'
 import type { CountedBoard } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { ExportSheet } from '@/components/exports/ExportSheet'

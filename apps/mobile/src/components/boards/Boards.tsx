@@ -1,4 +1,4 @@
-import { useBoards } from '@cuepin/hooks'
+import { useBoards } from '@cuepin/features'
 import { useState, type ReactNode } from 'react'
 import { Button, Page, Sheet, TopBar } from '@/components/ui'
 import { BoardFormFields } from './BoardFormFields'

@@ -1,6 +1,6 @@
 import { formatRange, noteText, onOneLine, videoTitle } from '@cuepin/core'
-import { useClip } from '@cuepin/hooks'
-import { NOTHING_TO_ORDER, useClipOrder, type ClipOrder } from '@cuepin/hooks/boards'
+import { useClip } from '@cuepin/features'
+import { NOTHING_TO_ORDER, useClipOrder, type ClipOrder } from '@cuepin/features/boards'
 import type { ReactNode } from 'react'
 import { AccessibilityInfo, Pressable, View } from 'react-native'
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list'

@@ -1,5 +1,5 @@
 import type { Board } from '@cuepin/core'
-import { useMoveBoard } from '@cuepin/hooks/boards'
+import { useMoveBoard } from '@cuepin/features/boards'
 import type { ReactNode } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { haptics, IconButton, showError } from '@/components/ui'

@@ -1,5 +1,5 @@
 import type { WindowName } from '@cuepin/android-capture'
-import { AccountProvider } from '@cuepin/hooks'
+import { AccountProvider } from '@cuepin/features'
 import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'

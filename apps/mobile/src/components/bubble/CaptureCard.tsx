@@ -1,5 +1,5 @@
 import { formatRange, UNKNOWN_VIDEO, videoTitle } from '@cuepin/core'
-import { useBoards } from '@cuepin/hooks'
+import { useBoards } from '@cuepin/features'
 import { joinClasses } from '@cuepin/theme'
 import { memo, useCallback, useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'

@@ -1,5 +1,5 @@
 import { formatTime, type RangeEdge } from '@cuepin/core'
-import { stepLabel, STEPS_SEC } from '@cuepin/hooks/capture'
+import { stepLabel, STEPS_SEC } from '@cuepin/features/capture'
 import { colors, radii, spacing } from '@cuepin/theme'
 import { memo, type ReactNode } from 'react'
 import { View, type ViewStyle } from 'react-native'

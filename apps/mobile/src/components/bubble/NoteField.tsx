@@ -1,5 +1,5 @@
 import { MAX_NOTE_CHARACTERS } from '@cuepin/core'
-import { withSuggestion } from '@cuepin/hooks'
+import { withSuggestion } from '@cuepin/features'
 import { colors } from '@cuepin/theme'
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react'
 import { TextInput, View } from 'react-native'

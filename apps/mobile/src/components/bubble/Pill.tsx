@@ -1,5 +1,5 @@
 import { formatRange } from '@cuepin/core'
-import type { Moment } from '@cuepin/hooks/capture'
+import type { Moment } from '@cuepin/features/capture'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'

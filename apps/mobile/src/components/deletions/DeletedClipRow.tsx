@@ -1,4 +1,4 @@
-import { describeDeletedClip } from '@cuepin/hooks/deletions'
+import { describeDeletedClip } from '@cuepin/features/deletions'
 import type { DeletedClip } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'

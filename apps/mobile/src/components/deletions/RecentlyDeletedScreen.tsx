@@ -5,7 +5,7 @@ import {
   RECENTLY_DELETED,
   useRecentlyDeleted,
   type RecentlyDeleted
-} from '@cuepin/hooks/deletions'
+} from '@cuepin/features/deletions'
 import type { ReactNode } from 'react'
 import {
   BackButton,

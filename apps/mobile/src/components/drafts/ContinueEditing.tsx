@@ -1,5 +1,5 @@
 import { watchLink } from '@cuepin/core'
-import { DISCARD_DRAFT, useContinueEditing, useDraftRow } from '@cuepin/hooks/drafts'
+import { DISCARD_DRAFT, useContinueEditing, useDraftRow } from '@cuepin/features/drafts'
 import type { Draft } from '@cuepin/library'
 import { router, type Href } from 'expo-router'
 import { useState, type ReactNode } from 'react'

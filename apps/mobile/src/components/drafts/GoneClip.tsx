@@ -1,4 +1,4 @@
-import { DISCARD_DRAFT, useDeletedClipDraft } from '@cuepin/hooks/drafts'
+import { DISCARD_DRAFT, useDeletedClipDraft } from '@cuepin/features/drafts'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import {

@@ -1,5 +1,5 @@
 import { clipLink, type FullClip } from '@cuepin/core'
-import { clipsOf } from '@cuepin/hooks/exports'
+import { clipsOf } from '@cuepin/features/exports'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { CiteSheet } from '@/components/exports/CiteSheet'

@@ -5,7 +5,7 @@ import {
   useClipForm,
   useClipPlace,
   type OpenedClip
-} from '@cuepin/hooks/editor'
+} from '@cuepin/features/editor'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'

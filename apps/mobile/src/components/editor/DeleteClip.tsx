@@ -1,6 +1,6 @@
-import { DELETED_CLIPS_STAY } from '@cuepin/hooks/deletions'
-import type { ClipForm } from '@cuepin/hooks/editor'
-import { useClipActions } from '@cuepin/hooks/selection'
+import { DELETED_CLIPS_STAY } from '@cuepin/features/deletions'
+import type { ClipForm } from '@cuepin/features/editor'
+import { useClipActions } from '@cuepin/features/selection'
 import { useState, type ReactNode } from 'react'
 import { ConfirmDialog, goBack, Row, Rows, showError, showToast, showUndo } from '@/components/ui'
 

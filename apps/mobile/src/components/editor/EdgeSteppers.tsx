@@ -1,5 +1,5 @@
 import type { RangeEdge } from '@cuepin/core'
-import { RANGE_EDGES, STEP_SIZES_MS } from '@cuepin/hooks/editor'
+import { RANGE_EDGES, STEP_SIZES_MS } from '@cuepin/features/editor'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Chip, Text } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { RANGE_EDGES, type RangeFields } from '@cuepin/hooks/editor'
+import { RANGE_EDGES, type RangeFields } from '@cuepin/features/editor'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { TextField } from '@/components/ui'

@@ -4,7 +4,7 @@ import {
   useEdgeLines,
   type ClipForm,
   type EdgeLine
-} from '@cuepin/hooks/editor'
+} from '@cuepin/features/editor'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

@@ -1,5 +1,5 @@
 import { formatExactTime, formatTime, moveEdge, type RangeEdge, type TimeRange } from '@cuepin/core'
-import { RANGE_EDGES } from '@cuepin/hooks/editor'
+import { RANGE_EDGES } from '@cuepin/features/editor'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore, type StoreApi } from 'zustand'

@@ -1,5 +1,5 @@
 import type { RangeEdge } from '@cuepin/core'
-import type { ClipForm } from '@cuepin/hooks/editor'
+import type { ClipForm } from '@cuepin/features/editor'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { VideoPlayer } from '@/components/player/useVideoPlayer'

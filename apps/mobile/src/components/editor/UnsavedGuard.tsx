@@ -1,4 +1,4 @@
-import { DISCARD_INVALID_CHANGES, SAVE_CHANGES } from '@cuepin/hooks/editor'
+import { DISCARD_INVALID_CHANGES, SAVE_CHANGES } from '@cuepin/features/editor'
 import { usePreventRemove } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { ConfirmDialog, type ButtonProps } from '@/components/ui'

@@ -1,5 +1,5 @@
 import { videoTitle, type ShownVideo } from '@cuepin/core'
-import { videoFactsLine } from '@cuepin/hooks/videos'
+import { videoFactsLine } from '@cuepin/features/videos'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

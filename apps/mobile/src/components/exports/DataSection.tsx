@@ -1,12 +1,12 @@
-import { RECENTLY_DELETED } from '@cuepin/hooks/deletions'
+import { RECENTLY_DELETED } from '@cuepin/features/deletions'
 import {
   clipsOf,
   EXPORT_EVERYTHING,
   useBackup,
   useRestore,
   type DataTask
-} from '@cuepin/hooks/exports'
-import { IMPORT_CLIPS } from '@cuepin/hooks/imports'
+} from '@cuepin/features/exports'
+import { IMPORT_CLIPS } from '@cuepin/features/imports'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ConfirmDialog, Row, Rows, Section, type IconName } from '@/components/ui'

@@ -1,4 +1,4 @@
-import type { ClipSource } from '@cuepin/hooks/exports'
+import type { ClipSource } from '@cuepin/features/exports'
 import { useState, type ReactNode } from 'react'
 import { Row } from '@/components/ui'
 import { ExportSheet } from './ExportSheet'

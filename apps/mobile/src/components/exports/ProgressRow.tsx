@@ -1,4 +1,4 @@
-import type { Progress } from '@cuepin/hooks/exports'
+import type { Progress } from '@cuepin/features/exports'
 import { colors } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'

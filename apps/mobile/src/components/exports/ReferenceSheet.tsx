@@ -3,7 +3,7 @@ import {
   useReferenceList,
   type ClipSource,
   type ReferenceList
-} from '@cuepin/hooks/exports'
+} from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Rows, Sheet, type SheetProps } from '@/components/ui'

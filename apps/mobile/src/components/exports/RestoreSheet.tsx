@@ -1,4 +1,4 @@
-import type { RestoreQuestion, Restoring } from '@cuepin/hooks/exports'
+import type { RestoreQuestion, Restoring } from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
 import { SwitchRow } from '@/components/settings/SwitchRow'
 import { Banner, Button, Row, Rows, Sheet, Text } from '@/components/ui'

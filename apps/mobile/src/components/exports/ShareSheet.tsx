@@ -1,4 +1,4 @@
-import { useShare, type ClipSource } from '@cuepin/hooks/exports'
+import { useShare, type ClipSource } from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
 import { SwitchRow } from '@/components/settings/SwitchRow'
 import { Banner, Rows, Sheet, Text, type SheetProps } from '@/components/ui'

@@ -1,5 +1,5 @@
 import { CITATION_STYLES } from '@cuepin/core'
-import type { StyleChoice } from '@cuepin/hooks/exports'
+import type { StyleChoice } from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Chip } from '@/components/ui'

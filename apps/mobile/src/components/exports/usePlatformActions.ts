@@ -1,4 +1,4 @@
-import type { PlatformActions } from '@cuepin/hooks/exports'
+import type { PlatformActions } from '@cuepin/features/exports'
 import { showError, showToast } from '@/components/ui'
 import { useServices } from '@/services/services'
 import { offerFile } from './ReadyFileSheet'

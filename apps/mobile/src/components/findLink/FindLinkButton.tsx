@@ -1,5 +1,5 @@
 import { searchLink, type ShownVideo } from '@cuepin/core'
-import { useCanSearch } from '@cuepin/hooks/links'
+import { useCanSearch } from '@cuepin/features/links'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, showError } from '@/components/ui'
 import { useServices } from '@/services/services'

@@ -1,5 +1,5 @@
 import { countOf } from '@cuepin/core'
-import { useMissingLinks, type MissingLinks } from '@cuepin/hooks/links'
+import { useMissingLinks, type MissingLinks } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import {
   BackButton,

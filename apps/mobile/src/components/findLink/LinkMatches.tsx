@@ -1,5 +1,5 @@
 import { watchLink, type ShownVideo, type VideoMatch } from '@cuepin/core'
-import { useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/hooks/links'
+import { useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'

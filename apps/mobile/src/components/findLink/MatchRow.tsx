@@ -1,4 +1,4 @@
-import type { LinkMatch } from '@cuepin/hooks/links'
+import type { LinkMatch } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { IconButton, Text, Thumbnail } from '@/components/ui'

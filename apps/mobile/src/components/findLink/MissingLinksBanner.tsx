@@ -1,4 +1,4 @@
-import { useMissingLinks } from '@cuepin/hooks/links'
+import { useMissingLinks } from '@cuepin/features/links'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Banner } from '@/components/ui'

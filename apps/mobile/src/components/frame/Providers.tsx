@@ -1,4 +1,4 @@
-import { AccountProvider } from '@cuepin/hooks'
+import { AccountProvider } from '@cuepin/features'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { ThemeProvider } from 'expo-router'
 import type { ReactNode } from 'react'

@@ -4,7 +4,7 @@ import {
   useImportPreview,
   type PreviewRow,
   type ImportPreviewState
-} from '@cuepin/hooks/imports'
+} from '@cuepin/features/imports'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { VideoCard } from '@/components/addClip/VideoCard'

@@ -5,7 +5,7 @@ import {
   useImport,
   WHAT_IS_READ,
   type ImportForm
-} from '@cuepin/hooks/imports'
+} from '@cuepin/features/imports'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'

@@ -1,4 +1,4 @@
-import { useBulkEditProgress } from '@cuepin/hooks/selection'
+import { useBulkEditProgress } from '@cuepin/features/selection'
 import type { ReactNode } from 'react'
 import { Modal } from 'react-native-paper'
 import { ProgressRow } from '@/components/exports/ProgressRow'

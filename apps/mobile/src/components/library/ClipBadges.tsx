@@ -1,5 +1,5 @@
 import { formatRange } from '@cuepin/core'
-import { BADGES, badgesOf, rowTagsOf, type Badge, type BadgeOptions } from '@cuepin/hooks'
+import { BADGES, badgesOf, rowTagsOf, type Badge, type BadgeOptions } from '@cuepin/features'
 import type { LibraryClip } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

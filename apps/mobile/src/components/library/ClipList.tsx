@@ -1,4 +1,4 @@
-import type { Selection } from '@cuepin/hooks/selection'
+import type { Selection } from '@cuepin/features/selection'
 import type { LibraryClip } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'

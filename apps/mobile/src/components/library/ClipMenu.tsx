@@ -1,6 +1,6 @@
 import { citeClip, formatRange, type FullClip } from '@cuepin/core'
-import { clipsOf } from '@cuepin/hooks/exports'
-import { useClipActions } from '@cuepin/hooks/selection'
+import { clipsOf } from '@cuepin/features/exports'
+import { useClipActions } from '@cuepin/features/selection'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { BoardSheet } from '@/components/boards/BoardSheet'

@@ -1,5 +1,5 @@
 import { videoTitle } from '@cuepin/core'
-import { excerptOf } from '@cuepin/hooks'
+import { excerptOf } from '@cuepin/features'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

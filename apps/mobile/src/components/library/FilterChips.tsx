@@ -1,4 +1,4 @@
-import type { FilterChoice } from '@cuepin/hooks'
+import type { FilterChoice } from '@cuepin/features'
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Chip } from '@/components/ui'

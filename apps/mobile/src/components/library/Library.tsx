@@ -8,8 +8,8 @@ import {
   useFilterChips,
   useVideoList,
   type Filters
-} from '@cuepin/hooks'
-import { useSelection, type Selection } from '@cuepin/hooks/selection'
+} from '@cuepin/features'
+import { useSelection, type Selection } from '@cuepin/features/selection'
 import type { ClipQuery } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'

@@ -1,4 +1,4 @@
-import { useSyncStatus } from '@cuepin/hooks'
+import { useSyncStatus } from '@cuepin/features'
 import type { ReactNode } from 'react'
 import { TopBar } from '@/components/ui'
 

@@ -1,4 +1,4 @@
-import { NO_CLIPS_ON_BOARD, NO_MATCHES, useFirstSync } from '@cuepin/hooks'
+import { NO_CLIPS_ON_BOARD, NO_MATCHES, useFirstSync } from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { BlankState, LoadingState } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { NO_CLIPS_YET } from '@cuepin/hooks'
+import { NO_CLIPS_YET } from '@cuepin/features'
 import type { ReactNode } from 'react'
 import { useBubbleHint } from '@/components/setup/useBubbleHint'
 import { BlankState, Button, Text } from '@/components/ui'

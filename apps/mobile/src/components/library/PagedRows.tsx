@@ -1,4 +1,4 @@
-import { useAccount, type PagedList } from '@cuepin/hooks'
+import { useAccount, type PagedList } from '@cuepin/features'
 import { CLIPS_PER_PAGE } from '@cuepin/library'
 import { colors } from '@cuepin/theme'
 import type { FlashListRef } from '@shopify/flash-list'

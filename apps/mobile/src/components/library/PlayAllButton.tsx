@@ -1,5 +1,5 @@
-import type { PagedList } from '@cuepin/hooks'
-import { reelRoute } from '@cuepin/hooks/reel'
+import type { PagedList } from '@cuepin/features'
+import { reelRoute } from '@cuepin/features/reel'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Button, type ButtonProps } from '@/components/ui'

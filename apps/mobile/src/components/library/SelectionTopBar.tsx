@@ -1,4 +1,4 @@
-import type { Selection } from '@cuepin/hooks/selection'
+import type { Selection } from '@cuepin/features/selection'
 import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Button, IconButton, showError, TopBar, useBackPress } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { SORT_LABELS } from '@cuepin/hooks'
+import { SORT_LABELS } from '@cuepin/features'
 import type { ClipSort } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { ChoiceRow, IconButton, Rows, Sheet } from '@/components/ui'

@@ -1,4 +1,4 @@
-import type { Selection } from '@cuepin/hooks/selection'
+import type { Selection } from '@cuepin/features/selection'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'

@@ -1,4 +1,4 @@
-import type { LinkField } from '@cuepin/hooks/links'
+import type { LinkField } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { Button } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { LINK_PLACEHOLDER } from '@cuepin/hooks/links'
+import { LINK_PLACEHOLDER } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Button, showError, TextField } from '@/components/ui'
 import { useServices } from '@/services/services'

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { AUTOMATIC_LINK, describePastEnd, useSetLink } from '@cuepin/hooks/links'
+import { AUTOMATIC_LINK, describePastEnd, useSetLink } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Banner, showError, showToast, showUndo } from '@/components/ui'
 

@@ -5,7 +5,7 @@ import {
   UNDO_CORRECTIONS,
   useLinkField,
   type LinkField
-} from '@cuepin/hooks/links'
+} from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { SwitchRow } from '@/components/settings/SwitchRow'
 import {

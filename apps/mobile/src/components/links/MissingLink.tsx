@@ -1,5 +1,5 @@
-import type { ClipForm } from '@cuepin/hooks/editor'
-import { LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
+import type { ClipForm } from '@cuepin/features/editor'
+import { LINK_MISSING, useLinkField } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { UnsavedGuard } from '@/components/editor/UnsavedGuard'
 import { FindLinkButton } from '@/components/findLink/FindLinkButton'

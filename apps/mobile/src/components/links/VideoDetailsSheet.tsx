@@ -1,5 +1,5 @@
 import type { ShownVideo } from '@cuepin/core'
-import { useVideoDetails, VIDEO_DETAILS, VIDEO_DETAILS_HINT } from '@cuepin/hooks/links'
+import { useVideoDetails, VIDEO_DETAILS, VIDEO_DETAILS_HINT } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import {
   Button,

@@ -1,5 +1,5 @@
 import type { VideoFacts } from '@cuepin/core'
-import { WRONG_VIDEO_QUESTION, type WrongVideoQuestion } from '@cuepin/hooks/links'
+import { WRONG_VIDEO_QUESTION, type WrongVideoQuestion } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ConfirmDialog, Text, Thumbnail } from '@/components/ui'

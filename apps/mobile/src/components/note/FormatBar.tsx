@@ -1,4 +1,4 @@
-import { NOTE_FORMATS, type NoteFormat } from '@cuepin/hooks/editor'
+import { NOTE_FORMATS, type NoteFormat } from '@cuepin/features/editor'
 import { colors, joinClasses } from '@cuepin/theme'
 import MaterialIcon from '@expo/vector-icons/MaterialIcons'
 import type { ReactNode } from 'react'

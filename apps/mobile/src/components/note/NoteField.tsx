@@ -4,7 +4,7 @@ import {
   mayHaveNoteVersions,
   NOTE_PLACEHOLDER,
   type ClipForm
-} from '@cuepin/hooks/editor'
+} from '@cuepin/features/editor'
 import { joinClasses } from '@cuepin/theme'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

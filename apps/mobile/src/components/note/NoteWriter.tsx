@@ -1,5 +1,5 @@
 import { noteDocument, noteFromEditor } from '@cuepin/core'
-import type { ClipForm, NoteFormat } from '@cuepin/hooks/editor'
+import type { ClipForm, NoteFormat } from '@cuepin/features/editor'
 import { joinClasses } from '@cuepin/theme'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'

@@ -7,7 +7,7 @@ import {
   useEditorBridge
 } from '@10play/tentap-editor'
 import type { NoteDocument } from '@cuepin/core'
-import { NOTE_PLACEHOLDER } from '@cuepin/hooks/editor'
+import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
 import { colors } from '@cuepin/theme'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
 import type { NoteEditorProps } from './noteEditorProtocol'

@@ -1,6 +1,6 @@
 import type { NoteDocument } from '@cuepin/core'
-import type { TagSuggestion } from '@cuepin/hooks'
-import type { NoteFormat } from '@cuepin/hooks/editor'
+import type { TagSuggestion } from '@cuepin/features'
+import type { NoteFormat } from '@cuepin/features/editor'
 import type { Ref } from 'react'
 
 /** A format is switched on or off where the caret is. */

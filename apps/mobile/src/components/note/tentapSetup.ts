@@ -1,7 +1,7 @@
 import type { BridgeState, EditorBridge } from '@10play/tentap-editor'
 import { PASTED_TABLE_RULES, type NoteDocument, type NoteNode } from '@cuepin/core'
-import type { TagSuggestion } from '@cuepin/hooks'
-import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/hooks/editor'
+import type { TagSuggestion } from '@cuepin/features'
+import { NOTE_FORMATS, NOTE_HEADING_LEVEL, type NoteFormat } from '@cuepin/features/editor'
 import { colors, fontSizes, radii, spacing } from '@cuepin/theme'
 import type { NoteCommand } from './noteEditorProtocol'
 

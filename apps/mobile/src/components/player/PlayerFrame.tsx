@@ -1,4 +1,4 @@
-import { useIsOnline } from '@cuepin/hooks'
+import { useIsOnline } from '@cuepin/features'
 import { colors, spacing } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'

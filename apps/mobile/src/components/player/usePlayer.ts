@@ -1,6 +1,6 @@
 import { knownDuration, type ShownVideo } from '@cuepin/core'
-import { useAccount } from '@cuepin/hooks'
-import { playerProblem } from '@cuepin/hooks/editor'
+import { useAccount } from '@cuepin/features'
+import { playerProblem } from '@cuepin/features/editor'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { AppState } from 'react-native'

@@ -1,4 +1,4 @@
-import type { Reel } from '@cuepin/hooks/reel'
+import type { Reel } from '@cuepin/features/reel'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'

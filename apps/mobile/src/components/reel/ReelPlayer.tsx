@@ -1,5 +1,5 @@
 import { clipLink, formatRange, videoTitle } from '@cuepin/core'
-import type { Reel } from '@cuepin/hooks/reel'
+import type { Reel } from '@cuepin/features/reel'
 import type { LibraryClip } from '@cuepin/library'
 import { isEqual } from 'es-toolkit'
 import { router, useIsFocused } from 'expo-router'

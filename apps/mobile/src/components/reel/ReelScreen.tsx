@@ -1,4 +1,4 @@
-import { REEL_ENDINGS, reelQuery, useReel, type Reel } from '@cuepin/hooks/reel'
+import { REEL_ENDINGS, reelQuery, useReel, type Reel } from '@cuepin/features/reel'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'

@@ -1,4 +1,4 @@
-import { useSkippedClips, type SkippedClip } from '@cuepin/hooks/reel'
+import { useSkippedClips, type SkippedClip } from '@cuepin/features/reel'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Button, Icon, Row, Rows, Section } from '@/components/ui'

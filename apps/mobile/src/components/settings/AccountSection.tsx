@@ -1,5 +1,5 @@
-import { useAccount } from '@cuepin/hooks'
-import { useSignOut } from '@cuepin/hooks/settings'
+import { useAccount } from '@cuepin/features'
+import { useSignOut } from '@cuepin/features/settings'
 import type { ReactNode } from 'react'
 import { ConfirmDialog, Row, Rows, Section, showError } from '@/components/ui'
 import { useSessionState } from '@/hooks/useSessionState'

@@ -1,5 +1,5 @@
 import { settingsSchema, type Settings } from '@cuepin/core'
-import { useAccount } from '@cuepin/hooks'
+import { useAccount } from '@cuepin/features'
 import { capitalize } from 'es-toolkit'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'

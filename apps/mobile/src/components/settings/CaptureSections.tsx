@@ -1,5 +1,5 @@
-import { useSettings } from '@cuepin/hooks'
-import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/hooks/settings'
+import { useSettings } from '@cuepin/features'
+import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/features/settings'
 import type { ReactNode } from 'react'
 import { ErrorState, LoadingState, Rows, Section, Text } from '@/components/ui'
 import { BubbleRows } from './BubbleRows'

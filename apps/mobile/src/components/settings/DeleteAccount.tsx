@@ -1,4 +1,4 @@
-import { DELETE_ACCOUNT } from '@cuepin/hooks/settings'
+import { DELETE_ACCOUNT } from '@cuepin/features/settings'
 import { useState, type ReactNode } from 'react'
 import { ConfirmDialog, Row, Rows, showError } from '@/components/ui'
 import { useServices } from '@/services/services'

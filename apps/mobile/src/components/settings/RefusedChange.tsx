@@ -1,5 +1,5 @@
-import { useAccount } from '@cuepin/hooks'
-import { describeRefusedRow, DISCARD_CHANGE } from '@cuepin/hooks/settings'
+import { useAccount } from '@cuepin/features'
+import { describeRefusedRow, DISCARD_CHANGE } from '@cuepin/features/settings'
 import type { RefusedRow } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'

@@ -1,4 +1,4 @@
-import { useSecondsField, type SecondsSetting } from '@cuepin/hooks/settings'
+import { useSecondsField, type SecondsSetting } from '@cuepin/features/settings'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Chip, Row, Sheet, TextField, type IconName } from '@/components/ui'

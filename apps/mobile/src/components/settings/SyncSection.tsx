@@ -1,6 +1,6 @@
 import { countOf } from '@cuepin/core'
-import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/hooks'
-import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/hooks/settings'
+import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/features'
+import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/features/settings'
 import type { ReactNode } from 'react'
 import { Banner, Icon, Row, Rows, Section, showError } from '@/components/ui'
 import { RefusedChange } from './RefusedChange'

@@ -1,4 +1,4 @@
-import { useYouTubeConsent } from '@cuepin/hooks/youtube'
+import { useYouTubeConsent } from '@cuepin/features/youtube'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'

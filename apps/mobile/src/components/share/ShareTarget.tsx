@@ -1,5 +1,5 @@
 import { describeError, holdsClipList } from '@cuepin/core'
-import { handOverList } from '@cuepin/hooks/imports'
+import { handOverList } from '@cuepin/features/imports'
 import { Redirect, router } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 import { useStore } from 'zustand'

@@ -1,5 +1,5 @@
 import { countOf, formatRange, seemsAnotherVideo, videoTitle } from '@cuepin/core'
-import { AUTOMATIC_LINK } from '@cuepin/hooks/links'
+import { AUTOMATIC_LINK } from '@cuepin/features/links'
 import type { UnlinkedVideo } from '@cuepin/library'
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow'
 import { compact } from 'es-toolkit'

@@ -8,7 +8,7 @@ import {
   type VideoLink,
   type YouTubeFacts
 } from '@cuepin/core'
-import { findFacts } from '@cuepin/hooks/links'
+import { findFacts } from '@cuepin/features/links'
 import type { Library, LibraryClip, UnlinkedVideo } from '@cuepin/library'
 import { subDays } from 'date-fns/subDays'
 import { compact, union } from 'es-toolkit'

@@ -1,6 +1,6 @@
 import { timedLink } from '@cuepin/core'
-import { useAccount } from '@cuepin/hooks'
-import { useSetLink } from '@cuepin/hooks/links'
+import { useAccount } from '@cuepin/features'
+import { useSetLink } from '@cuepin/features/links'
 import type { UnlinkedVideo } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { isEqual } from 'es-toolkit'

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { useSummary, WHAT_A_SUMMARY_SENDS, type SummaryStatus } from '@cuepin/hooks/summaries'
+import { useSummary, WHAT_A_SUMMARY_SENDS, type SummaryStatus } from '@cuepin/features/summaries'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'

@@ -1,4 +1,4 @@
-import { PASTE_WORDS_HINT, useWordsForm } from '@cuepin/hooks/transcripts'
+import { PASTE_WORDS_HINT, useWordsForm } from '@cuepin/features/transcripts'
 import type { ReactNode } from 'react'
 import { Button, Sheet, TextField, useAskBeforeClosing } from '@/components/ui'
 

@@ -1,4 +1,4 @@
-import { DISCARD_CHANGES } from '@cuepin/hooks/editor'
+import { DISCARD_CHANGES } from '@cuepin/features/editor'
 import { colors, radii, spacing } from '@cuepin/theme'
 import BottomSheet, {
   BottomSheetBackdrop,

@@ -1,5 +1,5 @@
 import { describeError } from '@cuepin/core'
-import type { Undo } from '@cuepin/hooks/selection'
+import type { Undo } from '@cuepin/features/selection'
 import { UNDO_MS } from '@cuepin/library'
 import { spacing } from '@cuepin/theme'
 import { useEffect, type ReactNode } from 'react'

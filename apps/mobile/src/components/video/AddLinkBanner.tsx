@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { LINK_MISSING, useLinkField } from '@cuepin/hooks/links'
+import { LINK_MISSING, useLinkField } from '@cuepin/features/links'
 import { useState, type ReactNode } from 'react'
 import { FindLinkButton } from '@/components/findLink/FindLinkButton'
 import { LinkForm } from '@/components/links/LinkForm'

@@ -5,7 +5,7 @@ import {
   timelineLabel,
   timelineLength,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import { memo, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler'

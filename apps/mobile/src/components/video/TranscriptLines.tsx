@@ -1,5 +1,5 @@
 import { formatTime, type TimedLine } from '@cuepin/core'
-import type { LineSelection, LineState, TranscriptView } from '@cuepin/hooks/videos'
+import type { LineSelection, LineState, TranscriptView } from '@cuepin/features/videos'
 import { joinClasses } from '@cuepin/theme'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'

@@ -1,5 +1,5 @@
 import type { ShownVideo, TimedLine } from '@cuepin/core'
-import { useTranscriptLines } from '@cuepin/hooks/transcripts'
+import { useTranscriptLines } from '@cuepin/features/transcripts'
 import {
   useAddToVideo,
   useLineSelection,
@@ -7,7 +7,7 @@ import {
   type LineSelection,
   type TranscriptSearch,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import { colors } from '@cuepin/theme'
 import { useIsFocused } from 'expo-router'
 import { useState, type ReactNode } from 'react'

@@ -1,10 +1,10 @@
-import type { Selection } from '@cuepin/hooks/selection'
+import type { Selection } from '@cuepin/features/selection'
 import {
   clipHeading,
   NO_CLIPS_OF_VIDEO,
   useIsPlayerIn,
   type PositionStore
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import type { LibraryClip } from '@cuepin/library'
 import { joinClasses } from '@cuepin/theme'
 import { router } from 'expo-router'

@@ -1,6 +1,6 @@
 import { videoTitle, watchLink, type ShownVideo } from '@cuepin/core'
-import { reelRoute } from '@cuepin/hooks/reel'
-import { useSelection } from '@cuepin/hooks/selection'
+import { reelRoute } from '@cuepin/features/reel'
+import { useSelection } from '@cuepin/features/selection'
 import {
   clipsOfVideo,
   useAddToVideo,
@@ -8,7 +8,7 @@ import {
   videoTabs,
   type VideoView,
   type VideoWithClips
-} from '@cuepin/hooks/videos'
+} from '@cuepin/features/videos'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'

@@ -1,4 +1,4 @@
-import { BLOCKED_SCREENS } from '@cuepin/hooks/session'
+import { BLOCKED_SCREENS } from '@cuepin/features/session'
 import { isBlocked, type BlockedPhase } from '@cuepin/session'
 import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'

@@ -1,5 +1,5 @@
 import { describeError } from '@cuepin/core'
-import { describeKeptLibrary } from '@cuepin/hooks/session'
+import { describeKeptLibrary } from '@cuepin/features/session'
 import type { StoredLibrary } from '@cuepin/session'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'

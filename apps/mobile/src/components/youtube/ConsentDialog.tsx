@@ -1,4 +1,4 @@
-import { YOUTUBE_QUESTION, type ConsentQuestion } from '@cuepin/hooks/youtube'
+import { YOUTUBE_QUESTION, type ConsentQuestion } from '@cuepin/features/youtube'
 import type { ReactNode } from 'react'
 import { ConfirmDialog, showError } from '@/components/ui'
 

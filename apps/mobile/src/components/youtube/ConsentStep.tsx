@@ -1,4 +1,4 @@
-import { useYouTubeConsent, YOUTUBE_QUESTION } from '@cuepin/hooks/youtube'
+import { useYouTubeConsent, YOUTUBE_QUESTION } from '@cuepin/features/youtube'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Card, Icon, Page, ScrollingForm, showError, Text, TopBar } from '@/components/ui'

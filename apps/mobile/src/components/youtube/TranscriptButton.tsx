@@ -1,5 +1,5 @@
 import type { WordsSource } from '@cuepin/core'
-import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/hooks/transcripts'
+import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/features/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Sheet, showError, showUndo, Text } from '@/components/ui'

@@ -1,4 +1,4 @@
-import type { WordsProgress } from '@cuepin/hooks/transcripts'
+import type { WordsProgress } from '@cuepin/features/transcripts'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'

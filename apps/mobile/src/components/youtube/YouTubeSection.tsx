@@ -1,4 +1,4 @@
-import { useYouTubeSwitch, YOUTUBE_SWITCH } from '@cuepin/hooks/youtube'
+import { useYouTubeSwitch, YOUTUBE_SWITCH } from '@cuepin/features/youtube'
 import type { ReactNode } from 'react'
 import { SwitchRow } from '@/components/settings/SwitchRow'
 import { Rows, Section, showError } from '@/components/ui'
