@@ -58,7 +58,7 @@ async function pullPages(run: Run): Promise<void> {
 
   let page: PullReply | null = await pull(since)
   while (page) {
-    // The next page travels while this one is stored, which takes a third off a first pull.
+    // Fetching a page takes about as long as storing one, so the next is fetched meanwhile.
     const next: Promise<PullReply> | null = page.hasMore ? pull(page.since) : null
     const [wasStored]: [boolean, unknown] = await Promise.all([storePullReply(run, page), next])
     page = await (wasStored ? next : pull(0))
