@@ -40,6 +40,14 @@ describe('a spreadsheet', () => {
     expect(clipsIn(text)).toEqual(['knots 0:08.5-0:20 Over', 'sails 2:07-2:19 Up, then down'])
   })
 
+  test.each(['Durée', 'Dauer', 'Duración'])(
+    'does not take a column headed %s for the end',
+    (word) => {
+      const text = `URL;Début;${word};Note\n${KNOTS};0:08;0:12;Over`
+      expect(clipsIn(text)).toEqual(['knots 0:08-0:20 Over'])
+    }
+  )
+
   test.each(['8.5,"2,300",Over', '8,5;2.300;Over', '8.5E+00,2300,Over'])(
     'tells thousands from fractions in %j',
     (text) => {

@@ -22,7 +22,8 @@ const MEANINGS = {
   other: /\b(?:date|created|updated|saved|added|published|file ?name|video (?:length|duration))\b/,
   start: /\b(?:start|begin)|^(?:from|in|in ?point|time in)(?: m?s| sec\w*)?$/,
   end: /\b(?:end|stop|finish)|^(?:to|until|out|out ?point|time out)(?: m?s| sec\w*)?$/,
-  duration: /\bdur(?:ation)?\b|length/,
+  // Cells alone cannot tell a duration from an end, so this heading is known in more languages.
+  duration: /\b(?:dur(?:ation|ee|acion|acao|ata)?|dauer|duur)\b|length/,
   channel: /channel|uploader|creator/,
   videoTitle: /^video ?(?:title|name)$/,
   link: /url|link|youtube|^(?:video ?id|yt ?id|id|video|source)$/,
