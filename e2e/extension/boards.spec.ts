@@ -42,7 +42,7 @@ test('a board whose name is taken is refused, with the reason', async ({ panel }
 test('deleting a board can keep its clips', async ({ panel, phone }) => {
   await phone.clip({ boardId: await phone.library.boards.add({ name: 'Thesis', color: SKY }) })
   await panel.getByRole('link', { name: 'Boards' }).click()
-  await button(panel, 'Manage Thesis').click()
+  await button(panel, 'Options for Thesis').click()
   await button(panel, 'Delete board').click()
   await button(panel, 'Move to No board').click()
 
@@ -54,7 +54,7 @@ test('a board moves down while its menu stays open', async ({ panel, phone }) =>
   await phone.library.boards.add({ name: 'Thesis', color: SKY })
   await phone.clip({ boardId: await phone.library.boards.add({ name: 'Exam', color: SKY }) })
   await panel.getByRole('link', { name: 'Boards' }).click()
-  await button(panel, 'Manage Thesis').click()
+  await button(panel, 'Options for Thesis').click()
   await button(panel, 'Move down').click()
 
   await expect(panel.getByRole('listitem')).toContainText(['Exam', 'Thesis'])

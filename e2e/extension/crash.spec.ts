@@ -8,7 +8,7 @@ async function crashSettings(panel) {
     }
   })
   await panel.getByRole('link', { name: 'Settings' }).click()
-  await panel.getByText('That did not load').waitFor()
+  await panel.getByText('Something went wrong').waitFor()
 }
 
 test("the crash screen copies the error's place, without its message", async ({ panel }) => {

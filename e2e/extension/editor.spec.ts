@@ -30,6 +30,19 @@ test('an earlier version of a note can be restored', async ({ panel, phone }) =>
   await expect(field(panel, 'Note')).toHaveText('First wording')
 })
 
+test('restoring a version over an unsaved note asks first', async ({ panel, phone }) => {
+  await phone.clip({ text: 'First wording' })
+  await rowsOf(panel).click()
+  await field(panel, 'Note').fill('Second wording')
+  await button(panel, 'Save').click()
+  await field(panel, 'Note').fill('Not saved yet')
+
+  await button(panel, 'Earlier versions').click()
+  await button(panel, 'Restore').click()
+
+  await expect(panel.getByRole('dialog', { name: 'Replace your unsaved note?' })).toBeVisible()
+})
+
 test('leaving with unsaved words asks first', async ({ panel, phone }) => {
   await phone.clip()
   await rowsOf(panel).click()
@@ -110,7 +123,7 @@ test('a pasted link brings the spoken words', async ({ panel, phone }) => {
   await phone.clip({ video: unlinked })
   await rowsOf(panel).click()
   await field(panel, 'Link missing').fill('youtu.be/Sample00001?si=abc')
-  await button(panel, 'Attach').click()
+  await button(panel, 'Use this link').click()
 
   await expect(panel.getByText('From your transcript of 1:00–1:30')).toBeVisible()
 })

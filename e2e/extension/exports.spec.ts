@@ -30,8 +30,8 @@ test("a board's references download as BibTeX, with each video once", async ({ p
   for (const video of [lecture, workshop, lecture]) await phone.clip({ video, boardId })
   await expect(rowsOf(panel)).toHaveCount(3)
   await panel.getByRole('link', { name: 'Boards' }).click()
-  await button(panel, 'Manage Thesis').click()
-  await button(panel, 'References').click()
+  await button(panel, 'Options for Thesis').click()
+  await button(panel, 'Reference list').click()
   await panel.getByText('BibTeX').click()
 
   const { name, path } = await downloadWith(button(panel, 'Download'))

@@ -8,7 +8,7 @@ const linksOf = (phone) => async () =>
 
 async function attach(within, label, { youtubeVideoId }) {
   await within.getByRole('textbox', { name: label }).fill(`youtu.be/${youtubeVideoId}`)
-  await button(within, 'Attach').click()
+  await button(within, 'Use this link').click()
 }
 
 test.describe('with the video already open,', () => {

@@ -1,4 +1,5 @@
-import { formatRange, InputError } from '@cuepin/core'
+import { InputError } from '@cuepin/core'
+import { describeSaved } from '@cuepin/features/capture'
 import type { Session } from '@cuepin/session'
 import { browser } from 'wxt/browser'
 import { z } from 'zod'
@@ -40,7 +41,7 @@ export function servePages(background: BackgroundState): void {
     checkIsOwnPage(sender)
     const saved = await (await signedInAccount()).moments.save()
     if (!saved) return
-    await messages.sendMessage('showNotice', `Saved ${formatRange(saved)}`, tabOf(sender))
+    await messages.sendMessage('showNotice', describeSaved(saved), tabOf(sender))
   })
 
   // The card is a frame, which cannot message the page around it, so these are passed on for it.

@@ -1,4 +1,5 @@
 import type { TimeRange, VideoFacts } from '@cuepin/core'
+import { PLAY_A_VIDEO_FIRST } from '@cuepin/features/capture'
 import { sendWith } from '@cuepin/youtube/send'
 import { delay, isEqual } from 'es-toolkit'
 import type { ContentScriptContext } from 'wxt/utils/content-script-context'
@@ -14,7 +15,7 @@ const LOOK_EVERY_MS = 500
 
 const REFUSALS = {
   ad: 'An ad is playing. Clip the moment once the video is back',
-  noVideo: 'Play a video in YouTube first',
+  noVideo: PLAY_A_VIDEO_FIRST,
   signedOut: 'Sign in first: open Cuepin from the browser’s toolbar',
   failed: 'Cuepin could not clip this. Reload the page and try again'
 }

@@ -1,5 +1,4 @@
-import { countOf, formatTime } from '@cuepin/core'
-import { arrangeClips, type CountedBoard } from '@cuepin/library'
+import { arrangeClips } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { without } from 'es-toolkit'
 import { useState } from 'react'
@@ -17,15 +16,6 @@ const SORTS = [
 export const NOTHING_TO_ORDER = {
   title: 'No clips to put in order',
   message: 'Add clips to this board first.'
-}
-
-/** "5 clips · 2:30 to play". */
-export function useBoardSize({ id, clipCount }: CountedBoard): string {
-  const { data: runningMs } = useLibraryQuery(['runningTime', id], ({ boards }) =>
-    boards.runningTime(id)
-  )
-  const count = countOf(clipCount, 'clip')
-  return runningMs ? `${count} · ${formatTime(runningMs)} to play` : count
 }
 
 export interface ClipOrder {

@@ -1,2 +1,3 @@
-export { STEPS_SEC, stepLabel, type Moment, type Playback } from './moment.ts'
+export * from './captureWording.ts'
+export { STEPS_SEC, type Moment, type Playback } from './moment.ts'
 export { openMoments, type Moments, type MomentsState } from './moments.ts'

@@ -1,10 +1,8 @@
 import {
-  countOf,
   durationsAgree,
   idSchema,
   positionSchema,
   videoFactsSchema,
-  type RangeEdge,
   type VideoFacts
 } from '@cuepin/core'
 import { z } from 'zod'
@@ -29,12 +27,6 @@ export const momentSchema = z.object({
 export type Moment = z.infer<typeof momentSchema>
 
 export const STEPS_SEC = [-5, -1, 1, 5] as const
-
-/** What a screen reader says for a stepper: "Start 5 seconds earlier". */
-export function stepLabel(edge: RangeEdge, seconds: number): string {
-  const name = edge === 'startMs' ? 'Start' : 'End'
-  return `${name} ${countOf(Math.abs(seconds), 'second')} ${seconds < 0 ? 'earlier' : 'later'}`
-}
 
 export function isSameVideo(first: VideoFacts, second: VideoFacts): boolean {
   if (first.youtubeVideoId) return first.youtubeVideoId === second.youtubeVideoId

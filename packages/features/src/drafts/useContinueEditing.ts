@@ -13,7 +13,8 @@ const PREVIEW_LENGTH = 200
 export const DISCARD_DRAFT = {
   title: 'Discard this draft?',
   message: 'What you typed has not been saved.',
-  cancelLabel: 'Keep it'
+  cancelLabel: 'Keep it',
+  confirmLabel: 'Discard'
 }
 
 export interface ContinueEditing {

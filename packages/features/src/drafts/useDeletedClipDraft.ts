@@ -5,6 +5,13 @@ import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { describeDraft } from './draftKinds.ts'
 
+export const CLIP_IS_GONE = {
+  title: 'This clip is gone',
+  message: 'It was deleted, here or on another of your devices.'
+}
+
+export const RESTORE_THE_CLIP = 'Restore the clip'
+
 export interface DeletedClipDraft {
   message: string
   text: string

@@ -1,7 +1,8 @@
 export const DISCARD_CHANGES = {
   title: 'Discard your changes?',
   message: 'What you typed has not been saved.',
-  cancelLabel: 'Keep editing'
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard'
 }
 
 export const SAVE_CHANGES = {

@@ -1,6 +1,6 @@
 import { countOf, sectionStartOf, TRANSCRIPT_SECTION_MS } from '@cuepin/core'
 import { useMemo } from 'react'
-import { useTranscriptLines } from '../transcripts/index.ts'
+import { useTranscriptLines } from '../transcripts/useTranscript.ts'
 import { edgeLines, type EdgeLine, type EdgeLines } from './edgeLines.ts'
 import type { ClipForm } from './useClipForm.ts'
 

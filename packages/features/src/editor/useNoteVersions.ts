@@ -1,6 +1,7 @@
 import { describeError, type NoteVersion } from '@cuepin/core'
 import type { LibraryClip } from '@cuepin/library'
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query'
+import { format } from 'date-fns/format'
 import { orderBy, uniqBy } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
@@ -10,8 +11,17 @@ export const NO_NOTE_VERSIONS =
   'None yet. When you save a change to this note, the text that it replaces is kept here.'
 
 export const CLEAR_NOTE_VERSIONS = {
+  buttonLabel: 'Clear earlier versions',
   title: 'Clear earlier versions?',
-  message: 'They are erased for good, here and on the server. The current note stays.'
+  message: 'They are erased for good, here and on the server. The current note stays.',
+  confirmLabel: 'Clear versions'
+}
+
+/** Asked before an earlier version is restored over a note that has unsaved changes. */
+export const REPLACE_UNSAVED_NOTE = {
+  title: 'Replace your unsaved note?',
+  message: 'What you have typed since the last save will be lost.',
+  confirmLabel: 'Replace'
 }
 
 const OFFLINE = 'You are offline. Connect to see the versions that are kept on the server.'
@@ -25,7 +35,11 @@ export interface NoteVersions {
   clear: () => void
 }
 
-/** A note that has not changed since its clip was made has replaced nothing. */
+export function describeVersionTime(writtenAt: number): string {
+  return format(writtenAt, 'd MMM y, HH:mm')
+}
+
+/** A note that has not changed since its clip was made cannot have earlier versions. */
 export function mayHaveNoteVersions({ noteUpdatedAt, createdAt }: LibraryClip): boolean {
   return noteUpdatedAt !== createdAt
 }

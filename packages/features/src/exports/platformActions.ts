@@ -1,5 +1,7 @@
 import type { ChosenFile, DownloadThumbnail, OutputFile } from '@cuepin/core'
 
+export const CHOOSE_A_FILE = 'Choose a file'
+
 export interface PickedFile extends ChosenFile {
   name: string
 }

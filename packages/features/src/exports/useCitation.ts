@@ -8,6 +8,8 @@ import {
 import { describeMissingDetails } from './missingDetails.ts'
 import { useCitationStyle, type StyleChoice } from './useCitationStyle.ts'
 
+export const CITE_IN_A_STYLE = 'Cite in a style'
+
 /** What each style calls its two parts. */
 const NAMES: Record<CitationStyle, { reference: string; moment: string }> = {
   'APA 7': { reference: 'Reference', moment: 'In-text citation' },

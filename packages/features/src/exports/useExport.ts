@@ -57,6 +57,8 @@ const FORMATS: FormatDescription[] = [
   }
 ]
 
+export const EXPORT_VIDEO_CLIPS = 'Export this video’s clips'
+
 export const CHOOSE_FRAME_RATE = 'Frames per second in your project'
 
 export interface FormatChoice {

@@ -5,6 +5,13 @@ export const IMPORT_CLIPS = {
   detail: 'From a list of times, notes or a spreadsheet'
 }
 
+export const IMPORT_A_LIST = 'Import a list'
+
+export const LOOKING_UP_VIDEO = 'Looking up the video'
+
+export const TITLE_NOT_FOUND =
+  'The title could not be looked up yet. One that you type shows until it is.'
+
 export const LIST_FIELD = {
   label: 'Your list',
   placeholder: 'https://youtu.be/…\n0:00 Introduction\n12:04–13:30 The second law'

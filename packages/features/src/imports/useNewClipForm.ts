@@ -12,17 +12,16 @@ import {
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useDraft, type DraftFields } from '../drafts/index.ts'
-import { useRangeFields, type RangeFields, type RangeTexts } from '../editor/index.ts'
+import type { DraftFields } from '../drafts/draftKinds.ts'
+import { useDraft } from '../drafts/useDraft.ts'
+import type { RangeTexts } from '../editor/typedRange.ts'
+import { useRangeFields, type RangeFields } from '../editor/useRangeFields.ts'
 import { useSettings } from '../library/useLibraryQuery.ts'
 import { handOverList } from './listSource.ts'
 import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo.ts'
 
 // Until a time is typed it is left out: the start follows the link, and the end the start.
 type NewClipFields = Omit<Required<DraftFields<'newClip'>>, keyof RangeTexts> & Partial<RangeTexts>
-
-export const TITLE_NOT_FOUND =
-  'The title could not be looked up yet. One that you type shows until it is.'
 
 interface NewClipOptions {
   given: Partial<NewClipFields>

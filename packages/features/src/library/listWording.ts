@@ -9,11 +9,27 @@ export const NO_CLIPS_YET = 'No clips yet'
 
 export const NO_CLIPS_ON_BOARD = 'No clips here'
 
+/** The buttons and menu entries around a list of clips. */
+export const LIST_LABELS = {
+  addClip: 'Add a clip',
+  showAll: 'Show all clips',
+  goToVideo: 'Go to the video',
+  moveToBoard: 'Move to a board',
+  backToLibrary: 'Back to Library'
+}
+
+export const ERROR_TITLES = { loadFailed: 'That did not load', crashed: 'Something went wrong' }
+
 export const SORT_LABELS = { newest: 'Newest', title: 'Video title', board: 'Board order' }
 
 export const NO_MATCHES = {
   title: 'No matches',
   message: 'Search looks in titles, channels, notes, summaries and spoken words.'
+}
+
+/** What a screen reader says for the button that opens a clip's or a board's menu. */
+export function menuLabel(name: string): string {
+  return `Options for ${name}`
 }
 
 /** The tags that a clip's row has room for. */

@@ -15,6 +15,12 @@ export const LINK_MISSING = 'Link missing – paste or share link'
 
 export const LINK_PLACEHOLDER = 'https://youtu.be/…'
 
+export const ADD_LINK_FIRST = 'Add link first'
+
+export const USE_THIS_LINK = 'Use this link'
+
+export const FIND_LINK = { title: 'Which video is it?', searchYouTube: 'Search on YouTube' }
+
 export const CHANGE_LINK = { title: 'Change link', label: 'New link', remove: 'Remove link' }
 
 export const AUTOMATIC_LINK = { message: 'Cuepin found this link.', remove: 'Not this video' }

@@ -12,6 +12,8 @@ import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useDraft } from '../drafts/useDraft.ts'
 
+export const EDIT_VIDEO_DETAILS = 'Edit video details'
+
 export const VIDEO_DETAILS = [
   { name: 'title', label: 'Title', placeholder: "The video's title" },
   { name: 'channel', label: 'Channel', placeholder: 'Who published it' },

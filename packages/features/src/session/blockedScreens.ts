@@ -1,6 +1,8 @@
 import type { BlockedPhase, Session } from '@cuepin/session'
 import type { SessionAction } from './useSessionAction.ts'
 
+export const SIGN_OUT_ANYWAY = 'Sign out anyway'
+
 /** What shows in place of the library, beside the session's notice, which has the cause. */
 export interface BlockedScreen {
   title: string
@@ -67,7 +69,7 @@ function signOut(session: Session): SessionAction {
       title: 'Sign out?',
       message:
         'Signing out removes your library from this device, along with any drafts and changes that the server does not have.',
-      confirmLabel: 'Sign out anyway'
+      confirmLabel: SIGN_OUT_ANYWAY
     }
   }
 }

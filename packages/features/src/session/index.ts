@@ -1,3 +1,3 @@
 export * from './blockedScreens.ts'
-export * from './keptLibrary.ts'
 export * from './useSessionAction.ts'
+export * from './welcome.ts'

@@ -4,6 +4,7 @@ import type { Session } from '@cuepin/session'
 import { useMutation } from '@tanstack/react-query'
 import { compact, delay } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { SIGN_OUT_ANYWAY } from '../session/blockedScreens.ts'
 
 const LAST_SYNC_LIMIT_MS = 5000
 
@@ -17,6 +18,7 @@ export interface SignOut {
     title: string
     message: string
     cancelLabel: string
+    confirmLabel: string
     onCancel: () => void
   }
 }
@@ -45,6 +47,7 @@ export function useSignOut(session: Pick<Session, 'signOut'>): SignOut {
       title: changes > 0 ? 'Sign out before syncing?' : 'Sign out before saving?',
       message: `Signing out removes your library from this device, along with ${losses.join(' and ')}.`,
       cancelLabel: 'Stay signed in',
+      confirmLabel: SIGN_OUT_ANYWAY,
       onCancel: leaving.reset
     }
   }

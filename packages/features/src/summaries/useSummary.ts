@@ -16,12 +16,15 @@ import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useIsOnline } from '../account/useIsOnline.ts'
+import { ADD_LINK_FIRST } from '../links/linkWording.ts'
 import { useTranscriptStatus } from '../transcripts/useTranscript.ts'
 import { useYouTubeConsent, type ConsentQuestion } from '../youtube/useYouTubeConsent.ts'
 import { useSummaryRequest, type SummaryRequest } from './useSummaryRequest.ts'
 
 export const WHAT_A_SUMMARY_SENDS =
   'The server sends the spoken words to its AI model, and never your note.'
+
+export const PASTE_THE_WORDS = 'Paste the words'
 
 const LABELS = {
   none: { statusLabel: null, buttonLabel: 'Summarize' },
@@ -77,7 +80,7 @@ export function useSummary(clip: FullClip, hasUnsavedTimes = false): SummaryView
   }
 
   function findObstacle(): string | null {
-    if (!clip.video.youtubeVideoId) return 'Add link first'
+    if (!clip.video.youtubeVideoId) return ADD_LINK_FIRST
     if (needsPastedWords) return 'A summary needs the spoken words'
     if (!isOnline) return 'Summaries need a connection'
     if (!hasModel) return 'Not set up on this server'

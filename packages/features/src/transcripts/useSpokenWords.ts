@@ -14,6 +14,9 @@ import { useCitationStyle } from '../exports/useCitationStyle.ts'
 import { useTranscriptStatus, type WordsProgress } from './useTranscript.ts'
 import { useLinkProgress } from './useLinkProgress.ts'
 
+/** The label of the button that calls `keep`. */
+export const WORDS_STILL_FIT = 'They still fit'
+
 export interface SpokenWordsView extends WordsProgress {
   /** Blank when there are none. */
   text: string

@@ -5,6 +5,8 @@ import { useAccount } from '../account/AccountProvider.tsx'
 import type { PlatformActions } from '../exports/platformActions.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
 
+export const TRANSCRIPT_INPUT_TITLE = 'The video’s transcript'
+
 export const HOW_TO_ADD_A_TRANSCRIPT =
   'On youtube.com, open the video’s description, choose Show transcript, and copy it with its ' +
   'times. An SRT or VTT file works too. It fills the words of all of this video’s clips.'

@@ -1,6 +1,7 @@
-import { captureRange, formatRange, type ShownVideo, type TimeRange } from '@cuepin/core'
+import { captureRange, type ShownVideo, type TimeRange } from '@cuepin/core'
 import { useRef } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { describeSaved } from '../capture/captureWording.ts'
 import { DOUBLE_TAP_MS } from '../doubleTap.ts'
 import type { Toasts } from '../selection/useClipActions.ts'
 
@@ -23,7 +24,7 @@ export function useAddToVideo(video: ShownVideo, showUndo: Toasts['showUndo']): 
       boardId: null,
       source: 'manual'
     })
-    showUndo(`Saved ${formatRange(range)}`, async () => {
+    showUndo(describeSaved(range), async () => {
       await library.clips.remove([id])
     })
   }

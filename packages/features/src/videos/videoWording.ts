@@ -18,6 +18,12 @@ export const VIDEO_IS_GONE = {
 
 export const NO_CLIPS_OF_VIDEO = 'No clips yet. Use Clip here, or select lines of the transcript.'
 
+export const TRANSCRIPT_LABELS = {
+  search: 'Search the transcript',
+  follow: 'Follow the video',
+  stopSelecting: 'Stop selecting lines'
+}
+
 export type VideoView = 'clips' | 'transcript'
 
 export function videoTabs(clipCount: number): { value: VideoView; label: string }[] {

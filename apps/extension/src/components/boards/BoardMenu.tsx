@@ -1,4 +1,5 @@
-import { boardDeletion, useDeleteBoard, useMoveBoard } from '@cuepin/features/boards'
+import { menuLabel } from '@cuepin/features'
+import { boardDeletion, RENAME_BOARD, useDeleteBoard, useMoveBoard } from '@cuepin/features/boards'
 import { clipsOf } from '@cuepin/features/exports'
 import type { CountedBoard } from '@cuepin/library'
 import {
@@ -40,12 +41,12 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={`Manage ${board.name}`} onClick={() => show('menu')} />
+      <IconButton icon={Ellipsis} label={menuLabel(board.name)} onClick={() => show('menu')} />
       {shown === 'menu' && (
         <Dialog title={board.name} onClose={close}>
           <div className="grid grid-cols-2 gap-2">
             <Button icon={Pencil} className="col-span-2" onClick={() => show('edit')}>
-              Name and colour
+              {RENAME_BOARD}
             </Button>
             <Button icon={ArrowUp} onClick={() => move(-1)}>
               Move up
@@ -65,7 +66,7 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
               Export
             </Button>
             <Button icon={BookOpen} disabled={isEmpty} onClick={() => show('references')}>
-              References
+              Reference list
             </Button>
           </div>
           <Button variant="danger" icon={Trash2} onClick={() => show('delete')}>

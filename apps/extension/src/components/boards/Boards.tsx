@@ -1,4 +1,5 @@
 import { useBoards } from '@cuepin/features'
+import { NO_BOARDS } from '@cuepin/features/boards'
 import { Folder, Plus } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { BlankState, Button, ErrorState, Screen } from '@/components/ui'
@@ -19,9 +20,7 @@ export function Boards(): ReactNode {
       }
     >
       {error && <ErrorState error={error} onRetry={() => void refetch()} />}
-      {boards?.length === 0 && (
-        <BlankState icon={Folder} title="No boards yet" message="Create a board to group clips." />
-      )}
+      {boards?.length === 0 && <BlankState icon={Folder} {...NO_BOARDS} />}
       <ul className="space-y-2">
         {boards?.map((board) => (
           <BoardRow key={board.id} board={board} />

@@ -1,6 +1,6 @@
 import { MAX_NOTE_CHARACTERS, videoTitle } from '@cuepin/core'
 import type { TagSuggestion } from '@cuepin/features'
-import type { Moment } from '@cuepin/features/capture'
+import { CARD_NOTE_PLACEHOLDER, type Moment } from '@cuepin/features/capture'
 import { RANGE_EDGES } from '@cuepin/features/editor'
 import { useState, type KeyboardEvent, type MouseEvent, type ReactNode } from 'react'
 import { BoardSelect } from '@/components/boards/BoardSelect'
@@ -59,7 +59,7 @@ export function CaptureCard({
           ref={field}
           dir="auto"
           aria-label="Note"
-          placeholder="Add a note"
+          placeholder={CARD_NOTE_PLACEHOLDER}
           className="field bg-page"
           maxLength={MAX_NOTE_CHARACTERS}
           defaultValue={moment.note}

@@ -14,9 +14,9 @@ import { useNavigate } from 'react-router'
 import {
   BlankState,
   Button,
+  ConfirmDialog,
   ErrorState,
   IconButton,
-  Question,
   Screen,
   showError,
   showToast,
@@ -41,13 +41,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       }
     >
       <DeletedClips list={list} />
-      {question && (
-        <Question title={question.title} message={question.message} onClose={question.cancel}>
-          <Button variant="danger" onClick={question.confirm}>
-            {question.confirmLabel}
-          </Button>
-        </Question>
-      )}
+      {question && <ConfirmDialog {...question} />}
     </Screen>
   )
 }

@@ -1,10 +1,9 @@
-import { useContinueEditing, useDraftRow } from '@cuepin/features/drafts'
+import { DISCARD_DRAFT, useContinueEditing, useDraftRow } from '@cuepin/features/drafts'
 import type { Draft } from '@cuepin/library'
 import { PenLine, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate, useParams } from 'react-router'
-import { IconButton, showError } from '@/components/ui'
-import { DiscardQuestion } from './DiscardQuestion'
+import { ConfirmDialog, IconButton, showError } from '@/components/ui'
 
 /** Leads back to what was typed and not saved. */
 export function ContinueEditing(): ReactNode {
@@ -49,7 +48,13 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
         </span>
       </button>
       <IconButton icon={X} label="Discard draft" onClick={() => setAsking(true)} />
-      {isAsking && <DiscardQuestion discard={discard} onClose={() => setAsking(false)} />}
+      {isAsking && (
+        <ConfirmDialog
+          {...DISCARD_DRAFT}
+          confirm={() => void discard().catch(showError)}
+          cancel={() => setAsking(false)}
+        />
+      )}
     </div>
   )
 }

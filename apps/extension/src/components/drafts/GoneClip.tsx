@@ -1,9 +1,24 @@
-import { useDeletedClipDraft } from '@cuepin/features/drafts'
+import { LIST_LABELS } from '@cuepin/features'
+import {
+  CLIP_IS_GONE,
+  DISCARD_DRAFT,
+  RESTORE_THE_CLIP,
+  useDeletedClipDraft
+} from '@cuepin/features/drafts'
 import { Copy, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { Banner, BlankState, Button, Card, copyText, Problem, Screen } from '@/components/ui'
-import { DiscardQuestion } from './DiscardQuestion'
+import {
+  Banner,
+  BlankState,
+  Button,
+  Card,
+  ConfirmDialog,
+  copyText,
+  Problem,
+  Screen,
+  showError
+} from '@/components/ui'
 
 /** Takes a deleted clip's place, and offers back what was typed for it. */
 export function GoneClip({ clipId }: { clipId: string }): ReactNode {
@@ -14,8 +29,8 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
 
   if (!draft) {
     return (
-      <BlankState icon={Trash2} title="This clip is gone" message="It has been deleted.">
-        <Button onClick={close}>Back to the library</Button>
+      <BlankState icon={Trash2} {...CLIP_IS_GONE}>
+        <Button onClick={close}>{LIST_LABELS.backToLibrary}</Button>
       </BlankState>
     )
   }
@@ -32,7 +47,7 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
           isBusy={draft.isRestoring}
           onClick={draft.restoreClip}
         >
-          Restore the clip
+          {RESTORE_THE_CLIP}
         </Button>
         <Button icon={Copy} onClick={() => copyText('Text', draft.text)}>
           Copy text
@@ -42,9 +57,10 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
         </Button>
       </div>
       {isAsking && (
-        <DiscardQuestion
-          discard={() => draft.discard().then(close)}
-          onClose={() => setAsking(false)}
+        <ConfirmDialog
+          {...DISCARD_DRAFT}
+          confirm={() => void draft.discard().then(close, showError)}
+          cancel={() => setAsking(false)}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import { citeClip, clipLink, type FullClip } from '@cuepin/core'
-import { clipsOf } from '@cuepin/features/exports'
+import { CITE_IN_A_STYLE, clipsOf, EXPORT_VIDEO_CLIPS } from '@cuepin/features/exports'
+import { CHANGE_LINK } from '@cuepin/features/links'
 import { BookOpen, Download, EllipsisVertical, Link2, Quote, Share2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { CiteDialog } from '@/components/exports/CiteDialog'
@@ -41,14 +42,14 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
       {shown === 'menu' && (
         <Dialog title="Clip options" onClose={close}>
           <Button icon={BookOpen} onClick={() => show('cite')}>
-            Cite in a style
+            {CITE_IN_A_STYLE}
           </Button>
           <Button icon={Download} onClick={() => show('export')}>
-            Export this video’s clips
+            {EXPORT_VIDEO_CLIPS}
           </Button>
           {link && (
             <Button icon={Link2} onClick={() => show('link')}>
-              Change link
+              {CHANGE_LINK.title}
             </Button>
           )}
         </Dialog>

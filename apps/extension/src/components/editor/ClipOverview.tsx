@@ -1,4 +1,5 @@
 import { videoTitle, type FullClip } from '@cuepin/core'
+import { EDIT_VIDEO_DETAILS } from '@cuepin/features/links'
 import { videoFactsLine } from '@cuepin/features/videos'
 import { ChevronRight, Pencil, Play } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
@@ -34,7 +35,7 @@ export function ClipOverview({
         </div>
         <IconButton
           icon={Pencil}
-          label="Edit video details"
+          label={EDIT_VIDEO_DETAILS}
           className="-mx-2 self-start"
           onClick={() => setEditing(true)}
         />

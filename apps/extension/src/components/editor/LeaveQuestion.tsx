@@ -38,7 +38,7 @@ export function LeaveQuestion({ form, link }: LeaveQuestionProps): ReactNode {
         </Button>
       )}
       <Button variant="danger" onClick={discard}>
-        Discard changes
+        {DISCARD_CHANGES.confirmLabel}
       </Button>
     </Question>
   )

@@ -1,5 +1,5 @@
 import type { FullClip } from '@cuepin/core'
-import { useCitation, useCopy, type Citation } from '@cuepin/features/exports'
+import { CITE_IN_A_STYLE, useCitation, useCopy, type Citation } from '@cuepin/features/exports'
 import { Check, Copy } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Dialog } from '@/components/ui'
@@ -10,7 +10,7 @@ import { StyleRadios } from './StyleRadios'
 export function CiteDialog({ clip, onClose }: { clip: FullClip; onClose: () => void }): ReactNode {
   const citation = useCitation(clip)
   return (
-    <Dialog title="Cite in a style" onClose={onClose}>
+    <Dialog title={CITE_IN_A_STYLE} onClose={onClose}>
       <StyleRadios choice={citation} />
       {citation.parts.map((part) => (
         <CitationPart key={`${citation.style} ${part.name}`} {...part} />

@@ -1,4 +1,4 @@
-import type { RestoreQuestion, Restoring } from '@cuepin/features/exports'
+import { CHOOSE_A_FILE, type RestoreQuestion, type Restoring } from '@cuepin/features/exports'
 import { CirclePlus, RefreshCw, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Card, CheckboxRow, Dialog, Row } from '@/components/ui'
@@ -12,7 +12,7 @@ export function RestoreDialog({ restore }: { restore: Restoring }): ReactNode {
         <Banner>{failure.cause}</Banner>
         <p className="text-quiet">{failure.advice}</p>
         <Button variant="primary" onClick={start}>
-          Choose a file
+          {CHOOSE_A_FILE}
         </Button>
       </Dialog>
     )

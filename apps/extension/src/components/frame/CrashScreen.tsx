@@ -1,4 +1,5 @@
 import { describeError, errorDetails, logError } from '@cuepin/core'
+import { ERROR_TITLES } from '@cuepin/features'
 import { TriangleAlert } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useRouteError } from 'react-router'
@@ -18,7 +19,7 @@ export function CrashScreen(): ReactNode {
 
   return (
     <main className="flex h-dvh">
-      <BlankState icon={TriangleAlert} title="That did not load" message={describeError(error)}>
+      <BlankState icon={TriangleAlert} title={ERROR_TITLES.crashed} message={describeError(error)}>
         <Button onClick={() => location.replace(location.pathname)}>Try again</Button>
         <Button variant="plain" onClick={copyDetails}>
           {isCopied ? 'Details copied' : 'Copy details'}

@@ -1,6 +1,7 @@
 import { DRAFT_IS_BACK } from '@cuepin/features/drafts'
-import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
-import { TITLE_NOT_FOUND, useNewClipForm } from '@cuepin/features/imports'
+import { CLIP_SAVED, NOTE_PLACEHOLDER } from '@cuepin/features/editor'
+import { IMPORT_A_LIST, TITLE_NOT_FOUND, useNewClipForm } from '@cuepin/features/imports'
+import { LINK_PLACEHOLDER } from '@cuepin/features/links'
 import { Upload } from 'lucide-react'
 import type { ClipboardEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'
@@ -39,13 +40,13 @@ export function AddClipScreen(): ReactNode {
 
   function leaveSaved(): void {
     form.clear()
-    showToast('Clip saved')
+    showToast(CLIP_SAVED)
     void navigate('/')
   }
 
   const importButton = (
     <Button variant="plain" icon={Upload} onClick={openImport}>
-      Import a list
+      {IMPORT_A_LIST}
     </Button>
   )
   return (
@@ -55,7 +56,7 @@ export function AddClipScreen(): ReactNode {
         <TextField
           autoFocus
           label="Video link"
-          placeholder="https://youtu.be/…"
+          placeholder={LINK_PLACEHOLDER}
           value={fields.link}
           problem={problems.link}
           onType={(link) => change({ link })}

@@ -1,5 +1,6 @@
 import type { ClipList } from '@cuepin/core'
 import { previewRow, useImportPreview, type PreviewRow } from '@cuepin/features/imports'
+import { LINK_PLACEHOLDER } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { VList } from 'virtua'
 import { BoardField } from '@/components/boards/BoardField'
@@ -31,7 +32,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
           <TextField
             autoFocus
             label="Video link"
-            placeholder="https://youtu.be/…"
+            placeholder={LINK_PLACEHOLDER}
             value={link.text}
             hint={link.hint}
             problem={link.problem}

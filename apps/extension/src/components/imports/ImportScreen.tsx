@@ -1,3 +1,5 @@
+import { SHOW_ALL } from '@cuepin/features'
+import { CHOOSE_A_FILE } from '@cuepin/features/exports'
 import {
   IMPORT_CLIPS,
   LIST_FIELD,
@@ -5,7 +7,6 @@ import {
   WHAT_IS_READ,
   type ImportForm
 } from '@cuepin/features/imports'
-import { SHOW_ALL } from '@cuepin/features'
 import { FileText } from 'lucide-react'
 import type { ClipboardEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'
@@ -67,7 +68,7 @@ function ListForm({ importing }: { importing: ImportForm }): ReactNode {
         ) : (
           <div className="grid grid-cols-2 gap-2">
             <Button icon={FileText} onClick={importing.chooseFile}>
-              Choose a file
+              {CHOOSE_A_FILE}
             </Button>
             <Button type="submit" variant="primary" disabled={text.trim() === ''}>
               Preview

@@ -1,4 +1,4 @@
-import type { LinkedVideo } from '@cuepin/features/imports'
+import { LOOKING_UP_VIDEO, type LinkedVideo } from '@cuepin/features/imports'
 import type { ReactNode } from 'react'
 import { Card, Hint, Thumbnail } from '@/components/ui'
 
@@ -13,9 +13,7 @@ export function LinkedVideoCard({
     <Card aria-live="polite" className="flex-row items-center p-3">
       <Thumbnail video={facts} lengthMs={null} />
       <div className="min-w-0">
-        <p className="users-text line-clamp-2 font-semibold">
-          {facts.title || 'Looking up the video'}
-        </p>
+        <p className="users-text line-clamp-2 font-semibold">{facts.title || LOOKING_UP_VIDEO}</p>
         <Hint>{facts.channel}</Hint>
       </div>
     </Card>

@@ -1,4 +1,5 @@
 import { citeClip, formatRange, type FullClip } from '@cuepin/core'
+import { LIST_LABELS, menuLabel } from '@cuepin/features'
 import { clipsOf } from '@cuepin/features/exports'
 import { useClipActions } from '@cuepin/features/selection'
 import { EllipsisVertical, Film, Pencil, Quote, Share2, Trash2 } from 'lucide-react'
@@ -39,7 +40,7 @@ export function ClipMenu({ clip, leadsTo, className }: ClipMenuProps): ReactNode
     <>
       <IconButton
         icon={EllipsisVertical}
-        label={`Options for ${formatRange(clip)}`}
+        label={menuLabel(formatRange(clip))}
         className={className}
         onClick={() => show('menu')}
       />
@@ -51,7 +52,7 @@ export function ClipMenu({ clip, leadsTo, className }: ClipMenuProps): ReactNode
             </Button>
           ) : (
             <Button icon={Film} onClick={closeAnd(() => void navigate(`/videos/${clip.video.id}`))}>
-              Go to the video
+              {LIST_LABELS.goToVideo}
             </Button>
           )}
           <div className="grid grid-cols-2 gap-2">

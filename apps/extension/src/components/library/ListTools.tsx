@@ -1,4 +1,4 @@
-import { SORT_LABELS, useBoards } from '@cuepin/features'
+import { LIST_LABELS, SORT_LABELS, useBoards } from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import { ArrowDownUp, Play, Plus, SquareCheck } from 'lucide-react'
 import type { MouseEvent, ReactNode } from 'react'
@@ -45,7 +45,11 @@ export function ListTools({
         >
           {sorts[index]?.label}
         </Button>
-        <IconButton icon={Plus} label="Add a clip" onClick={() => void navigate('/add-clip')} />
+        <IconButton
+          icon={Plus}
+          label={LIST_LABELS.addClip}
+          onClick={() => void navigate('/add-clip')}
+        />
         <IconButton icon={SquareCheck} label="Select clips" onClick={onSelect} />
         <Button variant="plain" icon={Play} onClick={playAllOnce}>
           Play all

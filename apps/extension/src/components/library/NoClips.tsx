@@ -1,4 +1,5 @@
 import {
+  LIST_LABELS,
   NO_CLIPS_ON_BOARD,
   NO_CLIPS_YET,
   NO_MATCHES,
@@ -20,10 +21,10 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   const navigate = useNavigate()
   const addClip = (
     <Button icon={Plus} onClick={() => void navigate('/add-clip')}>
-      Add a clip
+      {LIST_LABELS.addClip}
     </Button>
   )
-  const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>Show all clips</Button>
+  const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>{LIST_LABELS.showAll}</Button>
 
   if (query.search || query.tag) {
     return (

@@ -1,3 +1,4 @@
+import { LIST_LABELS } from '@cuepin/features'
 import { useClipActions, type Selection } from '@cuepin/features/selection'
 import { CheckCheck, FolderInput, Trash2, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
@@ -40,7 +41,7 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
         onClick={() => void actions.remove(ids).then(clear, showError)}
       />
       {isMoving && (
-        <Dialog title="Move to a board" onClose={() => setMoving(false)}>
+        <Dialog title={LIST_LABELS.moveToBoard} onClose={() => setMoving(false)}>
           <Form onSubmit={() => void actions.move(ids, boardId).then(clear, showError)}>
             <BoardField boardId={boardId} onChange={setBoardId} />
             <Button type="submit" variant="primary">

@@ -1,4 +1,5 @@
 import type { FullClip, ShownVideo } from '@cuepin/core'
+import { ADD_LINK_FIRST } from '@cuepin/features/links'
 import { showError, showToast } from '@/components/ui'
 import { createPlayerTab } from '@/services/playerTab'
 
@@ -12,7 +13,7 @@ export function playFrom(video: ShownVideo, startMs: number): void {
 
 /** Plays on YouTube, and says why if it cannot. */
 function play({ youtubeVideoId }: ShownVideo, startMs: number, endMs: number | null): void {
-  if (!youtubeVideoId) return showToast('Add link first')
+  if (!youtubeVideoId) return showToast(ADD_LINK_FIRST)
   createPlayerTab()
     .play({ youtubeVideoId, startMs, endMs })
     .then((outcome) => {

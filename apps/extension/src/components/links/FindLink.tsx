@@ -1,5 +1,5 @@
 import { searchLink, type ShownVideo } from '@cuepin/core'
-import { useCanSearch, useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/features/links'
+import { FIND_LINK, useCanSearch, useFindLink, WHAT_A_SEARCH_SENDS } from '@cuepin/features/links'
 import { ExternalLink, Search } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { browser } from 'wxt/browser'
@@ -26,10 +26,10 @@ export function FindLink({ video }: { video: ShownVideo }): ReactNode {
         Find link
       </Button>
       {isOpen && (
-        <Dialog title="Which video is it?" onClose={() => setOpen(false)}>
+        <Dialog title={FIND_LINK.title} onClose={() => setOpen(false)}>
           <Matches video={video} />
           <Button icon={ExternalLink} onClick={searchYouTube}>
-            Search on YouTube
+            {FIND_LINK.searchYouTube}
           </Button>
           <Hint>{WHAT_A_SEARCH_SENDS}</Hint>
         </Dialog>

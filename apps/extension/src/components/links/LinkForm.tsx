@@ -1,6 +1,7 @@
 import type { VideoFacts } from '@cuepin/core'
 import {
   LINK_PLACEHOLDER,
+  USE_THIS_LINK,
   WRONG_VIDEO_QUESTION,
   type LinkField,
   type WrongVideoQuestion
@@ -27,7 +28,7 @@ export function LinkForm({ link, label, hint, onSaved }: LinkFormProps): ReactNo
         onType={link.type}
       >
         <Button type="submit" isBusy={link.isSaving}>
-          Attach
+          {USE_THIS_LINK}
         </Button>
       </TextField>
       {link.question && <WrongVideoDialog {...link.question} />}

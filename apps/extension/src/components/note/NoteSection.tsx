@@ -53,6 +53,7 @@ export function NoteSection({ form }: { form: ClipForm }): ReactNode {
       {showsVersions && (
         <NoteVersions
           clip={form.clip}
+          hasUnsavedNote={form.note !== form.clip.note}
           onRestore={form.setNote}
           onClose={() => setShowsVersions(false)}
         />

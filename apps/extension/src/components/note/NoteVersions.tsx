@@ -1,38 +1,64 @@
 import { noteText } from '@cuepin/core'
-import { CLEAR_NOTE_VERSIONS, NO_NOTE_VERSIONS, useNoteVersions } from '@cuepin/features/editor'
+import {
+  CLEAR_NOTE_VERSIONS,
+  describeVersionTime,
+  NO_NOTE_VERSIONS,
+  REPLACE_UNSAVED_NOTE,
+  useNoteVersions
+} from '@cuepin/features/editor'
 import type { LibraryClip } from '@cuepin/library'
-import { format } from 'date-fns/format'
 import { useState, type ReactNode } from 'react'
-import { Banner, Button, Card, copyText, Dialog, Question } from '@/components/ui'
+import { Banner, Button, Card, ConfirmDialog, copyText, Dialog } from '@/components/ui'
 import { NoteView } from './NoteView'
 
 interface NoteVersionsProps {
   clip: LibraryClip
+  hasUnsavedNote: boolean
   onRestore: (note: string) => void
   onClose: () => void
 }
 
-export function NoteVersions({ clip, onRestore, onClose }: NoteVersionsProps): ReactNode {
+export function NoteVersions({
+  clip,
+  hasUnsavedNote,
+  onRestore,
+  onClose
+}: NoteVersionsProps): ReactNode {
   const { versions, problem, retry, clear } = useNoteVersions(clip)
-  const [isAsking, setAsking] = useState(false)
+  const [isAskingToClear, setAskingToClear] = useState(false)
+  const [noteToRestore, setNoteToRestore] = useState<string | null>(null)
 
   function restore(note: string): void {
     onRestore(note)
     onClose()
   }
 
+  function restoreOrAsk(note: string): void {
+    if (hasUnsavedNote) setNoteToRestore(note)
+    else restore(note)
+  }
+
   function clearAll(): void {
-    setAsking(false)
+    setAskingToClear(false)
     clear()
   }
 
-  if (isAsking) {
+  if (noteToRestore !== null) {
     return (
-      <Question {...CLEAR_NOTE_VERSIONS} onClose={() => setAsking(false)}>
-        <Button variant="danger" onClick={clearAll}>
-          Clear versions
-        </Button>
-      </Question>
+      <ConfirmDialog
+        {...REPLACE_UNSAVED_NOTE}
+        confirm={() => restore(noteToRestore)}
+        cancel={() => setNoteToRestore(null)}
+      />
+    )
+  }
+  if (isAskingToClear) {
+    return (
+      <ConfirmDialog
+        {...CLEAR_NOTE_VERSIONS}
+        confirm={clearAll}
+        cancel={() => setAskingToClear(false)}
+      />
     )
   }
 
@@ -47,19 +73,19 @@ export function NoteVersions({ clip, onRestore, onClose }: NoteVersionsProps): R
         <Card key={note} className="gap-1 pb-1.5">
           <NoteView note={note} />
           <div className="-mr-2.5 flex items-center">
-            <p className="flex-1 text-meta text-quiet">{format(writtenAt, 'd MMM y, HH:mm')}</p>
+            <p className="flex-1 text-meta text-quiet">{describeVersionTime(writtenAt)}</p>
             <Button variant="plain" onClick={() => copyText('Note', noteText(note))}>
               Copy
             </Button>
-            <Button variant="plain" onClick={() => restore(note)}>
+            <Button variant="plain" onClick={() => restoreOrAsk(note)}>
               Restore
             </Button>
           </div>
         </Card>
       ))}
       {!problem && Boolean(versions?.length) && (
-        <Button variant="danger" onClick={() => setAsking(true)}>
-          Clear earlier versions
+        <Button variant="danger" onClick={() => setAskingToClear(true)}>
+          {CLEAR_NOTE_VERSIONS.buttonLabel}
         </Button>
       )}
     </Dialog>

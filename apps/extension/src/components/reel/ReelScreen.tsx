@@ -42,7 +42,7 @@ function PlayingReel(): ReactNode {
         <BlankState icon={ListVideo} {...REEL_ENDINGS[reel.ending]}>
           {reel.ending !== 'empty' && (
             <Button variant="primary" icon={RotateCcw} onClick={reel.restart}>
-              Play again
+              {reel.ending === 'finished' ? 'Play again' : 'Try again'}
             </Button>
           )}
         </BlankState>

@@ -2,7 +2,7 @@ import { useAccount } from '@cuepin/features'
 import { useSignOut } from '@cuepin/features/settings'
 import { LogOut, User } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Button, Card, Question, Row, Section, showError } from '@/components/ui'
+import { Button, Card, ConfirmDialog, Row, Section, showError } from '@/components/ui'
 import { useBackground, useSessionState } from '@/hooks/useBackground'
 
 export function AccountSection(): ReactNode {
@@ -31,11 +31,11 @@ export function AccountSection(): ReactNode {
         </Button>
       </Card>
       {isAsking && (
-        <Question {...wording} onClose={onCancel}>
-          <Button variant="danger" onClick={() => void session.signOut().catch(showError)}>
-            Sign out anyway
-          </Button>
-        </Question>
+        <ConfirmDialog
+          {...wording}
+          confirm={() => void session.signOut().catch(showError)}
+          cancel={onCancel}
+        />
       )}
     </Section>
   )

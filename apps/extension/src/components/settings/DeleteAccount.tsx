@@ -1,7 +1,7 @@
 import { DELETE_ACCOUNT } from '@cuepin/features/settings'
 import { Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { Button, Question, showError } from '@/components/ui'
+import { Button, ConfirmDialog, showError } from '@/components/ui'
 import { useBackground } from '@/hooks/useBackground'
 
 export function DeleteAccount(): ReactNode {
@@ -11,14 +11,14 @@ export function DeleteAccount(): ReactNode {
   return (
     <>
       <Button variant="danger" icon={Trash2} className="h-control" onClick={() => setAsking(true)}>
-        Delete account and data
+        {DELETE_ACCOUNT.buttonLabel}
       </Button>
       {isAsking && (
-        <Question {...DELETE_ACCOUNT} onClose={() => setAsking(false)}>
-          <Button variant="danger" onClick={() => void session.deleteAccount().catch(showError)}>
-            Delete everything
-          </Button>
-        </Question>
+        <ConfirmDialog
+          {...DELETE_ACCOUNT}
+          confirm={() => void session.deleteAccount().catch(showError)}
+          cancel={() => setAsking(false)}
+        />
       )}
     </>
   )

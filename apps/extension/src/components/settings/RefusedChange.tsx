@@ -2,7 +2,7 @@ import { useAccount } from '@cuepin/features'
 import { describeRefusedRow, DISCARD_CHANGE } from '@cuepin/features/settings'
 import type { RefusedRow } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
-import { Button, Card, Problem, Question, showError } from '@/components/ui'
+import { Button, Card, ConfirmDialog, Problem, showError } from '@/components/ui'
 
 export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
   const { sync } = useAccount().library
@@ -20,14 +20,11 @@ export function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
         <Button onClick={() => void sync.retry(row).catch(showError)}>Retry</Button>
       </div>
       {isAsking && (
-        <Question {...DISCARD_CHANGE} onClose={stopAsking}>
-          <Button
-            variant="danger"
-            onClick={() => void sync.discard(row).catch(showError).finally(stopAsking)}
-          >
-            Discard change
-          </Button>
-        </Question>
+        <ConfirmDialog
+          {...DISCARD_CHANGE}
+          confirm={() => void sync.discard(row).catch(showError).finally(stopAsking)}
+          cancel={stopAsking}
+        />
       )}
     </Card>
   )

@@ -1,6 +1,6 @@
 import type { FullClip } from '@cuepin/core'
 import { useHasDraft } from '@cuepin/features/drafts'
-import { useSpokenWords } from '@cuepin/features/transcripts'
+import { useSpokenWords, WORDS_STILL_FIT } from '@cuepin/features/transcripts'
 import { Check, Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, copyText, Hint, Section, showError } from '@/components/ui'
@@ -37,7 +37,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
           </Button>
           {keep && (
             <Button icon={Check} onClick={() => void keep().catch(showError)}>
-              They still fit
+              {WORDS_STILL_FIT}
             </Button>
           )}
           {videoToTranscribe && (

@@ -81,6 +81,31 @@ export function Question({
   )
 }
 
+interface ConfirmDialogProps {
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  confirm: () => void
+  cancel: () => void
+}
+
+/** Asks before something is erased or discarded. */
+export function ConfirmDialog({
+  confirmLabel,
+  confirm,
+  cancel,
+  ...wording
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Question {...wording} onClose={cancel}>
+      <Button variant="danger" onClick={confirm}>
+        {confirmLabel}
+      </Button>
+    </Question>
+  )
+}
+
 interface FormDialogProps extends DialogProps {
   hasChanges: boolean
   /** For a form that keeps a draft. */
@@ -105,11 +130,7 @@ export function FormDialog({
     <>
       {/* The question comes first so that it closes first, and the focus finds its way back. */}
       {isAsking && (
-        <Question {...DISCARD_CHANGES} onClose={() => setAsking(false)}>
-          <Button variant="danger" onClick={discard}>
-            Discard
-          </Button>
-        </Question>
+        <ConfirmDialog {...DISCARD_CHANGES} confirm={discard} cancel={() => setAsking(false)} />
       )}
       <Dialog {...dialog} onClose={hasChanges ? () => setAsking(true) : onClose} />
     </>

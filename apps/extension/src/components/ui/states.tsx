@@ -1,4 +1,5 @@
 import { describeError } from '@cuepin/core'
+import { ERROR_TITLES } from '@cuepin/features'
 import { Info, TriangleAlert, type LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button } from './Button'
@@ -26,7 +27,7 @@ export function BlankState({ icon: Icon, title, message, children }: BlankStateP
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   return (
-    <BlankState icon={TriangleAlert} title="That did not load" message={describeError(error)}>
+    <BlankState icon={TriangleAlert} title={ERROR_TITLES.loadFailed} message={describeError(error)}>
       <Button onClick={onRetry}>Try again</Button>
     </BlankState>
   )

@@ -1,5 +1,5 @@
 import { formatTime, type TimedLine } from '@cuepin/core'
-import type { LineState, TranscriptView } from '@cuepin/features/videos'
+import { TRANSCRIPT_LABELS, type LineState, type TranscriptView } from '@cuepin/features/videos'
 import { joinClasses } from '@cuepin/theme'
 import { Crosshair } from 'lucide-react'
 import { useEffect, useRef, type ReactNode } from 'react'
@@ -43,7 +43,7 @@ export function TranscriptLines({
       </div>
       {view.follow && (
         <Button icon={Crosshair} className="absolute bottom-3 right-card" onClick={view.follow}>
-          Follow the video
+          {TRANSCRIPT_LABELS.follow}
         </Button>
       )}
     </div>

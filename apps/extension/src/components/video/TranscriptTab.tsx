@@ -1,6 +1,7 @@
 import type { ShownVideo, TimedLine } from '@cuepin/core'
 import { useTranscriptLines } from '@cuepin/features/transcripts'
 import {
+  TRANSCRIPT_LABELS,
   useAddToVideo,
   useLineSelection,
   useTranscriptView,
@@ -91,8 +92,8 @@ function SearchBar({ search }: { search: TranscriptSearch }): ReactNode {
       <input
         type="search"
         dir="auto"
-        aria-label="Search the transcript"
-        placeholder="Search the transcript"
+        aria-label={TRANSCRIPT_LABELS.search}
+        placeholder={TRANSCRIPT_LABELS.search}
         className="field"
         value={search.text}
         onChange={(event) => search.type(event.target.value)}
@@ -134,7 +135,7 @@ function SelectionBar({
 
   return (
     <div className="flex items-center gap-1 border-t bg-raised py-1.5 pl-2 pr-card">
-      <IconButton icon={X} label="Stop selecting lines" onClick={selection.clear} />
+      <IconButton icon={X} label={TRANSCRIPT_LABELS.stopSelecting} onClick={selection.clear} />
       <p role="status" className="flex-1 font-semibold tabular-nums leading-tight">
         {selection.label}
         <span className="block text-meta font-normal text-quiet">{selection.hint}</span>

@@ -40,7 +40,7 @@ export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
               Export
             </Button>
             <Button icon={BookOpen} onClick={() => show('references')}>
-              References
+              Reference list
             </Button>
             <Button icon={Pencil} onClick={() => show('details')}>
               Video details

@@ -1,3 +1,4 @@
+import { LIST_LABELS } from '@cuepin/features'
 import { useVideoPage, VIDEO_IS_GONE } from '@cuepin/features/videos'
 import { Film, MonitorPlay } from 'lucide-react'
 import { useEffect, useRef, type ReactNode } from 'react'
@@ -35,7 +36,7 @@ function OpenedVideo({ id, watchedId }: { id: string; watchedId: string | null }
     return <VideoPage video={video} clips={[]} tab={tab} />
   }
 
-  const back = <Button onClick={() => void navigate('/')}>Back to the library</Button>
+  const back = <Button onClick={() => void navigate('/')}>{LIST_LABELS.backToLibrary}</Button>
   return id === watchedId ? (
     <BlankState
       icon={MonitorPlay}

@@ -1,6 +1,6 @@
 import { useSessionAction, type SessionAction } from '@cuepin/features/session'
 import type { ReactNode } from 'react'
-import { Button, Problem, Question } from '@/components/ui'
+import { Button, ConfirmDialog, Problem } from '@/components/ui'
 
 export function SessionActionButton({ action }: { action: SessionAction }): ReactNode {
   const { press, isBusy, problem, question } = useSessionAction(action)
@@ -16,13 +16,7 @@ export function SessionActionButton({ action }: { action: SessionAction }): Reac
         {action.label}
       </Button>
       <Problem>{problem}</Problem>
-      {question && (
-        <Question title={question.title} message={question.message} onClose={question.cancel}>
-          <Button variant="danger" onClick={question.confirm}>
-            {question.confirmLabel}
-          </Button>
-        </Question>
-      )}
+      {question && <ConfirmDialog {...question} />}
     </>
   )
 }

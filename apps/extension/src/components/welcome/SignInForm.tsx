@@ -1,4 +1,5 @@
 import { describeError } from '@cuepin/core'
+import { SERVER_FIELD, WELCOME } from '@cuepin/features/session'
 import { useState, type ReactNode } from 'react'
 import { Banner, Button, Form, Hint, TextField } from '@/components/ui'
 import { useBackground, useSessionState } from '@/hooks/useBackground'
@@ -28,8 +29,7 @@ export function SignInForm(): ReactNode {
       {typedServer !== null && (
         <TextField
           autoFocus
-          label="Server address"
-          placeholder="https://cuepin.example.org"
+          {...SERVER_FIELD}
           hint="The same one as in the phone app’s Settings."
           value={typedServer}
           onType={setTypedServer}
@@ -42,7 +42,7 @@ export function SignInForm(): ReactNode {
         disabled={isBusy}
         isBusy={isBusy}
       >
-        Sign in / Create account
+        {WELCOME.signIn}
       </Button>
       {typedServer === null && (
         <div className="flex items-center justify-between gap-2">

@@ -1,4 +1,4 @@
-import { describeKeptLibrary } from '@cuepin/features/session'
+import { describeKeptLibrary, WELCOME } from '@cuepin/features/session'
 import type { StoredLibrary } from '@cuepin/session'
 import { PenLine, Smartphone, Zap } from 'lucide-react'
 import type { ReactNode } from 'react'
@@ -9,7 +9,7 @@ import { SignInForm } from './SignInForm'
 
 const POINTS = [
   { icon: Zap, text: 'One key on YouTube, and the video plays on' },
-  { icon: PenLine, text: 'Add a note, a board and a summary' },
+  { icon: PenLine, text: WELCOME.aboutNotes },
   { icon: Smartphone, text: 'Works offline, and syncs with your phone' }
 ]
 
@@ -20,7 +20,7 @@ export function Welcome(): ReactNode {
     <main className="mx-auto flex min-h-dvh max-w-md flex-col justify-center gap-5 px-gutter pb-gutter">
       <Wordmark className="-mb-3" />
       <PinnedVideo />
-      <h1 className="text-empty font-bold leading-tight">Keep the moment you are watching</h1>
+      <h1 className="text-empty font-bold leading-tight">{WELCOME.headline}</h1>
       <ul className="flex flex-col gap-2.5 text-quiet">
         {POINTS.map(({ icon: Icon, text }) => (
           <li key={text} className="flex items-center gap-3">

@@ -1,5 +1,10 @@
 import type { WordsSource } from '@cuepin/core'
-import { HOW_TO_ADD_A_TRANSCRIPT, useTranscriptInput } from '@cuepin/features/transcripts'
+import { CHOOSE_A_FILE } from '@cuepin/features/exports'
+import {
+  HOW_TO_ADD_A_TRANSCRIPT,
+  TRANSCRIPT_INPUT_TITLE,
+  useTranscriptInput
+} from '@cuepin/features/transcripts'
 import { Captions, FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { platformActions } from '@/components/exports/platformActions'
@@ -42,7 +47,7 @@ function TranscriptDialog({
   })
 
   return (
-    <FormDialog title="The video’s transcript" hasChanges={text !== ''} onClose={onDone}>
+    <FormDialog title={TRANSCRIPT_INPUT_TITLE} hasChanges={text !== ''} onClose={onDone}>
       <Form onSubmit={() => input.paste(text)}>
         <p className="text-quiet">{HOW_TO_ADD_A_TRANSCRIPT}</p>
         <TextArea
@@ -56,7 +61,7 @@ function TranscriptDialog({
           Save
         </Button>
         <Button icon={FolderOpen} onClick={input.chooseFile}>
-          Choose a file
+          {CHOOSE_A_FILE}
         </Button>
         {source === 'pasted' && (
           <Button variant="danger" onClick={input.remove}>

@@ -1,6 +1,22 @@
+import { countOf, formatTime } from '@cuepin/core'
+import type { CountedBoard } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { clamp, without } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+
+export const NO_BOARDS = { title: 'No boards yet', message: 'Create a board to group clips.' }
+
+export const RENAME_BOARD = 'Rename or recolour'
+
+/** "5 clips · 2:30 to play". */
+export function useBoardSize({ id, clipCount }: CountedBoard): string {
+  const { data: runningMs } = useLibraryQuery(['runningTime', id], ({ boards }) =>
+    boards.runningTime(id)
+  )
+  const count = countOf(clipCount, 'clip')
+  return runningMs ? `${count} · ${formatTime(runningMs)} to play` : count
+}
 
 export interface BoardMove {
   boardId: string

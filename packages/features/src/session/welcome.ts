@@ -1,6 +1,14 @@
 import type { Session, StoredLibrary } from '@cuepin/session'
 import type { SessionAction } from './useSessionAction.ts'
 
+export const WELCOME = {
+  headline: 'Keep the moment you are watching',
+  aboutNotes: 'Add a note, a board and a summary',
+  signIn: 'Sign in / Create account'
+}
+
+export const SERVER_FIELD = { label: 'Server address', placeholder: 'https://cuepin.example.org' }
+
 /** What Welcome says about a library whose sign-in has ended, and the way to be rid of it. */
 export function describeKeptLibrary(
   library: StoredLibrary,
