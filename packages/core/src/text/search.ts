@@ -5,15 +5,23 @@ import { foldText } from './fold.ts'
 
 const BETWEEN_WORDS = /[\s,、。،]+/
 const AROUND_A_WORD = /^["'(«「¿¡]+|["')»」.?!:;]+$/g
-const JOINER = /(?<=[\p{L}\p{M}\p{N}])['"-](?=[\p{L}\p{N}])/gu
+
+/** As in "1,000" and "1.000", but not in "3.5", "0.125" or "2019,2020". */
+const THOUSANDS_SEPARATOR = /(?<=[1-9]|\d\d)(?<!\d{4})[.,](?=\d{3})/g
+/** A mark that people often leave out of a word, as of "won't", "x-ray", "U.S.A" or "1,000". */
+const JOINER = String.raw`(?:['"-]|(?<!\d)\.|${THOUSANDS_SEPARATOR.source})`
+const INNER_JOINER = new RegExp(String.raw`(?<=[\p{L}\p{M}\p{N}])${JOINER}(?=[\p{L}\p{N}])`, 'gu')
 const INNER_HYPHEN = /(?<=[\p{L}\p{M}\p{N}])-(?=[\p{L}\p{N}])/u
+const BETWEEN_PARTS = String.raw`['"\s-]?`
+
 const KOREAN_SYLLABLE = /[\uac00-\ud7a3]/g
 
 /** A Japanese keyboard shows "くじｒ" on the way to "くじら". */
 const UNFINISHED_KANA = /(?<=[\u3041-\u3096])[b-df-hj-np-tv-zｂ-ｄｆ-ｈｊ-ｎｐ-ｔｖ-ｚ]{1,2}$/
 
-/** One or two digits, or letters of the Latin, Greek, Cyrillic or Armenian alphabet. */
-const SHORT_WORD = /^[\da-z\u00c0-\u058f]{1,2}$/
+/** A digit, or a letter of the Latin, Greek, Cyrillic or Armenian alphabet. */
+const ALPHANUMERIC = String.raw`[\da-z\u00c0-\u058f]`
+const SHORT_WORD = new RegExp(`^${ALPHANUMERIC}{1,2}$`)
 
 /** A stretch of a text, as indexes into the string. */
 interface Span {
@@ -39,14 +47,15 @@ export function searchableText(text: string): string {
 
 const searchableCharacter = memoize(searchableText)
 
-/** Removes the apostrophes and hyphens inside words, which people often leave out. */
+/** Removes the marks inside words that people often leave out. */
 export function withoutJoiners(text: string): string {
-  return text.replace(JOINER, '')
+  return text.replace(INNER_JOINER, '')
 }
 
 /** The words of a search. A text matches when it holds all of them, in any order. */
 export function searchWords(search: string): string[] {
   return searchableText(search.replace(UNFINISHED_KANA, ''))
+    .replace(THOUSANDS_SEPARATOR, '')
     .split(BETWEEN_WORDS)
     .filter(Boolean)
     .map((word) => word.replace(AROUND_A_WORD, '') || word)
@@ -59,9 +68,10 @@ export function wordParts(word: string): string[] {
 
 /** Finds one of `searchWords` in a `searchableText`. A short word is found only at a word's start. */
 export function wordPattern(word: string): RegExp {
-  const parts = wordParts(word).map((part) => [...part].map(escapeRegExp).join(`['"-]?`))
-  const letters = parts.join(`['"\\s-]?`)
-  return new RegExp(SHORT_WORD.test(word) ? `(?<![\\da-z\\u00c0-\\u058f])${letters}` : letters)
+  const parts = wordParts(word).map((part) => [...part].map(escapeRegExp).join(`${JOINER}?`))
+  const letters = parts.join(BETWEEN_PARTS)
+  const isShort = parts.length === 1 && SHORT_WORD.test(withoutJoiners(word))
+  return new RegExp(isShort ? `(?<!${ALPHANUMERIC})${letters}` : letters)
 }
 
 /** Where these search words are in a text as it was written. */

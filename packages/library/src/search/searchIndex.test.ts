@@ -49,6 +49,19 @@ test.each([
   ['x-', 'An X-ray of it'],
   ['covid 19', 'After COVID-19'],
   ['covid-19', 'after covid 19 came'],
+  ['usa', 'Made in the U.S.A.'],
+  ['U.S.A.', 'Made in the USA'],
+  ['u.s.', 'The U.S. economy'],
+  ['phd', 'Her Ph.D. thesis'],
+  ['nodejs', 'Intro to Node.js'],
+  ['node.js', 'Intro to Node.js'],
+  ['js', 'Intro to Node.js'],
+  ['1000', 'About 1,000 ships'],
+  ['1,000', 'About 1000 ships'],
+  ['1,00', 'About 1,000 ships'],
+  ['1,000,000', 'Etwa 1.000.000 Schiffe'],
+  ['3.141', 'Pi is 3.14159'],
+  ['2019,2020', 'In 2020 and 2019'],
   ['colleccio', 'Una col·lecció'],
   ['נאטו', 'פסגת נאט״ו'],
   ['いるｋ', 'イルカの声'],
@@ -60,6 +73,14 @@ test.each([
   ['차', '녹차 만들기']
 ])('%j finds %j', async (search, note) => {
   expect(await isFound(search, { note })).toBe(true)
+})
+
+test.each([
+  ['35', 'About 3.5 metres'],
+  ['3.5', 'About 35 metres'],
+  ['0.001', 'A rate of 0.0001']
+])('%j does not find the other number in %j', async (search, note) => {
+  expect(await isFound(search, { note })).toBe(false)
 })
 
 test.each(['ㄱ', '고', '과', '관', '괁', '관저', '관점'])(

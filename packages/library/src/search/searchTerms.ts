@@ -29,10 +29,14 @@ export function indexedText(text: string): string {
 
 /** "gpt-4" is also stored as "gpt4", so that it is found whole as well as by each of its parts. */
 function joinedWords(folded: string): string[] {
-  return folded
-    .split(/\s+/)
-    .filter((word) => /['"-]/.test(word))
-    .map(withoutJoiners)
+  const joined: string[] = []
+  for (const word of folded.split(/\s+/)) {
+    // Few words have such a mark, and this test is much quicker than `withoutJoiners`.
+    if (!/['".,-]/.test(word)) continue
+    const plain = withoutJoiners(word)
+    if (plain !== word) joined.push(plain)
+  }
+  return joined
 }
 
 /** The FTS5 query for what a person typed, or '' if that holds no word. Each word is quoted. */
