@@ -147,6 +147,26 @@ describe('a list of times', () => {
     ])
   })
 
+  test.each([
+    `See also ${SAILS}`,
+    `\nRelated: ${SAILS}\n`,
+    `(cf. ${SAILS})`,
+    `- See [the sequel](${SAILS})`,
+    `Siehe auch ${SAILS}`
+  ])('keeps its video past the line %j', (aside) => {
+    expect(clipsIn(`${KNOTS}\n- 1:00 A\n${aside}\n- 2:00 B`)).toEqual([
+      'knots 1:00 A',
+      'knots 2:00 B'
+    ])
+  })
+
+  test('gives times that start over to the video that it refers to', () => {
+    expect(clipsIn(`${KNOTS}\n5:00 A\nSee also ${SAILS}\n0:30 B`)).toEqual([
+      'knots 5:00 A',
+      'sails 0:30 B'
+    ])
+  })
+
   test('takes the only link also from below', () => {
     expect(clipsIn(`1:00 A\n${KNOTS}`)).toEqual(['knots 1:00 A'])
   })

@@ -28,6 +28,10 @@ export const TIME_OF_DAY = 'Its time looks like a time of day. If it is not, put
 /** What can stand beside the link to a list's own video, as against "Watch next". */
 const LABEL_OF_OWN_VIDEO = /^(?:(?:full )?video|source|link|url|from)?$/i
 
+/** How a line starts that only refers to another video. */
+const CROSS_REFERENCE =
+  /^\P{L}*(?:see|also|cf|compare|related|similar|recommended|more (?:on|at|in|about|here)|watch (?:also|next)|check out|siehe|vgl|voir|véase|ver también|veja|vedi|zie|см)(?!\p{L})/iu
+
 type NamedVideo = Pick<ListedClip, 'youtubeVideoId' | 'title'>
 
 /** A clip whose note may go on in the lines below it. */
@@ -63,7 +67,8 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSt
 
   for (const [index, line] of lines.entries()) {
     yield 0.5 + line.done / 2
-    const clip = headsAList(line, lines.slice(index + 1, index + 4))
+    const below = lines.slice(index + 1, index + 4)
+    const clip = headsAList(line, below)
       ? null
       : clipInLine(line, timeAt(place, line), linksNameVideos)
     if (!clip && open && continuesNote(line, open)) {
@@ -75,7 +80,9 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSt
     if (!clip) {
       const named = videoNamedBy(line)
       const isOnlyALink = named !== null && !line.hasWords
-      const isOnlyMentioned = isInDescription && !isOnlyALink && !line.headingLevel
+      const isAmongWords = named !== null && line.hasWords && !line.headingLevel
+      const isOnlyMentioned =
+        isAmongWords && (isInDescription || isCrossReference(line, list.clips.at(-1), below))
       if (line.namesVideo || (named && !isOnlyMentioned)) video = named
       else addUnread(list, line.text, whyNoTime(line))
       if (isOnlyALink) isInDescription = true
@@ -121,6 +128,17 @@ function headsAList(line: ScannedLine, below: ScannedLine[]): boolean {
   if (line.namesVideo) return true
   const next = below.find(isTimed)
   return line.times.length === 0 && next?.links.length === 0 && !line.hasWords
+}
+
+/** "See also (link)" between the times of a list. If the times start over, they are that video's. */
+function isCrossReference(
+  line: ScannedLine,
+  clipAbove: ListedClip | undefined,
+  below: ScannedLine[]
+): boolean {
+  if (!clipAbove || !CROSS_REFERENCE.test(line.text)) return false
+  const nextTime = below.find(isTimed)?.times[0]
+  return !nextTime || nextTime.startMs > clipAbove.startMs
 }
 
 function continuesNote(line: ScannedLine, open: OpenClip): boolean {
