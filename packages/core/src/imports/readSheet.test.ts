@@ -62,6 +62,10 @@ describe('a spreadsheet', () => {
     }
   )
 
+  test('reads a range that is written with a word', () => {
+    expect(clipsIn(`link,time,note\n${KNOTS},1:20 bis 2:00,Over`)).toEqual(['knots 1:20-2:00 Over'])
+  })
+
   test("takes a link's time where there is no start", () => {
     expect(clipsIn(`link,note\n${KNOTS}&t=1m5s,Over`)).toEqual(['knots 1:05 Over'])
   })

@@ -21,6 +21,7 @@ import {
   timeCells,
   type DecimalSign
 } from './sheetTimes.ts'
+import { BETWEEN_TIMES } from './timesInLine.ts'
 
 export interface Sheet extends SheetLayout {
   delimiter: string
@@ -31,7 +32,8 @@ export interface Sheet extends SheetLayout {
 const DELIMITERS = ['\t', ';', '|', ',']
 /** A subtitle's "00:00:01,000 --> 00:00:04,000" has commas, but is no row. */
 const STARTS_AS_SUBTITLES = /^(?:\d+\n)?[\d:]+,\d{3} --> /
-const DASH_IN_A_RANGE = /(?<=\d) ?[-–] ?(?=\d+:)/
+/** Splits a cell such as "1:20-2:00" into its start and its end. */
+const MIDDLE_OF_A_RANGE = new RegExp(String.raw`(?<=\d)${BETWEEN_TIMES}(?=\d+:)`)
 const ROWS_SAMPLED = 40
 const MOST_COLUMNS = 60
 const ROWS_PER_PARSE = 200
@@ -116,7 +118,7 @@ function readRow(row: string[], sheet: Sheet): ListedClip {
     cell ? readSheetTime(cell, sheet.headings[column] ?? '', sheet.decimalSign) : null
 
   const link = readLinkCell(cellAt(sheet.link))
-  const [start, endOfRange] = cellAt(sheet.start).split(DASH_IN_A_RANGE)
+  const [start, endOfRange] = cellAt(sheet.start).split(MIDDLE_OF_A_RANGE)
   const statedEndMs = timeIn(cellAt(sheet.end) || endOfRange, sheet.end)
   const statedStartMs = timeIn(start, sheet.start) ?? link?.startMs ?? null
   if (statedStartMs === null && statedEndMs === null) throw new InputError('no-times', NO_TIME)

@@ -42,6 +42,15 @@ describe('a list of times', () => {
     'Coil (1:10~2:05)',
     '1:10  −  2:05  Coil',
     '1:10 2:05 Coil',
+    '1:10 bis 2:05 Coil',
+    'von 1:10 bis 2:05 Coil',
+    '1:10 à 2:05 Coil',
+    '1:10 hasta 2:05 Coil',
+    'De 1:10 a 2:05 Coil',
+    'od 1:10 do 2:05 Coil',
+    'с 1:10 до 2:05 Coil',
+    '1:10から2:05まで Coil',
+    '1:10到2:05 Coil',
     '1\n00:01:10,000 --> 00:02:05,000\nCoil'
   ])('reads the range in %j', (text) => {
     expect(clipsIn(text)).toEqual(['1:10-2:05 Coil'])
@@ -125,6 +134,8 @@ describe('a list of times', () => {
     'Mark 4:39-41, then Acts 27:14',
     '-3 dB here',
     '3:16 explained',
+    'a 4:30 mile',
+    'do 2:00 of planks',
     'Left - then right',
     '2*3*4 <b>',
     '???'

@@ -27,8 +27,9 @@ export interface ScannedLine extends Line {
 /** YouTube puts these around a time. The joiners stay, because emoji and Persian need them. */
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
-/** Bullets, numbers, emoji and brackets, then a task's tick or "at". */
-const BEFORE_A_FIRST_TIME = /^\P{L}{0,40}(?:(?:x\]|at|from) \P{L}{0,3})?$/iu
+/** Bullets, numbers, emoji and brackets, then a task's tick, "at", or a word for "from". */
+const BEFORE_A_FIRST_TIME =
+  /^\P{L}{0,40}(?:(?:x\]|at|from|von|van|de|da|desde|od|от|с|من) \P{L}{0,3})?$/iu
 const AFTER_A_LAST_TIME = /^[^\p{L}\p{N}]*$/u
 const STATES_A_LENGTH =
   /^\P{L}{0,4}(?:total |video )?(?:duration|length|run(?:ning)? ?time|total)\P{L}{1,20}$/iu

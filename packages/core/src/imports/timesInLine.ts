@@ -24,10 +24,24 @@ export interface LinkInLine extends Span {
   endMs: number | null
 }
 
-const TIME = String.raw`(?:\d{1,2}:[0-5]?\d|\d{1,3}):[0-5]\d(?:\.\d{1,3}|,\d{3})?|(?:\d{1,2}h)?\d{1,3}m ?\d{1,2}s`
-const BETWEEN_TIMES = String.raw`[\])]?(?: {0,8}(?:-->|->|\.\.|[-\u2010-\u2015−~〜～→]|to|until) {0,8}|\t)[[(]?`
+/** "1:02:03" or "75:30", with a fraction as in "1:20.5" or a subtitle's "00:01:20,500". */
+const CLOCK_TIME = String.raw`(?:\d{1,2}:[0-5]?\d|\d{1,3}):[0-5]\d(?:\.\d{1,3}|,\d{3})?`
+/** "1m20s" or "1h2m3s". */
+const TIME_IN_UNITS = String.raw`(?:\d{1,2}h)?\d{1,3}m ?\d{1,2}s`
+const TIME = `${CLOCK_TIME}|${TIME_IN_UNITS}`
+
+const DASH_OR_ARROW = String.raw`-->|->|\.\.|[-\u2010-\u2015−~〜～→]`
+const WORD_FOR_TO = 'to|until|till?|through|bis|à|hasta|até|fino a|tot|до|по|إلى|から|부터|到|至'
+/** "a" and "do" are English words too, so they mean "to" only as in "de 1:20 a 2:00". */
+const TO_AFTER_FROM = String.raw`(?<=\b(?:[Dd]e|[Dd]a|[Dd]esde|[Oo]d) [\d:]{4,8} )(?:a|do)`
+/** What stands between the start and the end of a range, each of which may be in brackets. */
+export const BETWEEN_TIMES = String.raw`[\])]?(?: {0,8}(?:${DASH_OR_ARROW}|${WORD_FOR_TO}|${TO_AFTER_FROM}) {0,8}|\t)[[(]?`
+/** Japanese and Korean put their "until" after the end. */
+const AFTER_THE_END = '(?:まで|까지)?'
+
+/** Its groups are the start and the end. Neither may be part of a longer number. */
 const TIME_OR_RANGE = new RegExp(
-  String.raw`(?<!\d|\d:)(${TIME})(?:${BETWEEN_TIMES}(${TIME}))?(?!\d|:\d)`,
+  String.raw`(?<!\d|\d:)(${TIME})(?:${BETWEEN_TIMES}(${TIME})${AFTER_THE_END})?(?!\d|:\d)`,
   'g'
 )
 
@@ -88,7 +102,7 @@ export function findTimes(line: string, links: Span[]): TimeInLine[] {
     time.looksLikeTimeOfDay = AFTER_A_TIME_OF_DAY.test(after)
     if (end) {
       time.endMs = parseTime(end)
-      time.endAlone = { from: to - end.length, to, startMs: time.endMs, endMs: null }
+      time.endAlone = { from: from + whole.lastIndexOf(end), to, startMs: time.endMs, endMs: null }
     }
     times.push(time)
   }
