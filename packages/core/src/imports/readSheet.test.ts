@@ -113,6 +113,22 @@ describe('a spreadsheet', () => {
   ])('refuses %j with the cause', (text, cause) => {
     expect(() => readClipList(text)).toThrow(cause)
   })
+
+  test.each([
+    ['a start', `link,start\n${KNOTS},0.000925926`],
+    ['a range with no header', '0.000925926,0.001388889,Over'],
+    ['decimal commas', `link;start;end\n${KNOTS};0,055555556;0,083333333`],
+    ['an exponent', `link,start\n${KNOTS},9.26E-04`],
+    ['a rounded one', `link,start\n${KNOTS},0.001`],
+    ['only a duration', `link,start,duration\n${KNOTS},1:20,0.000462963`],
+    ['one far down', `link,start\n${`${KNOTS},1:20\n`.repeat(50)}${KNOTS},0.000925926`]
+  ])('refuses times that are fractions of a day: %s', (_, text) => {
+    expect(() => readClipList(text)).toThrow('a fraction of a day')
+  })
+
+  test('takes a small fraction in the unit that its heading names', () => {
+    expect(clipsIn(`link,start (minutes)\n${KNOTS},0.333333`)).toEqual(['knots 0:20'])
+  })
 })
 
 describe("LosslessCut's file", () => {
@@ -122,6 +138,10 @@ describe("LosslessCut's file", () => {
     ';48,25;Cast off\n300,04;;Bell'
   ])('reads %j', (text) => {
     expect(clipsIn(text)).toEqual(['0:00-0:48.25 Cast off', '5:00.04 Bell'])
+  })
+
+  test('can start at the second frame', () => {
+    expect(clipsIn('0.041667,14.2,Titles')).toEqual(['0:00.042-0:14.2 Titles'])
   })
 
   test('can hold only markers', () => {

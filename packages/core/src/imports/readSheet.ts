@@ -17,7 +17,9 @@ import { findLayout, type SheetLayout } from './sheetLayout.ts'
 import {
   findDecimalSign,
   readSheetTime,
-  refuseAmbiguousTimes,
+  refuseDotsForColons,
+  refuseFractionOfADay,
+  refuseMinutesSavedAsHours,
   timeCells,
   type DecimalSign
 } from './sheetTimes.ts'
@@ -49,7 +51,8 @@ export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
     if (!layout || (!isNamedAsSheet && couldBeTimeList(head, delimiter, layout))) continue
 
     const cells = timeCells(rows.slice(layout.rowsAbove), layout)
-    refuseAmbiguousTimes(cells, layout)
+    refuseMinutesSavedAsHours(cells)
+    refuseDotsForColons(cells, layout)
     return { ...layout, delimiter, decimalSign: findDecimalSign(cells, delimiter) }
   }
   return null
@@ -103,6 +106,8 @@ function tidy(row: string[]): string[] {
 function addRow(row: string[], sheet: Sheet, list: ClipList): void {
   const line = row.join(' ')
   if (line.trim() === '') return
+  // This refuses the whole sheet, since its other fractions, such as 0.125, pass for seconds.
+  refuseFractionOfADay(row, sheet)
   try {
     addClip(list, readRow(row, sheet), line)
   } catch (error) {
