@@ -1,7 +1,14 @@
 import { logError } from '@cuepin/core'
 import type { Account } from '@cuepin/session'
 import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query'
-import { createContext, use, useEffect, useState, type ReactNode } from 'react'
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode
+} from 'react'
 import { followLibrary } from './followLibrary.ts'
 
 const AccountContext = createContext<Account | null>(null)
@@ -47,4 +54,9 @@ export function useAccount(): Account {
   const account = use(AccountContext)
   if (!account) throw new Error('useAccount needs an AccountProvider above it')
   return account
+}
+
+export function useIsOnline(): boolean {
+  const { network } = useAccount()
+  return useSyncExternalStore(network.subscribe, network.isOnline)
 }

@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query'
 import { without } from 'es-toolkit'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useLongWork, type Progress } from '../exports/useLongWork.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
-import type { Toasts } from '../selection/useClipActions.ts'
+import type { Toasts } from '../platformActions.ts'
+import { useLongWork, type Progress } from '../useLongWork.ts'
 
 const SORTS = [
   { label: 'Title', sort: 'title', isReversed: false, outcome: 'Sorted by title' },

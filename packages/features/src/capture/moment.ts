@@ -26,6 +26,10 @@ export const momentSchema = z.object({
 /** A captured moment that is not yet a clip. */
 export type Moment = z.infer<typeof momentSchema>
 
+/** A second tap this soon is a slip of the finger, and is ignored. */
+export const DOUBLE_TAP_MS = 400
+
+/** How far the card's steppers move a start or an end. */
 export const STEPS_SEC = [-5, -1, 1, 5] as const
 
 export function isSameVideo(first: VideoFacts, second: VideoFacts): boolean {

@@ -1,13 +1,5 @@
-import {
-  countOf,
-  formatRange,
-  noteText,
-  onOneLine,
-  SYNC_LIMITS,
-  videoTitle,
-  type FullClip
-} from '@cuepin/core'
-import type { DeletedClip, OverruledDeletions } from '@cuepin/library'
+import { countOf, formatRange, noteText, onOneLine, SYNC_LIMITS, videoTitle } from '@cuepin/core'
+import type { DeletedClip } from '@cuepin/library'
 import { differenceInDays } from 'date-fns/differenceInDays'
 import { clamp } from 'es-toolkit'
 
@@ -59,22 +51,4 @@ export function describeDeletedClip({ clip, video, deletedAt }: DeletedClip): De
     restoreLabel: `Restore ${range} of ${title}`,
     eraseLabel: `Delete ${range} of ${title} for good`
   }
-}
-
-/** One clip or board is named, and several are counted. */
-export function describeOverruled(
-  { clipIds, boardNames }: OverruledDeletions,
-  firstClip: FullClip | null
-): string | null {
-  const subjects: string[] = []
-  if (boardNames.length === 1) subjects.push(`the board “${boardNames[0]}”`)
-  if (boardNames.length > 1) subjects.push(countOf(boardNames.length, 'board'))
-  if (clipIds.length === 1 && firstClip) {
-    subjects.push(`the clip at ${formatRange(firstClip)} of “${videoTitle(firstClip.video)}”`)
-  }
-  if (clipIds.length > 1) subjects.push(countOf(clipIds.length, 'clip'))
-  if (subjects.length === 0) return null
-
-  const outcome = clipIds.length + boardNames.length === 1 ? 'it, so it is' : 'them, so they are'
-  return `You deleted ${subjects.join(' and ')}, but another device changed or restored ${outcome} back.`
 }

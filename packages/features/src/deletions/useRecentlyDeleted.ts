@@ -2,14 +2,9 @@ import type { DeletedClip } from '@cuepin/library'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useEffect, useState } from 'react'
-import { useAccount } from '../account/AccountProvider.tsx'
-import { useIsOnline } from '../account/useIsOnline.ts'
+import { useAccount, useIsOnline } from '../account/AccountProvider.tsx'
+import type { PlatformActions } from '../platformActions.ts'
 import { DELETE_ALL_FOR_GOOD, DELETE_FOR_GOOD } from './deletionWording.ts'
-
-interface Toasts {
-  showToast: (message: string) => void
-  showError: (error: unknown) => void
-}
 
 type Erasable = DeletedClip | 'all'
 
@@ -28,7 +23,10 @@ export interface RecentlyDeleted {
 }
 
 /** Asks the server as soon as it is used, so use it only while the list is on screen. */
-export function useRecentlyDeleted({ showToast, showError }: Toasts): RecentlyDeleted {
+export function useRecentlyDeleted({
+  showToast,
+  showError
+}: Pick<PlatformActions, 'showToast' | 'showError'>): RecentlyDeleted {
   const { library } = useAccount()
   const isOnline = useIsOnline()
   const [toErase, setToErase] = useState<Erasable | null>(null)

@@ -14,6 +14,24 @@ export const CLIP_SAVED = 'Clip saved'
 
 const CLIP_IS_DELETED = 'This clip has been deleted. Save brings it back.'
 
+export const DISCARD_CHANGES = {
+  title: 'Discard your changes?',
+  message: 'What you typed has not been saved.',
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard'
+}
+
+export const SAVE_CHANGES = {
+  title: 'Save your changes?',
+  message: 'They are lost if you leave without saving.',
+  cancelLabel: DISCARD_CHANGES.cancelLabel
+}
+
+export const DISCARD_INVALID_CHANGES = {
+  ...DISCARD_CHANGES,
+  message: 'They cannot be saved until the error is fixed.'
+}
+
 export interface ClipForm extends OpenedClip {
   /** The clip with the times in the form, if they make a clip. They may not be saved yet. */
   trimmed: LibraryClip

@@ -3,8 +3,7 @@ import type { LibraryClip } from '@cuepin/library'
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
 import { orderBy, uniqBy } from 'es-toolkit'
-import { useAccount } from '../account/AccountProvider.tsx'
-import { useIsOnline } from '../account/useIsOnline.ts'
+import { useAccount, useIsOnline } from '../account/AccountProvider.tsx'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export const NO_NOTE_VERSIONS =

@@ -1,7 +1,7 @@
 import { backUp } from '@cuepin/library'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { PlatformActions } from './platformActions.ts'
-import { useLongWork, type Progress } from './useLongWork.ts'
+import type { PlatformActions } from '../platformActions.ts'
+import { useLongWork, type Progress } from '../useLongWork.ts'
 import { useSyncFirst } from './useSyncFirst.ts'
 
 /** One row of Settings. */

@@ -1,7 +1,7 @@
 import { asHtml, asPlainText, type StyledText } from '@cuepin/core'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import type { PlatformActions } from './platformActions.ts'
+import type { PlatformActions } from '../platformActions.ts'
 
 const COPIED_SHOWN_MS = 3000
 

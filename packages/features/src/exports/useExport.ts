@@ -9,10 +9,10 @@ import {
 import type { ClipQuery, Library } from '@cuepin/library'
 import { useState } from 'react'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import type { PlatformActions } from '../platformActions.ts'
+import type { Progress } from '../useLongWork.ts'
 import type { ClipSource } from './clipSource.ts'
-import type { PlatformActions } from './platformActions.ts'
 import { useExportRun } from './useExportRun.ts'
-import type { Progress } from './useLongWork.ts'
 
 /** The formats under Export. The list of links and the web page are under Share. */
 export type ToolFormat = Exclude<ExportFormat, 'linkList' | 'webPage'>

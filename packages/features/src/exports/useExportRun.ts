@@ -8,7 +8,7 @@ import {
 import { streamClips, type ClipQuery } from '@cuepin/library'
 import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useLongWork, type Progress, type Steps } from './useLongWork.ts'
+import { useLongWork, type Progress, type Steps } from '../useLongWork.ts'
 
 interface ExportJob extends ExportOptions {
   query: ClipQuery

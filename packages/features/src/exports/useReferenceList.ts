@@ -10,11 +10,11 @@ import { streamClips } from '@cuepin/library'
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import type { PlatformActions } from '../platformActions.ts'
+import { useLongWork, type Progress } from '../useLongWork.ts'
 import type { ClipSource } from './clipSource.ts'
 import { describeMissingDetails } from './missingDetails.ts'
-import type { PlatformActions } from './platformActions.ts'
 import { useCitationStyle, type StyleChoice } from './useCitationStyle.ts'
-import { useLongWork, type Progress } from './useLongWork.ts'
 
 const REFERENCES_SHOWN = 10
 

@@ -2,7 +2,8 @@ import { readBackupFile, type Backup, type ChosenFile } from '@cuepin/core'
 import { previewRestore, restoreBackup, type RestorePreview } from '@cuepin/library'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { PlatformActions } from './platformActions.ts'
+import type { PlatformActions } from '../platformActions.ts'
+import { useLongWork } from '../useLongWork.ts'
 import {
   describeChanges,
   describeDeleted,
@@ -10,7 +11,6 @@ import {
   type RestoreChange
 } from './restoreWording.ts'
 import type { DataTask } from './useBackup.ts'
-import { useLongWork } from './useLongWork.ts'
 import { useSyncFirst } from './useSyncFirst.ts'
 
 const NOT_SYNCED =

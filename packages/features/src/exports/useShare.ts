@@ -1,10 +1,10 @@
 import { countOf, describeError, textOfFile, type OutputFile } from '@cuepin/core'
 import { useState } from 'react'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import type { PlatformActions } from '../platformActions.ts'
+import type { Progress } from '../useLongWork.ts'
 import type { ClipSource } from './clipSource.ts'
-import type { PlatformActions } from './platformActions.ts'
 import { useExportRun } from './useExportRun.ts'
-import type { Progress } from './useLongWork.ts'
 
 /** Android fails to pass on, and messengers cut off, a text that is much longer. */
 const LONGEST_MESSAGE = 60_000

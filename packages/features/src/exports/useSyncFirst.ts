@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { Progress, Steps } from './useLongWork.ts'
+import type { Progress, Steps } from '../useLongWork.ts'
 
 const OFFER_SKIP_AFTER_MS = 3000
 

@@ -1,7 +1,6 @@
+export type { LinkedVideo } from '../links/useLinkedVideo.ts'
 export * from './importWording.ts'
-export { handOverList } from './listSource.ts'
 export { previewRow, type PreviewRow } from './previewRows.ts'
 export * from './useImport.ts'
 export * from './useImportPreview.ts'
-export type { LinkedVideo } from './useLinkedVideo.ts'
 export * from './useNewClipForm.ts'

@@ -1,13 +1,27 @@
 import { readListFile, readLongClipList, type ClipList } from '@cuepin/core'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useDraft } from '../drafts/useDraft.ts'
-import type { PlatformActions } from '../exports/platformActions.ts'
-import { useLongWork, type Progress } from '../exports/useLongWork.ts'
-import { takeHandedOverList, type ListSource } from './listSource.ts'
+import type { PickedFile, PlatformActions } from '../platformActions.ts'
+import { useLongWork, type Progress } from '../useLongWork.ts'
 
 const FILE_KINDS = ['.txt', '.md', '.csv', '.tsv', '.json']
 /** A text field stutters with more. */
 const LONGEST_IN_FIELD = 30_000
+
+type ListSource = string | PickedFile
+
+let handedOver: ListSource | undefined
+
+/** Leaves a list for the Import screen that opens next, since a route has no room for one. */
+export function handOverList(source: ListSource): void {
+  handedOver = source
+}
+
+function takeHandedOverList(): ListSource | undefined {
+  const source = handedOver
+  handedOver = undefined
+  return source
+}
 
 export interface ImportForm {
   /** What the list's field holds. */

@@ -1,11 +1,11 @@
-import { countOf, watchLink, type ClipList, type LookUpTitle, type ListedClip } from '@cuepin/core'
+import { countOf, watchLink, type ClipList, type ListedClip, type LookUpTitle } from '@cuepin/core'
 import { importClips, planImport } from '@cuepin/library'
 import { useEffect, useMemo, useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useLongWork, type Progress } from '../exports/useLongWork.ts'
-import type { Toasts } from '../selection/useClipActions.ts'
+import { useLinkedVideo, type LinkedVideo } from '../links/useLinkedVideo.ts'
+import type { Toasts } from '../platformActions.ts'
+import { useLongWork, type Progress } from '../useLongWork.ts'
 import { previewTabs, type PreviewItem, type PreviewTab } from './previewRows.ts'
-import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo.ts'
 
 interface PreviewOptions {
   list: ClipList

@@ -17,8 +17,8 @@ import { useDraft } from '../drafts/useDraft.ts'
 import type { RangeTexts } from '../editor/typedRange.ts'
 import { useRangeFields, type RangeFields } from '../editor/useRangeFields.ts'
 import { useSettings } from '../library/useLibraryQuery.ts'
-import { handOverList } from './listSource.ts'
-import { useLinkedVideo, type LinkedVideo } from './useLinkedVideo.ts'
+import { useLinkedVideo, type LinkedVideo } from '../links/useLinkedVideo.ts'
+import { handOverList } from './useImport.ts'
 
 // Until a time is typed it is left out: the start follows the link, and the end the start.
 type NewClipFields = Omit<Required<DraftFields<'newClip'>>, keyof RangeTexts> & Partial<RangeTexts>

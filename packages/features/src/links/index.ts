@@ -1,7 +1,6 @@
-export * from './findFacts.ts'
 export * from './linkWording.ts'
 export * from './useFindLink.ts'
+export { findFacts } from './useLinkedVideo.ts'
 export * from './useLinkField.ts'
 export * from './useMissingLinks.ts'
-export * from './useSetLink.ts'
 export * from './useVideoDetails.ts'

@@ -1,15 +1,14 @@
 import { searchLink, sharedFacts, type ShownVideo, type VideoMatch } from '@cuepin/core'
 import { useEffect } from 'react'
-import { useAccount } from '../account/AccountProvider.tsx'
-import { useIsOnline } from '../account/useIsOnline.ts'
-import { useSetLink } from './useSetLink.ts'
-import type { Toasts } from '../selection/useClipActions.ts'
+import { useAccount, useIsOnline } from '../account/AccountProvider.tsx'
+import type { Toasts } from '../platformActions.ts'
 import { useLookup } from '../youtube/useLookup.ts'
 import {
   useConsentQuestion,
   useYouTubeConsent,
   type ConsentQuestion
 } from '../youtube/useYouTubeConsent.ts'
+import { useSetLink } from './useLinkField.ts'
 
 export const WHAT_A_SEARCH_SENDS =
   'Cuepin searches YouTube for the title and channel, without your account.'

@@ -11,15 +11,15 @@ import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useDraft } from '../drafts/useDraft.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
-import type { Toasts } from '../selection/useClipActions.ts'
-import { findFacts } from './findFacts.ts'
+import type { Toasts } from '../platformActions.ts'
 import {
+  describeLinkChange,
   firstLinkHint,
   scopeChoices,
   type ScopeChoice,
   type WrongVideoQuestion
 } from './linkWording.ts'
-import { useSetLink } from './useSetLink.ts'
+import { findFacts } from './useLinkedVideo.ts'
 
 export interface LinkField {
   text: string
@@ -94,5 +94,18 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle, toasts: T
     save: (onSaved) => saving.mutate(() => applyOrAsk(onSaved)),
     remove: (onSaved) => saving.mutate(() => apply(null, onSaved)),
     question
+  }
+}
+
+type SetLink = (clipId: string, link: YouTubeFacts | null, options?: LinkOptions) => Promise<void>
+
+/** Gives, changes or removes a clip's link. It names the clips that moved, and offers Undo. */
+export function useSetLink({ showToast, showUndo }: Toasts): SetLink {
+  const { clips } = useAccount().library
+
+  return async (clipId, link, options = {}) => {
+    const change = await clips.setLink(clipId, link, options)
+    if (change.to === change.from) showToast('The link is unchanged')
+    else showUndo(describeLinkChange(change), () => clips.undoLinkChange(change))
   }
 }

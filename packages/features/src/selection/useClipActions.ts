@@ -2,14 +2,6 @@ import { countOf } from '@cuepin/core'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { bringBackClips, moveClips, removeClips } from './bulkEdit.ts'
 
-export type Undo = () => Promise<void>
-
-/** How an app tells the person what happened. */
-export interface Toasts {
-  showToast: (message: string) => void
-  showUndo: (message: string, undo: Undo) => void
-}
-
 export interface ClipActions {
   move: (ids: string[], boardId: string | null) => Promise<void>
   remove: (ids: string[]) => Promise<void>

@@ -6,8 +6,7 @@ import {
   type SummaryReply
 } from '@cuepin/core'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
-import { useAccount } from '../account/AccountProvider.tsx'
-import { useIsOnline } from '../account/useIsOnline.ts'
+import { useAccount, useIsOnline } from '../account/AccountProvider.tsx'
 
 const POLL_MS = 1000
 const ALLOWANCE_KEY = ['summaryAllowance']

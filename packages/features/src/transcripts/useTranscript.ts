@@ -1,7 +1,7 @@
 import type { TimedLine, TimeRange, WordsSource } from '@cuepin/core'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import { useIsOnline } from '../account/useIsOnline.ts'
+import { useIsOnline } from '../account/AccountProvider.tsx'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import { useLookup } from '../youtube/useLookup.ts'
 import { useConsentQuestion, type ConsentQuestion } from '../youtube/useYouTubeConsent.ts'

@@ -2,8 +2,7 @@ import { decodeText, describeError, InputError, MAX_TRANSCRIPT_FILE_BYTES } from
 import type { Transcript } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { PlatformActions } from '../exports/platformActions.ts'
-import type { Toasts } from '../selection/useClipActions.ts'
+import type { PlatformActions, Toasts } from '../platformActions.ts'
 
 export const TRANSCRIPT_INPUT_TITLE = 'The video’s transcript'
 

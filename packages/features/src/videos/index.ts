@@ -1,4 +1,3 @@
-export * from './playback.ts'
 export * from './timeline.ts'
 export * from './useAddToVideo.ts'
 export * from './useLineSelection.ts'

@@ -1,5 +1,6 @@
 import { countOf, type ShownVideo, type TimeRange } from '@cuepin/core'
 import { clamp, maxBy } from 'es-toolkit'
+import { useStore, type StoreApi } from 'zustand'
 
 type Percent = `${number}%`
 
@@ -23,4 +24,17 @@ export function markPlace(
   lengthMs: number
 ): { left: Percent; width: Percent } {
   return { left: percentOf(startMs, lengthMs), width: percentOf(endMs - startMs, lengthMs) }
+}
+
+/** Where a player is. It is a store, so that only what shows the position is drawn as it plays. */
+export type PositionStore = Pick<
+  StoreApi<{ positionMs: number | null }>,
+  'getState' | 'getInitialState' | 'subscribe'
+>
+
+export function useIsPlayerIn(store: PositionStore, { startMs, endMs }: TimeRange): boolean {
+  return useStore(
+    store,
+    ({ positionMs }) => positionMs !== null && positionMs >= startMs && positionMs < endMs
+  )
 }

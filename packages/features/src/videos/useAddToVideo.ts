@@ -2,8 +2,8 @@ import { captureRange, type ShownVideo, type TimeRange } from '@cuepin/core'
 import { useRef } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { describeSaved } from '../capture/captureWording.ts'
-import { DOUBLE_TAP_MS } from '../doubleTap.ts'
-import type { Toasts } from '../selection/useClipActions.ts'
+import { DOUBLE_TAP_MS } from '../capture/moment.ts'
+import type { Toasts } from '../platformActions.ts'
 
 export interface AddToVideo {
   /** Keeps the moment as a tap on the bubble would. */

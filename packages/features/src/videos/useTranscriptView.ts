@@ -1,7 +1,7 @@
 import { overlaps, type TimedLine } from '@cuepin/core'
 import { useState } from 'react'
 import { useStore } from 'zustand'
-import type { PositionStore } from './playback.ts'
+import type { PositionStore } from './timeline.ts'
 import type { LineSelection } from './useLineSelection.ts'
 import { useTranscriptSearch, type TranscriptSearch } from './useTranscriptSearch.ts'
 import type { VideoWithClips } from './useVideoPage.ts'

@@ -4,11 +4,12 @@ import {
   UNKNOWN_VIDEO,
   type LookUpTitle,
   type VideoFacts,
-  type VideoLink
+  type VideoLink,
+  type YouTubeFacts
 } from '@cuepin/core'
+import type { Library } from '@cuepin/library'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { findFacts } from '../links/findFacts.ts'
 
 export interface LinkedVideo {
   link: VideoLink | null
@@ -43,4 +44,15 @@ function readLink(text: string): Pick<LinkedVideo, 'link' | 'problem'> {
   } catch (error) {
     return { link: null, problem: describeError(error) }
   }
+}
+
+/** What the library knows of a YouTube video, or else what a look-up says. The rest is blank. */
+export async function findFacts(
+  youtubeVideoId: string,
+  library: Library,
+  lookUpTitle: LookUpTitle
+): Promise<Required<YouTubeFacts>> {
+  const known = await library.videos.knownFacts(youtubeVideoId)
+  const lookedUp = known.title ? null : await lookUpTitle(youtubeVideoId)
+  return { ...known, ...lookedUp, youtubeVideoId }
 }

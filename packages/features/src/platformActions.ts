@@ -20,3 +20,11 @@ export interface PlatformActions {
   showToast: (message: string) => void
   showError: (error: unknown) => void
 }
+
+export type Undo = () => Promise<void>
+
+/** How an app tells the person what happened. */
+export interface Toasts {
+  showToast: (message: string) => void
+  showUndo: (message: string, undo: Undo) => void
+}

@@ -6,6 +6,14 @@ import { compact, delay } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { SIGN_OUT_ANYWAY } from '../session/blockedScreens.ts'
 
+export const DELETE_ACCOUNT = {
+  buttonLabel: 'Delete account and data',
+  title: 'Delete your account?',
+  message:
+    'Every clip, board, note and summary is erased from the server and from all your devices. This cannot be undone.',
+  confirmLabel: 'Delete everything'
+}
+
 const LAST_SYNC_LIMIT_MS = 5000
 
 export interface SignOut {
