@@ -4,7 +4,7 @@ import { useMutation, type UseMutateFunction } from '@tanstack/react-query'
 import { delay } from 'es-toolkit'
 import { useCallback, useRef, useState } from 'react'
 
-/** A few frames. */
+/** Long enough for a few frames to be drawn. */
 const TIME_TO_DRAW_MS = 50
 /** Drawing after every clip would take longer than the work. */
 const REDRAW_EVERY_MS = 150
@@ -22,11 +22,12 @@ export interface Progress extends Step {
   skip?: () => void
 }
 
-/** Once the work is cancelled, its next report throws, and that is what ends it. */
-export interface Steps {
-  /** Waits for the label to be drawn, since what follows may block the thread. */
-  begin: (label: string) => Promise<void>
-  measure: (label: string) => OnProgress
+/** How work reports its progress. After a Cancel the next report throws, which ends the work. */
+export interface ProgressReporter {
+  /** Shows a step with no percentage, and waits for it to be drawn before the work goes on. */
+  showStep: (label: string) => Promise<void>
+  /** Gives the callback through which a step reports how far it has come. */
+  trackStep: (label: string) => OnProgress
   throwIfCancelled: () => void
   signal: AbortSignal
 }
@@ -43,8 +44,9 @@ interface LongWork<Input, Result> {
   problem: string | null
 }
 
+/** Runs work that takes a while, such as an export, with progress and a Cancel. */
 export function useLongWork<Input, Result>(
-  work: (input: Input, steps: Steps) => Promise<Result>
+  work: (input: Input, reporter: ProgressReporter) => Promise<Result>
 ): LongWork<Input, Result> {
   const [step, setStep] = useState<Step>({ label: '' })
   const running = useRef<AbortController>(null)
@@ -54,7 +56,7 @@ export function useLongWork<Input, Result>(
     mutationFn: (input: Input) => {
       running.current?.abort()
       running.current = new AbortController()
-      return work(input, createSteps(setStep, running.current.signal))
+      return work(input, createReporter(setStep, running.current.signal))
     }
   })
 
@@ -74,7 +76,7 @@ export function useLongWork<Input, Result>(
   }
 }
 
-function createSteps(show: (step: Step) => void, signal: AbortSignal): Steps {
+function createReporter(show: (step: Step) => void, signal: AbortSignal): ProgressReporter {
   function throwIfCancelled(): void {
     if (signal.aborted) throw new InputError('cancelled', 'That was cancelled')
   }
@@ -82,13 +84,13 @@ function createSteps(show: (step: Step) => void, signal: AbortSignal): Steps {
   return {
     signal,
     throwIfCancelled,
-    begin: async (label) => {
+    showStep: async (label) => {
       throwIfCancelled()
       show({ label })
       await delay(TIME_TO_DRAW_MS)
       throwIfCancelled()
     },
-    measure: (label) => {
+    trackStep: (label) => {
       let shownAt = -Infinity
       return (done) => {
         throwIfCancelled()

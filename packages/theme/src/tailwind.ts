@@ -14,7 +14,8 @@ export const tailwindTheme = {
   spacing: inPixels(spacing)
 }
 
-// Untaught, tailwind-merge takes `text-row` for a colour and drops it beside `text-quiet`.
+// tailwind-merge must be told our sizes, or it takes `text-row` for a colour and drops it when
+// `text-quiet` follows.
 const merge = extendTailwindMerge({
   extend: {
     theme: { spacing: Object.keys(spacing), borderRadius: Object.keys(radii) },

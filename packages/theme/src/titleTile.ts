@@ -14,7 +14,7 @@ export interface TitleTile {
   discPlace?: (typeof DISC_PLACES)[number]
 }
 
-/** What stands in for a thumbnail. The title decides it, so one video's clips are told at a glance. */
+/** Drawn where there is no thumbnail. The title decides it, so a video's clips all look alike. */
 export function titleTile(title: string): TitleTile {
   const seed = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0)
   return {

@@ -25,15 +25,16 @@ export function AccountProvider(props: AccountProviderProps): ReactNode {
 }
 
 function AccountScope({ account, children }: AccountProviderProps): ReactNode {
-  const [queries] = useState(createQueryClient)
+  const [queryClient] = useState(createQueryClient)
 
-  useEffect(() => followLibrary(account.library, queries), [account, queries])
-  // Tags wait for the search index, which can be seconds behind. No list should wait with them.
-  useEffect(() => followLibrary(account.library, queries, ['tags']), [account, queries])
+  useEffect(() => followLibrary(account.library, queryClient), [account, queryClient])
+  // Reading tags waits for the search index, which can take seconds. They are followed separately,
+  // so that they do not hold up the lists.
+  useEffect(() => followLibrary(account.library, queryClient, ['tags']), [account, queryClient])
 
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </AccountContext>
   )
 }
@@ -43,7 +44,8 @@ function createQueryClient(): QueryClient {
     queryCache: new QueryCache({ onError: logError }),
     mutationCache: new MutationCache({ onError: logError }),
     defaultOptions: {
-      // SQLite is the store and works offline, so nothing waits for a network or outlives its screen.
+      // SQLite holds the data and works offline. So no query waits for the network, and no result
+      // is cached once its screen has closed.
       queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
       mutations: { networkMode: 'always', gcTime: 0 }
     }

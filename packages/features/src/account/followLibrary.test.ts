@@ -7,9 +7,9 @@ import { followLibrary } from './followLibrary.ts'
 /** A screen that shows a count, each read of which lasts until the test finishes it. */
 function openScreen() {
   const count = createStore(() => 0)
-  const queries = new QueryClient()
+  const queryClient = new QueryClient()
   const reads = []
-  const screen = new QueryObserver(queries, {
+  const screen = new QueryObserver(queryClient, {
     queryKey: ['library', 'count'],
     queryFn: () => {
       const seen = count.getState()
@@ -17,7 +17,7 @@ function openScreen() {
     }
   })
   screen.subscribe(() => {})
-  followLibrary(count, queries)
+  followLibrary(count, queryClient)
 
   return {
     reads,

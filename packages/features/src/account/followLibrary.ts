@@ -7,7 +7,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query'
  */
 export function followLibrary(
   library: Pick<Library, 'subscribe'>,
-  queries: QueryClient,
+  queryClient: QueryClient,
   queryKey: QueryKey = ['library']
 ): () => void {
   let lastRound = Promise.resolve()
@@ -15,9 +15,13 @@ export function followLibrary(
 
   async function readAgain(): Promise<void> {
     isRoundWaiting = false
-    // A first read that began before the change would be kept as current, so it finishes first.
-    await queries.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false })
-    await queries.invalidateQueries({ queryKey })
+    // TanStack Query does not restart a query's first read, and would keep its outdated result.
+    // So wait for the reads that are under way, and only then invalidate.
+    await queryClient.refetchQueries(
+      { queryKey, fetchStatus: 'fetching' },
+      { cancelRefetch: false }
+    )
+    await queryClient.invalidateQueries({ queryKey })
   }
 
   return library.subscribe(() => {

@@ -29,7 +29,7 @@ export function useMoveBoard(): (move: BoardMove) => Promise<string> {
   const { library } = useAccount()
 
   return useMutation({
-    // Moves in one scope take turns, so each of two quick taps starts from the other's result.
+    // Mutations with one scope run in order, so a quick second tap starts from the first's result.
     scope: { id: 'boardOrder' },
     mutationFn: async ({ boardId, places }: BoardMove) => {
       const ids = (await library.boards.list()).map(({ id }) => id)

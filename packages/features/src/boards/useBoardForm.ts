@@ -19,7 +19,7 @@ interface BoardFormOptions {
 
 export interface BoardForm extends BoardFields {
   error: string | null
-  /** A name was typed. A colour alone is one tap, and not worth a question. */
+  /** Only a typed name counts. A colour is one tap, so closing the form need not ask about it. */
   hasChanges: boolean
   isSaving: boolean
   change: (fields: Partial<BoardFields>) => void
@@ -32,7 +32,8 @@ export function useBoardForm({ board, palette, onSaved }: BoardFormOptions): Boa
   const unused = palette.find(({ value }) => !boards.some(({ color }) => color === value))
   // Only what the person changed is written, so a rename keeps a colour that sync brings meanwhile.
   const [edits, setEdits] = useState<Partial<BoardFields>>({})
-  const { name = '', color = (unused ?? palette[0]).value } = { ...board, ...edits }
+  const name = edits.name ?? board?.name ?? ''
+  const color = edits.color ?? board?.color ?? (unused ?? palette[0]).value
 
   const saving = useMutation({
     mutationFn: async () => {

@@ -41,10 +41,11 @@ export function useClipOrder(boardId: string, showUndo: Toasts['showUndo']): Cli
   const ids = unsaved ?? saved.data ?? []
 
   const moving = useMutation({
-    // Moves in one scope take turns.
+    // Mutations with one scope run in order, so quick moves are saved as they were made.
     scope: { id: 'clipOrder' },
     mutationFn: async ({ id, order }: { id: string; order: string[] }) => {
-      await library.clips.reorder(id, order[order.indexOf(id) - 1] ?? null)
+      const previousId = order[order.indexOf(id) - 1] ?? null
+      await library.clips.reorder(id, previousId)
       await saved.refetch()
     },
     onSettled: (_result, _error, { order }) =>
@@ -61,12 +62,12 @@ export function useClipOrder(boardId: string, showUndo: Toasts['showUndo']): Cli
   }
 
   const sorting = useLongWork(
-    async ({ sort, isReversed, outcome }: (typeof SORTS)[number], steps) => {
+    async ({ sort, isReversed, outcome }: (typeof SORTS)[number], reporter) => {
       const undo = (): Promise<void> => arrangeClips(library, ids)
       const sorted = await library.clips.ids({ boardId, sort })
       if (isReversed) sorted.reverse()
       try {
-        await arrangeClips(library, sorted, steps.measure('Sorting…'))
+        await arrangeClips(library, sorted, reporter.trackStep('Sorting…'))
       } catch (error) {
         await undo()
         throw error
@@ -76,7 +77,7 @@ export function useClipOrder(boardId: string, showUndo: Toasts['showUndo']): Cli
   )
 
   return {
-    ids: saved.data && ids,
+    ids: saved.data ? ids : undefined,
     error: saved.error,
     retry: () => void saved.refetch(),
     move,

@@ -42,6 +42,7 @@ export function useDeleteBoard(showUndo: Toasts['showUndo']): DeleteBoard {
   return async (boardId, choice) => {
     const ids = choice === 'delete' ? await library.clips.ids({ boardId }) : []
     const clips = await removeClips(library, ids)
+    // If the person cancelled partway through the clips, the board stays to hold the rest.
     const wasCancelled = choice === 'delete' && (await library.clips.count({ ids })) > 0
     if (wasCancelled) {
       return showUndo(`${countOf(clips.length, 'clip')} deleted`, () =>

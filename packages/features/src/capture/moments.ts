@@ -18,7 +18,7 @@ export interface MomentsState {
   moment: Moment | null
   /** The board that the next moment starts on. */
   lastBoardId: string | null
-  /** Why an edge did not go where it was sent. */
+  /** Why the start or the end did not move as far as was asked. */
   notice: string | null
   /** Why the last save failed. */
   problem: string | null
@@ -53,7 +53,7 @@ export async function openMoments(library: Library, newId: () => string): Promis
     problem: null
   }))
 
-  // The Library can save or discard what the card holds.
+  // "Continue editing" in the Library can save or discard the card's draft, which closes the card.
   library.drafts.store.subscribe(() => {
     if (unsaved.length > 0 && !findCardDraft(library)) setUnsaved([])
   })
@@ -64,13 +64,13 @@ export async function openMoments(library: Library, newId: () => string): Promis
     writeCardDraft(library, moments)
   }
 
-  function without({ id }: Moment): Moment[] {
+  function unsavedExcept({ id }: Moment): Moment[] {
     return unsaved.filter((moment) => moment.id !== id)
   }
 
   function edit(fields: Partial<Moment>, notice: string | null = null): void {
     const moment = unsaved.at(-1)
-    if (moment) setUnsaved([...without(moment), { ...moment, ...fields }], { notice })
+    if (moment) setUnsaved([...unsavedExcept(moment), { ...moment, ...fields }], { notice })
   }
 
   function move(moment: Moment, edge: RangeEdge, toMs: number): void {
@@ -91,9 +91,11 @@ export async function openMoments(library: Library, newId: () => string): Promis
 
   /** A tap or a Save that comes while a moment is being written joins that write. */
   function writeOnce(moment: Moment): Promise<void> {
-    const write =
-      writes.get(moment) ?? saveAsClip(library, moment).then(() => setUnsaved(without(moment)))
-    writes.set(moment, write)
+    let write = writes.get(moment)
+    if (!write) {
+      write = saveAsClip(library, moment).then(() => setUnsaved(unsavedExcept(moment)))
+      writes.set(moment, write)
+    }
     return write
   }
 

@@ -8,7 +8,7 @@ export interface OverruledNotice {
   dismiss: () => Promise<void>
 }
 
-/** Says which of this device's deletions did not stand, until the person dismisses it. */
+/** Names what was deleted here but came back because another device changed it, until dismissed. */
 export function useOverruledDeletions(): OverruledNotice | null {
   const { sync } = useAccount().library
   const { data: message } = useLibraryQuery(['overruledDeletions'], async ({ clips }) => {

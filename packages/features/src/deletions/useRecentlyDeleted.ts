@@ -31,7 +31,7 @@ export function useRecentlyDeleted({
   const isOnline = useIsOnline()
   const [toErase, setToErase] = useState<Erasable | null>(null)
 
-  // A clip that was deleted a moment ago, or offline, is listed only once the server has heard.
+  // The list comes from the server, so this device's unsent deletions are pushed before it is read.
   const flushed = useQuery({
     queryKey: ['flushDeletions', isOnline],
     queryFn: () => library.sync.flush().then(() => true)
@@ -44,10 +44,10 @@ export function useRecentlyDeleted({
     enabled: isOnline && flushed.isFetched
   })
 
-  // Restoring a clip changes the library, and so does a deletion on another device.
+  // A restore, or a deletion on another device, shows up as a change to the library.
   useEffect(() => library.subscribe(() => void refetch()), [library, refetch])
 
-  // A deletion between the reading of two pages moves a clip from the first to the second.
+  // A deletion between the reads of two pages shifts the list, which puts one clip on both.
   const clips = uniqBy(data?.pages.flatMap((page) => page.clips) ?? [], ({ clip }) => clip.id)
 
   function status(): RecentlyDeleted['status'] {

@@ -36,7 +36,7 @@ export function useContinueEditing(openClipId?: string): ContinueEditing {
   }
 }
 
-/** Every tap on the bubble makes a draft, and the list should not jump at each one. */
+/** Every capture makes a card draft. Listing those with no note would make the Library jump. */
 function isBlankCard(draft: Draft): boolean {
   return draft.kind === 'card' && describeDraft(draft).text === ''
 }

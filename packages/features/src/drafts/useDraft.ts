@@ -59,6 +59,7 @@ export function useHasDraft(kind: DraftKind, subject: string): boolean {
   return useDraft(kind, subject, {}).hasChanges
 }
 
+/** The fields whose values differ from those in `from`. */
 function differences(fields: Fields, from: Fields): Fields {
   return pickBy(fields, (value, name) => value !== from[name])
 }

@@ -3,7 +3,7 @@ import { linesInRange, MIN_CLIP_MS, type TimedLine, type TimeRange } from '@cuep
 export interface EdgeLine extends TimedLine {
   /** 'cut' is a line that the clip starts or ends in the middle of. */
   state: 'outside' | 'cut' | 'inside'
-  /** The clip's range after a tap, or null for a line that the clip cannot do without. */
+  /** The clip's range after a tap, or null if leaving the line out would leave no clip. */
   toggled: TimeRange | null
 }
 
@@ -24,34 +24,34 @@ export function edgeLines(
 ): EdgeLines {
   const { startMs, endMs } = range
   const lines = withinVideo(transcript, durationMs ?? Infinity)
-  const held = linesInRange(lines, range)
+  const linesInClip = linesInRange(lines, range)
   const before = lines.findLast((line) => line.endMs <= startMs)
   const after = lines.find((line) => line.startMs >= endMs)
-  const [first, second] = held
+  const [first, second] = linesInClip
   // A clip's only line is shown once, as its first.
-  const [nextToLast, last] = held.length > 1 ? held.slice(-2) : []
+  const [nextToLast, last] = linesInClip.length > 1 ? linesInClip.slice(-2) : []
 
-  function takenIn(line: TimedLine): TimeRange {
+  function rangeWith(line: TimedLine): TimeRange {
     return { startMs: Math.min(startMs, line.startMs), endMs: Math.max(endMs, line.endMs) }
   }
 
-  function heldLine(line: TimedLine, leftOut: TimeRange | undefined): EdgeLine {
+  function lineInClip(line: TimedLine, rangeWithout: TimeRange | undefined): EdgeLine {
     const isCut = line.startMs < startMs || line.endMs > endMs
-    if (isCut) return { ...line, state: 'cut', toggled: takenIn(line) }
-    const leavesAClip = leftOut && leftOut.endMs - leftOut.startMs >= MIN_CLIP_MS
-    return { ...line, state: 'inside', toggled: leavesAClip ? leftOut : null }
+    if (isCut) return { ...line, state: 'cut', toggled: rangeWith(line) }
+    const leavesAClip = rangeWithout && rangeWithout.endMs - rangeWithout.startMs >= MIN_CLIP_MS
+    return { ...line, state: 'inside', toggled: leavesAClip ? rangeWithout : null }
   }
 
   const atStart: EdgeLine[] = []
   const atEnd: EdgeLine[] = []
-  if (before) atStart.push({ ...before, state: 'outside', toggled: takenIn(before) })
-  if (first) atStart.push(heldLine(first, second && { startMs: second.startMs, endMs }))
-  if (last) atEnd.push(heldLine(last, nextToLast && { startMs, endMs: nextToLast.endMs }))
-  if (after) atEnd.push({ ...after, state: 'outside', toggled: takenIn(after) })
-  return { atStart, betweenCount: Math.max(0, held.length - 2), atEnd }
+  if (before) atStart.push({ ...before, state: 'outside', toggled: rangeWith(before) })
+  if (first) atStart.push(lineInClip(first, second && { startMs: second.startMs, endMs }))
+  if (last) atEnd.push(lineInClip(last, nextToLast && { startMs, endMs: nextToLast.endMs }))
+  if (after) atEnd.push({ ...after, state: 'outside', toggled: rangeWith(after) })
+  return { atStart, betweenCount: Math.max(0, linesInClip.length - 2), atEnd }
 }
 
-/** A last caption can outlast its video, and a clip cannot. */
+/** A last caption can end after its video does. A clip may not, so the lines are cut to fit. */
 function withinVideo(lines: TimedLine[], durationMs: number): TimedLine[] {
   return lines
     .filter((line) => line.startMs < durationMs)

@@ -54,7 +54,7 @@ export interface ClipForm extends OpenedClip {
 /** A field shows the stored clip, and so follows sync, until the person changes it. */
 export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
   const { library } = useAccount()
-  const queries = useQueryClient()
+  const queryClient = useQueryClient()
 
   const stored = { ...rangeTexts(clip), note: clip.note, boardId: clip.board?.id ?? null }
   const draft = useDraft('clip', clip.id, stored)
@@ -71,12 +71,10 @@ export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
   const saving = useMutation({
     mutationFn: async (sent: DraftFields<'clip'>) => {
       const values: ClipFields = { ...rangeFields.range, note, boardId }
-      await library.clips.edit(
-        clip,
-        pickBy(values, (_, field) => field in sent)
-      )
+      const changedValues = pickBy(values, (_, field) => field in sent)
+      await library.clips.edit(clip, changedValues)
       // The clip is read before the draft goes, so that no field shows its old value in between.
-      queries.setQueryData(['library', 'clip', clip.id], await library.clips.get(clip.id))
+      queryClient.setQueryData(['library', 'clip', clip.id], await library.clips.get(clip.id))
       draft.markSaved(sent)
     }
   })
@@ -107,7 +105,7 @@ export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
   }
 }
 
-/** An editor reports the note that it was given, in its own spelling, before anyone has typed. */
+/** The note editor rewrites a note's JSON as it loads it. That alone must not count as a change. */
 function isSameNote(fromEditor: string, stored: string): boolean {
   return fromEditor === noteFromEditor(noteDocument(stored))
 }

@@ -16,7 +16,7 @@ export function useClipPlace({ id, video }: FullClip): ClipPlace {
   const { data: stored = [] } = useLibraryQuery(['clipIdsOfVideo', video.id], ({ clips }) =>
     clips.ids(clipsOfVideo(video.id))
   )
-  // A clip that was deleted while it is open has no place.
+  // A clip that was deleted while it is open is no longer in the list, so it gets no neighbours.
   const ids = stored.includes(id) ? stored : [id]
   const index = ids.indexOf(id)
   const hasOthers = ids.length > 1

@@ -40,23 +40,24 @@ export function useBackup({ saveFile, showError }: PlatformActions): BackingUp {
   const { library } = useAccount()
   const syncFirst = useSyncFirst()
 
-  const work = useLongWork(async ({ isWarned }: { isWarned: boolean }, steps) => {
-    const isSynced = !isWarned && (await syncFirst.run(steps))
+  const work = useLongWork(async ({ isConfirmed }: { isConfirmed: boolean }, reporter) => {
+    // Once the person has confirmed the warning, the sync that just failed is not tried again.
+    const isSynced = !isConfirmed && (await syncFirst.run(reporter))
     const hasLoaded = isSynced || library.sync.status.getState().lastSyncedAt !== null
-    if (!hasLoaded && !isWarned) return 'notLoaded'
+    if (!hasLoaded && !isConfirmed) return 'notLoaded'
 
-    await saveFile(backUp(library, steps.measure('Writing the backup…')))
-    return isSynced ? 'whole' : 'behind'
+    await saveFile(backUp(library, reporter.trackStep('Writing the backup…')))
+    return isSynced ? 'complete' : 'notSynced'
   })
 
-  function start(isWarned: boolean): void {
-    if (!work.progress) work.start({ isWarned }, { onError: showError })
+  function start(isConfirmed: boolean): void {
+    if (!work.progress) work.start({ isConfirmed }, { onError: showError })
   }
 
   return {
     title: 'Back up',
     detail:
-      work.result === 'behind'
+      work.result === 'notSynced'
         ? 'Cuepin could not sync first, so that backup may lack what your other devices saved'
         : 'Your whole library in one file',
     progress: syncFirst.withSkip(work.progress),

@@ -15,13 +15,14 @@ export interface StyleChoice {
 /** A paper keeps to one style, so the device remembers the last choice. */
 export function useCitationStyle(): StyleChoice {
   const { deviceValues } = useAccount().library
-  const queries = useQueryClient()
-  // React's own state, unlike a query's, is drawn before the next press is handled.
+  const queryClient = useQueryClient()
+  // The query updates a moment late, so a Copy just after a choice would use the old style.
+  // React state updates before the next press is handled.
   const [chosen, setChosen] = useState<CitationStyle>()
   const remembered = useLibraryQuery([KEY], () => deviceValues.get(KEY, z.enum(CITATION_STYLES)))
   const remembering = useMutation({
     mutationFn: (style: CitationStyle) => deviceValues.set(KEY, style),
-    onSuccess: () => queries.invalidateQueries({ queryKey: ['library', KEY] })
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['library', KEY] })
   })
 
   return {

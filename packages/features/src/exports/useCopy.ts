@@ -15,7 +15,7 @@ export function useCopy({ copy, showError }: PlatformActions): CopyState {
   const { mutate, reset, isSuccess } = useMutation({
     mutationFn: async (wanted: StyledText[] | Promise<StyledText[]>) => {
       const paragraphs = await wanted
-      // HTML is only for italics: it would cost a BibTeX entry its lines.
+      // HTML is added only for italics, as a BibTeX entry pasted as HTML loses its line breaks.
       const hasItalics = paragraphs.flat().some(({ isItalic }) => isItalic)
       return copy(asPlainText(paragraphs), hasItalics ? asHtml(paragraphs) : undefined)
     },

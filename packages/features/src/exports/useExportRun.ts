@@ -8,7 +8,7 @@ import {
 import { streamClips, type ClipQuery } from '@cuepin/library'
 import { useEffect } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useLongWork, type Progress, type Steps } from '../useLongWork.ts'
+import { useLongWork, type Progress, type ProgressReporter } from '../useLongWork.ts'
 
 interface ExportJob extends ExportOptions {
   query: ClipQuery
@@ -27,12 +27,13 @@ interface ExportRun {
 /** Makes one file at a time. Closing the sheet or dialog cancels it. */
 export function useExportRun(onDone: () => void): ExportRun {
   const { library } = useAccount()
-  const work = useLongWork(({ query, format, deliver, ...options }: ExportJob, steps) => {
-    const clips = streamClips(library, query, steps.measure('Writing your clips…'))
+  const work = useLongWork(({ query, format, deliver, ...options }: ExportJob, reporter) => {
+    const clips = streamClips(library, query, reporter.trackStep('Writing your clips…'))
     const file = exportClips(clips, format, options)
-    return deliver({ ...file, parts: untilCancelled(file.parts, steps) })
+    return deliver({ ...file, parts: untilCancelled(file.parts, reporter) })
   })
-  useEffect(() => work.reset, [work.reset])
+  const cancelOnUnmount = work.reset
+  useEffect(() => cancelOnUnmount, [cancelOnUnmount])
 
   return {
     start: (job) => {
@@ -43,7 +44,11 @@ export function useExportRun(onDone: () => void): ExportRun {
   }
 }
 
-async function* untilCancelled(parts: OutputFile['parts'], steps: Steps): AsyncIterable<FilePart> {
+/** A Cancel can come after the last clip. Throwing then keeps the file from being saved. */
+async function* untilCancelled(
+  parts: OutputFile['parts'],
+  reporter: ProgressReporter
+): AsyncIterable<FilePart> {
   yield* parts
-  steps.throwIfCancelled()
+  reporter.throwIfCancelled()
 }

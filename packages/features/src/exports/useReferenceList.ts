@@ -36,11 +36,11 @@ export function useReferenceList(
   platform: PlatformActions
 ): ReferenceList {
   const { library } = useAccount()
-  const queries = useQueryClient()
+  const queryClient = useQueryClient()
   const { style, chooseStyle } = useCitationStyle()
 
-  const { start, reset, progress, problem, result } = useLongWork(async (_: void, steps) => {
-    const clips = streamClips(library, query, steps.measure('Reading your clips…'))
+  const { start, reset, progress, problem, result } = useLongWork(async (_: void, reporter) => {
+    const clips = streamClips(library, query, reporter.trackStep('Reading your clips…'))
     const videos: ShownVideo[] = []
     for await (const video of videosOf(clips)) videos.push(video)
     return videos
@@ -62,22 +62,24 @@ export function useReferenceList(
     enabled: result !== undefined,
     placeholderData: keepPreviousData
   })
-  const getReferences = (): Promise<StyledText[]> => queries.fetchQuery(listQuery)
+  const getReferences = (): Promise<StyledText[]> => queryClient.fetchQuery(listQuery)
 
   async function save(): Promise<void> {
     await platform.saveFile(referenceFile(await getReferences(), style, title))
   }
 
-  const hidden = references.length - REFERENCES_SHOWN
-  const rest = hidden > 0 ? [[{ text: `… and ${countOf(hidden, 'more', 'more')}` }]] : []
+  const shown = references.slice(0, REFERENCES_SHOWN)
+  const hiddenCount = references.length - shown.length
+  if (hiddenCount > 0) shown.push([{ text: `… and ${countOf(hiddenCount, 'more', 'more')}` }])
+
   return {
     style,
     chooseStyle,
-    // Closing the list is what cancels it.
+    // No Cancel button is drawn, because closing the sheet or dialog cancels the work.
     progress: progress && { ...progress, cancel: undefined },
     problem,
     heading: countOf(references.length, 'reference'),
-    shown: [...references.slice(0, REFERENCES_SHOWN), ...rest],
+    shown,
     hint: describeMissingDetails(videos),
     getReferences,
     save: () => void save().catch(platform.showError)

@@ -55,20 +55,20 @@ export function useRestore({ pickFile, showToast, showError }: PlatformActions):
   const syncFirst = useSyncFirst()
   const [bringBackDeleted, setBringBackDeleted] = useState(false)
 
-  const checking = useLongWork(async (file: ChosenFile, steps): Promise<CheckedBackup> => {
-    const backup = await readBackupFile(file, steps.measure('Checking the file…'))
-    // So that a clip deleted on another device counts as deleted.
-    const isSynced = await syncFirst.run(steps)
-    const comparing = steps.measure('Comparing with your library…')
+  const checking = useLongWork(async (file: ChosenFile, reporter): Promise<CheckedBackup> => {
+    const backup = await readBackupFile(file, reporter.trackStep('Checking the file…'))
+    // Sync first, so that a clip that another device deleted counts as deleted in the preview.
+    const isSynced = await syncFirst.run(reporter)
+    const comparing = reporter.trackStep('Comparing with your library…')
     return { backup, isSynced, preview: await previewRestore(library, backup, comparing) }
   })
 
-  const restoring = useLongWork(async ({ backup, preview }: CheckedBackup, steps) => {
+  const restoring = useLongWork(async ({ backup, preview }: CheckedBackup, reporter) => {
     await restoreBackup(
       library,
       backup,
       { bringBackDeleted },
-      steps.measure('Restoring. Keep Cuepin open…')
+      reporter.trackStep('Restoring. Keep Cuepin open…')
     )
     const outcome = describeRestored(preview, bringBackDeleted)
     showToast(outcome)

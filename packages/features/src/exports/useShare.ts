@@ -6,7 +6,7 @@ import type { Progress } from '../useLongWork.ts'
 import type { ClipSource } from './clipSource.ts'
 import { useExportRun } from './useExportRun.ts'
 
-/** Android fails to pass on, and messengers cut off, a text that is much longer. */
+/** A longer text is saved as a file, since Android's share sheet or a messenger may not take it. */
 const LONGEST_MESSAGE = 60_000
 
 interface ShareChoice {
@@ -26,7 +26,7 @@ export interface ShareChoices {
   problem: string | null
 }
 
-/** The choice to include notes is never remembered, so that an earlier choice cannot give one away. */
+/** The choice to include notes is never remembered, so that no note is shared by accident. */
 export function useShare(
   { title, query }: ClipSource,
   platform: PlatformActions,

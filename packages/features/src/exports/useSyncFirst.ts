@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
-import type { Progress, Steps } from '../useLongWork.ts'
+import type { Progress, ProgressReporter } from '../useLongWork.ts'
 
 const OFFER_SKIP_AFTER_MS = 3000
 
 interface SyncFirst {
   /** Gives false if the sync failed or was skipped. Offline, it ends at once. */
-  run: (steps: Steps) => Promise<boolean>
+  run: (reporter: ProgressReporter) => Promise<boolean>
   /** The work's progress, with Skip once the sync has taken a while. */
   withSkip: (progress: Progress | null) => Progress | null
 }
@@ -16,8 +16,8 @@ export function useSyncFirst(): SyncFirst {
   const { sync } = useAccount().library
   const [offer, setOffer] = useState<Pick<Progress, 'skip'>>({})
 
-  async function run({ begin, signal, throwIfCancelled }: Steps): Promise<boolean> {
-    await begin('Syncing first…')
+  async function run({ showStep, signal, throwIfCancelled }: ProgressReporter): Promise<boolean> {
+    await showStep('Syncing first…')
     let timer: ReturnType<typeof setTimeout> | undefined
     const skipped = new Promise<boolean>((resolve) => {
       const skip = (): void => resolve(false)

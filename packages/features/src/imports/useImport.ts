@@ -5,14 +5,14 @@ import type { PickedFile, PlatformActions } from '../platformActions.ts'
 import { useLongWork, type Progress } from '../useLongWork.ts'
 
 const FILE_KINDS = ['.txt', '.md', '.csv', '.tsv', '.json']
-/** A text field stutters with more. */
+/** A longer list is read but not put in the text field, where it would make typing slow. */
 const LONGEST_IN_FIELD = 30_000
 
 type ListSource = string | PickedFile
 
 let handedOver: ListSource | undefined
 
-/** Leaves a list for the Import screen that opens next, since a route has no room for one. */
+/** Keeps a list for the Import screen that opens next, as it is too large to go in a route. */
 export function handOverList(source: ListSource): void {
   handedOver = source
 }
@@ -35,21 +35,22 @@ export interface ImportForm {
   list: ClipList | undefined
   /** Goes back from the preview to the field. */
   closePreview: () => void
-  /** For when the list has been imported. */
+  /** Call it once the list is imported. It discards the draft that the list was read from. */
   finish: () => void
 }
 
 /** The first step of an import, from text or a file to a list of clips. */
 export function useImport({ pickFile, showError }: PlatformActions): ImportForm {
-  // A pasted list waits in the field, to be corrected there. Only what is then typed is a draft.
+  // A pasted list stays in the field, so that it can be corrected. It becomes a draft once edited.
   const [pasted, setPasted] = useState('')
   const draft = useDraft('clipList', '', { text: pasted })
   const { text } = draft.values
 
-  const reading = useLongWork(async (source: ListSource, steps) => {
-    const onProgress = steps.measure('Reading the list…')
-    if (typeof source !== 'string')
+  const reading = useLongWork(async (source: ListSource, reporter) => {
+    const onProgress = reporter.trackStep('Reading the list…')
+    if (typeof source !== 'string') {
       return readLongClipList(await readListFile(source), source.name, onProgress)
+    }
     if (source.length <= LONGEST_IN_FIELD) setPasted(source)
     return readLongClipList(source, '', onProgress)
   })

@@ -16,7 +16,7 @@ interface PreviewOptions {
 }
 
 export interface ImportPreviewState {
-  /** Null if the list names several videos, and one for every clip. */
+  /** The link field. Null if the list has several videos and every clip names its own. */
   link: {
     text: string
     type: (text: string) => void
@@ -53,11 +53,11 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
   const hasLinkField = lacksVideo || onlyVideoId !== null
   const needsLink = hasLinkField && !video.link
 
-  const planning = useLongWork((youtubeVideoId: string | null, steps) => {
+  const planning = useLongWork((youtubeVideoId: string | null, reporter) => {
     const clips = list.clips.map((clip) =>
       onlyVideoId || hasNoVideo(clip) ? { ...clip, youtubeVideoId } : clip
     )
-    return planImport(library, clips, steps.measure('Comparing with your library…'))
+    return planImport(library, clips, reporter.trackStep('Comparing with your library…'))
   })
   const { start: plan, reset: stopPlanning } = planning
   const linkedId = video.link?.videoId ?? null
@@ -67,12 +67,13 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
   }, [plan, stopPlanning, linkedId])
 
   const newClips = planning.result?.newClips ?? []
-  const importing = useLongWork(async (_: void, steps) => {
-    const undo = await importClips(library, newClips, boardId, steps.measure('Importing…'))
+  const importing = useLongWork(async (_: void, reporter) => {
+    const undo = await importClips(library, newClips, boardId, reporter.trackStep('Importing…'))
     options.showUndo(`${countOf(newClips.length, 'clip')} imported`, undo)
   })
   // Leaving the screen cancels the import, since its progress and its Cancel would be out of sight.
-  useEffect(() => importing.reset, [importing.reset])
+  const cancelOnUnmount = importing.reset
+  useEffect(() => cancelOnUnmount, [cancelOnUnmount])
 
   function confirm(): void {
     setHasTriedToConfirm(true)
@@ -85,6 +86,9 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
   const tabs = planning.result ? previewTabs(planning.result, list.unreadLines) : []
   const shown = tabs.find(({ value }) => value === chosenTab) ?? tabs[0]
 
+  // Planning starts by itself and restarts with each new link, so it offers no Cancel.
+  const planningProgress = planning.progress && { ...planning.progress, cancel: undefined }
+  const linkProblem = hasTriedToConfirm && needsLink ? 'Add the link to the video first' : null
   const link = {
     text: linkText,
     type: setLinkText,
@@ -101,12 +105,8 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
     chooseTab,
     explanation: shown?.explanation ?? '',
     items: shown?.items ?? [],
-    progress:
-      importing.progress ?? (planning.progress && { ...planning.progress, cancel: undefined }),
-    problem:
-      importing.problem ??
-      planning.problem ??
-      (hasTriedToConfirm && needsLink ? 'Add the link to the video first' : null),
+    progress: importing.progress ?? planningProgress,
+    problem: importing.problem ?? planning.problem ?? linkProblem,
     confirmLabel:
       newClips.length > 0 ? `Import ${countOf(newClips.length, 'clip')}` : 'Nothing new to import',
     canConfirm: newClips.length > 0,
@@ -114,7 +114,7 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
   }
 }
 
-/** A title is enough: Cuepin's own exports have no link for a clip that never got one. */
+/** A title alone names a video, because Cuepin's own exports can hold clips that have no link. */
 function hasNoVideo({ youtubeVideoId, title }: ListedClip): boolean {
   return youtubeVideoId === null && title === undefined
 }

@@ -20,7 +20,8 @@ import { useSettings } from '../library/useLibraryQuery.ts'
 import { useLinkedVideo, type LinkedVideo } from '../links/useLinkedVideo.ts'
 import { handOverList } from './useImport.ts'
 
-// Until a time is typed it is left out: the start follows the link, and the end the start.
+// The times are undefined until typed. Meanwhile the start is the link's time, and the end is the
+// default clip length later.
 type NewClipFields = Omit<Required<DraftFields<'newClip'>>, keyof RangeTexts> & Partial<RangeTexts>
 
 interface NewClipOptions {
@@ -123,7 +124,7 @@ function useTimes(
   })
 }
 
-/** The start's own field says what is wrong with it. */
+/** The error can be dropped here, because the start's own field shows it. */
 function timeOrZero(text: string): number {
   try {
     return parseTime(text)

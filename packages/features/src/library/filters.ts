@@ -4,7 +4,7 @@ import { useEffect } from 'react'
 import { useBoards } from './useLibraryQuery.ts'
 import { useTags } from './useTags.ts'
 
-/** A rarer tag gets its chip when it is tapped on a clip. */
+/** Only the most used tags get a chip. Any other gets one while it is the filter. */
 const MOST_TAG_CHIPS = 30
 
 export const LIBRARY_VIEWS = [
@@ -44,7 +44,7 @@ export interface FilterChoice {
   press: () => void
 }
 
-/** The Library's chips. A filter ends when its chip goes, as a board's does with the board. */
+/** The Library's chips. A filter is cleared once its board or tag no longer exists. */
 export function useFilterChips(filters: Filters, change: ChangeFilters): FilterChoice[] {
   const chips = [...useBoardChips(filters, change), ...useTagChips(filters, change)]
   const all = {

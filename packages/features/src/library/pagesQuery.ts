@@ -6,19 +6,20 @@ const PAGES_HELD = 8
 
 export type ReadPage<Item> = (cursor?: ClipCursor) => Promise<PageEnds & { items: Item[] }>
 
-export interface AnsweredPage<Item> extends PageEnds {
+export interface ListPage<Item> extends PageEnds {
   items: Item[]
   query: ClipQuery
 }
 
+/** The query behind `usePagedList`. It is free of React so that the benchmarks can run it. */
 export function pagesQuery<Item>(
   name: string,
   query: ClipQuery,
   readPage: ReadPage<Item>
 ): InfiniteQueryObserverOptions<
-  AnsweredPage<Item>,
+  ListPage<Item>,
   Error,
-  InfiniteData<AnsweredPage<Item>>,
+  InfiniteData<ListPage<Item>>,
   QueryKey,
   ClipCursor | undefined
 > {

@@ -2,12 +2,12 @@ import type { ClipQuery, LibraryClip, ListedVideo } from '@cuepin/library'
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { pagesQuery, type AnsweredPage, type ReadPage } from './pagesQuery.ts'
+import { pagesQuery, type ListPage, type ReadPage } from './pagesQuery.ts'
 
 export interface PagedList<Item> {
   /** Undefined until the first page is read. A new search shows the old rows until it has its own. */
   items: Item[] | undefined
-  /** The query that `items` answers, which is the old one for that moment. */
+  /** The query that `items` came from. It is the previous one while a new search is being read. */
   query: ClipQuery
   error: Error | null
   hasPrevious: boolean
@@ -60,7 +60,7 @@ function usePagedList<Item extends { id: string }>(
 }
 
 function joinPages<Item extends { id: string }>(data: {
-  pages: AnsweredPage<Item>[]
+  pages: ListPage<Item>[]
 }): Partial<PagedList<Item>> {
   const items = data.pages.flatMap((page) => page.items)
   // An edit between the reads of two pages can put one item on both.

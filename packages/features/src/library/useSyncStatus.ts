@@ -41,7 +41,7 @@ export interface FirstSync {
   retry: (() => void) | null
 }
 
-/** Until one sync has finished, an empty library does not mean an empty account. Then it is null. */
+/** What an empty Library says while its clips may still be on the server. Null after one sync. */
 export function useFirstSync(): FirstSync | null {
   const { sync } = useAccount().library
   const { phase, problem, lastSyncedAt } = useStore(sync.status)

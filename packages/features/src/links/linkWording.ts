@@ -3,9 +3,12 @@ import {
   endsPastVideo,
   formatRange,
   formatTime,
+  sharedFacts,
   type FullClip,
+  type ShownVideo,
   type TimeRange,
-  type VideoFacts
+  type VideoFacts,
+  type VideoMatch
 } from '@cuepin/core'
 import type { LinkChange, LinkChangePreview, LinkScope } from '@cuepin/library'
 
@@ -57,9 +60,19 @@ export function nameClips(clips: TimeRange[]): string {
   const starts = clips.slice(0, MOST_CLIPS_NAMED).map(({ startMs }) => formatTime(startMs))
   if (clips.length > starts.length) starts.push(`${clips.length - starts.length} more`)
 
-  const last = starts.pop() ?? ''
-  const list = starts.length > 0 ? `${starts.join(', ')} and ${last}` : last
-  return `${countOf(clips.length, 'clip')}, at ${list}`
+  return `${countOf(clips.length, 'clip')}, at ${joinWithAnd(starts)}`
+}
+
+/** What a search result has in common with the clipped video: "Same title and length". */
+export function describeLikeness(video: ShownVideo, match: VideoMatch): string | null {
+  const facts = sharedFacts(video, match)
+  return facts.length > 0 ? `Same ${joinWithAnd(facts)}` : null
+}
+
+/** "a, b and c". Hermes has no `Intl.ListFormat`. */
+function joinWithAnd(words: string[]): string {
+  if (words.length <= 1) return words.join('')
+  return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`
 }
 
 /** Nothing when the link goes only to the clip that is on screen. */
@@ -80,8 +93,9 @@ export function scopeChoices({ clips }: LinkChangePreview): ScopeChoice[] {
 
   if (clips.captures.length > 1) offer('captures', 'All captured from this video')
   offer('thisClip', 'Only this clip')
-  if (clips.everyClip.length > clips.captures.length)
+  if (clips.everyClip.length > clips.captures.length) {
     offer('everyClip', 'Every clip with this link')
+  }
   return choices
 }
 

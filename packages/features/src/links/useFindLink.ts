@@ -1,4 +1,4 @@
-import { searchLink, sharedFacts, type ShownVideo, type VideoMatch } from '@cuepin/core'
+import { searchLink, type ShownVideo, type VideoMatch } from '@cuepin/core'
 import { useEffect } from 'react'
 import { useAccount, useIsOnline } from '../account/AccountProvider.tsx'
 import type { Toasts } from '../platformActions.ts'
@@ -8,6 +8,7 @@ import {
   useYouTubeConsent,
   type ConsentQuestion
 } from '../youtube/useYouTubeConsent.ts'
+import { describeLikeness } from './linkWording.ts'
 import { useSetLink } from './useLinkField.ts'
 
 export const WHAT_A_SEARCH_SENDS =
@@ -73,7 +74,7 @@ export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
 
   return {
     isSearching,
-    matches: matches.map((match) => ({ ...match, likeness: likenessOf(video, match) })),
+    matches: matches.map((match) => ({ ...match, likeness: describeLikeness(video, match) })),
     notice: hasNoMatches ? findNotice() : null,
     action: findAction(),
     question,
@@ -83,11 +84,4 @@ export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
       if (clipId) await setLink(clipId, match)
     }
   }
-}
-
-function likenessOf(video: ShownVideo, match: VideoMatch): string | null {
-  const facts = sharedFacts(video, match)
-  const last = facts.pop()
-  if (!last) return null
-  return facts.length > 0 ? `Same ${facts.join(', ')} and ${last}` : `Same ${last}`
 }

@@ -60,7 +60,7 @@ export function useLinkField(clipId: string, lookUpTitle: LookUpTitle, toasts: T
     setQuestion(null)
     await setLink(clipId, link, options)
     draft.markSaved({ text })
-    // Called here, because `mutate` drops its callbacks once the field has made way for a player.
+    // A saved link unmounts the field, and `mutate` skips the callbacks of an unmounted component.
     onSaved?.()
   }
 

@@ -25,7 +25,7 @@ export const VIDEO_DETAILS_HINT =
 
 type Detail = (typeof VIDEO_DETAILS)[number]['name']
 
-const READERS = {
+const PARSERS = {
   title: (text: string) => parseInput(videoSchema.shape.title, text),
   channel: (text: string) => parseInput(videoSchema.shape.channel, text),
   uploadedOn: (text: string) => parseUploadDate(text)
@@ -58,14 +58,12 @@ export function useVideoDetails(video: ShownVideo): VideoDetails {
   const saving = useMutation({
     mutationFn: async () => {
       const facts = {
-        title: READERS.title(texts.title),
-        channel: READERS.channel(texts.channel),
-        uploadedOn: READERS.uploadedOn(texts.uploadedOn)
+        title: PARSERS.title(texts.title),
+        channel: PARSERS.channel(texts.channel),
+        uploadedOn: PARSERS.uploadedOn(texts.uploadedOn)
       }
-      await library.videos.correct(
-        video.id,
-        pickBy(facts, (_, detail) => detail in draft.changes)
-      )
+      const changedFacts = pickBy(facts, (_, detail) => detail in draft.changes)
+      await library.videos.correct(video.id, changedFacts)
       draft.markSaved(draft.changes)
     }
   })
@@ -89,7 +87,7 @@ export function useVideoDetails(video: ShownVideo): VideoDetails {
 
 function problemOf(text: string, detail: Detail): string | null {
   try {
-    READERS[detail](text)
+    PARSERS[detail](text)
     return null
   } catch (error) {
     return describeError(error)

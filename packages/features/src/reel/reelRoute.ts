@@ -11,9 +11,10 @@ const paramsSchema = z.object({
 
 /** The route, in either app, that plays the clips of a list in that list's order. */
 export function reelRoute(query: ClipQuery): `/reel?${string}` {
-  const params = Object.entries(paramsSchema.parse(query))
-    .filter(([, value]) => value)
-    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+  const params: string[] = []
+  for (const [name, value] of Object.entries(paramsSchema.parse(query))) {
+    if (value) params.push(`${name}=${encodeURIComponent(value)}`)
+  }
   return `/reel?${params.join('&')}`
 }
 

@@ -8,10 +8,10 @@ export interface ReelState {
   index: number | null
   /** Goes up each time a clip is to start, also when it is the same clip again. */
   playCount: number
-  /** A skip carries on the way that the person was going. */
+  /** After Previous, a clip that cannot play is skipped backwards and not forwards. */
   isGoingBack: boolean
   isRepeating: boolean
-  /** Not tried again until a restart, which is why a reel that cannot play comes to an end. */
+  /** These are not tried again until a restart, so a repeating reel that cannot play still ends. */
   skipped: SkippedClip[]
 }
 
@@ -52,13 +52,15 @@ export function advanceReel(ids: string[], state: ReelState, action: ReelAction)
 function goForward(ids: string[], state: ReelState): ReelState {
   const indexes = playableIndexes(ids, state)
   const later = indexes.find((index) => index > (state.index ?? Infinity))
-  return goTo(state, later ?? (state.isRepeating ? indexes[0] : undefined))
+  const afterLast = state.isRepeating ? indexes[0] : undefined
+  return goTo(state, later ?? afterLast)
 }
 
 function goBack(ids: string[], state: ReelState): ReelState {
   const indexes = playableIndexes(ids, state)
   const earlier = indexes.findLast((index) => index < (state.index ?? Infinity))
-  return { ...goTo(state, earlier ?? indexes.at(state.isRepeating ? -1 : 0)), isGoingBack: true }
+  const beforeFirst = state.isRepeating ? indexes.at(-1) : indexes[0]
+  return { ...goTo(state, earlier ?? beforeFirst), isGoingBack: true }
 }
 
 function goTo(state: ReelState, index: number | undefined): ReelState {
@@ -67,5 +69,9 @@ function goTo(state: ReelState, index: number | undefined): ReelState {
 
 function playableIndexes(ids: string[], { skipped }: ReelState): number[] {
   const skippedIds = new Set(skipped.map(({ id }) => id))
-  return ids.flatMap((id, index) => (skippedIds.has(id) ? [] : index))
+  const indexes: number[] = []
+  for (const [index, id] of ids.entries()) {
+    if (!skippedIds.has(id)) indexes.push(index)
+  }
+  return indexes
 }

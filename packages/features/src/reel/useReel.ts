@@ -50,7 +50,7 @@ export interface Reel {
 interface ReelQueue {
   /** The clips to play, in order. */
   ids: string[]
-  /** Left out from the start. */
+  /** The clips with no link, which count as skipped from the start. */
   unlinked: SkippedClip[]
 }
 
@@ -69,7 +69,9 @@ export function useReel(query: ClipQuery): Reel {
     REEL_START
   )
 
-  const [id = '', ...laterIds] = index === null ? [] : ids.slice(index, index + 1 + UP_NEXT_SHOWN)
+  const shownIds = index === null ? [] : ids.slice(index, index + 1 + UP_NEXT_SHOWN)
+  // The id is blank while the queue is being read, and once the reel is over.
+  const [id = '', ...laterIds] = shownIds
   const { data: clip, error } = useClip(id)
   const later = useLibraryQuery(['upNext', laterIds], async ({ clips }) =>
     sortBy(await clips.list({ ids: laterIds }), [(next) => laterIds.indexOf(next.id)])

@@ -3,7 +3,7 @@ import type { Library } from '@cuepin/library'
 import { chunk } from 'es-toolkit'
 import { create } from 'zustand'
 
-/** A capture is saved between two batches, so one must not take long. */
+/** A capture waits for the batch that is under way, so a batch must be short. */
 const CLIPS_PER_BATCH = 100
 /** Progress that is over sooner than this would only flash. */
 const SHOW_AFTER_MS = 300

@@ -1,5 +1,6 @@
 import { countOf } from '@cuepin/core'
 import { useAccount } from '../account/AccountProvider.tsx'
+import type { Toasts } from '../platformActions.ts'
 import { bringBackClips, moveClips, removeClips } from './bulkEdit.ts'
 
 export interface ClipActions {

@@ -35,7 +35,7 @@ export function useSignOut(session: Pick<Session, 'signOut'>): SignOut {
   const { library } = useAccount()
   const leaving = useMutation({
     mutationFn: async () => {
-      const atRisk = await sendAndCountRest(library)
+      const atRisk = await pushAndCountUnsaved(library)
       if (atRisk.changes + atRisk.drafts === 0) await session.signOut()
       return atRisk
     }
@@ -61,7 +61,8 @@ export function useSignOut(session: Pick<Session, 'signOut'>): SignOut {
   }
 }
 
-async function sendAndCountRest({
+/** Pushes what it can within the time limit, and counts what signing out would still lose. */
+async function pushAndCountUnsaved({
   sync,
   drafts
 }: Library): Promise<{ changes: number; drafts: number }> {

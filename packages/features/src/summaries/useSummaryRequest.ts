@@ -26,12 +26,12 @@ export interface SummaryRequest {
 export function useSummaryRequest(clip: FullClip): SummaryRequest {
   const { backend, library, requestSummary } = useAccount()
   const isOnline = useIsOnline()
-  const queries = useQueryClient()
+  const queryClient = useQueryClient()
   const summaryKey = ['summary', clip.id]
 
   function takeReply({ summary, remainingToday }: SummaryReply): Summary {
-    queries.setQueryData(ALLOWANCE_KEY, { remainingToday })
-    // A reply shows at once, but only sync writes to the library.
+    queryClient.setQueryData(ALLOWANCE_KEY, { remainingToday })
+    // The reply is only shown. A sync is what stores the summary in the library, so start one.
     if (summary.updatedAt !== clip.summary?.updatedAt) void library.sync.runDue()
     return summary
   }
@@ -52,11 +52,11 @@ export function useSummaryRequest(clip: FullClip): SummaryRequest {
   const request = useMutation({
     mutationKey: summaryKey,
     mutationFn: async () => {
-      queries.setQueryData(summaryKey, takeReply(await requestSummary(clip.id)))
+      queryClient.setQueryData(summaryKey, takeReply(await requestSummary(clip.id)))
     },
     onError: (error) => {
       if (hasCode(error, SUMMARY_LIMIT.code)) {
-        queries.setQueryData(ALLOWANCE_KEY, { remainingToday: 0 })
+        queryClient.setQueryData(ALLOWANCE_KEY, { remainingToday: 0 })
       }
     }
   })

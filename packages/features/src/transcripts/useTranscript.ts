@@ -57,7 +57,7 @@ export function useTranscriptLines(
   )
 }
 
-/** A video that is on screen need not wait its turn, so this also has its captions fetched next. */
+/** Besides reading the status, it moves the video to the front of the queue for captions. */
 export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptStatus {
   const isOnline = useIsOnline()
   const question = useConsentQuestion()

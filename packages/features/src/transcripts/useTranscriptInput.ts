@@ -29,10 +29,13 @@ export function useTranscriptInput(
   { pickFile, showUndo, onDone }: TranscriptInputOptions
 ): TranscriptInput {
   const { transcripts } = useAccount().library
+  // The three actions share one mutation, so that they have one state and error.
   const saving = useMutation({ mutationFn: (step: () => Promise<void>) => step() })
 
   function finish(message: string, replaced: Transcript): void {
-    showUndo(message, async () => void (await transcripts.replace(youtubeVideoId, replaced)))
+    showUndo(message, async () => {
+      await transcripts.replace(youtubeVideoId, replaced)
+    })
     onDone()
   }
 

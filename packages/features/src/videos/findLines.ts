@@ -7,7 +7,7 @@ import {
   type TranscriptLine
 } from '@cuepin/core'
 
-/** Folding is most of a search's cost, so each line is folded once and not at every key. */
+/** Folding case and accents is most of a search's cost, so it is done once for each line. */
 const foldedTexts = new WeakMap<TranscriptLine, string>()
 
 function foldedText(line: TranscriptLine): string {
@@ -27,8 +27,12 @@ export async function findLines(lines: TranscriptLine[], search: string): Promis
   let previous = ''
   for (const [index, line] of lines.entries()) {
     const text = foldedText(line)
-    if (holdsAll(text)) found.push(index)
-    else if (!holdsAll(previous) && holdsAll(asRunningText([previous, text]))) found.push(index - 1)
+    if (holdsAll(text)) {
+      found.push(index)
+    } else if (!holdsAll(previous) && holdsAll(asRunningText([previous, text]))) {
+      // The words begin in the previous line and end in this one.
+      found.push(index - 1)
+    }
     previous = text
     await pace()
   }

@@ -18,7 +18,7 @@ export function useAddToVideo(video: ShownVideo, showUndo: Toasts['showUndo']): 
   async function clipRange(range: TimeRange): Promise<void> {
     const id = await library.clips.add({
       ...range,
-      // The date may be a correction, and a copy would stay after that is undone.
+      // The date may be the person's own edit. A copy saved here would outlast undoing that edit.
       video: { ...video, uploadedOn: null },
       note: '',
       boardId: null,

@@ -14,29 +14,29 @@ export interface TranscriptSearch {
 }
 
 export function useTranscriptSearch(lines: TranscriptLine[]): TranscriptSearch {
-  const [text, type] = useState('')
-  const [result, setResult] = useState({ searched: '', found: [] as number[], place: 0 })
-  const { searched, found, place } = result
+  const [text, setText] = useState('')
+  const [result, setResult] = useState({ searched: '', found: [] as number[], current: 0 })
+  const { searched, found, current } = result
 
   useEffect(() => {
     let isLatest = true
     void findLines(lines, text).then((indexes) => {
-      if (isLatest) setResult({ searched: text.trim(), found: indexes, place: 0 })
+      if (isLatest) setResult({ searched: text.trim(), found: indexes, current: 0 })
     })
     return () => {
       isLatest = false
     }
   }, [lines, text])
 
-  const count = found.length > 0 ? `${place + 1} of ${found.length}` : 'None'
+  const count = found.length > 0 ? `${current + 1} of ${found.length}` : 'None'
   return {
     text,
-    type,
-    foundIndex: found[place],
+    type: setText,
+    foundIndex: found[current],
     label: searched ? count : '',
     step: (by) => {
-      if (found.length > 0)
-        setResult({ ...result, place: (place + by + found.length) % found.length })
+      if (found.length === 0) return
+      setResult({ ...result, current: (current + by + found.length) % found.length })
     }
   }
 }
