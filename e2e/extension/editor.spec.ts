@@ -102,6 +102,16 @@ test('an end before the start blocks Save, with the reason', async ({ panel, pho
   await expect(button(panel, 'Save')).toBeDisabled()
 })
 
+test('a time field that is left shows how it was read', async ({ panel, phone }) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await field(panel, 'End').fill('130')
+
+  await panel.keyboard.press('Tab')
+
+  await expect(field(panel, 'End')).toHaveValue('2:10')
+})
+
 test('Copy citation puts the title, channel, range and timed link on the clipboard', async ({
   panel,
   phone

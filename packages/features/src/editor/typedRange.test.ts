@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { rangeTexts, readRange } from './typedRange.ts'
+import { normalizeTime, rangeTexts, readRange } from './typedRange.ts'
 
 test('reads back the texts of a range to the millisecond', () => {
   const range = { startMs: 724_120, endMs: 3_723_005 }
@@ -25,4 +25,12 @@ test("refuses an end past the video's, and does not shorten it", () => {
 test('accepts the saved range even if the video has turned out to be shorter', () => {
   const saved = { startMs: 60_000, endMs: 150_000 }
   expect(readRange(rangeTexts(saved), 120_000, saved).range).toEqual(saved)
+})
+
+test.each([
+  ['2130', '35:30'],
+  ['21:5', '21:05'],
+  ['soon', 'soon']
+])('shows the typed time "%s" as "%s"', (typed, shown) => {
+  expect(normalizeTime(typed)).toBe(shown)
 })

@@ -40,6 +40,12 @@ export function readRange(
   return { times, range: problem ? null : times, problems: { startMs: null, endMs: problem } }
 }
 
+/** A typed time as Cuepin writes it, such as "2:10" for "130". Any other text stays as it is. */
+export function normalizeTime(text: string): string {
+  const { ms } = readTime(text)
+  return ms === null ? text : formatExactTime(ms)
+}
+
 function readTime(text: string): { ms: number | null; problem: string | null } {
   try {
     return { ms: parseTime(text), problem: null }

@@ -1,7 +1,7 @@
 import { formatExactTime, moveEdge, type RangeEdge, type TimeRange } from '@cuepin/core'
 import { clamp } from 'es-toolkit'
 import { useState } from 'react'
-import { readRange, type RangeTexts, type TypedRange } from './typedRange.ts'
+import { normalizeTime, readRange, type RangeTexts, type TypedRange } from './typedRange.ts'
 
 export const RANGE_EDGES = [
   { edge: 'startMs', label: 'Start' },
@@ -24,6 +24,8 @@ export interface RangeFields extends TypedRange {
   notice: string | null
   /** Takes the text as typed. One that makes no clip shows in `problems`. */
   type: (edge: RangeEdge, text: string) => void
+  /** For when a field loses the focus. It then shows how its text was read. */
+  finishTyping: (edge: RangeEdge) => void
   set: (range: TimeRange) => void
   /** Takes a player's position. It is not clamped, so a later passage can be marked start first. */
   setToPosition: (edge: RangeEdge, positionMs: number) => void
@@ -48,6 +50,10 @@ export function useRangeFields({
     type: (edge, text) => {
       setNotice(null)
       onChange(edge, text)
+    },
+    finishTyping: (edge) => {
+      const normalized = normalizeTime(texts[edge])
+      if (normalized !== texts[edge]) onChange(edge, normalized)
     },
     set: (range) => {
       setNotice(null)

@@ -37,6 +37,7 @@ export function TimeFields({ fields, youtubeVideoId }: TimeFieldsProps): ReactNo
             value={fields.texts[edge]}
             problem={fields.problems[edge]}
             onType={(text) => fields.type(edge, text)}
+            onBlur={() => fields.finishTyping(edge)}
           />
           <Steppers
             edge={edge}
