@@ -1,4 +1,5 @@
 import './global.css'
+import { logError } from '@cuepin/core'
 import { registerRootComponent } from 'expo'
 import { ctx as routes } from 'expo-router/_ctx'
 import { preventAutoHideAsync } from 'expo-splash-screen'
@@ -7,7 +8,6 @@ import { AppRegistry, LogBox } from 'react-native'
 import { App } from '@/App'
 import { BUBBLE_ROOT, BubbleRoot, type BubbleRootProps } from '@/components/bubble/BubbleRoot'
 import { createAndroidPhone } from '@/services/androidPhone'
-import { logUnhandledRejections } from '@/services/logUnhandledRejections'
 import { ServicesContext } from '@/services/services'
 import { startServices } from '@/services/startServices'
 
@@ -27,3 +27,21 @@ AppRegistry.registerComponent(
       return createElement(ServicesContext, { value: services }, createElement(BubbleRoot, props))
     }
 )
+
+interface RejectionTracker {
+  allRejections: boolean
+  onUnhandled: (id: number, error: unknown) => void
+}
+
+declare const HermesInternal: {
+  enablePromiseRejectionTracker: (tracker: RejectionTracker) => void
+}
+
+/** React Native reports these in a development build, and drops them in a release. */
+function logUnhandledRejections(): void {
+  if (__DEV__) return
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => logError(error)
+  })
+}

@@ -1,10 +1,12 @@
+import type { Share, ShareListenerProps, Shares } from '@cuepin/mobile/src/services/shares'
 import type { Phone } from '@cuepin/mobile/src/services/startServices'
 import { router } from 'expo-router'
+import { useEffect } from 'react'
+import { create } from 'zustand'
 import { sampleVideos } from '../sample/videos.ts'
 import { createSwitchableNetwork, type SwitchableNetwork } from '../switchableNetwork.ts'
 import { createCaptureStandIn, type CaptureStandIn } from './captureDevice'
 import { samplePicture } from './samplePictures'
-import { createStandInShares, type StandInShares } from './shares'
 import { StandInNoteEditor } from './StandInNoteEditor'
 import { StandInPlayer } from './StandInPlayer'
 
@@ -62,4 +64,25 @@ export function createStandInPhone(): StandInPhone {
     Player: StandInPlayer,
     NoteEditor: StandInNoteEditor
   }
+}
+
+interface StandInShares extends Shares {
+  /** Shares to Cuepin. As on a phone, a share sent before the app is open waits for it. */
+  send: (share: Share) => void
+}
+
+function createStandInShares(): StandInShares {
+  const useInbox = create<{ share: Share | null }>(() => ({ share: null }))
+
+  function Listener({ onShare }: ShareListenerProps): null {
+    const { share } = useInbox()
+    useEffect(() => {
+      if (!share) return
+      useInbox.setState({ share: null })
+      onShare(share)
+    }, [share, onShare])
+    return null
+  }
+
+  return { Listener, send: (share) => useInbox.setState({ share }) }
 }

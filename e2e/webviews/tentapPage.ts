@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module'
 import { noteDocument } from '@cuepin/core'
 import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
 import {
@@ -9,7 +8,8 @@ import {
   suggestionScript,
   TENTAP_COMMANDS,
   textBefore
-} from '@cuepin/mobile/src/components/note/tentapSetup.ts'
+} from '@cuepin/mobile/src/lib/tentapSetup.ts'
+import { createRequire } from 'node:module'
 import { postedMessages, showInWebView } from './webView.ts'
 
 // tentap's entry point needs React Native, so its page and bridges are loaded one by one.

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react'
 import { GuardedStack } from '@/components/frame/GuardedStack'
 import { Providers } from '@/components/frame/Providers'
 import { ShareInbox } from '@/components/share/ShareInbox'
-import { useSessionState } from '@/hooks/useSessionState'
+import { useSessionState } from '@/services/services'
 
 export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen'
 

@@ -1,4 +1,4 @@
-import type { PlayerCommand, PlayerEvent } from '../src/components/player/playerProtocol.ts'
+import type { PlayerCommand, PlayerEvent } from '../src/lib/playerProtocol.ts'
 
 // This runs in the WebView, around YouTube's player. It is not bundled, so it imports only types.
 

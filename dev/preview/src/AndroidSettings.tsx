@@ -1,4 +1,4 @@
-import { PERMISSIONS, type PermissionGuide } from '@cuepin/mobile/src/components/setup/permissions'
+import { PERMISSIONS, type PermissionGuide } from '@cuepin/mobile/src/components/setup/Permissions'
 import { useServices } from '@cuepin/mobile/src/services/services'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'

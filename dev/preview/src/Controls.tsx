@@ -1,15 +1,16 @@
-import { PERMISSIONS } from '@cuepin/mobile/src/components/setup/permissions'
+import { PERMISSIONS } from '@cuepin/mobile/src/components/setup/Permissions'
 import { useServices } from '@cuepin/mobile/src/services/services'
 import { useState, useSyncExternalStore, type ReactNode } from 'react'
+import { useStore } from 'zustand'
 import { sampleVideos } from '../../sample/videos.ts'
+import { BEHAVIOURS, type Behaviour } from '../../youtube/catalogue.ts'
+import { previewYouTube } from '../../youtube/previewYouTube.ts'
 import { PermissionToggle } from './AndroidSettings'
 import { pressBack } from './backButton'
 import { Action, Group, Toggle } from './fields'
-import { Notifications } from './Notifications'
 import { phone } from './phone'
-import { Transport } from './Transport'
 import { useYouTube } from './youtube'
-import { YouTubeBehaviour } from './YouTubeBehaviour'
+import { Transport } from './YouTubeApp'
 
 const videos = Object.values(sampleVideos)
 
@@ -76,5 +77,46 @@ export function Controls(): ReactNode {
         <Notifications />
       </Group>
     </>
+  )
+}
+
+function setBehaviour(behaviour: string): void {
+  previewYouTube.behaviour = behaviour as Behaviour
+}
+
+function YouTubeBehaviour(): ReactNode {
+  return (
+    <label className="flex items-center justify-between gap-3">
+      Search and captions
+      <select
+        className="min-h-9 rounded-md border border-line bg-page px-2"
+        onChange={({ target }) => setBehaviour(target.value)}
+      >
+        {BEHAVIOURS.map((behaviour) => (
+          <option key={behaviour}>{behaviour}</option>
+        ))}
+      </select>
+    </label>
+  )
+}
+
+/** What Android's notification shade would hold. */
+function Notifications(): ReactNode {
+  const { store, emit } = phone.captureDevice
+  const { notification, isRunning, permissions } = useStore(store)
+
+  if (!permissions.postNotifications) return <p className="text-quiet">Not allowed</p>
+  if (isRunning) {
+    return (
+      <div className="flex items-center justify-between">
+        The bubble is on
+        <Action label="Stop" onClick={() => emit('stopPressed')} />
+      </div>
+    )
+  }
+  return (
+    <p className="text-quiet">
+      {notification ? `${notification.title}. ${notification.body}` : 'None'}
+    </p>
   )
 }

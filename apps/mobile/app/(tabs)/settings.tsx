@@ -2,12 +2,11 @@ import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { DataSection } from '@/components/exports/DataSection'
 import { AboutSection } from '@/components/settings/AboutSection'
-import { AccountSection } from '@/components/settings/AccountSection'
+import { AccountSection, DeleteAccount } from '@/components/settings/AccountSection'
 import { CaptureSections } from '@/components/settings/CaptureSections'
-import { DeleteAccount } from '@/components/settings/DeleteAccount'
 import { SyncSection } from '@/components/settings/SyncSection'
 import { Page, TopBar } from '@/components/ui'
-import { YouTubeSection } from '@/components/youtube/YouTubeSection'
+import { YouTubeSection } from '@/components/youtube/Consent'
 
 export default function SettingsScreen(): ReactNode {
   return (

@@ -4,7 +4,7 @@ import { openURL } from 'expo-linking'
 import * as Notifications from 'expo-notifications'
 import { AccessibilityInfo, Platform } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
-import { haptics } from '@/components/ui/haptics'
+import { haptics } from '@/lib/haptics'
 import type { CaptureDevice } from './device'
 import { openSettingsPage } from './settingsPages'
 

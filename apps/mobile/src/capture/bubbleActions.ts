@@ -6,8 +6,7 @@ import type { Account } from '@cuepin/session'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
 import type { CaptureDevice } from './device'
 import type { KeepAwake } from './keepAwake'
-import { readPlayback } from './playback'
-import { playbackWarning } from './playbackWarning'
+import { playbackWarning, readPlayback } from './playback'
 import type { Toast, Toasts } from './toasts'
 
 /** A deletion is sent shortly after its Undo has expired. */

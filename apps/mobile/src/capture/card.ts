@@ -2,7 +2,7 @@ import type { Moment, Moments, MomentsState } from '@cuepin/features/capture'
 import type { Library } from '@cuepin/library'
 import { debounce } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand'
-import { playbackWarning } from './playbackWarning'
+import { playbackWarning } from './playback'
 
 export const FOLD_AFTER_MS = 6000
 

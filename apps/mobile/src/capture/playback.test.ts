@@ -1,5 +1,6 @@
 import { createCaptureStandIn } from '@cuepin/dev/phone/captureDevice'
-import { LECTURE } from '@test/bubble'
+import { LECTURE, longPressBubble, pass, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { screen } from '@testing-library/react-native'
 import { readPlayback } from './playback'
 
 const NEWPIPE = 'org.schabi.newpipe'
@@ -52,4 +53,65 @@ test.each(['playing', 'paused'])("YouTube's own app comes first when both are %s
 
 test('a video that plays comes before one that was left paused in YouTube', () => {
   expect(videoFrom(NEWPIPE, {}, { youtube: { state: 'paused' } }).title).toBe('Elsewhere')
+})
+
+const AD = { positionMs: 8000, durationMs: 15_000 }
+const LIVE = { positionMs: 0, durationMs: 0 }
+const AD_WARNING = 'This may be an ad, not the video'
+const LIVE_WARNING = 'This may be live, and has no time'
+
+/** The library knows the lecture's length from an earlier clip. */
+async function watchKnownLecture() {
+  const app = await watchLecture()
+  await tapBubble()
+  await pressOnPanel('Save')
+  await screen.findByText('Saved 12:07–12:37')
+  return app
+}
+
+describe.each([
+  ['an ad', AD, AD_WARNING],
+  ['a live stream at position 0', LIVE, LIVE_WARNING]
+])('during %s', (_, playback, warning) => {
+  test('the card has a warning', async () => {
+    const { play } = await watchKnownLecture()
+    play(playback)
+    await tapBubble()
+    expect(await screen.findByText(warning)).toBeVisible()
+  })
+
+  test.each([
+    ['Save on tap', tapBubble],
+    ['a long press', longPressBubble]
+  ])('%s opens the card, and saves nothing', async (_, capture) => {
+    const { flags, play, savedClips } = await watchKnownLecture()
+    flags.setState({ saveOnTap: true })
+    play(playback)
+    await capture()
+    await screen.findByText(warning)
+    expect(await savedClips()).toHaveLength(1)
+  })
+})
+
+test.each([
+  ['a short video with another title', { ...AD, title: 'Entropy in 15 seconds' }],
+  ['a somewhat shorter video with the same title', { durationMs: LECTURE.durationMs - 600_000 }],
+  ['a live stream that gives its position', { durationMs: 0 }],
+  ['the first second of a video', { positionMs: 0 }]
+])('%s gets no warning', async (_, playback) => {
+  const { play } = await watchKnownLecture()
+  play(playback)
+  await tapBubble()
+  await pass(1000)
+  expect(screen.queryByText(/^This may be/)).toBeNull()
+})
+
+test('a short video with the same title gets no warning in a player that names it', async () => {
+  const { device, flags } = await watchKnownLecture()
+  const artworkUri = 'https://i.ytimg.com/vi/Sample00001/hqdefault.jpg'
+  const otherPlayback = { 'org.schabi.newpipe': { ...LECTURE, ...AD, artworkUri } }
+  flags.setState({ otherPlayers: true, saveOnTap: true })
+  device.store.setState({ playback: null, otherPlayback })
+  await tapBubble()
+  expect(await screen.findByText('Saved 0:05–0:15')).toBeVisible()
 })

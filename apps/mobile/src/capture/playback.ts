@@ -1,6 +1,7 @@
 import type { AndroidCapture, MediaSession } from '@cuepin/android-capture'
-import { knownDuration, UNKNOWN_VIDEO, videoIdOfThumbnail } from '@cuepin/core'
+import { knownDuration, logError, UNKNOWN_VIDEO, videoIdOfThumbnail } from '@cuepin/core'
 import type { Playback } from '@cuepin/features/capture'
+import type { Library } from '@cuepin/library'
 import type { DeviceFlags } from '@/stores/deviceFlags'
 
 export const YOUTUBE_PACKAGE = 'com.google.android.youtube'
@@ -52,4 +53,21 @@ function videosIn(android: AndroidCapture, player: string): VideoSession[] {
     if (!isOtherSite) videos.push({ ...session, youtubeVideoId })
   }
   return videos
+}
+
+/** Why a clip of this moment may not be what the person saw, or null. It never rejects. */
+export async function playbackWarning(
+  library: Library,
+  { positionMs, video }: Playback
+): Promise<string | null> {
+  if (video.durationMs === null) {
+    return positionMs === 0 ? 'This may be live, and has no time' : null
+  }
+
+  // Only NewPipe and LibreTube give the video's id, and they show no ads.
+  if (video.youtubeVideoId) return null
+
+  // During an ad, YouTube keeps the video's title but reports the ad's position and length.
+  const knownMs = await library.videos.longestDuration(video).catch(logError)
+  return knownMs && video.durationMs < knownMs / 2 ? 'This may be an ad, not the video' : null
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react'
-import { useServices } from '@/services/services'
-import { useSessionState } from './useSessionState'
+import { useServices, useSessionState } from '@/services/services'
 
 /** Brings in other devices' changes for as long as the app is on screen. */
 export function useSyncWhileOpen(): void {

@@ -1,7 +1,13 @@
 import { connectBackend, createTitleLookUp, downloadPicture } from '@cuepin/backend-client'
 import { thumbnailLink } from '@cuepin/core'
+import type { Network } from '@cuepin/library'
+import type { YouTubeConnection } from '@cuepin/session'
+import { sendWith } from '@cuepin/youtube/send'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
+import { AppState } from 'react-native'
+import { createStore } from 'zustand'
 import { androidDevice } from '@/capture/androidDevice'
 import { TentapEditor } from '@/components/note/TentapEditor'
 import { YouTubePlayer } from '@/components/player/YouTubePlayer'
@@ -11,11 +17,8 @@ import { expoClipboard } from './clipboard'
 import { expoCrypto } from './crypto'
 import { androidDatabases } from './databases'
 import { androidFiles } from './files'
-import { watchNetwork } from './network'
 import { androidShares } from './shares'
 import type { Phone } from './startServices'
-import { onAndroidVisibilityChange } from './visibility'
-import { youtubeConnection } from './youtube'
 
 export function createAndroidPhone(): Phone {
   return {
@@ -32,7 +35,7 @@ export function createAndroidPhone(): Phone {
     },
     captureDevice: androidDevice,
     flagStorage: AsyncStorage,
-    onVisibilityChange: onAndroidVisibilityChange,
+    onVisibilityChange,
     lookUpTitle: createTitleLookUp(),
     thumbnailLink,
     downloadThumbnail: (youtubeVideoId) => downloadPicture(thumbnailLink(youtubeVideoId)),
@@ -44,3 +47,38 @@ export function createAndroidPhone(): Phone {
     NoteEditor: TentapEditor
   }
 }
+
+function watchNetwork(): Network {
+  const online = createStore<boolean>(() => true)
+  // Not `isInternetReachable`: a server at home answers on a network that has no internet.
+  const take = ({ isConnected = true }: NetworkState): void => online.setState(isConnected)
+
+  addNetworkStateListener(take)
+  void getNetworkStateAsync().then(take)
+  return { isOnline: online.getState, subscribe: online.subscribe }
+}
+
+function onVisibilityChange(listener: (isVisible: boolean) => void): () => void {
+  // Not the state 'active', which also comes each time the bubble wakes React Native over another app.
+  const shown = AppState.addEventListener('focus', () => listener(true))
+  // Not 'blur', which also comes in a split screen, where the app stays in view.
+  const hidden = AppState.addEventListener('change', (state) => {
+    if (state === 'background') listener(false)
+  })
+  return () => {
+    shown.remove()
+    hidden.remove()
+  }
+}
+
+// Metro inlines the setting and drops the dead branch, so a build that says "off" has no youtubei.js.
+const youtubeConnection: YouTubeConnection | null =
+  process.env.EXPO_PUBLIC_YOUTUBE_ACCESS === 'off'
+    ? null
+    : {
+        language: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+        load: async () => {
+          const { createYouTube } = await import('@cuepin/youtube')
+          return createYouTube(sendWith(fetch))
+        }
+      }

@@ -1,26 +1,30 @@
 import { formatTime, watchLink, type VideoLink } from '@cuepin/core'
 import { DRAFT_IS_BACK } from '@cuepin/features/drafts'
-import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
-import { useNewClipForm } from '@cuepin/features/imports'
-import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { DISCARD_CHANGES, NOTE_PLACEHOLDER } from '@cuepin/features/editor'
+import { TITLE_NOT_FOUND, useNewClipForm, type NewClipForm } from '@cuepin/features/imports'
+import { router, usePreventRemove } from 'expo-router'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { BoardField } from '@/components/boards/BoardField'
 import { TimeFields } from '@/components/editor/TimeFields'
+import { LinkInput } from '@/components/links/LinkInput'
 import {
   BackButton,
   Banner,
   Button,
   Chip,
+  ConfirmDialog,
+  goBack,
   Page,
   ScrollingForm,
   showError,
+  showToast,
   TextField,
   TopBar
 } from '@/components/ui'
+import { haptics } from '@/lib/haptics'
 import { useServices } from '@/services/services'
-import { SaveClipButton } from './SaveClipButton'
-import { VideoFields } from './VideoFields'
+import { VideoCard } from './VideoCard'
 
 interface AddClipProps {
   /** A link from the share sheet. Its clip starts at 0:00, and its time is only offered. */
@@ -78,5 +82,83 @@ export function AddClip({ shared, title, boardId }: AddClipProps): ReactNode {
         />
       </ScrollingForm>
     </Page>
+  )
+}
+
+/** The link, and then the video that it leads to, or fields for a title that was not found. */
+function VideoFields({ form }: { form: NewClipForm }): ReactNode {
+  return (
+    <>
+      <LinkInput
+        label="Video link"
+        value={form.fields.link}
+        error={form.problems.link}
+        onChangeText={(link) => {
+          if (!form.offerAsList(link)) form.change({ link })
+        }}
+      />
+      <VideoNames form={form} />
+    </>
+  )
+}
+
+function VideoNames({ form: { video, fields, change } }: { form: NewClipForm }): ReactNode {
+  const { link, facts, isLookingUp } = video
+  if (!link) return null
+  if (isLookingUp || facts.title) {
+    return <VideoCard {...facts} youtubeVideoId={link.videoId} placeholder="Looking up the video" />
+  }
+
+  return (
+    <>
+      <TextField
+        label="Title"
+        hint={TITLE_NOT_FOUND}
+        value={fields.title}
+        onChangeText={(title) => change({ title })}
+      />
+      <TextField
+        label="Channel"
+        value={fields.channel}
+        onChangeText={(channel) => change({ channel })}
+      />
+    </>
+  )
+}
+
+/** Saves and leaves. Any other way out asks first, if something was typed. */
+function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
+  const [isAsking, setIsAsking] = useState(false)
+  const allowLeaving = usePreventRemove(form.hasChanges, () => setIsAsking(true))
+
+  function leave(): void {
+    setIsAsking(false)
+    form.clear()
+    allowLeaving()
+    goBack()
+  }
+
+  function leaveSaved(): void {
+    haptics.confirm()
+    showToast('Clip saved')
+    leave()
+  }
+
+  function save(): void {
+    if (!form.save(leaveSaved)) haptics.refuse()
+  }
+
+  return (
+    <>
+      <Button label="Save" loading={form.isBusy} onPress={save} />
+      <ConfirmDialog
+        isOpen={isAsking}
+        {...DISCARD_CHANGES}
+        title="Discard this clip?"
+        actions={[{ label: 'Discard', variant: 'danger', onPress: leave }]}
+
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
   )
 }

@@ -5,11 +5,9 @@ import type { ClipQuery, CountedBoard } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { ClipList } from '@/components/library/ClipList'
-import { PlayAllButton } from '@/components/library/PlayAllButton'
+import { ClipList, PlayAllButton } from '@/components/library/ClipList'
 import { SearchField } from '@/components/library/SearchField'
-import { SelectionActions } from '@/components/library/SelectionActions'
-import { SelectionTopBar } from '@/components/library/SelectionTopBar'
+import { SelectionActions, SelectionTopBar } from '@/components/library/SelectionControls'
 import {
   BackButton,
   BlankState,

@@ -3,7 +3,8 @@ import { useBoardForm } from '@cuepin/features/boards'
 import { boardColors } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { Button, haptics, Icon, Text, TextField, useAskBeforeClosing } from '@/components/ui'
+import { Button, Icon, Text, TextField, useAskBeforeClosing } from '@/components/ui'
+import { haptics } from '@/lib/haptics'
 
 interface BoardFormFieldsProps {
   /** The board to edit. Without one, a new board is made. */

@@ -10,7 +10,6 @@ import {
   BlankState,
   Chip,
   ErrorState,
-  haptics,
   Icon,
   IconButton,
   LoadingState,
@@ -19,6 +18,7 @@ import {
   showUndo,
   Text
 } from '@/components/ui'
+import { haptics } from '@/lib/haptics'
 
 const HOLD_TO_DRAG_MS = 250
 

@@ -1,7 +1,6 @@
 import { addBoard, addClipsInOrder } from '@test/clips'
-import { press, topOf } from '@test/controls'
+import { press, sharedFile, topOf } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { sharedFile } from '@test/sharedFile'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { sortBy } from 'es-toolkit'
 

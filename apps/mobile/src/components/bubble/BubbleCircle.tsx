@@ -1,8 +1,8 @@
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { MARGIN } from '@/capture/placement'
 import { Logo } from '@/components/ui/Logo'
-import { MARGIN } from './placement'
 
 interface BubbleCircleProps {
   /** The width and height of the bubble's window. */

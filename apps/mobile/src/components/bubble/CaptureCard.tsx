@@ -9,9 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { FieldError } from '@/components/ui/TextField'
-import { BoardChips } from './BoardChips'
-import { EdgeSteppers } from './EdgeSteppers'
-import { NoteField } from './NoteField'
+import { BoardChips, EdgeSteppers, NoteField } from './CardFields'
 import { PanelWindow } from './PanelWindow'
 
 /** What the hidden card draws between two moments. */

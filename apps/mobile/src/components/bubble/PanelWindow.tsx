@@ -3,7 +3,7 @@ import { joinClasses } from '@cuepin/theme'
 import { useLayoutEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Bubble } from '@/capture/bubble'
-import { panelPoint, panelRoom, useAnchor } from './placement'
+import { panelPoint, panelRoom, useAnchor } from '@/capture/placement'
 
 interface PanelWindowProps {
   bubble: Bubble

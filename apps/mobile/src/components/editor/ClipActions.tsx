@@ -1,13 +1,29 @@
 import { clipLink, type FullClip } from '@cuepin/core'
+import { DELETED_CLIPS_STAY } from '@cuepin/features/deletions'
+import type { ClipForm } from '@cuepin/features/editor'
 import { clipsOf } from '@cuepin/features/exports'
+import { useClipActions } from '@cuepin/features/selection'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { CiteSheet } from '@/components/exports/CiteSheet'
+import { CiteSheet } from '@/components/exports/CitationSheets'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ShareSheet } from '@/components/exports/ShareSheet'
 import { useCopyCitation } from '@/components/library/ClipMenu'
 import { LinkSheet } from '@/components/links/LinkSheet'
-import { Button, Icon, IconButton, Row, Rows, Sheet, showError, Text } from '@/components/ui'
+import {
+  Button,
+  ConfirmDialog,
+  goBack,
+  Icon,
+  IconButton,
+  Row,
+  Rows,
+  Sheet,
+  showError,
+  showToast,
+  showUndo,
+  Text
+} from '@/components/ui'
 import { useServices } from '@/services/services'
 
 /** The ways to cite a clip, hand it on and reach its video. */
@@ -86,5 +102,35 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
       <ExportSheet source={clipsOf.video(clip.video)} isOpen={step === 'export'} onClose={close} />
       <LinkSheet clip={clip} isOpen={step === 'link'} onClose={close} />
     </View>
+  )
+}
+
+/** Deletes with an Undo. It asks first only over unsaved changes, which Undo cannot bring back. */
+export function DeleteClip({ form }: { form: ClipForm }): ReactNode {
+  const { remove } = useClipActions({ showToast, showUndo })
+  const [isAsking, setIsAsking] = useState(false)
+
+  function deleteClip(): void {
+    setIsAsking(false)
+    form.discard()
+    remove([form.clip.id]).then(goBack, showError)
+  }
+
+  return (
+    <Rows isDestructive>
+      <Row
+        isDestructive
+        icon="trash-2"
+        title="Delete clip"
+        onPress={form.hasChanges ? () => setIsAsking(true) : deleteClip}
+      />
+      <ConfirmDialog
+        isOpen={isAsking}
+        title="Delete this clip?"
+        message={`Your unsaved changes are lost. ${DELETED_CLIPS_STAY}`}
+        actions={[{ label: 'Delete', variant: 'danger', onPress: deleteClip }]}
+        onCancel={() => setIsAsking(false)}
+      />
+    </Rows>
   )
 }

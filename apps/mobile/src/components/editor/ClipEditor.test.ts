@@ -1,9 +1,8 @@
 import { noteFromText, noteText } from '@cuepin/core'
 import { addBoard, addClip } from '@test/clips'
-import { button, field, fill, press } from '@test/controls'
+import { button, field, fill, press, pressBack } from '@test/controls'
 import { changeElsewhere, openEditor } from '@test/editor'
 import { openApp, restartApp } from '@test/openApp'
-import { pressBack } from '@test/pressBack'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 const hasLeft = () =>

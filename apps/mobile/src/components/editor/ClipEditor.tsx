@@ -17,14 +17,12 @@ import { MissingLink } from '@/components/links/MissingLink'
 import { NoteField } from '@/components/note/NoteField'
 import { NoteWriter } from '@/components/note/NoteWriter'
 import { PlayerLayout } from '@/components/player/PlayerLayout'
-import { useVideoPlayer } from '@/components/player/useVideoPlayer'
 import { SpokenWordsSection } from '@/components/summary/SpokenWordsSection'
 import { SummarySection } from '@/components/summary/SummarySection'
 import {
   BackButton,
   Banner,
   Button,
-  haptics,
   IconButton,
   Page,
   ScrollingForm,
@@ -32,8 +30,9 @@ import {
   TopBar,
   type IconName
 } from '@/components/ui'
-import { ClipActions } from './ClipActions'
-import { DeleteClip } from './DeleteClip'
+import { useVideoPlayer } from '@/hooks/useVideoPlayer'
+import { haptics } from '@/lib/haptics'
+import { ClipActions, DeleteClip } from './ClipActions'
 import { TrimByWords } from './TrimByWords'
 import { Trimmer } from './Trimmer'
 import { UnsavedGuard } from './UnsavedGuard'

@@ -8,7 +8,8 @@ import {
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { haptics, Icon, Section, Text } from '@/components/ui'
+import { Icon, Section, Text } from '@/components/ui'
+import { haptics } from '@/lib/haptics'
 
 /** The lines at the clip's edges. A tap takes one in, or leaves it out. */
 export function TrimByWords({ form }: { form: ClipForm }): ReactNode {

@@ -1,11 +1,13 @@
 import type { RangeEdge } from '@cuepin/core'
-import type { ClipForm } from '@cuepin/features/editor'
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
-import type { VideoPlayer } from '@/components/player/useVideoPlayer'
-import { haptics, Text } from '@/components/ui'
-import { EdgeSteppers } from './EdgeSteppers'
-import { PlaybackButtons } from './PlaybackButtons'
+import { RANGE_EDGES, STEP_SIZES_MS, type ClipForm } from '@cuepin/features/editor'
+import { joinClasses } from '@cuepin/theme'
+import { useState, type ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { useStore } from 'zustand'
+import { Button, Chip, Icon, Text, type IconName } from '@/components/ui'
+import type { PlayerControl } from '@/hooks/usePlayer'
+import type { VideoPlayer } from '@/hooks/useVideoPlayer'
+import { haptics } from '@/lib/haptics'
 import { TimeFields } from './TimeFields'
 import { TrimTrack } from './TrimTrack'
 
@@ -60,6 +62,119 @@ export function Trimmer({ form: { clip, rangeFields: fields }, player }: Trimmer
             {fields.notice}
           </Text>
         )}
+      </View>
+    </View>
+  )
+}
+
+interface PlaybackButtonsProps {
+  player: PlayerControl
+  canPlay: boolean
+  onPlay: () => void
+  onSetHere: (edge: RangeEdge) => void
+}
+
+function PlaybackButtons({ player, canPlay, onPlay, onSetHere }: PlaybackButtonsProps): ReactNode {
+  const { isReady, playback, send } = player
+  const isPlaying = useStore(playback, (state) => state.isPlaying)
+
+  return (
+    <View className="flex-row overflow-hidden rounded-lg border border-line bg-card">
+      <Key
+        icon="corner-down-right"
+        label="Set start here"
+        enabled={isReady}
+        onPress={() => onSetHere('startMs')}
+      />
+      {isReady && isPlaying ? (
+        <Key icon="pause" label="Pause" enabled onPress={() => send({ type: 'pause' })} />
+      ) : (
+        <Key icon="play" label="Play clip" enabled={isReady && canPlay} onPress={onPlay} />
+      )}
+      <Key
+        icon="corner-down-left"
+        label="Set end here"
+        enabled={isReady}
+        onPress={() => onSetHere('endMs')}
+      />
+    </View>
+  )
+}
+
+interface KeyProps {
+  icon: IconName
+  label: string
+  enabled: boolean
+  onPress: () => void
+}
+
+function Key({ icon, label, enabled, onPress }: KeyProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={!enabled}
+      className={joinClasses(
+        'min-h-tab flex-1 items-center justify-center gap-1 p-1 active:bg-raised',
+        !enabled && 'opacity-40'
+      )}
+      onPress={onPress}
+    >
+      <Icon name={icon} size={18} tone="accent" />
+      <Text variant="meta" className="text-center font-semibold">
+        {label}
+      </Text>
+    </Pressable>
+  )
+}
+
+interface EdgeSteppersProps {
+  disabled: boolean
+  onStep: (edge: RangeEdge, byMs: number) => void
+}
+
+const inSeconds = (ms: number): string => `${ms / 1000} s`
+
+/** A pair of steppers under each time field, and the choice of how far they step. */
+function EdgeSteppers({ disabled, onStep }: EdgeSteppersProps): ReactNode {
+  const [stepMs, setStepMs] = useState(1000)
+  const steps = [
+    { byMs: -stepMs, sign: '−', direction: 'earlier' },
+    { byMs: stepMs, sign: '+', direction: 'later' }
+  ]
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row gap-3">
+        {RANGE_EDGES.map(({ edge, label }) => (
+          <View key={edge} className="flex-1 flex-row gap-1">
+            {steps.map(({ byMs, sign, direction }) => (
+              <Button
+                key={direction}
+                variant="secondary"
+                className="flex-1"
+                label={sign + inSeconds(stepMs)}
+                accessibilityLabel={`${label} ${inSeconds(stepMs)} ${direction}`}
+                disabled={disabled}
+                onPress={() => onStep(edge, byMs)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      <View className="flex-row items-center gap-2">
+        <Text tone="quiet" className="flex-1">
+          Step size
+        </Text>
+        {STEP_SIZES_MS.map((ms) => (
+          <Chip
+            key={ms}
+            label={inSeconds(ms)}
+            accessibilityLabel={`Step by ${inSeconds(ms)}`}
+            selected={ms === stepMs}
+            onPress={() => setStepMs(ms)}
+          />
+        ))}
       </View>
     </View>
   )

@@ -4,35 +4,51 @@ import {
   EXPORT_EVERYTHING,
   useBackup,
   useRestore,
-  type DataTask
+  type RestoreQuestion,
+  type Restoring
 } from '@cuepin/features/exports'
 import { IMPORT_CLIPS } from '@cuepin/features/imports'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
-import { ConfirmDialog, Row, Rows, Section, type IconName } from '@/components/ui'
-import { ExportRow } from './ExportRow'
-import { ProgressRow } from './ProgressRow'
-import { RestoreSheet } from './RestoreSheet'
-import { usePlatformActions } from './usePlatformActions'
+import { useState, type ReactNode } from 'react'
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  Row,
+  Rows,
+  Section,
+  Sheet,
+  SwitchRow,
+  Text
+} from '@/components/ui'
+import { usePlatformActions } from '@/hooks/usePlatformActions'
+import { ExportSheet } from './ExportSheet'
+import { TaskRow } from './ProgressRow'
 
 export function DataSection(): ReactNode {
   const platformActions = usePlatformActions()
   const backup = useBackup(platformActions)
   const restore = useRestore(platformActions)
+  const [isExporting, setIsExporting] = useState(false)
 
   return (
     <Section title="Your data">
       <Rows>
         <Row icon="upload" {...IMPORT_CLIPS} onPress={() => router.navigate('/import')} />
-        <ExportRow {...EXPORT_EVERYTHING} source={clipsOf.library()} />
-        <TaskRow icon="archive" task={backup} />
-        <TaskRow icon="rotate-ccw" task={restore} />
+        <Row icon="download" {...EXPORT_EVERYTHING} onPress={() => setIsExporting(true)} />
+        <TaskRow icon="archive" {...backup} onPress={backup.start} />
+        <TaskRow icon="rotate-ccw" {...restore} onPress={restore.start} />
         <Row
           icon="trash-2"
           {...RECENTLY_DELETED}
           onPress={() => router.navigate('/recently-deleted')}
         />
       </Rows>
+      <ExportSheet
+        source={clipsOf.library()}
+        isOpen={isExporting}
+        onClose={() => setIsExporting(false)}
+      />
       <RestoreSheet restore={restore} />
       {backup.question && (
         <ConfirmDialog
@@ -47,7 +63,38 @@ export function DataSection(): ReactNode {
   )
 }
 
-function TaskRow({ icon, task }: { icon: IconName; task: DataTask }): ReactNode {
-  if (task.progress) return <ProgressRow {...task.progress} />
-  return <Row icon={icon} title={task.title} detail={task.detail} onPress={task.start} />
+/** Asks before a restore, or says why it failed. */
+function RestoreSheet({ restore }: { restore: Restoring }): ReactNode {
+  const { question, failure, start, dismiss } = restore
+  if (failure) {
+    return (
+      <Sheet isOpen title={failure.title} onClose={dismiss}>
+        <Banner icon="alert-circle" tone="danger" message={failure.cause} />
+        <Text tone="quiet">{failure.advice}</Text>
+        <Button label="Choose a file" onPress={start} />
+      </Sheet>
+    )
+  }
+  if (!question) return null
+  return (
+    <Sheet isOpen title={question.title} onClose={dismiss}>
+      <Text tone="quiet">{question.message}</Text>
+      {question.warning && <Banner icon="cloud-off" tone="warning" message={question.warning} />}
+      {question.hasChoice ? <Choice {...question} /> : <Button label="Done" onPress={dismiss} />}
+    </Sheet>
+  )
+}
+
+function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): ReactNode {
+  return (
+    <>
+      <Rows>
+        {changes.map(({ isAddition, text }) => (
+          <Row key={text} icon={isAddition ? 'plus-circle' : 'refresh-cw'} title={text} />
+        ))}
+        {bringBack && <SwitchRow icon="rotate-ccw" {...bringBack} />}
+      </Rows>
+      <Button label="Restore backup" disabled={!canConfirm} onPress={confirm} />
+    </>
+  )
 }

@@ -18,8 +18,8 @@ import {
   type IconName,
   type SheetProps
 } from '@/components/ui'
-import { WorkRow } from './ProgressRow'
-import { usePlatformActions } from './usePlatformActions'
+import { usePlatformActions } from '@/hooks/usePlatformActions'
+import { TaskRow } from './ProgressRow'
 
 const ICONS: Record<ToolFormat, IconName> = {
   markdown: 'file-text',
@@ -70,7 +70,7 @@ function FormatRow({ choice }: { choice: FormatChoice }): ReactNode {
   }
   return (
     <>
-      <WorkRow
+      <TaskRow
         icon={ICONS[format]}
         title={name}
         detail={detail}

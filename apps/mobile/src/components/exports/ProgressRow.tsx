@@ -39,7 +39,7 @@ export function ProgressRow({ label, done, cancel, skip }: Progress): ReactNode 
   )
 }
 
-interface WorkRowProps {
+interface TaskRowProps {
   icon: IconName
   title: string
   detail: string
@@ -49,14 +49,14 @@ interface WorkRowProps {
 }
 
 /** A row that starts long work, and shows the progress in its own place. */
-export function WorkRow({
+export function TaskRow({
   icon,
   title,
   detail,
   progress,
   onPress,
   onCopy
-}: WorkRowProps): ReactNode {
+}: TaskRowProps): ReactNode {
   if (progress) return <ProgressRow {...progress} />
   return (
     <View className="flex-row">

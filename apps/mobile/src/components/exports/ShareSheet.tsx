@@ -1,9 +1,8 @@
 import { useShare, type ClipSource } from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
-import { SwitchRow } from '@/components/settings/SwitchRow'
-import { Banner, Rows, Sheet, Text, type SheetProps } from '@/components/ui'
-import { WorkRow } from './ProgressRow'
-import { usePlatformActions } from './usePlatformActions'
+import { Banner, Rows, Sheet, SwitchRow, Text, type SheetProps } from '@/components/ui'
+import { usePlatformActions } from '@/hooks/usePlatformActions'
+import { TaskRow } from './ProgressRow'
 
 export function ShareSheet({ source, ...sheet }: SheetProps & { source: ClipSource }): ReactNode {
   return (
@@ -28,8 +27,8 @@ function ShareChoices({ source, onDone }: { source: ClipSource; onDone: () => vo
         <SwitchRow icon="edit-3" {...notes} />
       </Rows>
       <Rows>
-        <WorkRow icon="link" {...links} onPress={links.send} onCopy={links.copy} />
-        <WorkRow icon="layout" {...page} onPress={page.save} />
+        <TaskRow icon="link" {...links} onPress={links.send} onCopy={links.copy} />
+        <TaskRow icon="layout" {...page} onPress={page.save} />
       </Rows>
     </>
   )

@@ -1,8 +1,7 @@
 import { addBoard, addClip } from '@test/clips'
-import { press } from '@test/controls'
+import { press, sharedFile } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { openApp } from '@test/openApp'
-import { sharedFile } from '@test/sharedFile'
 import { screen } from '@testing-library/react-native'
 
 describe('Cite in a style', () => {

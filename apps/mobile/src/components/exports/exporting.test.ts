@@ -1,8 +1,7 @@
 import { addBoard, addClip } from '@test/clips'
-import { button, press } from '@test/controls'
+import { button, press, sharedFile } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { openApp } from '@test/openApp'
-import { sharedFile } from '@test/sharedFile'
 import { act, screen } from '@testing-library/react-native'
 
 function openLibraryAt(route) {

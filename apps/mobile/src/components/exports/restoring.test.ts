@@ -1,8 +1,7 @@
 import { ApiError, deletionOf } from '@cuepin/core'
 import { addBoard } from '@test/clips'
-import { button, press } from '@test/controls'
+import { button, press, sharedFile } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { sharedFile } from '@test/sharedFile'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 /** Settings, on a library of one board and two clips that has just been backed up. */

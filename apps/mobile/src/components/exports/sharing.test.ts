@@ -1,7 +1,6 @@
 import { addBoard, addClip } from '@test/clips'
-import { press } from '@test/controls'
+import { press, sharedFile } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { sharedFile } from '@test/sharedFile'
 import { screen, waitFor } from '@testing-library/react-native'
 
 const LINKED = { youtubeVideoId: 'Sample00001', note: 'Ask for more money' }

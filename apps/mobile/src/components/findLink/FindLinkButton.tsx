@@ -3,8 +3,7 @@ import { useCanSearch } from '@cuepin/features/links'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, showError } from '@/components/ui'
 import { useServices } from '@/services/services'
-import { LinkMatches } from './LinkMatches'
-import { WantedVideo } from './WantedVideo'
+import { LinkMatches, WantedVideo } from './LinkMatches'
 
 export function FindLinkButton({ video }: { video: ShownVideo }): ReactNode {
   const { browser } = useServices()

@@ -13,8 +13,7 @@ import {
   Section,
   TopBar
 } from '@/components/ui'
-import { LinkMatches } from './LinkMatches'
-import { WantedVideo } from './WantedVideo'
+import { LinkMatches, WantedVideo } from './LinkMatches'
 
 export function FindLinks(): ReactNode {
   const walk = useMissingLinks()

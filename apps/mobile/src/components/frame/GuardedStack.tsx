@@ -3,9 +3,8 @@ import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { useOpenWaitingShare } from '@/components/share/ShareInbox'
-import { useSessionState } from '@/hooks/useSessionState'
 import { useSyncWhileOpen } from '@/hooks/useSyncWhileOpen'
-import { useServices } from '@/services/services'
+import { useServices, useSessionState } from '@/services/services'
 
 /** Every route, and when it may show. */
 export function GuardedStack(): ReactNode {

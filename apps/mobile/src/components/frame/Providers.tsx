@@ -1,14 +1,15 @@
 import { AccountProvider } from '@cuepin/features'
+import { colors } from '@cuepin/theme'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
-import { ThemeProvider } from 'expo-router'
+import { DarkTheme, ThemeProvider, type Theme } from 'expo-router'
 import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ReadyFileSheet } from '@/components/exports/ReadyFileSheet'
-import { BulkEditProgress } from '@/components/library/BulkEditProgress'
-import { UiProvider } from '@/components/ui/UiProvider'
-import { useSessionState } from '@/hooks/useSessionState'
-import { navigationTheme } from '@/theme/navigationTheme'
+import { BulkEditProgress } from '@/components/library/SelectionControls'
+import { OverlayHost, ToastHost } from '@/components/ui'
+import { useSessionState } from '@/services/services'
+import { PaperTheme } from '@/theme/PaperTheme'
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -16,11 +17,15 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
           <SessionScope>
-            <UiProvider>
-              {children}
-              <ReadyFileSheet />
-              <BulkEditProgress />
-            </UiProvider>
+            <PaperTheme>
+              {/* Sheets read the account, so their host has to be inside SessionScope. */}
+              <OverlayHost>
+                {children}
+                <ReadyFileSheet />
+                <BulkEditProgress />
+              </OverlayHost>
+              <ToastHost />
+            </PaperTheme>
           </SessionScope>
         </ThemeProvider>
       </KeyboardProvider>
@@ -40,4 +45,16 @@ function SessionScope({ children }: { children: ReactNode }): ReactNode {
   ) : (
     <QueryClientProvider client={signedOutQueries}>{children}</QueryClientProvider>
   )
+}
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.page,
+    text: colors.ink,
+    border: colors.line,
+    notification: colors.danger
+  }
 }

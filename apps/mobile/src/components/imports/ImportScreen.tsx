@@ -10,12 +10,10 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ProgressRow } from '@/components/exports/ProgressRow'
-import { usePlatformActions } from '@/components/exports/usePlatformActions'
 import {
   BackButton,
   Banner,
   Button,
-  haptics,
   IconButton,
   Page,
   Row,
@@ -25,9 +23,11 @@ import {
   showError,
   Text,
   TextField,
-  TopBar,
-  useBackPress
+  TopBar
 } from '@/components/ui'
+import { useBackPress } from '@/hooks/useBackPress'
+import { usePlatformActions } from '@/hooks/usePlatformActions'
+import { haptics } from '@/lib/haptics'
 import { useServices } from '@/services/services'
 import { ImportPreview } from './ImportPreview'
 

@@ -1,7 +1,10 @@
+import type { PagedList } from '@cuepin/features'
+import { reelRoute } from '@cuepin/features/reel'
 import type { Selection } from '@cuepin/features/selection'
 import type { LibraryClip } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'
+import { Button, type ButtonProps } from '@/components/ui'
 import { ClipMenu, ClipMenuButton } from './ClipMenu'
 import { ClipRow } from './ClipRow'
 import { PagedRows, type PagedRowsProps } from './PagedRows'
@@ -37,5 +40,23 @@ export function ClipList({ selection, hidesBoard, onTagPress, ...rows }: ClipLis
       <PagedRows testID="clips" drawRow={drawClip} {...rows} />
       {menuClip && <ClipMenu clip={menuClip} leadsTo="video" onClose={() => setMenuClip(null)} />}
     </>
+  )
+}
+
+interface PlayAllButtonProps extends Pick<ButtonProps, 'variant'> {
+  list: PagedList<unknown>
+}
+
+/** Heads a list that has clips, and plays them one after another. */
+export function PlayAllButton({ list, variant }: PlayAllButtonProps): ReactNode {
+  if (!list.items?.length) return null
+  return (
+    <Button
+      label="Play all"
+      icon="play"
+      variant={variant}
+      className="px-gutter pb-3"
+      onPress={() => router.navigate(reelRoute(list.query))}
+    />
   )
 }

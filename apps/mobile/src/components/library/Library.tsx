@@ -14,21 +14,15 @@ import type { ClipQuery } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { OverruledBanner } from '@/components/deletions/OverruledBanner'
-import { ContinueEditing } from '@/components/drafts/ContinueEditing'
-import { MissingLinksBanner } from '@/components/findLink/MissingLinksBanner'
-import { FloatingButton, IconButton, Page, Tabs } from '@/components/ui'
-import { CaptureOffBanner } from './CaptureOffBanner'
-import { ClipList } from './ClipList'
+import { FloatingButton, Page, Tabs } from '@/components/ui'
+import { ClipList, PlayAllButton } from './ClipList'
 import { FilterChips } from './FilterChips'
+import { LibraryBanners } from './LibraryBanners'
 import { LibraryTopBar } from './LibraryTopBar'
 import { NoClips } from './NoClips'
 import { PagedRows } from './PagedRows'
-import { PlayAllButton } from './PlayAllButton'
 import { SearchField } from './SearchField'
-import { SelectionActions } from './SelectionActions'
-import { SelectionTopBar } from './SelectionTopBar'
-import { SortButton } from './SortButton'
+import { SelectionActions, SelectionTopBar } from './SelectionControls'
 import { VideoRow } from './VideoRow'
 
 export function Library(): ReactNode {
@@ -50,10 +44,11 @@ export function Library(): ReactNode {
       {selection.isActive ? (
         <SelectionTopBar selection={selection} />
       ) : (
-        <LibraryTopBar>
-          <SortButton sort={filters.sort} onChange={(sort) => change({ sort })} />
-          <IconButton icon="check-square" label="Select clips" onPress={startSelecting} />
-        </LibraryTopBar>
+        <LibraryTopBar
+          sort={filters.sort}
+          onSort={(sort) => change({ sort })}
+          onSelect={startSelecting}
+        />
       )}
       <View className="gap-1 pb-1 landscape:flex-row">
         <View className="landscape:-mr-gutter landscape:w-2/5">
@@ -92,7 +87,11 @@ function Clips({ query, selection, onFilter }: ViewProps & { selection: Selectio
       selection={selection}
       onTagPress={(tag) => onFilter({ tag })}
       header={
-        isFiltered(list.query) ? <PlayAllButton list={list} variant="secondary" /> : <Banners />
+        isFiltered(list.query) ? (
+          <PlayAllButton list={list} variant="secondary" />
+        ) : (
+          <LibraryBanners />
+        )
       }
       empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
     />
@@ -106,21 +105,8 @@ function Videos({ query, onFilter }: ViewProps): ReactNode {
       testID="videos"
       list={list}
       drawRow={(listed) => <VideoRow listed={listed} search={list.query.search} />}
-      header={isFiltered(list.query) ? null : <Banners />}
+      header={isFiltered(list.query) ? null : <LibraryBanners />}
       empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
     />
-  )
-}
-
-// A gap lies only between children, so the empty view leaves one under the last banner, if any.
-function Banners(): ReactNode {
-  return (
-    <View className="gap-2.5 px-gutter">
-      <CaptureOffBanner />
-      <OverruledBanner />
-      <MissingLinksBanner />
-      <ContinueEditing />
-      <View />
-    </View>
   )
 }

@@ -1,8 +1,8 @@
-import { NO_CLIPS_ON_BOARD, NO_MATCHES, useFirstSync } from '@cuepin/features'
+import { NO_CLIPS_ON_BOARD, NO_CLIPS_YET, NO_MATCHES, useFirstSync } from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
-import { BlankState, LoadingState } from '@/components/ui'
-import { NoClipsYet } from './NoClipsYet'
+import { BlankState, Button, LoadingState, Text } from '@/components/ui'
+import { useBubbleHint } from '@/hooks/useBubbleHint'
 
 interface NoClipsProps {
   query: ClipQuery
@@ -34,4 +34,31 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
     return <BlankState icon="cloud-off" {...wording} action={action} />
   }
   return <NoClipsYet />
+}
+
+function NoClipsYet(): ReactNode {
+  const { isOn, whenItShows, openYouTube } = useBubbleHint()
+
+  return (
+    <BlankState
+      icon="film"
+      title={NO_CLIPS_YET}
+      message="Start the bubble, open a video, tap the bubble."
+    >
+      {isOn && (
+        <>
+          <Text tone="success" className="max-w-72 text-center">
+            The bubble is on.{'\n'}
+            {whenItShows}
+          </Text>
+          <Button
+            label="Open YouTube"
+            variant="secondary"
+            className="min-w-40"
+            onPress={openYouTube}
+          />
+        </>
+      )}
+    </BlankState>
+  )
 }

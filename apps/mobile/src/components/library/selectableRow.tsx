@@ -2,7 +2,8 @@ import type { Selection } from '@cuepin/features/selection'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { haptics, Icon } from '@/components/ui'
+import { Icon } from '@/components/ui'
+import { haptics } from '@/lib/haptics'
 
 export interface SelectableRowProps {
   onPress: () => void

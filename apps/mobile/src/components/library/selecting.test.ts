@@ -1,7 +1,6 @@
 import { addBoard } from '@test/clips'
-import { fill, findButton, press } from '@test/controls'
+import { fill, findButton, press, pressBack } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { pressBack } from '@test/pressBack'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 

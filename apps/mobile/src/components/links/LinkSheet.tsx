@@ -7,7 +7,6 @@ import {
   type LinkField
 } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
-import { SwitchRow } from '@/components/settings/SwitchRow'
 import {
   Button,
   ChoiceRow,
@@ -15,6 +14,7 @@ import {
   Sheet,
   showToast,
   showUndo,
+  SwitchRow,
   Text,
   useAskBeforeClosing,
   type SheetProps

@@ -3,7 +3,7 @@ import { colors, joinClasses } from '@cuepin/theme'
 import MaterialIcon from '@expo/vector-icons/MaterialIcons'
 import type { ReactNode } from 'react'
 import { Pressable, ScrollView } from 'react-native'
-import type { NoteCommand } from './noteEditorProtocol'
+import type { NoteCommand } from '@/lib/noteEditorProtocol'
 
 const BUTTONS = [
   ...NOTE_FORMATS,

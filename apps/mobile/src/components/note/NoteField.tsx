@@ -8,8 +8,7 @@ import {
 import { joinClasses } from '@cuepin/theme'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { FoldButton } from '@/components/summary/FoldedText'
-import { Button, FieldError, Icon, Sheet, showToast, Text } from '@/components/ui'
+import { Button, FieldError, FoldButton, Icon, Sheet, showToast, Text } from '@/components/ui'
 import { EarlierVersions } from './EarlierVersions'
 import { FormattedNote } from './FormattedNote'
 

@@ -1,7 +1,6 @@
 import { noteDocument, noteFromText } from '@cuepin/core'
-import { button, field, fill, press } from '@test/controls'
+import { button, field, fill, press, pressBack } from '@test/controls'
 import { changeElsewhere, openEditor } from '@test/editor'
-import { pressBack } from '@test/pressBack'
 import { screen, waitFor } from '@testing-library/react-native'
 
 async function startWriting(fields) {

@@ -4,10 +4,10 @@ import { joinClasses } from '@cuepin/theme'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller'
-import { useBackPress } from '@/components/ui'
+import { useBackPress } from '@/hooks/useBackPress'
+import type { NoteEditorHandle, NoteEditorProps } from '@/lib/noteEditorProtocol'
 import { useServices } from '@/services/services'
 import { FormatBar } from './FormatBar'
-import type { NoteEditorHandle, NoteEditorProps } from './noteEditorProtocol'
 import { TagSuggestions } from './TagSuggestions'
 
 interface NoteWriterProps {

@@ -3,8 +3,8 @@ import { button, press } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { toPage } from '@test/webView'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { NOTE_BRIDGE_NAMES, PASTE_SCRIPT } from '@/lib/tentapSetup'
 import { TentapEditor } from './TentapEditor'
-import { NOTE_BRIDGE_NAMES, PASTE_SCRIPT } from './tentapSetup'
 
 jest.mock('react-native-webview', () => jest.requireActual('@test/webView'))
 

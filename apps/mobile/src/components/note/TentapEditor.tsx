@@ -10,7 +10,7 @@ import type { NoteDocument } from '@cuepin/core'
 import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
 import { colors } from '@cuepin/theme'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
-import type { NoteEditorProps } from './noteEditorProtocol'
+import type { NoteEditorProps } from '@/lib/noteEditorProtocol'
 import {
   activeFormats,
   NOTE_BRIDGE_NAMES,
@@ -19,7 +19,7 @@ import {
   suggestionScript,
   TENTAP_COMMANDS,
   textBefore
-} from './tentapSetup'
+} from '@/lib/tentapSetup'
 
 const BRIDGES = [
   CoreBridge.configureCSS(NOTE_CSS),

@@ -3,8 +3,8 @@ import { colors, spacing } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button, Card, Icon, showError, Text } from '@/components/ui'
+import type { PlayerControl } from '@/hooks/usePlayer'
 import { useServices } from '@/services/services'
-import type { PlayerControl } from './usePlayer'
 
 /** YouTube asks for at least this, which 16:9 misses on a narrow phone. */
 const MIN_HEIGHT = 200

@@ -1,8 +1,8 @@
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import type { VideoPlayer } from '@/hooks/useVideoPlayer'
 import { PlayerFrame } from './PlayerFrame'
-import type { VideoPlayer } from './useVideoPlayer'
 
 interface PlayerLayoutProps {
   player: VideoPlayer

@@ -2,7 +2,7 @@ import { fill, press } from '@test/controls'
 import { openEditor } from '@test/editor'
 import { toPage } from '@test/webView'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { commandScript } from './playerProtocol'
+import { commandScript } from '@/lib/playerProtocol'
 import { YouTubePlayer } from './YouTubePlayer'
 
 jest.mock('react-native-webview', () => jest.requireActual('@test/webView'))

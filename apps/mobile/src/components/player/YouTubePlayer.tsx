@@ -6,7 +6,7 @@ import {
   playerEventSchema,
   type PlayerEvent,
   type PlayerProps
-} from './playerProtocol'
+} from '@/lib/playerProtocol'
 
 const SOURCE = {
   html: Constants.expoConfig?.extra?.playerPage as string,

@@ -3,9 +3,9 @@ import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
-import { shareOf } from '@/components/editor/trackWindow'
-import type { PlayerControl } from '@/components/player/usePlayer'
 import { BackButton, Button, Icon, IconButton, Text } from '@/components/ui'
+import type { PlayerControl } from '@/hooks/usePlayer'
+import { shareOf } from '@/lib/trackZoom'
 
 interface ReelControlsProps {
   reel: Reel

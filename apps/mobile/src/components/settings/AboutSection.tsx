@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { Icon, Row, Rows, Section, showError } from '@/components/ui'
 import { useGuide } from '@/hooks/useGuide'
-import { useSessionState } from '@/hooks/useSessionState'
-import { useServices } from '@/services/services'
+import { useServices, useSessionState } from '@/services/services'
 
 export function AboutSection(): ReactNode {
   const { browser, build } = useServices()

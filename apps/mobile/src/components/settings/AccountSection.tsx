@@ -1,9 +1,8 @@
 import { useAccount } from '@cuepin/features'
-import { useSignOut } from '@cuepin/features/settings'
-import type { ReactNode } from 'react'
+import { DELETE_ACCOUNT, useSignOut } from '@cuepin/features/settings'
+import { useState, type ReactNode } from 'react'
 import { ConfirmDialog, Row, Rows, Section, showError } from '@/components/ui'
-import { useSessionState } from '@/hooks/useSessionState'
-import { useServices } from '@/services/services'
+import { useServices, useSessionState } from '@/services/services'
 
 export function AccountSection(): ReactNode {
   const { session, capture } = useServices()
@@ -39,5 +38,32 @@ export function AccountSection(): ReactNode {
         ]}
       />
     </Section>
+  )
+}
+
+export function DeleteAccount(): ReactNode {
+  const { session } = useServices()
+  const [isAsking, setIsAsking] = useState(false)
+
+  function deleteAccount(): void {
+    setIsAsking(false)
+    session.deleteAccount().catch(showError)
+  }
+
+  return (
+    <Rows isDestructive>
+      <Row
+        isDestructive
+        icon="trash-2"
+        title="Delete account and data"
+        onPress={() => setIsAsking(true)}
+      />
+      <ConfirmDialog
+        isOpen={isAsking}
+        {...DELETE_ACCOUNT}
+        actions={[{ label: 'Delete everything', variant: 'danger', onPress: deleteAccount }]}
+        onCancel={() => setIsAsking(false)}
+      />
+    </Rows>
   )
 }

@@ -1,12 +1,23 @@
-import type { Settings } from '@cuepin/core'
+import { settingsSchema, type Settings } from '@cuepin/core'
+import { useAccount } from '@cuepin/features'
+import { capitalize } from 'es-toolkit'
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
-import { Row, Rows, showError, type IconName } from '@/components/ui'
+import { BUBBLE_SIZES } from '@/capture/placement'
+import { BubbleCircle } from '@/components/bubble/BubbleCircle'
+import {
+  ChoiceRow,
+  Row,
+  Rows,
+  RowValue,
+  Sheet,
+  showError,
+  SwitchRow,
+  type IconName
+} from '@/components/ui'
 import { useServices } from '@/services/services'
-import { BubbleSizeRow } from './BubbleSizeRow'
-import { RowValue } from './RowValue'
-import { SwitchRow } from './SwitchRow'
 
 export function BubbleRows({ settings }: { settings: Settings }): ReactNode {
   const { capture } = useServices()
@@ -74,4 +85,39 @@ function FlagRow({ flag, ...row }: FlagRowProps): ReactNode {
   const { flags } = useServices()
   const isOn = useStore(flags, (state) => state[flag])
   return <SwitchRow {...row} isOn={isOn} onChange={(value) => flags.setState({ [flag]: value })} />
+}
+
+/** The bubble hides while Cuepin is in front, so each choice is drawn at its real size. */
+function BubbleSizeRow({ size }: { size: Settings['bubbleSize'] }): ReactNode {
+  const { library } = useAccount()
+  const [isOpen, setIsOpen] = useState(false)
+  const close = (): void => setIsOpen(false)
+
+  return (
+    <>
+      <Row
+        icon="maximize-2"
+        title="Bubble size"
+        trailing={<RowValue value={capitalize(size)} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet title="Bubble size" isOpen={isOpen} onClose={close}>
+        <Rows>
+          {settingsSchema.shape.bubbleSize.options.map((bubbleSize) => (
+            <ChoiceRow
+              key={bubbleSize}
+              title={capitalize(bubbleSize)}
+              leading={
+                <View className="items-center" style={{ width: BUBBLE_SIZES.large }}>
+                  <BubbleCircle size={BUBBLE_SIZES[bubbleSize]} />
+                </View>
+              }
+              isChosen={bubbleSize === size}
+              onPress={() => void library.settings.edit({ bubbleSize }).then(close, showError)}
+            />
+          ))}
+        </Rows>
+      </Sheet>
+    </>
+  )
 }

@@ -1,9 +1,27 @@
 import { countOf } from '@cuepin/core'
 import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/features'
-import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/features/settings'
-import type { ReactNode } from 'react'
-import { Banner, Icon, Row, Rows, Section, showError } from '@/components/ui'
-import { RefusedChange } from './RefusedChange'
+import {
+  describeLastSync,
+  describeRefusedRow,
+  DISCARD_CHANGE,
+  REFUSED_SHOWN,
+  useRetryAll
+} from '@cuepin/features/settings'
+import type { RefusedRow } from '@cuepin/library'
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import {
+  Banner,
+  Button,
+  Card,
+  ConfirmDialog,
+  Icon,
+  Row,
+  Rows,
+  Section,
+  showError,
+  Text
+} from '@/components/ui'
 
 export function SyncSection(): ReactNode {
   const { sync } = useAccount().library
@@ -33,5 +51,40 @@ export function SyncSection(): ReactNode {
         <RefusedChange key={row.entryId} row={row} />
       ))}
     </Section>
+  )
+}
+
+function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
+  const { sync } = useAccount().library
+  const [isAsking, setIsAsking] = useState(false)
+
+  function discard(): void {
+    setIsAsking(false)
+    sync.discard(row).catch(showError)
+  }
+
+  return (
+    <Card className="gap-1 pb-1">
+      <Text variant="label" numberOfLines={2}>
+        {describeRefusedRow(row)}
+      </Text>
+      <Text variant="meta" tone="danger">
+        {row.reason}
+      </Text>
+      <View className="-mr-2 flex-row justify-end">
+        <Button label="Discard" variant="plainDanger" onPress={() => setIsAsking(true)} />
+        <Button
+          label="Retry"
+          variant="plain"
+          onPress={() => void sync.retry(row).catch(showError)}
+        />
+      </View>
+      <ConfirmDialog
+        isOpen={isAsking}
+        {...DISCARD_CHANGE}
+        actions={[{ label: 'Discard change', variant: 'danger', onPress: discard }]}
+        onCancel={() => setIsAsking(false)}
+      />
+    </Card>
   )
 }

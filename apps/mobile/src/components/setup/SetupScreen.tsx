@@ -1,9 +1,11 @@
 import { useYouTubeConsent } from '@cuepin/features/youtube'
+import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 import {
   BackButton,
+  BlankState,
   Button,
   goBack,
   Page,
@@ -12,12 +14,10 @@ import {
   Text,
   TopBar
 } from '@/components/ui'
-import { ConsentStep } from '@/components/youtube/ConsentStep'
+import { ConsentStep } from '@/components/youtube/Consent'
+import { useBubbleHint } from '@/hooks/useBubbleHint'
 import { useServices } from '@/services/services'
-import { BubbleIsOn } from './BubbleIsOn'
-import { PermissionCard } from './PermissionCard'
-import { PERMISSIONS } from './permissions'
-import { RestrictedSettingsHelp } from './RestrictedSettingsHelp'
+import { PermissionCard, PERMISSIONS, RestrictedSettingsHelp } from './Permissions'
 
 export function SetupScreen(): ReactNode {
   const { capture, flags } = useServices()
@@ -73,6 +73,35 @@ export function SetupScreen(): ReactNode {
           {!canCapture && <RestrictedSettingsHelp />}
         </View>
       </ScrollingForm>
+    </Page>
+  )
+}
+
+/** The end of Setup. The bubble hides while Cuepin is in front, so nothing else shows that it is on. */
+function BubbleIsOn(): ReactNode {
+  const { whenItShows, openYouTube } = useBubbleHint()
+
+  function goToLibrary(): void {
+    router.dismissTo('/')
+  }
+
+  function leaveForYouTube(): void {
+    goToLibrary()
+    openYouTube()
+  }
+
+  return (
+    <Page>
+      <ScrollView contentContainerClassName="grow">
+        <BlankState
+          icon="check-circle"
+          title="The bubble is on"
+          message={`${whenItShows} Play a video and tap the bubble to keep the moment.`}
+          action={{ label: 'Open YouTube', onPress: leaveForYouTube }}
+        >
+          <Button label="Go to the Library" variant="plain" onPress={goToLibrary} />
+        </BlankState>
+      </ScrollView>
     </Page>
   )
 }

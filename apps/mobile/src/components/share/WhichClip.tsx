@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react'
 import { VideoCard } from '@/components/addClip/VideoCard'
 import { WrongVideoDialog } from '@/components/links/WrongVideoDialog'
 import { Button, Icon, Row, Rows, ScrollingForm, Section, Text } from '@/components/ui'
-import type { ShareMatch } from './matchShare'
+import type { ShareMatch } from '@/lib/matchShare'
 
 interface WhichClipProps {
   match: ShareMatch

@@ -3,11 +3,9 @@ import { useHasDraft } from '@cuepin/features/drafts'
 import { useSpokenWords } from '@cuepin/features/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, Card, Section, showError, showToast, Text } from '@/components/ui'
-import { TranscriptButton } from '@/components/youtube/TranscriptButton'
-import { TranscriptNotice } from '@/components/youtube/TranscriptNotice'
+import { Button, Card, FoldedText, Section, showError, showToast, Text } from '@/components/ui'
+import { TranscriptButton, TranscriptNotice } from '@/components/youtube/TranscriptSource'
 import { useServices } from '@/services/services'
-import { FoldedText } from './FoldedText'
 import { WordsSheet } from './WordsSheet'
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {

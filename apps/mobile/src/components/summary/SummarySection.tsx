@@ -3,7 +3,7 @@ import { useSummary, WHAT_A_SUMMARY_SENDS, type SummaryStatus } from '@cuepin/fe
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'
-import { ConsentDialog } from '@/components/youtube/ConsentDialog'
+import { ConsentDialog } from '@/components/youtube/Consent'
 import { WordsSheet } from './WordsSheet'
 
 const STATUS_TONES: Record<SummaryStatus, Tone> = {

@@ -1,8 +1,10 @@
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View, type AccessibilityProps } from 'react-native'
+import { Switch } from 'react-native-paper'
+import { haptics } from '@/lib/haptics'
 import { Icon, type IconName } from './Icon'
-import { Text } from './Text'
+import { Text, type Tone } from './Text'
 
 interface RowProps extends AccessibilityProps {
   title: string
@@ -72,6 +74,41 @@ export function Rows({ isDestructive, children }: RowsProps): ReactNode {
   return (
     <View className={joinClasses('overflow-hidden rounded-lg border', tint)}>
       <View className="-mt-px">{children}</View>
+    </View>
+  )
+}
+
+interface SwitchRowProps {
+  icon: IconName
+  title: string
+  detail: string
+  isOn: boolean
+  onChange: (isOn: boolean) => void
+}
+
+/** The whole row is the switch, for a thumb and for a screen reader. */
+export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode {
+  function toggle(): void {
+    haptics.tick()
+    onChange(!isOn)
+  }
+
+  const picture = (
+    <View aria-hidden className="pointer-events-none">
+      <Switch value={isOn} />
+    </View>
+  )
+  return <Row role="switch" aria-checked={isOn} trailing={picture} onPress={toggle} {...row} />
+}
+
+/** The end of a row that shows a value and opens the place to change it. */
+export function RowValue({ value, tone = 'quiet' }: { value: string; tone?: Tone }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Text tone={tone} tabular>
+        {value}
+      </Text>
+      <Icon name="chevron-right" size={18} />
     </View>
   )
 }

@@ -5,22 +5,38 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps
 } from '@gorhom/bottom-sheet'
-import { useRef, useState, type ReactNode } from 'react'
+import { noop } from 'es-toolkit'
+import {
+  createContext,
+  use,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useBackPress } from '@/hooks/useBackPress'
 import { ConfirmDialog } from './ConfirmDialog'
 import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
 import { Text } from './Text'
-import { SheetFormContext, type SheetForm } from './useAskBeforeClosing'
-import { IsSlidingIn } from './useAutoFocus'
-import { useBackPress } from './useBackPress'
+import { IsSlidingIn } from './TextField'
 
 export interface SheetProps {
   isOpen: boolean
   onClose: () => void
 }
+
+/** What a sheet knows of the form inside it. */
+interface SheetForm {
+  hasChanges: boolean
+  discard: () => void
+}
+
+const SheetFormContext = createContext<Ref<SheetForm>>(null)
 
 interface PanelProps extends Pick<SheetProps, 'onClose'> {
   title: string
@@ -111,4 +127,12 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />
+}
+
+/**
+ * For a form in a sheet: while it has changes, every way of closing the sheet asks first.
+ * A form that keeps a draft passes the function that discards it.
+ */
+export function useAskBeforeClosing(hasChanges: boolean, discard: () => void = noop): void {
+  useImperativeHandle(use(SheetFormContext), () => ({ hasChanges, discard }))
 }

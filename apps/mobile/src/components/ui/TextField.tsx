@@ -1,9 +1,17 @@
 import { colors, fontSizes, joinClasses, radii, spacing } from '@cuepin/theme'
-import type { ComponentProps, ReactNode } from 'react'
-import { View } from 'react-native'
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+  type RefObject
+} from 'react'
+import { View, type TextInput as NativeTextInput } from 'react-native'
 import { TextInput } from 'react-native-paper'
 import { Text } from './Text'
-import { useAutoFocus } from './useAutoFocus'
 
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'label' | 'error' | 'mode'>
 
@@ -66,4 +74,21 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
       {message}
     </Text>
   )
+}
+
+type Input = ComponentRef<typeof NativeTextInput>
+
+/** True inside a sheet that is still sliding in, which a keyboard would knock off its course. */
+export const IsSlidingIn = createContext(false)
+
+/** A ref that focuses its field once the field is at rest. */
+function useAutoFocus(isWanted = false): RefObject<Input | null> {
+  const input = useRef<Input>(null)
+  const isSlidingIn = use(IsSlidingIn)
+
+  useEffect(() => {
+    if (isWanted && !isSlidingIn) input.current?.focus()
+  }, [isWanted, isSlidingIn])
+
+  return input
 }

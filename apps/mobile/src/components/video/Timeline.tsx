@@ -10,8 +10,8 @@ import { memo, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
-import type { VideoPlayer } from '@/components/player/useVideoPlayer'
 import { Text } from '@/components/ui'
+import type { VideoPlayer } from '@/hooks/useVideoPlayer'
 
 /** The whole video as a bar, with its clips marked. A tap plays from there. */
 export function Timeline({

@@ -4,7 +4,8 @@ import { joinClasses } from '@cuepin/theme'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
-import { Chip, haptics, LongList, MarkedText, Text } from '@/components/ui'
+import { Chip, LongList, MarkedText, Text } from '@/components/ui'
+import { haptics } from '@/lib/haptics'
 
 /** How far down the list the line in view is kept, which leaves room for the one before it. */
 const VIEW_POSITION = 0.3

@@ -1,7 +1,6 @@
 import { addClip, addTranscript } from '@test/clips'
-import { button, fill, findButton, press } from '@test/controls'
+import { button, fill, findButton, press, pressBack } from '@test/controls'
 import { openApp } from '@test/openApp'
-import { pressBack } from '@test/pressBack'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 const youtubeVideoId = 'Sample00001'

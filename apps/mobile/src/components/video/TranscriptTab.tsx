@@ -12,19 +12,19 @@ import { colors } from '@cuepin/theme'
 import { useIsFocused } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, TextInput, View } from 'react-native'
-import type { VideoPlayer } from '@/components/player/useVideoPlayer'
 import {
   Button,
   ErrorState,
-  haptics,
   IconButton,
   LoadingState,
   showError,
   showUndo,
-  Text,
-  useBackPress
+  Text
 } from '@/components/ui'
 import { TranscriptSource } from '@/components/youtube/TranscriptSource'
+import { useBackPress } from '@/hooks/useBackPress'
+import type { VideoPlayer } from '@/hooks/useVideoPlayer'
+import { haptics } from '@/lib/haptics'
 import { TranscriptLines } from './TranscriptLines'
 
 interface TranscriptTabProps extends VideoWithClips {

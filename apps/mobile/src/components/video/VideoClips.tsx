@@ -13,8 +13,8 @@ import { Pressable, View } from 'react-native'
 import { ClipBadges } from '@/components/library/ClipBadges'
 import { ClipMenu, ClipMenuButton } from '@/components/library/ClipMenu'
 import { selectableRow, Tick, type SelectableRowProps } from '@/components/library/selectableRow'
-import type { VideoPlayer } from '@/components/player/useVideoPlayer'
 import { Button, Icon, LongList, Text } from '@/components/ui'
+import type { VideoPlayer } from '@/hooks/useVideoPlayer'
 
 interface VideoClipsProps {
   tabs: ReactNode

@@ -12,22 +12,12 @@ import {
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
-import { SelectionActions } from '@/components/library/SelectionActions'
-import { SelectionTopBar } from '@/components/library/SelectionTopBar'
+import { SelectionActions, SelectionTopBar } from '@/components/library/SelectionControls'
+import { AddLinkBanner } from '@/components/links/MissingLink'
 import { PlayerLayout } from '@/components/player/PlayerLayout'
-import { useVideoPlayer, type VideoPlayer } from '@/components/player/useVideoPlayer'
-import {
-  BackButton,
-  Button,
-  haptics,
-  Page,
-  showError,
-  showUndo,
-  Tabs,
-  Text,
-  TopBar
-} from '@/components/ui'
-import { AddLinkBanner } from './AddLinkBanner'
+import { BackButton, Button, Page, showError, showUndo, Tabs, Text, TopBar } from '@/components/ui'
+import { useVideoPlayer, type VideoPlayer } from '@/hooks/useVideoPlayer'
+import { haptics } from '@/lib/haptics'
 import { Timeline } from './Timeline'
 import { TranscriptTab } from './TranscriptTab'
 import { VideoClips } from './VideoClips'

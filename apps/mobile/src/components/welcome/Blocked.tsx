@@ -4,8 +4,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Banner, BlankState, LoadingState, Page } from '@/components/ui'
 import type { IconName } from '@/components/ui/Icon'
-import { useSessionState } from '@/hooks/useSessionState'
-import { useServices } from '@/services/services'
+import { useServices, useSessionState } from '@/services/services'
 import { SessionActionButton } from './SessionActionButton'
 
 const ICONS: Record<BlockedPhase, IconName> = {

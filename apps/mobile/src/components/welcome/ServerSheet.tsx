@@ -3,8 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, Text, TextField, type SheetProps } from '@/components/ui'
 import { useGuide } from '@/hooks/useGuide'
-import { useSessionState } from '@/hooks/useSessionState'
-import { useServices } from '@/services/services'
+import { useServices, useSessionState } from '@/services/services'
 
 export function ServerSheet(props: SheetProps): ReactNode {
   return (

@@ -3,9 +3,9 @@ import type { Settings } from '@cuepin/core'
 import { clamp } from 'es-toolkit'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
-import type { Bubble } from '@/capture/bubble'
 import { useServices } from '@/services/services'
 import type { BubblePosition } from '@/stores/deviceFlags'
+import type { Bubble } from './bubble'
 
 /** Kept clear around the circle, which shakes inside it, and between the panel and the screen. */
 export const MARGIN = 6

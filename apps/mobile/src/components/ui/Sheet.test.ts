@@ -1,6 +1,5 @@
-import { field, fill, press } from '@test/controls'
+import { field, fill, press, pressBack } from '@test/controls'
 import { openEditor } from '@test/editor'
-import { pressBack } from '@test/pressBack'
 import { screen } from '@testing-library/react-native'
 
 test.each([

@@ -1,4 +1,4 @@
-import { draggedTo, stillSuits, ticksOf, windowAround } from './trackWindow'
+import { draggedTo, stillSuits, ticksOf, windowAround } from './trackZoom'
 
 const THREE_HOURS = 10_800_000
 const clip = { startMs: 3_600_000, endMs: 3_630_000 }

@@ -1,22 +1,49 @@
 import { DOUBLE_TAP_MS } from '@cuepin/features'
 import { clipsOf } from '@cuepin/features/exports'
-import { useClipActions, type Selection } from '@cuepin/features/selection'
+import { useBulkEditProgress, useClipActions, type Selection } from '@cuepin/features/selection'
 import { joinClasses } from '@cuepin/theme'
+import { useIsFocused } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { Modal } from 'react-native-paper'
 import { BoardSheet } from '@/components/boards/BoardSheet'
+import { ReferenceSheet } from '@/components/exports/CitationSheets'
 import { ExportSheet } from '@/components/exports/ExportSheet'
-import { ReferenceSheet } from '@/components/exports/ReferenceSheet'
+import { ProgressRow } from '@/components/exports/ProgressRow'
 import { ShareSheet } from '@/components/exports/ShareSheet'
 import {
+  Button,
   Icon,
+  IconButton,
+  Overlay,
+  Rows,
   showError,
   showToast,
   showUndo,
   Text,
+  TopBar,
   type IconName,
   type Tone
 } from '@/components/ui'
+import { useBackPress } from '@/hooks/useBackPress'
+
+/** Takes the top bar's place while clips are being selected. */
+export function SelectionTopBar({ selection }: { selection: Selection }): ReactNode {
+  useBackPress(useIsFocused(), selection.clear)
+  return (
+    <TopBar
+      title={selection.label}
+      subtitle={selection.hiddenLabel}
+      leading={<IconButton icon="x" label="Stop selecting" onPress={selection.clear} />}
+    >
+      <Button
+        label="Select all"
+        variant="plain"
+        onPress={() => void selection.selectAll().catch(showError)}
+      />
+    </TopBar>
+  )
+}
 
 interface SelectionActionsProps {
   selection: Selection
@@ -113,5 +140,20 @@ function Action({ icon, label, tone = 'ink', ...props }: ActionProps): ReactNode
         {label}
       </Text>
     </Pressable>
+  )
+}
+
+/** Covers the screen while many clips are moved, deleted or restored. Mount it once. */
+export function BulkEditProgress(): ReactNode {
+  const progress = useBulkEditProgress()
+  if (!progress) return null
+  return (
+    <Overlay>
+      <Modal visible dismissable={false} contentContainerStyle={{ margin: 24 }}>
+        <Rows>
+          <ProgressRow {...progress} />
+        </Rows>
+      </Modal>
+    </Overlay>
   )
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, Text } from '@/components/ui'
+import { Button, Text } from './'
 
 const FOLDED_LINES = 6
 

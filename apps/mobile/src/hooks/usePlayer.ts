@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { AppState } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
 import { showError } from '@/components/ui'
-import type { PlayerCommand, PlayerEvent, PlayerHandle } from './playerProtocol'
+import type { PlayerCommand, PlayerEvent, PlayerHandle } from '@/lib/playerProtocol'
 
 export interface Playback {
   positionMs: number

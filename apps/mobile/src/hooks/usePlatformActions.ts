@@ -1,7 +1,7 @@
 import type { PlatformActions } from '@cuepin/features/exports'
+import { offerFile } from '@/components/exports/ReadyFileSheet'
 import { showError, showToast } from '@/components/ui'
 import { useServices } from '@/services/services'
-import { offerFile } from './ReadyFileSheet'
 
 export function usePlatformActions(): PlatformActions {
   const { clipboard, files, downloadThumbnail } = useServices()

@@ -1,7 +1,0 @@
-import { act } from '@testing-library/react-native'
-import { DeviceEventEmitter } from 'react-native'
-
-/** Presses Android's Back button. */
-export function pressBack() {
-  return act(() => DeviceEventEmitter.emit('hardwareBackPress'))
-}
