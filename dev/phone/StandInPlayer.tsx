@@ -58,25 +58,29 @@ const TICK_MS = 250
 /** A video with an id such as `Refused0150` fails with that error code. */
 const REFUSED_ID = /^Refused(\d{4})$/
 
-interface Playback {
+interface PlaybackState {
   videoId: string
   positionMs: number
   isPlaying: boolean
 }
 
 interface PlaybackClock extends PlayerHandle {
-  playback: StoreApi<Playback>
+  playback: StoreApi<PlaybackState>
   jump: (byMs: number) => void
   /** Starts the clock, and gives the function that stops it. */
   run: (onEvent: (event: PlayerEvent) => void) => () => void
 }
 
 function createPlaybackClock(): PlaybackClock {
-  const playback = createStore<Playback>(() => ({ videoId: '', positionMs: 0, isPlaying: false }))
+  const playback = createStore<PlaybackState>(() => ({
+    videoId: '',
+    positionMs: 0,
+    isPlaying: false
+  }))
   let report: ((event: PlayerEvent) => void) | undefined
   let clipEndMs = Infinity
 
-  function update(changes: Partial<Playback>): void {
+  function update(changes: Partial<PlaybackState>): void {
     playback.setState(changes)
     report?.({ type: 'progress', ...playback.getState() })
   }

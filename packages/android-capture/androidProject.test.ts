@@ -175,9 +175,9 @@ describe('the Kotlin module', () => {
 
   test('defines what its TypeScript type promises', () => {
     const module = kotlin('app.cuepin.capture.CaptureModule')
-    const face = types.slice(types.indexOf('interface AndroidCapture'))
+    const interfaceSource = types.slice(types.indexOf('interface AndroidCapture'))
     expect(['addListener', ...namesIn(module, /(?:Function|Constant)\("(\w+)"\)/g)]).toEqual(
-      namesIn(face, /^ {2}(?:readonly )?(\w+):/gm)
+      namesIn(interfaceSource, /^ {2}(?:readonly )?(\w+):/gm)
     )
   })
 

@@ -1,1 +1,1 @@
-export { Blocked as default } from '@/components/welcome/Blocked'
+export { BlockedScreen as default } from '@/components/welcome/BlockedScreen'

@@ -1,1 +1,1 @@
-export { FindLinks as default } from '@/components/findLink/FindLinks'
+export { FindLinksScreen as default } from '@/components/findLink/FindLinksScreen'

@@ -1,1 +1,1 @@
-export { ShareTarget as default } from '@/components/share/ShareTarget'
+export { IncomingShareScreen as default } from '@/components/share/IncomingShareScreen'

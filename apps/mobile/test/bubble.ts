@@ -1,6 +1,7 @@
 import { DOUBLE_TAP_MS } from '@cuepin/features'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { advanceTime } from './controls'
 import { openApp } from './openApp'
 
 export const LECTURE = {
@@ -35,11 +36,9 @@ export async function watchLecture(options = {}) {
 
 export const queryBubble = () => screen.queryByRole('button', { name: 'Capture this moment' })
 
-export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
-
 /** By default, long enough after the last tap not to make a double tap. */
 export async function tapBubble({ afterMs = DOUBLE_TAP_MS } = {}) {
-  await pass(afterMs)
+  await advanceTime(afterMs)
   await act(() => fireGestureHandler(getByGestureTestId('bubble-tap')))
 }
 

@@ -32,3 +32,5 @@ export async function sharedFile(files) {
   await waitFor(() => expect(files.share).toHaveBeenCalled())
   return files.share.mock.lastCall[0]
 }
+
+export const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))

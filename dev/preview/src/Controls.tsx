@@ -10,7 +10,7 @@ import { pressBack } from './backButton'
 import { Action, Group, Toggle } from './fields'
 import { phone } from './phone'
 import { useYouTube } from './youtube'
-import { Transport } from './YouTubeApp'
+import { PlaybackControls } from './YouTubeApp'
 
 const videos = Object.values(sampleVideos)
 
@@ -51,7 +51,7 @@ export function Controls(): ReactNode {
           ))}
           <option value="">No video</option>
         </select>
-        <Transport>
+        <PlaybackControls>
           {isInFront ? (
             <Action label="Switch to Cuepin" onClick={phone.returnToApp} />
           ) : (
@@ -60,7 +60,7 @@ export function Controls(): ReactNode {
               onClick={() => useYouTube.setState({ isInFront: true })}
             />
           )}
-        </Transport>
+        </PlaybackControls>
         <YouTubeBehaviour />
       </Group>
       <Group title="Phone">

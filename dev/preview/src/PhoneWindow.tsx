@@ -7,8 +7,8 @@ import { OverlayWindows } from '../../phone/OverlayWindows'
 import { AndroidSettings } from './AndroidSettings'
 import { browserParts } from './browserParts'
 import { Controls } from './Controls'
-import { CONTROLS_ID } from './Desk'
 import { phone } from './phone'
+import { CONTROLS_ID } from './PreviewPage'
 import { YouTubeApp } from './YouTubeApp'
 
 const routes = require.context('../../../apps/mobile/app')

@@ -23,9 +23,9 @@ export function YouTubeApp(): ReactNode {
       <div className="flex grow flex-col gap-2 p-card">
         <h1 className="text-section font-semibold">{video?.title}</h1>
         <p className="grow text-quiet">{video?.channel}</p>
-        <Transport>
+        <PlaybackControls>
           <Action label="Switch to Cuepin" onClick={phone.returnToApp} />
-        </Transport>
+        </PlaybackControls>
         <p className="text-meta text-quiet">This screen stands in for the YouTube app.</p>
       </div>
     </div>
@@ -33,7 +33,7 @@ export function YouTubeApp(): ReactNode {
 }
 
 /** Play, seek and share, for the video that is open. The children go beside Share. */
-export function Transport({ children }: { children: ReactNode }): ReactNode {
+export function PlaybackControls({ children }: { children: ReactNode }): ReactNode {
   const { video, positionMs, isPlaying } = useYouTube()
   if (!video) return children
 

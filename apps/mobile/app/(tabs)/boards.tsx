@@ -1,1 +1,1 @@
-export { Boards as default } from '@/components/boards/Boards'
+export { BoardsScreen as default } from '@/components/boards/BoardsScreen'

@@ -1,1 +1,1 @@
-export { Library as default } from '@/components/library/Library'
+export { LibraryScreen as default } from '@/components/library/LibraryScreen'

@@ -5,7 +5,7 @@ import { GoneClip } from '@/components/drafts/GoneClip'
 import { ClipEditor } from '@/components/editor/ClipEditor'
 import { BackButton, ErrorState, LoadingState, Page, TopBar } from '@/components/ui'
 
-export default function ClipRoute(): ReactNode {
+export default function ClipScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const result = useOpenedClip(id)
   if (result.status === 'open') return <ClipEditor key={id} opened={result.opened} />

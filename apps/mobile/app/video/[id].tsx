@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { BackButton, BlankState, ErrorState, LoadingState, Page, TopBar } from '@/components/ui'
 import { VideoPage } from '@/components/video/VideoPage'
 
-export default function VideoRoute(): ReactNode {
+export default function VideoScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   return <OpenedVideo key={id} id={id} />
 }

@@ -1,12 +1,6 @@
 import { ApiError } from '@cuepin/core'
-import {
-  longPressBubble,
-  pass,
-  pressOnPanel,
-  queryBubble,
-  tapBubble,
-  watchLecture
-} from '@test/bubble'
+import { longPressBubble, pressOnPanel, queryBubble, tapBubble, watchLecture } from '@test/bubble'
+import { advanceTime } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { TOAST_MS } from './toasts'
@@ -73,7 +67,7 @@ test.each([
   const { device, library } = await watchLecture({ flags })
   library.clips.add = () => new Promise(() => {})
   await save()
-  await pass(1000)
+  await advanceTime(1000)
   expect(device.store.getState().isBusy).toBe(true)
 })
 
@@ -85,7 +79,7 @@ test('React Native stays awake until a saved clip has had its try at syncing', a
   await tapBubble()
   await pressOnPanel('Save')
   await screen.findByText('Saved 12:07–12:37')
-  await act(() => jest.advanceTimersByTimeAsync(TOAST_MS))
+  await advanceTime(TOAST_MS)
   expect(device.store.getState().isBusy).toBe(true)
 
   answer.resolve()
@@ -100,14 +94,14 @@ describe('when a request fails over YouTube', () => {
     await act(() => app.network.setOnline(false))
     await tapBubble()
     await pressOnPanel('Save')
-    await pass(2 * TOAST_MS)
+    await advanceTime(2 * TOAST_MS)
     return app
   }
 
   /** On a phone, timers stand still once the overlay is no longer busy. */
   async function passWhileAwake(device, ms) {
     for (let passed = 0; passed < ms && device.store.getState().isBusy; passed += 500) {
-      await pass(500)
+      await advanceTime(500)
     }
   }
 

@@ -50,12 +50,12 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     lastTapAt = performance.now()
 
     if (flags.getState().saveOnTap) {
-      const clip = await savePlayingMoment()
-      if (!clip) return
-      const toast = await finishSave(clip)
-      toasts.show({ ...toast, undo: () => void remove(clip) })
+      const saved = await savePlayingMoment()
+      if (!saved) return
+      const toast = await finishSave(saved)
+      toasts.show({ ...toast, undo: () => void remove(saved) })
     } else {
-      const playback = readMoment()
+      const playback = readPlaybackOrExplain()
       if (playback) moments.start(playback, getSettings())
     }
   }
@@ -66,8 +66,8 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     if (toast?.openAgain) return toast.openAgain()
 
     const hasMoment = moments.store.getState().moment !== null
-    const clip = hasMoment ? await moments.save() : await savePlayingMoment()
-    if (clip) openApp(`/clip/${clip.id}`, await finishSave(clip))
+    const saved = hasMoment ? await moments.save() : await savePlayingMoment()
+    if (saved) openApp(`/clip/${saved.id}`, await finishSave(saved))
   }
 
   function endHere(): void {
@@ -76,8 +76,8 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
   }
 
   async function save(): Promise<void> {
-    const clip = await moments.save()
-    if (clip) toasts.show(await finishSave(clip))
+    const saved = await moments.save()
+    if (saved) toasts.show(await finishSave(saved))
   }
 
   function hasNotificationAccess(): boolean {
@@ -85,7 +85,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
   }
 
   /** The moment to capture. If there is none, the person is told why. */
-  function readMoment(): Playback | null {
+  function readPlaybackOrExplain(): Playback | null {
     const playback = readPlayback(android, flags.getState())
     device.vibrate()
     if (playback) toasts.show(null)
@@ -96,7 +96,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
 
   /** A moment that may be the wrong one is not saved unseen. It goes on the card, which says why. */
   async function savePlayingMoment(): Promise<Moment | null> {
-    const playback = readMoment()
+    const playback = readPlaybackOrExplain()
     if (!playback) return null
     if (await playbackWarning(library, playback)) {
       moments.start(playback, getSettings())
@@ -106,11 +106,11 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
   }
 
   /** Keeps the app awake while the clip gets its link and words, and gives the toast to show. */
-  async function finishSave(moment: Moment): Promise<Toast> {
+  async function finishSave(saved: Moment): Promise<Toast> {
     keepAwake.during(youtube.catchUp())
-    const clip = await library.clips.get(moment.id).catch(logError)
-    const saved = `Saved ${formatRange(moment)}`
-    return { kind: 'saved', text: clip?.board ? `${saved} to ${clip.board.name}` : saved }
+    const clip = await library.clips.get(saved.id).catch(logError)
+    const text = `Saved ${formatRange(saved)}`
+    return { kind: 'saved', text: clip?.board ? `${text} to ${clip.board.name}` : text }
   }
 
   /**
@@ -123,13 +123,13 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     device.openApp(route)
   }
 
-  async function remove(clip: Moment): Promise<void> {
+  async function remove(saved: Moment): Promise<void> {
     try {
-      await library.clips.remove([clip.id])
+      await library.clips.remove([saved.id])
       toasts.show({ kind: 'removed', text: 'Clip removed' })
       keepAwake.holdFor(UNTIL_DELETION_IS_SENT_MS)
     } catch (error) {
-      toasts.show({ kind: 'refused', text: describeError(error), undo: () => void remove(clip) })
+      toasts.show({ kind: 'refused', text: describeError(error), undo: () => void remove(saved) })
     }
   }
 

@@ -1,5 +1,6 @@
 import { ApiError, noteText } from '@cuepin/core'
-import { panel, pass, queryBubble, tapBubble, watchLecture } from '@test/bubble'
+import { panel, queryBubble, tapBubble, watchLecture } from '@test/bubble'
+import { advanceTime } from '@test/controls'
 import { openApp, restartApp, signIn } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
@@ -8,7 +9,7 @@ const ENDED = new ApiError(401, 'expired', 'Your sign-in has ended.')
 async function endSignIn({ library, server }) {
   jest.spyOn(server.sync, 'pull').mockRejectedValueOnce(ENDED)
   await act(library.sync.run)
-  await pass(0)
+  await advanceTime(0)
 }
 
 describe('when overlay access is revoked', () => {
@@ -76,7 +77,7 @@ test('Stop on the notification saves what was typed on the card', async () => {
   await tapBubble()
   await user.type(panel().getByLabelText('Note'), 'The key idea')
   await act(() => device.emit('stopPressed'))
-  await pass(0)
+  await advanceTime(0)
   expect((await savedClips()).map(({ note }) => noteText(note))).toEqual(['The key idea'])
 })
 
@@ -110,7 +111,7 @@ test('a service that starts with a moment open keeps React Native awake for it',
   await endSignIn(app)
   await act(() => signIn(app.session))
   await screen.findByText('12:07–12:37')
-  await pass(1000)
+  await advanceTime(1000)
   expect(app.device.store.getState().isBusy).toBe(true)
 })
 
@@ -145,9 +146,9 @@ describe('on a phone that reports the overlay permission late', () => {
     const { phone } = await openApp({ permissions: { overlay: false } })
     const device = Object.assign(phone.captureDevice, { permissionLagMs: 15_000 })
     await act(phone.returnToApp)
-    await pass(5000)
+    await advanceTime(5000)
     device.setPermissions({ overlay: true })
-    await pass(1000)
+    await advanceTime(1000)
     expect(device.android.isServiceRunning()).toBe(true)
   })
 
@@ -157,9 +158,9 @@ describe('on a phone that reports the overlay permission late', () => {
     const { permissions } = device.store.getState()
     const stale = jest.spyOn(device.android, 'readPermissions').mockReturnValue(permissions)
     await act(() => device.setPermissions({ overlay: false }))
-    await pass(5000)
+    await advanceTime(5000)
     stale.mockRestore()
-    await pass(1000)
+    await advanceTime(1000)
     expect(device.store.getState().notification.title).toBe('Capture is off')
   })
 })

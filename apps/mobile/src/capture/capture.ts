@@ -76,8 +76,8 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
   async function saveOpenMoment(): Promise<void> {
     const moments = store.getState().bubble?.moments
     if (!moments?.store.getState().moment) return
-    const clip = await moments.save()
-    if (!clip) sayCaptureIsOff(NOT_SAVED)
+    const saved = await moments.save()
+    if (!saved) sayCaptureIsOff(NOT_SAVED)
   }
 
   function startOrStop(): void {

@@ -1,4 +1,5 @@
-import { pass, watchLecture } from '@test/bubble'
+import { watchLecture } from '@test/bubble'
+import { advanceTime } from '@test/controls'
 import { restartApp } from '@test/openApp'
 import { act, waitFor } from '@testing-library/react-native'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
@@ -32,7 +33,7 @@ describe('a drag', () => {
     const app = await watchLecture()
     const { letGo } = await dragBy(-200, -1000)
     await letGo()
-    await pass(0)
+    await advanceTime(0)
     await act(() => app.device.android.stopService())
     await restartApp(app)
     await waitFor(() => expect(app.frames().bubble).toMatchObject({ x: 0, y: 0 }))

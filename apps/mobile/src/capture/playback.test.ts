@@ -1,5 +1,6 @@
 import { createCaptureStandIn } from '@cuepin/dev/phone/captureDevice'
-import { LECTURE, longPressBubble, pass, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { LECTURE, longPressBubble, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { advanceTime } from '@test/controls'
 import { screen } from '@testing-library/react-native'
 import { readPlayback } from './playback'
 
@@ -102,7 +103,7 @@ test.each([
   const { play } = await watchKnownLecture()
   play(playback)
   await tapBubble()
-  await pass(1000)
+  await advanceTime(1000)
   expect(screen.queryByText(/^This may be/)).toBeNull()
 })
 

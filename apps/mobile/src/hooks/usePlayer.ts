@@ -8,7 +8,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { showError } from '@/components/ui'
 import type { PlayerCommand, PlayerEvent, PlayerHandle } from '@/lib/playerProtocol'
 
-export interface Playback {
+export interface PlaybackState {
   positionMs: number
   isPlaying: boolean
 }
@@ -30,7 +30,7 @@ export interface PlayerControl {
   status: PlayerStatus
   isReady: boolean
   /** A store, so that only what shows the position is drawn ten times a second. */
-  playback: StoreApi<Playback>
+  playback: StoreApi<PlaybackState>
   send: (command: PlayerCommand) => void
   reload: () => void
   attach: (handle: PlayerHandle | null) => void

@@ -1,5 +1,6 @@
 import { noteFromText, upsertOf } from '@cuepin/core'
 import { addClip } from '@test/clips'
+import { advanceTime } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 
@@ -25,6 +26,6 @@ test('the app stops waiting for changes when it leaves the screen', async () => 
   const { library, server, phone } = await openWithClip()
   await act(() => phone.captureDevice.store.setState({ isAppInFront: false }))
   await writeElsewhere(server, 'From the desktop')
-  await act(() => jest.advanceTimersByTimeAsync(60_000))
+  await advanceTime(60_000)
   expect(await library.clips.list({})).toMatchObject([{ note: noteFromText('First') }])
 })

@@ -20,8 +20,8 @@ export interface VideoPlayer extends PlayerControl {
   playFrom: (startMs: number) => void
 }
 
-/** The player of a screen about one video. It starts at rest, at `restMs`. */
-export function useVideoPlayer(video: ShownVideo, restMs: number): VideoPlayer {
+/** The player of a screen about one video. It starts paused at `firstPositionMs`. */
+export function useVideoPlayer(video: ShownVideo, firstPositionMs: number): VideoPlayer {
   const { youtubeVideoId: videoId } = video
   const hasRoom = useHasRoom()
   const player = usePlayer({ video, isCovered: !hasRoom })
@@ -46,8 +46,8 @@ export function useVideoPlayer(video: ShownVideo, restMs: number): VideoPlayer {
     if (!hasRoom) void KeyboardController.dismiss()
   }
 
-  const rest = useEffectEvent(() => cue(restMs))
-  useEffect(() => rest(), [player.isReady])
+  const cueFirstPosition = useEffectEvent(() => cue(firstPositionMs))
+  useEffect(() => cueFirstPosition(), [player.isReady])
 
   const playWaitingRange = useEffectEvent(() => {
     if (canStart && waitingRange.current) play(waitingRange.current)

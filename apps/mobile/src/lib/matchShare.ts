@@ -15,7 +15,7 @@ import { compact, union } from 'es-toolkit'
 import type { Share } from '@/services/shares'
 
 const RECENT_DAYS = 2
-const MOST_CANDIDATES = 10
+const MAX_CANDIDATES = 10
 
 // YouTube's app and a browser each wrap the title in words of their own.
 const WRAPPED_TITLE = /^Watch "(.+)" on YouTube$|^(.+) - YouTube$/
@@ -64,7 +64,7 @@ export async function matchShare(
     facts,
     title: titles[0] ?? '',
     certainVideo,
-    candidates: union(withSameTitle, recent).slice(0, MOST_CANDIDATES),
+    candidates: union(withSameTitle, recent).slice(0, MAX_CANDIDATES),
     linkedClip: newest && newest.createdAt > recentSince ? newest : undefined
   }
 }

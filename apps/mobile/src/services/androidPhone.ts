@@ -51,10 +51,10 @@ export function createAndroidPhone(): Phone {
 function watchNetwork(): Network {
   const online = createStore<boolean>(() => true)
   // Not `isInternetReachable`: a server at home answers on a network that has no internet.
-  const take = ({ isConnected = true }: NetworkState): void => online.setState(isConnected)
+  const update = ({ isConnected = true }: NetworkState): void => online.setState(isConnected)
 
-  addNetworkStateListener(take)
-  void getNetworkStateAsync().then(take)
+  addNetworkStateListener(update)
+  void getNetworkStateAsync().then(update)
   return { isOnline: online.getState, subscribe: online.subscribe }
 }
 

@@ -15,7 +15,7 @@ export interface Phone extends Omit<Services, 'session' | 'capture' | 'flags'> {
 
 /** Runs outside React, since Android can start the bubble with no screen, or drop every screen. */
 export function startServices(phone: Phone): Services {
-  const { sessionServices, captureDevice, flagStorage, ...given } = phone
+  const { sessionServices, captureDevice, flagStorage, ...otherServices } = phone
   const flags = createDeviceFlags(flagStorage)
   const session = createSession({
     ...sessionServices,
@@ -41,5 +41,5 @@ export function startServices(phone: Phone): Services {
     void session.resume()
   })
 
-  return { ...given, flags, session, capture }
+  return { ...otherServices, flags, session, capture }
 }

@@ -85,7 +85,7 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
       />
       <SelectionActions
         selection={selection}
-        otherwise={!isEmpty && <FloatingButton label="Add a clip" onPress={addClip} />}
+        whenInactive={!isEmpty && <FloatingButton label="Add a clip" onPress={addClip} />}
       />
     </Page>
   )

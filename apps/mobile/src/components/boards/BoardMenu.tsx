@@ -16,10 +16,10 @@ interface BoardMenuProps {
 /** The button that opens a board's menu, with the sheets and the question that follow from it. */
 export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
   const deleteBoard = useDeleteBoard(showUndo)
-  const [step, setStep] = useState<
+  const [opened, setOpened] = useState<
     'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete' | null
   >(null)
-  const close = (): void => setStep(null)
+  const close = (): void => setOpened(null)
   const { answers, ...question } = boardDeletion(board)
   const dangerVariant = answers.length > 1 ? 'plainDanger' : 'danger'
 
@@ -34,16 +34,20 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
       <IconButton
         icon="more-vertical"
         label={`Options for ${board.name}`}
-        onPress={() => setStep('menu')}
+        onPress={() => setOpened('menu')}
       />
-      <Sheet title={board.name} isOpen={step === 'menu'} onClose={close}>
+      <Sheet title={board.name} isOpen={opened === 'menu'} onClose={close}>
         <Rows>
-          <Row icon="edit-2" title="Rename or recolour" onPress={() => setStep('edit')} />
+          <Row icon="edit-2" title="Rename or recolour" onPress={() => setOpened('edit')} />
           {board.clipCount > 0 && (
             <>
-              <Row icon="share-2" title="Share" onPress={() => setStep('share')} />
-              <Row icon="download" title="Export" onPress={() => setStep('export')} />
-              <Row icon="book-open" title="Reference list" onPress={() => setStep('references')} />
+              <Row icon="share-2" title="Share" onPress={() => setOpened('share')} />
+              <Row icon="download" title="Export" onPress={() => setOpened('export')} />
+              <Row
+                icon="book-open"
+                title="Reference list"
+                onPress={() => setOpened('references')}
+              />
             </>
           )}
         </Rows>
@@ -52,23 +56,23 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
             icon="trash-2"
             title="Delete board"
             isDestructive
-            onPress={() => setStep('delete')}
+            onPress={() => setOpened('delete')}
           />
         </Rows>
       </Sheet>
-      <Sheet title="Edit board" isOpen={step === 'edit'} onClose={close}>
+      <Sheet title="Edit board" isOpen={opened === 'edit'} onClose={close}>
         <BoardFormFields board={board} onSaved={close} />
       </Sheet>
-      <ShareSheet source={clipsOf.board(board)} isOpen={step === 'share'} onClose={close} />
-      <ExportSheet source={clipsOf.board(board)} isOpen={step === 'export'} onClose={close} />
+      <ShareSheet source={clipsOf.board(board)} isOpen={opened === 'share'} onClose={close} />
+      <ExportSheet source={clipsOf.board(board)} isOpen={opened === 'export'} onClose={close} />
       <ReferenceSheet
         source={clipsOf.board(board)}
-        isOpen={step === 'references'}
+        isOpen={opened === 'references'}
         onClose={close}
       />
       <ConfirmDialog
         {...question}
-        isOpen={step === 'delete'}
+        isOpen={opened === 'delete'}
         onCancel={close}
         actions={answers.map(({ label, clips, isDestructive }) => ({
           label,

@@ -4,11 +4,11 @@ import {
   LECTURE,
   longPressBubble,
   panel,
-  pass,
   pressOnPanel,
   tapBubble,
   watchLecture
 } from '@test/bubble'
+import { advanceTime } from '@test/controls'
 import { act, screen } from '@testing-library/react-native'
 import { getAnimatedStyle } from 'react-native-reanimated'
 import { TOAST_MS } from '@/capture/toasts'
@@ -61,7 +61,7 @@ describe('a tap', () => {
     await tapBubble()
     expect(panel().getByText('Play a video in YouTube first')).toBeVisible()
 
-    await pass(TOAST_MS)
+    await advanceTime(TOAST_MS)
     expect(screen.queryByTestId('panel')).toBeNull()
   })
 
@@ -69,7 +69,7 @@ describe('a tap', () => {
     const { play } = await watchLecture()
     play(null)
     await tapBubble()
-    await pass(50)
+    await advanceTime(50)
     const { transform } = getAnimatedStyle(screen.getByTestId('bubble-circle'))
     expect(transform[0].translateX).toBeLessThan(0)
   })
@@ -116,7 +116,7 @@ describe('with Save on tap', () => {
     const { savedClips } = await watchLecture({ flags })
     await tapBubble()
     await screen.findByText('Saved 12:07–12:37')
-    await pass(UNDO_MS)
+    await advanceTime(UNDO_MS)
     expect(screen.queryByTestId('panel')).toBeNull()
     expect((await savedClips()).map(formatRange)).toEqual(['12:07–12:37'])
   })
@@ -125,7 +125,7 @@ describe('with Save on tap', () => {
     const { savedClips } = await watchLecture({ flags })
     await tapBubble()
     await tapBubble({ afterMs: 120 })
-    await pass(UNDO_MS)
+    await advanceTime(UNDO_MS)
     expect(await savedClips()).toHaveLength(1)
   })
 
@@ -166,7 +166,7 @@ describe('a long press', () => {
     await watchLecture()
     await longPressBubble()
     await screen.findByDisplayValue('12:07')
-    await pass(TOAST_MS)
+    await advanceTime(TOAST_MS)
     expect(screen.queryByTestId('panel')).toBeNull()
   })
 
@@ -186,7 +186,7 @@ describe('a long press on a phone that keeps Cuepin from opening', () => {
     app.device.openApp = jest.fn()
     await longPressBubble()
     await screen.findByText('Saved 12:07–12:37')
-    await pass(TOAST_MS)
+    await advanceTime(TOAST_MS)
     return app
   }
 

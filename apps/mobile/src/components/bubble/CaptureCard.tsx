@@ -31,7 +31,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
   const { data: boards = [] } = useBoards()
   const { toast } = useStore(bubble.toasts.store)
   const { isFolded, isTyping, canFold, warning: playbackWarning } = useStore(card.store)
-  const isWide = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
+  const isLandscape = useStore(bubble.store, ({ screen }) => screen.width > screen.height)
   const saveMoment = useCallback(() => void bubble.save(), [bubble])
 
   // The last board used is listed first, where it needs no scrolling. The order changes only while
@@ -52,7 +52,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
     <CardButton label="Discard" variant="plainDanger" onPress={moments.discard} />
   )
   const saveButton = (
-    <CardButton label="Save" className={isWide ? 'min-w-16' : 'flex-1'} onPress={saveMoment} />
+    <CardButton label="Save" className={isLandscape ? 'min-w-16' : 'flex-1'} onPress={saveMoment} />
   )
 
   return (
@@ -61,10 +61,10 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
       isShown={openMoment !== null && !isFolded}
       takesKeyboard={isTyping}
       onTouchStart={card.unfold}
-      className={joinClasses('gap-1.5 rounded-xl p-2.5', isWide ? 'w-[560px]' : 'w-80')}
+      className={joinClasses('gap-1.5 rounded-xl p-2.5', isLandscape ? 'w-[560px]' : 'w-80')}
     >
       <View className="flex-row items-center gap-2">
-        <View className={joinClasses('flex-1 justify-center pl-1.5', !isWide && 'min-h-14')}>
+        <View className={joinClasses('flex-1 justify-center pl-1.5', !isLandscape && 'min-h-14')}>
           <Text role="heading" variant="sheet" tabular>
             {formatRange(moment)}
           </Text>
@@ -73,15 +73,15 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
             aria-live="polite"
             variant="meta"
             tone={warning ? 'warning' : 'quiet'}
-            numberOfLines={isWide ? 1 : 2}
+            numberOfLines={isLandscape ? 1 : 2}
           >
             {warning ?? videoTitle(moment.video)}
           </Text>
         </View>
-        {isWide && discardButton}
+        {isLandscape && discardButton}
         <CardButton label="End here" variant="secondary" onPress={bubble.endHere} />
-        {isWide && saveButton}
-        {isWide && foldButton}
+        {isLandscape && saveButton}
+        {isLandscape && foldButton}
       </View>
       <FieldError message={problem} />
 
@@ -116,7 +116,7 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
           )}
         </View>
       </ScrollView>
-      {!isWide && (
+      {!isLandscape && (
         <View className="flex-row gap-2">
           {discardButton}
           {saveButton}

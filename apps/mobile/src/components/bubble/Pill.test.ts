@@ -1,5 +1,6 @@
 import { formatRange } from '@cuepin/core'
-import { measurePanel, panel, pass, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { measurePanel, panel, pressOnPanel, tapBubble, watchLecture } from '@test/bubble'
+import { advanceTime } from '@test/controls'
 import { act, screen } from '@testing-library/react-native'
 import { FOLD_AFTER_MS } from '@/capture/card'
 
@@ -27,36 +28,36 @@ describe('the card', () => {
 
   test('folds when it is left alone', async () => {
     await openCard()
-    await pass(FOLD_AFTER_MS)
+    await advanceTime(FOLD_AFTER_MS)
     expect(queryPill()).toBeVisible()
   })
 
   test('stays open while it is in use', async () => {
     await openCard()
-    await pass(FOLD_AFTER_MS - 1000)
+    await advanceTime(FOLD_AFTER_MS - 1000)
     await pressOnPanel('End 5 seconds later')
-    await pass(FOLD_AFTER_MS - 1000)
+    await advanceTime(FOLD_AFTER_MS - 1000)
     expect(queryPill()).toBeNull()
   })
 
   test('stays open during a pause in typing', async () => {
     const { user } = await openCard()
     await user.type(panel().getByLabelText('Note'), 'Half a thou', { skipBlur: true })
-    await pass(2 * FOLD_AFTER_MS)
+    await advanceTime(2 * FOLD_AFTER_MS)
     expect(queryPill()).toBeNull()
   })
 
   test('folds once the typing is over', async () => {
     const { user } = await openCard()
     await user.type(panel().getByLabelText('Note'), 'The key idea', { submitEditing: true })
-    await pass(FOLD_AFTER_MS)
+    await advanceTime(FOLD_AFTER_MS)
     expect(queryPill()).toBeVisible()
   })
 
   test('stays open under a screen reader', async () => {
     const { device } = await openCard()
     await act(() => device.isScreenReaderOn.setState(true))
-    await pass(2 * FOLD_AFTER_MS)
+    await advanceTime(2 * FOLD_AFTER_MS)
     expect(queryPill()).toBeNull()
   })
 

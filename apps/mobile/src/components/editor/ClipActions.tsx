@@ -30,8 +30,8 @@ import { useServices } from '@/services/services'
 export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
   const { browser } = useServices()
   const copyCitation = useCopyCitation(clip)
-  const [step, setStep] = useState<'share' | 'menu' | 'cite' | 'export' | 'link' | null>(null)
-  const close = (): void => setStep(null)
+  const [opened, setOpened] = useState<'share' | 'menu' | 'cite' | 'export' | 'link' | null>(null)
+  const close = (): void => setOpened(null)
   const link = clipLink(clip)
 
   return (
@@ -49,16 +49,16 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
           icon="share-2"
           variant="secondary"
           className="grow"
-          onPress={() => setStep('share')}
+          onPress={() => setOpened('share')}
         />
-        <IconButton icon="more-vertical" label="Clip options" onPress={() => setStep('menu')} />
+        <IconButton icon="more-vertical" label="Clip options" onPress={() => setOpened('menu')} />
       </View>
       {link && (
         <Pressable
           role="button"
           accessibilityHint="Changes or removes the link"
           className="min-h-control flex-row items-center gap-2 active:opacity-70"
-          onPress={() => setStep('link')}
+          onPress={() => setOpened('link')}
         >
           <Icon name="link" size={16} tone="accentSoft" />
           <Text tone="quiet" numberOfLines={1} className="flex-1">
@@ -67,18 +67,18 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
         </Pressable>
       )}
 
-      <Sheet title="Clip options" isOpen={step === 'menu'} onClose={close}>
+      <Sheet title="Clip options" isOpen={opened === 'menu'} onClose={close}>
         <Rows>
           <Row
             icon="book-open"
             title="Cite in a style"
             detail="APA, MLA, Chicago or BibTeX"
-            onPress={() => setStep('cite')}
+            onPress={() => setOpened('cite')}
           />
           <Row
             icon="download"
             title="Export this video’s clips"
-            onPress={() => setStep('export')}
+            onPress={() => setOpened('export')}
           />
           {link && (
             <>
@@ -91,16 +91,20 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
                 icon="link"
                 title="Video link"
                 detail="Change or remove it"
-                onPress={() => setStep('link')}
+                onPress={() => setOpened('link')}
               />
             </>
           )}
         </Rows>
       </Sheet>
-      <ShareSheet source={clipsOf.clip(clip)} isOpen={step === 'share'} onClose={close} />
-      <CiteSheet clip={clip} isOpen={step === 'cite'} onClose={close} />
-      <ExportSheet source={clipsOf.video(clip.video)} isOpen={step === 'export'} onClose={close} />
-      <LinkSheet clip={clip} isOpen={step === 'link'} onClose={close} />
+      <ShareSheet source={clipsOf.clip(clip)} isOpen={opened === 'share'} onClose={close} />
+      <CiteSheet clip={clip} isOpen={opened === 'cite'} onClose={close} />
+      <ExportSheet
+        source={clipsOf.video(clip.video)}
+        isOpen={opened === 'export'}
+        onClose={close}
+      />
+      <LinkSheet clip={clip} isOpen={opened === 'link'} onClose={close} />
     </View>
   )
 }

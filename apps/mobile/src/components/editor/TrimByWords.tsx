@@ -16,7 +16,7 @@ export function TrimByWords({ form }: { form: ClipForm }): ReactNode {
   const edges = useEdgeLines(form)
   if (!edges) return null
 
-  function drawLine(line: EdgeLine): ReactNode {
+  function renderLine(line: EdgeLine): ReactNode {
     function toggle(): void {
       haptics.tick()
       if (line.toggled) form.rangeFields.set(line.toggled)
@@ -27,7 +27,7 @@ export function TrimByWords({ form }: { form: ClipForm }): ReactNode {
   return (
     <Section title={TRIM_BY_WORDS.title}>
       <View className="overflow-hidden rounded-lg border border-line">
-        {edges.atStart.map(drawLine)}
+        {edges.atStart.map(renderLine)}
         {edges.betweenCount > 0 && (
           <View className="border-l-4 border-accent bg-card px-3">
             <Text variant="meta" tone="quiet">
@@ -35,7 +35,7 @@ export function TrimByWords({ form }: { form: ClipForm }): ReactNode {
             </Text>
           </View>
         )}
-        {edges.atEnd.map(drawLine)}
+        {edges.atEnd.map(renderLine)}
       </View>
     </Section>
   )

@@ -6,14 +6,21 @@ import { View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import { useStore, type StoreApi } from 'zustand'
 import { Text } from '@/components/ui'
-import type { Playback } from '@/hooks/usePlayer'
-import { draggedTo, lengthOf, shareOf, stillSuits, ticksOf, windowAround } from '@/lib/trackZoom'
+import type { PlaybackState } from '@/hooks/usePlayer'
+import {
+  draggedTo,
+  fractionOf,
+  lengthOf,
+  ticksOf,
+  zoomAround,
+  zoomStillFits
+} from '@/lib/trackZoom'
 
 interface TrimTrackProps {
   range: TimeRange
   durationMs: number | null
   /** Null while there is no player to follow. */
-  playback: StoreApi<Playback> | null
+  playback: StoreApi<PlaybackState> | null
   /** Called when a handle is let go, with where it was sent. */
   onMove: (edge: RangeEdge, toMs: number) => void
 }
@@ -22,12 +29,12 @@ interface TrimTrackProps {
 export function TrimTrack({ range, durationMs, playback, onMove }: TrimTrackProps): ReactNode {
   const [width, setWidth] = useState(1)
   const [drag, setDrag] = useState<{ edge: RangeEdge; toMs: number } | null>(null)
-  const [window, setWindow] = useState(() => windowAround(range, durationMs))
-  if (!stillSuits(window, range, durationMs)) setWindow(windowAround(range, durationMs))
+  const [zoom, setZoom] = useState(() => zoomAround(range, durationMs))
+  if (!zoomStillFits(zoom, range, durationMs)) setZoom(zoomAround(range, durationMs))
 
   const shown = drag ? moveEdge(range, drag.edge, drag.toMs, durationMs).range : range
-  const xOf = (ms: number): number => shareOf(window, ms) * width
-  const targetOf = (edge: RangeEdge, x: number): number => draggedTo(window, range[edge], x / width)
+  const xOf = (ms: number): number => fractionOf(zoom, ms) * width
+  const targetOf = (edge: RangeEdge, x: number): number => draggedTo(zoom, range[edge], x / width)
 
   return (
     <View className="gap-1.5">
@@ -37,16 +44,16 @@ export function TrimTrack({ range, durationMs, playback, onMove }: TrimTrackProp
           className="flex-1 justify-center"
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          {ticksOf(window).map((ms) => (
+          {ticksOf(zoom).map((ms) => (
             <View key={ms} className="absolute h-3 w-px bg-quiet/40" style={{ left: xOf(ms) }} />
           ))}
           <View
             className="absolute h-full border-y-2 border-accent bg-accent/15"
             style={{ left: xOf(shown.startMs), right: width - xOf(shown.endMs) }}
           />
-          {playback && <Needle playback={playback} xOf={xOf} />}
+          {playback && <Playhead playback={playback} xOf={xOf} />}
           {RANGE_EDGES.map(({ edge, label }) => (
-            <EdgeGrip
+            <EdgeHandle
               key={edge}
               edge={edge}
               label={`${label} handle`}
@@ -65,7 +72,7 @@ export function TrimTrack({ range, durationMs, playback, onMove }: TrimTrackProp
 
       <View className="flex-row justify-between">
         <Text aria-hidden variant="meta" tone="quiet" tabular>
-          {formatTime(window.startMs)}
+          {formatTime(zoom.startMs)}
         </Text>
         <Text variant="meta" tone="accentSoft" tabular className="font-semibold">
           {drag
@@ -73,19 +80,19 @@ export function TrimTrack({ range, durationMs, playback, onMove }: TrimTrackProp
             : `Length ${formatExactTime(lengthOf(range))}`}
         </Text>
         <Text aria-hidden variant="meta" tone="quiet" tabular>
-          {formatTime(window.endMs)}
+          {formatTime(zoom.endMs)}
         </Text>
       </View>
     </View>
   )
 }
 
-interface NeedleProps {
-  playback: StoreApi<Playback>
+interface PlayheadProps {
+  playback: StoreApi<PlaybackState>
   xOf: (ms: number) => number
 }
 
-function Needle({ playback, xOf }: NeedleProps): ReactNode {
+function Playhead({ playback, xOf }: PlayheadProps): ReactNode {
   const { positionMs } = useStore(playback)
   return (
     <View className="absolute h-9 w-0.5 rounded-full bg-ink" style={{ left: xOf(positionMs) }} />
@@ -95,13 +102,13 @@ function Needle({ playback, xOf }: NeedleProps): ReactNode {
 const NUDGE_MS = 1000
 const NUDGES = [{ name: 'increment' }, { name: 'decrement' }]
 
-// A grip is drawn just outside the clip, in the middle of a target as wide as a thumb.
+// A handle is drawn just outside the clip, in the middle of a target as wide as a thumb.
 const SIDES = {
-  startMs: { target: '-ml-8', grip: 'rounded-l-sm' },
-  endMs: { target: '-ml-4', grip: 'rounded-r-sm' }
+  startMs: { target: '-ml-8', handle: 'rounded-l-sm' },
+  endMs: { target: '-ml-4', handle: 'rounded-r-sm' }
 }
 
-interface EdgeGripProps {
+interface EdgeHandleProps {
   edge: RangeEdge
   label: string
   atMs: number
@@ -112,7 +119,7 @@ interface EdgeGripProps {
   onNudge: (byMs: number) => void
 }
 
-function EdgeGrip({ edge, label, atMs, x, onDrag, onDrop, onNudge }: EdgeGripProps): ReactNode {
+function EdgeHandle({ edge, label, atMs, x, onDrag, onDrop, onNudge }: EdgeHandleProps): ReactNode {
   const pan = usePanGesture({
     testID: label,
     runOnJS: true,
@@ -140,7 +147,7 @@ function EdgeGrip({ edge, label, atMs, x, onDrag, onDrop, onNudge }: EdgeGripPro
           <View
             className={joinClasses(
               'w-4 flex-1 items-center justify-center bg-accent',
-              SIDES[edge].grip
+              SIDES[edge].handle
             )}
           >
             <View className="h-4 w-0.5 rounded-full bg-onAccent" />

@@ -80,18 +80,28 @@ function PlaybackButtons({ player, canPlay, onPlay, onSetHere }: PlaybackButtons
 
   return (
     <View className="flex-row overflow-hidden rounded-lg border border-line bg-card">
-      <Key
+      <PlaybackButton
         icon="corner-down-right"
         label="Set start here"
         enabled={isReady}
         onPress={() => onSetHere('startMs')}
       />
       {isReady && isPlaying ? (
-        <Key icon="pause" label="Pause" enabled onPress={() => send({ type: 'pause' })} />
+        <PlaybackButton
+          icon="pause"
+          label="Pause"
+          enabled
+          onPress={() => send({ type: 'pause' })}
+        />
       ) : (
-        <Key icon="play" label="Play clip" enabled={isReady && canPlay} onPress={onPlay} />
+        <PlaybackButton
+          icon="play"
+          label="Play clip"
+          enabled={isReady && canPlay}
+          onPress={onPlay}
+        />
       )}
-      <Key
+      <PlaybackButton
         icon="corner-down-left"
         label="Set end here"
         enabled={isReady}
@@ -101,14 +111,14 @@ function PlaybackButtons({ player, canPlay, onPlay, onSetHere }: PlaybackButtons
   )
 }
 
-interface KeyProps {
+interface PlaybackButtonProps {
   icon: IconName
   label: string
   enabled: boolean
   onPress: () => void
 }
 
-function Key({ icon, label, enabled, onPress }: KeyProps): ReactNode {
+function PlaybackButton({ icon, label, enabled, onPress }: PlaybackButtonProps): ReactNode {
   return (
     <Pressable
       role="button"

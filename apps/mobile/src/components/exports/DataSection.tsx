@@ -80,12 +80,16 @@ function RestoreSheet({ restore }: { restore: Restoring }): ReactNode {
     <Sheet isOpen title={question.title} onClose={dismiss}>
       <Text tone="quiet">{question.message}</Text>
       {question.warning && <Banner icon="cloud-off" tone="warning" message={question.warning} />}
-      {question.hasChoice ? <Choice {...question} /> : <Button label="Done" onPress={dismiss} />}
+      {question.hasChoice ? (
+        <RestoreChoices {...question} />
+      ) : (
+        <Button label="Done" onPress={dismiss} />
+      )}
     </Sheet>
   )
 }
 
-function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): ReactNode {
+function RestoreChoices({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): ReactNode {
   return (
     <>
       <Rows>

@@ -1,6 +1,6 @@
 import { ApiError, deletionOf } from '@cuepin/core'
 import { addBoard } from '@test/clips'
-import { button, press, sharedFile } from '@test/controls'
+import { advanceTime, button, press, sharedFile } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
@@ -88,7 +88,7 @@ test('a library that has never loaded is not backed up without a warning', async
 
 async function skipTheSync() {
   await screen.findByRole('progressbar', { name: 'Syncing first…' })
-  await act(() => jest.advanceTimersByTimeAsync(3100))
+  await advanceTime(3100)
   await press('Skip')
 }
 
@@ -143,7 +143,7 @@ test('Cancel stops a restore, and keeps what it had restored', async () => {
 
   await press('Cancel')
   slowDisk.resolve()
-  await act(() => jest.advanceTimersByTimeAsync(1000))
+  await advanceTime(1000)
 
   expect(await app.library.boards.list()).toMatchObject([{ name: 'Thesis', clipCount: 0 }])
 })

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ReadyFileSheet } from '@/components/exports/ReadyFileSheet'
 import { BulkEditProgress } from '@/components/library/SelectionControls'
-import { OverlayHost, ToastHost } from '@/components/ui'
+import { ModalHost, ToastHost } from '@/components/ui'
 import { useSessionState } from '@/services/services'
 import { PaperTheme } from '@/theme/PaperTheme'
 
@@ -19,11 +19,11 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
           <SessionScope>
             <PaperTheme>
               {/* Sheets read the account, so their host has to be inside SessionScope. */}
-              <OverlayHost>
+              <ModalHost>
                 {children}
                 <ReadyFileSheet />
                 <BulkEditProgress />
-              </OverlayHost>
+              </ModalHost>
               <ToastHost />
             </PaperTheme>
           </SessionScope>

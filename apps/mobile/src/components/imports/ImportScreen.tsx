@@ -33,12 +33,12 @@ import { ImportPreview } from './ImportPreview'
 
 export function ImportScreen(): ReactNode {
   const { boardId } = useLocalSearchParams()
-  const importing = useImport(usePlatformActions())
-  const { list, closePreview } = importing
+  const form = useImport(usePlatformActions())
+  const { list, closePreview } = form
   useBackPress(useIsFocused() && list !== undefined, closePreview)
 
   function showImported(chosenBoardId: string | null): void {
-    importing.finish()
+    form.finish()
     haptics.confirm()
     router.dismissTo(chosenBoardId ? `/board/${chosenBoardId}` : '/')
   }
@@ -58,15 +58,15 @@ export function ImportScreen(): ReactNode {
           onImported={showImported}
         />
       ) : (
-        <ListForm importing={importing} />
+        <ListForm form={form} />
       )}
     </Page>
   )
 }
 
-function ListForm({ importing }: { importing: ImportForm }): ReactNode {
+function ListForm({ form }: { form: ImportForm }): ReactNode {
   const { clipboard } = useServices()
-  const { text, read, progress, problem } = importing
+  const { text, read, progress, problem } = form
   const footer = progress ? (
     <Rows>
       <ProgressRow {...progress} />
@@ -90,7 +90,7 @@ function ListForm({ importing }: { importing: ImportForm }): ReactNode {
           variant="secondary"
           icon="file"
           label="Choose a file"
-          onPress={importing.chooseFile}
+          onPress={form.chooseFile}
         />
       </View>
       {problem && <Banner icon="alert-circle" tone="danger" message={problem} />}
@@ -100,7 +100,7 @@ function ListForm({ importing }: { importing: ImportForm }): ReactNode {
         autoCorrect={false}
         style={{ height: 160 }}
         value={text}
-        onChangeText={importing.type}
+        onChangeText={form.type}
       />
       <Section title={WHAT_IS_READ.title}>
         <Rows>

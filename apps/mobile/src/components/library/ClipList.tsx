@@ -20,7 +20,7 @@ interface ClipListProps extends Pick<PagedRowsProps<LibraryClip>, 'list' | 'head
 export function ClipList({ selection, hidesBoard, onTagPress, ...rows }: ClipListProps): ReactNode {
   const [menuClip, setMenuClip] = useState<LibraryClip | null>(null)
 
-  function drawClip(clip: LibraryClip): ReactElement {
+  function renderClip(clip: LibraryClip): ReactElement {
     return (
       <ClipRow
         clip={clip}
@@ -37,7 +37,7 @@ export function ClipList({ selection, hidesBoard, onTagPress, ...rows }: ClipLis
 
   return (
     <>
-      <PagedRows testID="clips" drawRow={drawClip} {...rows} />
+      <PagedRows testID="clips" renderRow={renderClip} {...rows} />
       {menuClip && <ClipMenu clip={menuClip} leadsTo="video" onClose={() => setMenuClip(null)} />}
     </>
   )

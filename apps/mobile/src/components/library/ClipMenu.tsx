@@ -30,7 +30,7 @@ interface ClipMenuProps {
 export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
   const { move, remove } = useClipActions({ showToast, showUndo })
   const copyCitation = useCopyCitation(clip)
-  const [step, setStep] = useState<'menu' | 'share' | 'move'>('menu')
+  const [opened, setOpened] = useState<'menu' | 'share' | 'move'>('menu')
 
   const closeAnd = (action: () => void) => (): void => {
     onClose()
@@ -39,7 +39,7 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
 
   return (
     <>
-      <Sheet title={formatRange(clip)} isOpen={step === 'menu'} onClose={onClose}>
+      <Sheet title={formatRange(clip)} isOpen={opened === 'menu'} onClose={onClose}>
         <Rows>
           {leadsTo === 'editor' ? (
             <Row
@@ -54,9 +54,9 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
               onPress={closeAnd(() => router.navigate(`/video/${clip.video.id}`))}
             />
           )}
-          <Row icon="share-2" title="Share" onPress={() => setStep('share')} />
+          <Row icon="share-2" title="Share" onPress={() => setOpened('share')} />
           <Row icon="copy" title="Copy citation" onPress={closeAnd(copyCitation)} />
-          <Row icon="folder" title="Move to a board" onPress={() => setStep('move')} />
+          <Row icon="folder" title="Move to a board" onPress={() => setOpened('move')} />
         </Rows>
         <Rows isDestructive>
           <Row
@@ -67,10 +67,10 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
           />
         </Rows>
       </Sheet>
-      <ShareSheet source={clipsOf.clip(clip)} isOpen={step === 'share'} onClose={onClose} />
+      <ShareSheet source={clipsOf.clip(clip)} isOpen={opened === 'share'} onClose={onClose} />
       <BoardSheet
         boardId={clip.board?.id ?? null}
-        isOpen={step === 'move'}
+        isOpen={opened === 'move'}
         onClose={onClose}
         onPick={(boardId) => void move([clip.id], boardId).catch(showError)}
       />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { MarkedText, Text, Thumbnail } from '@/components/ui'
 import { ClipBadges, type ClipBadgesProps } from './ClipBadges'
-import { Tick, type SelectableRowProps } from './selectableRow'
+import { Checkmark, type SelectableRowProps } from './selectableRow'
 
 interface ClipRowProps extends SelectableRowProps, ClipBadgesProps {
   /** The search that found the clip, whose matching words then take the note's place. */
@@ -40,7 +40,7 @@ export function ClipRow({
       >
         <View className="flex-row items-start gap-3">
           <Thumbnail video={clip.video} lengthMs={clip.endMs - clip.startMs} />
-          {isSelecting && <Tick isOn={isSelected} className="absolute left-1 top-1" />}
+          {isSelecting && <Checkmark isOn={isSelected} className="absolute left-1 top-1" />}
           <View className={joinClasses('flex-1 gap-1', menuButton ? 'mr-5' : 'mr-0')}>
             <Text variant="label" numberOfLines={2}>
               <MarkedText text={videoTitle(clip.video)} search={search} />

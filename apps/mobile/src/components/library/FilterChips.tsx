@@ -9,12 +9,12 @@ const PEEK = 32
 /** One scrolling row, which keeps the chosen chip in view. */
 export function FilterChips({ chips }: { chips: FilterChoice[] }): ReactNode {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null)
-  const lefts = useRef(new Map<string | undefined, number>())
+  const chipOffsets = useRef(new Map<string | undefined, number>())
   const chosenKey = chips.findLast((chip) => chip.isChosen)?.key
 
   useEffect(() => {
-    const left = lefts.current.get(chosenKey) ?? 0
-    scroller.current?.scrollTo({ x: Math.max(0, left - PEEK) })
+    const offset = chipOffsets.current.get(chosenKey) ?? 0
+    scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK) })
   }, [chosenKey])
 
   if (chips.length === 0) return null
@@ -31,7 +31,7 @@ export function FilterChips({ chips }: { chips: FilterChoice[] }): ReactNode {
         {chips.map(({ key, label, color, isChosen, press }) => (
           <View
             key={key}
-            onLayout={({ nativeEvent }) => lefts.current.set(key, nativeEvent.layout.x)}
+            onLayout={({ nativeEvent }) => chipOffsets.current.set(key, nativeEvent.layout.x)}
           >
             <Chip
               label={label}

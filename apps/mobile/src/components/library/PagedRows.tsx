@@ -17,12 +17,12 @@ const ROWS_AHEAD = 10
  */
 const TOP_EDGE = 'topEdge'
 
-type Row<Item> = Item | typeof TOP_EDGE
+type ListRow<Item> = Item | typeof TOP_EDGE
 
 export interface PagedRowsProps<Item> {
   list: PagedList<Item>
   testID: string
-  drawRow: (item: Item) => ReactElement
+  renderRow: (item: Item) => ReactElement
   /** Scrolls away with the rows. */
   header?: ReactElement | null
   empty: ReactElement
@@ -32,15 +32,15 @@ export interface PagedRowsProps<Item> {
 export function PagedRows<Item extends { id: string }>({
   list,
   testID,
-  drawRow,
+  renderRow,
   header,
   empty
 }: PagedRowsProps<Item>): ReactNode {
   const { library } = useAccount()
   const pullToSync = useMutation({ mutationFn: () => library.sync.run() })
-  const scroller = useRef<FlashListRef<Row<Item>>>(null)
+  const scroller = useRef<FlashListRef<ListRow<Item>>>(null)
   const [laidOut, setLaidOut] = useState(list.items)
-  const rows = useMemo((): Row<Item>[] => {
+  const rows = useMemo((): ListRow<Item>[] => {
     const items = itemsToLayOut(list.items, laidOut)
     return list.hasPrevious || !list.items?.length ? items : [TOP_EDGE, ...items]
   }, [list.items, list.hasPrevious, laidOut])
@@ -71,7 +71,7 @@ export function PagedRows<Item extends { id: string }>({
         row === TOP_EDGE ? (
           <View className="h-px" />
         ) : (
-          <View className="px-gutter pb-2.5">{drawRow(row)}</View>
+          <View className="px-gutter pb-2.5">{renderRow(row)}</View>
         )
       }
       onEndReached={list.loadNext}
@@ -100,6 +100,6 @@ function itemsToLayOut<Item extends { id: string }>(
   items: Item[] = [],
   laidOut: Item[] = []
 ): Item[] {
-  const mayHaveSlid = items.length > CLIPS_PER_PAGE && items.length === laidOut.length
-  return mayHaveSlid ? intersectionBy(items, laidOut, ({ id }) => id) : items
+  const mayHaveSwappedPages = items.length > CLIPS_PER_PAGE && items.length === laidOut.length
+  return mayHaveSwappedPages ? intersectionBy(items, laidOut, ({ id }) => id) : items
 }

@@ -15,7 +15,7 @@ import {
   Button,
   Icon,
   IconButton,
-  Overlay,
+  ModalLayer,
   Rows,
   showError,
   showToast,
@@ -48,11 +48,11 @@ export function SelectionTopBar({ selection }: { selection: Selection }): ReactN
 interface SelectionActionsProps {
   selection: Selection
   /** Takes the bar's place while nothing is being selected. */
-  otherwise?: ReactNode
+  whenInactive?: ReactNode
 }
 
 /** What can be done with the selected clips, in reach of a thumb. */
-export function SelectionActions({ selection, otherwise }: SelectionActionsProps): ReactNode {
+export function SelectionActions({ selection, whenInactive }: SelectionActionsProps): ReactNode {
   const { isActive } = selection
   const [isShown, setIsShown] = useState(isActive)
   if (isActive && !isShown) setIsShown(true)
@@ -64,13 +64,13 @@ export function SelectionActions({ selection, otherwise }: SelectionActionsProps
     return () => clearTimeout(timer)
   }, [isActive, isShown])
 
-  return isShown ? <ActionBar selection={selection} /> : otherwise
+  return isShown ? <ActionBar selection={selection} /> : whenInactive
 }
 
 function ActionBar({ selection }: { selection: Selection }): ReactNode {
   const { move, remove } = useClipActions({ showToast, showUndo })
-  const [step, setStep] = useState<'move' | 'share' | 'export' | 'references' | null>(null)
-  const close = (): void => setStep(null)
+  const [opened, setOpened] = useState<'move' | 'share' | 'export' | 'references' | null>(null)
+  const close = (): void => setOpened(null)
   const { ids } = selection
   const source = clipsOf.selection(ids, selection.sort)
   const disabled = ids.length === 0
@@ -83,19 +83,19 @@ function ActionBar({ selection }: { selection: Selection }): ReactNode {
 
   return (
     <View className="flex-row border-t border-line bg-raised px-2">
-      <Action icon="folder" label="Move" disabled={disabled} onPress={() => setStep('move')} />
-      <Action icon="share-2" label="Share" disabled={disabled} onPress={() => setStep('share')} />
+      <Action icon="folder" label="Move" disabled={disabled} onPress={() => setOpened('move')} />
+      <Action icon="share-2" label="Share" disabled={disabled} onPress={() => setOpened('share')} />
       <Action
         icon="download"
         label="Export"
         disabled={disabled}
-        onPress={() => setStep('export')}
+        onPress={() => setOpened('export')}
       />
       <Action
         icon="book-open"
         label="References"
         disabled={disabled}
-        onPress={() => setStep('references')}
+        onPress={() => setOpened('references')}
       />
       <Action
         icon="trash-2"
@@ -104,11 +104,11 @@ function ActionBar({ selection }: { selection: Selection }): ReactNode {
         disabled={disabled}
         onPress={() => finishWith(remove(ids))}
       />
-      <ShareSheet source={source} isOpen={step === 'share'} onClose={close} />
-      <ExportSheet source={source} isOpen={step === 'export'} onClose={close} />
-      <ReferenceSheet source={source} isOpen={step === 'references'} onClose={close} />
+      <ShareSheet source={source} isOpen={opened === 'share'} onClose={close} />
+      <ExportSheet source={source} isOpen={opened === 'export'} onClose={close} />
+      <ReferenceSheet source={source} isOpen={opened === 'references'} onClose={close} />
       <BoardSheet
-        isOpen={step === 'move'}
+        isOpen={opened === 'move'}
         onClose={close}
         onPick={(boardId) => finishWith(move(ids, boardId))}
       />
@@ -148,12 +148,12 @@ export function BulkEditProgress(): ReactNode {
   const progress = useBulkEditProgress()
   if (!progress) return null
   return (
-    <Overlay>
+    <ModalLayer>
       <Modal visible dismissable={false} contentContainerStyle={{ margin: 24 }}>
         <Rows>
           <ProgressRow {...progress} />
         </Rows>
       </Modal>
-    </Overlay>
+    </ModalLayer>
   )
 }

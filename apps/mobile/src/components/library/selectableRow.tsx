@@ -27,7 +27,7 @@ export function selectableRow(
   return { onPress: toggle, onLongPress: toggle, isSelected: selection.has(clipId) }
 }
 
-export function Tick({ isOn, className }: { isOn: boolean; className?: string }): ReactNode {
+export function Checkmark({ isOn, className }: { isOn: boolean; className?: string }): ReactNode {
   return (
     <View
       className={joinClasses(

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 import { BackButton, Button, Icon, IconButton, Text } from '@/components/ui'
 import type { PlayerControl } from '@/hooks/usePlayer'
-import { shareOf } from '@/lib/trackZoom'
+import { fractionOf } from '@/lib/trackZoom'
 
 interface ReelControlsProps {
   reel: Reel
@@ -76,10 +76,10 @@ function RepeatSwitch({ reel }: { reel: Reel }): ReactNode {
 
 function ClipProgress({ reel: { clip }, player }: Omit<ReelControlsProps, 'onPlay'>): ReactNode {
   const { positionMs } = useStore(player.playback)
-  const share = clip ? shareOf(clip, positionMs) : 0
+  const fraction = clip ? fractionOf(clip, positionMs) : 0
   return (
     <View className="h-0.5 bg-line">
-      <View className="h-full bg-accent" style={{ width: `${share * 100}%` }} />
+      <View className="h-full bg-accent" style={{ width: `${fraction * 100}%` }} />
     </View>
   )
 }

@@ -24,18 +24,22 @@ export function ReelPlayer({
   const { clip } = reel
   const isFocused = useIsFocused()
   const player = usePlayer({ video: clip?.video, onClipEnded: reel.next, onRefused: reel.skip })
-  const passage = clip && { videoId: clip.youtubeVideoId, startMs: clip.startMs, endMs: clip.endMs }
-  const startedPassage = useRef<typeof passage>(null)
+  const playable = clip && {
+    videoId: clip.youtubeVideoId,
+    startMs: clip.startMs,
+    endMs: clip.endMs
+  }
+  const lastStarted = useRef<typeof playable>(null)
 
   function playFromStart(): void {
-    if (!passage || !player.isReady) return
-    startedPassage.current = passage
-    player.send({ type: 'playClip', ...passage })
+    if (!playable || !player.isReady) return
+    lastStarted.current = playable
+    player.send({ type: 'playClip', ...playable })
   }
 
   /** A clip that was trimmed in the editor meanwhile starts again, with its new times. */
   function play(): void {
-    if (isEqual(passage, startedPassage.current)) player.send({ type: 'resume' })
+    if (isEqual(playable, lastStarted.current)) player.send({ type: 'resume' })
     else playFromStart()
   }
 

@@ -1,5 +1,5 @@
 import { addBoard, addClip, addClipsInOrder } from '@test/clips'
-import { fill, findButton, press } from '@test/controls'
+import { advanceTime, fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
@@ -23,7 +23,7 @@ function openReel(clips, { isOnline = true } = {}) {
 }
 
 const findPlayingIn = (minute) => screen.findByText(new RegExp(`Playing at ${minute}:0`))
-const playToClipEnd = () => act(() => jest.advanceTimersByTimeAsync(10_000))
+const playToClipEnd = () => advanceTime(10_000)
 
 test("plays a board's clips through, in the board's order", async () => {
   await openReel([EARLY, OTHER, LATE])

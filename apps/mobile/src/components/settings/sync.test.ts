@@ -1,8 +1,8 @@
 import { ApiError } from '@cuepin/core'
-import { act, screen, waitFor } from '@testing-library/react-native'
 import { addBoard } from '@test/clips'
-import { fill, findButton, press } from '@test/controls'
+import { advanceTime, fill, findButton, press } from '@test/controls'
 import { openApp } from '@test/openApp'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 const route = '/settings'
 
@@ -67,7 +67,7 @@ test('offers a retry row once a change has run out of attempts', async () => {
   const { library, server } = await openApp({ route })
   const push = jest.spyOn(server.sync, 'push').mockRejectedValue(new ApiError(503, 'busy', 'Busy'))
   await act(() => addBoard(library, 'Thesis'))
-  await act(() => jest.advanceTimersByTimeAsync(60 * 60_000))
+  await advanceTime(60 * 60_000)
   push.mockRestore()
 
   await press(/Retry 1 change/)

@@ -63,7 +63,7 @@ export function WhichClip({ match, onChoose, onOpenClip, onNewClip }: WhichClipP
               <Row
                 key={video.id}
                 title={videoTitle(video)}
-                detail={describe(video)}
+                detail={describeVideo(video)}
                 trailing={<Icon name="chevron-right" />}
                 onPress={() => chooseOrAsk(video)}
               />
@@ -83,7 +83,7 @@ export function WhichClip({ match, onChoose, onOpenClip, onNewClip }: WhichClipP
   )
 }
 
-function describe({ channel, clipCount, newestClipAt }: UnlinkedVideo): string {
+function describeVideo({ channel, clipCount, newestClipAt }: UnlinkedVideo): string {
   const age = formatDistanceToNow(newestClipAt, { addSuffix: true })
   // On one line, a right-to-left channel name would reorder the words beside it.
   return compact([`${countOf(clipCount, 'clip')} · ${age}`, channel]).join('\n')

@@ -1,6 +1,6 @@
 import { ApiError, hashOfWords, noteFromText, SUMMARY_LIMIT } from '@cuepin/core'
 import { addClip } from '@test/clips'
-import { fill, findButton, press } from '@test/controls'
+import { advanceTime, fill, findButton, press } from '@test/controls'
 import { failingWith, hanging } from '@test/fakeYouTube'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
@@ -13,7 +13,7 @@ const READY = {
 }
 const UNREACHABLE = { status: 'failed', errorCode: 'model-unreachable' }
 const MODEL_MS = 1000
-const waitForModel = () => act(() => jest.advanceTimersByTimeAsync(MODEL_MS))
+const waitForModel = () => advanceTime(MODEL_MS)
 
 /** A server whose requests end with these outcomes in turn. */
 function fakeSummaries(outcomes) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Modal } from 'react-native-paper'
 import { Button, type ButtonProps } from './Button'
-import { Overlay } from './Overlay'
+import { ModalLayer } from './ModalLayer'
 import { Text } from './Text'
 
 interface ConfirmDialogProps {
@@ -29,7 +29,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   if (!isOpen) return null
   return (
-    <Overlay>
+    <ModalLayer>
       <Modal
         visible
         onDismiss={onCancel}
@@ -56,6 +56,6 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </Modal>
-    </Overlay>
+    </ModalLayer>
   )
 }

@@ -21,9 +21,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBackPress } from '@/hooks/useBackPress'
 import { ConfirmDialog } from './ConfirmDialog'
 import { IconButton } from './IconButton'
-import { Overlay } from './Overlay'
+import { ModalLayer } from './ModalLayer'
 import { Text } from './Text'
-import { IsSlidingIn } from './TextField'
+import { IsSlidingInContext } from './TextField'
 
 export interface SheetProps {
   isOpen: boolean
@@ -38,22 +38,22 @@ interface SheetForm {
 
 const SheetFormContext = createContext<Ref<SheetForm>>(null)
 
-interface PanelProps extends Pick<SheetProps, 'onClose'> {
+interface OpenSheetProps extends Pick<SheetProps, 'onClose'> {
   title: string
   children: ReactNode
 }
 
 /** Its children exist only while it is open, so a form in it starts afresh each time. */
-export function Sheet({ isOpen, ...panel }: SheetProps & PanelProps): ReactNode {
+export function Sheet({ isOpen, ...props }: SheetProps & OpenSheetProps): ReactNode {
   if (!isOpen) return null
   return (
-    <Overlay>
-      <Panel {...panel} />
-    </Overlay>
+    <ModalLayer>
+      <OpenSheet {...props} />
+    </ModalLayer>
   )
 }
 
-function Panel({ title, onClose, children }: PanelProps): ReactNode {
+function OpenSheet({ title, onClose, children }: OpenSheetProps): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets()
   const sheet = useRef<BottomSheet>(null)
   const form = useRef<SheetForm>(null)
@@ -108,9 +108,9 @@ function Panel({ title, onClose, children }: PanelProps): ReactNode {
               <IconButton icon="x" label="Close" tone="quiet" onPress={closeOrAsk} />
             </View>
             <View className="gap-section px-gutter pb-gutter">
-              <IsSlidingIn value={isSlidingIn}>
+              <IsSlidingInContext value={isSlidingIn}>
                 <SheetFormContext value={form}>{children}</SheetFormContext>
-              </IsSlidingIn>
+              </IsSlidingInContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

@@ -79,12 +79,12 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
 type Input = ComponentRef<typeof NativeTextInput>
 
 /** True inside a sheet that is still sliding in, which a keyboard would knock off its course. */
-export const IsSlidingIn = createContext(false)
+export const IsSlidingInContext = createContext(false)
 
 /** A ref that focuses its field once the field is at rest. */
 function useAutoFocus(isWanted = false): RefObject<Input | null> {
   const input = useRef<Input>(null)
-  const isSlidingIn = use(IsSlidingIn)
+  const isSlidingIn = use(IsSlidingInContext)
 
   useEffect(() => {
     if (isWanted && !isSlidingIn) input.current?.focus()

@@ -12,7 +12,11 @@ import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { ClipBadges } from '@/components/library/ClipBadges'
 import { ClipMenu, ClipMenuButton } from '@/components/library/ClipMenu'
-import { selectableRow, Tick, type SelectableRowProps } from '@/components/library/selectableRow'
+import {
+  Checkmark,
+  selectableRow,
+  type SelectableRowProps
+} from '@/components/library/selectableRow'
 import { Button, Icon, LongList, Text } from '@/components/ui'
 import type { VideoPlayer } from '@/hooks/useVideoPlayer'
 
@@ -100,7 +104,7 @@ function VideoClipRow({
         {...presses}
       >
         {isSelecting ? (
-          <Tick isOn={isSelected} />
+          <Checkmark isOn={isSelected} />
         ) : (
           position && <PlayMark clip={clip} position={position} />
         )}

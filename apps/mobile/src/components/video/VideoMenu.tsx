@@ -11,32 +11,32 @@ import { VideoDetailsSheet } from '@/components/links/VideoDetailsSheet'
 import { IconButton, Row, Rows, Sheet, showError } from '@/components/ui'
 import { useServices } from '@/services/services'
 
-type Step = 'menu' | 'share' | 'export' | 'references' | 'details'
+type SheetName = 'menu' | 'share' | 'export' | 'references' | 'details'
 
 /** The button that opens a video's menu, with the sheets that follow from it. */
 export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
   const { browser } = useServices()
   const hasDraft = useHasDraft('videoDetails', video.id)
-  const [step, setStep] = useState<Step | null>(hasDraft ? 'details' : null)
-  const close = (): void => setStep(null)
+  const [opened, setOpened] = useState<SheetName | null>(hasDraft ? 'details' : null)
+  const close = (): void => setOpened(null)
   const linkedByCuepin = clips.find((clip) => clip.video.isLinkAutomatic)
   const source = clipsOf.video(video)
   const link = video.youtubeVideoId && watchLink(video.youtubeVideoId)
 
   return (
     <>
-      <IconButton icon="more-vertical" label="Video options" onPress={() => setStep('menu')} />
-      <Sheet title={videoTitle(video)} isOpen={step === 'menu'} onClose={close}>
+      <IconButton icon="more-vertical" label="Video options" onPress={() => setOpened('menu')} />
+      <Sheet title={videoTitle(video)} isOpen={opened === 'menu'} onClose={close}>
         {linkedByCuepin && <LinkNotices clip={linkedByCuepin} />}
         {clips.length > 0 && (
           <Rows>
-            <Row icon="share-2" title="Share" onPress={() => setStep('share')} />
-            <Row icon="download" title="Export" onPress={() => setStep('export')} />
-            <Row icon="book-open" title="Reference list" onPress={() => setStep('references')} />
+            <Row icon="share-2" title="Share" onPress={() => setOpened('share')} />
+            <Row icon="download" title="Export" onPress={() => setOpened('export')} />
+            <Row icon="book-open" title="Reference list" onPress={() => setOpened('references')} />
           </Rows>
         )}
         <Rows>
-          <Row icon="edit-2" title="Video details" onPress={() => setStep('details')} />
+          <Row icon="edit-2" title="Video details" onPress={() => setOpened('details')} />
           {link && (
             <Row
               icon="external-link"
@@ -46,10 +46,10 @@ export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
           )}
         </Rows>
       </Sheet>
-      <ShareSheet source={source} isOpen={step === 'share'} onClose={close} />
-      <ExportSheet source={source} isOpen={step === 'export'} onClose={close} />
-      <ReferenceSheet source={source} isOpen={step === 'references'} onClose={close} />
-      <VideoDetailsSheet video={video} isOpen={step === 'details'} onClose={close} />
+      <ShareSheet source={source} isOpen={opened === 'share'} onClose={close} />
+      <ExportSheet source={source} isOpen={opened === 'export'} onClose={close} />
+      <ReferenceSheet source={source} isOpen={opened === 'references'} onClose={close} />
+      <VideoDetailsSheet video={video} isOpen={opened === 'details'} onClose={close} />
     </>
   )
 }

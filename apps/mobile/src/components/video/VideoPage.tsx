@@ -33,7 +33,7 @@ export function VideoPage(page: VideoWithClips): ReactNode {
   const player = useVideoPlayer(video, clips[0]?.startMs ?? 0)
   const selection = useSelection(clipsOfVideo(video.id))
   const isTall = height >= TALL_SCREEN
-  const isSideways = width > height
+  const isLandscape = width > height
 
   const actions = video.youtubeVideoId && <Actions {...page} player={player} />
   const tabs = (
@@ -50,7 +50,7 @@ export function VideoPage(page: VideoWithClips): ReactNode {
           subtitle={isTall ? undefined : videoFactsLine(video)}
           leading={<BackButton />}
         >
-          {isSideways && actions && <View className="ml-3 w-64">{actions}</View>}
+          {isLandscape && actions && <View className="ml-3 w-64">{actions}</View>}
           <VideoMenu {...page} />
         </TopBar>
       )}
@@ -61,7 +61,7 @@ export function VideoPage(page: VideoWithClips): ReactNode {
       >
         <View className="gap-2.5 px-gutter">
           {isTall && <Heading video={video} />}
-          {!isSideways && actions}
+          {!isLandscape && actions}
           {!video.youtubeVideoId && clips[0] && <AddLinkBanner clip={clips[0]} />}
         </View>
         {view === 'clips' ? (

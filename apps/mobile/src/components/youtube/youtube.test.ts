@@ -1,6 +1,6 @@
-import { pass, tapBubble, watchLecture } from '@test/bubble'
+import { tapBubble, watchLecture } from '@test/bubble'
 import { addClip } from '@test/clips'
-import { press } from '@test/controls'
+import { advanceTime, press } from '@test/controls'
 import { ENTROPY, hanging } from '@test/fakeYouTube'
 import { openApp, restartApp } from '@test/openApp'
 import { act, screen } from '@testing-library/react-native'
@@ -12,7 +12,7 @@ test('a capture gets its link with no screen open', async () => {
   const { library } = await watchLecture({ youtube: {}, flags: { saveOnTap: true } })
 
   await tapBubble()
-  await pass(1000)
+  await advanceTime(1000)
 
   expect(await library.clips.list({})).toMatchObject([{ video: { youtubeVideoId: 'entropy0001' } }])
 })
@@ -27,7 +27,7 @@ test('the app stays awake over YouTube while a capture’s search is out', async
   const { phone } = await watchLecture({ youtube: { search: hanging }, flags: { saveOnTap: true } })
   await tapBubble()
 
-  await pass(20_000)
+  await advanceTime(20_000)
 
   expect(phone.captureDevice.store.getState().isBusy).toBe(true)
 })
@@ -36,7 +36,7 @@ test('the question is never asked over YouTube', async () => {
   const { phone } = await watchLecture({ flags: { saveOnTap: true } })
 
   await tapBubble()
-  await pass(10_000)
+  await advanceTime(10_000)
 
   expect(screen.queryByText(/from YouTube\?/)).toBeNull()
   expect(phone.youtube.search).not.toHaveBeenCalled()
@@ -56,7 +56,7 @@ test('once it is switched off, YouTube is asked nothing', async () => {
   await user.press(await findSwitch())
 
   await act(() => addClip(library, ENTROPY))
-  await pass(10_000)
+  await advanceTime(10_000)
 
   expect(phone.youtube.captions).not.toHaveBeenCalled()
 })

@@ -25,7 +25,7 @@ import type { Share } from '@/services/shares'
 import { WhichClip } from './WhichClip'
 
 /** Deals with the waiting share, which stops waiting when this screen is left. */
-export function ShareTarget(): ReactNode {
+export function IncomingShareScreen(): ReactNode {
   const { flags } = useServices()
   const share = useStore(flags, ({ waitingShare }) => waitingShare)
   useEffect(() => () => void flags.setState({ waitingShare: null }), [flags])

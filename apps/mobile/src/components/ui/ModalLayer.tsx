@@ -3,14 +3,14 @@ import { useEffect, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
 import { create } from 'zustand'
 
-const useOverlayCount = create(() => 0)
+const useModalCount = create(() => 0)
 
 /**
  * Where sheets and dialogs are drawn. They see the contexts above this host, not those above the
  * screen that opened them. While one is open, screen readers skip what it covers.
  */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const isCovered = useOverlayCount((count) => count > 0)
+export function ModalHost({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = useModalCount((count) => count > 0)
   return (
     <PortalProvider>
       <View aria-hidden={isCovered} collapsable={false} className="flex-1">
@@ -20,11 +20,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   )
 }
 
-export function Overlay({ children }: { children: ReactNode }): ReactNode {
+export function ModalLayer({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     Keyboard.dismiss()
-    useOverlayCount.setState((count) => count + 1)
-    return () => useOverlayCount.setState((count) => count - 1)
+    useModalCount.setState((count) => count + 1)
+    return () => useModalCount.setState((count) => count - 1)
   }, [])
 
   return <Portal>{children}</Portal>

@@ -15,7 +15,7 @@ const ICONS: Record<BlockedPhase, IconName> = {
 }
 
 /** The only screen while the library cannot be used. It names the cause and the ways on. */
-export function Blocked(): ReactNode {
+export function BlockedScreen(): ReactNode {
   const { session } = useServices()
   const { phase, notice } = useSessionState()
   if (!isBlocked(phase)) return null

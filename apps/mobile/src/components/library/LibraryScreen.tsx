@@ -25,7 +25,7 @@ import { SearchField } from './SearchField'
 import { SelectionActions, SelectionTopBar } from './SelectionControls'
 import { VideoRow } from './VideoRow'
 
-export function Library(): ReactNode {
+export function LibraryScreen(): ReactNode {
   const [filters, setFilters] = useState(FIRST_FILTERS)
   const change = useCallback((changed: Partial<Filters>) => {
     setFilters((current) => ({ ...current, ...changed }))
@@ -66,7 +66,7 @@ export function Library(): ReactNode {
       )}
       <SelectionActions
         selection={selection}
-        otherwise={
+        whenInactive={
           <FloatingButton label="Add a clip" onPress={() => router.navigate('/add-clip')} />
         }
       />
@@ -104,7 +104,7 @@ function Videos({ query, onFilter }: ViewProps): ReactNode {
     <PagedRows
       testID="videos"
       list={list}
-      drawRow={(listed) => <VideoRow listed={listed} search={list.query.search} />}
+      renderRow={(listed) => <VideoRow listed={listed} search={list.query.search} />}
       header={isFiltered(list.query) ? null : <LibraryBanners />}
       empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
     />

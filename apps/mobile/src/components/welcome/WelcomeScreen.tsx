@@ -10,7 +10,7 @@ import { Introduction } from './Introduction'
 import { ServerSheet } from './ServerSheet'
 import { SessionActionButton } from './SessionActionButton'
 
-export function Welcome(): ReactNode {
+export function WelcomeScreen(): ReactNode {
   const { session, browser } = useServices()
   const { serverUrl, notice, offersRetry, keptLibraries } = useSessionState()
   const [isChoosingServer, setIsChoosingServer] = useState(false)

@@ -15,19 +15,25 @@ import {
 } from '@/components/ui'
 import { LinkMatches, WantedVideo } from './LinkMatches'
 
-export function FindLinks(): ReactNode {
-  const walk = useMissingLinks()
+export function FindLinksScreen(): ReactNode {
+  const missingLinks = useMissingLinks()
   return (
     <Page>
-      <TopBar title="Find links" subtitle={walk.label ?? undefined} leading={<BackButton />}>
-        {walk.current && <Button label="Skip" variant="plain" onPress={walk.skip} />}
+      <TopBar
+        title="Find links"
+        subtitle={missingLinks.label ?? undefined}
+        leading={<BackButton />}
+      >
+        {missingLinks.current && (
+          <Button label="Skip" variant="plain" onPress={missingLinks.skip} />
+        )}
       </TopBar>
-      <Step {...walk} />
+      <CurrentVideo {...missingLinks} />
     </Page>
   )
 }
 
-function Step({ isLoading, error, retry, label, current }: MissingLinks): ReactNode {
+function CurrentVideo({ isLoading, error, retry, label, current }: MissingLinks): ReactNode {
   if (isLoading) return <LoadingState />
   if (error) return <ErrorState error={error} onRetry={retry} />
   if (!current) {

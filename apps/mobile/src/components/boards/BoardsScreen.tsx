@@ -25,7 +25,7 @@ import { haptics } from '@/lib/haptics'
 import { BoardFormFields } from './BoardFormFields'
 import { BoardMenu } from './BoardMenu'
 
-export function Boards(): ReactNode {
+export function BoardsScreen(): ReactNode {
   const { data: boards = [] } = useBoards()
   const [isCreating, setIsCreating] = useState(false)
   const [isReordering, setIsReordering] = useState(false)

@@ -6,7 +6,7 @@ export const CONTROLS_ID = 'controls'
 const openedAt = location.pathname + location.search
 
 /** The page around the phone. The phone's window draws the controls, as it holds their state. */
-export function Desk(): ReactNode {
+export function PreviewPage(): ReactNode {
   // The address was for the phone. A reload must not hand it a used sign-in code again.
   useEffect(() => history.replaceState(null, '', '/'), [])
 
