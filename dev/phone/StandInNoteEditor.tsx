@@ -29,8 +29,8 @@ export function StandInNoteEditor({
 
   useImperativeHandle(ref, () => ({
     run: (command) => {
-      if (command !== 'undo' && command !== 'redo')
-        change(text, command === format ? null : command)
+      if (command === 'undo' || command === 'redo') return
+      change(text, command === format ? null : command)
     },
     takeSuggestion: (suggestion) => change(withSuggestion(text, caret, suggestion), format)
   }))

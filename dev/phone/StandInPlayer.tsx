@@ -121,7 +121,9 @@ function createPlaybackClock(): PlaybackClock {
     jump,
     run: (onEvent) => {
       report = onEvent
-      const timer = setInterval(() => playback.getState().isPlaying && jump(TICK_MS), TICK_MS)
+      const timer = setInterval(() => {
+        if (playback.getState().isPlaying) jump(TICK_MS)
+      }, TICK_MS)
       return () => clearInterval(timer)
     }
   }

@@ -74,7 +74,7 @@ export function createCaptureStandIn(openApp: CaptureDevice['openApp']): Capture
     for (const entry of listeners) if (entry.event === event) entry.listener()
   }
 
-  // Like Android, it reports only while the service runs, and of no permission but the overlay.
+  // Like Android, it reports changes only while the service runs, and watches only one permission.
   store.subscribe((now, before) => {
     const overlayChanged = now.isRunning && now.permissions.overlay !== before.permissions.overlay
     if (overlayChanged || now.isRunning !== before.isRunning) emit('statusChanged')

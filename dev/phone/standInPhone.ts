@@ -41,7 +41,8 @@ export function createStandInPhone(): StandInPhone {
   }
 
   captureDevice.store.subscribe(({ isAppInFront }, before) => {
-    if (isAppInFront || !before.isAppInFront) return
+    const hasLeftApp = before.isAppInFront && !isAppInFront
+    if (!hasLeftApp) return
     for (const listener of visibilityListeners) listener(false)
   })
 

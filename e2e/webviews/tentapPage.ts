@@ -15,11 +15,26 @@ import { postedMessages, showInWebView } from './webView.ts'
 // tentap's entry point needs React Native, so its page and bridges are loaded one by one.
 const tentap = createRequire(createRequire(import.meta.url).resolve('@10play/tentap-editor'))
 const { editorHtml } = tentap('./simpleWebEditor/build/editorHtml')
-const bridges =
-  'blockquote bold br bulletList code heading history italic link listItem orderedList placeholder strike tasklist underline'
-    .split(' ')
-    .flatMap((file) => Object.values(tentap(`./bridges/${file}`)))
-    .filter((exported) => exported.extendEditorInstance)
+const BRIDGE_FILES = [
+  'blockquote',
+  'bold',
+  'br',
+  'bulletList',
+  'code',
+  'heading',
+  'history',
+  'italic',
+  'link',
+  'listItem',
+  'orderedList',
+  'placeholder',
+  'strike',
+  'tasklist',
+  'underline'
+]
+const bridges = BRIDGE_FILES.flatMap((file) => Object.values(tentap(`./bridges/${file}`))).filter(
+  (exported) => exported.extendEditorInstance
+)
 
 /** Opens tentap's own page with Cuepin's bridges and styles, as `TentapEditor` does on a phone. */
 export async function openNoteEditor(page, note = '') {

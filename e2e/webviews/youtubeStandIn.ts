@@ -40,7 +40,9 @@ export function youtubeStandIn() {
       cueVideoById: (request) => load(request, 'CUED'),
       loadVideoById: (request) => load(request, 'PLAYING'),
       playVideo: () => enter('PLAYING'),
-      pauseVideo: () => video.state === 'PLAYING' && enter('PAUSED'),
+      pauseVideo: () => {
+        if (video.state === 'PLAYING') enter('PAUSED')
+      },
       seekTo: (seconds) =>
         setTimeout(() => {
           video.seconds = seconds

@@ -38,7 +38,8 @@ export async function openApp({
     Object.assign(phone.youtube, youtube)
     await app.session.store.getState().account.youtube.setConsent(true)
   }
-  return show(app, typeof seeded === 'string' && seeded.startsWith('/') ? seeded : route)
+  const seedGaveRoute = typeof seeded === 'string' && seeded.startsWith('/')
+  return show(app, seedGaveRoute ? seeded : route)
 }
 
 /** Ends the app as Android does, with no warning, and opens it again on the same phone. */
@@ -53,7 +54,11 @@ export async function restartApp(ended, route = '/') {
 async function start({ phone, server }) {
   const services = startServices(phone)
   const { store } = services.session
-  await new Promise((started) => store.subscribe(({ phase }) => phase !== 'starting' && started()))
+  await new Promise((resolve) => {
+    store.subscribe(({ phase }) => {
+      if (phase !== 'starting') resolve()
+    })
+  })
 
   const app = {
     services,

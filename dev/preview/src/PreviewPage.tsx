@@ -7,7 +7,7 @@ const openedAt = location.pathname + location.search
 
 /** The page around the phone. The phone's window draws the controls, as it holds their state. */
 export function PreviewPage(): ReactNode {
-  // The address was for the phone. A reload must not hand it a used sign-in code again.
+  // The path went to the frame. Clearing it keeps a reload from reusing a sign-in code.
   useEffect(() => history.replaceState(null, '', '/'), [])
 
   const hasMoved = useHasMovedToAnotherTab()
@@ -40,7 +40,7 @@ export function PreviewPage(): ReactNode {
   )
 }
 
-/** A browser has one phone, whose database one tab can hold. The newest tab takes it. */
+/** Only one tab can hold the phone's database, so the newest tab takes the lock from the others. */
 function useHasMovedToAnotherTab(): boolean {
   const [hasMoved, setHasMoved] = useState(false)
   useEffect(() => {

@@ -11,18 +11,21 @@ import type { KeepAwake } from './keepAwake'
 import { activePlayers } from './playback'
 import { createToasts, type Toasts } from './toasts'
 
-/** Sync first retries after 5 s. Its later retries wait for a touch or a change of network. */
+/**
+ * React Native stays awake for sync's first retry, which comes after 5 s. To spare the battery,
+ * later retries wait until a touch or a change of network wakes it.
+ */
 const UNTIL_FIRST_RETRY_MS = 6000
 
 export interface BubbleState {
-  /** Held here, so that a tap waits for no database. */
+  /** A copy of the library's settings, so that a tap does not wait for the database. */
   settings: Settings
   screen: Size
-  /** The service runs on while the bubble is hidden, as it could not start from the background. */
+  /** Hiding leaves the service running, because Android would not restart it from the background. */
   isHidden: boolean
 }
 
-/** What the bubble does for one signed-in person. Its two windows only draw this. */
+/** The bubble's state and actions for one signed-in person. Its two windows draw them. */
 export interface Bubble extends BubbleActions {
   account: Account
   android: AndroidCapture
@@ -108,7 +111,7 @@ export async function openBubble(options: BubbleOptions): Promise<Bubble> {
       }
     }),
     android.addListener('statusChanged', () => {
-      // A service that has just started saw no earlier rotation.
+      // Rotations are reported only while the service runs, so one may have been missed.
       readScreen()
       watchPlayers()
     })

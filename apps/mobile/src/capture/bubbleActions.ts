@@ -84,7 +84,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     return android.readPermissions().notificationAccess
   }
 
-  /** The moment to capture. If there is none, the person is told why. */
+  /** What is playing. If nothing can be read, a toast says why, and Setup opens if it can help. */
   function readPlaybackOrExplain(): Playback | null {
     const playback = readPlayback(android, flags.getState())
     device.vibrate()
@@ -94,7 +94,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
     return playback
   }
 
-  /** A moment that may be the wrong one is not saved unseen. It goes on the card, which says why. */
+  /** Saves without the card, unless the moment may be an ad or live: then the card opens to warn. */
   async function savePlayingMoment(): Promise<Moment | null> {
     const playback = readPlaybackOrExplain()
     if (!playback) return null

@@ -39,7 +39,10 @@ const NOT_SAVED = 'Your last clip is not saved yet. Start the bubble to get it b
 
 const PERMISSION_POLL_MS = 1000
 
-/** Keeps the bubble in step with the session, its switch and the permissions. It needs no screen. */
+/**
+ * Starts and stops the bubble's service to match the session, the bubble's switch and the
+ * permissions. It needs no screen. A tap on the bubble is handled in `bubbleActions.ts`.
+ */
 export function createCapture({ session, flags, device }: CaptureOptions): Capture {
   const { android } = device
   const store = createStore<CaptureState>(() => ({ ...readStatus(), bubble: null }))
@@ -67,7 +70,7 @@ export function createCapture({ session, flags, device }: CaptureOptions): Captu
       android.stopService()
       sayCaptureIsOff(NO_OVERLAY)
     } else if (permissions.postNotifications && !before.permissions.postNotifications) {
-      // Android dropped the service's notification until now. Another start posts it again.
+      // Without the permission, Android dropped the service's notification. A start posts it again.
       android.startService()
     }
   }

@@ -33,7 +33,8 @@ export function createKeepAwake(android: AndroidCapture): KeepAwake {
   }
 
   function holdFor(ms: number): void {
-    setTimeout(hold(), ms)
+    const release = hold()
+    setTimeout(release, ms)
   }
 
   function during(work: Promise<unknown>): void {
@@ -46,7 +47,7 @@ export function createKeepAwake(android: AndroidCapture): KeepAwake {
     work.then(finish, finish)
   }
 
-  // A service that has just started has not heard of earlier holds.
+  // Android ignores `setBusy` while the service is stopped, so a new service has to be told again.
   android.addListener('statusChanged', report)
 
   return { hold, holdFor, during }

@@ -7,7 +7,7 @@ import { useServices } from '@/services/services'
 import type { BubblePosition } from '@/stores/deviceFlags'
 import type { Bubble } from './bubble'
 
-/** Kept clear around the circle, which shakes inside it, and between the panel and the screen. */
+/** The space around the circle, which gives it room to shake, and between the panel and the edge. */
 export const MARGIN = 6
 
 /** The width and height of the bubble's window, all of which takes a touch. */

@@ -8,7 +8,7 @@ export const YOUTUBE_PACKAGE = 'com.google.android.youtube'
 const NEWPIPE_PACKAGE = 'org.schabi.newpipe'
 const LIBRETUBE_PACKAGE = 'com.github.libretube'
 
-/** These give the address of the video's thumbnail, which holds its id. */
+/** These players report the address of the video's thumbnail, and the video's id is part of it. */
 const PLAYERS_WITH_VIDEO_ID = [NEWPIPE_PACKAGE, LIBRETUBE_PACKAGE]
 
 interface VideoSession extends MediaSession {

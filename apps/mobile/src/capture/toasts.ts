@@ -7,11 +7,14 @@ export interface Toast {
   kind: 'saved' | 'removed' | 'refused'
   text: string
   undo?: () => void
-  /** Repeats the request to open the app that this toast came with. */
+  /** Set if this toast came with a request to open the app. A long press then repeats the request. */
   openAgain?: () => void
   /** It has more to read, and stays as long as one with Undo. */
   isLong?: boolean
-  /** Takes this one's place when its time is up. */
+  /**
+   * Shows when this toast's time is up, unless it was hidden first. Opening the app hides it, so
+   * this is how a phone that kept the app from opening is noticed.
+   */
   next?: Toast
 }
 

@@ -1,7 +1,7 @@
 import { showError } from '@/components/ui'
 import { useServices } from '@/services/services'
 
-/** Gives what opens a page of Cuepin's docs, or undefined if the build does not say where they are. */
+/** Returns a function that opens a page of the docs, or undefined if the build has no docs address. */
 export function useGuide(page: 'server.md' | 'extension.md'): (() => void) | undefined {
   const { browser, build } = useServices()
   if (!build.docsUrl) return undefined

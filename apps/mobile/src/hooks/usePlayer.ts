@@ -17,7 +17,7 @@ type PlayerStatus =
   { phase: 'loading' | 'ready' | 'unavailable' } | { phase: 'refused'; reason: string }
 
 interface PlayerOptions {
-  /** The video that is on. The player's duration replaces its stored one. */
+  /** The video in the player. The duration that the player reports is saved as that video's. */
   video: ShownVideo | undefined
   /** Something of ours is drawn over the player. */
   isCovered?: boolean
@@ -33,6 +33,7 @@ export interface PlayerControl {
   playback: StoreApi<PlaybackState>
   send: (command: PlayerCommand) => void
   reload: () => void
+  /** `PlayerFrame` connects the player with this and `receive`. Screens need neither. */
   attach: (handle: PlayerHandle | null) => void
   receive: (event: PlayerEvent) => void
 }
@@ -57,7 +58,7 @@ export function usePlayer({
     handle?.send(command)
   }
 
-  function keepDuration(videoId: string, reportedMs: number): void {
+  function saveDuration(videoId: string, reportedMs: number): void {
     const durationMs = knownDuration(reportedMs)
     if (videoId !== video?.youtubeVideoId || !durationMs) return
     library.videos.saveFacts({ youtubeVideoId: videoId, durationMs }).catch(showError)
@@ -72,7 +73,7 @@ export function usePlayer({
       case 'progress':
         return playback.setState({ positionMs: event.positionMs, isPlaying: event.isPlaying })
       case 'duration':
-        return keepDuration(event.videoId, event.durationMs)
+        return saveDuration(event.videoId, event.durationMs)
       case 'clipEnded':
         return onClipEnded?.()
       case 'refused': {
@@ -84,7 +85,9 @@ export function usePlayer({
 
   useEffect(() => {
     if (status.phase !== 'unavailable') return
-    return network.subscribe(() => network.isOnline() && setStatus({ phase: 'loading' }))
+    return network.subscribe(() => {
+      if (network.isOnline()) setStatus({ phase: 'loading' })
+    })
   }, [network, status.phase])
 
   usePauseOutOfSight(isCovered, () => send({ type: 'pause' }))
@@ -100,7 +103,9 @@ function usePauseOutOfSight(isCovered: boolean | undefined, onOutOfSight: () => 
 
   useEffect(() => {
     if (!isInSight) pause()
-    const listener = AppState.addEventListener('change', (state) => state !== 'active' && pause())
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') pause()
+    })
     return () => listener.remove()
   }, [isInSight])
 }

@@ -8,7 +8,7 @@ export function useSyncWhileOpen(): void {
 
   useEffect(() => {
     if (!sync) return
-    // Android draws the screens only for an app that is coming to the front.
+    // Screens mount only when the app comes to the front, so it is visible now.
     sync.setVisible(true)
     const unsubscribe = onVisibilityChange(sync.setVisible)
     return () => {

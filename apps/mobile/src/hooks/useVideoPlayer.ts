@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native'
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller'
 import { usePlayer, type PlayerControl } from './usePlayer'
 
-/** The bars at the top, the player, and enough under it to type in. */
+/** The height above the keyboard that the top bar, the player and one field need together. */
 const HEIGHT_NEEDED = 440
 
 export interface VideoPlayer extends PlayerControl {
@@ -41,9 +41,13 @@ export function useVideoPlayer(video: ShownVideo, firstPositionMs: number): Vide
 
   function play({ startMs, endMs }: TimeRange): void {
     if (!canPlay) return
-    waitingRange.current = canStart ? null : { startMs, endMs }
-    if (canStart) player.send({ type: 'playClip', videoId, startMs, endMs })
-    if (!hasRoom) void KeyboardController.dismiss()
+    if (canStart) {
+      waitingRange.current = null
+      player.send({ type: 'playClip', videoId, startMs, endMs })
+    } else {
+      waitingRange.current = { startMs, endMs }
+      if (!hasRoom) void KeyboardController.dismiss()
+    }
   }
 
   const cueFirstPosition = useEffectEvent(() => cue(firstPositionMs))

@@ -46,7 +46,8 @@ export async function matchShare(
   const [newest] = (await library.clips.page({ youtubeVideoId: link.videoId })).clips
   const unlinked = await library.videos.withoutLink()
 
-  const titles = compact([facts.title, share.title?.replace(WRAPPED_TITLE, '$1$2'), share.title])
+  const unwrappedTitle = share.title?.replace(WRAPPED_TITLE, '$1$2')
+  const titles = compact([facts.title, unwrappedTitle, share.title])
   const withSameTitle = unlinked.filter(({ seen }) =>
     titles.some((title) => isSameName(title, seen.title))
   )

@@ -2,7 +2,7 @@ import type { Ref } from 'react'
 import { z } from 'zod'
 
 export type PlayerCommand =
-  /** Rests at a moment. */
+  /** Shows the video paused at a position. */
   | { type: 'cue'; videoId: string; atMs: number }
   | { type: 'playClip'; videoId: string; startMs: number; endMs: number }
   | { type: 'pause' | 'resume' }

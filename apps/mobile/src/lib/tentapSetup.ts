@@ -7,7 +7,7 @@ import type { NoteCommand } from './noteEditorProtocol'
 
 const FORMAT_NAMES = NOTE_FORMATS.map(({ name }) => name)
 
-/** tentap's bridges for all that a note can hold. Pasted colours and pictures find none. */
+/** tentap's bridges for all that a note can hold. With no others, it drops pasted colours and images. */
 export const NOTE_BRIDGE_NAMES = [...FORMAT_NAMES, 'listItem', 'hardBreak', 'link', 'undoRedo']
 
 export const TENTAP_COMMANDS: Record<NoteCommand, (editor: EditorBridge) => void> = {
@@ -55,12 +55,13 @@ export const PASTE_SCRIPT = `
 
 /** The text before one of ProseMirror's positions, which also count the start and end of each block. */
 export function textBefore({ content }: NoteDocument, position: number): string {
-  return content.map(oneUnitPerPosition).join('').slice(0, position)
+  return content.map(paddedText).join('').slice(0, position)
 }
 
-function oneUnitPerPosition({ type, text = '', content = [] }: NoteNode): string {
+/** A node's text, with a line break for each position that holds no character. */
+function paddedText({ type, text = '', content = [] }: NoteNode): string {
   if (type === 'text') return text
-  return type === 'hardBreak' ? '\n' : `\n${content.map(oneUnitPerPosition).join('')}\n`
+  return type === 'hardBreak' ? '\n' : `\n${content.map(paddedText).join('')}\n`
 }
 
 /** tentap has no bridge that inserts text, so this asks its page's editor. */
@@ -72,7 +73,7 @@ export function suggestionScript({ replacedLength, text }: TagSuggestion): strin
   }`
 }
 
-// The id outweighs tentap's own rules, which are for a white page.
+// `#root` makes these rules more specific than tentap's own, which are for a white page.
 export const NOTE_CSS = `
   html { color-scheme: dark; background: ${colors.page} }
   #root .ProseMirror {

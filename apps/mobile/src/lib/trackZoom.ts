@@ -16,7 +16,10 @@ export function zoomAround(clip: TimeRange, durationMs: number | null): TimeRang
   return widened(clip, Math.max(lengthOf(clip) / 2, MIN_MARGIN_MS), durationMs)
 }
 
-/** A zoom is kept, so the track holds still, until a handle nears its end or the clip is a sliver. */
+/**
+ * The track should hold still during small edits, so a zoom is kept until a handle comes near an
+ * end of the track, or the clip has become much shorter.
+ */
 export function zoomStillFits(
   zoom: TimeRange,
   clip: TimeRange,
@@ -24,10 +27,11 @@ export function zoomStillFits(
 ): boolean {
   const needed = widened(clip, lengthOf(zoom) / 20, durationMs)
   const hasRoom = zoom.startMs <= needed.startMs && needed.endMs <= zoom.endMs
-  return hasRoom && lengthOf(zoom) <= 2 * lengthOf(zoomAround(clip, durationMs))
+  const isCloseEnough = lengthOf(zoom) <= 2 * lengthOf(zoomAround(clip, durationMs))
+  return hasRoom && isCloseEnough
 }
 
-/** How far along the track a moment lies, from 0 to 1. */
+/** How far along the track a time lies, from 0 to 1. */
 export function fractionOf(zoom: TimeRange, ms: number): number {
   return clamp((ms - zoom.startMs) / lengthOf(zoom), 0, 1)
 }
@@ -40,9 +44,11 @@ export function draggedTo(zoom: TimeRange, fromMs: number, fraction: number): nu
 
 /** The round times at which the track's ruler has a mark. */
 export function ticksOf(zoom: TimeRange): number[] {
-  const closestMs = lengthOf(zoom) / MAX_TICKS
-  const stepMs = TICK_SECONDS.map((s) => s * 1000).find((ms) => ms >= closestMs) ?? closestMs
-  return numbersBetween(Math.ceil(zoom.startMs / stepMs) * stepMs, zoom.endMs + 1, stepMs)
+  const minStepMs = lengthOf(zoom) / MAX_TICKS
+  const roundStepsMs = TICK_SECONDS.map((seconds) => seconds * 1000)
+  const stepMs = roundStepsMs.find((ms) => ms >= minStepMs) ?? minStepMs
+  const firstTickMs = Math.ceil(zoom.startMs / stepMs) * stepMs
+  return numbersBetween(firstTickMs, zoom.endMs + 1, stepMs)
 }
 
 function widened(clip: TimeRange, marginMs: number, durationMs: number | null): TimeRange {

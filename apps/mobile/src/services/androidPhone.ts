@@ -24,7 +24,7 @@ export function createAndroidPhone(): Phone {
   return {
     build,
     sessionServices: {
-      // Android blocks plain HTTP in a release build. Refusing the address says why.
+      // Android blocks plain HTTP in a release, so such an address is refused early, with the reason.
       allowsPlainHttp: () => __DEV__,
       connect: connectBackend,
       network: watchNetwork(),
@@ -50,7 +50,7 @@ export function createAndroidPhone(): Phone {
 
 function watchNetwork(): Network {
   const online = createStore<boolean>(() => true)
-  // Not `isInternetReachable`: a server at home answers on a network that has no internet.
+  // `isInternetReachable` would be wrong, since a server at home can be reached with no internet.
   const update = ({ isConnected = true }: NetworkState): void => online.setState(isConnected)
 
   addNetworkStateListener(update)
@@ -59,9 +59,9 @@ function watchNetwork(): Network {
 }
 
 function onVisibilityChange(listener: (isVisible: boolean) => void): () => void {
-  // Not the state 'active', which also comes each time the bubble wakes React Native over another app.
+  // The state 'active' would be wrong, since it also comes when the bubble wakes React Native.
   const shown = AppState.addEventListener('focus', () => listener(true))
-  // Not 'blur', which also comes in a split screen, where the app stays in view.
+  // 'blur' would be wrong, since it also comes in a split screen, where the app stays in view.
   const hidden = AppState.addEventListener('change', (state) => {
     if (state === 'background') listener(false)
   })

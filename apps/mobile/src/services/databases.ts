@@ -6,7 +6,8 @@ import { deleteSharedFiles } from './files'
 
 export const androidDatabases: SessionServices['databases'] = {
   open: async (name) => {
-    // Each query finalizes its own statement, and FTS5 must be left to finalize the ones it keeps.
+    // By default, closing finalizes every open statement. That includes those that FTS5 keeps, which
+    // it finalizes again itself. Our own queries leave none open.
     const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false })
     try {
       await database.execAsync(FILE_PRAGMAS)

@@ -31,7 +31,7 @@ const cancelledPickerSchema = z.object({ code: z.literal('ERR_PICKER_CANCELLED')
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared')
 
-/** The receiving app may read a file long after the share, so files stay until the library goes. */
+/** Called only when a library is removed, since another app may read a shared file much later. */
 export function deleteSharedFiles(): void {
   const folder = sharedFolder()
   if (folder.exists) folder.delete()

@@ -8,6 +8,8 @@ import { ShareSheet } from '@/components/exports/ShareSheet'
 import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showUndo } from '@/components/ui'
 import { BoardFormFields } from './BoardFormFields'
 
+type SheetOrDialog = 'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete'
+
 interface BoardMenuProps {
   board: CountedBoard
   onDeleted?: () => void
@@ -16,9 +18,7 @@ interface BoardMenuProps {
 /** The button that opens a board's menu, with the sheets and the question that follow from it. */
 export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
   const deleteBoard = useDeleteBoard(showUndo)
-  const [opened, setOpened] = useState<
-    'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete' | null
-  >(null)
+  const [opened, setOpened] = useState<SheetOrDialog | null>(null)
   const close = (): void => setOpened(null)
   const { answers, ...question } = boardDeletion(board)
   const dangerVariant = answers.length > 1 ? 'plainDanger' : 'danger'

@@ -92,7 +92,7 @@ interface OrderRowProps {
   onMove: (to: number) => void
 }
 
-/** The grip drags at once, and the words after a hold. The buttons are for a screen reader too. */
+/** A row is dragged by its grip, or by its text after a long press. Screen readers use the arrows. */
 function OrderRow({ id, index, isLast, onMove }: OrderRowProps): ReactNode {
   const { data: clip } = useClip(id)
   const drag = useReorderableDrag()

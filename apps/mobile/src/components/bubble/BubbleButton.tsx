@@ -93,7 +93,7 @@ function ShakeOnRefusal({ bubble, children }: { bubble: Bubble; children: ReactN
   )
 }
 
-/** Keeps the bubble's window at its anchor or hidden, and gives the gesture that moves the anchor. */
+/** Places or hides the bubble's window, and returns the gesture that drags it to a new place. */
 function useBubbleDrag({ android, store }: Bubble, anchor: Anchor): PanGesture {
   const { flags } = useServices()
   const { size } = anchor

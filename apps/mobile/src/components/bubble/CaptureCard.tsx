@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { FieldError } from '@/components/ui/TextField'
-import { BoardChips, EdgeSteppers, NoteField } from './CardFields'
+import { BoardChips, CardNoteField, CardSteppers } from './CardFields'
 import { PanelWindow } from './PanelWindow'
 
 /** What the hidden card draws between two moments. */
@@ -22,7 +22,8 @@ const CardIconButton = memo(IconButton)
  * Tall in portrait and wide in landscape, where Save moves to the top to stay clear of the keyboard.
  * Both are one tree, so that a rotation leaves the note's field focused.
  *
- * Mounting it takes more than a frame, so it waits hidden, and a tap redraws only what has changed.
+ * Mounting the card takes longer than a frame, so it stays mounted and hidden between moments. Its
+ * buttons are memoized, so that a tap on the bubble redraws only what has changed.
  */
 export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
   const { moments, card } = bubble
@@ -92,15 +93,15 @@ export function CaptureCard({ bubble }: { bubble: Bubble }): ReactNode {
       >
         {!isTyping && (
           <View className="flex-row flex-wrap gap-1.5">
-            <EdgeSteppers edge="startMs" ms={moment.startMs} onStep={moments.step} />
-            <EdgeSteppers edge="endMs" ms={moment.endMs} onStep={moments.step} />
+            <CardSteppers edge="startMs" ms={moment.startMs} onStep={moments.step} />
+            <CardSteppers edge="endMs" ms={moment.endMs} onStep={moments.step} />
           </View>
         )}
         <View className="flex-row flex-wrap gap-x-1.5">
           <View className="grow basis-56">
             {/* The field is unmounted between moments, because a hidden one would keep its focus. */}
             {openMoment && (
-              <NoteField bubble={bubble} note={moment.note} onTypingChange={card.setTyping} />
+              <CardNoteField bubble={bubble} note={moment.note} onTypingChange={card.setTyping} />
             )}
           </View>
           {boards.length > 0 && (

@@ -2,7 +2,7 @@ import { formatTime, MAX_NOTE_CHARACTERS, type Board, type RangeEdge } from '@cu
 import { withSuggestion } from '@cuepin/features'
 import { stepLabel, STEPS_SEC } from '@cuepin/features/capture'
 import { colors, radii, spacing } from '@cuepin/theme'
-import { sortBy } from 'es-toolkit'
+import { partition } from 'es-toolkit'
 import { memo, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react'
 import { ScrollView, TextInput, View, type ViewStyle } from 'react-native'
 import { Touchable } from 'react-native-gesture-handler'
@@ -22,13 +22,13 @@ const STEPPER: ViewStyle = {
 /** Four steppers and a time share one line, which larger text than this would overflow. */
 const MAX_TEXT_SCALE = 1.2
 
-interface EdgeSteppersProps {
+interface CardSteppersProps {
   edge: RangeEdge
   ms: number
   onStep: (edge: RangeEdge, seconds: number) => void
 }
 
-export function EdgeSteppers({ edge, ms, onStep }: EdgeSteppersProps): ReactNode {
+export function CardSteppers({ edge, ms, onStep }: CardSteppersProps): ReactNode {
   const stepper = (seconds: number): ReactNode => (
     <Stepper key={seconds} edge={edge} seconds={seconds} onStep={onStep} />
   )
@@ -49,7 +49,7 @@ export function EdgeSteppers({ edge, ms, onStep }: EdgeSteppersProps): ReactNode
   )
 }
 
-type StepperProps = Omit<EdgeSteppersProps, 'ms'> & { seconds: number }
+type StepperProps = Omit<CardSteppersProps, 'ms'> & { seconds: number }
 
 const Stepper = memo(function Stepper({ edge, seconds, onStep }: StepperProps): ReactNode {
   return (
@@ -69,13 +69,13 @@ const Stepper = memo(function Stepper({ edge, seconds, onStep }: StepperProps): 
   )
 })
 
-interface NoteFieldProps {
+interface CardNoteFieldProps {
   bubble: Bubble
   note: string
   onTypingChange: (isTyping: boolean) => void
 }
 
-export function NoteField({ bubble, note, onTypingChange }: NoteFieldProps): ReactNode {
+export function CardNoteField({ bubble, note, onTypingChange }: CardNoteFieldProps): ReactNode {
   const field = useRef<ComponentRef<typeof TextInput>>(null)
   const [caret, setCaret] = useState(0)
 
@@ -127,6 +127,7 @@ export const BoardChips = memo(function BoardChips({
   boardId,
   onPick
 }: BoardChipsProps): ReactNode {
+  const [first, others] = partition(boards, ({ id }) => id === firstId)
   return (
     <ScrollView
       horizontal
@@ -139,7 +140,7 @@ export const BoardChips = memo(function BoardChips({
         selected={!boards.some((board) => board.id === boardId)}
         onPress={() => onPick(null)}
       />
-      {sortBy(boards, [({ id }) => (id === firstId ? 0 : 1)]).map(({ id, name, color }) => (
+      {[...first, ...others].map(({ id, name, color }) => (
         <Chip
           key={id}
           label={name}

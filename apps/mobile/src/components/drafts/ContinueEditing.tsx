@@ -69,6 +69,9 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
 function routeOf({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): Href {
   if (kind === 'clipList') return '/import'
   if (kind === 'videoDetails') return `/video/${subject}`
-  if (kind !== 'newClip') return `/clip/${subject}`
-  return { pathname: '/add-clip', params: subject ? { sharedLink: watchLink(subject) } : {} }
+  if (kind === 'newClip') {
+    // The subject of a new clip is the id of the video that was shared, if one was.
+    return { pathname: '/add-clip', params: subject ? { sharedLink: watchLink(subject) } : {} }
+  }
+  return `/clip/${subject}`
 }

@@ -68,7 +68,7 @@ export function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const problem = form.saveProblem ?? (isWriting ? form.noteProblem : null)
 
   return (
-    // The form minds the keyboard by itself, so this is only for the note.
+    // `ScrollingForm` avoids the keyboard by itself, so this is needed only while a note is written.
     <KeyboardAvoidingView
       enabled={isWriting}
       behavior="padding"

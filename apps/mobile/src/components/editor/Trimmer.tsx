@@ -28,6 +28,10 @@ export function Trimmer({ form: { clip, rangeFields: fields }, player }: Trimmer
     else haptics.refuse()
   }
 
+  function step(edge: RangeEdge, byMs: number): void {
+    if (fields.times) move(edge, fields.times[edge] + byMs)
+  }
+
   function setHere(edge: RangeEdge): void {
     fields.setToPosition(edge, player.playback.getState().positionMs)
     haptics.tick()
@@ -53,10 +57,7 @@ export function Trimmer({ form: { clip, rangeFields: fields }, player }: Trimmer
       </View>
       <View className="gap-2">
         <TimeFields fields={fields} />
-        <EdgeSteppers
-          disabled={!fields.times}
-          onStep={(edge, byMs) => fields.times && move(edge, fields.times[edge] + byMs)}
-        />
+        <EdgeSteppers disabled={!fields.times} onStep={step} />
         {fields.notice && (
           <Text role="alert" aria-live="polite" variant="meta" tone="warning">
             {fields.notice}

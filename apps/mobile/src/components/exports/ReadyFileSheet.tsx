@@ -20,7 +20,7 @@ function close(): void {
 /** Asks where an offered file should go. Mount it once, below the account. */
 export function ReadyFileSheet(): ReactNode {
   const { file } = useReadyFile()
-  // A file is never offered to the next person who signs in.
+  // Signing out unmounts this, and the file must not be offered to the next person who signs in.
   useEffect(() => close, [])
 
   return (

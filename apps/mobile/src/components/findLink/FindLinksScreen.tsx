@@ -15,6 +15,12 @@ import {
 } from '@/components/ui'
 import { LinkMatches, WantedVideo } from './LinkMatches'
 
+const ALL_LINKED = { title: 'All linked', message: 'Every clip can now be played and cited.' }
+const SOME_SKIPPED = {
+  title: 'That was the last one',
+  message: 'You can link the skipped videos later.'
+}
+
 export function FindLinksScreen(): ReactNode {
   const missingLinks = useMissingLinks()
   return (
@@ -37,17 +43,10 @@ function CurrentVideo({ isLoading, error, retry, label, current }: MissingLinks)
   if (isLoading) return <LoadingState />
   if (error) return <ErrorState error={error} onRetry={retry} />
   if (!current) {
+    // The label counts the videos that still have no link, which by now are the skipped ones.
+    const ending = label ? SOME_SKIPPED : ALL_LINKED
     return (
-      <BlankState
-        icon="check"
-        title={label ? 'That was the last one' : 'All linked'}
-        message={
-          label
-            ? 'You can link the skipped videos later.'
-            : 'Every clip can now be played and cited.'
-        }
-        action={{ label: 'Back to Library', onPress: goBack }}
-      />
+      <BlankState icon="check" {...ending} action={{ label: 'Back to Library', onPress: goBack }} />
     )
   }
 

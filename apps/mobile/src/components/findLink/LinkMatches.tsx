@@ -21,10 +21,7 @@ export function LinkMatches({ video }: { video: ShownVideo }): ReactNode {
   const { browser } = useServices()
   const { isSearching, matches, notice, action, question, youtubeLink, attach } = useFindLink(
     video,
-    {
-      showToast,
-      showUndo
-    }
+    { showToast, showUndo }
   )
   const open = (link: string): void => void browser.openLink(link).catch(showError)
 
@@ -98,7 +95,7 @@ function MatchRow({ match, onChoose, onWatch }: MatchRowProps): ReactNode {
   )
 }
 
-/** What the bubble saw of a video, for the person to hold the matches against. */
+/** What the bubble saw of a video, for the person to compare the matches with. */
 export function WantedVideo({ video }: { video: ShownVideo }): ReactNode {
   return (
     <View className="gap-1 rounded-lg bg-raised p-3">

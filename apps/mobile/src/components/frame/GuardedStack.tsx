@@ -2,7 +2,7 @@ import { isBlocked, type SessionState } from '@cuepin/session'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { useOpenWaitingShare } from '@/components/share/ShareInbox'
+import { WaitingShareOpener } from '@/components/share/ShareInbox'
 import { useSyncWhileOpen } from '@/hooks/useSyncWhileOpen'
 import { useServices, useSessionState } from '@/services/services'
 
@@ -48,9 +48,4 @@ export function GuardedStack(): ReactNode {
 function homeRoute(phase: SessionState['phase'], setupDone: boolean): string {
   if (phase === 'signedIn') return setupDone ? '(tabs)' : 'setup'
   return isBlocked(phase) ? 'blocked' : '(auth)/welcome'
-}
-
-function WaitingShareOpener(): null {
-  useOpenWaitingShare()
-  return null
 }

@@ -8,12 +8,12 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { RefreshControl, View } from 'react-native'
 import { ErrorState, FLOATING_BUTTON_SPACE, LoadingState, LongList } from '@/components/ui'
 
-/** The page before is read once the person is this near the first row that is held. */
+/** The list holds only some pages. The one before them is read when this few rows are left above. */
 const ROWS_AHEAD = 10
 
 /**
- * A sliver above the very first item. FlashList holds its first visible row still, and with this as
- * that row, a new item at the top comes into view.
+ * A row one pixel high, above the very first item. FlashList keeps its first visible row in place, so
+ * without this row a new item at the top would be added out of sight.
  */
 const TOP_EDGE = 'topEdge'
 
@@ -42,7 +42,8 @@ export function PagedRows<Item extends { id: string }>({
   const [laidOut, setLaidOut] = useState(list.items)
   const rows = useMemo((): ListRow<Item>[] => {
     const items = itemsToLayOut(list.items, laidOut)
-    return list.hasPrevious || !list.items?.length ? items : [TOP_EDGE, ...items]
+    const holdsFirstItem = !list.hasPrevious && Boolean(list.items?.length)
+    return holdsFirstItem ? [TOP_EDGE, ...items] : items
   }, [list.items, list.hasPrevious, laidOut])
   const queryKey = JSON.stringify(list.query)
 
@@ -52,7 +53,7 @@ export function PagedRows<Item extends { id: string }>({
 
   function afterLayout(): void {
     setLaidOut(list.items)
-    // Not `onStartReached`, which stays silent when a page appears above a list at rest.
+    // `onStartReached` is not enough: it does not fire if earlier items appear while nothing scrolls.
     const firstVisible = scroller.current?.getFirstVisibleIndex() ?? Infinity
     if (firstVisible < ROWS_AHEAD) list.loadPrevious()
   }
@@ -65,7 +66,7 @@ export function PagedRows<Item extends { id: string }>({
       ref={scroller}
       testID={testID}
       data={rows}
-      // With keys of its own, a new query does not inherit the place in the last one.
+      // The query is part of the key, so that FlashList does not scroll to a row of the last query.
       keyExtractor={(row) => queryKey + (row === TOP_EDGE ? row : row.id)}
       renderItem={({ item: row }) =>
         row === TOP_EDGE ? (
@@ -93,8 +94,9 @@ export function PagedRows<Item extends { id: string }>({
 }
 
 /**
- * FlashList follows a row that moved far only if the number of rows changed too. So when one page
- * is let go as another is read, the old page leaves in one layout and the new one joins in the next.
+ * FlashList keeps the scroll position over a large change only if the number of rows changes too.
+ * When one page is dropped as another is read, the number stays the same. So that takes two layouts:
+ * the first removes the old page, and the second adds the new one.
  */
 function itemsToLayOut<Item extends { id: string }>(
   items: Item[] = [],

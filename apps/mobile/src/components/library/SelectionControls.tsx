@@ -47,7 +47,7 @@ export function SelectionTopBar({ selection }: { selection: Selection }): ReactN
 
 interface SelectionActionsProps {
   selection: Selection
-  /** Takes the bar's place while nothing is being selected. */
+  /** Shown instead of the bar while nothing is being selected. */
   whenInactive?: ReactNode
 }
 

@@ -22,16 +22,17 @@ interface NoteWriterProps {
 export function NoteWriter({ form, onClose }: NoteWriterProps): ReactNode {
   const { NoteEditor } = useServices()
   const { width, height } = useWindowDimensions()
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
   const editor = useRef<NoteEditorHandle>(null)
   const [formats, setFormats] = useState<NoteFormat[]>([])
   const [beforeCaret, setBeforeCaret] = useState('')
   const { key, ...content } = useEditorContent(form)
   useBackPress(true, onClose)
-  // React Native closes only a keyboard that one of its own fields opened.
+  // The WebView opened the keyboard, so React Native would leave it open when this unmounts.
   useEffect(() => () => void KeyboardController.dismiss(), [])
 
   // On its side and with the keyboard up, a phone has no height to spare for a bar under the note.
-  const isCramped = useKeyboardState(({ isVisible }) => isVisible) && width > height
+  const isCramped = isKeyboardOpen && width > height
 
   return (
     <View className={joinClasses('absolute inset-0 bg-page', isCramped && 'flex-row')}>
@@ -60,7 +61,10 @@ export function NoteWriter({ form, onClose }: NoteWriterProps): ReactNode {
 
 type EditorContent = Pick<NoteEditorProps, 'initialDocument' | 'onChange' | 'onCrash'>
 
-/** Gives the editor a new key, and so the form's note, if it dies or a sync changes the note. */
+/**
+ * The editor reads its note only when it mounts. So this gives it a new key if it crashes, or if a
+ * sync changes a note that has no unsaved typing.
+ */
 function useEditorContent({ note, setNote, clip }: ClipForm): EditorContent & { key: number } {
   const [loaded, setLoaded] = useState({ key: 0, initialDocument: noteDocument(note) })
   const load = (): void => setLoaded({ key: loaded.key + 1, initialDocument: noteDocument(note) })

@@ -19,7 +19,7 @@ export function YouTubePlayer({ ref, onEvent }: PlayerProps): ReactNode {
   // Without a type argument, WebView's declared props collapse to `never`.
   const webView = useRef<WebView<object>>(null)
 
-  // Not `postMessage`, which can arrive twice on Android.
+  // Commands are injected as scripts, because a `postMessage` can arrive twice on Android.
   useImperativeHandle(
     ref,
     () => ({

@@ -27,7 +27,7 @@ export function ReelControls({ reel, player, onPlay }: ReelControlsProps): React
   )
 }
 
-/** A strip beside a video that has the screen, since YouTube lets nothing cover its player. */
+/** The controls in full screen. They go beside the player, because YouTube forbids covering it. */
 export function SideControls({ reel, player, onPlay }: ReelControlsProps): ReactNode {
   return (
     <View className="w-16 items-center justify-between py-1">

@@ -40,7 +40,7 @@ export function SetupScreen(): ReactNode {
     } else if (cameWithoutPermissions && isRunning) {
       setIsFinished(true)
     } else {
-      // A later visit leaves a stopped bubble stopped.
+      // Only the first run switches the bubble on, since later the person may have stopped it.
       goBack()
     }
   }

@@ -24,7 +24,7 @@ import { useServices } from '@/services/services'
 import type { Share } from '@/services/shares'
 import { WhichClip } from './WhichClip'
 
-/** Deals with the waiting share, which stops waiting when this screen is left. */
+/** Handles what another app has shared to Cuepin. Leaving this screen forgets the share. */
 export function IncomingShareScreen(): ReactNode {
   const { flags } = useServices()
   const share = useStore(flags, ({ waitingShare }) => waitingShare)
@@ -103,8 +103,9 @@ function useSharedLink(share: Share): SharedLink {
 
   function openClip(id: string): void {
     // The person may have left this clip's editor open while they fetched its link.
-    const isOpen = isEqual(navigation.getState()?.routes.at(-2)?.params, { id })
-    if (isOpen) router.back()
+    const screenBelow = navigation.getState()?.routes.at(-2)
+    const isEditorBelow = isEqual(screenBelow?.params, { id })
+    if (isEditorBelow) router.back()
     else router.replace(`/clip/${id}`)
   }
 
@@ -123,7 +124,7 @@ function useSharedLink(share: Share): SharedLink {
     else startNewClip(match)
   }
 
-  // A callback given to `mutate` is dropped if the person has left during the look-up.
+  // The callback goes to `mutate`, which drops it on unmount, so someone who has left is not led back.
   const handleShare = useEffectEvent(() =>
     matching.mutate(undefined, {
       onSuccess: ({ match, cardClipId }) => followMatch(match, cardClipId)

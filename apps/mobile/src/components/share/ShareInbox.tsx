@@ -9,10 +9,11 @@ export function ShareInbox(): ReactNode {
   return <shares.Listener onShare={(waitingShare) => flags.setState({ waitingShare })} />
 }
 
-/** Opens the share screen whenever a share waits. For a layout that only a signed-in person sees. */
-export function useOpenWaitingShare(): void {
+/** Opens the share screen whenever a share waits. Mount it only once sign-in and Setup are done. */
+export function WaitingShareOpener(): null {
   const isWaiting = useStore(useServices().flags, ({ waitingShare }) => waitingShare !== null)
   useEffect(() => {
     if (isWaiting) router.push('/share')
   }, [isWaiting])
+  return null
 }

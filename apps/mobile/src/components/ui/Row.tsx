@@ -93,12 +93,12 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode
     onChange(!isOn)
   }
 
-  const picture = (
+  const indicator = (
     <View aria-hidden className="pointer-events-none">
       <Switch value={isOn} />
     </View>
   )
-  return <Row role="switch" aria-checked={isOn} trailing={picture} onPress={toggle} {...row} />
+  return <Row role="switch" aria-checked={isOn} trailing={indicator} onPress={toggle} {...row} />
 }
 
 /** The end of a row that shows a value and opens the place to change it. */

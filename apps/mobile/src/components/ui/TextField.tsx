@@ -78,10 +78,10 @@ export function FieldError({ message }: { message?: string | null }): ReactNode 
 
 type Input = ComponentRef<typeof NativeTextInput>
 
-/** True inside a sheet that is still sliding in, which a keyboard would knock off its course. */
+/** True inside a sheet that is still sliding in. Opening the keyboard then would misplace it. */
 export const IsSlidingInContext = createContext(false)
 
-/** A ref that focuses its field once the field is at rest. */
+/** A ref that focuses its field, after any sheet around it has finished sliding in. */
 function useAutoFocus(isWanted = false): RefObject<Input | null> {
   const input = useRef<Input>(null)
   const isSlidingIn = use(IsSlidingInContext)
