@@ -1,5 +1,5 @@
 import type { WindowName } from '@cuepin/android-capture'
-import { BubbleRoot } from '@cuepin/mobile/src/components/bubble/BubbleRoot'
+import { BubbleRoot } from '@cuepin/mobile/components/bubble/BubbleRoot'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'

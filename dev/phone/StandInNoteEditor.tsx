@@ -1,7 +1,7 @@
 import { noteText } from '@cuepin/core'
 import { withSuggestion } from '@cuepin/features'
 import { NOTE_HEADING_LEVEL, NOTE_PLACEHOLDER, type NoteFormat } from '@cuepin/features/editor'
-import type { NoteEditorProps } from '@cuepin/mobile/src/lib/noteEditorProtocol'
+import type { NoteEditorProps } from '@cuepin/mobile/lib/noteEditorProtocol'
 import { colors } from '@cuepin/theme'
 import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react'
 import { TextInput } from 'react-native'

@@ -1,12 +1,12 @@
 import { formatTime } from '@cuepin/core'
 import { useAccount } from '@cuepin/features'
-import { IconButton, Text } from '@cuepin/mobile/src/components/ui'
+import { IconButton, Text } from '@cuepin/mobile/components/ui'
 import type {
   PlayerCommand,
   PlayerEvent,
   PlayerHandle,
   PlayerProps
-} from '@cuepin/mobile/src/lib/playerProtocol'
+} from '@cuepin/mobile/lib/playerProtocol'
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'

@@ -7,12 +7,8 @@ import type {
   WindowFrame,
   WindowName
 } from '@cuepin/android-capture'
-import type {
-  CaptureDevice,
-  NotificationText,
-  SettingsPage
-} from '@cuepin/mobile/src/capture/device'
-import { YOUTUBE_PACKAGE } from '@cuepin/mobile/src/capture/playback'
+import type { CaptureDevice, NotificationText, SettingsPage } from '@cuepin/mobile/capture/device'
+import { YOUTUBE_PACKAGE } from '@cuepin/mobile/capture/playback'
 import { createStore, type StoreApi } from 'zustand'
 
 export interface AndroidState {

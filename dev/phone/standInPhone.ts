@@ -1,5 +1,5 @@
-import type { Share, ShareListenerProps, Shares } from '@cuepin/mobile/src/services/shares'
-import type { Phone } from '@cuepin/mobile/src/services/startServices'
+import type { Share, ShareListenerProps, Shares } from '@cuepin/mobile/services/shares'
+import type { Phone } from '@cuepin/mobile/services/startServices'
 import { router } from 'expo-router'
 import { useEffect } from 'react'
 import { create } from 'zustand'

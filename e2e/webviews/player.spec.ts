@@ -1,5 +1,5 @@
-import { buildPlayerPage } from '@cuepin/mobile/playerPage/build.js'
-import { commandScript, playerEventSchema } from '@cuepin/mobile/src/lib/playerProtocol.ts'
+import { commandScript, playerEventSchema } from '@cuepin/mobile/lib/playerProtocol'
+import { buildPlayerPage } from '@cuepin/mobile/playerPage'
 import { expect, test } from '@playwright/test'
 import { postedMessages, showInWebView } from './webView.ts'
 import { youtubeStandIn } from './youtubeStandIn.ts'

@@ -8,7 +8,7 @@ import {
   suggestionScript,
   TENTAP_COMMANDS,
   textBefore
-} from '@cuepin/mobile/src/lib/tentapSetup.ts'
+} from '@cuepin/mobile/lib/tentapSetup'
 import { createRequire } from 'node:module'
 import { postedMessages, showInWebView } from './webView.ts'
 

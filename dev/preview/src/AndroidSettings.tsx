@@ -1,5 +1,5 @@
-import { PERMISSIONS, type PermissionGuide } from '@cuepin/mobile/src/components/setup/Permissions'
-import { useServices } from '@cuepin/mobile/src/services/services'
+import { PERMISSIONS, type PermissionGuide } from '@cuepin/mobile/components/setup/Permissions'
+import { useServices } from '@cuepin/mobile/services/services'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { Action, Toggle } from './fields'

@@ -1,5 +1,5 @@
 import type { Permissions } from '@cuepin/android-capture'
-import { createStandInPhone } from '../../phone/standInPhone'
+import { createStandInPhone } from '@cuepin/dev/phone/standInPhone'
 
 export const phone = createStandInPhone()
 

@@ -1,6 +1,6 @@
 import { parseTime } from '@cuepin/core'
+import { sampleVideos, type SampleVideo } from '@cuepin/dev/sample/videos'
 import { create } from 'zustand'
-import { sampleVideos, type SampleVideo } from '../../sample/videos.ts'
 import { phone } from './phone'
 
 interface YouTubeState {
