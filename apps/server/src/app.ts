@@ -2,17 +2,17 @@ import { ApiError, type YouTube } from '@cuepin/core'
 import cors from 'cors'
 import express, { type Express } from 'express'
 import { accountRoutes } from './account/routes.ts'
+import { createApiRouter } from './apiRouter.ts'
 import type { Mailer } from './auth/mailer.ts'
 import { createSignInPage } from './auth/page/router.ts'
 import { authRoutes } from './auth/routes.ts'
 import type { Database } from './database/database.ts'
-import { createApiRouter } from './http/apiRouter.ts'
-import { healthRoute } from './http/health.ts'
 import { describeApi } from './http/openApi.ts'
 import { refuseInJson } from './http/refusals.ts'
-import { forbidCaching, securityHeaders } from './http/securityHeaders.ts'
 import { logRequests, type Log } from './log.ts'
+import { forbidCaching, securityHeaders } from './securityHeaders.ts'
 import type { ServerSettings } from './settings.ts'
+import { statusRoutes } from './statusRoutes.ts'
 import type { Summaries } from './summaries/summaries.ts'
 import type { ChangeFeed } from './sync/changeFeed.ts'
 import { syncRoutes } from './sync/routes.ts'
@@ -31,7 +31,7 @@ interface AppParts {
 export function createApp(parts: AppParts): Express {
   const { settings, db, log, mailer, summaries, youtube, feed } = parts
   const routes = [
-    healthRoute(db, log),
+    ...statusRoutes(db, log, { summaries: summaries.hasModel, youtube: youtube !== null }),
     ...authRoutes(db, settings),
     ...accountRoutes(db, summaries.eraseJobsOf),
     ...syncRoutes(db, feed),

@@ -35,7 +35,7 @@ export async function openServer(parts: ServerParts): Promise<Server> {
   const db = openDatabase(settings, log)
   await migrate(db)
   await checkSomebodyCanSignIn(db, settings.ALLOWED_SIGN_UPS)
-  const summaries = await startSummaries({ settings, db, log, summarizer, youtube })
+  const summaries = await startSummaries({ settings, db, log, summarizer })
   const feed = openChangeFeed(settings, log)
   const cleanUp = await startCleanUp(db, log)
 

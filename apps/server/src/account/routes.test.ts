@@ -7,7 +7,7 @@ import { allRows, stallWrites, untilStalled } from '../../test/databaseState.ts'
 import { filledAccount } from '../../test/filledAccount.ts'
 import { awaitingCode } from '../../test/signInVisit.ts'
 import { serverForFile, serverForTest } from '../../test/useServer.ts'
-import { hashOf } from '../auth/secrets.ts'
+import { hashOf } from '../secrets.ts'
 
 const server = await serverForFile({
   summarizer: standInSummarizer,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { hashOf } from '../auth/secrets.ts'
+import { hashOf } from '../secrets.ts'
 import type { Database } from '../database/database.ts'
 import { eraseHitsOf } from '../database/rateLimits.ts'
 import { route, type Route } from '../http/route.ts'

@@ -9,7 +9,7 @@ import {
 import { fromNow, NOW, type Database } from '../database/database.ts'
 import type { ServerSettings } from '../settings.ts'
 import { MAILED_CODE } from './mailedCode.ts'
-import { hashOf, newSecret } from './secrets.ts'
+import { hashOf, newSecret } from '../secrets.ts'
 import { openSession } from './sessions.ts'
 import { maySignIn } from './signUps.ts'
 

@@ -1,7 +1,7 @@
 import { ApiError, type SignedIn } from '@cuepin/core'
 import { accountDeleted } from '../account/userLock.ts'
 import { fromNow, NOW, type Database } from '../database/database.ts'
-import { hashOf, newSecret } from './secrets.ts'
+import { hashOf, newSecret } from '../secrets.ts'
 
 /** A session ends after this long without a request. */
 const IDLE_DAYS = 90

@@ -1,7 +1,7 @@
 import { ApiError } from '@cuepin/core'
 import type { Request, RequestHandler, Response } from 'express'
 import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit'
-import { hashOf } from '../auth/secrets.ts'
+import { hashOf } from '../secrets.ts'
 import type { Database } from '../database/database.ts'
 import { addHit, removeHit, resetHits } from '../database/rateLimits.ts'
 

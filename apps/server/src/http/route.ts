@@ -1,7 +1,6 @@
 import { ApiError } from '@cuepin/core'
 import type { Request } from 'express'
 import type { z } from 'zod'
-import type { Session } from '../auth/sessions.ts'
 
 export const BODY_BYTES = 16 * 1024
 
@@ -29,7 +28,9 @@ interface Contract<Params = unknown, Query = unknown, Body = unknown, Reply = un
 }
 
 /** The signed-in device that made a request. */
-export interface Caller extends Session {
+export interface Caller {
+  userId: string
+  tokenHash: string
   /** Aborts if the device hangs up before it has its reply. */
   signal: AbortSignal
 }

@@ -1,4 +1,3 @@
-import type { YouTube } from '@cuepin/core'
 import type { Database } from '../database/database.ts'
 import type { Log } from '../log.ts'
 import type { DatabaseSettings } from '../settings.ts'
@@ -13,5 +12,4 @@ export interface SummaryParts {
   log: Log
   jobs: Jobs
   summarizer: Summarizer | null
-  youtube: YouTube | null
 }

@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  idSchema,
-  serverFeaturesSchema,
-  summaryAllowanceSchema,
-  summaryReplySchema
-} from '@cuepin/core'
+import { ApiError, idSchema, summaryAllowanceSchema, summaryReplySchema } from '@cuepin/core'
 import { z } from 'zod'
 import { route, type Route } from '../http/route.ts'
 import { readRows } from '../sync/libraryRows.ts'
@@ -15,7 +9,7 @@ import { openRequest } from './requests.ts'
 const idParams = z.object({ id: idSchema })
 
 export function summaryRoutes(parts: SummaryParts): Route[] {
-  const { db, summarizer, youtube } = parts
+  const { db } = parts
   return [
     route({
       method: 'post',
@@ -56,13 +50,6 @@ export function summaryRoutes(parts: SummaryParts): Route[] {
       summary: 'Count the summaries that are left until midnight UTC',
       reply: summaryAllowanceSchema,
       handle: async ({ userId }) => ({ remainingToday: await remainingToday(db, userId) })
-    }),
-    route({
-      method: 'get',
-      path: '/features',
-      summary: 'Say whether summaries and YouTube access are switched on',
-      reply: serverFeaturesSchema,
-      handle: () => Promise.resolve({ summaries: summarizer !== null, youtube: youtube !== null })
     })
   ]
 }

@@ -7,6 +7,7 @@ import { summaryRoutes } from './routes.ts'
 import { summarize } from './summarize.ts'
 
 export interface Summaries {
+  hasModel: boolean
   routes: Route[]
   eraseJobsOf: (tx: Database, userId: string) => Promise<void>
   stop: () => Promise<void>
@@ -24,6 +25,7 @@ export async function startSummaries(given: Omit<SummaryParts, 'jobs'>): Promise
   }
 
   return {
+    hasModel: parts.summarizer !== null,
     routes: summaryRoutes(parts),
     eraseJobsOf: jobs.eraseAllOf,
     stop: jobs.stop

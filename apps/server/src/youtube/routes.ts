@@ -8,7 +8,7 @@ import {
   type YouTube
 } from '@cuepin/core'
 import { z } from 'zod'
-import { hashOf } from '../auth/secrets.ts'
+import { hashOf } from '../secrets.ts'
 import type { Database } from '../database/database.ts'
 import { addHit } from '../database/rateLimits.ts'
 import { route, type Route } from '../http/route.ts'

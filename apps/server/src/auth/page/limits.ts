@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.ts'
 import { removeHit } from '../../database/rateLimits.ts'
 import { clientOf, limitRate, type RateRule } from '../../http/rateLimit.ts'
 import type { ServerSettings } from '../../settings.ts'
-import { hashOf } from '../secrets.ts'
+import { hashOf } from '../../secrets.ts'
 import { emailOf } from './form.ts'
 
 interface SignInLimits {

@@ -1,10 +1,10 @@
 import { setTimeout } from 'node:timers/promises'
 import express from 'express'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { call, serverForFile } from '../../test/useServer.ts'
+import { call, serverForFile } from '../test/useServer.ts'
 import { createApiRouter } from './apiRouter.ts'
-import { listen } from './listen.ts'
-import { route } from './route.ts'
+import { listen } from './http/listen.ts'
+import { route } from './http/route.ts'
 
 const server = await serverForFile()
 

@@ -2,8 +2,8 @@ import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
 import pg from 'pg'
 import { expect, onTestFinished, test } from 'vitest'
-import { createTestDatabase } from '../../test/testDatabase.ts'
-import { call, serverForTest } from '../../test/useServer.ts'
+import { createTestDatabase } from '../test/testDatabase.ts'
+import { call, serverForTest } from '../test/useServer.ts'
 
 /** A server whose PostgreSQL keeps its connections open, but answers nothing until `thaw`. */
 async function serverWithFrozenDatabase() {

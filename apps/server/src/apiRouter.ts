@@ -1,12 +1,12 @@
 import { finished } from 'node:stream'
 import { Router, type RequestHandler, type Response } from 'express'
-import { authenticate, type Session } from '../auth/sessions.ts'
-import type { Database } from '../database/database.ts'
-import type { ServerSettings } from '../settings.ts'
-import { createBodyReader, expectedBodyBytes } from './jsonBody.ts'
-import { clientOf, limitRate } from './rateLimit.ts'
-import { createRequestQueues } from './requestQueues.ts'
-import { BODY_BYTES, type Route } from './route.ts'
+import { authenticate, type Session } from './auth/sessions.ts'
+import type { Database } from './database/database.ts'
+import type { ServerSettings } from './settings.ts'
+import { createBodyReader, expectedBodyBytes } from './http/jsonBody.ts'
+import { clientOf, limitRate } from './http/rateLimit.ts'
+import { createRequestQueues } from './http/requestQueues.ts'
+import { BODY_BYTES, type Route } from './http/route.ts'
 
 const sessionOf = (response: Response): Session => response.locals.session as Session
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto'
 import type { RequestHandler } from 'express'
 import helmet from 'helmet'
-import { returnAddresses } from '../auth/attempts.ts'
-import { stylesheet } from '../auth/page/stylesheet.ts'
-import type { ServerSettings } from '../settings.ts'
+import { returnAddresses } from './auth/attempts.ts'
+import { stylesheet } from './auth/page/stylesheet.ts'
+import type { ServerSettings } from './settings.ts'
 
 export function securityHeaders(settings: ServerSettings): RequestHandler {
   return helmet({
