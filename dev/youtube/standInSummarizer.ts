@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises'
 import { ServiceError } from '@cuepin/core'
-import { cutAtSentence } from '@cuepin/server/summaries/sentences'
+import { cutAtSentence } from '@cuepin/server/summaries/longText'
 import type { Summarizer } from '@cuepin/server/summaries/summarizer'
 
 /** Paste these into a clip to see a summary fail. */

@@ -2,7 +2,7 @@ import { InputError } from '@cuepin/core'
 import { omitBy } from 'es-toolkit'
 import { z } from 'zod'
 import { signUpEntrySchema } from './auth/signUps.ts'
-import { summaryTimingSchema } from './summaries/settings.ts'
+import { summaryLimitsSchema } from './summaries/settings.ts'
 
 const count = z.coerce.number().int().positive()
 const commaList = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean))
@@ -28,7 +28,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   SIGN_IN_REQUESTS_PER_MINUTE: count.default(600),
   MAILS_PER_ADDRESS_PER_HOUR: count.default(20),
   MAILS_PER_CLIENT_PER_HOUR: count.default(100),
-  ...summaryTimingSchema.shape
+  ...summaryLimitsSchema.shape
 })
 
 export type DatabaseSettings = z.infer<typeof databaseSettingsSchema>

@@ -11,17 +11,17 @@ const VIDEO_ID = 'Lecture0001'
 
 const check = (services) => Array.fromAsync(checkSetUp(services, VIDEO_ID, 30_000))
 
-test('the check says which parts work, and why the others do not', async () => {
+test('the check says which calls work, and why the others do not', async () => {
   const found = JSON.stringify(searchAnswer([videoResult(VIDEO_ID, 'Entropy', 'Example Lectures')]))
   const youtube = createYouTube(async ({ path }) =>
     path.includes('/search') ? { status: 200, body: found } : { status: 429, body: '' }
   )
 
   expect(await check({ summarizer: createFakeSummarizer(), youtube })).toEqual([
-    { part: 'Model', verdict: 'ok', note: expect.stringMatching(/^In short: Water boils/) },
-    { part: 'Captions', verdict: 'FAILED', note: 'YouTube answered with status 429' },
-    { part: 'Upload date', verdict: 'FAILED', note: 'YouTube answered with status 429' },
-    { part: 'Search', verdict: 'ok', note: 'Entropy' }
+    { name: 'Model', verdict: 'ok', note: expect.stringMatching(/^In short: Water boils/) },
+    { name: 'Captions', verdict: 'FAILED', note: 'YouTube answered with status 429' },
+    { name: 'Upload date', verdict: 'FAILED', note: 'YouTube answered with status 429' },
+    { name: 'Search', verdict: 'ok', note: 'Entropy' }
   ])
 })
 

@@ -1,5 +1,5 @@
-import { countOf, describeFailure, ServiceError } from '@cuepin/core'
-import type { SummaryParts } from './parts.ts'
+import { countOf, describeFailure, ServiceError, type YouTube } from '@cuepin/core'
+import type { Summarizer } from './summarizer.ts'
 
 const PASSAGE =
   'Water boils at a lower temperature on a mountain because the air presses on it less. ' +
@@ -8,46 +8,46 @@ const PASSAGE =
 const SEARCH = { title: 'physics lecture', channel: '', durationMs: null }
 
 export interface Finding {
-  part: string
+  name: string
   verdict: 'ok' | 'off' | 'FAILED'
   note: string
 }
 
 /** Tries each service once, as a request would. */
 export async function* checkSetUp(
-  { summarizer, youtube }: Pick<SummaryParts, 'summarizer' | 'youtube'>,
+  { summarizer, youtube }: { summarizer: Summarizer | null; youtube: YouTube | null },
   youtubeVideoId: string,
   timeoutMs: number
 ): AsyncGenerator<Finding> {
   if (summarizer) {
-    yield await attempt('Model', () =>
+    yield await runCheck('Model', () =>
       summarizer.summarize(PASSAGE, AbortSignal.timeout(timeoutMs))
     )
   } else {
-    yield { part: 'Model', verdict: 'off', note: 'Set SUMMARY_MODEL_URL and SUMMARY_MODEL_NAME.' }
+    yield { name: 'Model', verdict: 'off', note: 'Set SUMMARY_MODEL_URL and SUMMARY_MODEL_NAME.' }
   }
 
   if (!youtube) {
-    yield { part: 'YouTube', verdict: 'off', note: 'Set YOUTUBE_ACCESS=on.' }
+    yield { name: 'YouTube', verdict: 'off', note: 'Set YOUTUBE_ACCESS=on.' }
     return
   }
-  yield await attempt('Captions', async () =>
+  yield await runCheck('Captions', async () =>
     countOf((await youtube.captions(youtubeVideoId)).length, 'line')
   )
-  yield await attempt('Upload date', async () => (await youtube.facts(youtubeVideoId)).uploadedOn)
-  yield await attempt('Search', async () => (await youtube.search(SEARCH, 'en'))[0]?.title)
+  yield await runCheck('Upload date', async () => (await youtube.facts(youtubeVideoId)).uploadedOn)
+  yield await runCheck('Search', async () => (await youtube.search(SEARCH, 'en'))[0]?.title)
 }
 
-async function attempt(
-  part: string,
+async function runCheck(
+  name: string,
   ask: () => Promise<string | null | undefined>
 ): Promise<Finding> {
   try {
     const answer = await ask()
-    if (answer) return { part, verdict: 'ok', note: answer }
-    return { part, verdict: 'FAILED', note: describeFailure('youtube-failed') }
+    if (answer) return { name, verdict: 'ok', note: answer }
+    return { name, verdict: 'FAILED', note: describeFailure('youtube-failed') }
   } catch (error) {
-    return { part, verdict: 'FAILED', note: reasonsOf(error).join(' → ') }
+    return { name, verdict: 'FAILED', note: reasonsOf(error).join(' → ') }
   }
 }
 

@@ -2,20 +2,15 @@ import { fromKysely, PgBoss, type JobResult, type Queue, type WorkOptions } from
 import type { Database } from '../database/database.ts'
 import type { Log } from '../log.ts'
 
-/** One request for a summary. `requestedAt` is the `updatedAt` that it gave the summary's row. */
+/** One request for a summary. It holds ids and a time, and nothing that a user wrote or watched. */
 export interface SummaryJob {
   userId: string
   clipId: string
+  /** The `updatedAt` that the request gave the summary's row. */
   requestedAt: number
 }
 
-/** A job holds ids and times, and never anything that a user wrote or watched. */
-interface JobData {
-  summarize: SummaryJob
-  summaryDeadline: SummaryJob
-}
-
-type QueueName = keyof JobData
+type QueueName = 'summarize' | 'summaryDeadline'
 
 const QUEUES: Record<QueueName, Omit<Queue, 'name'>> = {
   summarize: { retryLimit: 2 },
@@ -31,16 +26,11 @@ const WORKERS: Record<QueueName, WorkOptions> = {
 
 export interface Jobs {
   /** The job exists only if the transaction commits. */
-  add: <Name extends QueueName>(
-    tx: Database,
-    name: Name,
-    data: JobData[Name],
-    afterSeconds?: number
-  ) => Promise<void>
+  add: (tx: Database, name: QueueName, job: SummaryJob, afterSeconds?: number) => Promise<void>
   /** `stopping` aborts when the server stops, and the job then goes back to its queue. */
-  work: <Name extends QueueName>(
-    name: Name,
-    handle: (data: JobData[Name], stopping: AbortSignal) => Promise<void>
+  work: (
+    name: QueueName,
+    handle: (job: SummaryJob, stopping: AbortSignal) => Promise<void>
   ) => Promise<void>
   eraseAllOf: (tx: Database, userId: string) => Promise<void>
   stop: () => Promise<void>
@@ -61,14 +51,19 @@ export async function startJobs(connectionString: string, log: Log): Promise<Job
   await boss.deleteQueue('fillCaptions')
 
   return {
-    add: async (tx, name, data, startAfter = 0) => {
-      const byUser = { singletonKey: data.userId, group: { id: data.userId } }
-      await boss.send(name, data, { db: fromKysely(tx), startAfter, ...byUser })
+    add: async (tx, name, job, startAfter = 0) => {
+      await boss.send(name, job, {
+        db: fromKysely(tx),
+        startAfter,
+        group: { id: job.userId },
+        // These queues allow many jobs with one key. It only lets `eraseAllOf` find them.
+        singletonKey: job.userId
+      })
     },
 
     work: async (name, handle) => {
       const options = { ...WORKERS[name], perJobResults: true }
-      await boss.work<JobData[typeof name]>(name, options, async (jobs) => {
+      await boss.work<SummaryJob>(name, options, async (jobs) => {
         // A result carries no error: pg-boss would store it, and a database error can quote a row.
         const results: JobResult[] = []
         for (const { id, data, signal } of jobs) {

@@ -1,18 +1,20 @@
 import {
+  ApiError,
   parseRow,
   ServiceError,
   timeAfter,
+  wordsOfClip,
   type FailureCode,
   type Passage,
+  type SpokenWords,
   type Summary
 } from '@cuepin/core'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { readRows, writeRows } from '../sync/libraryRows.ts'
-import { readClipWords } from './clipWords.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'
-import type { SummaryParts } from './parts.ts'
+import type { SummaryContext } from './context.ts'
 
 /** A running job gets this long after its deadline to record why it failed. */
 const GRACE_SECONDS = 3
@@ -23,8 +25,9 @@ export type Outcome =
 
 export const TIMED_OUT: Outcome = { status: 'failed', errorCode: 'timed-out' }
 
+/** Marks the clip's summary as requested, counts it for the day, and queues the work. */
 export function openRequest(
-  { db, jobs, settings, summarizer }: SummaryParts,
+  { db, jobs, settings, summarizer }: SummaryContext,
   userId: string,
   clipId: string
 ): Promise<Summary> {
@@ -39,7 +42,7 @@ export function openRequest(
       throw new ServiceError('model-limit')
     }
 
-    const summary: Summary = {
+    const blank = {
       id: clipId,
       text: null,
       model: summarizer.model,
@@ -47,7 +50,11 @@ export function openRequest(
       startMs,
       endMs,
       wordsHash: null,
-      createdAt: requestedAt,
+      createdAt: requestedAt
+    }
+    // An earlier summary keeps its text and range until the new one is ready.
+    const summary: Summary = {
+      ...blank,
       ...earlier,
       status: 'requested',
       errorCode: null,
@@ -63,17 +70,17 @@ export function openRequest(
   })
 }
 
-/** Nothing if the request has ended, a later one has replaced it, or its clip was deleted. */
+/** Undefined if the request has ended, a later one has replaced it, or its clip was deleted. */
 export async function findOpenRequest(
   db: Database,
   { userId, clipId, requestedAt }: SummaryJob
 ): Promise<Summary | undefined> {
-  const summaries = await readRows(db, userId, 'summaries', [clipId])
-  return summaries.find(
-    ({ status, updatedAt }) => status === 'requested' && updatedAt === requestedAt
-  )
+  const [summary] = await readRows(db, userId, 'summaries', [clipId])
+  const isOpen = summary?.status === 'requested' && summary.updatedAt === requestedAt
+  return isOpen ? summary : undefined
 }
 
+/** Stores a request's outcome, unless the request is no longer open. */
 export function closeRequest(db: Database, job: SummaryJob, outcome: Outcome): Promise<void> {
   return withUserLock(db, job.userId, async (tx) => {
     const summary = await findOpenRequest(tx, job)
@@ -81,9 +88,27 @@ export function closeRequest(db: Database, job: SummaryJob, outcome: Outcome): P
 
     const closed = { ...summary, ...outcome, updatedAt: timeAfter(summary.updatedAt, Date.now()) }
     await writeRows(tx, job.userId, 'summaries', [parseRow('summaries', closed)])
-    // Any failure but the clip's own length does not count as one of the day's summaries.
+    // A failed request is given back to the user. One that was too long is not, because it has
+    // used the model's time and would do so again.
     if (outcome.status === 'failed' && outcome.errorCode !== 'too-long') {
       await uncountSummary(tx, job.userId, job.requestedAt)
     }
   })
+}
+
+/** The words that the server holds for a clip. If there are none to summarize, it throws why. */
+export async function readClipWords(
+  db: Database,
+  userId: string,
+  clipId: string
+): Promise<SpokenWords> {
+  const [clip] = await readRows(db, userId, 'clips', [clipId])
+  if (!clip) throw new ApiError(404, 'no-such-clip', 'The server does not have this clip.')
+  const [video] = await readRows(db, userId, 'videos', [clip.videoId])
+  if (!video?.youtubeVideoId) throw new ApiError(409, 'no-link', 'Add link first')
+
+  const [spokenWords = null] = await readRows(db, userId, 'spokenWords', [clipId])
+  const words = wordsOfClip({ ...clip, video, spokenWords })
+  if (!words) throw new ServiceError('no-words')
+  return words
 }

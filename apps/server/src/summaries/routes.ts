@@ -3,13 +3,13 @@ import { z } from 'zod'
 import { route, type Route } from '../http/route.ts'
 import { readRows } from '../sync/libraryRows.ts'
 import { remainingToday } from './limits.ts'
-import type { SummaryParts } from './parts.ts'
+import type { SummaryContext } from './context.ts'
 import { openRequest } from './requests.ts'
 
 const idParams = z.object({ id: idSchema })
 
-export function summaryRoutes(parts: SummaryParts): Route[] {
-  const { db } = parts
+export function summaryRoutes(context: SummaryContext): Route[] {
+  const { db } = context
   return [
     route({
       method: 'post',
@@ -27,7 +27,7 @@ export function summaryRoutes(parts: SummaryParts): Route[] {
       // A request that fails is given back, so the daily count alone would not slow a retry loop.
       perMinute: 60,
       handle: async ({ userId, params }) => ({
-        summary: await openRequest(parts, userId, params.id),
+        summary: await openRequest(context, userId, params.id),
         remainingToday: await remainingToday(db, userId)
       })
     }),

@@ -1,9 +1,8 @@
 import { z } from 'zod'
-import { createChatSummarizer } from './chatSummarizer.ts'
-import type { Summarizer } from './summarizer.ts'
+import { createChatSummarizer, type Summarizer } from './summarizer.ts'
 
 /** These apply to whichever summarizer the server is handed. */
-export const summaryTimingSchema = z.object({
+export const summaryLimitsSchema = z.object({
   SUMMARY_MODEL_CALLS_PER_DAY: z.coerce.number().int().positive().default(1000),
   SUMMARY_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(600).default(120)
 })
@@ -21,7 +20,7 @@ export const summarySettingsSchema = z
     path: ['SUMMARY_MODEL_NAME']
   })
 
-export type SummaryTiming = z.infer<typeof summaryTimingSchema>
+export type SummaryLimits = z.infer<typeof summaryLimitsSchema>
 type SummarySettings = z.infer<typeof summarySettingsSchema>
 
 /** Null unless the operator has named a model. */

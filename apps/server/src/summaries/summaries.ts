@@ -1,7 +1,7 @@
 import type { Database } from '../database/database.ts'
 import type { Route } from '../http/route.ts'
 import { startJobs } from './jobs.ts'
-import type { SummaryParts } from './parts.ts'
+import type { SummaryContext } from './context.ts'
 import { closeRequest, TIMED_OUT } from './requests.ts'
 import { summaryRoutes } from './routes.ts'
 import { summarize } from './summarize.ts'
@@ -14,19 +14,19 @@ export interface Summaries {
 }
 
 /** Starts the background work behind summaries. */
-export async function startSummaries(given: Omit<SummaryParts, 'jobs'>): Promise<Summaries> {
+export async function startSummaries(given: Omit<SummaryContext, 'jobs'>): Promise<Summaries> {
   const jobs = await startJobs(given.settings.DATABASE_URL, given.log)
-  const parts = { ...given, jobs }
+  const context = { ...given, jobs }
 
   // Deadlines run even with no model, since requests may be left from when there was one.
-  await jobs.work('summaryDeadline', (job) => closeRequest(parts.db, job, TIMED_OUT))
-  if (parts.summarizer) {
-    await jobs.work('summarize', (job, stopping) => summarize(parts, job, stopping))
+  await jobs.work('summaryDeadline', (job) => closeRequest(context.db, job, TIMED_OUT))
+  if (context.summarizer) {
+    await jobs.work('summarize', (job, stopping) => summarize(context, job, stopping))
   }
 
   return {
-    hasModel: parts.summarizer !== null,
-    routes: summaryRoutes(parts),
+    hasModel: context.summarizer !== null,
+    routes: summaryRoutes(context),
     eraseJobsOf: jobs.eraseAllOf,
     stop: jobs.stop
   }

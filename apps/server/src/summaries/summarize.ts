@@ -1,23 +1,27 @@
 import { hashOfWords, MAX_SUMMARY_CHARACTERS, ServiceError, type FailureCode } from '@cuepin/core'
 import { pick } from 'es-toolkit'
-import { readClipWords } from './clipWords.ts'
+import type { SummaryContext } from './context.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countModelCall } from './limits.ts'
-import type { SummaryParts } from './parts.ts'
-import { closeRequest, findOpenRequest, TIMED_OUT, type Outcome } from './requests.ts'
-import { cutAtSentence } from './sentences.ts'
-import { summarizeInParts } from './summarizeInParts.ts'
+import { cutAtSentence, summarizeInChunks } from './longText.ts'
+import {
+  closeRequest,
+  findOpenRequest,
+  readClipWords,
+  TIMED_OUT,
+  type Outcome
+} from './requests.ts'
 
 /** The clip or the account was deleted, or a later request has replaced this one. */
 class RequestWithdrawn extends Error {}
 
 /** Runs one request for a summary, and stores its outcome. */
 export async function summarize(
-  parts: SummaryParts,
+  context: SummaryContext,
   job: SummaryJob,
   stopping: AbortSignal
 ): Promise<void> {
-  const { db, log, settings, summarizer } = parts
+  const { db, log, settings, summarizer } = context
   if (!summarizer || !(await findOpenRequest(db, job))) return
 
   const timeLeftMs = job.requestedAt + settings.SUMMARY_TIMEOUT_SECONDS * 1000 - Date.now()
@@ -37,13 +41,14 @@ export async function summarize(
   let outcome: Outcome
   try {
     const words = await readClipWords(db, job.userId, job.clipId)
-    const answer = await summarizeInParts(words.text, summarizer.inputBytes, callModel)
+    const answer = await summarizeInChunks(words.text, summarizer.inputBytes, callModel)
     const text = cutAtSentence(answer, MAX_SUMMARY_CHARACTERS)
     // Pasted words keep their video and range when the clip moves, and so does their summary.
     const passage = pick(words, ['youtubeVideoId', 'startMs', 'endMs'])
     const wordsHash = hashOfWords(words.text)
     outcome = { status: 'ready', text, model: summarizer.model, ...passage, wordsHash }
   } catch (err) {
+    // A server that is stopping leaves the request open, and the job goes back to its queue.
     stopping.throwIfAborted()
     if (err instanceof RequestWithdrawn) {
       log.info('A summary is no longer wanted')

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { serveLocally } from '../../test/localHttp.ts'
-import { createChatSummarizer } from './chatSummarizer.ts'
+import { createChatSummarizer } from './summarizer.ts'
 
 function completion(content, finish_reason = 'stop') {
   const choices = [{ index: 0, message: { role: 'assistant', content }, finish_reason }]
