@@ -1,5 +1,5 @@
 import { finished } from 'node:stream'
-import { Router, type RequestHandler, type Response } from 'express'
+import { Router, type Request, type RequestHandler, type Response } from 'express'
 import { authenticate, type Session } from './auth/sessions.ts'
 import type { Database } from './database/database.ts'
 import type { ServerSettings } from './settings.ts'
@@ -11,14 +11,15 @@ import { BODY_BYTES, type Route } from './http/route.ts'
 const sessionOf = (response: Response): Session => response.locals.session as Session
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash
 
+/** Serves the routes. A request passes its token check and rate limits, then its user's queue. */
 export function createApiRouter(db: Database, settings: ServerSettings, routes: Route[]): Router {
   const requireSession: RequestHandler = async (request, response, next) => {
     response.locals.session = await authenticate(db, request.get('Authorization'))
     next()
   }
 
-  // Counted by device, because a whole campus can share one network address. The status is 503,
-  // because sync retries that and gives a row up at a 429.
+  // Counted by device, because a whole campus can share one network address. The status is 503
+  // and not 429, because a device marks its rows as refused after a 4xx, and retries after a 5xx.
   const throttle = limitRate(db, {
     name: 'requests',
     limit: settings.REQUESTS_PER_MINUTE,
@@ -28,32 +29,45 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
   })
 
   function guardsOf({ access, path, perMinute }: Route): RequestHandler[] {
-    const guards = access === 'signedIn' ? [requireSession, throttle] : []
-    if (!perMinute) return guards
-    const subjectOf = access === 'signedIn' ? deviceOf : clientOf
-    return [...guards, limitRate(db, { name: path, limit: perMinute, per: 'minute', subjectOf })]
+    const guards: RequestHandler[] = []
+    if (access === 'signedIn') guards.push(requireSession, throttle)
+    if (perMinute) {
+      const subjectOf = access === 'signedIn' ? deviceOf : clientOf
+      guards.push(limitRate(db, { name: path, limit: perMinute, per: 'minute', subjectOf }))
+    }
+    return guards
   }
 
   const queues = createRequestQueues()
 
-  function answerWith(route: Route): RequestHandler {
+  function handlerOf(route: Route): RequestHandler {
     const { status = 200, bodyBytes = BODY_BYTES } = route
     const readBody = createBodyReader(bodyBytes)
 
-    return async (request, response) => {
-      const session = sessionOf(response)
-      const signal = hangUpSignal(response)
-      // The body is not read before this runs, so requests that wait in a queue take no memory.
-      const answer = async (): Promise<unknown> => {
+    async function replyTo(
+      request: Request,
+      response: Response,
+      signal: AbortSignal
+    ): Promise<unknown> {
+      if (route.access === 'public') {
         await readBody(request, response)
-        if (route.access === 'public') return route.answer(request)
-        return route.answer(request, { ...session, signal })
+        return route.answer(request)
       }
 
+      const caller = { ...sessionOf(response), signal }
+      // The body is read only when its turn comes, so a request takes no memory while it waits.
+      const readAndAnswer = async (): Promise<unknown> => {
+        await readBody(request, response)
+        return route.answer(request, caller)
+      }
+      if (route.skipsQueue) return readAndAnswer()
+      return queues.run(caller.userId, expectedBodyBytes(request, bodyBytes), readAndAnswer)
+    }
+
+    return async (request, response) => {
+      const signal = hangUpSignal(response)
       try {
-        const isQueued = route.access === 'signedIn' && !route.skipsQueue
-        const bytes = expectedBodyBytes(request, bodyBytes)
-        const reply = await (isQueued ? queues.run(session.userId, bytes, answer) : answer())
+        const reply = await replyTo(request, response, signal)
         if (route.reply) response.status(status).type('json').send(reply)
         else response.status(204).end()
       } catch (error) {
@@ -65,7 +79,7 @@ export function createApiRouter(db: Database, settings: ServerSettings, routes: 
 
   const router = Router()
   for (const route of routes) {
-    router[route.method](route.path, ...guardsOf(route), answerWith(route))
+    router[route.method](route.path, ...guardsOf(route), handlerOf(route))
   }
   return router
 }

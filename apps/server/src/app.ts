@@ -18,7 +18,7 @@ import type { ChangeFeed } from './sync/changeFeed.ts'
 import { syncRoutes } from './sync/routes.ts'
 import { youtubeRoutes } from './youtube/routes.ts'
 
-interface AppParts {
+interface AppServices {
   settings: ServerSettings
   db: Database
   log: Log
@@ -28,8 +28,8 @@ interface AppParts {
   feed: ChangeFeed
 }
 
-export function createApp(parts: AppParts): Express {
-  const { settings, db, log, mailer, summaries, youtube, feed } = parts
+export function createApp(services: AppServices): Express {
+  const { settings, db, log, mailer, summaries, youtube, feed } = services
   const routes = [
     ...statusRoutes(db, log, { summaries: summaries.hasModel, youtube: youtube !== null }),
     ...authRoutes(db, settings),

@@ -1,4 +1,4 @@
-// First, because zod compiles only the schemas that are made after it. It speeds up checking a push.
+// This speeds up checking a push. It comes first, because zod compiles only schemas made after it.
 import 'zod/compile'
 import { createSmtpMailer, mailSettingsSchema } from './auth/mailer.ts'
 import { listen } from './http/listen.ts'

@@ -24,15 +24,15 @@ export function logRequests(log: Log): RequestHandler {
         route: (req.route as IRoute | undefined)?.path,
         statusCode
       }),
-      // pino-http makes one up for each 5xx. The real one is logged where it is caught.
+      // pino-http makes up an error for each 5xx. The real one is logged where it is caught.
       err: () => undefined
     }
   })
 }
 
 /**
- * Keeps what kind of error it was and where it arose. The message stays out, because PostgreSQL
- * quotes rows in it, a mail server addresses, and a JSON parser the text that it was given.
+ * Keeps what kind of error it was and where it arose. The message stays out, because PostgreSQL,
+ * mail servers and JSON parsers quote people's data in it.
  */
 function withoutUserContent(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error }

@@ -10,10 +10,16 @@ export async function runCommand(work: () => Promise<void>): Promise<void> {
   }
 }
 
-/** Runs `start`, and at SIGTERM or SIGINT the function that it gave. */
-export function runUntilStopped(start: () => Promise<() => Promise<void>>): Promise<void> {
-  // The listeners stay, because npm passes on a signal that the terminal has already sent.
-  const signal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+type Stop = () => Promise<void>
+
+/** Starts a service, and stops it at SIGTERM or SIGINT. */
+export function runUntilStopped(start: () => Promise<Stop>): Promise<void> {
+  // Not `once`: Ctrl+C arrives from the terminal and again from npm, and a second signal that had
+  // no listener would kill the process while it stops.
+  const signal = new Promise((resolve) => {
+    process.on('SIGTERM', resolve)
+    process.on('SIGINT', resolve)
+  })
   return runCommand(async () => {
     const stop = await start()
     await signal

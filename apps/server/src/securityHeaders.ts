@@ -16,7 +16,7 @@ export function securityHeaders(settings: ServerSettings): RequestHandler {
         frameAncestors: ["'none'"],
         imgSrc: ['data:'],
         styleSrc: [`'sha256-${hash('sha256', stylesheet, 'base64')}'`],
-        // Chromium applies this to the redirect that follows a form, too.
+        // Chromium also checks the redirect that follows a form, so the apps must be listed.
         formAction: ["'self'", ...returnAddresses(settings).map(asPolicySource)]
       }
     },

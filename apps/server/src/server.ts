@@ -12,7 +12,7 @@ import { startSummaries } from './summaries/summaries.ts'
 import type { Summarizer } from './summaries/summarizer.ts'
 import { openChangeFeed } from './sync/changeFeed.ts'
 
-export interface ServerParts {
+export interface ServerServices {
   settings: ServerSettings
   log: Log
   mailer: Mailer
@@ -30,8 +30,8 @@ export interface Server {
 }
 
 /** Migrates the database, starts the background work, and gives the app that answers requests. */
-export async function openServer(parts: ServerParts): Promise<Server> {
-  const { settings, log, mailer, summarizer, youtube } = parts
+export async function openServer(services: ServerServices): Promise<Server> {
+  const { settings, log, mailer, summarizer, youtube } = services
   const db = openDatabase(settings, log)
   await migrate(db)
   await checkSomebodyCanSignIn(db, settings.ALLOWED_SIGN_UPS)

@@ -6,11 +6,11 @@ import { openSession } from '../src/auth/sessions.ts'
 import type { Database } from '../src/database/database.ts'
 import { listen } from '../src/http/listen.ts'
 import { createLog } from '../src/log.ts'
-import { openServer, type ServerParts } from '../src/server.ts'
+import { openServer, type ServerServices } from '../src/server.ts'
 import { readSettings, serverSettingsSchema } from '../src/settings.ts'
 import { createTestDatabase } from './testDatabase.ts'
 
-interface Options extends Partial<Omit<ServerParts, 'settings' | 'log'>> {
+interface Options extends Partial<Omit<ServerServices, 'settings' | 'log'>> {
   env?: Record<string, string>
   /** An existing database, which is then left in place. */
   databaseUrl?: string
@@ -36,7 +36,7 @@ export interface TestServer {
 export async function startTestServer({
   env,
   databaseUrl,
-  ...parts
+  ...services
 }: Options = {}): Promise<TestServer> {
   const database = databaseUrl
     ? { url: databaseUrl, drop: async () => {} }
@@ -56,7 +56,7 @@ export async function startTestServer({
     mailer: inbox,
     summarizer: null,
     youtube: null,
-    ...parts
+    ...services
   })
   const listener = await listen(server.app, settings)
   const url = `http://127.0.0.1:${listener.port}`

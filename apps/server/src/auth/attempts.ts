@@ -7,9 +7,9 @@ import {
   type SignInStart
 } from '@cuepin/core'
 import { fromNow, NOW, type Database } from '../database/database.ts'
+import { hashOf, newSecret } from '../secrets.ts'
 import type { ServerSettings } from '../settings.ts'
 import { MAILED_CODE } from './mailedCode.ts'
-import { hashOf, newSecret } from '../secrets.ts'
 import { openSession } from './sessions.ts'
 import { maySignIn } from './signUps.ts'
 
@@ -24,6 +24,7 @@ const PHONE_APP = 'cuepin://sign-in-return'
 const CHROMIUM_EXTENSION = 'https://dnnbgomkhbnldkkbplkmkaojfigpapmk.chromiumapp.org/'
 const FIREFOX_EXTENSION = 'https://99b2c2b3a535ae92f8ac6da8859e15f16d9a6085.extensions.allizom.org/'
 
+/** A sign-in that has begun and not ended. */
 export interface Attempt {
   /** The secret in the page's address. */
   id: string
@@ -62,8 +63,8 @@ export async function findAttempt(db: Database, id: string): Promise<Attempt> {
   return { id, email }
 }
 
-/** Makes `code` the one that counts, and voids whatever was proved for an earlier address. */
-export async function expectMailedCode(
+/** Stores a newly mailed code. It voids any earlier return code, which proved another address. */
+export async function storeMailedCode(
   db: Database,
   id: string,
   email: string,
@@ -141,7 +142,10 @@ export function exchangeReturnCode(
   })
 }
 
-/** Salted with the attempt's id, which the database lacks: digits alone are quickly tried out. */
+/**
+ * Anyone who could read the database could try every code against a plain hash. So the code is
+ * salted with the attempt's id, which the database does not hold.
+ */
 function hashOfMailedCode(id: string, code: string): string {
   return hashOf(`${id}:${code}`)
 }

@@ -9,11 +9,16 @@ const emailSchema = z
   .regex(/@.+\./, HINT)
   .max(254, HINT)
 
+/** Such as "Ada Lovelace <ada@example.org>". */
+const NAME_AND_ADDRESS = /^[^<]*<([^<>]*)>$/
+const DOMAIN_IN_ANY_SCRIPT = /(?<=@)[\p{L}\p{M}\p{N}.-]+$/u
+
 /** Reads an address as people type or paste it, so that one mailbox is one account. */
 export function parseEmailAddress(typed: string): string {
   const text = withoutInvisibles(typed.normalize('NFKC')).trim().toLowerCase()
-  const address = text.replace(/^[^<]*<([^<>]*)>$/, '$1').replace(/^mailto:/, '')
-  const [mailbox, domain = '', ...more] = address.split('@')
-  const asciiDomain = /^[\p{L}\p{M}\p{N}.-]+$/u.test(domain) ? domainToASCII(domain) : domain
-  return parseInput(emailSchema, [mailbox, asciiDomain, ...more].join('@'))
+  const address = text
+    .replace(NAME_AND_ADDRESS, '$1')
+    .replace(/^mailto:/, '')
+    .replace(DOMAIN_IN_ANY_SCRIPT, (domain) => domainToASCII(domain))
+  return parseInput(emailSchema, address)
 }

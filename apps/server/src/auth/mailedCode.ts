@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto'
 import { InputError } from '@cuepin/core'
 import type { Mail } from './mailer.ts'
 
-// Eight digits, because whoever guesses at many addresses at once would in time hit one of six.
+// Six digits would be too few: someone who guessed at many addresses at once would in time get in.
 export const MAILED_CODE = { digits: 8, minutes: 10, tries: 5 }
 
 export function newMailedCode(): string {

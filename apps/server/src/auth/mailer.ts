@@ -35,7 +35,7 @@ export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): 
 
 /**
  * Mail that crosses a network needs TLS with a trusted certificate. Mail to this machine needs
- * neither, and a stock Postfix offers only a self-signed one. The address's own options come first.
+ * neither, and a stock Postfix offers only a self-signed one. Options in the address override both.
  */
 function withTlsDefaults(address: string): string {
   const url = new URL(address)

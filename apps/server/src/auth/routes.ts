@@ -51,7 +51,7 @@ export function authRoutes(db: Database, settings: ServerSettings): Route[] {
       method: 'post',
       path: '/auth/signout',
       summary: 'End this device’s session',
-      handle: (session) => closeSession(db, session)
+      handle: (caller) => closeSession(db, caller)
     })
   ]
 }

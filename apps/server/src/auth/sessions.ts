@@ -36,22 +36,26 @@ export async function authenticate(db: Database, authorization = ''): Promise<Se
   if (!token) throw new ApiError(401, 'signed-out', 'Please sign in first.')
 
   const tokenHash = hashOf(token)
+  const expiryIfExtendedYesterday = fromNow(IDLE_DAYS - 1, 'days')
   const session = await db
     .selectFrom('sessions')
-    .select((eb) => ['user_id', eb('expires_at', '<', fromNow(IDLE_DAYS - 1, 'days')).as('isDue')])
+    .select('user_id')
+    .select((eb) => eb('expires_at', '<', expiryIfExtendedYesterday).as('needsExtending'))
     .where('token_hash', '=', tokenHash)
     .where('expires_at', '>', NOW)
     .executeTakeFirst()
   if (!session) {
     throw new ApiError(401, 'session-ended', 'Your sign-in has ended. Please sign in again.')
   }
+  // Deleting an account keeps its sessions without a user, so that its devices can be told.
   if (!session.user_id) throw accountDeleted()
 
-  if (session.isDue) {
+  if (session.needsExtending) {
     await db
       .updateTable('sessions')
       .set({ expires_at: fromNow(IDLE_DAYS, 'days') })
       .where('token_hash', '=', tokenHash)
+      // If the account has just been deleted, its session must stay without an expiry.
       .where('user_id', '=', session.user_id)
       .execute()
   }

@@ -19,7 +19,7 @@ export function createBodyReader(maxBytes: number): BodyReader {
   return promisify(middleware)
 }
 
-/** The most that will be parsed. The headers of a chunked or compressed body do not tell. */
+/** How large a body may turn out. A chunked or compressed one gives no size, so it gets the limit. */
 export function expectedBodyBytes({ headers }: IncomingMessage, maxBytes: number): number {
   if (headers['transfer-encoding'] || headers['content-encoding']) return maxBytes
   return Math.min(Number(headers['content-length'] ?? 0), maxBytes)

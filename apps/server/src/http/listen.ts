@@ -9,7 +9,7 @@ const FINISH_WITHIN_MS = 8000
 const TIMEOUTS = {
   // Longer than a proxy keeps an idle connection, so it never reuses one that is being closed.
   keepAliveTimeout: 125_000,
-  // An upload that stalls holds up its user's queue, and by now the apps have given it up.
+  // A stalled upload holds up its user's queue. The apps give up after this long too.
   requestTimeout: 120_000
 }
 

@@ -19,12 +19,13 @@ export function refusalFor(error: unknown, log: Log): Refusal {
   }
   if (error instanceof InputError) return { status: 400, code: error.code, message: error.message }
 
-  const { status, limit } = unreadableSchema.safeParse(error).data ?? {}
-  if (status && limit) {
+  const unreadable = unreadableSchema.safeParse(error)
+  if (unreadable.success) {
+    const { status, limit } = unreadable.data
+    if (!limit) return { status, code: 'unreadable', message: 'That request could not be read.' }
     const message = `That request is too large. The limit is ${countOf(limit, 'byte')}.`
     return { status, code: 'too-large', message }
   }
-  if (status) return { status, code: 'unreadable', message: 'That request could not be read.' }
 
   log.error({ err: error }, 'A request failed')
   return {

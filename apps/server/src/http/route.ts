@@ -86,13 +86,13 @@ function readInput<Params, Query, Body>(
   }
 }
 
-function check<Value>(schema: z.ZodType<Value> | undefined, value: unknown, part: string): Value {
+function check<Value>(schema: z.ZodType<Value> | undefined, value: unknown, source: string): Value {
   // With no schema to infer it from, `Value` is `unknown`.
   if (!schema) return undefined as Value
   const { data, error } = schema.safeParse(value)
   if (!error) return data
 
   const { path = [], message = '' } = error.issues[0] ?? {}
-  const where = [part, ...path].join('.')
+  const where = [source, ...path].join('.')
   throw new ApiError(400, 'invalid', `${message} (at ${where})`)
 }

@@ -9,7 +9,7 @@ import { emailOf } from './form.ts'
 interface SignInLimits {
   visits: RequestHandler
   mails: RequestHandler[]
-  /** Takes a mail that could not be sent off its address's counts. The client's count keeps it. */
+  /** A mail that could not be sent counts against its client, but not against its address. */
   uncountMail: (request: Request, response: Response) => Promise<void>
 }
 

@@ -4,7 +4,7 @@ import type { Database } from '../../database/database.ts'
 import { refusalFor } from '../../http/refusals.ts'
 import type { Log } from '../../log.ts'
 import type { ServerSettings } from '../../settings.ts'
-import { expectMailedCode, findAttempt, tryMailedCode, type Attempt } from '../attempts.ts'
+import { findAttempt, storeMailedCode, tryMailedCode, type Attempt } from '../attempts.ts'
 import { mailWithCode, newMailedCode, parseMailedCode } from '../mailedCode.ts'
 import type { Mailer } from '../mailer.ts'
 import { maySignIn } from '../signUps.ts'
@@ -12,7 +12,7 @@ import { attemptIdOf, emailOf, formOf, readForm } from './form.ts'
 import { createSignInLimits } from './limits.ts'
 import { codeView, emailView, noAccountView, stoppedView, type View } from './views.ts'
 
-interface PageParts {
+interface PageServices {
   settings: ServerSettings
   db: Database
   log: Log
@@ -22,7 +22,7 @@ interface PageParts {
 const attemptOf = (response: Response): Attempt => response.locals.attempt as Attempt
 
 /** The hosted page: plain forms that ask for an address, and then for the code mailed to it. */
-export function createSignInPage({ settings, db, log, mailer }: PageParts): Router {
+export function createSignInPage({ settings, db, log, mailer }: PageServices): Router {
   const limits = createSignInLimits(db, settings)
 
   const loadAttempt: RequestHandler = async (request, response, next) => {
@@ -30,13 +30,13 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
     next()
   }
 
-  const show =
-    (view: View): RequestHandler =>
-    (request, response) => {
+  function show(view: View): RequestHandler {
+    return (request, response) => {
       response.send(view({ ...attemptOf(response), isResent: 'resent' in request.query }))
     }
+  }
 
-  // It never asks whether the address has an account, so its answer cannot give that away.
+  // This step never looks up whether the address has an account, so its answer cannot give that away.
   const mailCode: RequestHandler = async (request, response) => {
     const attempt = attemptOf(response)
     const email = emailOf(request)
@@ -52,7 +52,7 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
         'The email could not be sent. Check the address and try again.'
       )
     }
-    await expectMailedCode(db, attempt.id, email, code)
+    await storeMailedCode(db, attempt.id, email, code)
 
     const codePage = `code?attempt=${attempt.id}`
     const isResent = email === attempt.email
@@ -67,15 +67,15 @@ export function createSignInPage({ settings, db, log, mailer }: PageParts): Rout
     else response.status(403).send(noAccountView({ id, email }))
   }
 
-  const showProblemOn =
-    (view: View): ErrorRequestHandler =>
-    (error, request, response, _next) => {
+  function showProblemOn(view: View): ErrorRequestHandler {
+    return (error, request, response, _next) => {
       const { status, message: problem } = refusalFor(error, log)
       const page = view({ ...attemptOf(response), typed: formOf(request), problem })
       // The browser may keep this page. With `no-store`, Back would ask to send the form again.
       response.set('Cache-Control', 'private, max-age=0')
       response.status(status).send(page)
     }
+  }
 
   return Router({ strict: true })
     .use('/sign-in', limits.visits, readForm, loadAttempt, showProblemOn(stoppedView))
