@@ -53,8 +53,8 @@ test('refuses a row that is nested 100,000 deep', async () => {
   expect(reply.body.results).toMatchObject([{ outcome: 'refused' }])
 })
 
-test('lets an extension call with a token, and never with cookies', async () => {
-  const { headers } = await call(server, 'OPTIONS', '/account', {
+const preflightFromExtension = () =>
+  call(server, 'OPTIONS', '/account', {
     headers: {
       Origin: `moz-extension://${randomUUID()}`,
       'Access-Control-Request-Method': 'DELETE',
@@ -62,11 +62,19 @@ test('lets an extension call with a token, and never with cookies', async () => 
     }
   })
 
+test('lets an extension call with a token', async () => {
+  const { headers } = await preflightFromExtension()
+
   expect(Object.fromEntries(headers)).toMatchObject({
     'access-control-allow-origin': '*',
     'access-control-allow-methods': expect.stringContaining('DELETE'),
     'access-control-allow-headers': 'authorization'
   })
+})
+
+test('lets no other origin call with cookies', async () => {
+  const { headers } = await preflightFromExtension()
+
   expect(headers.has('Access-Control-Allow-Credentials')).toBe(false)
 })
 

@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
 import pg from 'pg'
 import { expect, onTestFinished, test } from 'vitest'
+import { createFakeSummarizer } from '../test/fakeSummarizer.ts'
 import { createTestDatabase } from '../test/testDatabase.ts'
 import { call, serverForTest } from '../test/useServer.ts'
 
@@ -32,17 +33,31 @@ async function serverWithFrozenDatabase() {
   return { server, thaw }
 }
 
-test('answers 503 while PostgreSQL is frozen', async () => {
+test('the health check answers 503 while PostgreSQL is frozen', async () => {
   const { server } = await serverWithFrozenDatabase()
 
   expect((await call(server, 'GET', '/health')).status).toBe(503)
 })
 
-test('answers 200 again once PostgreSQL does', async () => {
+test('the health check answers 200 again once PostgreSQL does', async () => {
   const { server, thaw } = await serverWithFrozenDatabase()
   await call(server, 'GET', '/health')
 
   thaw()
 
   expect((await call(server, 'GET', '/health')).status).toBe(200)
+})
+
+test('a server with nothing set up offers no feature', async () => {
+  const server = await serverForTest()
+  const { backend } = await server.signIn()
+
+  expect(await backend.summaries.features()).toEqual({ summaries: false, youtube: false })
+})
+
+test('a server with a model offers summaries', async () => {
+  const server = await serverForTest({ summarizer: createFakeSummarizer() })
+  const { backend } = await server.signIn()
+
+  expect(await backend.summaries.features()).toEqual({ summaries: true, youtube: false })
 })

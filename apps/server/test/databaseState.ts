@@ -31,12 +31,16 @@ export async function passTime(db, interval) {
 
 /** Holds a user's lock, which stalls their writes until the function that it gives is called. */
 export async function stallWrites(db, userId) {
-  const held = Promise.withResolvers()
-  const ended = withUserLock(db, userId, () => new Promise((release) => held.resolve(release)))
-  const release = await held.promise
+  const locked = Promise.withResolvers()
+  const released = Promise.withResolvers()
+  const transaction = withUserLock(db, userId, () => {
+    locked.resolve()
+    return released.promise
+  })
+  await locked.promise
   return () => {
-    release()
-    return ended
+    released.resolve()
+    return transaction
   }
 }
 

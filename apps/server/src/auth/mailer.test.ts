@@ -25,15 +25,24 @@ test.each([
   ])
 })
 
-test('tells the person and the operator when the mail server refuses', async () => {
+async function askForCodeWithWrongPassword() {
   const smtp = await startSmtpServer()
   const mailer = createSmtpMailer({ SMTP_URL: smtp.url.replace('secret', 'wrong'), MAIL_FROM })
   const server = await serverForTest({ mailer })
+  const visit = await beginSignIn(server)
+  return { page: await visit.enterAddress('ada@example.org'), logs: server.logs }
+}
 
-  const { problem } = await (await beginSignIn(server)).enterAddress('ada@example.org')
+test('tells the person when the mail server refuses', async () => {
+  const { page } = await askForCodeWithWrongPassword()
 
-  expect(problem).toMatch('The email could not be sent')
-  expect(server.logs.join()).toContain('"code":"EAUTH"')
+  expect(page.problem).toMatch('The email could not be sent')
+})
+
+test('logs why the mail server refused', async () => {
+  const { logs } = await askForCodeWithWrongPassword()
+
+  expect(logs.join()).toContain('"code":"EAUTH"')
 })
 
 test('logs why a certificate was refused', async () => {

@@ -56,10 +56,16 @@ test('offers the page under the public address, path and all', async () => {
   expect((await beginSignIn(proxied)).url).toMatch('https://example.org/cuepin/sign-in/email?')
 })
 
-test('refuses a return code without the verifier, and keeps it for the app that has it', async () => {
+test('refuses a return code without the verifier', async () => {
   const visit = await backInApp()
 
   await expect(visit.exchange(visit.returnCode, 'x'.repeat(43))).rejects.toMatchObject(ENDED)
+})
+
+test('keeps a return code for its app after someone tries it with a wrong verifier', async () => {
+  const visit = await backInApp()
+  await visit.exchange(visit.returnCode, 'x'.repeat(43)).catch(() => {})
+
   await expect(visit.exchange(visit.returnCode)).resolves.toHaveProperty('token')
 })
 

@@ -12,7 +12,11 @@ async function flood() {
   const pushes = range(100).map(() =>
     call(server, 'POST', '/sync/push', { token, body: { changes: [] } })
   )
-  return { first: await Promise.race(pushes), end: () => release().then(() => Promise.all(pushes)) }
+  async function end() {
+    await release()
+    await Promise.all(pushes)
+  }
+  return { first: await Promise.race(pushes), end }
 }
 
 test('serves others while one user’s writes pile up', async () => {
@@ -23,7 +27,7 @@ test('serves others while one user’s writes pile up', async () => {
   expect((await call(server, 'GET', '/sync/pull', { token }).finally(end)).status).toBe(200)
 })
 
-test('turns away what is too much to wait, with a status that sync retries', async () => {
+test('refuses requests once a user’s queue is full, with a status that sync retries', async () => {
   const { first, end } = await flood()
   await end()
 

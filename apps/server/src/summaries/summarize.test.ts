@@ -4,15 +4,19 @@ import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
 
 const failWith = (code) => () => Promise.reject(new ServiceError(code))
 
-test('a summary is requested, then ready, and comes down in the pull', async () => {
-  const { backend, pushClip, outcomeOf, synced } = await setUpSummaries()
-  const id = await pushClip()
+test('a request is answered at once, before its summary is made', async () => {
+  const { backend, pushClip } = await setUpSummaries()
 
-  expect(await backend.summaries.request(id)).toMatchObject({
+  expect(await backend.summaries.request(await pushClip())).toMatchObject({
     summary: { status: 'requested' },
     remainingToday: 19
   })
-  await outcomeOf(id)
+})
+
+test('a finished summary comes down in the pull', async () => {
+  const { pushClip, summarize, synced } = await setUpSummaries()
+  const id = await pushClip()
+  await summarize(id)
 
   expect((await synced(id)).summary).toMatchObject({
     status: 'ready',

@@ -2,9 +2,8 @@ import { sampleVideos } from '@cuepin/dev/sample/videos'
 import { createStandInYouTube } from '@cuepin/dev/youtube/standInYouTube'
 import { createYouTube } from '@cuepin/youtube'
 import { pick, range } from 'es-toolkit'
-import { expect, onTestFinished, test } from 'vitest'
-import { startTestServer } from '../../test/testServer.ts'
-import { serverForFile } from '../../test/useServer.ts'
+import { expect, test } from 'vitest'
+import { serverForFile, serverForTest } from '../../test/useServer.ts'
 import { LOOK_UPS_PER_HOUR } from './routes.ts'
 
 const server = await serverForFile({ youtube: createYouTube(createStandInYouTube().send) })
@@ -32,20 +31,27 @@ test('a failure keeps its reason', async () => {
   await expect(captions).rejects.toMatchObject({ code: 'no-captions' })
 })
 
-test('the hour’s look-ups are counted for each user, across their devices', async () => {
-  const id = entropy.youtubeVideoId
-  const phone = await youtubeOf('viewer@example.org')
-  const desktop = await youtubeOf('viewer@example.org')
-  const otherUser = await youtubeOf()
-  await Promise.all(range(LOOK_UPS_PER_HOUR).map(() => phone.facts(id)))
+async function useUpLookUps(email) {
+  const phone = await youtubeOf(email)
+  await Promise.all(range(LOOK_UPS_PER_HOUR).map(() => phone.facts(entropy.youtubeVideoId)))
+}
 
-  await expect(desktop.facts(id)).rejects.toMatchObject({ status: 429 })
-  await expect(otherUser.facts(id)).resolves.toMatchObject({ youtubeVideoId: id })
+test('a user’s devices share the hour’s look-ups', async () => {
+  await useUpLookUps('ada@example.org')
+  const desktop = await youtubeOf('ada@example.org')
+
+  await expect(desktop.facts(entropy.youtubeVideoId)).rejects.toMatchObject({ status: 429 })
+})
+
+test('one user’s look-ups do not count against another', async () => {
+  await useUpLookUps('grace@example.org')
+  const otherUser = await youtubeOf()
+
+  expect((await otherUser.facts(entropy.youtubeVideoId)).title).toBe(entropy.title)
 })
 
 test('a server without YouTube access says so', async () => {
-  const plain = await startTestServer()
-  onTestFinished(plain.close)
+  const plain = await serverForTest()
   const { backend } = await plain.signIn()
   await expect(backend.youtube.captions(entropy.youtubeVideoId)).rejects.toThrow('not set up')
 })
