@@ -9,12 +9,12 @@ interface Icon {
   /** The logo's share of the picture. A launcher's mask keeps only the middle 61%. */
   scale?: number
   fill?: string
-  ground?: string
+  background?: string
 }
 
 const PHONE = 'mobile/assets'
 const icons: Icon[] = [
-  { name: `${PHONE}/icon`, size: 1024, scale: 0.66, ground: colors.page },
+  { name: `${PHONE}/icon`, size: 1024, scale: 0.66, background: colors.page },
   { name: `${PHONE}/adaptive-icon`, size: 1024, scale: 0.46 },
   { name: `${PHONE}/monochrome-icon`, size: 1024, scale: 0.46, fill: 'white' },
   { name: `${PHONE}/splash`, size: 512 },
@@ -23,10 +23,10 @@ const icons: Icon[] = [
 ]
 
 const browser = await chromium.launch({ executablePath: chromiumPath() })
-for (const { name, size, scale = 1, fill = colors.accent, ground = 'none' } of icons) {
+for (const { name, size, scale = 1, fill = colors.accent, background = 'none' } of icons) {
   const page = await browser.newPage({ viewport: { width: size, height: size } })
   await page.setContent(`
-    <body style="margin: 0; overflow: hidden; background: ${ground}">
+    <body style="margin: 0; overflow: hidden; background: ${background}">
       <svg viewBox="0 0 24 24" style="scale: ${scale}">
         <path fill="${fill}" fill-rule="evenodd" d="${logoPath}" />
       </svg>

@@ -25,7 +25,7 @@ export function createMemorySyncApi(now = (): number => Date.now()): SyncApi {
   let head = 0
 
   const storedRows = (): StoredRow[] => [...rows.values()].map(({ stored }) => stored)
-  const position = (): Omit<PushReply, 'results' | 'written'> => ({
+  const replyHeader = (): Omit<PushReply, 'results' | 'written'> => ({
     version: PROTOCOL_VERSION,
     epoch: 'in-memory',
     head,
@@ -54,14 +54,14 @@ export function createMemorySyncApi(now = (): number => Date.now()): SyncApi {
     const written = { after, through: head }
     write(merged.sideEffects)
     merged.earlierNotes.forEach(keepNote)
-    return { ...position(), results: merged.results, written }
+    return { ...replyHeader(), results: merged.results, written }
   }
 
   function pull({ since, until = Infinity }: PullRequest): PullReply {
     const wanted = [...rows.values()].filter(({ stamp }) => stamp > since && stamp <= until)
     const page = wanted.slice(0, SYNC_LIMITS.changesPerPull)
     return {
-      ...position(),
+      ...replyHeader(),
       changes: page.map(({ stored }) => changeOf(stored)),
       since: page.at(-1)?.stamp ?? since,
       hasMore: page.length < wanted.length
@@ -78,9 +78,10 @@ export function createMemorySyncApi(now = (): number => Date.now()): SyncApi {
 
   function listNoteVersions(clipId: string): NoteVersion[] {
     const stored = rows.get(keyOf({ table: 'clips', rowId: clipId }))?.stored
-    const clip = stored && changeOf(stored).payload
+    const clip = stored?.deletedAt === null ? stored.row : null
+    if (!clip || !('note' in clip)) return []
     return (earlierNotes.get(clipId) ?? [])
-      .filter(({ note }) => clip && 'note' in clip && note !== clip.note)
+      .filter(({ note }) => note !== clip.note)
       .sort((first, second) => second.writtenAt - first.writtenAt)
   }
 

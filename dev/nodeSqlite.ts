@@ -4,8 +4,8 @@ import { memoize } from 'es-toolkit'
 
 interface NodeSqliteOptions {
   /**
-   * For benchmarks. Node frees statements only when it collects garbage, thousands in one pause, where
-   * a phone frees each at once and on another thread.
+   * For benchmarks. Node frees unused statements when it collects garbage, thousands in one pause.
+   * A phone has no such pause, because it frees each statement at once and on another thread.
    */
   reusesStatements?: boolean
 }
@@ -16,12 +16,13 @@ export function openNodeSqlite(path = ':memory:', options: NodeSqliteOptions = {
   database.exec(FILE_PRAGMAS)
   const prepareAnew = (sql: string): StatementSync => database.prepare(sql)
   const prepare = options.reusesStatements ? memoize(prepareAnew) : prepareAnew
-  const later = <Result>(call: () => Result): Promise<Result> => Promise.resolve().then(call)
+  // node:sqlite is synchronous, but callers expect a failure as a rejected promise.
+  const asPromise = <Result>(call: () => Result): Promise<Result> => Promise.resolve().then(call)
 
   return {
-    exec: (sql) => later(() => database.exec(sql)),
+    exec: (sql) => asPromise(() => database.exec(sql)),
     query: <Result>(sql: string, params: SqlValue[] = []) =>
-      later(() => prepare(sql).all(...params) as Result[]),
-    close: () => later(() => database.close())
+      asPromise(() => prepare(sql).all(...params) as Result[]),
+    close: () => asPromise(() => database.close())
   }
 }

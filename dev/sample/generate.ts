@@ -32,7 +32,7 @@ const WORDS_PER_SECOND = 2.5
 const LINE_MS = 3000
 const TRANSCRIBED_VIDEO = 'Generated01'
 const FIRST_DAY = Date.UTC(2024, 0, 1)
-// About half of all speech is a few short words, which are also the dearest to search for.
+// About half of all speech is a few short words, which are also the slowest to search for.
 const COMMON_WORDS = 'the of and to a in is that it you this we so for with'.split(' ')
 const OTHER_SCRIPTS = ['量子力学入門', '线性代数的本质', 'محاضرة', 'Лекция', 'Résumé', '강의']
 
@@ -146,7 +146,11 @@ function newRow(faker: Faker, minute: number): Pick<Clip, 'id' | 'createdAt' | '
 }
 
 function speech(faker: Faker, wordCount: number): string {
-  const word = (): string =>
-    faker.helpers.arrayElement(faker.datatype.boolean() ? COMMON_WORDS : (en.word?.noun ?? []))
-  return Array.from({ length: wordCount }, word).join(' ')
+  const nouns = en.word?.noun ?? []
+  const words: string[] = []
+  while (words.length < wordCount) {
+    const isCommon = faker.datatype.boolean()
+    words.push(faker.helpers.arrayElement(isCommon ? COMMON_WORDS : nouns))
+  }
+  return words.join(' ')
 }

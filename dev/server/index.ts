@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os'
 import { listen } from '@cuepin/server/http/listen'
 import { runUntilStopped } from '@cuepin/server/process'
 import { openServer } from '@cuepin/server/server'
@@ -6,10 +7,9 @@ import express from 'express'
 import { pino } from 'pino'
 import { standInSummarizer } from '../youtube/standInSummarizer.ts'
 import { createDevPages } from './devPages.ts'
-import { greeting } from './greeting.ts'
 import { createInbox } from './inbox.ts'
 import { createDatabaseIfMissing, localDatabaseUrl } from './localDatabase.ts'
-import { seedTestLogin } from './testLogin.ts'
+import { seedTestLogin, TEST_LOGIN } from './testLogin.ts'
 
 const previewUrl = process.env.PREVIEW_URL ?? 'http://localhost:8082'
 const previewReturn = `${previewUrl}/sign-in-return`
@@ -37,6 +37,20 @@ await runUntilStopped(async () => {
   await seedTestLogin(server)
 
   const listener = await listen(express().use(createDevPages(inbox), server.app), settings)
-  console.log(greeting(listener.port, previewUrl))
+  console.log(greeting(listener.port))
   return () => server.close(listener)
 })
+
+function greeting(port: number): string {
+  const addresses = Object.values(networkInterfaces()).flat()
+  const onNetwork = addresses.find((address) => address?.family === 'IPv4' && !address.internal)
+  const host = onNetwork?.address ?? 'localhost'
+
+  return `
+Phone       Open Cuepin’s development build on this network, and enter http://${host}:8081
+            It then finds the server at http://${host}:${port} by itself.
+Preview     ${previewUrl}
+Test login  ${TEST_LOGIN}
+            Its code shows here, and at http://localhost:${port}/dev/inbox
+`
+}

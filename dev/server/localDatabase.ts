@@ -17,15 +17,18 @@ export function withDatabaseName(url: string, name: string): string {
 }
 
 export function createDatabaseIfMissing(url: string): Promise<void> {
-  return administer(url, async (client, name) => {
+  return withAdminConnection(url, async (client, name) => {
     if (await hasDatabase(client, name)) return
     await client.query(`create database ${pg.escapeIdentifier(name)}`)
   })
 }
 
-/** Not `with (force)`, which fails for a role that is no superuser while autovacuum is at work. */
+/**
+ * Ends the database's connections by hand. `drop database … with (force)` would also try to end
+ * autovacuum's, which only a superuser may do.
+ */
 export function dropDatabase(url: string): Promise<void> {
-  return administer(url, async (client, name) => {
+  return withAdminConnection(url, async (client, name) => {
     if (!(await hasDatabase(client, name))) return
     await client.query(`alter database ${pg.escapeIdentifier(name)} allow_connections false`)
     await client.query(
@@ -42,7 +45,7 @@ async function hasDatabase(client: pg.Client, name: string): Promise<boolean> {
 }
 
 /** A database is made and dropped from a connection to another one on the same server. */
-async function administer(
+async function withAdminConnection(
   url: string,
   work: (client: pg.Client, name: string) => Promise<void>
 ): Promise<void> {
@@ -51,15 +54,22 @@ async function administer(
     await client.connect()
     await work(client, decodeURIComponent(new URL(url).pathname.slice(1)))
   } catch (error) {
-    const place = `${client.host}:${client.port}`
-    const { code, message } = error as NodeJS.ErrnoException
-    throw new InputError(
-      'no-database',
-      code === 'ECONNREFUSED'
-        ? `PostgreSQL is not running at ${place}. Start it, or set DATABASE_URL to where it runs.`
-        : `PostgreSQL at ${place} cannot be used (${message}). Set DATABASE_URL to postgres://USER:PASSWORD@${place}/cuepin_dev, with a user who may create databases.`
-    )
+    throw withAdvice(error as NodeJS.ErrnoException, `${client.host}:${client.port}`)
   } finally {
     await client.end()
   }
+}
+
+function withAdvice({ code, message }: NodeJS.ErrnoException, address: string): InputError {
+  if (code === 'ECONNREFUSED') {
+    return new InputError(
+      'no-database',
+      `PostgreSQL is not running at ${address}. Start it, or set DATABASE_URL to where it runs.`
+    )
+  }
+  return new InputError(
+    'no-database',
+    `PostgreSQL at ${address} cannot be used (${message}). Set DATABASE_URL to ` +
+      `postgres://USER:PASSWORD@${address}/cuepin_dev, with a user who may create databases.`
+  )
 }

@@ -7,8 +7,8 @@ import { createCatalogue, type Behaviour } from './catalogue.ts'
 const catalogue = createCatalogue()
 
 /**
- * Stands in for the whole client, where `standInYouTube` stands behind the real one. In a browser,
- * Metro's Fast Refresh trips over the import circles of youtubei.js.
+ * Replaces the whole YouTube client in the preview. Tests run the real client against
+ * `standInYouTube`, but in a browser Metro's Fast Refresh fails on youtubei.js's circular imports.
  */
 export const previewYouTube: YouTube & { behaviour: Behaviour } = {
   behaviour: 'answering',
@@ -21,19 +21,19 @@ export const previewYouTube: YouTube & { behaviour: Behaviour } = {
   },
 
   search: async ({ title, channel }) => {
-    await behave()
+    await failUnlessAnswering()
     return catalogue.search(`${title} ${channel}`).map((video) => videoMatchSchema.parse(video))
   }
 }
 
 async function findVideo(id: string): Promise<SampleVideo> {
-  await behave()
+  await failUnlessAnswering()
   const video = catalogue.find(id)
   if (!video) throw new ServiceError('video-unavailable')
   return video
 }
 
-async function behave(): Promise<void> {
+async function failUnlessAnswering(): Promise<void> {
   if (previewYouTube.behaviour === 'blocking') throw new ServiceError('youtube-blocked')
   if (previewYouTube.behaviour === 'hanging') {
     await delay(ANSWER_TIMEOUT_MS)
