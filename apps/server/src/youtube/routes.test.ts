@@ -1,7 +1,7 @@
 import { sampleVideos } from '@cuepin/dev/sample/videos'
 import { createStandInYouTube } from '@cuepin/dev/youtube/standInYouTube'
 import { createYouTube } from '@cuepin/youtube'
-import { pick, range } from 'es-toolkit'
+import { pick } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { serverForFile, serverForTest } from '../../test/useServer.ts'
 import { LOOK_UPS_PER_HOUR } from './routes.ts'
@@ -33,7 +33,8 @@ test('a failure keeps its reason', async () => {
 
 async function useUpLookUps(email) {
   const phone = await youtubeOf(email)
-  await Promise.all(range(LOOK_UPS_PER_HOUR).map(() => phone.facts(entropy.youtubeVideoId)))
+  // One at a time, because a hundred at once can overflow the user's queue.
+  for (let asked = 0; asked < LOOK_UPS_PER_HOUR; asked++) await phone.facts(entropy.youtubeVideoId)
 }
 
 test('a user’s devices share the hour’s look-ups', async () => {
