@@ -12,9 +12,10 @@ import {
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { readRows, writeRows } from '../sync/libraryRows.ts'
+import type { SummaryContext } from './context.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'
-import type { SummaryContext } from './context.ts'
+import type { SummaryLimits } from './settings.ts'
 
 /** A running job gets this long after its deadline to record why it failed. */
 const GRACE_SECONDS = 3
@@ -24,6 +25,10 @@ export type Outcome =
   | { status: 'failed'; errorCode: FailureCode }
 
 export const TIMED_OUT: Outcome = { status: 'failed', errorCode: 'timed-out' }
+
+export function deadlineOf(requestedAt: number, settings: SummaryLimits): number {
+  return requestedAt + settings.SUMMARY_TIMEOUT_SECONDS * 1000
+}
 
 /** Marks the clip's summary as requested, counts it for the day, and queues the work. */
 export function openRequest(
@@ -36,6 +41,13 @@ export function openRequest(
     const { youtubeVideoId, startMs, endMs } = await readClipWords(tx, userId, clipId)
 
     const [earlier] = await readRows(tx, userId, 'summaries', [clipId])
+    if (earlier?.status === 'requested') {
+      // A double tap, a retry or a tap on another device joins the request that is under way.
+      if (Date.now() < deadlineOf(earlier.updatedAt, settings)) return earlier
+      // That one has timed out, and its job will not find it once it is replaced.
+      await uncountSummary(tx, userId, earlier.updatedAt)
+    }
+
     const requestedAt = timeAfter(earlier?.updatedAt ?? 0, Date.now())
     await countSummary(tx, userId, requestedAt)
     if ((await modelCallsToday(tx)) >= settings.SUMMARY_MODEL_CALLS_PER_DAY) {

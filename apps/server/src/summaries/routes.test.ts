@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { deletionOf } from '@cuepin/core'
 import { countBy, range } from 'es-toolkit'
 import { sql } from 'kysely'
-import { expect, test } from 'vitest'
-import { setUpSummaries } from '../../test/summarySetUp.ts'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { setUpSummaries, waitUntil } from '../../test/summarySetUp.ts'
 
 const refusalOf = (call) =>
   call.then(
@@ -18,6 +18,38 @@ test('of 30 requests at once, exactly 20 get through', async () => {
 
   const answers = await Promise.all(ids.map((id) => refusalOf(backend.summaries.request(id))))
   expect(countBy(answers, String)).toEqual({ accepted: 20, '429 Daily summary limit reached': 10 })
+})
+
+/** A first request, which the model does not answer until `answer` is called. */
+async function requestUnderWay() {
+  const setUp = await setUpSummaries()
+  const { promise, resolve: answer } = Promise.withResolvers()
+  setUp.summarizer.answer = () => promise
+  const id = await setUp.pushClip()
+  const first = await setUp.backend.summaries.request(id)
+  await waitUntil(() => setUp.summarizer.passages.length > 0)
+  return { ...setUp, id, answer, first }
+}
+
+test('a second request while the first is under way spends no second summary', async () => {
+  const { backend, id, answer, outcomeOf } = await requestUnderWay()
+
+  await backend.summaries.request(id)
+  answer('Done')
+
+  expect(await outcomeOf(id)).toMatchObject({ summary: { text: 'Done' }, remainingToday: 19 })
+})
+
+test('a request that is past its deadline is replaced at no cost', async () => {
+  const { backend, id, first } = await requestUnderWay()
+  const deadline = first.summary.updatedAt + 120_000
+  vi.setSystemTime(deadline)
+  onTestFinished(() => void vi.useRealTimers())
+
+  expect(await backend.summaries.request(id)).toMatchObject({
+    summary: { updatedAt: deadline },
+    remainingToday: 19
+  })
 })
 
 test('yesterday’s summaries do not count today', async () => {

@@ -6,6 +6,7 @@ import { countModelCall } from './limits.ts'
 import { cutAtSentence, summarizeInChunks } from './longText.ts'
 import {
   closeRequest,
+  deadlineOf,
   findOpenRequest,
   readClipWords,
   TIMED_OUT,
@@ -24,7 +25,7 @@ export async function summarize(
   const { db, log, settings, summarizer } = context
   if (!summarizer || !(await findOpenRequest(db, job))) return
 
-  const timeLeftMs = job.requestedAt + settings.SUMMARY_TIMEOUT_SECONDS * 1000 - Date.now()
+  const timeLeftMs = deadlineOf(job.requestedAt, settings) - Date.now()
   if (timeLeftMs <= 0) return closeRequest(db, job, TIMED_OUT)
   const deadline = AbortSignal.timeout(timeLeftMs)
   const signal = AbortSignal.any([stopping, deadline])
