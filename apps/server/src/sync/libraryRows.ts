@@ -59,12 +59,21 @@ export async function writeRows<T extends Table>(
   table: T,
   rows: Row<T>[]
 ): Promise<void> {
+  const ids = rows.map(({ id }) => id)
   const living = rows.map((row) => livingRow(table, row))
-  await storeRows(tx, userId, living)
+  await storeRows(tx, userId, living, await readSizes(tx, userId, ids))
 }
 
-/** Stores rows in order under new stamps, and gives the user's newest stamp. */
-export async function storeRows(tx: Database, userId: string, rows: StoredRow[]): Promise<number> {
+/**
+ * Stores rows in order under new stamps, and gives the user's newest stamp. `sizesBefore` must
+ * cover the rows that are replaced, since they no longer count against the user's limits.
+ */
+export async function storeRows(
+  tx: Database,
+  userId: string,
+  rows: StoredRow[],
+  sizesBefore: RowSize[]
+): Promise<number> {
   const user = await tx
     .selectFrom('users')
     .select(['last_stamp', 'row_count', 'byte_count'])
@@ -73,7 +82,7 @@ export async function storeRows(tx: Database, userId: string, rows: StoredRow[])
   if (rows.length === 0) return user.last_stamp
 
   const stampBefore = Math.max(user.last_stamp, Date.now() * 1000)
-  const replaced = await readSizes(tx, userId, rows)
+  const replaced = intersectionBy(sizesBefore, rows, keyOf)
   const written = await upsertRows(tx, userId, rows, stampBefore)
 
   const totals = {
@@ -81,6 +90,7 @@ export async function storeRows(tx: Database, userId: string, rows: StoredRow[])
     row_count: user.row_count + written.length - replaced.length,
     byte_count: user.byte_count + totalBytes(written) - totalBytes(replaced)
   }
+  // A trigger on `last_stamp` sends the NOTIFY that wakes the user's long polls.
   await tx.updateTable('users').set(totals).where('id', '=', userId).execute()
   return totals.last_stamp
 }
@@ -88,6 +98,8 @@ export async function storeRows(tx: Database, userId: string, rows: StoredRow[])
 export interface Size {
   bytes: number
 }
+
+export type RowSize = RowKey & Size
 
 export function totalBytes(sizes: Size[]): number {
   return sumBy(sizes, ({ bytes }) => bytes)
@@ -102,12 +114,11 @@ export async function countBytes(tx: Database, userId: string, growth: number): 
     .execute()
 }
 
-async function readSizes(tx: Database, userId: string, keys: RowKey[]): Promise<Size[]> {
-  const ids = keys.map(({ rowId }) => rowId)
-  const { rows } = await sql<RowKey & Size>`
+export async function readSizes(tx: Database, userId: string, ids: string[]): Promise<RowSize[]> {
+  const { rows } = await sql<RowSize>`
     select table_name as "table", id as "rowId", bytes from ${rowsWithIds(userId, ids)}
   `.execute(tx)
-  return intersectionBy(rows, keys, keyOf)
+  return rows
 }
 
 async function upsertRows(
@@ -116,14 +127,14 @@ async function upsertRows(
   stored: StoredRow[],
   stampBefore: number
 ): Promise<Size[]> {
-  const stamped = stored.map((row, index) => ({ ...row, stamp: stampBefore + index + 1 }))
   const { rows } = await sql<Size>`
     insert into library_rows
       (user_id, id, table_name, stamp, payload, tombstone, deleted_at, future_times)
-    select ${userId}, * from json_to_recordset(${JSON.stringify(stamped)}) as (
-      "rowId" uuid, "table" text, stamp bigint, row json, tombstone json, "deletedAt" bigint,
-      "futureTimes" json
-    )
+    select ${userId}, "rowId", "table", ${stampBefore} + ordinality, row, tombstone, "deletedAt",
+      "futureTimes"
+    from rows from (json_to_recordset(${JSON.stringify(stored)}) as (
+      "rowId" uuid, "table" text, row json, tombstone json, "deletedAt" bigint, "futureTimes" json
+    )) with ordinality
     on conflict (user_id, id, table_name) do update
     set stamp = excluded.stamp, payload = excluded.payload, tombstone = excluded.tombstone,
       deleted_at = excluded.deleted_at, future_times = excluded.future_times

@@ -14,19 +14,28 @@ import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { keepEarlierNotes } from './earlierNotes.ts'
 import { readPosition } from './epoch.ts'
-import { rowsWithIds, STORED_ROW, storeRows, totalBytes, type Size } from './libraryRows.ts'
+import {
+  readSizes,
+  rowsWithIds,
+  STORED_ROW,
+  storeRows,
+  totalBytes,
+  type RowSize
+} from './libraryRows.ts'
 
 export function push(db: Database, userId: string, pushed: unknown[]): Promise<PushReply> {
   const changes = pushed.map(checkEnvelope)
-  const named = changes.filter((change): change is Envelope => !isRefusal(change))
+  const wellFormed = changes.filter((change): change is Envelope => !isRefusal(change))
 
   return withUserLock(db, userId, async (tx, user) => {
-    const { last_stamp: after, row_count: rowCount, byte_count: byteCount } = user
-    const stored = await readRowsToMerge(tx, userId, named)
+    const { last_stamp: stampBefore, row_count: rowCount, byte_count: byteCount } = user
+    const sizes = await measureRowsToMerge(tx, userId, wellFormed)
+    const stored = await readRowsToMerge(tx, userId, sizes)
     const merged = mergePush(changes, { stored, rowCount, byteCount, now: Date.now() })
 
-    const through = await storeRows(tx, userId, merged.answered)
-    if (merged.sideEffects.length > 0) await storeRows(tx, userId, merged.sideEffects)
+    const stampAfter = await storeRows(tx, userId, merged.answered, sizes)
+    // These are stamped after `written`, because the device skips that span and must pull them.
+    if (merged.sideEffects.length > 0) await storeRows(tx, userId, merged.sideEffects, sizes)
     await keepEarlierNotes(tx, userId, merged.earlierNotes)
 
     return {
@@ -34,28 +43,35 @@ export function push(db: Database, userId: string, pushed: unknown[]): Promise<P
       ...(await readPosition(tx, userId)),
       serverTime: Date.now(),
       results: merged.results,
-      written: { after, through }
+      written: { after: stampBefore, through: stampAfter }
     }
   })
 }
 
-async function readRowsToMerge(
+async function measureRowsToMerge(
   tx: Database,
   userId: string,
   changes: Envelope[]
-): Promise<StoredRow[]> {
+): Promise<RowSize[]> {
   const ids = changes.map(({ rowId }) => rowId)
   // A board's name must differ from every other's.
   if (changes.some(({ table }) => table === 'boards')) ids.push(...(await boardIdsOf(tx, userId)))
-  const wanted = rowsWithIds(userId, ids)
+  return readSizes(tx, userId, ids)
+}
 
-  // Measured first, so that a small push cannot make the server read without end.
-  const sizes = await sql<Size>`select bytes from ${wanted}`.execute(tx)
-  if (sizes.rows.length === 0) return []
-  if (totalBytes(sizes.rows) > SYNC_LIMITS.mergeBytes) {
+/** The sizes are checked first, so that a small push cannot make the server read without end. */
+async function readRowsToMerge(
+  tx: Database,
+  userId: string,
+  sizes: RowSize[]
+): Promise<StoredRow[]> {
+  if (sizes.length === 0) return []
+  if (totalBytes(sizes) > SYNC_LIMITS.mergeBytes) {
     throw new ApiError(413, 'too-large', 'That is too much to change in one request.')
   }
-  return (await sql<StoredRow>`select ${STORED_ROW} from ${wanted}`.execute(tx)).rows
+  const ids = sizes.map(({ rowId }) => rowId)
+  const query = sql<StoredRow>`select ${STORED_ROW} from ${rowsWithIds(userId, ids)}`
+  return (await query.execute(tx)).rows
 }
 
 async function boardIdsOf(tx: Database, userId: string): Promise<string[]> {
