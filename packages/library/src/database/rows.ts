@@ -46,16 +46,17 @@ export async function findRow<T extends Table>(
 /** The rows go as one parameter, since the phone hands each to SQLite by a call of its own. */
 export async function upsertRows(sqlite: Sqlite, table: Table, rows: Row[]): Promise<void> {
   const columns = columnsOf(table)
-  const values = columns.map((column) => `fields ->> '$.${column}'`)
+  const values = columns.map((_, index) => `fields ->> ${index}`)
   const updates = columns.map((column) => `${column} = excluded.${column}`)
   if (isDeletable(table)) updates.push('deletedAt = NULL')
 
-  // As JSONB, a row is parsed once and not again for each column.
+  // Without its field names a row is half as long, and as JSONB it is parsed only once.
+  const tuples = rows.map((row: Record<string, unknown>) => columns.map((column) => row[column]))
   await sqlite.query(
     `WITH given AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
      INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM given WHERE true
      ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
-    [JSON.stringify(rows)]
+    [JSON.stringify(tuples)]
   )
 }
 
