@@ -4,7 +4,16 @@ import { createMemorySyncApi } from '@cuepin/dev/memorySyncApi'
 import { serverForFile } from '@cuepin/server/test/useServer'
 import { range, sortBy } from 'es-toolkit'
 import { beforeEach, describe, expect, test } from 'vitest'
-import { board, clip, edited, pullPages, summary, video, words } from './support/rows.ts'
+import {
+  board,
+  clip,
+  edited,
+  pullPages,
+  pushInBatches,
+  summary,
+  video,
+  words
+} from './support/rows.ts'
 
 const STORED = { outcome: 'stored' }
 const NEXT_YEAR = Date.now() + 365 * 86_400_000
@@ -63,8 +72,7 @@ describe.each([
 
   test('gives a large library in pages, each row once', async () => {
     const changes = range(SYNC_LIMITS.changesPerPull + 1).map(() => clip())
-    await push(...changes.slice(0, 600))
-    await push(...changes.slice(600))
+    await pushInBatches(api, changes)
     const pages = await pullPages(api)
     expect(pages.map((page) => page.changes.length)).toEqual([SYNC_LIMITS.changesPerPull, 1])
     expect(pages.flatMap((page) => page.changes)).toEqual(changes)

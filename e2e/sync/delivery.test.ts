@@ -1,3 +1,4 @@
+import { SYNC_LIMITS } from '@cuepin/core'
 import { NO_BOARD } from '@cuepin/library'
 import { withUserLock } from '@cuepin/server/account/userLock'
 import { writeRows } from '@cuepin/server/sync/libraryRows'
@@ -5,7 +6,7 @@ import { range } from 'es-toolkit'
 import { expect, test, vi } from 'vitest'
 import { DAY_MS, openDevice, sync } from './support/device.ts'
 import { failure } from './support/failures.ts'
-import { board, clip, video, words } from './support/rows.ts'
+import { board, clip, pushInBatches, video, words } from './support/rows.ts'
 import { later, storiesOnRealServer } from './support/story.ts'
 
 const twoDevices = await storiesOnRealServer()
@@ -134,7 +135,10 @@ test('a device does not download what it has just pushed', async () => {
 test('a new phone shows its first clips, and their count, before the pull has ended', async () => {
   const { phone, id, api } = await twoDevices()
   const { videoId } = await phone.clip(id)
-  await api.push({ changes: range(1000).map(() => clip({ videoId })) })
+  const clips = range(SYNC_LIMITS.changesPerPull).map(() => clip({ videoId }))
+  await pushInBatches(api, clips)
+  // The video takes one place in the first page.
+  const clipsInFirstPage = SYNC_LIMITS.changesPerPull - 1
   const newPhone = await openDevice(api)
   vi.spyOn(newPhone.api, 'pull')
     .mockImplementationOnce(api.pull)
@@ -143,6 +147,6 @@ test('a new phone shows its first clips, and their count, before the pull has en
   void newPhone.sync()
   await expect
     .poll(newPhone.status, { timeout: 30_000 })
-    .toMatchObject({ phase: 'syncing', receivedClips: 999 })
-  expect(await newPhone.notes()).toHaveLength(999)
+    .toMatchObject({ phase: 'syncing', receivedClips: clipsInFirstPage })
+  expect(await newPhone.notes()).toHaveLength(clipsInFirstPage)
 })

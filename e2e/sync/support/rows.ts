@@ -5,14 +5,16 @@ import {
   NO_CORRECTIONS,
   noteFromText,
   placeAt,
+  SYNC_LIMITS,
   TABLES,
   UNKNOWN_VIDEO,
   upsertOf,
   withPartTimes,
+  type Change,
   type SyncApi
 } from '@cuepin/core'
 import { selectRows } from '@cuepin/library/test/internals'
-import { omitBy } from 'es-toolkit'
+import { chunk, omitBy } from 'es-toolkit'
 import type { Device } from './device.ts'
 
 const range = { startMs: 0, endMs: 30_000 }
@@ -78,6 +80,10 @@ export const edited = ({ table, payload }, fields, time = 2000) =>
   upsertOf(table, editRow(table, payload, fields, time))
 
 export const withoutPartTimes = (row) => omitBy(row, (_value, field) => field.endsWith('UpdatedAt'))
+
+export async function pushInBatches(api: SyncApi, changes: Change[]) {
+  for (const batch of chunk(changes, SYNC_LIMITS.changesPerPush)) await api.push({ changes: batch })
+}
 
 export async function pullPages(api: SyncApi) {
   const pages = [await api.pull({ since: 0 })]

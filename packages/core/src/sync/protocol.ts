@@ -8,7 +8,7 @@ const MEBIBYTE = 1024 * 1024
 
 export const SYNC_LIMITS = {
   changesPerPush: 1000,
-  changesPerPull: 1000,
+  changesPerPull: 2000,
   pushBytes: 4 * MEBIBYTE,
   pullBytes: 2 * MEBIBYTE,
   /** The stored rows that one push may be merged with. */
