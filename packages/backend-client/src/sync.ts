@@ -25,9 +25,9 @@ const WAIT_TIMEOUT_MS = SYNC_LIMITS.waitMs + 10_000
 const trustedChange = z.custom<Change>((change) =>
   TABLES.includes((Object(change) as Change).table)
 )
-const pageSchema = pullReplySchema.extend({ changes: z.array(trustedChange) })
+const trustedPullReply = pullReplySchema.extend({ changes: z.array(trustedChange) })
 const trustedResult = z.custom<PushResult>((result) => 'outcome' in Object(result))
-const resultsSchema = pushReplySchema.extend({ results: z.array(trustedResult) })
+const trustedPushReply = pushReplySchema.extend({ results: z.array(trustedResult) })
 
 export function syncCalls(callServer: Call): SyncApi {
   const call: Call = (schema, request) =>
@@ -41,7 +41,7 @@ export function syncCalls(callServer: Call): SyncApi {
 
   return {
     push: (data, signal) =>
-      call(resultsSchema, {
+      call(trustedPushReply, {
         method: 'POST',
         url: '/sync/push',
         data,
@@ -49,7 +49,7 @@ export function syncCalls(callServer: Call): SyncApi {
         timeout: TIMEOUT_MS
       }),
     pull: (params, signal) =>
-      call(pageSchema, { url: '/sync/pull', params, signal, timeout: TIMEOUT_MS }),
+      call(trustedPullReply, { url: '/sync/pull', params, signal, timeout: TIMEOUT_MS }),
     waitForChanges: async (since, signal) => {
       const request = { url: '/sync/wait', params: { since }, signal, timeout: WAIT_TIMEOUT_MS }
       return (await call(waitReplySchema, request)).hasChanges

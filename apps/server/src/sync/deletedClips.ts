@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { eraseEarlierNotes } from './earlierNotes.ts'
-import { countBytes, totalBytes } from './libraryRows.ts'
+import { addToByteCount, totalBytes } from './libraryRows.ts'
 import { eraseUnusedTranscripts } from './unusedTranscripts.ts'
 
 const CLIPS_PER_PAGE = 30
@@ -60,7 +60,7 @@ export function eraseDeletedRows(
       .execute()
     const ids = rows.map((row) => row.id)
     await tx.updateTable('library_rows').set({ payload: null }).where(isErased).execute()
-    await countBytes(tx, userId, -totalBytes(rows))
+    await addToByteCount(tx, userId, -totalBytes(rows))
     await eraseEarlierNotes(tx, userId, ids)
     const videoIds = rows.map((row) => row.videoId).filter((videoId) => videoId !== null)
     await eraseUnusedTranscripts(tx, userId, videoIds)

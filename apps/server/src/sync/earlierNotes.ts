@@ -1,7 +1,7 @@
 import { SYNC_LIMITS, type EarlierNote, type NoteVersion } from '@cuepin/core'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { countBytes, readRows, totalBytes, type Size } from './libraryRows.ts'
+import { addToByteCount, readRows, totalBytes, type Size } from './libraryRows.ts'
 
 const SIZE = sql<number>`octet_length(note)`
 
@@ -32,7 +32,7 @@ export async function keepEarlierNotes(
       and (earlier_notes.clip_id, earlier_notes.note_hash) = (ranked.clip_id, ranked.note_hash)
     returning ${SIZE} as bytes
   `.execute(tx)
-  await countBytes(tx, userId, totalBytes(added.rows) - totalBytes(dropped.rows))
+  await addToByteCount(tx, userId, totalBytes(added.rows) - totalBytes(dropped.rows))
 }
 
 export async function eraseEarlierNotes(
@@ -47,7 +47,7 @@ export async function eraseEarlierNotes(
     .where('clip_id', '=', sql<string>`any(${clipIds})`)
     .returning(SIZE.as('bytes'))
     .execute()
-  await countBytes(tx, userId, -totalBytes(erased))
+  await addToByteCount(tx, userId, -totalBytes(erased))
 }
 
 export async function listEarlierNotes(

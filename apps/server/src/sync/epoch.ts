@@ -4,23 +4,23 @@ import { accountDeleted } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 
 /**
- * What a restore changes by itself. A dump writes the row in a new transaction (`xmin`), perhaps in
- * another cluster, and a recovery from the write-ahead log begins a new timeline.
+ * A restore changes one of these values by itself, so the operator has nothing to remember. A
+ * dump writes the row in a new transaction (`xmin`), perhaps in another cluster, and a recovery from
+ * the write-ahead log begins a new timeline.
  */
-const ORIGIN = sql`sync_epoch.xmin,
+const RESTORE_FINGERPRINT = sql`sync_epoch.xmin,
   (pg_control_system()).system_identifier, (pg_control_checkpoint()).timeline_id`
 
-/** Where a user's changes stand. */
-export interface Position {
+interface EpochAndHead {
   epoch: string
-  /** The stamp of the newest change. */
+  /** The stamp of the user's newest change. */
   head: number
 }
 
 /** The epoch depends on the user's id, because an account that is made again has lost its rows too. */
-export function readPosition(db: Database, userId: string): Promise<Position> {
+export function readEpochAndHead(db: Database, userId: string): Promise<EpochAndHead> {
   const epoch = sql<string>`encode(sha256(
-    concat_ws('/', sync_epoch.epoch, users.id, ${ORIGIN})::bytea), 'base64')`
+    concat_ws('/', sync_epoch.epoch, users.id, ${RESTORE_FINGERPRINT})::bytea), 'base64')`
   return db
     .selectFrom(['users', 'sync_epoch'])
     .select([epoch.as('epoch'), 'users.last_stamp as head'])

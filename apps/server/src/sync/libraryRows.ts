@@ -17,8 +17,8 @@ export const STORED_ROW = sql`table_name as "table", id as "rowId", payload as r
   deleted_at as "deletedAt", coalesce(future_times, '[]') as "futureTimes"`
 
 /**
- * The user's rows with these ids. `offset 0` makes it one look-up for each, where `id = any(…)` lets
- * the planner read the whole of a library that it takes to be small.
+ * The user's rows with these ids. `offset 0` forces one index look-up for each id. With
+ * `id = any(…)`, the planner would scan a whole library whose statistics still say that it is small.
  */
 export function rowsWithIds(userId: string, ids: string[]): RawBuilder<unknown> {
   return sql`unnest(${[...new Set(ids)]}::uuid[]) as wanted, lateral (
@@ -106,7 +106,7 @@ export function totalBytes(sizes: Size[]): number {
 }
 
 /** Counts what was stored or erased against the user's limit. */
-export async function countBytes(tx: Database, userId: string, growth: number): Promise<void> {
+export async function addToByteCount(tx: Database, userId: string, growth: number): Promise<void> {
   await tx
     .updateTable('users')
     .set((eb) => ({ byte_count: eb('byte_count', '+', growth) }))

@@ -9,7 +9,7 @@ import {
 } from '@cuepin/core'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { readPosition } from './epoch.ts'
+import { readEpochAndHead } from './epoch.ts'
 import { STORED_ROW } from './libraryRows.ts'
 
 type StampedRow = StoredRow & { stamp: number }
@@ -23,7 +23,7 @@ export async function pull(
   userId: string,
   { since, until = Infinity, version }: PullRequest & { version: number }
 ): Promise<PullReply> {
-  const { epoch, head } = await readPosition(db, userId)
+  const { epoch, head } = await readEpochAndHead(db, userId)
   const last = Math.min(head, until)
   const rows = since < last ? await readPage(db, userId, since, last) : []
   const reached = rows.at(-1)?.stamp ?? Math.max(since, last)
@@ -47,7 +47,8 @@ async function readPage(
   until: number
 ): Promise<StampedRow[]> {
   // The limit is a subquery, which makes the planner favour a quick start. It then walks the index
-  // and never sorts the rest of the library, however small its statistics say that is.
+  // and never sorts the rest of the library, however small its statistics say that is. The index
+  // is partial, and `stamp > 0` repeats its condition.
   const { rows } = await sql<StampedRow>`
     select ${STORED_ROW}, stamp from (
       select *, sum(bytes) over (order by stamp rows unbounded preceding) - bytes as bytes_before

@@ -13,7 +13,7 @@ import { sql } from 'kysely'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
 import { keepEarlierNotes } from './earlierNotes.ts'
-import { readPosition } from './epoch.ts'
+import { readEpochAndHead } from './epoch.ts'
 import {
   readSizes,
   rowsWithIds,
@@ -40,7 +40,7 @@ export function push(db: Database, userId: string, pushed: unknown[]): Promise<P
 
     return {
       version: PROTOCOL_VERSION,
-      ...(await readPosition(tx, userId)),
+      ...(await readEpochAndHead(tx, userId)),
       serverTime: Date.now(),
       results: merged.results,
       written: { after: stampBefore, through: stampAfter }

@@ -2,7 +2,7 @@ import { SYNC_LIMITS } from '@cuepin/core'
 import type { Database } from '../database/database.ts'
 import type { Caller } from '../http/route.ts'
 import type { ChangeFeed } from './changeFeed.ts'
-import { readPosition } from './epoch.ts'
+import { readEpochAndHead } from './epoch.ts'
 
 /** The long poll. It holds no database connection while it waits. */
 export async function waitForChanges(
@@ -12,7 +12,8 @@ export async function waitForChanges(
   since: number
 ): Promise<boolean> {
   // A head behind the cursor counts too, since the pull then finds that the server was restored.
-  const hasChanges = async (): Promise<boolean> => (await readPosition(db, userId)).head !== since
+  const hasChanges = async (): Promise<boolean> =>
+    (await readEpochAndHead(db, userId)).head !== since
 
   const { promise: woken, resolve: wake } = Promise.withResolvers<void>()
   // Subscribed before the first look, so that no change can fall between the two.

@@ -63,7 +63,7 @@ export function mergePush(changes: (Envelope | Refusal)[], context: PushContext)
     results: checked.map((each) => (isRefusal(each) ? each : resultFor(each, rows))),
     answered,
     sideEffects,
-    earlierNotes: notesLeftOut([...context.stored, ...accepted], rows)
+    earlierNotes: supersededNotes([...context.stored, ...accepted], rows)
   }
 }
 
@@ -75,12 +75,12 @@ function mergeChange(
 ): CheckedChange | Refusal {
   const key = keyOf(change)
   const stored = rows.get(key)
-  const incoming = checkPayload(change, stored)
-  if (isRefusal(incoming)) return incoming
+  const checked = checkPayload(change, stored)
+  if (isRefusal(checked)) return checked
 
   // A full account can still delete, but cannot grow by the row that the deletion carries.
   const isFull = context.byteCount >= SYNC_LIMITS.bytesPerUser
-  if (isFull && change.op === 'delete') incoming.row = null
+  const incoming = isFull && change.op === 'delete' ? { ...checked, row: null } : checked
   const merged = mergeIncoming(stored, incoming, context.now)
 
   if (isFull && change.op === 'upsert' && !isEqual(merged, stored)) return refusal(TOO_MUCH_TEXT)
@@ -134,18 +134,18 @@ function hasFields(payload: Record<string, unknown>, fields: Record<string, unkn
 }
 
 /** The notes among these versions that their clip does not have now, unless it is erased. */
-function notesLeftOut(versions: (StoredRow | CheckedChange)[], rows: RowsByKey): EarlierNote[] {
+function supersededNotes(versions: (StoredRow | CheckedChange)[], rows: RowsByKey): EarlierNote[] {
   const notes: EarlierNote[] = []
   for (const version of versions) {
-    const clip = version.row
-    const current = rows.get(keyOf(version))?.row
-    if (!isClip(clip) || !isClip(current)) continue
+    const clip = clipOf(version)
+    const current = clipOf(rows.get(keyOf(version)))
+    if (!clip || !current) continue
     if (clip.note === '' || clip.note === current.note) continue
     notes.push({ clipId: clip.id, note: clip.note, writtenAt: clip.noteUpdatedAt })
   }
   return uniqBy(notes, ({ clipId, note }) => clipId + note)
 }
 
-function isClip(row: Row | null | undefined): row is Row<'clips'> {
-  return row != null && 'note' in row
+function clipOf(version: StoredRow | CheckedChange | undefined): Row<'clips'> | null {
+  return version?.table === 'clips' ? (version.row as Row<'clips'> | null) : null
 }

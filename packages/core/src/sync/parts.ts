@@ -47,33 +47,34 @@ export function withPartTimes<T extends Table>(
   sent: RowInput<T>,
   stored?: RowInput<T>
 ): Row<T> {
-  const { parts, unset } = describeTable(table)
-  const before: Partial<AnyRow> = stored ?? unset ?? {}
   const row: AnyRow = { ...sent }
   const areTimesStale = movedOnlyUpdatedAt(table, row)
 
-  for (const part of parts) {
-    const sentTime = row[part.timeField]
-    // Version 1 has a time for the note alone, which holds whatever `updatedAt` says.
-    const isOtherNote = part.name === 'note' && sentTime !== before[part.timeField]
-    if (sentTime !== undefined && (!areTimesStale || isOtherNote)) continue
-
-    if (!differs(part, row, before)) {
-      row[part.timeField] = timeOf(part, row)
-    } else if (stored && isBehind(table, part, row, stored)) {
-      // A tie, so that the stored part stays.
-      row[part.timeField] = timeOf(part, stored)
-    } else {
-      row[part.timeField] = sent.updatedAt
+  for (const part of describeTable(table).parts) {
+    if (row[part.timeField] === undefined || areTimesStale) {
+      row[part.timeField] = inferPartTime(table, part, sent, stored)
     }
   }
 
-  // A later `updatedAt` with nothing changed is how such a client brings a deleted row back.
+  // A later `updatedAt` with nothing changed is how a client without part times undeletes a row.
   const isLater = stored !== undefined && sent.updatedAt > stored.updatedAt
   if (isLater && isDeletable(table) && movedOnlyUpdatedAt(table, row)) {
     row.keptUpdatedAt = sent.updatedAt
   }
-  return finished(table, row)
+  return withUpdatedAt(table, row)
+}
+
+function inferPartTime(table: Table, part: Part, sent: AnyRow, stored?: AnyRow): number {
+  const before: Partial<AnyRow> = stored ?? describeTable(table).unset ?? {}
+  const sentTime = sent[part.timeField]
+  // Version 1 has a time for the note alone, which holds whatever `updatedAt` says.
+  if (part.name === 'note' && sentTime !== undefined && sentTime !== before[part.timeField]) {
+    return sentTime
+  }
+  if (!differs(part, sent, before)) return timeOf(part, sent)
+  // The stored part's own time makes a tie, so that part stays.
+  if (stored && isBehind(table, part, sent, stored)) return timeOf(part, stored)
+  return sent.updatedAt
 }
 
 /**
@@ -99,7 +100,7 @@ export function mergeRows<T extends Table>(table: T, stored: Row<T>, incoming: R
     if (timeOf(part, incoming) <= timeOf(part, stored)) continue
     for (const field of [...part.fields, part.timeField]) merged[field] = from[field]
   }
-  return finished(table, merged)
+  return withUpdatedAt(table, merged)
 }
 
 /** A person's edit, which moves the times of the parts that it changes. Null if it changes none. */
@@ -112,7 +113,7 @@ export function editRow<T extends Table>(
   const edited: AnyRow = { ...withOwnTimes(table, row), ...fields }
   const changed = describeTable(table).parts.filter((part) => differs(part, edited, row))
   for (const { timeField } of changed) edited[timeField] = timeAfter(row.updatedAt, now)
-  return changed.length > 0 ? finished(table, edited) : null
+  return changed.length > 0 ? withUpdatedAt(table, edited) : null
 }
 
 /** Fills in those of these fields that nobody has given yet. Null if there are none. */
@@ -130,10 +131,13 @@ export function fillInRow<T extends Table>(
     for (const field of part.fields) filled[field] = offered[field]
     filled[part.timeField] = FILLED_IN
   }
-  return gaps.length > 0 ? finished(table, filled) : null
+  return gaps.length > 0 ? withUpdatedAt(table, filled) : null
 }
 
-/** A row keeps the times that it has: a later `updatedAt` is that of a part from a newer version. */
+/**
+ * Adds only the times that the row lacks. Its `updatedAt` may be later than all of the others, when a
+ * newer app has edited a part that this one does not know, and they must not count as stale then.
+ */
 function withOwnTimes<T extends Table>(table: T, row: RowInput<T>): AnyRow {
   return { ...withPartTimes(table, row), ...row }
 }
@@ -142,7 +146,7 @@ function differs(part: Part, first: Partial<AnyRow>, second: Partial<AnyRow>): b
   return part.fields.some((field) => first[field] !== second[field])
 }
 
-function finished<T extends Table>(table: T, row: AnyRow): Row<T> {
+function withUpdatedAt<T extends Table>(table: T, row: AnyRow): Row<T> {
   row.updatedAt = latestTime(table, row)
   return row as Row<T>
 }

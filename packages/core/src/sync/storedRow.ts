@@ -58,7 +58,8 @@ export function mergeIncoming(
     const clamped = clampTimes(table, incoming.row, clamping)
     row = row ? mergeRows(table, row, clamped) : clamped
   }
-  const wasLiving = isLiving(table, row, tombstone)
+  // A deletion carries its row, which may hold an edit that overrules an earlier deletion.
+  const livesWithoutThisDeletion = isLiving(table, row, tombstone)
   if (incoming.tombstone) {
     const clamped = clampTimes(table, incoming.tombstone, clamping)
     tombstone = tombstone ? mergeTombstones(table, tombstone, clamped) : clamped
@@ -66,8 +67,7 @@ export function mergeIncoming(
 
   const merged = { table, rowId, row, tombstone, deletedAt: null, futureTimes }
   if (isLiving(table, row, tombstone)) return merged
-  // This includes a deleted row that the deletion's own edit would have brought back.
-  if (wasLiving || !stored) return { ...merged, deletedAt: now }
+  if (livesWithoutThisDeletion || !stored) return { ...merged, deletedAt: now }
   // A late copy of a row that was deleted for good must not put it back among the recently deleted.
   const wasErased = stored.row === null
   return { ...merged, row: wasErased ? null : row, deletedAt: stored.deletedAt }

@@ -29,7 +29,10 @@ const VIDEO_PARTS = {
   correctedUploadedOn: ['correctedUploadedOn']
 } satisfies Record<string, (keyof YouTubeVideo)[]>
 
-/** Every kind of row that syncs. None names its user: that is whose library it is in. */
+/**
+ * Every kind of row that syncs. None names its user: that is whose library it is in. The part `kept`
+ * has no fields. Undo, Restore and pasting words move its time, which overrules a deletion.
+ */
 const SYNCED_TABLES = {
   settings: defineTable({
     version: 1,

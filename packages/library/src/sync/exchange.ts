@@ -4,15 +4,16 @@ import { fillSpokenWords } from '../transcripts/fillSpokenWords.ts'
 import { postponeDueEntries } from './backoff.ts'
 import { nextBatch, refuseEntries, type OutboxEntry } from './outbox.ts'
 import { readProgress } from './progress.ts'
-import type { Run } from './remote.ts'
+import type { RunContext } from './remote.ts'
 import { storePullReply, storePushReply } from './storeReply.ts'
 
 /** Sends this device's changes and brings in everyone else's, until neither side has any left. */
-export async function exchange(run: Run): Promise<void> {
+export async function exchange(run: RunContext): Promise<void> {
   // Only a reply can tell whether the server is new enough to be pushed to.
   const { serverVersion } = await run.store.database.read(readProgress)
-  if (serverVersion < PROTOCOL_VERSION) await countingAttempt(run, pullPages(run))
+  if (serverVersion < PROTOCOL_VERSION) await backOffOnFailure(run, pullPages(run))
 
+  // A pull can fill the outbox again, when it meets a restored server or brings a transcript.
   do {
     try {
       await pushOutbox(run)
@@ -22,21 +23,20 @@ export async function exchange(run: Run): Promise<void> {
       throw error
     }
     await pullChanges(run)
-    // A pull that meets a restored server, or brings a transcript, fills the outbox again.
   } while ((await readBatch(run, 1)).length > 0)
 }
 
-async function pushOutbox(run: Run): Promise<void> {
+async function pushOutbox(run: RunContext): Promise<void> {
   let batchSize = SYNC_LIMITS.changesPerPush
   while (true) {
     const batch = await readBatch(run, batchSize)
     if (batch.length === 0) return
     try {
       const changes = batch.map(({ change }) => change)
-      const reply = await countingAttempt(run, run.api.push({ changes }, run.signal))
+      const reply = await backOffOnFailure(run, run.api.push({ changes }, run.signal))
       await storePushReply(run, batch, reply)
     } catch (error) {
-      if (!isRefusal(error)) throw error
+      if (!isRefusedRequest(error)) throw error
       // A proxy in front of the server may allow less than the server does.
       if (error.status === 413 && batch.length > 1) batchSize = Math.ceil(batch.length / 2)
       else await refuseBatch(run, batch, error.message)
@@ -44,7 +44,7 @@ async function pushOutbox(run: Run): Promise<void> {
   }
 }
 
-async function pullChanges(run: Run): Promise<void> {
+async function pullChanges(run: RunContext): Promise<void> {
   await pullPages(run)
   await linkAfterPull(run.store)
 
@@ -52,31 +52,37 @@ async function pullChanges(run: Run): Promise<void> {
   if (await fillSpokenWords(database, device)) announce('sync')
 }
 
-async function pullPages(run: Run): Promise<void> {
+async function pullPages(run: RunContext): Promise<void> {
   const pull = (since: number): Promise<PullReply> => run.api.pull({ since }, run.signal)
   const { since } = await run.store.database.read(readProgress)
 
-  let page: PullReply | null = await pull(since)
-  while (page) {
+  let page = await pull(since)
+  while (true) {
     // Fetching a page takes about as long as storing one, so the next is fetched meanwhile.
-    const next: Promise<PullReply> | null = page.hasMore ? pull(page.since) : null
-    const [wasStored]: [boolean, unknown] = await Promise.all([storePullReply(run, page), next])
-    page = await (wasStored ? next : pull(0))
+    const fetching = page.hasMore ? pull(page.since) : null
+    const [outcome, nextPage] = await Promise.all([storePullReply(run, page), fetching])
+    if (outcome === 'serverRestored') page = await pull(0)
+    else if (nextPage) page = nextPage
+    else return
   }
 }
 
-function readBatch({ store }: Run, most: number): Promise<OutboxEntry[]> {
-  return store.database.read((sqlite) => nextBatch(sqlite, most, store.device.now()))
+function readBatch({ store }: RunContext, limit: number): Promise<OutboxEntry[]> {
+  return store.database.read((sqlite) => nextBatch(sqlite, limit, store.device.now()))
 }
 
-async function refuseBatch({ store }: Run, batch: OutboxEntry[], reason: string): Promise<void> {
+async function refuseBatch(
+  { store }: RunContext,
+  batch: OutboxEntry[],
+  reason: string
+): Promise<void> {
   const ids = batch.map(({ id }) => id)
   await store.database.write((sqlite) => refuseEntries(sqlite, ids, reason))
   store.announce('sync')
 }
 
 /** If the request that the outbox waits for fails, its entries use up an attempt and back off. */
-async function countingAttempt<Reply>(run: Run, request: Promise<Reply>): Promise<Reply> {
+async function backOffOnFailure<Reply>(run: RunContext, request: Promise<Reply>): Promise<Reply> {
   const { database, device, announce } = run.store
   try {
     return await request
@@ -90,14 +96,14 @@ async function countingAttempt<Reply>(run: Run, request: Promise<Reply>): Promis
 }
 
 /** No answer or a 5xx. Being stopped, going offline and waiting for the server's update are not. */
-function isWorthRetrying({ signal, network }: Run, error: unknown): boolean {
+function isWorthRetrying({ signal, network }: RunContext, error: unknown): boolean {
   if (signal.aborted || !network.isOnline() || !(error instanceof ApiError)) return false
   if (error.code === 'server-too-old') return false
   return error.status === null || error.status >= 500
 }
 
 /** A 4xx fails the rows that were sent. After a 401 they wait for the next sign-in. */
-function isRefusal(error: unknown): error is ApiError {
+function isRefusedRequest(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.status === null) return false
   return error.status < 500 && error.status !== 401
 }

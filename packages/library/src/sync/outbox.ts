@@ -11,7 +11,7 @@ export const DELETION_HOLD_MS = UNDO_MS + 2000
 
 export const MAX_ATTEMPTS = 8
 
-/** Keeps a push within the 1 MiB that nginx allows by default. A larger row goes alone. */
+/** Keeps a push within the 1 MiB that nginx allows by default. */
 const BATCH_BYTES = 768 * 1024
 
 export const IS_FAILED = `(refusal IS NOT NULL OR attempts >= ${MAX_ATTEMPTS})`
@@ -42,15 +42,19 @@ export async function queueChanges(
   )
 }
 
-/** The oldest entries that are due, as many as fit in one push. */
-export async function nextBatch(sqlite: Sqlite, most: number, now: number): Promise<OutboxEntry[]> {
+/** The oldest entries that are due, as many as fit in one push. The first goes however large it is. */
+export async function nextBatch(
+  sqlite: Sqlite,
+  limit: number,
+  now: number
+): Promise<OutboxEntry[]> {
   const rows = await sqlite.query<Omit<Change, 'payload'> & { id: number; payload: string }>(
     `SELECT id, "table", rowId, op, payload FROM (
        SELECT id, bytes, sum(bytes) OVER (ORDER BY id) AS total FROM (
          SELECT id, octet_length(payload) AS bytes FROM outbox
          WHERE ${IS_SENDABLE} AND max(nextTryAt, heldUntil) <= ? ORDER BY id LIMIT ?)
      ) JOIN outbox USING (id) WHERE total <= max(bytes, ${BATCH_BYTES}) ORDER BY id`,
-    [now, most]
+    [now, limit]
   )
   return rows.map(({ id, table, rowId, op, payload }) => ({
     id,

@@ -7,16 +7,17 @@ export interface Network {
   subscribe: (listener: () => void) => () => void
 }
 
+/** The server, and the network that leads to it. */
 export interface Remote {
   api: SyncApi
   network: Network
 }
 
-/** What the push and the pull of one run share. */
-export interface Run extends Remote {
+/** What the push and the pull of one sync run share. */
+export interface RunContext extends Remote {
   store: Store
   signal: AbortSignal
   /** By this device's clock. */
   startedAt: number
-  onClips: (count: number) => void
+  countReceivedClips: (count: number) => void
 }

@@ -19,11 +19,11 @@ export interface SyncStatus {
   lastSyncedAt: number | null
 }
 
-/** Which entries a run sends: `all` ends their backoffs, and `due` leaves them to wait. */
-type Entries = 'all' | 'due'
+/** Which outbox entries a run sends: `all` ends their backoffs, and `due` leaves them to wait. */
+type RunScope = 'all' | 'due'
 
 interface WaitingRun {
-  entries: Entries
+  scope: RunScope
   done: Promise<void>
 }
 
@@ -31,7 +31,7 @@ interface WaitingRun {
 export interface Runner {
   status: StoreApi<SyncStatus>
   /** However many calls come during a run, one more run follows it. Never rejects. */
-  run: (entries: Entries) => Promise<void>
+  run: (scope: RunScope) => Promise<void>
   /** Ends the run in flight, and the one that waits for it. */
   cancel: () => void
   betweenRuns: <Result>(work: () => Promise<Result>) => Promise<Result>
@@ -55,19 +55,19 @@ export async function createRunner(
   let controller = new AbortController()
   let waiting: WaitingRun | null = null
 
-  function run(entries: Entries): Promise<void> {
+  function run(scope: RunScope): Promise<void> {
     const { signal } = controller
-    waiting ??= { entries, done: oneAtATime.runExclusive(() => startWaitingRun(signal)) }
-    if (entries === 'all') waiting.entries = 'all'
+    waiting ??= { scope, done: oneAtATime.runExclusive(() => startWaitingRun(signal)) }
+    if (scope === 'all') waiting.scope = 'all'
     return waiting.done
   }
 
   async function startWaitingRun(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return
-    const entries = waiting?.entries
+    const scope = waiting?.scope
     waiting = null
-    // The next network starts with no failures, since its first request often fails too.
     if (!remote.network.isOnline()) {
+      // The first request on a new network often fails, and should then get the shortest backoff.
       return status.setState({ phase: 'offline', problem: null, failures: 0 })
     }
 
@@ -75,9 +75,9 @@ export async function createRunner(
     try {
       await database.write(async (sqlite) => {
         await shortenOverlongWaits(sqlite, device.now())
-        if (entries === 'all') await endBackoffs(sqlite)
+        if (scope === 'all') await endBackoffs(sqlite)
       })
-      await exchange({ ...remote, store, signal, startedAt: device.now(), onClips })
+      await exchange({ ...remote, store, signal, startedAt: device.now(), countReceivedClips })
       await succeed()
     } catch (error) {
       if (signal.aborted) status.setState({ phase: 'idle' })
@@ -85,7 +85,7 @@ export async function createRunner(
     }
   }
 
-  function onClips(count: number): void {
+  function countReceivedClips(count: number): void {
     status.setState(({ receivedClips }) => ({ receivedClips: receivedClips + count }))
   }
 
@@ -94,15 +94,16 @@ export async function createRunner(
     await database.write((sqlite) => saveProgress(sqlite, finished))
     runAgainIn((await database.read(nextDueAt)) - device.now())
     status.setState({ phase: 'idle', problem: null, failures: 0, ...finished })
-    // A search catches up for itself, and would report the same failure.
+    // The next search updates the index too, and reports the error if that fails again.
     catchUpIndex(database).catch(() => {})
   }
 
   async function fail(error: unknown): Promise<void> {
-    // An entry keeps its own time. One that is due already met this failure, and waits with the run.
     const dueInMs = (await database.read(nextDueAt).catch(() => Infinity)) - device.now()
     const failures = status.getState().failures + 1
-    runAgainIn(Math.min(backoffMs(failures), dueInMs > 0 ? dueInMs : Infinity))
+    // An entry that falls due during the backoff is sent on time. One that is due now has just
+    // failed, and running for it at once would never stop.
+    runAgainIn(dueInMs > 0 ? Math.min(dueInMs, backoffMs(failures)) : backoffMs(failures))
     const phase = remote.network.isOnline() ? 'failing' : 'offline'
     status.setState({ phase, problem: describeError(error), failures })
   }

@@ -20,20 +20,26 @@ import {
   type OutboxEntry
 } from './outbox.ts'
 import { readProgress, saveProgress } from './progress.ts'
-import type { Run } from './remote.ts'
-import { noteReturns } from './tombstones.ts'
+import type { RunContext } from './remote.ts'
+import { recordOverruledDeletions } from './tombstones.ts'
 
 const ROWS_AT_ONCE = 500
 
+type Outcome = 'stored' | 'serverRestored'
+
+/** What every reply says about the server. */
+type ServerState = Pick<PullReply, 'version' | 'epoch' | 'head' | 'serverTime'>
+
 /** Settles each entry of a batch by the server's answer to it. */
 export async function storePushReply(
-  run: Run,
+  run: RunContext,
   batch: OutboxEntry[],
   reply: PushReply
 ): Promise<void> {
-  const { results, written } = reply
-  // The head before this push is the one that shows whether the server has lost changes.
-  await storeReply(run, { ...reply, head: written.after }, async (sqlite) => {
+  const { version, epoch, serverTime, results, written } = reply
+  // Only the head from before this push can show that the server has lost changes.
+  const server = { version, epoch, serverTime, head: written.after }
+  await storeReply(run, server, async (sqlite) => {
     const acceptedIds: number[] = []
     const changes: Change[] = []
     for (const [index, { id, change }] of batch.entries()) {
@@ -43,9 +49,12 @@ export async function storePushReply(
         continue
       }
       acceptedIds.push(id)
-      if (result.outcome === 'merged') changes.push(result.change)
-      // A deleted row was only hidden until now.
-      else if (change.op === 'delete') changes.push(change)
+      if (result.outcome === 'merged') {
+        changes.push(result.change)
+      } else if (change.op === 'delete') {
+        // The deleted row was only hidden until now, and applying the deletion removes it.
+        changes.push(change)
+      }
     }
     await clearEntries(sqlite, acceptedIds)
     await applyServerChanges(sqlite, changes)
@@ -57,26 +66,27 @@ export async function storePushReply(
   run.store.announce('sync')
 }
 
-/** Stores a page with its cursor. False if the server was restored, so that the pull starts over. */
-export async function storePullReply(run: Run, page: PullReply): Promise<boolean> {
-  const wasStored = await storeReply(run, page, async (sqlite) => {
+/** Stores a page with its cursor. If the server was restored, the pull must start over instead. */
+export async function storePullReply(run: RunContext, page: PullReply): Promise<Outcome> {
+  const outcome = await storeReply(run, page, async (sqlite) => {
     await applyServerChanges(sqlite, page.changes)
     await saveProgress(sqlite, { since: page.since })
   })
-  if (wasStored && page.changes.length > 0) {
+  if (outcome === 'stored' && page.changes.length > 0) {
     run.store.announce('sync')
-    run.onClips(page.changes.filter(({ table, op }) => table === 'clips' && op === 'upsert').length)
+    const clips = page.changes.filter(({ table, op }) => table === 'clips' && op === 'upsert')
+    run.countReceivedClips(clips.length)
   }
-  return wasStored
+  return outcome
 }
 
-/** Takes the server's version of each row, unless it has an entry: the reply to that settles it. */
+/** Takes the server's version of each row. One that waits in the outbox is settled by its push. */
 export async function applyServerChanges(sqlite: Sqlite, changes: Change[]): Promise<void> {
   if (changes.length === 0) return
   const taken = await withoutQueuedRows(sqlite, changes)
   await applyChanges(sqlite, taken)
   const living = taken.filter(({ table, op }) => op === 'upsert' && isDeletable(table))
-  await noteReturns(
+  await recordOverruledDeletions(
     sqlite,
     living.map(({ rowId }) => rowId)
   )
@@ -84,29 +94,33 @@ export async function applyServerChanges(sqlite: Sqlite, changes: Change[]): Pro
 
 /** Stores a reply in one transaction. Nothing is taken from a server that is older or restored. */
 async function storeReply(
-  { store, signal, startedAt }: Run,
-  reply: PushReply | PullReply,
+  { store, signal, startedAt }: RunContext,
+  { version: serverVersion, epoch, head, serverTime }: ServerState,
   storeRows: Work<void>
-): Promise<boolean> {
+): Promise<Outcome> {
   if (signal.aborted) throw new Error('The run was stopped')
-
-  const { epoch, serverTime, version: serverVersion } = reply
   if (serverVersion < PROTOCOL_VERSION) {
     await store.database.write((sqlite) => saveProgress(sqlite, { serverVersion }))
     throw serverTooOld()
   }
 
-  const receivedAt = store.device.now()
+  // The server read its clock at some time during this run, so the true offset lies in this range.
+  const leastOffsetMs = serverTime - store.device.now()
+  const greatestOffsetMs = serverTime - startedAt
+
   return store.database.write(async (sqlite) => {
     const known = await readProgress(sqlite)
-    const isRestored = (known.epoch !== null && known.epoch !== epoch) || known.since > reply.head
-    // The server read its clock at some time during this run. The offset changes only as far as
-    // that proves it wrong, or a slow reply would set a right clock back.
-    const atMost = Math.min(known.clockOffsetMs, serverTime - startedAt)
-    const clockOffsetMs = Math.max(atMost, serverTime - receivedAt)
+    // An offset inside the range stays as it is, so that a slow reply cannot set a right clock back.
+    const clockOffsetMs = Math.max(leastOffsetMs, Math.min(known.clockOffsetMs, greatestOffsetMs))
     await saveProgress(sqlite, { epoch, serverVersion, clockOffsetMs })
-    await (isRestored ? queueEverything(sqlite) : storeRows(sqlite))
-    return !isRestored
+
+    const isNewEpoch = known.epoch !== null && known.epoch !== epoch
+    if (isNewEpoch || known.since > head) {
+      await queueEverything(sqlite)
+      return 'serverRestored'
+    }
+    await storeRows(sqlite)
+    return 'stored'
   })
 }
 

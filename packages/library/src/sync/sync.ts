@@ -47,8 +47,8 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
   const subscriptions: (() => void)[] = []
   const isStarted = (): boolean => subscriptions.length > 0
   let retryTimer: ReturnType<typeof setTimeout> | undefined
-  /** Null while the app is not on screen. */
-  let watching: AbortController | null = null
+  let isOnScreen = false
+  let watching: AbortController | undefined
 
   function runAgainIn(ms: number): void {
     clearTimeout(retryTimer)
@@ -56,10 +56,10 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
     retryTimer = setTimeout(() => void runner.run('due'), Math.max(ms, 0))
   }
 
-  function restartWatching(isVisible = watching !== null): void {
+  function restartWatching(): void {
     watching?.abort()
-    watching = isVisible ? new AbortController() : null
-    if (!watching || !isStarted() || !remote.network.isOnline()) return
+    if (!isOnScreen || !isStarted() || !remote.network.isOnline()) return
+    watching = new AbortController()
     void watchServer(store, remote, runner, watching.signal)
   }
 
@@ -92,7 +92,10 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
     status: runner.status,
     start,
     stop,
-    setVisible: restartWatching,
+    setVisible: (isVisible) => {
+      isOnScreen = isVisible
+      restartWatching()
+    },
     run: () => runner.run('all'),
     runDue: () => runner.run('due'),
     flush: async () => {

@@ -40,8 +40,8 @@ export async function forgetTombstones(sqlite: Sqlite, ids: string[]): Promise<v
   await sqlite.query(`DELETE FROM tombstones WHERE id IN ${LIST}`, [JSON.stringify(ids)])
 }
 
-/** Sync has brought these rows. Any that this device had deleted is noted, for a screen to tell of. */
-export async function noteReturns(sqlite: Sqlite, ids: string[]): Promise<void> {
+/** Drops the tombstones of rows that are back, and records those that this device had deleted. */
+export async function recordOverruledDeletions(sqlite: Sqlite, ids: string[]): Promise<void> {
   await sqlite.query(
     `INSERT OR IGNORE INTO overruledDeletions SELECT id FROM tombstones WHERE isOwn AND id IN ${LIST}`,
     [JSON.stringify(ids)]

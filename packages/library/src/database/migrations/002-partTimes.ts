@@ -1,4 +1,4 @@
-import { addSyncedColumns, TIME, type NewColumn } from './addSyncedColumns.ts'
+import { addSyncedColumns, PART_TIME_TYPE, type NewColumn } from './addSyncedColumns.ts'
 
 const FIRST_RANK: NewColumn = ['sortRank', `TEXT NOT NULL DEFAULT ''`, `'a0'`]
 
@@ -28,33 +28,33 @@ export const PART_TIMES = `
   ${TOMBSTONES}
   ${WHOLE_DELETIONS}
   ${addSyncedColumns('settings', [
-    ['bubbleEnabledUpdatedAt', TIME, 'updatedAt'],
-    ['bubbleSizeUpdatedAt', TIME, 'updatedAt'],
-    ['defaultLengthUpdatedAt', TIME, 'updatedAt'],
-    ['preRollUpdatedAt', TIME, 'updatedAt']
+    ['bubbleEnabledUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['bubbleSizeUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['defaultLengthUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['preRollUpdatedAt', PART_TIME_TYPE, 'updatedAt']
   ])}
   ${addSyncedColumns('videos', [
-    ['linkUpdatedAt', TIME, 'iif(youtubeVideoId IS NULL, 0, updatedAt)'],
-    ['titleUpdatedAt', TIME, `iif(title = '', 0, updatedAt)`],
-    ['channelUpdatedAt', TIME, `iif(channel = '', 0, updatedAt)`],
-    ['durationUpdatedAt', TIME, 'iif(durationMs IS NULL, 0, updatedAt)'],
-    ['uploadedOnUpdatedAt', TIME, 'iif(uploadedOn IS NULL, 0, updatedAt)']
+    ['linkUpdatedAt', PART_TIME_TYPE, 'iif(youtubeVideoId IS NULL, 0, updatedAt)'],
+    ['titleUpdatedAt', PART_TIME_TYPE, `iif(title = '', 0, updatedAt)`],
+    ['channelUpdatedAt', PART_TIME_TYPE, `iif(channel = '', 0, updatedAt)`],
+    ['durationUpdatedAt', PART_TIME_TYPE, 'iif(durationMs IS NULL, 0, updatedAt)'],
+    ['uploadedOnUpdatedAt', PART_TIME_TYPE, 'iif(uploadedOn IS NULL, 0, updatedAt)']
   ])}
   ${addSyncedColumns('boards', [
     FIRST_RANK,
-    ['nameUpdatedAt', TIME, 'updatedAt'],
-    ['colorUpdatedAt', TIME, 'updatedAt'],
-    ['placeUpdatedAt', TIME, 'updatedAt'],
-    ['keptUpdatedAt', TIME, '0']
+    ['nameUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['colorUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['placeUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['keptUpdatedAt', PART_TIME_TYPE, '0']
   ])}
   ${addSyncedColumns('clips', [
     FIRST_RANK,
     ['sortOrder', 'INTEGER NOT NULL DEFAULT 0', 'createdAt'],
-    ['rangeUpdatedAt', TIME, 'updatedAt'],
-    ['boardUpdatedAt', TIME, 'updatedAt'],
-    ['placeUpdatedAt', TIME, '0'],
-    ['videoUpdatedAt', TIME, 'updatedAt'],
-    ['keptUpdatedAt', TIME, '0']
+    ['rangeUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['boardUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['placeUpdatedAt', PART_TIME_TYPE, '0'],
+    ['videoUpdatedAt', PART_TIME_TYPE, 'updatedAt'],
+    ['keptUpdatedAt', PART_TIME_TYPE, '0']
   ])}
   CREATE INDEX clipsInBoardOrder ON clips (boardId, sortOrder, sortRank, id) WHERE deletedAt IS NULL;
   ALTER TABLE syncProgress ADD COLUMN serverVersion INTEGER NOT NULL DEFAULT 1;

@@ -1,4 +1,4 @@
-import { addSyncedColumns, TIME } from './addSyncedColumns.ts'
+import { addSyncedColumns, PART_TIME_TYPE } from './addSyncedColumns.ts'
 
 const hasClips = (video: string): string =>
   `EXISTS (SELECT 1 FROM clips WHERE videoId = ${video}.id AND deletedAt IS NULL)`
@@ -33,26 +33,26 @@ export const YOUTUBE_VIDEOS = `
     correctedChannel TEXT,
     correctedUploadedOn TEXT,
     updatedAt INTEGER NOT NULL,
-    titleUpdatedAt ${TIME},
-    channelUpdatedAt ${TIME},
-    durationUpdatedAt ${TIME},
-    uploadedOnUpdatedAt ${TIME},
-    correctedTitleUpdatedAt ${TIME},
-    correctedChannelUpdatedAt ${TIME},
-    correctedUploadedOnUpdatedAt ${TIME}
+    titleUpdatedAt ${PART_TIME_TYPE},
+    channelUpdatedAt ${PART_TIME_TYPE},
+    durationUpdatedAt ${PART_TIME_TYPE},
+    uploadedOnUpdatedAt ${PART_TIME_TYPE},
+    correctedTitleUpdatedAt ${PART_TIME_TYPE},
+    correctedChannelUpdatedAt ${PART_TIME_TYPE},
+    correctedUploadedOnUpdatedAt ${PART_TIME_TYPE}
   );
   CREATE INDEX youtubeVideosByYoutubeId ON youtubeVideos (youtubeVideoId);
   CREATE INDEX youtubeVideosByTitle ON youtubeVideos (title, channel);
 
   ${addSyncedColumns('videos', [
     ['origin', `TEXT NOT NULL DEFAULT ''`, `iif(${HAS_TWO_LINKS}, 'clip', 'unknown')`],
-    ['originUpdatedAt', TIME, `iif(${HAS_TWO_LINKS}, updatedAt, 0)`],
+    ['originUpdatedAt', PART_TIME_TYPE, `iif(${HAS_TWO_LINKS}, updatedAt, 0)`],
     ['correctedTitle', 'TEXT', 'NULL'],
-    ['correctedTitleUpdatedAt', TIME, '0'],
+    ['correctedTitleUpdatedAt', PART_TIME_TYPE, '0'],
     ['correctedChannel', 'TEXT', 'NULL'],
-    ['correctedChannelUpdatedAt', TIME, '0'],
+    ['correctedChannelUpdatedAt', PART_TIME_TYPE, '0'],
     ['correctedUploadedOn', 'TEXT', 'NULL'],
-    ['correctedUploadedOnUpdatedAt', TIME, '0']
+    ['correctedUploadedOnUpdatedAt', PART_TIME_TYPE, '0']
   ])}
 
   -- The server's own migration cannot have seen a mistake that was made here after it ran.

@@ -1,4 +1,4 @@
-import { addSyncedColumns, TIME } from './addSyncedColumns.ts'
+import { addSyncedColumns, PART_TIME_TYPE } from './addSyncedColumns.ts'
 
 export const TRANSCRIPTS = `
   CREATE TABLE transcripts (
@@ -28,5 +28,5 @@ export const TRANSCRIPTS = `
   );
 
   ${addSyncedColumns('summaries', [['wordsHash', 'TEXT', 'NULL']])}
-  ${addSyncedColumns('spokenWords', [['clearedAt', TIME, '0']])}
+  ${addSyncedColumns('spokenWords', [['clearedAt', PART_TIME_TYPE, '0']])}
 `

@@ -1,7 +1,6 @@
 import { describeTable, type Table } from '@cuepin/core'
 
-/** The type of a column that holds a part's time. */
-export const TIME = 'INTEGER NOT NULL DEFAULT 0'
+export const PART_TIME_TYPE = 'INTEGER NOT NULL DEFAULT 0'
 
 /** `value` is the SQL that gives the column its value in the rows that are there already. */
 export type NewColumn = [name: string, type: string, value: string]
