@@ -1,6 +1,5 @@
 import { createBackups, type Backups } from './backup/backups.ts'
 import { createBoards, type Boards } from './boards/boards.ts'
-import { createAddManyClips, type AddManyClips } from './clips/addManyClips.ts'
 import { createClipEdits, type ClipEdits } from './clips/clipEdits.ts'
 import { createClipLinks, type ClipLinks } from './clips/clipLinks.ts'
 import { createClipReads, type ClipReads } from './clips/clipReads.ts'
@@ -30,7 +29,7 @@ export interface LibraryOptions extends Remote {
 
 /** One person's clips on one device. Input that breaks a rule is refused with an `InputError`. */
 export interface Library {
-  clips: ClipReads & ClipEdits & ClipLinks & AddManyClips
+  clips: ClipReads & ClipEdits & ClipLinks
   videos: Videos & VideoList
   missingTitles: MissingTitles
   transcripts: Transcripts
@@ -67,8 +66,7 @@ export async function openLibrary({
     clips: {
       ...createClipReads(store),
       ...createClipEdits(store),
-      ...createClipLinks(store),
-      ...createAddManyClips(store)
+      ...createClipLinks(store)
     },
     videos: { ...createVideos(store), ...createVideoList(store) },
     missingTitles,

@@ -1,7 +1,17 @@
-import { placeBetween, type Place } from '@cuepin/core'
-import { takeWhile } from 'es-toolkit'
-import { selectRows } from './database/rows.ts'
+// The order of the boards, and of the clips on each board.
+import {
+  createPacer,
+  editRow,
+  placeAt,
+  placeBetween,
+  type Place,
+  type RowInput
+} from '@cuepin/core'
+import { chunk, takeWhile } from 'es-toolkit'
+import { rowsById, selectRows } from './database/rows.ts'
 import type { Edit } from './edit.ts'
+
+const CLIPS_PER_WRITE = 50
 
 export interface PlacedRow extends Place {
   id: string
@@ -48,4 +58,35 @@ export async function endOfBoard({ sqlite, now }: Edit, boardId: string | null):
     [boardId]
   )
   return Math.max(now, (last?.sortOrder ?? 0) + 1)
+}
+
+/** Gives these clips the places from `firstPlace` on. */
+export type PlaceClips = (ids: string[], firstPlace: number) => Promise<void>
+
+export async function placeClips(edit: Edit, ids: string[], firstPlace: number): Promise<void> {
+  const clips = await rowsById(edit.sqlite, 'clips', ids)
+  const placed: RowInput<'clips'>[] = []
+  for (const [index, id] of ids.entries()) {
+    const clip = clips.get(id)
+    const changed = clip && editRow('clips', clip, placeAt(firstPlace + index), edit.now)
+    if (changed) placed.push(changed)
+  }
+  await edit.save('clips', placed)
+}
+
+/** Puts a whole board in the order of `ids`. `onProgress` is told 0 to 1. */
+export async function arrangeClips(
+  { boards }: { boards: { placeClips: PlaceClips } },
+  ids: string[],
+  onProgress?: (done: number) => void
+): Promise<void> {
+  const pace = createPacer()
+  let count = 0
+  for (const batch of chunk(ids, CLIPS_PER_WRITE)) {
+    onProgress?.(count / ids.length)
+    // Places start at 1, because 0 stands for a clip that has none.
+    await boards.placeClips(batch, count + 1)
+    count += batch.length
+    await pace()
+  }
 }

@@ -1,13 +1,9 @@
 import { z } from 'zod'
 import { positionSchema } from '../model/fields.ts'
-import {
-  durationsAgree,
-  videoSchema,
-  youtubeVideoIdSchema,
-  type VideoFacts
-} from '../model/video.ts'
+import { videoSchema, youtubeVideoIdSchema, type VideoFacts } from '../model/video.ts'
 import { foldText } from '../text/fold.ts'
 import type { TranscriptLine } from '../transcripts/lines.ts'
+import { durationsAgree } from '../videos/compareVideos.ts'
 
 export const videoSearchSchema = videoSchema.pick({ title: true, channel: true, durationMs: true })
 

@@ -1,6 +1,7 @@
 import { lowerCase, sumBy } from 'es-toolkit'
 import { z } from 'zod'
 import { InputError } from '../errors.ts'
+import type { Video } from '../model/video.ts'
 import { createPacer } from '../pacer.ts'
 import { describeTable, TABLES, type RowInput, type Table } from '../sync/tables.ts'
 import {
@@ -11,7 +12,6 @@ import {
   type Backup
 } from './backupFile.ts'
 import { decodeUtf8, outlineOf } from './outline.ts'
-import { upgradeVideos } from './upgradeVideos.ts'
 
 /** A file that the person chose. Its size is known before it is read. */
 export interface ChosenFile {
@@ -106,6 +106,29 @@ function checkVideos({ videos, clips }: Backup): void {
   const videoIds = new Set(videos.map(({ id }) => id))
   const orphan = clips.findIndex(({ videoId }) => !videoIds.has(videoId))
   if (orphan >= 0) throw damagedRow('clips', orphan, 'Its video is missing')
+}
+
+/**
+ * In 0.1.0, which wrote version 1, correcting a wrong link left one title on two rows with
+ * different links. Such rows get the origin 'clip', as they do in a library's own migration, so
+ * that they show YouTube's title and no new capture joins them.
+ */
+async function upgradeVideos(videos: Video[]): Promise<void> {
+  const pace = createPacer()
+  const linkedByNames = new Map<string, Video[]>()
+  for (const video of videos) {
+    if (!video.youtubeVideoId) continue
+    const names = `${video.title}\n${video.channel}`
+    const group = linkedByNames.get(names) ?? []
+    group.push(video)
+    linkedByNames.set(names, group)
+    await pace()
+  }
+
+  for (const group of linkedByNames.values()) {
+    const hasTwoLinks = group.some((video) => video.youtubeVideoId !== group[0]?.youtubeVideoId)
+    if (hasTwoLinks) for (const video of group) video.origin = 'clip'
+  }
 }
 
 function parseJson(text: string): unknown {

@@ -1,8 +1,14 @@
 import { parse } from '@retorquere/bibtex-parser'
 import { describe, expect, test } from 'vitest'
 import { anotherVideo, awkwardLines, fullClip, lecture } from '../../test/fullClip.ts'
-import { citeMoment, citeVideo, quoteClip, referenceList } from './citeInStyle.ts'
-import { asHtml, asPlainText } from './styledText.ts'
+import {
+  asHtml,
+  asPlainText,
+  citeMoment,
+  citeVideo,
+  quoteClip,
+  referenceList
+} from './citeInStyle.ts'
 
 const link = 'https://www.youtube.com/watch?v=Qw8_zX-41aB'
 const references = (style, facts) => [citeVideo({ ...lecture, ...facts }, style)]

@@ -1,13 +1,12 @@
-import { sortBy } from 'es-toolkit'
+import { escape, sortBy } from 'es-toolkit'
 import { fileName, type OutputFile } from '../exports/files.ts'
 import type { FullClip } from '../model/fullClip.ts'
 import { createPacer } from '../pacer.ts'
 import { onOneLine } from '../text/characters.ts'
-import { titleSortKey } from '../text/titleSortKey.ts'
+import { titleSortKey } from '../text/fold.ts'
 import type { ShownVideo } from '../videos/shownVideo.ts'
 import { bibtex } from './bibtex.ts'
-import { asPlainText, type StyledText } from './styledText.ts'
-import { apa, chicago, mla } from './styles.ts'
+import { apa, chicago, mla, type StyledText } from './styles.ts'
 
 const STYLES = { 'APA 7': apa, 'MLA 9': mla, Chicago: chicago, BibTeX: bibtex }
 
@@ -59,4 +58,17 @@ export function quoteClip(clip: FullClip, style: CitationStyle): string {
   const words = onOneLine(clip.spokenWords?.text ?? '')
   const moment = citeMoment(clip, style)
   return STYLES[style].quote?.(words, moment) ?? `“${words}” ${moment}`
+}
+
+export function asPlainText(paragraphs: StyledText[]): string {
+  return paragraphs.map((runs) => runs.map(({ text }) => text).join('')).join('\n\n')
+}
+
+/** For the clipboard, so that a word processor keeps the italics. */
+export function asHtml(paragraphs: StyledText[]): string {
+  const lines = paragraphs.map((runs) =>
+    runs.map(({ text, isItalic }) => (isItalic ? `<i>${escape(text)}</i>` : escape(text))).join('')
+  )
+  // A single one is pasted into the paragraph that the person is writing.
+  return lines.map((line) => (lines.length > 1 ? `<p>${line}</p>` : line)).join('')
 }

@@ -4,7 +4,9 @@ import type { ShownVideo } from '../videos/shownVideo.ts'
 import { formatPaddedTime, formatTime } from '../time/formatTime.ts'
 import { formatRange, type TimeRange } from '../time/range.ts'
 import { formatUploadDate } from '../time/uploadDate.ts'
-import type { StyledText } from './styledText.ts'
+
+/** Text in which some runs are italic, as citation styles want. */
+export type StyledText = { text: string; isItalic?: boolean }[]
 
 export interface Style {
   /** The video's entry in a reference list. */

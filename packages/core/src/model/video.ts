@@ -93,11 +93,3 @@ export function correctionsOf(row: Corrections): Corrections {
   const { correctedTitle, correctedChannel, correctedUploadedOn } = row
   return { correctedTitle, correctedChannel, correctedUploadedOn }
 }
-
-/** Channels reuse titles, so two known durations that are further apart mean two videos. */
-export const DURATION_TOLERANCE_MS = 2000
-
-export function durationsAgree(firstMs: number | null, secondMs: number | null): boolean {
-  if (firstMs === null || secondMs === null) return true
-  return Math.abs(firstMs - secondMs) <= DURATION_TOLERANCE_MS
-}

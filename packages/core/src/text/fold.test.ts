@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest'
-import { foldText } from './fold.ts'
+import { describe, expect, test } from 'vitest'
+import { foldText, titleSortKey } from './fold.ts'
 
 test.each([
   ['Crème Brûlée', 'creme brulee'],
@@ -38,4 +38,23 @@ test.each([
   ['किताब', 'कताब']
 ])('%s is not found by typing %s', (stored, typed) => {
   expect(foldText(stored)).not.toContain(foldText(typed))
+})
+
+describe('in the order of titles,', () => {
+  function expectInOrder(titles) {
+    const keys = titles.map(titleSortKey)
+    expect(keys.toSorted()).toEqual(keys)
+  }
+
+  test('the marks before a title do not count', () => {
+    expectInOrder(['Algae', '"Big" waves', '[Live] Tides', '@ocean', '¿Qué es?', '🌊 Surf', 'Zinc'])
+  })
+
+  test('numbers are in the order of their values', () => {
+    expectInOrder(['Lecture 2', 'Lecture 10'])
+  })
+
+  test('a title of nothing but marks keeps them', () => {
+    expect(titleSortKey('???')).toBe('???')
+  })
 })

@@ -80,3 +80,12 @@ export function foldText(text: string): string {
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA))
     .normalize('NFC')
 }
+
+const LEADING_PUNCTUATION = /^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u
+
+/** Puts titles in the order of an index: "¿Qué?" under Q, and "Lecture 2" before "Lecture 10". */
+export function titleSortKey(title: string): string {
+  return foldText(title)
+    .replace(LEADING_PUNCTUATION, '')
+    .replace(/\d+/g, (digits) => digits.padStart(6, '0'))
+}

@@ -1,7 +1,7 @@
+import { derivedId } from '../model/ids.ts'
 import { pastedText, type SpokenWords } from '../model/spokenWords.ts'
 import { isSamePassage, type Passage, type Summary } from '../model/summary.ts'
 import type { TimeRange } from '../time/range.ts'
-import { derivedId } from '../videos/derivedId.ts'
 
 interface ClipWithWords extends TimeRange {
   video: { youtubeVideoId: string | null }

@@ -1,8 +1,7 @@
 import { takeWhile } from 'es-toolkit'
 import { onOneLine } from '../text/characters.ts'
 import { withWesternDigits } from '../text/fold.ts'
-import { CLOCK, clockMs } from './clock.ts'
-import { spokenText } from './cues.ts'
+import { CLOCK, clockMs, spokenText } from './cues.ts'
 import type { TranscriptLine } from './lines.ts'
 import { findLabelLanguage, withoutLabel } from './timeLabels.ts'
 

@@ -1,6 +1,5 @@
 import type { TimeRange } from '../time/range.ts'
-import { CLOCK, clockMs } from './clock.ts'
-import type { Cue } from './cues.ts'
+import { CLOCK, clockMs, type Cue } from './cues.ts'
 
 const TIMING = new RegExp(String.raw`^(${CLOCK})\s*-->\s*(${CLOCK})`)
 const COUNTER = /^\d+$/

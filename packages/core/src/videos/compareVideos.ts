@@ -1,8 +1,16 @@
-import { DURATION_TOLERANCE_MS, type VideoFacts } from '../model/video.ts'
+import type { VideoFacts } from '../model/video.ts'
 import { onOneLine } from '../text/characters.ts'
 import { foldText } from '../text/fold.ts'
 
 type Names = Pick<VideoFacts, 'title' | 'channel'>
+
+/** Channels reuse titles, so two known durations that are further apart mean two videos. */
+export const DURATION_TOLERANCE_MS = 2000
+
+export function durationsAgree(firstMs: number | null, secondMs: number | null): boolean {
+  if (firstMs === null || secondMs === null) return true
+  return Math.abs(firstMs - secondMs) <= DURATION_TOLERANCE_MS
+}
 
 /** Whether two titles or channels read the same to a person. A blank one matches nothing. */
 export function isSameName(first: string, second: string): boolean {

@@ -9,10 +9,9 @@ import {
 import type { Sqlite } from '../database/database.ts'
 import { columnsOf, selectRows } from '../database/rows.ts'
 import type { Edit } from '../edit.ts'
-import { moveRow } from '../places.ts'
+import { moveRow, placeClips, type PlaceClips } from '../places.ts'
 import type { Store } from '../store.ts'
 import { releaseDeletions } from '../sync/outbox.ts'
-import { placeClips, type PlaceClips } from './clipOrder.ts'
 
 export interface CountedBoard extends Board {
   clipCount: number

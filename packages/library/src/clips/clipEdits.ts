@@ -7,6 +7,7 @@ import {
   rangeProblem,
   type Clip,
   type Row,
+  type RowInput,
   type TimeRange,
   type VideoFacts
 } from '@cuepin/core'
@@ -26,11 +27,20 @@ export interface NewClip extends Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boar
   video: VideoFacts
 }
 
+export interface ClipBatch {
+  clips: Pick<NewClip, 'video' | 'startMs' | 'endMs' | 'note'>[]
+  boardId: string | null
+  /** How many clips of the same import come after this batch. */
+  laterCount: number
+}
+
 export type ClipFields = Partial<Pick<Clip, 'startMs' | 'endMs' | 'note' | 'boardId'>>
 
 export interface ClipEdits {
   /** Gives the new clip's id. */
   add: (clip: NewClip) => Promise<string>
+  /** One transaction of `importClips`. Gives the new clips' ids. */
+  addMany: (batch: ClipBatch) => Promise<string[]>
   /**
    * Pass only the fields that the person changed. If the clip was deleted elsewhere while they
    * typed, it comes back as they last saw it.
@@ -50,6 +60,7 @@ export interface ClipEdits {
 export function createClipEdits(store: Store): ClipEdits {
   return {
     add: (clip) => store.edit((edit) => addClip(edit, clip)),
+    addMany: (batch) => store.edit((edit) => addBatch(edit, batch)),
     edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
     pasteSpokenWords: async (id, text) => {
       // Reading a long transcript takes a while, and no capture may have to wait for it.
@@ -74,6 +85,31 @@ async function addClip(edit: Edit, { video, ...clip }: NewClip): Promise<string>
   const place = placeAt(await endOfBoard(edit, clip.boardId))
   await edit.save('clips', [{ ...clip, ...row, ...place, id, videoId }])
   return id
+}
+
+async function addBatch(edit: Edit, { clips, boardId, laterCount }: ClipBatch): Promise<string[]> {
+  const firstPlace = await endOfBoard(edit, boardId)
+  const videoIds = new Map<string, string>()
+  const rows: RowInput<'clips'>[] = []
+
+  for (const [index, { video, ...clip }] of clips.entries()) {
+    const key = JSON.stringify(video)
+    const videoId = videoIds.get(key) ?? (await findOrAddVideo(edit, video, 'manual'))
+    videoIds.set(key, videoId)
+    // Each clip is a millisecond older than the next, so that sorting by date keeps the list's order.
+    const createdAt = edit.now - laterCount - (clips.length - 1 - index)
+    const row = { ...edit.newRow(), createdAt }
+    rows.push({
+      ...clip,
+      ...row,
+      ...placeAt(firstPlace + index),
+      videoId,
+      boardId,
+      source: 'manual'
+    })
+  }
+  await edit.save('clips', rows)
+  return rows.map(({ id }) => id)
 }
 
 async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise<void> {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { serverAnswering } from '../test/localServer.ts'
-import { createTitleLookUp } from './oembed.ts'
+import { createTitleLookUp, downloadPicture } from './titlesAndThumbnails.ts'
 
 test("a look-up gives the video's title and channel", async () => {
   const { serverUrl } = await serverAnswering(200, {
@@ -23,3 +23,13 @@ test.each([401, 403, 404, 200, 'hang up'])(
     expect(await createTitleLookUp(serverUrl)('Qw8_zX-41aB')).toBeNull()
   }
 )
+
+test('a picture becomes an address that holds its bytes', async () => {
+  const { serverUrl } = await serverAnswering(200, 'é!')
+  expect(await downloadPicture(serverUrl)).toBe('data:image/jpeg;base64,w6kh')
+})
+
+test.each([404, 'hang up'])('an answer of %s gives no picture', async (status) => {
+  const { serverUrl } = await serverAnswering(status, '')
+  expect(await downloadPicture(serverUrl)).toBeNull()
+})
