@@ -3,12 +3,6 @@ import { onOneLine, storableText } from '../text/characters.ts'
 import { withoutInvisibles } from '../text/fold.ts'
 import type { ShownVideo } from '../videos/shownVideo.ts'
 
-export interface TextFile {
-  name: string
-  mimeType: string
-  text: string
-}
-
 export type FilePart = string | Uint8Array<ArrayBuffer>
 
 /** A file whose parts are made one by one as they are written, so that it is never whole in memory. */

@@ -7,7 +7,7 @@ import { inSpokenOrder, type TranscriptLine } from './lines.ts'
 import { isSubtitleFile, subtitleCues } from './subtitleFile.ts'
 
 /** The words of one video: about 24 hours of speech. */
-export const MAX_TRANSCRIPT_LENGTH = 1_500_000
+const MAX_TRANSCRIPT_LENGTH = 1_500_000
 
 /** Automatic VTT times each word and repeats each line, which makes it ten times its words. */
 export const MAX_TRANSCRIPT_FILE_BYTES = 20_000_000
@@ -21,15 +21,10 @@ function transcriptTooLong(): InputError {
  * Reads a transcript that was copied from YouTube, or an SRT or VTT file, into its lines in spoken
  * order. Text with no times gives none.
  */
-export function readTranscript(text: string): TranscriptLine[] {
-  return inSpokenOrder([...eachTranscriptLine(text)])
-}
-
-/** The same lines one by one, as they are written, for a caller that must pause in a long text. */
-export function eachTranscriptLine(text: string): Iterable<TranscriptLine> {
+export async function readTranscript(text: string): Promise<TranscriptLine[]> {
   if (text.length > MAX_TRANSCRIPT_FILE_BYTES) throw transcriptTooLong()
   const rows = rowsOf(text)
-  return isSubtitleFile(rows) ? linesOfCues(subtitleCues(rows)) : copiedLines(rows)
+  return collectLines(isSubtitleFile(rows) ? linesOfCues(subtitleCues(rows)) : copiedLines(rows))
 }
 
 export function rowsOf(text: string): string[] {

@@ -1,10 +1,9 @@
 import {
-  collectLines,
-  eachTranscriptLine,
   editRow,
   InputError,
   placeAt,
   rangeProblem,
+  readTranscript,
   type Clip,
   type Row,
   type RowInput,
@@ -64,7 +63,7 @@ export function createClipEdits(store: Store): ClipEdits {
     edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
     pasteSpokenWords: async (id, text) => {
       // Reading a long transcript takes a while, and no capture may have to wait for it.
-      const lines = await collectLines(eachTranscriptLine(text))
+      const lines = await readTranscript(text)
       await store.edit(async (edit) => pasteSpokenWords(edit, await getClip(edit, id), text, lines))
     },
     move: (ids, boardId) =>

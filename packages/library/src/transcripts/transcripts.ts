@@ -1,8 +1,7 @@
 import {
-  collectLines,
-  eachTranscriptLine,
   InputError,
   linesInRange,
+  readTranscript,
   timeAfter,
   type TimedLine,
   type TimeRange,
@@ -48,7 +47,7 @@ export function createTranscripts(store: Store): Transcripts {
     },
 
     paste: async (youtubeVideoId, text) => {
-      const lines = await collectLines(eachTranscriptLine(text))
+      const lines = await readTranscript(text)
       if (lines.length === 0) {
         const message =
           'That has no timed lines. Copy the transcript with its times, or use an SRT or VTT file.'
