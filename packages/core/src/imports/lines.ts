@@ -22,12 +22,25 @@ export interface Line {
 const LONGEST_LINE = 30_000
 const CHUNK_LENGTH = 2000
 
+/** The properties at the top of a note, between two lines of "---". */
 const FRONT_MATTER = /^--- *\r?\n([^]{0,10000}?)\n--- *\r?(?:\n|$)/
+/** A link, a macro, a fence, bold text, a time as code, a heading, a table or front matter. */
 const MARKDOWN_SIGNS = /\]\(|\{\{|```|\*\*\S|`\d|^#{1,6} |^\| |^--- *\n\w+:/m
+/** HTML that is dropped. Anything else in angle brackets may be the person's own words. */
 const FORMATTING_TAG = /^<(?:!--|\/?(?:[abisu]|em|strong|del|mark|span|img|div|p)\b)/i
+/**
+ * Logseq writes `{{video address}}` above its times, and each time as `{{youtube-timestamp 75}}`.
+ */
 const LOGSEQ_VIDEO = /\{\{(?:video|youtube) +([^\s}]+) *\}\}/
 const LOGSEQ_TIME = /\{\{(?:youtube|video)-timestamp +([\d:.]+) *\}\}/g
 const LOGSEQ_BOOKKEEPING = /^(?:(?:id|collapsed):: |:LOGBOOK:|CLOCK: |:END:)/
+
+/** Obsidian's callouts are quotes that start with their kind, such as "[!note]". */
+const CALLOUT_START = /^> \[![\w-]+\][+-]?/
+/** A still from the video, which can be in the line as a very long address. */
+const EMBEDDED_PICTURE = /!\[[^\]]{0,200}\]\(data:[^)]*\)?/g
+/** Any address on YouTube but a thumbnail's. */
+const VIDEO_ADDRESS = /youtu\.be\/|youtube\.com\/(?!vi\/)/
 
 const markdownReader = once(() => {
   // In people's notes an indented line is nested, and "[1:20]: words" is a time with its note.
@@ -73,10 +86,7 @@ export function* markdownLines(sourceLines: Iterable<Line>): Iterable<Line> {
       chunk = ''
     }
     if (/^\s*```[^`]*$/.test(text)) isInFence = !isInFence
-    // Obsidian's callouts start with their kind, such as "[!note]".
-    const words = text.replace(/^> \[![\w-]+\][+-]?/, '>')
-    // A still from the video can be in the line as a very long address.
-    chunk += `${words.replace(/!\[[^\]]{0,200}\]\(data:[^)]*\)?/g, '')}\n`
+    chunk += `${text.replace(CALLOUT_START, '>').replace(EMBEDDED_PICTURE, '')}\n`
   }
   yield* chunkLines(chunk, 1)
 }
@@ -121,7 +131,7 @@ function inlineText({ children }: Token): string {
     } else if (type === 'image') {
       // Obsidian shows a video's player where its link is written as a picture.
       const address = String(token.attrGet('src'))
-      if (/youtu\.be\/|youtube\.com\/(?!vi\/)/.test(address)) text += address
+      if (VIDEO_ADDRESS.test(address)) text += address
     }
   }
   return text
@@ -136,9 +146,12 @@ export function* withoutLogseqSyntax(lines: Iterable<Line>): Iterable<Line> {
 
     const text = line.text
       .replace(macro ?? '', '')
-      .replace(LOGSEQ_TIME, (_, time: string) =>
-        time.includes(':') ? `[${time}]` : `[${formatExactTime(Math.round(Number(time) * 1000))}]`
-      )
+      .replace(LOGSEQ_TIME, (_, time: string) => `[${asClockTime(time)}]`)
     yield { ...line, text }
   }
+}
+
+/** Logseq writes a time either as seconds or as a clock shows it. */
+function asClockTime(time: string): string {
+  return time.includes(':') ? time : formatExactTime(Math.round(Number(time) * 1000))
 }

@@ -1,7 +1,21 @@
-import { isTimed, timedLinks, unflatten, type ScannedLine } from './timedLine.ts'
+import {
+  AFTER_A_TIME,
+  BEFORE_A_TIME,
+  HAS_WORDS,
+  isTimed,
+  linkBehind,
+  scanLine,
+  timedLinks,
+  type ScannedLine
+} from './scanLine.ts'
+import type { Span, TimeInLine } from './timesInLine.ts'
 
 /** How far down the list's next time is looked for. */
 const LINES_AHEAD = 3
+
+export function linesBelow(lines: ScannedLine[], index: number): ScannedLine[] {
+  return lines.slice(index + 1, index + 1 + LINES_AHEAD)
+}
 
 /**
  * Settles what one line leaves open by looking at the others. Afterwards each clip has a line of its
@@ -25,9 +39,10 @@ function joinStartsAndEnds(lines: ScannedLine[]): ScannedLine[] {
 
 /** Two rising times stand side by side. Three in a row are three moments. */
 function hasStartAndEnd({ text, times }: ScannedLine): boolean {
-  if (times.length < 2) return false
   const [start, end, third] = times
-  if (start?.endMs !== null || end?.endMs !== null || end.startMs <= start.startMs) return false
+  if (!start || !end) return false
+  const isEitherARange = start.endMs !== null || end.endMs !== null
+  if (isEitherARange || end.startMs <= start.startMs) return false
   const isThirdBeside = third !== undefined && text.slice(end.to, third.from).trim() === ''
   return text.slice(start.to, end.from).trim() === '' && !isThirdBeside
 }
@@ -57,10 +72,55 @@ function splitFlattened(lines: ScannedLine[]): ScannedLine[] {
     return line.times.length >= (isWholeList ? 2 : 3)
   }
 
-  return lines.flatMap((line) => (holdsSeveralClips(line) ? unflatten(line) : line))
+  return lines.flatMap((line) => (holdsSeveralClips(line) ? splitAtEntries(line) : line))
 }
 
-/** "2:10 AM radio" has no time of day if 2:10 lies between the times above and below it. */
+/** A line that holds a whole list, as a line for each entry. Any other line comes back alone. */
+function splitAtEntries(line: ScannedLine): ScannedLine[] {
+  const { text } = line
+  const entries = findEntries(line)
+  if (entries.length === 0) return [line]
+
+  const hasWordsFirst = !line.first && HAS_WORDS.test(text.slice(0, entries[0]?.from))
+  const areTimesLast = hasWordsFirst && !HAS_WORDS.test(text.slice(entries.at(-1)?.to))
+  const cuts = [0, ...entries.map(({ from, to }) => (areTimesLast ? to : from))]
+  return cuts.map((cut, index) => {
+    const piece = text.slice(cut, cuts[index + 1])
+    const separator = areTimesLast ? AFTER_A_TIME : BEFORE_A_TIME
+    return scanLine({ ...line, text: piece.replace(separator, '') })
+  })
+}
+
+/** Where each entry has its timed link, or else its time. Empty if they are too few for a list. */
+function findEntries(line: ScannedLine): Span[] {
+  const links = timedLinks(line)
+  if (links.length > 1) {
+    return links.map((link) => {
+      const label = line.times.find((time) => linkBehind(time, line) === link)
+      return { from: (label ?? link).from, to: link.to }
+    })
+  }
+
+  const rising = risingTimes(line.times)
+  // Two rising times can also be a time and a verse, unless they start from 0:00 or follow a link.
+  const isSurelyAList = rising[0]?.startMs === 0 || line.links[0]?.from === 0
+  const fewestEntries = isSurelyAList ? 2 : 3
+  return rising.length >= fewestEntries ? rising : []
+}
+
+/** The times that rise from one to the next. A verse among them breaks the order, and is left out. */
+function risingTimes(times: TimeInLine[]): TimeInLine[] {
+  const rising: TimeInLine[] = []
+  for (const [index, time] of times.entries()) {
+    const previousMs = rising.at(-1)?.startMs ?? -1
+    const nextMs = times[index + 1]?.startMs ?? Infinity
+    const overshoots = nextMs > previousMs && time.startMs > nextMs
+    if (time.startMs > previousMs && !overshoots) rising.push(time)
+  }
+  return rising
+}
+
+/** In "2:10 AM radio", 2:10 is a time in the video if it lies between those above and below it. */
 function acceptTimesThatFit(lines: ScannedLine[]): ScannedLine[] {
   const accepted: ScannedLine[] = []
   let aboveMs = Infinity
@@ -74,11 +134,14 @@ function acceptTimesThatFit(lines: ScannedLine[]): ScannedLine[] {
 }
 
 function nextStartMs(lines: ScannedLine[], index: number): number {
-  const below = lines.slice(index + 1, index + 1 + LINES_AHEAD)
-  return below.find(({ first }) => first)?.first?.startMs ?? -Infinity
+  const next = linesBelow(lines, index).find(({ first }) => first)
+  return next?.first?.startMs ?? -Infinity
 }
 
-/** Where words and bare times alternate to the end, starting with words, each pair is swapped. */
+/**
+ * Some lists put each note on the line above its time. Where words and bare times alternate like
+ * that to the end, at least twice, each pair is swapped.
+ */
 function moveNotesBelowTimes(lines: ScannedLine[]): ScannedLine[] {
   const filled = lines.filter(({ text }) => text.trim() !== '')
   const start = filled.findIndex(isTimed) - 1

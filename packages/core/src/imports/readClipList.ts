@@ -25,6 +25,14 @@ const HEAD_LENGTH = 20_000
 /** Add Clip and the share target take no longer text as a link. */
 const LONGEST_LINK_TEXT = 10_000
 
+const STARTS_AS_BACKUP = /^\s*\{\s*"format":\s*"cuepin-backup"/
+/** An object, or a list of objects. */
+const STARTS_AS_JSON = /^\s*(?:\[\s*)?\{\s*["}]/
+/** A heading, front matter, a list, a table, a comment or a fence. */
+const STARTS_AS_MARKDOWN = /^(?:#{1,6} |---|[-*|] |<!--|```)/
+/** Its group is all that follows a YouTube link at the start of a text. */
+const AFTER_LEADING_LINK = /^\s*\S*youtu\S*\s([^]*)/
+
 /**
  * Reads a list of times, Markdown notes, a spreadsheet, or a file from LosslessCut, YiNote or
  * Cuepin. Throws an `InputError` with the cause if it holds no clip.
@@ -62,15 +70,15 @@ export async function readListFile(file: ChosenFile & { name?: string }): Promis
 export function holdsClipList(text: string): boolean {
   if (text.length > LONGEST_LINK_TEXT) return true
   // A title before a link may look like a time, but a time after the link is meant as one.
-  const afterLink = /^\s*\S*youtu\S*\s([^]*)/.exec(text)?.[1] ?? ''
+  const afterLink = AFTER_LEADING_LINK.exec(text)?.[1] ?? ''
   return countClips(text) > 1 || countClips(withoutLinks(afterLink)) > 0
 }
 
 function countClips(text: string): number {
   try {
+    const { clips } = readClipList(text)
     // Some apps share a link twice in one text.
-    return uniqBy(readClipList(text).clips, (clip) => `${clip.youtubeVideoId} ${clip.startMs}`)
-      .length
+    return uniqBy(clips, (clip) => `${clip.youtubeVideoId} ${clip.startMs}`).length
   } catch {
     return 0
   }
@@ -79,7 +87,8 @@ function countClips(text: string): number {
 function* readInSteps(input: string, fileName: string, list: ClipList): ReadingSteps {
   checkSize(input.length)
   // Empty lines at the top go, and so does a byte-order mark.
-  let text = input.slice(input.lastIndexOf('\n', input.search(/\S/)) + 1).replace(/^\ufeff/, '')
+  const firstLineStart = input.lastIndexOf('\n', input.search(/\S/)) + 1
+  let text = input.slice(firstLineStart).replace(/^\ufeff/, '')
   // Old Mac programs end a line with "\r" alone. The readers deal with "\r\n" a line at a time,
   // because copying a whole long text would hold up the thread.
   if (!text.includes('\n')) text = text.replaceAll('\r', '\n')
@@ -92,16 +101,15 @@ function* readInSteps(input: string, fileName: string, list: ClipList): ReadingS
 function chooseReader(text: string, fileName: string, list: ClipList): ReadingSteps {
   const head = text.slice(0, HEAD_LENGTH).replaceAll('\r', '')
   if (head.includes('\0')) throw notText()
-  if (/^\s*\{\s*"format":\s*"cuepin-backup"/.test(head)) {
+  if (STARTS_AS_BACKUP.test(head)) {
     throw new InputError('backup', 'That is a Cuepin backup. Open it with Restore, in Settings')
   }
-  if (/^\s*(?:\[\s*)?\{\s*["}]/.test(head)) return readYiNote(text, list)
+  if (STARTS_AS_JSON.test(head)) return readYiNote(text, list)
 
   const isNamedAsSheet = /\.[ct]sv$/i.test(fileName)
   const isMarkdown = /\.(?:md|markdown)$/i.test(fileName) || looksLikeMarkdown(head)
   // A sheet's notes can hold Markdown, and Markdown can hold rows, so the first line tells them apart.
-  const startsAsMarkdown =
-    isMarkdown && !isNamedAsSheet && /^(?:#{1,6} |---|[-*|] |<!--|```)/.test(head)
+  const startsAsMarkdown = isMarkdown && !isNamedAsSheet && STARTS_AS_MARKDOWN.test(head)
   const sheet = startsAsMarkdown ? null : findSheet(head, isNamedAsSheet)
   if (sheet) return readSheet(text, sheet, list)
   if (isOwnMarkdown(head)) return readOwnMarkdown(text, list)
@@ -123,11 +131,10 @@ function whyNoClips({ unreadLines }: ClipList): InputError {
   if (refused?.reason === NOT_YOUTUBE) {
     return new InputError('not-youtube', 'The links in this list are not to YouTube videos')
   }
-  if (refused)
-    return new InputError(
-      'unreadable',
-      `Cuepin could not read “${refused.text}”. ${refused.reason}`
-    )
+  if (refused) {
+    const message = `Cuepin could not read “${refused.text}”. ${refused.reason}`
+    return new InputError('unreadable', message)
+  }
   return new InputError(
     'no-times',
     'There are no video times here. Each clip needs a line that starts with a time, such as 12:04, or a link with one'

@@ -14,8 +14,11 @@ import {
 import { markdownLines, plainLines, splitFrontMatter, type Line } from './lines.ts'
 import { findTimes } from './timesInLine.ts'
 
+/** "### 1:10–2:05", with or without a timed link. */
 const CLIP_HEADING = /^### (?:[\d:.]+–[\d:.]+|\[[\d:.]+–[\d:.]+\]\(https:\/\/youtu\.be\/\S+\)) *$/m
+/** Such as "**Summary:**". The spoken words' label is inside a quote. */
 const LABEL = new RegExp(`^(?:> )?${AFTER_THE_NOTE.source}`)
+/** The end of a byline such as "Harbour School · 5 March 2024". */
 const UPLOAD_DATE = /(?:^| · )\d\d? [A-Z][a-z]+ \d{4}$/
 
 const namesSchema = z.object({ title: z.string().optional(), channel: z.string().optional() })

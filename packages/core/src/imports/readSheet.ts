@@ -13,7 +13,7 @@ import {
   type ListedClip,
   type ReadingSteps
 } from './clipList.ts'
-import { findLayout, type SheetLayout } from './sheetLayout.ts'
+import { findSheetLayout, type SheetLayout } from './sheetLayout.ts'
 import {
   findDecimalSign,
   readSheetTime,
@@ -47,7 +47,7 @@ export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
     const rows = parseRows(head, delimiter, ROWS_SAMPLED).data.map((row) =>
       tidy(row.slice(0, MOST_COLUMNS))
     )
-    const layout = findLayout(rows)
+    const layout = findSheetLayout(rows)
     if (!layout || (!isNamedAsSheet && couldBeTimeList(head, delimiter, layout))) continue
 
     const cells = timeCells(rows.slice(layout.rowsAbove), layout)
@@ -60,8 +60,10 @@ export function findSheet(head: string, isNamedAsSheet: boolean): Sheet | null {
 
 /** "1:20, the knot, at last" is a line of a list, and so is a line that is indented with a tab. */
 function couldBeTimeList(head: string, delimiter: string, layout: SheetLayout): boolean {
-  const facts = [layout.link, layout.start, layout.end].filter((column) => column !== undefined)
-  if (layout.headings.length > 0 || facts.length > 1) return false
+  const knownColumns = [layout.link, layout.start, layout.end].filter(
+    (column) => column !== undefined
+  )
+  if (layout.headings.length > 0 || knownColumns.length > 1) return false
   if (delimiter === '\t') return /^\t/m.test(head)
   // Only a sheet starts with a quoted cell, or with one of LosslessCut's markers.
   return !/^(?:"|[\d.]+,,)/.test(head)
@@ -117,7 +119,7 @@ function addRow(row: string[], sheet: Sheet, list: ClipList): void {
 }
 
 function readRow(row: string[], sheet: Sheet): ListedClip {
-  const cells = tidy(withSpillJoined(row, sheet))
+  const cells = tidy(withLastNoteRejoined(row, sheet))
   const cellAt = (column = -1): string => cells[column] ?? ''
   const timeIn = (cell: string | undefined, column = -1): number | null =>
     cell ? readSheetTime(cell, sheet.headings[column] ?? '', sheet.decimalSign) : null
@@ -152,7 +154,7 @@ function readLinkCell(cell: string): { videoId: string; startMs: number | null }
 }
 
 /** A hand-written row has no quotation marks around a last note that has commas in it. */
-function withSpillJoined(row: string[], { width, notes, delimiter }: Sheet): string[] {
-  const spills = notes.includes(width - 1) && row.slice(width).some((cell) => cell.trim())
-  return spills ? [...row.slice(0, width - 1), row.slice(width - 1).join(delimiter)] : row
+function withLastNoteRejoined(row: string[], { width, notes, delimiter }: Sheet): string[] {
+  const isNoteSplit = notes.includes(width - 1) && row.slice(width).some((cell) => cell.trim())
+  return isNoteSplit ? [...row.slice(0, width - 1), row.slice(width - 1).join(delimiter)] : row
 }

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit'
+import { clipInLine } from './clipInLine.ts'
 import {
   addClip,
   addUnread,
@@ -10,16 +11,9 @@ import {
   type ReadingSteps
 } from './clipList.ts'
 import type { Line } from './lines.ts'
-import { normalizeLines } from './normalizeLines.ts'
-import {
-  clipInLine,
-  isTimed,
-  linkBehind,
-  scanLine,
-  wordsAround,
-  type ScannedLine
-} from './timedLine.ts'
-import { findTimePlace, timeAt } from './timePlace.ts'
+import { findListLayout } from './listLayout.ts'
+import { linesBelow, normalizeLines } from './normalizeLines.ts'
+import { isTimed, linkBehind, scanLine, wordsAround, type ScannedLine } from './scanLine.ts'
 
 export const TIME_IN_PROSE =
   'Its time may be a verse or a score. Put it where the other lines have theirs'
@@ -44,6 +38,7 @@ interface OpenClip {
 
 /** Reads a description, a comment or a page of notes: lines with a time or a timed link. */
 export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSteps {
+  // Scanning the lines is the first half of the progress, and making clips of them the second.
   const scanned: ScannedLine[] = []
   for (const line of source) {
     scanned.push(scanLine(line))
@@ -52,11 +47,11 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSt
   }
   const lines = normalizeLines(scanned)
   yield 0.5
-  const place = findTimePlace(lines)
-  const linksNameVideos = hasLinkOnEachLine(lines)
-  // Null below a video on another site.
+  const layout = findListLayout(lines)
+
+  // The video that a time with no link is in. It is null below a video on another site.
   let video: NamedVideo | null = { youtubeVideoId: onlyVideoNamed(lines) }
-  // From a link on a line of its own to its first time, links among words are only a description's.
+  // A pasted description lies between a video's link and its first time, and mentions other videos.
   let isInDescription = false
   let open: OpenClip | undefined
 
@@ -67,10 +62,8 @@ export function* readTimeList(source: Iterable<Line>, list: ClipList): ReadingSt
 
   for (const [index, line] of lines.entries()) {
     yield 0.5 + line.done / 2
-    const below = lines.slice(index + 1, index + 4)
-    const clip = headsAList(line, below)
-      ? null
-      : clipInLine(line, timeAt(place, line), linksNameVideos)
+    const below = linesBelow(lines, index)
+    const clip = headsAList(line, below) ? null : clipInLine(line, layout)
     if (!clip && open && continuesNote(line, open)) {
       open.clip.note += `\n${line.text.trim()}`
       continue
@@ -105,10 +98,6 @@ function whyNoTime({ times, timeOfDay }: ScannedLine): string {
 
 function linksToAnotherSite(line: ScannedLine): boolean {
   return line.times.some((time) => linkBehind(time, line)?.videoId === null)
-}
-
-function hasLinkOnEachLine(lines: ScannedLine[]): boolean {
-  return lines.filter(isTimed).every(({ links }) => links.some(({ videoId }) => videoId))
 }
 
 /** A text's one video also serves the times above its link. */

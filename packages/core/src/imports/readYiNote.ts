@@ -60,11 +60,12 @@ function pagesOf(text: string): unknown[] {
     )
   }
   const file = fileSchema.safeParse(json).data
-  if (!file)
+  if (!file) {
     throw new InputError(
       'foreign',
       'That JSON is not from YiNote, whose export is the one kind that Cuepin reads'
     )
+  }
   return file.data
 }
 

@@ -17,7 +17,10 @@ export interface SheetLayout {
   notes: number[]
 }
 
-/** A heading has the first of these meanings that it matches. */
+/**
+ * A heading has the first of these meanings that it matches. `other` comes first, so that a column
+ * such as "Start date" or "Video length" is left unread.
+ */
 const MEANINGS = {
   other: /\b(?:date|created|updated|saved|added|published|file ?name|video (?:length|duration))\b/,
   start: /\b(?:start|begin)|^(?:from|in|in ?point|time in)(?: m?s| sec\w*)?$/,
@@ -36,11 +39,16 @@ type Meaning = keyof typeof MEANINGS
 
 const LINK_CELL = /^(?:https?:\/\/|www\.|(?:m\.)?youtu)[^\s,;|]+$/i
 const VIDEO_ID_CELL = /^(?=.*[A-Za-z])[\w-]{11}$/
+/** "2:07" or "1:02:03.5". */
 const CLOCK_CELL = /^\d+(?::\d\d){1,2}(?:[.,]\d+)?$/
+/** A clock time or any number, such as "127", "8,5" or "8.5E+00". */
 const TIME_CELL = /^\d{1,7}(?:[:.,]\d{1,20}){0,3}(?:e[+-]\d\d?)?$/i
+/** Also "2m07s" and "2:07 - 2:19". */
+const TIME_OR_RANGE_CELL = /^\d[\d:.,hms –-]*$/
+const TIMED_LINK = /[?&#]t=/
 
 /** Works out the columns from a sheet's first rows. Null if these rows are no sheet of clips. */
-export function findLayout(rows: string[][]): SheetLayout | null {
+export function findSheetLayout(rows: string[][]): SheetLayout | null {
   const headerIndex = rows.findIndex(isHeader)
   const isAboveTheClips = headerIndex >= 0 && !rows.slice(0, headerIndex).some(holdsAClip)
   return isAboveTheClips ? layoutByHeader(rows, headerIndex) : layoutByContent(rows)
@@ -95,17 +103,16 @@ function layoutByHeader(rows: string[][], headerIndex: number): SheetLayout | nu
     named('link').find((column) => /link|url/i.test(header[column] ?? '')) ??
     [...named('time'), ...unnamed].find(holdsYouTubeLinks)
   // Prose above a list can pass for a header, but then no cell below it is a time or a link alone.
-  const isSheet = body
-    .flat()
-    .some((cell) => LINK_CELL.test(cell) || /^\d[\d:.,hms –-]*$/.test(cell))
+  const isSheet = body.flat().some((cell) => LINK_CELL.test(cell) || TIME_OR_RANGE_CELL.test(cell))
   if (!isSheet) return null
 
   const start = [...named('start'), ...named('time')].find((column) => column !== link)
   const [end] = named('end')
-  const hasStarts = start !== undefined || (link !== undefined && hasAny(body, link, /[?&#]t=/))
+  const hasStarts = start !== undefined || (link !== undefined && hasAny(body, link, TIMED_LINK))
   const timeColumns = hasStarts ? { start, end } : findUnnamedTimes(body, unnamed, end)
 
   const [channel] = named('channel')
+  // "Title" is the clip's own note, unless the sheet has a channel, or both links and notes.
   const isTitleOfVideo = channel !== undefined || (link !== undefined && named('note').length > 0)
   const [title] = [...named('videoTitle'), ...(isTitleOfVideo ? named('title') : [])]
   const notes = [...named('title'), ...named('note')].filter((column) => column !== title)
@@ -156,7 +163,8 @@ function layoutByContent(rows: string[][]): SheetLayout | null {
   const link = linkColumn ?? (startsWithId ? 0 : undefined)
   const times = columns.filter((column) => mostlyHolds(body, column, TIME_CELL))
   // LosslessCut leaves a start of zero empty.
-  if (times.join() === '1' && !hasAny(body, 0, /./) && link === undefined) times.unshift(0)
+  const hasOnlyEnds = times.length === 1 && times[0] === 1 && body.every(([cell]) => !cell)
+  if (hasOnlyEnds && link === undefined) times.unshift(0)
 
   const [start, end] = times
   if (start === undefined && link === undefined) return null

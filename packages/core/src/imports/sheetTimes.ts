@@ -35,7 +35,8 @@ export function findDecimalSign(cells: string[], delimiter: string): DecimalSign
   if (clear) return /,\d+$/.test(clear) ? ',' : '.'
 
   // Spreadsheets write semicolons between cells wherever a comma is the decimal sign.
-  const [usual, other] = delimiter === ';' ? ([',', '.'] as const) : (['.', ','] as const)
+  const usual = delimiter === ';' ? ',' : '.'
+  const other = delimiter === ';' ? '.' : ','
   return cells.some((cell) => cell.includes(other)) ? null : usual
 }
 

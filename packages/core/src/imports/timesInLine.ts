@@ -47,8 +47,10 @@ const TIME_OR_RANGE = new RegExp(
 
 /** How much is read on either side of a time, to tell what kind of time it is. */
 const CONTEXT_LENGTH = 20
+/** "pm", "o'clock", "Uhr" or a time zone. */
 const AFTER_A_TIME_OF_DAY =
   /^[ \u00a0\u202f]?(?:[ap]\.?m|[AP]\.?M|o['’]clock|Uhr|UTC|GMT|CES?T|[ECMP][SD]T)(?![A-Za-z])/
+/** "2027-01-08T", "8/1/2027 at " or "January 8, 2027 ". */
 const DATE_BEFORE =
   /(?:\d{4}[-/]\d\d?[-/]\d\d?|\d\d?[./]\d\d?[./]\d{4}|\d, \d{4})(?:T|,? (?:\w{2,3} )?)$/
 // A copied chat starts each message with "1/8/27, 14:02" or "[14:02, 08/01/2027]".
@@ -58,7 +60,10 @@ const CHAT_DATE_AFTER = /^, \d\d?[./]\d\d?[./]\d{2,4}\]/
 /** A link, and the brackets around it if it has both. */
 const LINK =
   /[(<](?:\w+:\/\/|www\.)[^\s<>()]+[)>]|(?:https?:\/\/|(?:www\.|m\.)?youtu(?:\.be|be\.com)\/)[^\s<>()[\]]+/gi
-/** Media Extended keeps the exact time, or a range, here. The `t=` before it is rounded. */
+/**
+ * Obsidian's Media Extended plug-in ends a link with the exact time or range, as in `#t=10,25.5`.
+ * The `t=` in the link's query is rounded.
+ */
 const MEDIA_FRAGMENT = /#t=([\d:.]*\d)(?:,([\d:.]*\d))?(?![\dhms])/
 
 export function findLinks(line: string): LinkInLine[] {
@@ -114,18 +119,6 @@ function withPlainDigits(line: string): string {
   return withWesternDigits(line).replace(/[０-９：\u00a0\u202f\u3000]/g, (wide) =>
     wide.normalize('NFKC')
   )
-}
-
-/** The times that rise from one to the next. A verse among them breaks the order, and is left out. */
-export function risingTimes(times: TimeInLine[]): TimeInLine[] {
-  const rising: TimeInLine[] = []
-  for (const [index, time] of times.entries()) {
-    const previousMs = rising.at(-1)?.startMs ?? -1
-    const nextMs = times[index + 1]?.startMs ?? Infinity
-    const overshoots = nextMs > previousMs && time.startMs > nextMs
-    if (time.startMs > previousMs && !overshoots) rising.push(time)
-  }
-  return rising
 }
 
 export function withoutLinks(text: string): string {
