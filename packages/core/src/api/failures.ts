@@ -26,8 +26,11 @@ export type FailureCode = keyof typeof FAILURES
 
 /** Takes any code, since a newer server may know failures that this app does not. */
 export function describeFailure(code: string | null): string {
-  const [, words] = Object.entries(FAILURES).find(([known]) => known === code) ?? []
-  return words ?? 'Something went wrong on the server.'
+  return isFailureCode(code) ? FAILURES[code] : 'Something went wrong on the server.'
+}
+
+function isFailureCode(code: string | null): code is FailureCode {
+  return code !== null && Object.hasOwn(FAILURES, code)
 }
 
 const STATUSES: Partial<Record<FailureCode, number>> = { 'no-words': 409, 'youtube-limit': 429 }

@@ -18,7 +18,7 @@ const MAX_ROWS = 1_000_000
 const BYTES_BETWEEN_PAUSES = 5000
 
 /**
- * Gives the file's JSON with `[start, end]`, the place of its bytes, in place of each row. Whether
+ * Gives the file's JSON with each row replaced by `[start, end]`, the range of its bytes. Whether
  * that is valid JSON is left to `JSON.parse`.
  */
 export async function outlineOf(

@@ -36,30 +36,30 @@ export async function readBackupFile(
   const bytes = await file.bytes()
   const pace = createPacer()
 
-  function pause(done: number): Promise<void> {
+  function reportAndPace(done: number): Promise<void> {
     onProgress?.(done)
     return pace()
   }
 
   // Finding the rows is the first half of the progress, and checking them the second.
-  const outline = parseOutline(await outlineOf(bytes, (done) => pause(done / 2)))
-  const rowCount = sumBy(TABLES, (table) => placesIn(outline, table).length)
+  const outline = parseOutline(await outlineOf(bytes, (done) => reportAndPace(done / 2)))
+  const rowCount = sumBy(TABLES, (table) => byteRangesOf(outline, table).length)
   const backup = emptyBackup()
   let rowsRead = 0
 
   for (const table of TABLES) {
     const rows: RowInput[] = backup[table]
     const ids = new Set<string>()
-    for (const place of placesIn(outline, table)) {
-      const row = checkRow(table, rows.length, valueAt(bytes, place))
+    for (const byteRange of byteRangesOf(outline, table)) {
+      const row = checkRow(table, rows.length, valueAt(bytes, byteRange))
       if (ids.has(row.id)) throw damagedRow(table, rows.length, 'An id appears twice')
       ids.add(row.id)
       rows.push(row)
       rowsRead++
-      await pause((1 + rowsRead / rowCount) / 2)
+      await reportAndPace((1 + rowsRead / rowCount) / 2)
     }
   }
-  checkVideos(backup)
+  checkClipsHaveVideos(backup)
   if (outline.version === 1) await upgradeVideos(backup.videos)
   return backup
 }
@@ -78,16 +78,16 @@ function parseOutline(text: string): Record<string, unknown> {
 }
 
 /** An older backup lacks the tables that came after it. */
-function placesIn(outline: Record<string, unknown>, table: Table): unknown[] {
-  const places = outline[table] ?? []
-  if (!Array.isArray(places)) throw damaged(`its ${lowerCase(table)} are not a list`)
-  return places
+function byteRangesOf(outline: Record<string, unknown>, table: Table): unknown[] {
+  const byteRanges = outline[table] ?? []
+  if (!Array.isArray(byteRanges)) throw damaged(`its ${lowerCase(table)} are not a list`)
+  return byteRanges
 }
 
 /** Anything in a list that is no object, such as a number, is in the outline as it is. */
-function valueAt(bytes: Uint8Array, place: unknown): unknown {
-  if (!Array.isArray(place)) return place
-  const [start, end] = place as [number, number]
+function valueAt(bytes: Uint8Array, byteRange: unknown): unknown {
+  if (!Array.isArray(byteRange)) return byteRange
+  const [start, end] = byteRange as [number, number]
   return parseJson(decodeUtf8(bytes, start, end))
 }
 
@@ -102,7 +102,7 @@ function checkRow(table: Table, index: number, value: unknown): RowInput {
   throw damagedRow(table, index, field ? `Its “${field}” is missing or wrong` : 'It is not a row')
 }
 
-function checkVideos({ videos, clips }: Backup): void {
+function checkClipsHaveVideos({ videos, clips }: Backup): void {
   const videoIds = new Set(videos.map(({ id }) => id))
   const orphan = clips.findIndex(({ videoId }) => !videoIds.has(videoId))
   if (orphan >= 0) throw damagedRow('clips', orphan, 'Its video is missing')

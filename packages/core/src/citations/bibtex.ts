@@ -37,9 +37,9 @@ export const bibtex: Style = {
     ]
     return [{ text: `@misc{${citationKey(video)},\n  ${fields.filter(Boolean).join(',\n  ')}\n}` }]
   },
-  moment: (video, { startMs, endMs }) =>
+  inText: (video, { startMs, endMs }) =>
     `\\cite[${formatTime(startMs)}--${formatTime(endMs)}]{${citationKey(video)}}`,
-  quote: (words, moment) => `\`\`${asLatex(words)}'' ${moment}`,
+  quote: (words, inText) => `\`\`${asLatex(words)}'' ${inText}`,
   sortedBy: (video) => [video.channel, videoTitle(video)]
 }
 

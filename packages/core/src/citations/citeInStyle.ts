@@ -48,16 +48,16 @@ export function referenceFile(list: StyledText[], style: CitationStyle, title: s
     : { name: fileName(title, 'references.txt'), mimeType: 'text/plain', parts }
 }
 
-/** What points at a clip's moment from the text or a footnote. */
+/** The in-text citation or footnote, which points at the clip's time in its video. */
 export function citeMoment(clip: FullClip, style: CitationStyle): string {
-  return STYLES[style].moment(clip.video, clip)
+  return STYLES[style].inText(clip.video, clip)
 }
 
-/** The clip's spoken words in quotation marks, followed by what points at their moment. */
+/** The clip's spoken words in quotation marks, followed by its in-text citation. */
 export function quoteClip(clip: FullClip, style: CitationStyle): string {
   const words = onOneLine(clip.spokenWords?.text ?? '')
-  const moment = citeMoment(clip, style)
-  return STYLES[style].quote?.(words, moment) ?? `“${words}” ${moment}`
+  const inText = citeMoment(clip, style)
+  return STYLES[style].quote?.(words, inText) ?? `“${words}” ${inText}`
 }
 
 export function asPlainText(paragraphs: StyledText[]): string {

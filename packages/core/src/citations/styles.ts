@@ -11,10 +11,10 @@ export type StyledText = { text: string; isItalic?: boolean }[]
 export interface Style {
   /** The video's entry in a reference list. */
   reference: (video: ShownVideo) => StyledText
-  /** What goes in the text or a footnote to point at one moment. */
-  moment: (video: ShownVideo, range: TimeRange) => string
-  /** Words with their `moment`. Without it, they are in quotation marks on one line with it. */
-  quote?: (words: string, moment: string) => string
+  /** What goes in the text or a footnote to point at one range of the video. */
+  inText: (video: ShownVideo, range: TimeRange) => string
+  /** Words with their `inText`. Without it, they are in quotation marks on one line with it. */
+  quote?: (words: string, inText: string) => string
   /** What a list is sorted by, first to last. Without it, the entry's own words. */
   sortedBy?: (video: ShownVideo) => string[]
 }
@@ -33,7 +33,7 @@ export const apa: Style = {
         ]
       : [title, { text: ` [Video]. ${date} ${source}` }]
   },
-  moment: (video, { startMs }) => {
+  inText: (video, { startMs }) => {
     const author = video.channel || videoTitle(video)
     return `(${author}, ${uploadDate(video, 'y') ?? 'n.d.'}, ${formatTime(startMs)})`
   },
@@ -56,7 +56,7 @@ export const mla: Style = {
       { text: punctuate(details && `, ${details}`, '.') }
     ]
   },
-  moment: (video, { startMs, endMs }) =>
+  inText: (video, { startMs, endMs }) =>
     `(${quotedTitle(video, '')} ${formatPaddedTime(startMs)}-${formatPaddedTime(endMs)})`
 }
 
@@ -64,18 +64,17 @@ export const chicago: Style = {
   reference: (video) => {
     const published = `YouTube, ${chicagoDate(video)}`
     const medium = join(', ', 'Video', runningTime(video))
-    const [author, ...details] = [video.channel, published, medium, link(video)].map(
-      (part) => part && punctuate(part, '.')
-    )
+    const author = asSentence(video.channel)
+    const details = [published, medium, link(video)].map(asSentence)
     return [{ text: join(' ', author, quotedTitle(video, '.'), ...details) }]
   },
-  moment: (video, range) => {
+  inText: (video, range) => {
     const work = `${quotedTitle(video, ',')} YouTube, ${chicagoDate(video)}`
     const place = join(', ', 'video', runningTime(video), `at ${formatRange(range)}`)
     return `${join(', ', video.channel, work, place, link(video))}.`
   },
   // A footnote goes elsewhere on the page, so it has a line of its own.
-  quote: (words, moment) => `“${words}”\n${moment}`
+  quote: (words, inText) => `“${words}”\n${inText}`
 }
 
 /** MLA shortens the months of five letters or more. */
@@ -111,6 +110,11 @@ function punctuate(text: string, mark: string): string {
   return isPunctuated ? text : text + mark
 }
 
+function asSentence(text: string | null): string | null {
+  return text && punctuate(text, '.')
+}
+
+/** Leaves out the parts that are not known. */
 function join(separator: string, ...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(separator)
 }

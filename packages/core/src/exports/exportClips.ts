@@ -6,7 +6,7 @@ import { fileName, type FilePart, type OutputFile } from './files.ts'
 import { writeMarkdown } from './markdown.ts'
 import { writeObsidianZip } from './obsidian.ts'
 import { writeLinkList, writeWebPage, type ShareOptions } from './sharing.ts'
-import { writeCsv, writeLosslessCut, writeTimeList } from './tables.ts'
+import { writeCsv, writeLosslessCut, writeTimeList } from './sheetsAndLists.ts'
 import { writeTimeline, type FrameRate } from './timeline.ts'
 
 /** Each write to a phone's storage has a cost of its own, so small parts are joined up to this. */

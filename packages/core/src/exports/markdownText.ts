@@ -2,6 +2,9 @@
 
 /** Markdown's own marks, and those that Obsidian and Notion take for maths, tables and more. */
 const MARKS = /[\\`*_[\]<~$|&#=%]/g
+const BLOCK_MARK = /^[-+>=]/
+/** "1." or "1)". Its groups are the number and the mark. */
+const LIST_NUMBER = /^(\d+)([.)])(?=\s|$)/
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
 const CHARACTER_REFERENCE = /^&#?\w+;/
 const LONGEST_REFERENCE = 40
@@ -41,8 +44,8 @@ export function escapeMarks(text: string, { hasLiveTags }: MarkdownOptions = {})
 export function escapeLineStart(line: string): string {
   return line
     .trimEnd()
-    .replace(/^[-+>=]/, '\\$&')
-    .replace(/^(\d+)([.)])(?=\s|$)/, '$1\\$2')
+    .replace(BLOCK_MARK, '\\$&')
+    .replace(LIST_NUMBER, '$1\\$2')
     .replace(/^\s/, (space) => `&#${space.charCodeAt(0)};`)
 }
 

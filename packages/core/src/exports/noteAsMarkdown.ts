@@ -14,7 +14,10 @@ import { linesOf, taskTick } from './noteAsPlainText.ts'
 const HEADINGS_ABOVE = 3
 const EMPTY_LINE = '&nbsp;'
 const LINE_BREAK = '  \n'
+/** A space, a punctuation mark, or nothing, as at either end of a line. */
 const WORD_BOUNDARY = /^[\s\p{P}]?$/u
+/** What would end a link's address early, or be read in it as code or as an entity. */
+const SPECIAL_IN_AN_ADDRESS = /[\\()<`]|&(?=#?\w+;)/g
 
 const FORMATS = {
   bold: { marker: '**', tag: 'strong' },
@@ -55,6 +58,7 @@ function writeItem(bullet: string, item: NoteNode, options: MarkdownOptions): st
   const body = writeBlocks(item.content ?? [], options)
     // A list can follow its item's words directly, which keeps both lists tight.
     .replace(/\n\n(?=- |1\. )/g, '\n')
+    // The item's further lines are indented to where its words start.
     .replace(/\n(?=.)/g, `\n${' '.repeat(bullet.length)}`)
   return bullet + taskTick(item) + body
 }
@@ -95,27 +99,39 @@ function writePieces(pieces: NoteNode[], options: MarkdownOptions): string {
       line += inner.map((piece) => writeUnmarked(piece, options)).join('')
       continue
     }
-    // Markdown's markers must touch the words, so spaces at either end move outside them.
     const text = writePieces(inner, options)
     const words = text.trim()
-    const [spaceBefore = '', spaceAfter = ''] = words ? text.split(words) : [text]
-    const next = runs[index + 1]
-    const following = spaceAfter || (next?.mark ? '' : (next?.pieces[0]?.text ?? ''))
+    if (!words) {
+      line += text
+      continue
+    }
 
+    // Markdown's markers must touch the words, so spaces at either end move outside them.
+    const [spaceBefore = '', spaceAfter = ''] = text.split(words)
     line += spaceBefore
     // An exclamation mark directly before a link would turn it into a picture.
-    if (mark.type === 'link' && words) line = line.replace(/!$/, '\\!')
+    if (mark.type === 'link') line = line.replace(/!$/, '\\!')
+
+    const following = spaceAfter || unmarkedText(runs[index + 1])
     const standsAlone =
       WORD_BOUNDARY.test(line.slice(-1)) && WORD_BOUNDARY.test(following.charAt(0))
-    if (words) line += wrap(words, mark, standsAlone)
-    line += spaceAfter
+    line += wrap(words, mark, standsAlone) + spaceAfter
   }
   return line
 }
 
+/** Blank for a run with a mark, since its own marker ends the word before it. */
+function unmarkedText(run: Run | undefined): string {
+  if (!run || run.mark) return ''
+  return run.pieces[0]?.text ?? ''
+}
+
 function wrap(words: string, mark: NoteMark, standsAlone: boolean): string {
-  if (mark.type === 'link')
-    return `[${words}](${mark.attrs.href.replace(/[\\()<`]|&(?=#?\w+;)/g, '\\$&')})`
+  if (mark.type === 'link') {
+    const address = mark.attrs.href.replace(SPECIAL_IN_AN_ADDRESS, '\\$&')
+    return `[${words}](${address})`
+  }
+  // Markdown has no underline. Code never gets here, since `writeUnmarked` writes it.
   if (mark.type === 'underline' || mark.type === 'code') return `<u>${words}</u>`
 
   const { marker, tag } = FORMATS[mark.type]

@@ -1,5 +1,5 @@
 import { withWesternDigits } from '../text/fold.ts'
-import { parseTime } from '../time/parseTime.ts'
+import { parseLinkTime, parseTime } from '../time/parseTime.ts'
 import { videoLinkIn } from './clipList.ts'
 
 /** Where something stands in its line. */
@@ -74,18 +74,10 @@ export function findLinks(line: string): LinkInLine[] {
       from: index,
       to: index + address.length,
       videoId: link?.videoId ?? null,
-      startMs: fragmentTime(exactStart) ?? link?.startMs ?? null,
-      endMs: fragmentTime(exactEnd)
+      startMs: parseLinkTime(exactStart) ?? link?.startMs ?? null,
+      endMs: parseLinkTime(exactEnd)
     }
   })
-}
-
-function fragmentTime(time: string | undefined): number | null {
-  try {
-    return time ? parseTime(time.includes(':') ? time : `${time}s`) : null
-  } catch {
-    return null
-  }
 }
 
 /** What could be a time in a video: anything shaped like one, but part of a link or of a date. */

@@ -1,7 +1,6 @@
-import { attempt } from 'es-toolkit'
 import { InputError } from '../errors.ts'
 import { withoutInvisibles } from '../text/fold.ts'
-import { parseTime } from '../time/parseTime.ts'
+import { parseLinkTime } from '../time/parseTime.ts'
 import { YOUTUBE_VIDEO_ID } from './youtubeLinks.ts'
 
 export interface VideoLink {
@@ -30,10 +29,19 @@ const REFUSALS = {
   'several-videos': 'There are links to several videos here. Keep one'
 }
 
+const HOST = String.raw`(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,24}`
+const AFTER_HOST = String.raw`[/?#][\w\-.~:/?#@!$&*+,;=%]*`
 // Not `URL`: links arrive inside sentences, without a scheme, and with `?` and `&` mixed up.
-const ADDRESS = /((?:[a-z\d-]{1,63}\.){1,8}[a-z]{2,24})(?::\d+)?([/?#][\w\-.~:/?#@!$&*+,;=%]*)?/gi
+const ADDRESS = new RegExp(String.raw`(${HOST})(?::\d+)?(${AFTER_HOST})?`, 'gi')
+/** As HTML and JSON write it. */
+const ESCAPED_AMPERSAND = /&(?:amp;)+|&#0?38;|\\u0026/g
+const MARKDOWN_ESCAPE = /\\([_\-?=&/])/g
+/** Where a link starts with no space before it. After "=", it is another link's parameter. */
 const BETWEEN_JOINED_LINKS = /([^=])(?=https?:\/\/)|[,;](?=(?:www\.|m\.)?youtu)/gi
+const CLOSING_PUNCTUATION = /[.,;:!?*]{1,8}$/
+/** A parameter whose value is an address or a path, encoded or not. */
 const WRAPPED_LINK = /=((?:https?(?::|%3A)|\/|%2F)[^&]*)/gi
+
 const YOUTUBE_HOST = /(?:^|\.)(?:youtube\.com|youtube-nocookie\.com|youtu\.be)$/
 const PLAYLIST = /^\/(?:playlist|embed\/videoseries)\b/i
 const CHANNEL = /^\/(?:@|(?:channel|c|user)\/|embed\/live_stream\b)/i
@@ -66,12 +74,12 @@ function refuse(cause: keyof typeof REFUSALS): never {
 
 function findAddresses(text: string): Address[] {
   const unescaped = withoutInvisibles(text.normalize('NFKC'))
-    .replace(/&(?:amp;)+|&#0?38;|\\u0026/g, '&')
-    .replace(/\\([_\-?=&/])/g, '$1')
+    .replace(ESCAPED_AMPERSAND, '&')
+    .replace(MARKDOWN_ESCAPE, '$1')
     .replace(BETWEEN_JOINED_LINKS, '$1 ')
   return [...unescaped.matchAll(ADDRESS)].map(([, host = '', rest = '']) => ({
     host: host.toLowerCase(),
-    rest: rest.replace(/[.,;:!?*]{1,8}$/, '')
+    rest: rest.replace(CLOSING_PUNCTUATION, '')
   }))
 }
 
@@ -79,10 +87,19 @@ function findAddresses(text: string): Address[] {
 function withWrappedLinks(address: Address): Address[] {
   if (YOUTUBE_HOST.test(address.host) && claimedId(address)) return [address]
   const wrapped = [...address.rest.matchAll(WRAPPED_LINK)].flatMap(([, encoded = '']) => {
-    const link = attempt(() => decodeURIComponent(encoded))[1] ?? ''
+    const link = decodeParameter(encoded)
     return findAddresses(link.startsWith('/') ? address.host + link : link)
   })
   return [...wrapped, address]
+}
+
+/** Blank if the encoding is broken. */
+function decodeParameter(encoded: string): string {
+  try {
+    return decodeURIComponent(encoded)
+  } catch {
+    return ''
+  }
 }
 
 function readVideoLink(address: Address): VideoLink | null {
@@ -90,18 +107,20 @@ function readVideoLink(address: Address): VideoLink | null {
   return videoId && YOUTUBE_VIDEO_ID.test(videoId) ? { videoId, startMs: startOf(address) } : null
 }
 
+/** What stands where a video's id belongs. It may not be a valid one. */
 function claimedId({ host, rest }: Address): string | undefined {
   // "videoseries" and "live_stream" stand where an id would, and are as long.
   if (PLAYLIST.test(rest) || CHANNEL.test(rest)) return undefined
   return (host.endsWith('youtu.be') ? ID_IN_SHORT_LINK : ID_IN_LONG_LINK).exec(rest)?.[1]
 }
 
-/** YouTube opens a link with an unreadable time at the start, so that is no reason to refuse it. */
 function startOf({ rest }: Address): number | null {
   const query = rest.replace(/%3A/gi, ':')
-  const [time = ''] = TIME_PARAMETERS.flatMap((parameter) => parameter.exec(query)?.[1] ?? [])
-  // With its unit, since "1.30" is ambiguous only when a person types it.
-  return attempt(() => parseTime(time.replace(/^[\d.]+$/, '$&s')))[1]
+  for (const parameter of TIME_PARAMETERS) {
+    const [, time] = parameter.exec(query) ?? []
+    if (time) return parseLinkTime(time)
+  }
+  return null
 }
 
 function whyNoVideo(address: Address): keyof typeof REFUSALS {

@@ -15,7 +15,7 @@ export const boardSchema = z.object({
     .overwrite(storableText)
     .trim()
     .min(1, NO_NAME)
-    // One character that a person sees can be many code units, but not without end.
+    // An emoji is many code units, so this limit is loose. It spares counting a huge name's characters.
     .max(MAX_BOARD_NAME * 20, { error: TOO_LONG, abort: true })
     .refine((name) => fitsCharacters(name, MAX_BOARD_NAME), TOO_LONG),
   color: z.string().regex(/^#[\da-fA-F]{6}$/),

@@ -10,7 +10,7 @@ export const clipSchema = z
     id: idSchema,
     videoId: idSchema,
     boardId: idSchema.nullable(),
-    /** The clip's place on its board. One that is given none goes by when it was made. */
+    /** The clip's place on its board. Zero stands for none, and is replaced by `createdAt` below. */
     sortOrder: z.int().default(0),
     sortRank: sortRankSchema,
     startMs: positionSchema,

@@ -18,6 +18,7 @@ export const sortRankSchema = z
   .refine(isRank)
   .default(FIRST_RANK)
 
+/** The library has no check of its own to call, but throws when it is given a malformed rank. */
 function isRank(rank: string): boolean {
   try {
     return rank === FIRST_RANK || generateKeyBetween(rank, null) > rank

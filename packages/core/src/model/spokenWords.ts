@@ -18,7 +18,10 @@ export const spokenWordsSchema = z.object({
   youtubeVideoId: youtubeVideoIdSchema.nullable().default(null),
   startMs: positionSchema,
   endMs: positionSchema,
-  /** When the person last cleared their own words. The captions that follow carry this on. */
+  /**
+   * When the person last cleared their pasted words. The captions that fill the clip afterwards
+   * keep this time, so that another device's copy of the pasted words does not come back.
+   */
   clearedAt: instantSchema.default(0),
   updatedAt: instantSchema
 })

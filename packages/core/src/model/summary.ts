@@ -27,12 +27,18 @@ export const summarySchema = z.object({
 
 export type Summary = z.infer<typeof summarySchema>
 
-/** A restored summary has text, so it replaces one that has none at any age. */
+/**
+ * The later summary stands, but one with no text always gives way, even to an older one from a
+ * backup.
+ */
 export function mergeSummaries(stored: Summary, incoming: Summary): Summary {
   return stored.text === null || incoming.updatedAt > stored.updatedAt ? incoming : stored
 }
 
-/** No job answers for a deleted clip, so its request would still be open when it is restored. */
+/**
+ * For a clip that is being deleted. The server makes no summary of a deleted clip, so an open
+ * request would show as waiting for ever once the clip is restored.
+ */
 export function withRequestEnded(summary: Summary): Summary {
   if (summary.status !== 'requested') return summary
   return { ...summary, status: 'failed', errorCode: 'timed-out' }

@@ -12,9 +12,12 @@ function tidyName(name: string): string {
   return onOneLine(name.replace(DIRECTION_MARKS, '')).normalize('NFC')
 }
 
+export const MAX_TITLE_LENGTH = 500
+export const MAX_CHANNEL_LENGTH = 200
+
 /** Blank when nothing has given one. Show it through `videoTitle`. */
-const titleSchema = textSchema('A title', 500).overwrite(tidyName)
-const channelSchema = textSchema("A channel's name", 200).overwrite(tidyName)
+const titleSchema = textSchema('A title', MAX_TITLE_LENGTH).overwrite(tidyName)
+const channelSchema = textSchema("A channel's name", MAX_CHANNEL_LENGTH).overwrite(tidyName)
 
 export const videoFactsSchema = z.object({
   youtubeVideoId: youtubeVideoIdSchema.nullable(),

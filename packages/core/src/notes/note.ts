@@ -1,6 +1,10 @@
-import { attempt } from 'es-toolkit'
 import { countOf, fitsCharacters, storableText } from '../text/characters.ts'
-import { documentProblem, type NoteDocument, type NoteNode } from './noteDocument.ts'
+import {
+  documentProblem,
+  UNKNOWN_NOTE_FORMAT,
+  type NoteDocument,
+  type NoteNode
+} from './noteDocument.ts'
 
 // A note is stored and sent as a string: its document's JSON, or '' when there is none.
 
@@ -45,7 +49,12 @@ export function noteProblem(note: string): string | null {
   if (note === '') return null
   if (note.length > MAX_NOTE_JSON_LENGTH) return 'The note is too large'
 
-  const [, json] = attempt((): unknown => JSON.parse(note))
+  let json: unknown
+  try {
+    json = JSON.parse(note)
+  } catch {
+    return UNKNOWN_NOTE_FORMAT
+  }
   const problem = documentProblem(json)
   if (problem) return problem
 

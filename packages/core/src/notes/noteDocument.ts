@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 export const MAX_NOTE_DEPTH = 24
 const MAX_MARKS = 6
-const UNKNOWN_FORMAT = 'The note holds formatting that Cuepin does not know'
+export const UNKNOWN_NOTE_FORMAT = 'The note holds formatting that Cuepin does not know'
 
 export const NOTE_NODES = [
   'paragraph',
@@ -61,14 +61,14 @@ const nodeSchema = z.object({
 /** Why this is not a `NoteDocument`, or null if it is one. */
 export function documentProblem(json: unknown): string | null {
   const { data } = documentSchema.safeParse(json)
-  return data ? problemAmong(data.content, 1) : UNKNOWN_FORMAT
+  return data ? problemAmong(data.content, 1) : UNKNOWN_NOTE_FORMAT
 }
 
 function problemAmong(nodes: unknown[], depth: number): string | null {
   for (const node of nodes) {
     if (depth > MAX_NOTE_DEPTH) return 'The note has too many levels of lists or quotes'
     const { data } = nodeSchema.safeParse(node)
-    const problem = data ? problemAmong(data.content ?? [], depth + 1) : UNKNOWN_FORMAT
+    const problem = data ? problemAmong(data.content ?? [], depth + 1) : UNKNOWN_NOTE_FORMAT
     if (problem) return problem
   }
   return null

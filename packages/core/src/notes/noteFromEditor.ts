@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit'
+import { isEqual, sortBy } from 'es-toolkit'
 import { z } from 'zod'
 import { storableText } from '../text/characters.ts'
 import { noteText } from './note.ts'
@@ -37,7 +37,7 @@ function keepKnown(json: unknown): NoteNode[] {
       type,
       attrs: Object.keys(attrs).length > 0 ? attrs : undefined,
       content: content.length > 0 ? content : undefined,
-      marks: marks.length > 0 ? marks.sort((a, b) => (a.type < b.type ? -1 : 1)) : undefined,
+      marks: marks.length > 0 ? sortBy(marks, ['type']) : undefined,
       text: node.text
     }
   ]

@@ -17,7 +17,7 @@ export function matchingWords(clip: FullClip, search: string): MatchingWords | n
   const longestFirst = searchWords(search).sort((a, b) => b.length - a.length)
   if (longestFirst.length === 0) return null
 
-  // A row shows its title and channel anyway, so a word that is in neither says more.
+  // A list shows each clip's title and channel anyway, so words that are in neither are tried first.
   const names = searchableText(`${clip.video.title} ${clip.video.channel}`)
   const [inNames, elsewhere] = partition(longestFirst, (word) => wordPattern(word).test(names))
 
@@ -39,6 +39,7 @@ function excerpt(text: string, word: string): string {
   const before = lastCharacters(text.slice(0, start), CHARACTERS_BEFORE)
   const after = firstCharacters(text.slice(start), CHARACTERS_AFTER)
 
+  // An opening that was cut may start in the middle of a word, so that word goes.
   const opening = before.length < start ? `…${before.replace(/^\S* /, '')}` : before
   const ending = start + after.length < text.length ? '…' : ''
   return opening + after + ending

@@ -5,7 +5,7 @@ import { searchableText } from './search.ts'
 // An apostrophe belongs to "#l’été" and "#пам’ять", but the tag in "the #exam's date" is "exam".
 const INNER_APOSTROPHE = String.raw`(?<=\p{L})['’\u05f3\u05f4](?!s\b)(?=\p{L})`
 
-// Persian and Indic words hold zero-width joiners.
+/** Letters, digits, "_" and "-", and the zero-width joiners that Persian and Indic words hold. */
 const NAME = String.raw`(?:[\p{L}\p{M}\p{N}_-]|\u200c|\u200d|${INNER_APOSTROPHE})*`
 
 // "C#" and "Ré#m" hold no tag. A tag may follow another, or a word of a script that has no spaces.
@@ -13,6 +13,7 @@ const TAGS_IN_A_ROW = String.raw`(?<![A-Za-z\d\u00c0-\u058f])(?:[#＃]${NAME})+`
 const TAGS_ANYWHERE = new RegExp(TAGS_IN_A_ROW, 'gu')
 const TAGS_AT_THE_END = new RegExp(`${TAGS_IN_A_ROW}$`, 'u')
 
+const LAST_TAG = /[#＃][^#＃]*$/
 const HASH = /[#＃]/
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g
 const LINK = /(?:https?:\/\/|www\.)\S+/gi
@@ -40,7 +41,7 @@ export function tagsOf(text: string): string[] {
 /** The start of a tag, with its "#", if the text before the caret ends in one. */
 export function unfinishedTag(beforeCaret: string): string | null {
   const row = TAGS_AT_THE_END.exec(beforeCaret.replace(LINK, ' '))?.[0]
-  return row?.match(/[#＃][^#＃]*$/)?.[0] ?? null
+  return row?.match(LAST_TAG)?.[0] ?? null
 }
 
 /** The known tags that an unfinished one could become, in the order given. */

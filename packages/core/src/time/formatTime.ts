@@ -13,6 +13,7 @@ export function formatPaddedTime(ms: number): string {
 
 /** "0:07", "12:04" or "1:02:03". */
 export function formatTime(ms: number): string {
+  // Hours of zero go, and so does the leading zero of what is then first.
   return formatPaddedTime(ms).replace(/^(00:)?0?/, '')
 }
 

@@ -7,6 +7,7 @@ import { onOneLine } from '../text/characters.ts'
 import { withoutInvisibles } from '../text/fold.ts'
 
 const FIRST_UPLOAD = '2005-04-23'
+/** The orders that a date may be in, as date-fns patterns. Its separators have become spaces. */
 const SPELLINGS = ['y M d', 'd M y', 'M d y', 'MMMM d y', 'd MMMM y', 'y MMMM d']
 
 /** Reads a date as people type or copy it, and gives YYYY-MM-DD, or null for blank text. */

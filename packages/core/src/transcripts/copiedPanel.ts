@@ -9,6 +9,9 @@ const BEFORE_TIME = String.raw`[\u200e\u200f]?[[(]?`
 const END_OF_RANGE = String.raw`(?: ?(?:-->|[-–,]) ?${CLOCK})?`
 const MARKDOWN_LINK = String.raw`(?:\(https?:[^\s)]*\))?`
 const AFTER_TIME = String.raw`[\])]?${MARKDOWN_LINK}(?: ?[-–—:|] )? ?`
+/**
+ * The start of a row such as "1:04 words" or "[1:04 - 1:09] words". Its group is the first time.
+ */
 const LEADING_TIME = new RegExp(`^${BEFORE_TIME}(${CLOCK})${END_OF_RANGE}${AFTER_TIME}`)
 
 const CHAPTER = /^Chapter \d+:/

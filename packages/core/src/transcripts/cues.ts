@@ -22,8 +22,11 @@ export function clockMs(clock: string): number {
 /** Styled tracks pad their text with this. */
 const ZERO_WIDTH_SPACE = '\u200b'
 
+/** The formatting of SRT and VTT, such as "<i>", "<c.yellow>" and "<v Ana>". */
 const TAGS = /<\/?(?:[bciuv]|ruby|rt|font|lang)(?:\.[\w.-]+)?>|<(?:v|font|lang)[ .][^<>]{0,200}>/gi
+/** Automatic captions time each word, as in "<00:00:01.500>". */
 const WORD_TIMES = /<[\d:]{5,9}\.\d{3}>/g
+/** Where on the screen a line goes, as in "{\an8}". */
 const POSITIONS = /\{\\an?\d+\}/g
 const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu
 

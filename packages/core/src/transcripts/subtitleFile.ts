@@ -1,11 +1,15 @@
 import type { TimeRange } from '../time/range.ts'
 import { CLOCK, clockMs, type Cue } from './cues.ts'
 
+/** "00:00:01,000 --> 00:00:04,000". Its groups are the start and the end. */
 const TIMING = new RegExp(String.raw`^(${CLOCK})\s*-->\s*(${CLOCK})`)
 const COUNTER = /^\d+$/
 const VTT_BLOCK = /^(?:NOTE|STYLE|REGION)(?:\s|$)/
 
-/** YouTube's automatic captions hold each line for 10 ms before they roll it up. */
+/**
+ * YouTube's automatic captions scroll. Between two lines, a block of 10 ms holds the earlier one on
+ * the screen, and the next block then starts with it again.
+ */
 const LONGEST_HOLD_MS = 20
 
 interface Block extends TimeRange {
@@ -20,14 +24,14 @@ export function isSubtitleFile(rows: string[]): boolean {
 export function* subtitleCues(rows: string[]): Generator<Cue> {
   let previous: Block | undefined
   for (const block of blocksOf(rows)) {
-    const newRows = previous && rollsOn(previous, block) ? block.rows.slice(1) : block.rows
+    const newRows = previous && repeatsLastLine(previous, block) ? block.rows.slice(1) : block.rows
     yield { startMs: block.startMs, endMs: block.endMs, text: newRows.join('\n') }
     previous = block
   }
 }
 
 /** Whether a block starts with the line that the one before it ended with, only to scroll it. */
-function rollsOn(previous: Block, block: Block): boolean {
+function repeatsLastLine(previous: Block, block: Block): boolean {
   if (isHold(block)) return true
   return isHold(previous) && previous.rows.at(-1) === block.rows[0]
 }

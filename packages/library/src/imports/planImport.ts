@@ -1,6 +1,8 @@
 import {
   createPacer,
   formatTime,
+  MAX_CHANNEL_LENGTH,
+  MAX_TITLE_LENGTH,
   MIN_CLIP_MS,
   rangeFrom,
   UNKNOWN_VIDEO,
@@ -12,9 +14,6 @@ import {
 } from '@cuepin/core'
 import { streamClips } from '../clips/streamClips.ts'
 import type { Library } from '../library.ts'
-
-const LONGEST_TITLE = 500
-const LONGEST_CHANNEL = 200
 
 export interface PlannedClip extends TimeRange {
   video: VideoFacts
@@ -80,8 +79,8 @@ function videoOf(
   return {
     ...UNKNOWN_VIDEO,
     youtubeVideoId,
-    title: known?.title || (isUntitled ? '' : title.slice(0, LONGEST_TITLE)),
-    channel: known?.channel || channel.slice(0, LONGEST_CHANNEL)
+    title: known?.title || (isUntitled ? '' : title.slice(0, MAX_TITLE_LENGTH)),
+    channel: known?.channel || channel.slice(0, MAX_CHANNEL_LENGTH)
   }
 }
 

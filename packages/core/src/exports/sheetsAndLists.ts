@@ -1,3 +1,4 @@
+// The exports that have one row or line for each clip.
 import { format } from 'date-fns/format'
 import Papa from 'papaparse'
 import { clipLink } from '../citations/citeClip.ts'
@@ -63,8 +64,9 @@ async function* labelledLines(
   let count = 0
   for await (const clip of clips) {
     videoId ??= clip.video.id
-    if (clip.video.id !== videoId)
+    if (clip.video.id !== videoId) {
       throw new InputError('several-videos', 'Choose clips of one video')
+    }
     count++
     yield (count > 1 ? '\n' : '') + writeLine(clip, noteLabel(clip.note) || `Clip ${count}`)
   }
