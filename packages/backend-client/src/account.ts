@@ -14,7 +14,8 @@ export function accountCalls(call: Call): AccountCalls {
     remove: async () => {
       const request = { method: 'DELETE', url: '/account' }
       await call(NO_CONTENT, request)
-      // Any proxy can give an empty answer. Only Cuepin says, when asked again, that it is done.
+      // Any proxy can give an empty answer, and the device is erased next. So this asks again, and
+      // expects the 401 with which only a Cuepin server says that the account is deleted.
       await call(alreadyDeletedSchema, { ...request, validateStatus: (status) => status === 401 })
     }
   }

@@ -46,7 +46,7 @@ function toApiError(cause: unknown): ApiError {
   const { status, data } = cause.response
   const refusal = refusalSchema.safeParse(data).data?.error
   if (refusal) return new ApiError(status, refusal.code, refusal.message)
-  // A proxy words this in its own way, but a smaller request is still the cure.
+  // A proxy's 413 has no Cuepin body. It keeps its status, so that sync tries a smaller request.
   if (status === 413) {
     return new ApiError(
       status,

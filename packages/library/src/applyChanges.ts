@@ -3,7 +3,7 @@ import type { Sqlite } from './database/database.ts'
 import { deleteRows, upsertRows } from './database/rows.ts'
 import { markForIndexing } from './search/searchIndex.ts'
 import { keepTombstones } from './sync/tombstones.ts'
-import { markForFilling } from './transcripts/clipsToFill.ts'
+import { queueForFilling } from './transcripts/clipsToFill.ts'
 import { updateDerivedColumns, videosTouchedBy } from './videos/derivedColumns.ts'
 import { forgetFetchedCaptions } from './videos/youtubeLookups.ts'
 
@@ -31,7 +31,7 @@ async function applyUpserts(sqlite: Sqlite, table: Table, rows: Row[]): Promise<
   } else {
     await markForIndexing(sqlite, table, ids)
   }
-  await markForFilling(sqlite, table, ids)
+  await queueForFilling(sqlite, table, ids)
   if (table === 'transcripts') await forgetFetchedCaptions(sqlite, ids)
 }
 

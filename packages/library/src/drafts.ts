@@ -56,14 +56,11 @@ async function readDrafts(database: Database): Promise<Draft[]> {
 }
 
 async function writeDraft(database: Database, draft: Draft): Promise<void> {
-  const { kind, subject, fields } = draft
+  const { kind, subject } = draft
+  const json = JSON.stringify(draft.fields)
   await database.write((sqlite) =>
     isBlank(draft)
       ? sqlite.query('DELETE FROM drafts WHERE kind = ? AND subject = ?', [kind, subject])
-      : sqlite.query('REPLACE INTO drafts VALUES (?, ?, ?)', [
-          kind,
-          subject,
-          JSON.stringify(fields)
-        ])
+      : sqlite.query('REPLACE INTO drafts VALUES (?, ?, ?)', [kind, subject, json])
   )
 }

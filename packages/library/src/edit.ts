@@ -20,6 +20,7 @@ import { DELETION_HOLD_MS, queueChanges } from './sync/outbox.ts'
 import { readProgress } from './sync/progress.ts'
 import { forgetTombstones, keepTombstones, readTombstones } from './sync/tombstones.ts'
 
+/** The device's source of random UUIDs, and its own clock, which may be wrong. */
 export interface Device {
   newId: () => string
   now: () => number
@@ -33,7 +34,7 @@ type SetFields = <T extends Table>(
 ) => Promise<void>
 
 /** One transaction of changes by the person. Each writes its rows and their outbox entries. */
-export interface Edit {
+export interface EditTransaction {
   sqlite: Sqlite
   /** The time by the server's clock. */
   now: number
@@ -50,12 +51,12 @@ export interface Edit {
   keep: <T extends Deletable>(table: T, rows: RowInput<T>[]) => Promise<void>
 }
 
-export async function beginEdit(sqlite: Sqlite, device: Device): Promise<Edit> {
+export async function beginEdit(sqlite: Sqlite, device: Device): Promise<EditTransaction> {
   const { clockOffsetMs } = await readProgress(sqlite)
   // A clock that was ahead and has since been reset would otherwise give a time before 1970.
   const now = Math.max(0, device.now() + clockOffsetMs)
 
-  const save: Edit['save'] = async (table, rows) => {
+  const save: EditTransaction['save'] = async (table, rows) => {
     if (rows.length === 0) return
     const changes = rows.map((row) => upsertOf(table, parseRow(table, row)))
     await applyChanges(sqlite, changes)
@@ -63,14 +64,14 @@ export async function beginEdit(sqlite: Sqlite, device: Device): Promise<Edit> {
     if (isDeletable(table)) await forgetTombstones(sqlite, idsOf(rows))
   }
 
-  const remove: Edit['remove'] = async (table, rows) => {
+  const remove: EditTransaction['remove'] = async (table, rows) => {
     const deletions = rows.map((row) => deletionOf(table, row.id, row))
     await setDeletedAt(table, rows, now)
     await keepTombstones(sqlite, deletions, { isOwn: true })
     await queueChanges(sqlite, deletions, device.now() + DELETION_HOLD_MS)
   }
 
-  const keep: Edit['keep'] = async (table, rows) => {
+  const keep: EditTransaction['keep'] = async (table, rows) => {
     // This device's own copy, hidden or not, is at least as new as the one that the caller has.
     await setDeletedAt(table, rows, null)
     const own = await rowsById(sqlite, table, idsOf(rows))

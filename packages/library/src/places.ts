@@ -9,7 +9,7 @@ import {
 } from '@cuepin/core'
 import { chunk, takeWhile } from 'es-toolkit'
 import { rowsById, selectRows } from './database/rows.ts'
-import type { Edit } from './edit.ts'
+import type { EditTransaction } from './edit.ts'
 
 const CLIPS_PER_WRITE = 50
 
@@ -25,7 +25,7 @@ export interface Move {
 
 /** Gives one row a new place, and leaves the others alone so that no edit of theirs is undone. */
 export async function moveRow(
-  edit: Edit,
+  tx: EditTransaction,
   table: 'boards' | 'clips',
   inOrder: PlacedRow[],
   { id, afterId }: Move
@@ -35,7 +35,8 @@ export async function moveRow(
   const previous = others[index]
   if (afterId && !previous) return
 
-  // Two devices can give two rows one place. Nothing fits between those, so they move along.
+  // Two devices can give two rows one place. Nothing fits between those, so the rows that tie with
+  // the previous one get new places too, after the moved row.
   const following = others.slice(index + 1)
   const tied = takeWhile(following, (row) => isSamePlace(row, previous))
   const next = following[tied.length]
@@ -43,7 +44,7 @@ export async function moveRow(
   let place: Place | undefined = previous
   for (const movedId of [id, ...tied.map((row) => row.id)]) {
     place = placeBetween(place, next)
-    await edit.update(table, await selectRows(edit.sqlite, table, 'id = ?', [movedId]), place)
+    await tx.update(table, await selectRows(tx.sqlite, table, 'id = ?', [movedId]), place)
   }
 }
 
@@ -52,7 +53,10 @@ function isSamePlace(first: Place, second: Place | undefined): boolean {
 }
 
 /** A `sortOrder` after a board's last clip. It goes by the clock, to follow other devices' clips too. */
-export async function endOfBoard({ sqlite, now }: Edit, boardId: string | null): Promise<number> {
+export async function endOfBoard(
+  { sqlite, now }: EditTransaction,
+  boardId: string | null
+): Promise<number> {
   const [last] = await sqlite.query<{ sortOrder: number | null }>(
     'SELECT max(sortOrder) AS sortOrder FROM clips WHERE boardId = ? AND deletedAt IS NULL',
     [boardId]
@@ -63,15 +67,19 @@ export async function endOfBoard({ sqlite, now }: Edit, boardId: string | null):
 /** Gives these clips the places from `firstPlace` on. */
 export type PlaceClips = (ids: string[], firstPlace: number) => Promise<void>
 
-export async function placeClips(edit: Edit, ids: string[], firstPlace: number): Promise<void> {
-  const clips = await rowsById(edit.sqlite, 'clips', ids)
+export async function placeClips(
+  tx: EditTransaction,
+  ids: string[],
+  firstPlace: number
+): Promise<void> {
+  const clips = await rowsById(tx.sqlite, 'clips', ids)
   const placed: RowInput<'clips'>[] = []
   for (const [index, id] of ids.entries()) {
     const clip = clips.get(id)
-    const changed = clip && editRow('clips', clip, placeAt(firstPlace + index), edit.now)
+    const changed = clip && editRow('clips', clip, placeAt(firstPlace + index), tx.now)
     if (changed) placed.push(changed)
   }
-  await edit.save('clips', placed)
+  await tx.save('clips', placed)
 }
 
 /** Puts a whole board in the order of `ids`. `onProgress` is told 0 to 1. */

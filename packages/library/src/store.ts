@@ -1,7 +1,7 @@
 import { logError } from '@cuepin/core'
 import type { Database } from './database/database.ts'
-import { beginEdit, type Device, type Edit } from './edit.ts'
-import { readLastMark } from './transcripts/clipsToFill.ts'
+import { beginEdit, type Device, type EditTransaction } from './edit.ts'
+import { readEndOfFillQueue } from './transcripts/clipsToFill.ts'
 import { fillSpokenWords } from './transcripts/fillSpokenWords.ts'
 
 export type ChangeOrigin = 'edit' | 'sync' | 'lookup'
@@ -10,8 +10,12 @@ export type ChangeOrigin = 'edit' | 'sync' | 'lookup'
 export interface Store {
   database: Database
   device: Device
-  /** Runs a person's change in a transaction, refills the words that it outdates, and announces it. */
-  edit: <Result>(work: (edit: Edit) => Promise<Result>) => Promise<Result>
+  /**
+   * Runs a person's change in a transaction, refills the spoken words that it has outdated, and
+   * announces it.
+   */
+  edit: <Result>(work: (tx: EditTransaction) => Promise<Result>) => Promise<Result>
+  /** Tells the subscribers. That makes open lists read again, and after an 'edit' starts a sync. */
   announce: (origin: ChangeOrigin) => void
   subscribe: (listener: (origin: ChangeOrigin) => void) => () => void
 }
@@ -25,13 +29,14 @@ export function createStore(database: Database, device: Device): Store {
     device,
     announce,
     edit: async (work) => {
-      let markBefore = 0
+      let endOfQueueBefore = 0
       const result = await database.write(async (sqlite) => {
-        markBefore = await readLastMark(sqlite)
+        endOfQueueBefore = await readEndOfFillQueue(sqlite)
         return work(await beginEdit(sqlite, device))
       })
-      // The change itself is saved by now. If this fails, the next sync fills the clips.
-      await fillSpokenWords(database, device, markBefore).catch(logError)
+      // Only the clips that this change queued are filled now. The change itself is already saved,
+      // and if this fails, the next sync fills them.
+      await fillSpokenWords(database, device, endOfQueueBefore).catch(logError)
       announce('edit')
       return result
     },

@@ -9,7 +9,7 @@ import {
 import type { Library } from '@cuepin/library'
 import type { YouTubeAccess } from './youtube/youtubeAccess.ts'
 
-interface SummaryParts {
+interface SummaryServices {
   library: Library
   backend: Backend
   youtube: YouTubeAccess
@@ -17,7 +17,7 @@ interface SummaryParts {
 
 /** The server summarizes its own copy of a clip's words, so those are fetched and pushed first. */
 export async function requestSummary(
-  { library, backend, youtube }: SummaryParts,
+  { library, backend, youtube }: SummaryServices,
   clipId: string
 ): Promise<SummaryReply> {
   const before = await library.clips.get(clipId)

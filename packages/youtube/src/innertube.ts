@@ -15,7 +15,7 @@ import {
  */
 const BLOCKED_STATUSES = [0, 302, 303, 403, 429]
 
-/** Opens a session of youtubei.js, whose answers come in the given language. It sends no request. */
+/** Opens a client of youtubei.js, whose answers come in the given language. It sends no request. */
 export function openInnertube(send: Send, language: string): Promise<Innertube> {
   // Its warnings quote whole search results, and our logs hold no titles.
   Log.setLevel(Log.Level.NONE)

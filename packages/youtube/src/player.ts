@@ -46,19 +46,19 @@ export interface Player {
 }
 
 export function createPlayer(send: Send): Player {
-  let session: Innertube | undefined
+  let innertube: Innertube | undefined
   return {
     ask: async (videoId, client) => {
-      session ??= await openVisitorSession(send)
+      innertube ??= await openAsVisitor(send)
       const request = { videoId, client, contentCheckOk: true, racyCheckOk: true }
-      const { data } = await session.actions.execute('/player', request)
+      const { data } = await innertube.actions.execute('/player', request)
       return playerAnswerSchema.parse(data)
     }
   }
 }
 
 /** The player endpoint needs a visitor id that YouTube has issued, so this asks for one. */
-async function openVisitorSession(send: Send): Promise<Innertube> {
+async function openAsVisitor(send: Send): Promise<Innertube> {
   // Answers must be in English, since a block can be told from a missing video only by its wording.
   const innertube = await openInnertube(send, 'en')
   const { data } = await innertube.actions.execute('/visitor_id', { client: 'VISIONOS' })

@@ -43,7 +43,7 @@ export function createBackups(store: Store): Backups {
     listIds: (table) => store.database.read((sqlite) => listIds(sqlite, table)),
     readRows: (table, ids) => store.database.read((sqlite) => readRows(sqlite, table, ids)),
     previewChunk: (chunk) => store.database.read((sqlite) => previewChunk(sqlite, chunk)),
-    restoreChunk: (chunk, options) => store.edit((edit) => restoreChunk(edit, chunk, options))
+    restoreChunk: (chunk, options) => store.edit((tx) => restoreChunk(tx, chunk, options))
   }
 }
 
@@ -61,6 +61,6 @@ async function readRows<T extends Table>(
 ): Promise<RowInput<T>[]> {
   const rows = await selectRows(sqlite, table, `id IN ${LIST}`, [JSON.stringify(ids)])
   if (table !== 'summaries') return rows
-  // A request under way means nothing to another server, but its earlier text does.
+  // A summary is backed up as its last text, since no other server would finish an open request.
   return rows.map((summary) => ({ ...summary, status: 'ready', errorCode: null }))
 }

@@ -44,13 +44,10 @@ async function splitClips(backup: Backup): Promise<Backup[]> {
 
   for (const clips of chunk(backup.clips, ROWS_PER_CHUNK)) {
     const boardIds = new Set(clips.map(({ boardId }) => boardId))
-    const rows = {
-      ...emptyBackup(),
-      clips,
-      boards: backup.boards.filter(({ id }) => boardIds.has(id))
-    }
-    chunks.push(rows)
-    for (const { id } of clips) chunksByClipId.set(id, rows)
+    const boards = backup.boards.filter(({ id }) => boardIds.has(id))
+    const clipsChunk = { ...emptyBackup(), clips, boards }
+    chunks.push(clipsChunk)
+    for (const { id } of clips) chunksByClipId.set(id, clipsChunk)
     await pace()
   }
 

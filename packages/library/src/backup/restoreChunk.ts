@@ -9,8 +9,8 @@ import {
 import { isEqual } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
-import { markForFilling } from '../transcripts/clipsToFill.ts'
+import type { EditTransaction } from '../edit.ts'
+import { queueForFilling } from '../transcripts/clipsToFill.ts'
 import { deletedFromLibrary, fitToLibrary } from './fitToLibrary.ts'
 
 export interface RestorePreview {
@@ -56,7 +56,7 @@ export async function previewChunk(sqlite: Sqlite, chunk: Backup): Promise<Resto
 }
 
 export async function restoreChunk(
-  { sqlite, keep, save }: Edit,
+  { sqlite, keep, save }: EditTransaction,
   chunk: Backup,
   { bringBackDeleted }: RestoreOptions
 ): Promise<void> {
@@ -72,10 +72,10 @@ export async function restoreChunk(
   }
   // Where the library's own transcript is the newer one, the restored clips take their words from it.
   const sectionIds = rows.transcripts.map(({ id }) => id)
-  if (sectionIds.length > 0) await markForFilling(sqlite, 'transcripts', sectionIds)
+  if (sectionIds.length > 0) await queueForFilling(sqlite, 'transcripts', sectionIds)
 }
 
-/** A backup's row meets the library's by the rule of sync, so it never replaces a newer edit. */
+/** A backup's row is merged with the library's as in sync, so it never replaces a newer edit. */
 async function compare(sqlite: Sqlite, table: Table, rows: RowInput[]): Promise<Differences> {
   const ids = rows.map(({ id }) => id)
   const ownRows = await rowsById(sqlite, table, ids)
@@ -88,7 +88,7 @@ async function compare(sqlite: Sqlite, table: Table, rows: RowInput[]): Promise<
       added.push(row)
       continue
     }
-    // Sync prefers pasted words to captions at any age, which would undo their clearing.
+    // Merging prefers pasted words to newer captions, and would bring back words that were cleared.
     if (table === 'spokenWords' && own.updatedAt > row.updatedAt) continue
     const merged = mergeRows(table, own, withPartTimes(table, row, own))
     if (!isEqual(merged, own)) updated.push(merged)

@@ -8,7 +8,7 @@ import {
 } from '@cuepin/core'
 import type { Sqlite } from '../database/database.ts'
 import { columnsOf, selectRows } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import { moveRow, placeClips, type PlaceClips } from '../places.ts'
 import type { Store } from '../store.ts'
 import { releaseDeletions } from '../sync/outbox.ts'
@@ -44,19 +44,17 @@ export interface Boards {
 export function createBoards(store: Store): Boards {
   return {
     list: () => store.database.read(listBoards),
-    add: (fields) => store.edit((edit) => addBoard(edit, fields)),
+    add: (fields) => store.edit((tx) => addBoard(tx, fields)),
     edit: (id, fields) =>
-      store.edit(async (edit) => {
-        if (fields.name) await claimName(edit, fields.name, id)
-        await edit.update('boards', await selectRows(edit.sqlite, 'boards', 'id = ?', [id]), fields)
+      store.edit(async (tx) => {
+        if (fields.name) await claimName(tx, fields.name, id)
+        await tx.update('boards', await selectRows(tx.sqlite, 'boards', 'id = ?', [id]), fields)
       }),
     reorder: (id, afterId) =>
-      store.edit(async (edit) =>
-        moveRow(edit, 'boards', await listBoards(edit.sqlite), { id, afterId })
-      ),
+      store.edit(async (tx) => moveRow(tx, 'boards', await listBoards(tx.sqlite), { id, afterId })),
     runningTime: (id) => store.database.read((sqlite) => runningTime(sqlite, id)),
-    placeClips: (ids, firstPlace) => store.edit((edit) => placeClips(edit, ids, firstPlace)),
-    remove: (id, choice) => store.edit((edit) => removeBoard(edit, id, choice)),
+    placeClips: (ids, firstPlace) => store.edit((tx) => placeClips(tx, ids, firstPlace)),
+    remove: (id, choice) => store.edit((tx) => removeBoard(tx, id, choice)),
     bringBack: ({ boards, clips }) =>
       store.edit(async ({ keep }) => {
         await keep('boards', boards)
@@ -81,21 +79,22 @@ async function runningTime(sqlite: Sqlite, boardId: string): Promise<number> {
   return row?.ms ?? 0
 }
 
-async function addBoard(edit: Edit, fields: BoardFields): Promise<string> {
-  const row = edit.newRow()
-  await claimName(edit, fields.name, row.id)
-  const boards = await selectRows(edit.sqlite, 'boards')
+async function addBoard(tx: EditTransaction, fields: BoardFields): Promise<string> {
+  const row = tx.newRow()
+  await claimName(tx, fields.name, row.id)
+  const boards = await selectRows(tx.sqlite, 'boards')
   const sortOrder = Math.max(-1, ...boards.map((board) => board.sortOrder)) + 1
-  await edit.save('boards', [{ ...fields, ...row, ...placeAt(sortOrder) }])
+  await tx.save('boards', [{ ...fields, ...row, ...placeAt(sortOrder) }])
   return row.id
 }
 
 /** Clips that are kept go on naming the board, so they are on it again if it comes back. */
 async function removeBoard(
-  { sqlite, remove }: Edit,
+  { sqlite, remove }: EditTransaction,
   id: string,
   choice: 'move' | 'delete'
 ): Promise<RemovedBoard> {
+  // A clip whose video has not synced yet is in no list, so the person has not chosen to delete it.
   const isShown = 'boardId = ? AND videoId IN (SELECT id FROM videos)'
   const clips = choice === 'delete' ? await selectRows(sqlite, 'clips', isShown, [id]) : []
   const boards = await selectRows(sqlite, 'boards', 'id = ?', [id])
@@ -104,7 +103,11 @@ async function removeBoard(
   return { boards, clips }
 }
 
-async function claimName({ sqlite }: Edit, name: string, boardId: string): Promise<void> {
+async function claimName(
+  { sqlite }: EditTransaction,
+  name: string,
+  boardId: string
+): Promise<void> {
   const problem = boardNameProblem(name)
   if (problem) throw new InputError('board-name', problem)
 
@@ -117,7 +120,8 @@ async function claimName({ sqlite }: Edit, name: string, boardId: string): Promi
     if (other.deletedAt === null) {
       throw new InputError('name-taken', `You already have a board named "${other.name}"`)
     }
-    // The server must hear that the name is free before it meets the name again.
+    // A deleted board of this name is still held back for Undo. Its deletion is sent now, or the
+    // server would find two boards with one name.
     await releaseDeletions(sqlite, 'boards')
   }
 }

@@ -12,7 +12,7 @@ import {
 } from '@cuepin/core'
 import { compact, sortBy } from 'es-toolkit'
 import { findRow, rowsById } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import { endOfBoard, moveRow, type Move, type PlacedRow } from '../places.ts'
 import type { Store } from '../store.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
@@ -45,7 +45,7 @@ export interface ClipEdits {
    * typed, it comes back as they last saw it.
    */
   edit: (lastSeen: Clip, fields: ClipFields) => Promise<void>
-  /** Files clips at the end of a board. */
+  /** Moves clips to the end of a board. */
   move: (ids: string[], boardId: string | null) => Promise<void>
   /** Puts a clip after another on its board, or first. */
   reorder: (id: string, afterId: string | null) => Promise<void>
@@ -58,46 +58,49 @@ export interface ClipEdits {
 
 export function createClipEdits(store: Store): ClipEdits {
   return {
-    add: (clip) => store.edit((edit) => addClip(edit, clip)),
-    addMany: (batch) => store.edit((edit) => addBatch(edit, batch)),
-    edit: (lastSeen, fields) => store.edit((edit) => editClip(edit, lastSeen, fields)),
+    add: (clip) => store.edit((tx) => addClip(tx, clip)),
+    addMany: (batch) => store.edit((tx) => addBatch(tx, batch)),
+    edit: (lastSeen, fields) => store.edit((tx) => editClip(tx, lastSeen, fields)),
     pasteSpokenWords: async (id, text) => {
       // Reading a long transcript takes a while, and no capture may have to wait for it.
       const lines = await readTranscript(text)
-      await store.edit(async (edit) => pasteSpokenWords(edit, await getClip(edit, id), text, lines))
+      await store.edit(async (tx) => pasteSpokenWords(tx, await getClip(tx, id), text, lines))
     },
     move: (ids, boardId) =>
-      store.edit(async (edit) => fileClips(edit, await findClips(edit, ids), boardId)),
-    reorder: (id, afterId) => store.edit((edit) => reorderClip(edit, { id, afterId })),
-    remove: (ids) => store.edit((edit) => removeClips(edit, ids)),
-    bringBack: (deleted) => store.edit((edit) => edit.keep('clips', deleted))
+      store.edit(async (tx) => moveToBoard(tx, await clipsWithIds(tx, ids), boardId)),
+    reorder: (id, afterId) => store.edit((tx) => reorderClip(tx, { id, afterId })),
+    remove: (ids) => store.edit((tx) => removeClips(tx, ids)),
+    bringBack: (deleted) => store.edit((tx) => tx.keep('clips', deleted))
   }
 }
 
-async function addClip(edit: Edit, { video, ...clip }: NewClip): Promise<string> {
-  if (clip.id && (await findRow(edit.sqlite, 'clips', clip.id))) return clip.id
+async function addClip(tx: EditTransaction, { video, ...clip }: NewClip): Promise<string> {
+  if (clip.id && (await findRow(tx.sqlite, 'clips', clip.id))) return clip.id
 
   checkRange(clip, video.durationMs)
-  const videoId = await findOrAddVideo(edit, video, clip.source)
-  const row = edit.newRow()
-  const id = clip.id ?? row.id
-  const place = placeAt(await endOfBoard(edit, clip.boardId))
-  await edit.save('clips', [{ ...clip, ...row, ...place, id, videoId }])
-  return id
+  const videoId = await findOrAddVideo(tx, video, clip.source)
+  const row = tx.newRow()
+  if (clip.id) row.id = clip.id
+  const place = placeAt(await endOfBoard(tx, clip.boardId))
+  await tx.save('clips', [{ ...clip, ...row, ...place, videoId }])
+  return row.id
 }
 
-async function addBatch(edit: Edit, { clips, boardId, laterCount }: ClipBatch): Promise<string[]> {
-  const firstPlace = await endOfBoard(edit, boardId)
+async function addBatch(
+  tx: EditTransaction,
+  { clips, boardId, laterCount }: ClipBatch
+): Promise<string[]> {
+  const firstPlace = await endOfBoard(tx, boardId)
   const videoIds = new Map<string, string>()
   const rows: RowInput<'clips'>[] = []
 
   for (const [index, { video, ...clip }] of clips.entries()) {
     const key = JSON.stringify(video)
-    const videoId = videoIds.get(key) ?? (await findOrAddVideo(edit, video, 'manual'))
+    const videoId = videoIds.get(key) ?? (await findOrAddVideo(tx, video, 'manual'))
     videoIds.set(key, videoId)
     // Each clip is a millisecond older than the next, so that sorting by date keeps the list's order.
-    const createdAt = edit.now - laterCount - (clips.length - 1 - index)
-    const row = { ...edit.newRow(), createdAt }
+    const createdAt = tx.now - laterCount - (clips.length - 1 - index)
+    const row = { ...tx.newRow(), createdAt }
     rows.push({
       ...clip,
       ...row,
@@ -107,55 +110,62 @@ async function addBatch(edit: Edit, { clips, boardId, laterCount }: ClipBatch): 
       source: 'manual'
     })
   }
-  await edit.save('clips', rows)
+  await tx.save('clips', rows)
   return rows.map(({ id }) => id)
 }
 
-async function editClip(edit: Edit, lastSeen: Clip, fields: ClipFields): Promise<void> {
-  if (!(await findRow(edit.sqlite, 'clips', lastSeen.id))) await edit.keep('clips', [lastSeen])
-  const clip = await getClip(edit, lastSeen.id)
+async function editClip(tx: EditTransaction, lastSeen: Clip, fields: ClipFields): Promise<void> {
+  if (!(await findRow(tx.sqlite, 'clips', lastSeen.id))) await tx.keep('clips', [lastSeen])
+  const clip = await getClip(tx, lastSeen.id)
   const edited = { ...clip, ...fields }
 
   if (edited.startMs !== clip.startMs || edited.endMs !== clip.endMs) {
-    const video = (await loadVideos(edit.sqlite, [clip.videoId])).get(clip.videoId)
+    const video = (await loadVideos(tx.sqlite, [clip.videoId])).get(clip.videoId)
     checkRange(edited, video?.durationMs ?? null)
   }
-  const isFiled = edited.boardId !== clip.boardId
-  const place = isFiled ? placeAt(await endOfBoard(edit, edited.boardId)) : {}
-  if (edited.note !== clip.note) await keepNoteIfUnsent(edit.sqlite, clip)
-  await edit.update('clips', [clip], { ...fields, ...place })
+  const changesBoard = edited.boardId !== clip.boardId
+  const place = changesBoard ? placeAt(await endOfBoard(tx, edited.boardId)) : {}
+  if (edited.note !== clip.note) await keepNoteIfUnsent(tx.sqlite, clip)
+  await tx.update('clips', [clip], { ...fields, ...place })
 }
 
-async function fileClips(edit: Edit, clips: Clip[], boardId: string | null): Promise<void> {
-  const end = await endOfBoard(edit, boardId)
+async function moveToBoard(
+  tx: EditTransaction,
+  clips: Clip[],
+  boardId: string | null
+): Promise<void> {
+  const end = await endOfBoard(tx, boardId)
   const elsewhere = clips.filter((clip) => clip.boardId !== boardId)
-  const filed = sortBy(elsewhere, ['sortOrder', 'sortRank', 'id']).map((clip, index) =>
-    editRow('clips', clip, { boardId, ...placeAt(end + index) }, edit.now)
+  const moved = sortBy(elsewhere, ['sortOrder', 'sortRank', 'id']).map((clip, index) =>
+    editRow('clips', clip, { boardId, ...placeAt(end + index) }, tx.now)
   )
-  await edit.save('clips', compact(filed))
+  await tx.save('clips', compact(moved))
 }
 
-async function reorderClip(edit: Edit, move: Move): Promise<void> {
-  const onItsBoard = await edit.sqlite.query<PlacedRow>(
+async function reorderClip(tx: EditTransaction, move: Move): Promise<void> {
+  const onItsBoard = await tx.sqlite.query<PlacedRow>(
     `SELECT id, sortOrder, sortRank FROM clips
      WHERE boardId = (SELECT boardId FROM clips WHERE id = ?) AND deletedAt IS NULL
      ORDER BY sortOrder, sortRank, id`,
     [move.id]
   )
-  await moveRow(edit, 'clips', onItsBoard, move)
+  await moveRow(tx, 'clips', onItsBoard, move)
 }
 
-async function removeClips(edit: Edit, ids: string[]): Promise<Clip[]> {
-  const clips = await findClips(edit, ids)
-  await edit.remove('clips', clips)
+async function removeClips(tx: EditTransaction, ids: string[]): Promise<Clip[]> {
+  const clips = await clipsWithIds(tx, ids)
+  await tx.remove('clips', clips)
   return clips
 }
 
-async function findClips({ sqlite }: Edit, ids: string[]): Promise<Row<'clips'>[]> {
+async function clipsWithIds({ sqlite }: EditTransaction, ids: string[]): Promise<Row<'clips'>[]> {
   return [...(await rowsById(sqlite, 'clips', ids)).values()]
 }
 
-export async function getClip({ sqlite }: Pick<Edit, 'sqlite'>, id: string): Promise<Row<'clips'>> {
+export async function getClip(
+  { sqlite }: Pick<EditTransaction, 'sqlite'>,
+  id: string
+): Promise<Row<'clips'>> {
   const clip = await findRow(sqlite, 'clips', id)
   if (!clip) throw new InputError('clip-deleted', 'That clip has been deleted')
   return clip

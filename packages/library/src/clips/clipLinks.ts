@@ -1,7 +1,7 @@
 import type { Corrections, TimeRange, VideoFacts, YouTubeFacts } from '@cuepin/core'
 import { mapValues } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import type { Store } from '../store.ts'
 import { readYouTubeVideo, saveFacts } from '../videos/youtubeVideos.ts'
 import {
@@ -50,8 +50,8 @@ export interface ClipLinks {
 export function createClipLinks(store: Store): ClipLinks {
   return {
     previewLinkChange: (id) => store.database.read((sqlite) => previewLinkChange(sqlite, id)),
-    setLink: (id, link, options = {}) => store.edit((edit) => setLink(edit, id, link, options)),
-    undoLinkChange: (change) => store.edit((edit) => undoLinkChange(edit, change))
+    setLink: (id, link, options = {}) => store.edit((tx) => setLink(tx, id, link, options)),
+    undoLinkChange: (change) => store.edit((tx) => undoLinkChange(tx, change))
   }
 }
 
@@ -69,42 +69,42 @@ async function previewLinkChange(sqlite: Sqlite, id: string): Promise<LinkChange
 }
 
 async function setLink(
-  edit: Edit,
+  tx: EditTransaction,
   id: string,
   link: YouTubeFacts | null,
   { scope = 'captures', undoCorrections }: LinkOptions
 ): Promise<LinkChange> {
-  const group = await readLinkGroup(edit.sqlite, id)
+  const group = await readLinkGroup(tx.sqlite, id)
   const from = group.row.youtubeVideoId
   const to = link?.youtubeVideoId ?? null
   if (to === from) {
     return { from, to, clips: [], before: { videos: [], clips: [] }, undoneCorrections: {} }
   }
 
-  const before = await moveToLink(edit, group, scope, link)
+  const before = await moveToLink(tx, group, scope, link)
   const undoneCorrections = undoCorrections ? correctionsSinceLinked(group) : {}
   await setCorrections(
-    edit,
+    tx,
     from,
     mapValues(undoneCorrections, () => null)
   )
-  if (link) await saveFacts(edit, link)
+  if (link) await saveFacts(tx, link)
   return { from, to, clips: rangesInScope(group, scope), before, undoneCorrections }
 }
 
-async function undoLinkChange(edit: Edit, change: LinkChange): Promise<void> {
-  await moveBack(edit, change.before)
-  await setCorrections(edit, change.from, change.undoneCorrections)
+async function undoLinkChange(tx: EditTransaction, change: LinkChange): Promise<void> {
+  await moveBack(tx, change.before)
+  await setCorrections(tx, change.from, change.undoneCorrections)
 }
 
 async function setCorrections(
-  edit: Edit,
+  tx: EditTransaction,
   youtubeVideoId: string | null,
   corrections: Partial<Corrections>
 ): Promise<void> {
   if (!youtubeVideoId) return
-  const known = await readYouTubeVideo(edit.sqlite, youtubeVideoId)
-  await edit.update('youtubeVideos', [known], corrections)
+  const known = await readYouTubeVideo(tx.sqlite, youtubeVideoId)
+  await tx.update('youtubeVideos', [known], corrections)
 }
 
 function rangesInScope(group: LinkGroup, scope: LinkScope): TimeRange[] {

@@ -25,7 +25,7 @@ export interface ClipQuery {
   sort?: ClipSort
 }
 
-/** A place in a sorted list. Unlike an offset, it costs the same however far down it is. */
+/** Where a sorted list goes on. Unlike an offset, it costs the same however far down it is. */
 export interface ClipCursor {
   side: 'after' | 'before'
   key: SqlValue[]
@@ -48,7 +48,10 @@ const SORTS = {
   start: { columns: ['clips.startMs', 'clips.id'], isAscending: true }
 }
 
-/** Joins the clips of the same video as the statement's `videos` row, under the name `sibling`. */
+/**
+ * A clip's siblings are all the clips of its video, itself included, whichever row of `videos` each
+ * has. This joins them, as `sibling`, to a statement that has a `videos` row.
+ */
 export const SIBLINGS = `videos AS sameVideo CROSS JOIN clips AS sibling INDEXED BY clipsByVideo
   ON (sameVideo.id = videos.id OR sameVideo.youtubeVideoId = videos.youtubeVideoId)
   AND sibling.videoId = sameVideo.id AND sibling.deletedAt IS NULL`
@@ -57,10 +60,13 @@ export const SIBLINGS = `videos AS sameVideo CROSS JOIN clips AS sibling INDEXED
 export function selectClips(query: ClipQuery, cursor?: ClipCursor): Statement {
   const { columns, isAscending } = SORTS[query.sort ?? 'newest']
   const goesUp = cursor?.side === 'before' ? !isAscending : isAscending
-  const condition = allOf([...filters(query), ...(cursor ? beyond(cursor, columns, goesUp) : [])])
+  const condition = allOf([
+    ...filters(query),
+    ...(cursor ? beyondCursor(cursor, columns, goesUp) : [])
+  ])
 
   return {
-    sql: `SELECT clips.id, json_array(${columns.join()}) AS key FROM ${tables(query)}
+    sql: `SELECT clips.id, json_array(${columns.join()}) AS key FROM ${joinedTables(query)}
           WHERE ${condition.sql}
           ORDER BY ${columns.map((column) => `${column} ${goesUp ? 'ASC' : 'DESC'}`).join()}`,
     params: condition.params
@@ -68,7 +74,7 @@ export function selectClips(query: ClipQuery, cursor?: ClipCursor): Statement {
 }
 
 // CROSS JOIN fixes which table SQLite walks: the one whose index has the order, so it stops early.
-function tables({ sort, ids, videoId, youtubeVideoId }: ClipQuery): string {
+function joinedTables({ sort, ids, videoId, youtubeVideoId }: ClipQuery): string {
   const theirClips = 'CROSS JOIN clips INDEXED BY clipsByVideo'
   if (videoId || youtubeVideoId) return `videos ${theirClips}`
   if (sort === 'title' && !ids) return `videos INDEXED BY videosInOrder ${theirClips}`
@@ -126,7 +132,7 @@ function hasNoNewerSibling(query: ClipQuery): Statement {
   }
 }
 
-function beyond({ key }: ClipCursor, columns: string[], goesUp: boolean): Statement[] {
+function beyondCursor({ key }: ClipCursor, columns: string[], goesUp: boolean): Statement[] {
   const operator = goesUp ? '>' : '<'
   return [
     // This repeats part of the next condition in a form that the index can seek to.

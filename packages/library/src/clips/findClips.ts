@@ -14,7 +14,7 @@ export interface PageEnds {
 }
 
 export async function findClipIds(database: Database, query: ClipQuery): Promise<string[]> {
-  return (await findMatches(database, query)).map(({ id }) => id)
+  return (await selectMatches(database, query)).map(({ id }) => id)
 }
 
 export async function countClips(database: Database, query: ClipQuery): Promise<number> {
@@ -33,7 +33,7 @@ export async function findPage(
   size: number,
   cursor?: ClipCursor
 ): Promise<PageEnds & { ids: string[] }> {
-  const found = await findMatches(database, query, cursor, size + 1)
+  const found = await selectMatches(database, query, cursor, size + 1)
   // Everything beyond the cursor has been deleted since, so the list starts over.
   if (cursor && found.length === 0) return findPage(database, query, size)
 
@@ -50,7 +50,7 @@ export async function findPage(
   }
 }
 
-async function findMatches(
+async function selectMatches(
   database: Database,
   query: ClipQuery,
   cursor?: ClipCursor,

@@ -27,7 +27,7 @@ interface RowWithClips {
   row: Row<'videos'>
   /** These got the link through the row, and follow it to another. */
   captured: Clip[]
-  /** These came with the link. */
+  /** These were made with the link already known, as on a watch page or in Add clip. */
   added: Clip[]
 }
 
@@ -62,9 +62,12 @@ export async function readLinkGroup(sqlite: Sqlite, clipId: string): Promise<Lin
 
 /** Ordered by start. The group's own clip is always among them. */
 export function clipsInScope(group: LinkGroup, scope: LinkScope): Clip[] {
-  const captures = group.captures.flatMap(({ captured }) => captured)
-  const everyClip = group.withSameLink.flatMap(({ captured, added }) => [...captured, ...added])
-  const clips = { captures, everyClip, thisClip: [] }[scope]
+  let clips: Clip[] = []
+  if (scope === 'captures') {
+    clips = group.captures.flatMap(({ captured }) => captured)
+  } else if (scope === 'everyClip') {
+    clips = group.withSameLink.flatMap(({ captured, added }) => [...captured, ...added])
+  }
   return clips.length > 0 ? sortBy(clips, ['startMs']) : [group.clip]
 }
 
@@ -72,7 +75,8 @@ export function clipsInScope(group: LinkGroup, scope: LinkScope): Clip[] {
 export function seenApartFromLink(clip: Clip, row: Video, known: YouTubeVideo | null): VideoFacts {
   const seen = { ...factsOf(row), youtubeVideoId: null, uploadedOn: null }
   if (clip.source === 'bubble' || !cameWithLink(clip, row)) return seen
-  // Nobody saw this video play. Its title is the person's only if the link did not give it.
+  // The clip was added by its link, so its details came from that link and go with it. Only a title
+  // that differs from YouTube's stays, because the person typed it.
   return row.title === known?.title ? UNKNOWN_VIDEO : { ...seen, durationMs: null }
 }
 
@@ -81,7 +85,7 @@ export function correctionsSinceLinked({ clip, row, known }: LinkGroup): Partial
   const corrections: Partial<Corrections> = {}
   if (!known) return corrections
 
-  // A link that Cuepin found has no real time, so the row's own stands in for it.
+  // An automatic link has a placeholder for its time, so it counts from when the row was made.
   const rowLinkedAt = Math.max(row.linkUpdatedAt, row.createdAt)
   const linkedAt = cameWithLink(clip, row) ? clip.videoUpdatedAt : rowLinkedAt
   for (const field of ['correctedTitle', 'correctedChannel', 'correctedUploadedOn'] as const) {

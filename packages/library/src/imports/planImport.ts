@@ -61,11 +61,10 @@ export async function planImport(
 
     const key = JSON.stringify(clip)
     // A time with no end stands for any clip that starts then, however it has been trimmed since.
-    const isThere =
-      planned.has(key) || saved.has(video, clip.startMs, endMs === null ? null : clip.endMs)
-    planned.add(key)
-    if (isThere) plan.skippedClips.push(clip)
+    const isSaved = saved.has(video, clip.startMs, endMs === null ? null : clip.endMs)
+    if (isSaved || planned.has(key)) plan.skippedClips.push(clip)
     else plan.newClips.push(clip)
+    planned.add(key)
   }
   return plan
 }

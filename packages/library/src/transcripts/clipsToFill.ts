@@ -1,7 +1,7 @@
 import type { Passage, Table } from '@cuepin/core'
 import { LIST, type Sqlite } from '../database/database.ts'
 
-// A write only marks the clips whose words may have to change. They are filled once the edit or
+// A write only queues the clips whose words may have to change. They are filled once the edit or
 // the pull is over, so that words which are still on their way from the server are not made again.
 
 const CLIPS_PER_BATCH = 50
@@ -38,13 +38,14 @@ const IS_TOUCHED: Partial<Record<Table, string>> = {
   clips: `clips.id IN ${LIST}`,
   videos: `clips.videoId IN ${LIST}`,
   transcripts: `videos.youtubeVideoId IN (SELECT youtubeVideoId FROM transcripts WHERE id IN ${LIST})`,
-  // While an edit is refused, two devices see two ranges, and would refill the clip in turn forever.
+  // A clip with an edit that the server refused has another range here than on other devices. It
+  // is left out, or each device would answer the other's words by filling the clip again, for ever.
   spokenWords: `clips.id IN ${LIST} AND NOT EXISTS (
     SELECT 1 FROM outbox WHERE rowId IN (clips.id, clips.videoId) AND refusal IS NOT NULL
   )`
 }
 
-export async function markForFilling(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
+export async function queueForFilling(sqlite: Sqlite, table: Table, ids: string[]): Promise<void> {
   const isTouched = IS_TOUCHED[table]
   if (!isTouched) return
   const changed = [JSON.stringify(ids)]
@@ -67,16 +68,16 @@ export async function markForFilling(sqlite: Sqlite, table: Table, ids: string[]
   )
 }
 
-/** Marks are numbered in the order that they were made. */
-export async function readLastMark(sqlite: Sqlite): Promise<number> {
+/** The queue numbers its entries in its `mark` column. This gives the last number, or 0. */
+export async function readEndOfFillQueue(sqlite: Sqlite): Promise<number> {
   const [last] = await sqlite.query<{ mark: number | null }>(
     'SELECT max(mark) AS mark FROM clipsToFill'
   )
   return last?.mark ?? 0
 }
 
-/** Removes the next few marks after the given one, and gives their clips that still need words. */
-export async function takeClipsToFill(sqlite: Sqlite, afterMark: number): Promise<ClipToFill[]> {
+/** Takes the next few entries after that number off the queue, and gives those that need words. */
+export async function takeClipsToFill(sqlite: Sqlite, queuedAfter: number): Promise<ClipToFill[]> {
   const isInBatch = `mark IN (
     SELECT mark FROM clipsToFill WHERE mark > ? ORDER BY mark LIMIT ${CLIPS_PER_BATCH}
   )`
@@ -84,8 +85,8 @@ export async function takeClipsToFill(sqlite: Sqlite, afterMark: number): Promis
     `SELECT DISTINCT clips.id, videos.youtubeVideoId, clips.startMs, clips.endMs
      FROM clipsToFill CROSS JOIN clips ON clips.id = clipId ${WITH_VIDEO_AND_WORDS}
      WHERE ${isInBatch} AND clips.deletedAt IS NULL AND (hasNewTranscript OR ${NEEDS_WORDS})`,
-    [afterMark]
+    [queuedAfter]
   )
-  await sqlite.query(`DELETE FROM clipsToFill WHERE ${isInBatch}`, [afterMark])
+  await sqlite.query(`DELETE FROM clipsToFill WHERE ${isInBatch}`, [queuedAfter])
   return clips
 }

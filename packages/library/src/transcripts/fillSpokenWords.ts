@@ -8,24 +8,24 @@ import {
 import { isEqual } from 'es-toolkit'
 import type { Database, Sqlite } from '../database/database.ts'
 import { rowsById } from '../database/rows.ts'
-import { beginEdit, type Device, type Edit } from '../edit.ts'
-import { readLastMark, takeClipsToFill, type ClipToFill } from './clipsToFill.ts'
+import { beginEdit, type Device, type EditTransaction } from '../edit.ts'
+import { readEndOfFillQueue, takeClipsToFill, type ClipToFill } from './clipsToFill.ts'
 import { readLinesAround, readSource } from './sections.ts'
 
 /**
- * Gives the marked clips the words of their video's transcript, and tells whether any changed. It
+ * Gives the queued clips the words of their video's transcript, and tells whether any changed. It
  * works in batches, so that a capture never waits for a whole library to be filled.
  */
 export async function fillSpokenWords(
   database: Database,
   device: Device,
-  afterMark = 0
+  queuedAfter = 0
 ): Promise<boolean> {
   const pace = createPacer()
   let filledCount = 0
-  while ((await database.read(readLastMark)) > afterMark) {
+  while ((await database.read(readEndOfFillQueue)) > queuedAfter) {
     filledCount += await database.write(async (sqlite) => {
-      const clips = await takeClipsToFill(sqlite, afterMark)
+      const clips = await takeClipsToFill(sqlite, queuedAfter)
       return fillClips(await beginEdit(sqlite, device), clips, pace)
     })
     await pace()
@@ -34,7 +34,7 @@ export async function fillSpokenWords(
 }
 
 async function fillClips(
-  { sqlite, save }: Edit,
+  { sqlite, save }: EditTransaction,
   clips: ClipToFill[],
   pace: () => Promise<void>
 ): Promise<number> {

@@ -10,7 +10,7 @@ import {
   type TranscriptLine
 } from '@cuepin/core'
 import { findRow } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import { readLinesAround, WHOLE_VIDEO } from './sections.ts'
 import { replaceTranscript } from './transcripts.ts'
 
@@ -22,22 +22,22 @@ const LEEWAY_MS = 30_000
  * the video's, and then fills this clip like all of the others.
  */
 export async function pasteSpokenWords(
-  edit: Edit,
+  tx: EditTransaction,
   clip: Clip,
   text: string,
   lines: TranscriptLine[]
 ): Promise<void> {
   const { id, startMs, endMs } = clip
-  const video = await findRow(edit.sqlite, 'videos', clip.videoId)
+  const video = await findRow(tx.sqlite, 'videos', clip.videoId)
   const youtubeVideoId = video?.youtubeVideoId ?? null
-  const previous = await findRow(edit.sqlite, 'spokenWords', id)
+  const previous = await findRow(tx.sqlite, 'spokenWords', id)
   const pasted = readPastedWords(text, lines, clip)
 
   let ownWords = ''
   if ('words' in pasted) {
     ownWords = pasted.words
-  } else if (youtubeVideoId && (await coversStored(edit, youtubeVideoId, pasted.transcript))) {
-    await replaceTranscript(edit, youtubeVideoId, { source: 'pasted', lines: pasted.transcript })
+  } else if (youtubeVideoId && (await coversStored(tx, youtubeVideoId, pasted.transcript))) {
+    await replaceTranscript(tx, youtubeVideoId, { source: 'pasted', lines: pasted.transcript })
   } else {
     ownWords = wordsInRange(withEnds(pasted.transcript), clip)
     if (!ownWords) {
@@ -49,18 +49,18 @@ export async function pasteSpokenWords(
   if (!ownWords && !pastedText(previous)) return
 
   // Keeping the clip overrules its deletion by a device that has not seen these words.
-  await edit.keep('clips', [clip])
-  const updatedAt = timeAfter(previous?.updatedAt ?? 0, edit.now)
+  await tx.keep('clips', [clip])
+  const updatedAt = timeAfter(previous?.updatedAt ?? 0, tx.now)
   const clearedAt = ownWords ? 0 : updatedAt
   const passage = { youtubeVideoId, startMs, endMs }
-  await edit.save('spokenWords', [
+  await tx.save('spokenWords', [
     { id, text: ownWords, source: 'pasted', errorCode: null, ...passage, clearedAt, updatedAt }
   ])
 }
 
 /** Whether the lines could replace the video's transcript with no other clip losing its words. */
 async function coversStored(
-  { sqlite }: Edit,
+  { sqlite }: EditTransaction,
   youtubeVideoId: string,
   lines: TranscriptLine[]
 ): Promise<boolean> {

@@ -14,7 +14,7 @@ import {
 } from '@cuepin/core'
 import { chunk, groupBy, union } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 
 const SECTIONS_PER_WRITE = 12
 
@@ -60,7 +60,7 @@ export async function readLinesAround(
 
 /** Writes a transcript over the video's stored one, and blanks the sections that it does not reach. */
 export async function writeSections(
-  { sqlite, save }: Edit,
+  { sqlite, save }: EditTransaction,
   youtubeVideoId: string,
   { source, lines }: Transcript,
   nextUpdatedAt: (previous: number) => number

@@ -8,7 +8,7 @@ import {
   type TranscriptLine,
   type WordsSource
 } from '@cuepin/core'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import type { Store } from '../store.ts'
 import {
   readLinesAround,
@@ -35,7 +35,7 @@ export interface Transcripts {
 export function createTranscripts(store: Store): Transcripts {
   const { database } = store
   const replace: Transcripts['replace'] = (youtubeVideoId, transcript) =>
-    store.edit((edit) => replaceTranscript(edit, youtubeVideoId, transcript))
+    store.edit((tx) => replaceTranscript(tx, youtubeVideoId, transcript))
 
   return {
     replace,
@@ -57,21 +57,21 @@ export function createTranscripts(store: Store): Transcripts {
     },
 
     saveCaptions: (youtubeVideoId, lines) =>
-      store.edit(async (edit) => {
-        if (await readSource(edit.sqlite, youtubeVideoId)) return
+      store.edit(async (tx) => {
+        if (await readSource(tx.sqlite, youtubeVideoId)) return
         // Captions are timed 1 ms after what they replace, so a paste on another device wins.
-        await writeSections(edit, youtubeVideoId, { source: 'captions', lines }, (time) => time + 1)
+        await writeSections(tx, youtubeVideoId, { source: 'captions', lines }, (time) => time + 1)
       })
   }
 }
 
 export async function replaceTranscript(
-  edit: Edit,
+  tx: EditTransaction,
   youtubeVideoId: string,
   transcript: Transcript
 ): Promise<Transcript> {
-  const source = (await readSource(edit.sqlite, youtubeVideoId)) ?? 'pasted'
-  const lines = await readLinesAround(edit.sqlite, youtubeVideoId, WHOLE_VIDEO)
-  await writeSections(edit, youtubeVideoId, transcript, (time) => timeAfter(time, edit.now))
+  const source = (await readSource(tx.sqlite, youtubeVideoId)) ?? 'pasted'
+  const lines = await readLinesAround(tx.sqlite, youtubeVideoId, WHOLE_VIDEO)
+  await writeSections(tx, youtubeVideoId, transcript, (time) => timeAfter(time, tx.now))
   return { source, lines }
 }

@@ -4,7 +4,7 @@ import { NEVER_GIVEN, type Row, type VideoFacts } from '@cuepin/core'
 import { compact, uniq } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import type { Store } from '../store.ts'
 import { HAS_CLIPS, HAS_KNOWN_NAMES_AND_LENGTH } from './conditions.ts'
 import { selectSameVideo } from './sameVideo.ts'
@@ -29,15 +29,19 @@ export async function wouldLinkClips(sqlite: Sqlite, facts: VideoFacts): Promise
 }
 
 /** Links the captures that have these facts. If the facts name a YouTube video, it counts as found. */
-export async function linkCapturesOf(edit: Edit, facts: VideoFacts): Promise<void> {
-  const rows = await selectSameVideo(edit.sqlite, 'videos', facts)
-  await fillInLinks(edit, await certainLinks(edit.sqlite, rows, facts.youtubeVideoId))
+export async function linkCapturesOf(tx: EditTransaction, facts: VideoFacts): Promise<void> {
+  const rows = await selectSameVideo(tx.sqlite, 'videos', facts)
+  await fillInLinks(tx, await certainLinks(tx.sqlite, rows, facts.youtubeVideoId))
 }
 
 /** For a search result, whose names the search has already compared with the capture's. */
-export async function linkToFound(edit: Edit, rowId: string, foundId: string): Promise<void> {
-  const rows = await selectRows(edit.sqlite, 'videos', 'id = ?', [rowId])
-  await fillInLinks(edit, await certainLinks(edit.sqlite, rows, foundId))
+export async function linkToFound(
+  tx: EditTransaction,
+  rowId: string,
+  foundId: string
+): Promise<void> {
+  const rows = await selectRows(tx.sqlite, 'videos', 'id = ?', [rowId])
+  await fillInLinks(tx, await certainLinks(tx.sqlite, rows, foundId))
 }
 
 /** A pull can bring a capture and the facts that fit it together for the first time. */
@@ -47,7 +51,7 @@ export async function linkAfterPull(store: Store): Promise<void> {
 
   // Every edit starts another sync, so none is begun for nothing.
   if ((await store.database.read(findLinks)).length === 0) return
-  await store.edit(async (edit) => fillInLinks(edit, await findLinks(edit.sqlite)))
+  await store.edit(async (tx) => fillInLinks(tx, await findLinks(tx.sqlite)))
 }
 
 async function certainLinks(
@@ -67,8 +71,8 @@ async function certainLinks(
   return links
 }
 
-async function fillInLinks(edit: Edit, links: CertainLink[]): Promise<void> {
+async function fillInLinks(tx: EditTransaction, links: CertainLink[]): Promise<void> {
   for (const { row, youtubeVideoId } of links) {
-    await edit.fillIn('videos', [row], { youtubeVideoId, origin: 'capture' })
+    await tx.fillIn('videos', [row], { youtubeVideoId, origin: 'capture' })
   }
 }

@@ -11,7 +11,7 @@ export const HAS_CORRECTIONS = `
 /** For a statement in which `known` is a row of `youtubeVideos`. */
 export const HAS_KNOWN_NAMES = 'known.title = videos.title AND known.channel = videos.channel'
 
-/** Likewise. An unknown length fits nothing. */
+/** Also for a statement with `known`. An unknown length fits nothing. */
 export const HAS_KNOWN_NAMES_AND_LENGTH = `${HAS_KNOWN_NAMES}
   AND abs(known.durationMs - videos.durationMs) <= ${DURATION_TOLERANCE_MS}`
 

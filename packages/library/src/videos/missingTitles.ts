@@ -95,5 +95,5 @@ async function lookUp(
     ])
   )
   const found = await lookUpTitle(youtubeVideoId)
-  if (found) await store.edit((edit) => saveFacts(edit, { ...found, youtubeVideoId }))
+  if (found) await store.edit((tx) => saveFacts(tx, { ...found, youtubeVideoId }))
 }

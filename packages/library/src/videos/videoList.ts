@@ -39,12 +39,15 @@ export function createVideoList({ database }: Store): VideoList {
     page: async (query, cursor) => {
       const newest = { ...query, newestOfEachVideo: true }
       const { ids, ...ends } = await findPage(database, newest, VIDEOS_PER_PAGE, cursor)
-      return { videos: await database.read((sqlite) => loadVideos(sqlite, ids, query)), ...ends }
+      return {
+        videos: await database.read((sqlite) => loadListedVideos(sqlite, ids, query)),
+        ...ends
+      }
     }
   }
 }
 
-async function loadVideos(
+async function loadListedVideos(
   sqlite: Sqlite,
   clipIds: string[],
   query: ClipQuery

@@ -9,7 +9,7 @@ import {
 import { sortBy } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById, selectRows } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import type { Store } from '../store.ts'
 import { linkToFound, mayLinkAutomatically } from './automaticLinks.ts'
 import { HAS_CLIPS, isRowOfVideo } from './conditions.ts'
@@ -58,16 +58,16 @@ export function createVideos(store: Store): Videos {
     knownFacts: async (id) => factsOf(await read((sqlite) => readYouTubeVideo(sqlite, id))),
     longestDuration: (video) => read((sqlite) => longestDuration(sqlite, video)),
     withoutLink: () => read(listWithoutLink),
-    correct: (id, details) => store.edit((edit) => correctVideo(edit, id, details)),
+    correct: (id, details) => store.edit((tx) => correctVideo(tx, id, details)),
     saveFacts: async (facts) => {
       // Every edit starts a sync, so none is begun for nothing.
       const shouldSave = await read((sqlite) => shouldSaveFacts(sqlite, facts))
-      if (shouldSave) await store.edit((edit) => saveFacts(edit, facts))
+      if (shouldSave) await store.edit((tx) => saveFacts(tx, facts))
     },
     linkAutomatically: (id, facts) =>
-      store.edit(async (edit) => {
-        await linkToFound(edit, id, facts.youtubeVideoId)
-        if (await shouldSaveFacts(edit.sqlite, facts)) await saveFacts(edit, facts)
+      store.edit(async (tx) => {
+        await linkToFound(tx, id, facts.youtubeVideoId)
+        if (await shouldSaveFacts(tx.sqlite, facts)) await saveFacts(tx, facts)
       })
   }
 }
@@ -108,15 +108,15 @@ async function listWithoutLink(sqlite: Sqlite): Promise<UnlinkedVideo[]> {
 }
 
 /** A linked video's corrections belong to its YouTube id, so that its later clips get them too. */
-async function correctVideo(edit: Edit, id: string, details: VideoDetails): Promise<void> {
+async function correctVideo(tx: EditTransaction, id: string, details: VideoDetails): Promise<void> {
   const corrections = asCorrections(details)
   const { sql, params } = isRowOfVideo(id)
-  const rows = await selectRows(edit.sqlite, 'videos', sql, params)
+  const rows = await selectRows(tx.sqlite, 'videos', sql, params)
   const youtubeVideoId = rows[0]?.youtubeVideoId
-  if (!youtubeVideoId) return edit.update('videos', rows, corrections)
+  if (!youtubeVideoId) return tx.update('videos', rows, corrections)
 
-  const known = await readYouTubeVideo(edit.sqlite, youtubeVideoId)
-  await edit.update('youtubeVideos', [known], corrections)
+  const known = await readYouTubeVideo(tx.sqlite, youtubeVideoId)
+  await tx.update('youtubeVideos', [known], corrections)
 }
 
 function asCorrections({ title, channel, uploadedOn }: VideoDetails): Partial<Corrections> {

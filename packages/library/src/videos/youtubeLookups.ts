@@ -14,13 +14,14 @@ const pauseSchema = z.object({
   failures: z.int()
 })
 
-const stateSchema = z.object({
-  consent: z.enum(['unasked', 'given', 'refused']),
-  pause: pauseSchema.nullable()
-})
+const consentSchema = z.enum(['unasked', 'given', 'refused'])
 
 export type LookupPause = z.infer<typeof pauseSchema>
-export type LookupState = z.infer<typeof stateSchema>
+
+export interface LookupState {
+  consent: z.infer<typeof consentSchema>
+  pause: LookupPause | null
+}
 
 /** What came of asking YouTube for a video's link or, once it has one, for its captions. */
 export interface YouTubeLookup {
@@ -47,7 +48,7 @@ export interface YouTubeLookups {
   save: (videoId: string, lookup: YouTubeLookup) => Promise<void>
 }
 
-/** No search is made unasked unless one of its results could be linked. */
+/** Cuepin searches by itself only for a video that it could then link automatically. */
 const MAY_BE_FOUND = `(title != '' AND channel != '' AND durationMs IS NOT NULL
   AND origin != 'clip' AND linkUpdatedAt = ${NEVER_GIVEN})`
 
@@ -68,7 +69,10 @@ interface LookupRow extends Pick<YouTubeLookup, 'tries' | 'errorCode'> {
   matches: string
 }
 
-/** For sections that were overwritten: if that left a video no captions, they are fetched again. */
+/**
+ * Forgets that the videos of these transcript sections were looked up. If the change has left one
+ * with no transcript, its captions are then fetched again.
+ */
 export async function forgetFetchedCaptions(sqlite: Sqlite, sectionIds: string[]): Promise<void> {
   await sqlite.query(
     `DELETE FROM youtubeLookups WHERE errorCode IS NULL
@@ -81,7 +85,7 @@ export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): 
   const { database } = store
 
   async function state(): Promise<LookupState> {
-    const consent = await deviceValues.get(`${STATE_KEY}.consent`, stateSchema.shape.consent)
+    const consent = await deviceValues.get(`${STATE_KEY}.consent`, consentSchema)
     const pause = await deviceValues.get(`${STATE_KEY}.pause`, pauseSchema)
     return { consent: consent ?? 'unasked', pause }
   }

@@ -14,7 +14,7 @@ import {
 } from '@cuepin/core'
 import type { Sqlite } from '../database/database.ts'
 import { findRow, selectRows } from '../database/rows.ts'
-import type { Edit } from '../edit.ts'
+import type { EditTransaction } from '../edit.ts'
 import { linkCapturesOf, wouldLinkClips } from './automaticLinks.ts'
 import { HAS_CLIPS } from './conditions.ts'
 
@@ -33,18 +33,18 @@ export async function readYouTubeVideo(
 }
 
 /** Stores what YouTube says of a video, and links the captures that it fits exactly. */
-export async function saveFacts(edit: Edit, given: YouTubeFacts): Promise<void> {
+export async function saveFacts(tx: EditTransaction, given: YouTubeFacts): Promise<void> {
   const facts = readFacts(given)
-  const stored = await readYouTubeVideo(edit.sqlite, facts.youtubeVideoId)
-  const changed = withFacts(stored, facts, edit.now)
+  const stored = await readYouTubeVideo(tx.sqlite, facts.youtubeVideoId)
+  const changed = withFacts(stored, facts, tx.now)
   if (changed) {
-    await edit.save('youtubeVideos', [changed])
-    if (!stored.title) await setApartWrongTitles(edit, changed)
+    await tx.save('youtubeVideos', [changed])
+    if (!stored.title) await distrustWrongTitles(tx, changed)
     // A look-up gives only the names and a player only the length, so they fit only together.
-    await linkCapturesOf(edit, changed)
+    await linkCapturesOf(tx, changed)
   }
   // YouTube translates titles, so this source's may fit captures that the stored one does not.
-  await linkCapturesOf(edit, facts)
+  await linkCapturesOf(tx, facts)
 }
 
 /** False if the facts add nothing, or the video has no clips: watching must leave no trace. */
@@ -61,13 +61,14 @@ export async function shouldSaveFacts(sqlite: Sqlite, given: YouTubeFacts): Prom
 
 /**
  * In 0.1.0, a capture that was corrected or deleted left its row behind with the wrong link, and
- * clips of the linked video then took that row's title. As a 'clip' row, it shows YouTube's.
+ * clips of the linked video then took that row's title. Such a row gets the origin 'clip', so that
+ * it shows YouTube's title and no new capture joins it.
  */
-async function setApartWrongTitles(edit: Edit, known: YouTubeVideo): Promise<void> {
+async function distrustWrongTitles(tx: EditTransaction, known: YouTubeVideo): Promise<void> {
   const isLeftBehind = `youtubeVideoId = ? AND origin = 'unknown' AND ${HAS_LOST_FIRST_CLIP}`
-  const rows = await selectRows(edit.sqlite, 'videos', isLeftBehind, [known.youtubeVideoId])
+  const rows = await selectRows(tx.sqlite, 'videos', isLeftBehind, [known.youtubeVideoId])
   const wronglyTitled = rows.filter((row) => seemsAnotherVideo(row, known))
-  await edit.update('videos', wronglyTitled, { origin: 'clip' })
+  await tx.update('videos', wronglyTitled, { origin: 'clip' })
 }
 
 function readFacts(given: YouTubeFacts): Required<YouTubeFacts> {

@@ -2,7 +2,7 @@ import type { Backend } from '@cuepin/backend-client'
 import { ApiError, type YouTube } from '@cuepin/core'
 import { isTemporary } from './pause.ts'
 
-/** Failures that are about the video, and so hold whichever way it was asked for. */
+/** Failures that are about the video, and so are the same from the device and from the server. */
 const VIDEO_FAULTS = ['no-captions', 'video-unavailable']
 
 /**

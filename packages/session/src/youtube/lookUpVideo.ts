@@ -13,7 +13,7 @@ import { isTemporary, pauseAfter } from './pause.ts'
 /** After this many blocks or failures a video is left alone, in case it is itself their cause. */
 const MOST_TRIES = 6
 
-export interface LookupParts {
+export interface LookupServices {
   library: Library
   network: Network
   youtube: YouTube
@@ -26,8 +26,8 @@ export interface LookupParts {
  * Asks YouTube for what a video lacks, its link or else its captions, and records the outcome.
  * A failure that may pass starts a pause.
  */
-export async function lookUpVideo(parts: LookupParts, videoId: string): Promise<void> {
-  const { library, network } = parts
+export async function lookUpVideo(services: LookupServices, videoId: string): Promise<void> {
+  const { library, network } = services
   const { youtubeLookups } = library
   const video = await library.videos.get(videoId)
   if (!video) return
@@ -35,11 +35,11 @@ export async function lookUpVideo(parts: LookupParts, videoId: string): Promise<
   const lookup = { ...earlier, tries: earlier.tries + 1, isDone: true }
 
   try {
-    if (video.youtubeVideoId) await fetchCaptions(parts, video.youtubeVideoId)
-    else lookup.matches = await findLink(parts, video)
+    if (video.youtubeVideoId) await fetchCaptions(services, video.youtubeVideoId)
+    else lookup.matches = await findLink(services, video)
     lookup.errorCode = null
   } catch (error) {
-    if (!(await parts.isAllowed())) return
+    if (!(await services.isAllowed())) return
     lookup.errorCode = codeOf(error)
     // Losing the connection, like having no tab to ask through, is no fault of the video's.
     if (!network.isOnline()) return
@@ -52,7 +52,7 @@ export async function lookUpVideo(parts: LookupParts, videoId: string): Promise<
   }
   await youtubeLookups.save(video.id, lookup)
   await endPause(library, video)
-  if (lookup.errorCode !== 'video-unavailable') await fetchUploadDate(parts, video)
+  if (lookup.errorCode !== 'video-unavailable') await fetchUploadDate(services, video)
 }
 
 function codeOf(error: unknown): string {
@@ -76,7 +76,7 @@ async function endPause({ youtubeLookups }: Library, answered: ShownVideo): Prom
 
 /** Searches once, links the video if one match is certain, and gives all of the matches. */
 async function findLink(
-  { library, youtube, language }: LookupParts,
+  { library, youtube, language }: LookupServices,
   { id, title, channel, durationMs }: ShownVideo
 ): Promise<VideoMatch[]> {
   const matches = await youtube.search({ title, channel, durationMs }, language())
@@ -91,7 +91,7 @@ async function findLink(
 }
 
 async function fetchCaptions(
-  { library, youtube }: LookupParts,
+  { library, youtube }: LookupServices,
   youtubeVideoId: string
 ): Promise<void> {
   if (await library.transcripts.source(youtubeVideoId)) return
@@ -100,7 +100,7 @@ async function fetchCaptions(
 
 /** A citation needs the date, which neither a capture nor a search gives. It is tried only once. */
 async function fetchUploadDate(
-  { library, youtube, isAllowed }: LookupParts,
+  { library, youtube, isAllowed }: LookupServices,
   { youtubeVideoId, uploadedOn }: ShownVideo
 ): Promise<void> {
   if (!youtubeVideoId || uploadedOn || !(await isAllowed())) return

@@ -31,7 +31,7 @@ export interface YouTubeAccess {
   setConsent: (isGiven: boolean) => Promise<void>
   /** Works through the videos that wait, newest clip first. It never rejects. */
   catchUp: () => Promise<void>
-  /** Call it when a network or a tab appears. It ends any pause but a block's, and catches up. */
+  /** Call it when a network or a tab appears. It ends a pause, unless YouTube blocked us. */
   reconnect: () => Promise<void>
   /** Looks one video up next, even during a pause. The outcome is in `library.youtubeLookups`. */
   lookUpNow: (videoId: string) => Promise<void>
@@ -96,7 +96,10 @@ export function createYouTubeAccess(
 
   async function run(): Promise<void> {
     nextRun = null
-    for (let videoId = await nextDue(); videoId; videoId = await nextDue()) {
+    while (true) {
+      const videoId = await nextDue()
+      if (!videoId) return
+
       const restMs = restsUntil - Date.now()
       restsUntil = 0
       if (restMs > 0) {
@@ -112,6 +115,7 @@ export function createYouTubeAccess(
     }
   }
 
+  /** The video to look up now, if any. During a pause, it sets a timer for the pause's end. */
   async function nextDue(): Promise<string | null> {
     // A pull that is bringing clips may be about to bring their links and transcripts too.
     const { phase, receivedClips } = library.sync.status.getState()
