@@ -140,10 +140,14 @@ describe("a server's database", () => {
       return { phone, desktop: await newDevice(api) }
     }
 
-    test("has the phone's unsynced edits beside the desktop's", async () => {
+    test("has the phone's unsynced clip edits beside the desktop's", async () => {
       const { desktop } = await afterPhoneSynced()
       const expected = { ...UNTOUCHED, ...MADE_OFFLINE, 'From the desktop': lavaClipOnPhone }
       await expectClips(desktop, expected)
+    })
+
+    test("has the phone's settings", async () => {
+      const { desktop } = await afterPhoneSynced()
       expect(await desktop.library.settings.get()).toMatchObject({
         defaultLengthSec: 45,
         preRollSec: 10

@@ -10,10 +10,10 @@ import { restoreBackup } from '@cuepin/library'
 import { FIRST_SCHEMA } from '@cuepin/library/test/internals'
 import { createTestDatabase } from '@cuepin/server/test/testDatabase'
 import { serverForTest } from '@cuepin/server/test/useServer'
-import { delay } from 'es-toolkit'
-import { describe, expect, onTestFinished, test } from 'vitest'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { lava, openLinkingDevice, rain, tides } from '../links/support.ts'
 import { restoreDump } from '../sync/support/dump.ts'
+import { later } from '../sync/support/story.ts'
 
 const times = { createdAt: 1000, updatedAt: 2000 }
 const video = (facts) => ({ ...UNKNOWN_VIDEO, ...facts, ...times, id: randomUUID() })
@@ -185,12 +185,14 @@ test("a mistake made in 0.1.0 after the server's upgrade is mended when that dev
 })
 
 test('a rename in a 0.1.0 app shows on a video that was clipped in this version', async () => {
+  vi.useFakeTimers({ toFake: ['Date'] })
+  onTestFinished(() => vi.useRealTimers())
   const api = createMemorySyncApi()
   const device = await openLinkingDevice(api)
   onTestFinished(device.library.close)
   const { id, videoId, createdAt } = await device.clip(await device.clipOnWatchPage(tides))
   await device.sync()
-  await delay(5)
+  later()
   const renamed = { ...tides, id: videoId, title: 'Week 3', createdAt, updatedAt: Date.now() }
 
   await api.push({ changes: [upsertOf('videos', renamed)] })

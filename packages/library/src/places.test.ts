@@ -1,5 +1,3 @@
-import { noteText } from '@cuepin/core'
-import { openNodeSqlite } from '@cuepin/dev/nodeSqlite'
 import { expect, test } from 'vitest'
 import { testLibrary, testServer } from '../test/testLibrary.ts'
 
@@ -14,16 +12,12 @@ async function threeBoards() {
 }
 
 async function boardOfThreeClips() {
-  const sqlite = openNodeSqlite()
-  const library = await testLibrary({ sqlite })
+  const library = await testLibrary()
   const boardId = await library.addBoard('Thesis')
   const ids = {}
   for (const note of 'ABC') ids[note] = (await library.addClip({ boardId, note })).id
 
-  async function order() {
-    const sql = 'SELECT note FROM clips WHERE boardId = ? ORDER BY sortOrder, sortRank, id'
-    return (await sqlite.query(sql, [boardId])).map(({ note }) => noteText(note)).join('')
-  }
+  const order = async () => (await library.notesOf({ boardId, sort: 'board' })).join('')
   return { library, boardId, ids, order }
 }
 
@@ -74,7 +68,7 @@ test('a new clip goes after one that was moved to the end', async () => {
   expect(await order()).toBe('BCAD')
 })
 
-test('clips that are filed go last, in the order that they had', async () => {
+test('clips that are moved to a board go last, in the order that they had', async () => {
   const { library, boardId, ids, order } = await boardOfThreeClips()
   await library.clips.move([ids.B, ids.A], null)
   await library.clips.move([ids.B, ids.A], boardId)

@@ -16,7 +16,7 @@ export const tides = {
 
 export const YOUTUBE_ID = 'Qw8_zX-41aB'
 
-// Each reading is a little after the last, so what a test does later always has the later stamp.
+// Each reading is a little after the last, so what a test does later always has the later time.
 let clock = Date.UTC(2026, 0, 1)
 const readClock = () => (clock += 10)
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
+import { noteOf } from '../../test/exported.ts'
 import { noteFromText, noteProblem, noteText } from './note.ts'
 
-const noteOf = (...content) => JSON.stringify({ type: 'doc', content })
 const paragraph = (text, marks) => ({ type: 'paragraph', content: [{ type: 'text', text, marks }] })
 
 test('typed lines come back as the text of their note', () => {

@@ -14,11 +14,18 @@ async function backedUpLibrary(options) {
   return { library, clip, backup: await createBackup(library) }
 }
 
-test('the preview counts what would be added, and adds nothing', async () => {
+test('the preview counts what would be added', async () => {
   const { backup } = await backedUpLibrary()
   const target = await testLibrary()
 
   expect(await previewRestore(target, backup)).toMatchObject({ newClips: 1, newBoards: 1 })
+})
+
+test('the preview adds nothing', async () => {
+  const { backup } = await backedUpLibrary()
+  const target = await testLibrary()
+  await previewRestore(target, backup)
+
   expect(await target.notesOf()).toEqual([])
 })
 

@@ -43,7 +43,7 @@ test('a note can be edited after the video turned out shorter than the clip', as
   expect(await notesOf()).toEqual(['still mine'])
 })
 
-test("filing a clip leaves its note's stamp alone", async () => {
+test("moving a clip to a board leaves its note's time alone", async () => {
   const { addClip, addBoard, clips } = await testLibrary()
   const clip = await addClip({ note: 'first' })
   await clips.move([clip.id], await addBoard('Thesis'))

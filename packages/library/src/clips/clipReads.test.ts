@@ -12,12 +12,14 @@ test('the newest clip comes first', async () => {
   expect(await notesOf()).toEqual(['new', 'old'])
 })
 
-test('titles sort without regard to case or accents, and numbers by their value', async () => {
+test.each([
+  ['without regard to case or accents', ['Zinc', 'lava', 'Échos'], ['Échos', 'lava', 'Zinc']],
+  ['their numbers by value', ['lecture 10', 'Lecture 2'], ['Lecture 2', 'lecture 10']]
+])('titles sort %s', async (_rule, titles, inOrder) => {
   const { addClip, notesOf } = await testLibrary()
-  for (const title of ['lecture 10', 'Zinc', 'Lecture 2', 'Échos'])
-    await addClip({ video: { title }, note: title })
+  for (const title of titles) await addClip({ video: { title }, note: title })
 
-  expect(await notesOf({ sort: 'title' })).toEqual(['Échos', 'Lecture 2', 'lecture 10', 'Zinc'])
+  expect(await notesOf({ sort: 'title' })).toEqual(inOrder)
 })
 
 test("by title, one video's clips follow each other by their start", async () => {

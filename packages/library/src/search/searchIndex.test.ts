@@ -116,10 +116,8 @@ test('an edited note is found by its new words only', async () => {
   await notesOf({ search: 'before' })
   await clips.edit(clip, { note: noteFromText('after') })
 
-  expect([await notesOf({ search: 'before' }), await notesOf({ search: 'after' })]).toEqual([
-    [],
-    ['after']
-  ])
+  expect(await notesOf({ search: 'before' })).toEqual([])
+  expect(await notesOf({ search: 'after' })).toEqual(['after'])
 })
 
 test("a clip is found by its video's new title", async () => {

@@ -17,7 +17,7 @@ async function withClip(api = testServer()) {
   return { ...library, clip, words }
 }
 
-async function syncInTurn(...devices) {
+async function syncEach(...devices) {
   for (const device of devices) await device.sync.run()
 }
 
@@ -164,7 +164,7 @@ describe('on two devices', () => {
   async function twoDevices() {
     const api = testServer()
     const [phone, desktop] = [await withClip(api), await withClip(api)]
-    await syncInTurn(phone, desktop, phone)
+    await syncEach(phone, desktop, phone)
     return { api, phone, desktop }
   }
 
@@ -173,7 +173,7 @@ describe('on two devices', () => {
     await desktop.transcripts.paste(YOUTUBE_ID, TRANSCRIPT)
     const { id } = await phone.addClip({ ...linked, startMs: 540_000 })
 
-    await syncInTurn(desktop, phone, desktop)
+    await syncEach(desktop, phone, desktop)
     expect((await desktop.words(id)).text).toBe('goodbye')
   })
 
@@ -182,7 +182,7 @@ describe('on two devices', () => {
     await desktop.transcripts.paste(YOUTUBE_ID, TRANSCRIPT)
     await phone.transcripts.saveCaptions(YOUTUBE_ID, CAPTIONS)
 
-    await syncInTurn(phone, desktop, phone, desktop)
+    await syncEach(phone, desktop, phone, desktop)
     expect([await phone.words(), await desktop.words()]).toMatchObject([
       { text: 'the tide turns' },
       { text: 'the tide turns' }
@@ -192,12 +192,12 @@ describe('on two devices', () => {
   test('the words end up as those of the trim that won', async () => {
     const { phone, desktop } = await twoDevices()
     await phone.transcripts.paste(YOUTUBE_ID, TRANSCRIPT)
-    await syncInTurn(phone, desktop)
+    await syncEach(phone, desktop)
     await desktop.clips.edit(phone.clip, { startMs: 57_000 })
     await desktop.clips.edit(phone.clip, { startMs: 56_000 })
     await phone.clips.edit(phone.clip, { endMs: 66_000 })
 
-    await syncInTurn(desktop, phone, desktop)
+    await syncEach(desktop, phone, desktop)
     expect((await desktop.words(phone.clip.id)).text).toBe('the tide turns the boats lift')
   })
 
@@ -205,10 +205,10 @@ describe('on two devices', () => {
     const { phone, desktop } = await twoDevices()
     await phone.transcripts.paste(YOUTUBE_ID, TRANSCRIPT)
     await phone.clips.pasteSpokenWords(phone.clip.id, 'What I heard')
-    await syncInTurn(phone, desktop)
+    await syncEach(phone, desktop)
     await phone.clips.pasteSpokenWords(phone.clip.id, '')
 
-    await syncInTurn(phone, desktop)
+    await syncEach(phone, desktop)
     expect((await desktop.words(phone.clip.id)).text).toBe('the tide turns')
   })
 
@@ -217,7 +217,7 @@ describe('on two devices', () => {
     await desktop.clips.pasteSpokenWords(phone.clip.id, 'What I heard')
     await phone.clips.pasteSpokenWords(phone.clip.id, TRANSCRIPT)
 
-    await syncInTurn(phone, desktop, phone)
+    await syncEach(phone, desktop, phone)
     expect((await phone.words()).text).toBe('What I heard')
   })
 
@@ -227,7 +227,7 @@ describe('on two devices', () => {
     await desktop.clips.pasteSpokenWords(phone.clip.id, 'What I heard')
     await phone.clips.pasteSpokenWords(phone.clip.id, '')
 
-    await syncInTurn(phone, desktop, phone)
+    await syncEach(phone, desktop, phone)
     expect((await phone.words()).text).toBe('What I heard')
   })
 
@@ -237,7 +237,7 @@ describe('on two devices', () => {
     await phone.sync.run()
     const before = await api.pull({ since: 0 })
 
-    await syncInTurn(await testLibrary({ api }))
+    await syncEach(await testLibrary({ api }))
     expect((await api.pull({ since: 0 })).changes).toEqual(before.changes)
   })
 
@@ -246,7 +246,7 @@ describe('on two devices', () => {
     const text = 'ज्वार आता है और नावें धीरे धीरे ऊपर उठने लगती हैं'
     const lines = range(12_000).map((index) => ({ startMs: index * 3000, text }))
     await phone.transcripts.saveCaptions(YOUTUBE_ID, lines)
-    await syncInTurn(phone, desktop)
+    await syncEach(phone, desktop)
 
     const { changes } = await api.pull({ since: 0 })
     const sizes = changes.map((change) => Buffer.byteLength(JSON.stringify(change)))

@@ -63,13 +63,23 @@ describe('a capture', () => {
 
     expect((await readClip()).spokenWords.text).toBe(entropy.script[0])
   })
+})
 
-  test('stays unlinked when two videos fit, and keeps the matches for Find links', async () => {
+describe('a capture that two videos fit', () => {
+  async function captureOneOfTwins() {
     const twin = { ...entropy, youtubeVideoId: 'Sample00099' }
     const { capture, library } = await openPhone({ youtube: createStandInYouTube([entropy, twin]) })
-    const { video } = await (await capture(entropy))()
+    const readClip = await capture(entropy)
+    return { library, video: (await readClip()).video }
+  }
 
+  test('stays unlinked', async () => {
+    const { video } = await captureOneOfTwins()
     expect(video.youtubeVideoId).toBeNull()
+  })
+
+  test('keeps the matches for Find links', async () => {
+    const { library, video } = await captureOneOfTwins()
     expect((await library.youtubeLookups.get(video.id)).matches).toHaveLength(4)
   })
 })
@@ -112,7 +122,7 @@ describe('consent', () => {
   })
 })
 
-describe('as a light guest, Cuepin', () => {
+describe('to spare YouTube, Cuepin', () => {
   test('asks once for each video, however many clips it has', async () => {
     const { capture, youtube } = await openPhone()
     await capture(entropy)
@@ -133,22 +143,30 @@ describe('as a light guest, Cuepin', () => {
     expect(youtube.requests).toEqual([])
   })
 
-  test('starts with the newest clip, and rests before the next video', async () => {
+  async function aSecondAfterConsent() {
     const { capture, access } = await openPhone({ consent: false })
     const [readOlder, readNewer] = [await capture(entropy), await capture(cutting)]
-
     await access.setConsent(true)
     await pass(1000)
+    return { older: await readOlder(), newer: await readNewer() }
+  }
 
-    expect((await readNewer()).spokenWords.text).toBe(cutting.script[0])
-    expect((await readOlder()).video.youtubeVideoId).toBeNull()
+  test('starts with the newest clip', async () => {
+    const { newer } = await aSecondAfterConsent()
+    expect(newer.spokenWords.text).toBe(cutting.script[0])
+  })
+
+  test('rests before the next video', async () => {
+    const { older } = await aSecondAfterConsent()
+    expect(older.video.youtubeVideoId).toBeNull()
   })
 
   test('has one request out at a time', async () => {
     const { capture, access, youtube } = await openPhone()
     youtube.behaviour = 'hanging'
     await capture(entropy)
-    const { video } = await (await capture(cutting))()
+    const readClip = await capture(cutting)
+    const { video } = await readClip()
 
     void access.lookUpNow(video.id)
     await pass(10_000)
@@ -192,7 +210,8 @@ describe('after a block, Cuepin', () => {
 
   test('drops the look-ups that were waiting behind the blocked one', async () => {
     const { capture, access, youtube, readClip } = await openBlocked()
-    const clips = [await readClip(), await (await capture(cutting))()]
+    const readOther = await capture(cutting)
+    const clips = [await readClip(), await readOther()]
     youtube.requests = []
 
     await Promise.all(clips.map(({ video }) => access.lookUpNow(video.id)))
