@@ -1,6 +1,12 @@
-import { describeError, formatRange, logError, type Settings } from '@cuepin/core'
+import { describeError, logError, type Settings } from '@cuepin/core'
 import { DOUBLE_TAP_MS } from '@cuepin/features'
-import type { Moment, Moments, Playback } from '@cuepin/features/capture'
+import {
+  describeSaved,
+  PLAY_A_VIDEO_FIRST,
+  type Moment,
+  type Moments,
+  type Playback
+} from '@cuepin/features/capture'
 import { UNDO_MS } from '@cuepin/library'
 import type { Account } from '@cuepin/session'
 import type { DeviceFlagsStore } from '@/stores/deviceFlags'
@@ -12,7 +18,7 @@ import type { Toast, Toasts } from './toasts'
 /** A deletion is sent shortly after its Undo has expired. */
 const UNTIL_DELETION_IS_SENT_MS = UNDO_MS + 3000
 
-const NO_VIDEO: Toast = { kind: 'refused', text: 'Play a video in YouTube first' }
+const NO_VIDEO: Toast = { kind: 'refused', text: PLAY_A_VIDEO_FIRST }
 const NO_ACCESS: Toast = { kind: 'refused', text: 'Notification access is off' }
 const NOT_OPENED: Toast = {
   kind: 'refused',
@@ -109,7 +115,7 @@ export function createBubbleActions(options: BubbleActionsOptions): BubbleAction
   async function finishSave(saved: Moment): Promise<Toast> {
     keepAwake.during(youtube.catchUp())
     const clip = await library.clips.get(saved.id).catch(logError)
-    const text = `Saved ${formatRange(saved)}`
+    const text = describeSaved(saved)
     return { kind: 'saved', text: clip?.board ? `${text} to ${clip.board.name}` : text }
   }
 

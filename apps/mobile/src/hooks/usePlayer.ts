@@ -1,12 +1,16 @@
 import { knownDuration, type ShownVideo } from '@cuepin/core'
 import { useAccount } from '@cuepin/features'
-import { playerProblem } from '@cuepin/features/editor'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { AppState } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
 import { showError } from '@/components/ui'
-import type { PlayerCommand, PlayerEvent, PlayerHandle } from '@/lib/playerProtocol'
+import {
+  playerProblem,
+  type PlayerCommand,
+  type PlayerEvent,
+  type PlayerHandle
+} from '@/lib/playerProtocol'
 
 export interface PlaybackState {
   positionMs: number

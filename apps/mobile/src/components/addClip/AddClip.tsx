@@ -1,7 +1,13 @@
 import { formatTime, watchLink, type VideoLink } from '@cuepin/core'
 import { DRAFT_IS_BACK } from '@cuepin/features/drafts'
-import { DISCARD_CHANGES, NOTE_PLACEHOLDER } from '@cuepin/features/editor'
-import { TITLE_NOT_FOUND, useNewClipForm, type NewClipForm } from '@cuepin/features/imports'
+import { CLIP_SAVED, DISCARD_CHANGES, NOTE_PLACEHOLDER } from '@cuepin/features/editor'
+import {
+  IMPORT_A_LIST,
+  LOOKING_UP_VIDEO,
+  TITLE_NOT_FOUND,
+  useNewClipForm,
+  type NewClipForm
+} from '@cuepin/features/imports'
 import { router, usePreventRemove } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -54,7 +60,7 @@ export function AddClip({ shared, title, boardId }: AddClipProps): ReactNode {
   return (
     <Page>
       <TopBar title="Add clip" leading={<BackButton />}>
-        <Button variant="plain" icon="upload" label="Import a list" onPress={openImport} />
+        <Button variant="plain" icon="upload" label={IMPORT_A_LIST} onPress={openImport} />
       </TopBar>
       <ScrollingForm footer={<SaveClipButton form={form} />}>
         {form.isResumed && <Banner icon="info" message={DRAFT_IS_BACK} />}
@@ -106,7 +112,7 @@ function VideoNames({ form: { video, fields, change } }: { form: NewClipForm }):
   const { link, facts, isLookingUp } = video
   if (!link) return null
   if (isLookingUp || facts.title) {
-    return <VideoCard {...facts} youtubeVideoId={link.videoId} placeholder="Looking up the video" />
+    return <VideoCard {...facts} youtubeVideoId={link.videoId} placeholder={LOOKING_UP_VIDEO} />
   }
 
   return (
@@ -140,7 +146,7 @@ function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
 
   function leaveSaved(): void {
     haptics.confirm()
-    showToast('Clip saved')
+    showToast(CLIP_SAVED)
     leave()
   }
 
@@ -155,7 +161,7 @@ function SaveClipButton({ form }: { form: NewClipForm }): ReactNode {
         isOpen={isAsking}
         {...DISCARD_CHANGES}
         title="Discard this clip?"
-        actions={[{ label: 'Discard', variant: 'danger', onPress: leave }]}
+        actions={[{ label: DISCARD_CHANGES.confirmLabel, variant: 'danger', onPress: leave }]}
 
         onCancel={() => setIsAsking(false)}
       />

@@ -1,4 +1,4 @@
-import { NO_CLIPS_ON_BOARD, NO_MATCHES, useClipList } from '@cuepin/features'
+import { LIST_LABELS, NO_CLIPS_ON_BOARD, NO_MATCHES, useClipList } from '@cuepin/features'
 import { useBoardSize } from '@cuepin/features/boards'
 import { useSelection } from '@cuepin/features/selection'
 import type { ClipQuery, CountedBoard } from '@cuepin/library'
@@ -68,7 +68,7 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
               icon="folder"
               title={NO_CLIPS_ON_BOARD}
               message="Pick this board when you save a clip, or move clips here from the Library."
-              action={{ label: 'Add a clip', icon: 'plus', onPress: addClip }}
+              action={{ label: LIST_LABELS.addClip, icon: 'plus', onPress: addClip }}
             />
           ) : (
             <BlankState
@@ -85,7 +85,7 @@ export function BoardClips({ board }: { board: CountedBoard }): ReactNode {
       />
       <SelectionActions
         selection={selection}
-        whenInactive={!isEmpty && <FloatingButton label="Add a clip" onPress={addClip} />}
+        whenInactive={!isEmpty && <FloatingButton label={LIST_LABELS.addClip} onPress={addClip} />}
       />
     </Page>
   )

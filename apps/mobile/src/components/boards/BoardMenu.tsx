@@ -1,4 +1,5 @@
-import { boardDeletion, useDeleteBoard } from '@cuepin/features/boards'
+import { menuLabel } from '@cuepin/features'
+import { boardDeletion, RENAME_BOARD, useDeleteBoard } from '@cuepin/features/boards'
 import { clipsOf } from '@cuepin/features/exports'
 import type { CountedBoard } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
@@ -33,12 +34,12 @@ export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
     <>
       <IconButton
         icon="more-vertical"
-        label={`Options for ${board.name}`}
+        label={menuLabel(board.name)}
         onPress={() => setOpened('menu')}
       />
       <Sheet title={board.name} isOpen={opened === 'menu'} onClose={close}>
         <Rows>
-          <Row icon="edit-2" title="Rename or recolour" onPress={() => setOpened('edit')} />
+          <Row icon="edit-2" title={RENAME_BOARD} onPress={() => setOpened('edit')} />
           {board.clipCount > 0 && (
             <>
               <Row icon="share-2" title="Share" onPress={() => setOpened('share')} />

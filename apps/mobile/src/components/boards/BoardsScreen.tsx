@@ -1,6 +1,6 @@
 import { countOf, type Board } from '@cuepin/core'
 import { useBoards } from '@cuepin/features'
-import { useMoveBoard } from '@cuepin/features/boards'
+import { NO_BOARDS, useMoveBoard } from '@cuepin/features/boards'
 import type { CountedBoard } from '@cuepin/library'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
@@ -63,8 +63,7 @@ function BoardList({ isReordering, onCreate }: BoardListProps): ReactNode {
     return (
       <BlankState
         icon="folder"
-        title="No boards yet"
-        message="Create a board to group clips."
+        {...NO_BOARDS}
         action={{ label: 'New board', icon: 'plus', onPress: onCreate }}
       />
     )

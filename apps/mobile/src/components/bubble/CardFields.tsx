@@ -1,6 +1,6 @@
 import { formatTime, MAX_NOTE_CHARACTERS, type Board, type RangeEdge } from '@cuepin/core'
 import { withSuggestion } from '@cuepin/features'
-import { stepLabel, STEPS_SEC } from '@cuepin/features/capture'
+import { CARD_NOTE_PLACEHOLDER, stepLabel, STEPS_SEC } from '@cuepin/features/capture'
 import { colors, radii, spacing } from '@cuepin/theme'
 import { partition } from 'es-toolkit'
 import { memo, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react'
@@ -92,7 +92,7 @@ export function CardNoteField({ bubble, note, onTypingChange }: CardNoteFieldPro
       <TextInput
         ref={field}
         aria-label="Note"
-        placeholder="Add a note"
+        placeholder={CARD_NOTE_PLACEHOLDER}
         placeholderTextColor={colors.quiet}
         cursorColor={colors.accent}
         className="min-h-control w-0 flex-1 rounded-lg border border-line bg-page px-3 text-input text-ink focus:border-accent"

@@ -58,7 +58,11 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
         isOpen={isAsking}
         {...DISCARD_DRAFT}
         actions={[
-          { label: 'Discard', variant: 'danger', onPress: () => void discard().catch(showError) }
+          {
+            label: DISCARD_DRAFT.confirmLabel,
+            variant: 'danger',
+            onPress: () => void discard().catch(showError)
+          }
         ]}
         onCancel={() => setIsAsking(false)}
       />

@@ -1,4 +1,9 @@
-import { DISCARD_DRAFT, useDeletedClipDraft } from '@cuepin/features/drafts'
+import {
+  CLIP_IS_GONE,
+  DISCARD_DRAFT,
+  RESTORE_THE_CLIP,
+  useDeletedClipDraft
+} from '@cuepin/features/drafts'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import {
@@ -22,12 +27,7 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
   const [isAsking, setIsAsking] = useState(false)
   if (!draft) {
     return (
-      <BlankState
-        icon="film"
-        title="This clip is gone"
-        message="It was deleted, here or on another of your devices."
-        action={{ label: 'Go back', onPress: goBack }}
-      />
+      <BlankState icon="film" {...CLIP_IS_GONE} action={{ label: 'Go back', onPress: goBack }} />
     )
   }
 
@@ -47,14 +47,14 @@ export function GoneClip({ clipId }: { clipId: string }): ReactNode {
       </ScrollView>
       <View className="gap-2 px-gutter py-2">
         <FieldError message={draft.problem} />
-        <Button label="Restore the clip" loading={draft.isRestoring} onPress={draft.restoreClip} />
+        <Button label={RESTORE_THE_CLIP} loading={draft.isRestoring} onPress={draft.restoreClip} />
         <Button label="Copy text" icon="copy" variant="secondary" onPress={copy} />
         <Button label="Discard text" variant="plainDanger" onPress={() => setIsAsking(true)} />
       </View>
       <ConfirmDialog
         isOpen={isAsking}
         {...DISCARD_DRAFT}
-        actions={[{ label: 'Discard', variant: 'danger', onPress: discard }]}
+        actions={[{ label: DISCARD_DRAFT.confirmLabel, variant: 'danger', onPress: discard }]}
         onCancel={() => setIsAsking(false)}
       />
     </>

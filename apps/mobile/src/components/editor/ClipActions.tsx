@@ -1,7 +1,8 @@
 import { clipLink, type FullClip } from '@cuepin/core'
 import { DELETED_CLIPS_STAY } from '@cuepin/features/deletions'
 import type { ClipForm } from '@cuepin/features/editor'
-import { clipsOf } from '@cuepin/features/exports'
+import { CITE_IN_A_STYLE, clipsOf, EXPORT_VIDEO_CLIPS } from '@cuepin/features/exports'
+import { CHANGE_LINK } from '@cuepin/features/links'
 import { useClipActions } from '@cuepin/features/selection'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
@@ -71,15 +72,11 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
         <Rows>
           <Row
             icon="book-open"
-            title="Cite in a style"
+            title={CITE_IN_A_STYLE}
             detail="APA, MLA, Chicago or BibTeX"
             onPress={() => setOpened('cite')}
           />
-          <Row
-            icon="download"
-            title="Export this video’s clips"
-            onPress={() => setOpened('export')}
-          />
+          <Row icon="download" title={EXPORT_VIDEO_CLIPS} onPress={() => setOpened('export')} />
           {link && (
             <>
               <Row
@@ -87,12 +84,7 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
                 title="Open in YouTube"
                 onPress={() => void browser.openLink(link).then(close, showError)}
               />
-              <Row
-                icon="link"
-                title="Video link"
-                detail="Change or remove it"
-                onPress={() => setOpened('link')}
-              />
+              <Row icon="link" title={CHANGE_LINK.title} onPress={() => setOpened('link')} />
             </>
           )}
         </Rows>

@@ -1,5 +1,5 @@
 import type { RangeEdge } from '@cuepin/core'
-import { RANGE_EDGES, STEP_SIZES_MS, type ClipForm } from '@cuepin/features/editor'
+import { RANGE_EDGES, type ClipForm } from '@cuepin/features/editor'
 import { joinClasses } from '@cuepin/theme'
 import { useState, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
@@ -143,6 +143,8 @@ interface EdgeSteppersProps {
   disabled: boolean
   onStep: (edge: RangeEdge, byMs: number) => void
 }
+
+const STEP_SIZES_MS = [100, 1000, 5000]
 
 const inSeconds = (ms: number): string => `${ms / 1000} s`
 

@@ -1,4 +1,5 @@
 import { videoTitle, type ShownVideo } from '@cuepin/core'
+import { EDIT_VIDEO_DETAILS } from '@cuepin/features/links'
 import { videoFactsLine } from '@cuepin/features/videos'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
@@ -39,7 +40,7 @@ export function VideoHeading({
       </Pressable>
       <IconButton
         icon="edit-2"
-        label="Edit video details"
+        label={EDIT_VIDEO_DETAILS}
         tone="quiet"
         onPress={() => setIsEditing(true)}
       />

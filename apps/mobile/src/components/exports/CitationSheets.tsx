@@ -1,5 +1,6 @@
 import { CITATION_STYLES, type FullClip, type StyledText } from '@cuepin/core'
 import {
+  CITE_IN_A_STYLE,
   useCitation,
   useCopy,
   useReferenceList,
@@ -16,7 +17,7 @@ import { ProgressRow } from './ProgressRow'
 
 export function CiteSheet({ clip, ...sheet }: SheetProps & { clip: FullClip }): ReactNode {
   return (
-    <Sheet title="Cite in a style" {...sheet}>
+    <Sheet title={CITE_IN_A_STYLE} {...sheet}>
       <StyledCitation clip={clip} />
     </Sheet>
   )

@@ -1,5 +1,6 @@
 import { RECENTLY_DELETED } from '@cuepin/features/deletions'
 import {
+  CHOOSE_A_FILE,
   clipsOf,
   EXPORT_EVERYTHING,
   useBackup,
@@ -71,7 +72,7 @@ function RestoreSheet({ restore }: { restore: Restoring }): ReactNode {
       <Sheet isOpen title={failure.title} onClose={dismiss}>
         <Banner icon="alert-circle" tone="danger" message={failure.cause} />
         <Text tone="quiet">{failure.advice}</Text>
-        <Button label="Choose a file" onPress={start} />
+        <Button label={CHOOSE_A_FILE} onPress={start} />
       </Sheet>
     )
   }

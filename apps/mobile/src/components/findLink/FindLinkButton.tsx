@@ -1,5 +1,5 @@
 import { searchLink, type ShownVideo } from '@cuepin/core'
-import { useCanSearch } from '@cuepin/features/links'
+import { FIND_LINK, useCanSearch } from '@cuepin/features/links'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, showError } from '@/components/ui'
 import { useServices } from '@/services/services'
@@ -18,7 +18,7 @@ export function FindLinkButton({ video }: { video: ShownVideo }): ReactNode {
   return (
     <>
       <Button label="Find link" icon="search" variant="secondary" onPress={find} />
-      <Sheet title="Which video is it?" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={FIND_LINK.title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <WantedVideo video={video} />
         <LinkMatches video={video} />
       </Sheet>

@@ -1,5 +1,6 @@
 import { countOf } from '@cuepin/core'
-import { useMissingLinks, type MissingLinks } from '@cuepin/features/links'
+import { LIST_LABELS } from '@cuepin/features'
+import { FIND_LINK, useMissingLinks, type MissingLinks } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import {
   BackButton,
@@ -46,7 +47,11 @@ function CurrentVideo({ isLoading, error, retry, label, current }: MissingLinks)
     // The label counts the videos that still have no link, which by now are the skipped ones.
     const ending = label ? SOME_SKIPPED : ALL_LINKED
     return (
-      <BlankState icon="check" {...ending} action={{ label: 'Back to Library', onPress: goBack }} />
+      <BlankState
+        icon="check"
+        {...ending}
+        action={{ label: LIST_LABELS.backToLibrary, onPress: goBack }}
+      />
     )
   }
 
@@ -55,7 +60,7 @@ function CurrentVideo({ isLoading, error, retry, label, current }: MissingLinks)
       <Section title={`Video with ${countOf(current.clipCount, 'clip')}`}>
         <WantedVideo video={current} />
       </Section>
-      <Section title="Which video is it?">
+      <Section title={FIND_LINK.title}>
         <LinkMatches video={current} />
       </Section>
     </ScrollingForm>

@@ -1,5 +1,5 @@
 import { formatTime, videoTitle, watchLink, type ShownVideo, type VideoMatch } from '@cuepin/core'
-import { useFindLink, WHAT_A_SEARCH_SENDS, type LinkMatch } from '@cuepin/features/links'
+import { FIND_LINK, useFindLink, WHAT_A_SEARCH_SENDS, type LinkMatch } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
@@ -47,7 +47,7 @@ export function LinkMatches({ video }: { video: ShownVideo }): ReactNode {
         <Button label={action.label} icon="search" variant="secondary" onPress={action.run} />
       )}
       <Button
-        label="Search in YouTube"
+        label={FIND_LINK.searchYouTube}
         icon="external-link"
         variant={notice ? 'primary' : 'secondary'}
         onPress={() => open(youtubeLink)}

@@ -77,7 +77,7 @@ test('a failed search says why, and offers the search in YouTube', async () => {
   await press('Find link')
   expect(await screen.findByText(/turning Cuepin away/)).toBeVisible()
 
-  await press('Search in YouTube')
+  await press('Search on YouTube')
   expect(browser.openLink).toHaveBeenCalledWith(YOUTUBE_SEARCH)
 })
 

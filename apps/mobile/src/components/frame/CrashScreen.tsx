@@ -1,4 +1,5 @@
 import { errorDetails, logError } from '@cuepin/core'
+import { ERROR_TITLES } from '@cuepin/features'
 import type { ErrorBoundaryProps } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { BlankState, Button, Page } from '@/components/ui'
@@ -21,7 +22,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       <Page>
         <BlankState
           icon="alert-triangle"
-          title="Something went wrong"
+          title={ERROR_TITLES.crashed}
           message="Your saved clips are safe on this phone."
           action={{ label: 'Try again', onPress: () => void retry() }}
         >

@@ -1,4 +1,5 @@
 import { idSchema } from '@cuepin/core'
+import { CHOOSE_A_FILE } from '@cuepin/features/exports'
 import {
   IMPORT_CLIPS,
   LIST_FIELD,
@@ -89,7 +90,7 @@ function ListForm({ form }: { form: ImportForm }): ReactNode {
           className="flex-1"
           variant="secondary"
           icon="file"
-          label="Choose a file"
+          label={CHOOSE_A_FILE}
           onPress={form.chooseFile}
         />
       </View>

@@ -1,4 +1,5 @@
 import { citeClip, formatRange, type FullClip } from '@cuepin/core'
+import { LIST_LABELS, menuLabel } from '@cuepin/features'
 import { clipsOf } from '@cuepin/features/exports'
 import { useClipActions } from '@cuepin/features/selection'
 import { router } from 'expo-router'
@@ -15,7 +16,7 @@ export function ClipMenuButton({
   clip: FullClip
   onPress: () => void
 }): ReactNode {
-  const label = `Options for ${formatRange(clip)}`
+  const label = menuLabel(formatRange(clip))
   return <IconButton icon="more-vertical" tone="quiet" label={label} onPress={onPress} />
 }
 
@@ -50,13 +51,13 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
           ) : (
             <Row
               icon="film"
-              title="Go to the video"
+              title={LIST_LABELS.goToVideo}
               onPress={closeAnd(() => router.navigate(`/video/${clip.video.id}`))}
             />
           )}
           <Row icon="share-2" title="Share" onPress={() => setOpened('share')} />
           <Row icon="copy" title="Copy citation" onPress={closeAnd(copyCitation)} />
-          <Row icon="folder" title="Move to a board" onPress={() => setOpened('move')} />
+          <Row icon="folder" title={LIST_LABELS.moveToBoard} onPress={() => setOpened('move')} />
         </Rows>
         <Rows isDestructive>
           <Row

@@ -2,6 +2,7 @@ import {
   FIRST_FILTERS,
   isFiltered,
   LIBRARY_VIEWS,
+  LIST_LABELS,
   queryOf,
   SHOW_ALL,
   useClipList,
@@ -67,7 +68,10 @@ export function LibraryScreen(): ReactNode {
       <SelectionActions
         selection={selection}
         whenInactive={
-          <FloatingButton label="Add a clip" onPress={() => router.navigate('/add-clip')} />
+          <FloatingButton
+            label={LIST_LABELS.addClip}
+            onPress={() => router.navigate('/add-clip')}
+          />
         }
       />
     </Page>

@@ -1,4 +1,10 @@
-import { NO_CLIPS_ON_BOARD, NO_CLIPS_YET, NO_MATCHES, useFirstSync } from '@cuepin/features'
+import {
+  LIST_LABELS,
+  NO_CLIPS_ON_BOARD,
+  NO_CLIPS_YET,
+  NO_MATCHES,
+  useFirstSync
+} from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
 import { BlankState, Button, LoadingState, Text } from '@/components/ui'
@@ -12,7 +18,7 @@ interface NoClipsProps {
 /** Says why the Library's list is empty. */
 export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
   const firstSync = useFirstSync()
-  const showAll = { label: 'Show all clips', variant: 'secondary', onPress: onShowAll } as const
+  const showAll = { label: LIST_LABELS.showAll, variant: 'secondary', onPress: onShowAll } as const
 
   if (query.search || query.tag) {
     return <BlankState icon="search" {...NO_MATCHES} action={showAll} />

@@ -1,4 +1,4 @@
-import type { LinkField } from '@cuepin/features/links'
+import { USE_THIS_LINK, type LinkField } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { Button } from '@/components/ui'
@@ -32,7 +32,7 @@ export function LinkForm({ link, label, hint, onSaved, children }: LinkFormProps
       />
       {children}
       {link.text !== '' && (
-        <Button label="Use this link" icon="link" loading={link.isSaving} onPress={save} />
+        <Button label={USE_THIS_LINK} icon="link" loading={link.isSaving} onPress={save} />
       )}
       {link.question && <WrongVideoDialog {...link.question} />}
     </>

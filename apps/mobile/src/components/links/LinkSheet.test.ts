@@ -18,7 +18,7 @@ async function openSheet() {
     }
   })
   await press('Clip options')
-  await press(/Video link/)
+  await press(/Change link/)
 
   async function linksOldestFirst() {
     const clips = await app.library.clips.list({})

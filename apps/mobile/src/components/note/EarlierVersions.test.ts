@@ -47,8 +47,8 @@ test("copies a version's words", async () => {
 test('clears the versions from the server, after asking', async () => {
   const { id, server } = await openReplacedNote()
   await press('Earlier versions')
-  await press('Clear all versions')
-  await press('Clear')
+  await press('Clear earlier versions')
+  await press('Clear versions')
   expect(await screen.findByText(/None yet/)).toBeVisible()
   expect(await server.sync.listNoteVersions(id)).toEqual([])
 })

@@ -1,7 +1,12 @@
 import { noteText, type NoteVersion } from '@cuepin/core'
-import { CLEAR_NOTE_VERSIONS, NO_NOTE_VERSIONS, useNoteVersions } from '@cuepin/features/editor'
+import {
+  CLEAR_NOTE_VERSIONS,
+  describeVersionTime,
+  NO_NOTE_VERSIONS,
+  REPLACE_UNSAVED_NOTE,
+  useNoteVersions
+} from '@cuepin/features/editor'
 import type { LibraryClip } from '@cuepin/library'
-import { format } from 'date-fns/format'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import {
@@ -55,10 +60,13 @@ export function EarlierVersions({
       {noteToRestore !== null && (
         <ConfirmDialog
           isOpen
-          title="Replace your unsaved note?"
-          message="What you have typed since the last save will be lost."
+          {...REPLACE_UNSAVED_NOTE}
           actions={[
-            { label: 'Replace', variant: 'danger', onPress: () => onRestore(noteToRestore) }
+            {
+              label: REPLACE_UNSAVED_NOTE.confirmLabel,
+              variant: 'danger',
+              onPress: () => onRestore(noteToRestore)
+            }
           ]}
           onCancel={() => setNoteToRestore(null)}
         />
@@ -82,7 +90,7 @@ function Version({ version: { note, writtenAt }, onRestore }: VersionProps): Rea
   return (
     <Card className="gap-1 bg-raised pb-1">
       <Text variant="meta" tone="quiet">
-        {format(writtenAt, 'd MMM y, HH:mm')}
+        {describeVersionTime(writtenAt)}
       </Text>
       <FormattedNote note={note} />
       <View className="-mr-3 flex-row justify-end">
@@ -103,11 +111,15 @@ function ClearButton({ onClear }: { onClear: () => void }): ReactNode {
 
   return (
     <>
-      <Button label="Clear all versions" variant="plainDanger" onPress={() => setIsAsking(true)} />
+      <Button
+        label={CLEAR_NOTE_VERSIONS.buttonLabel}
+        variant="plainDanger"
+        onPress={() => setIsAsking(true)}
+      />
       <ConfirmDialog
         {...CLEAR_NOTE_VERSIONS}
         isOpen={isAsking}
-        actions={[{ label: 'Clear', variant: 'danger', onPress: clear }]}
+        actions={[{ label: CLEAR_NOTE_VERSIONS.confirmLabel, variant: 'danger', onPress: clear }]}
         onCancel={() => setIsAsking(false)}
       />
     </>

@@ -31,7 +31,7 @@ export function AccountSection(): ReactNode {
         {...question}
         actions={[
           {
-            label: 'Sign out anyway',
+            label: question.confirmLabel,
             variant: 'danger',
             onPress: () => void session.signOut().catch(showError)
           }
@@ -55,13 +55,15 @@ export function DeleteAccount(): ReactNode {
       <Row
         isDestructive
         icon="trash-2"
-        title="Delete account and data"
+        title={DELETE_ACCOUNT.buttonLabel}
         onPress={() => setIsAsking(true)}
       />
       <ConfirmDialog
         isOpen={isAsking}
         {...DELETE_ACCOUNT}
-        actions={[{ label: 'Delete everything', variant: 'danger', onPress: deleteAccount }]}
+        actions={[
+          { label: DELETE_ACCOUNT.confirmLabel, variant: 'danger', onPress: deleteAccount }
+        ]}
         onCancel={() => setIsAsking(false)}
       />
     </Rows>

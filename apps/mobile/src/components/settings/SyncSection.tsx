@@ -82,7 +82,7 @@ function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
       <ConfirmDialog
         isOpen={isAsking}
         {...DISCARD_CHANGE}
-        actions={[{ label: 'Discard change', variant: 'danger', onPress: discard }]}
+        actions={[{ label: DISCARD_CHANGE.confirmLabel, variant: 'danger', onPress: discard }]}
         onCancel={() => setIsAsking(false)}
       />
     </Card>

@@ -1,6 +1,6 @@
 import { describeError, holdsClipList, timedLink } from '@cuepin/core'
 import { useAccount } from '@cuepin/features'
-import { handOverList } from '@cuepin/features/imports'
+import { handOverList, LOOKING_UP_VIDEO } from '@cuepin/features/imports'
 import { useSetLink } from '@cuepin/features/links'
 import type { UnlinkedVideo } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
@@ -62,7 +62,7 @@ function ShareOutcome({ share }: { share: Share }): ReactNode {
       />
     )
   }
-  if (!undecided) return <LoadingState message="Looking up the video" />
+  if (!undecided) return <LoadingState message={LOOKING_UP_VIDEO} />
   return (
     <WhichClip
       match={undecided}

@@ -1,6 +1,6 @@
 import type { FullClip } from '@cuepin/core'
 import { useHasDraft } from '@cuepin/features/drafts'
-import { useSpokenWords } from '@cuepin/features/transcripts'
+import { useSpokenWords, WORDS_STILL_FIT } from '@cuepin/features/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button, Card, FoldedText, Section, showError, showToast, Text } from '@/components/ui'
@@ -55,7 +55,7 @@ export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {
           />
           {keep && (
             <Button
-              label="They still fit"
+              label={WORDS_STILL_FIT}
               icon="check"
               variant="secondary"
               className="grow"

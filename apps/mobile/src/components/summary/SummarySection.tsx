@@ -1,5 +1,10 @@
 import type { FullClip } from '@cuepin/core'
-import { useSummary, WHAT_A_SUMMARY_SENDS, type SummaryStatus } from '@cuepin/features/summaries'
+import {
+  PASTE_THE_WORDS,
+  useSummary,
+  WHAT_A_SUMMARY_SENDS,
+  type SummaryStatus
+} from '@cuepin/features/summaries'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'
@@ -52,7 +57,7 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
         <View className="flex-row items-center gap-3">
           {summary.needsPastedWords ? (
             <Button
-              label="Paste the words"
+              label={PASTE_THE_WORDS}
               icon="clipboard"
               variant="secondary"
               onPress={() => setIsPasting(true)}

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native'
 
 test.each([
   ['Title', ['Edit video details']],
-  ['New link', ['Clip options', /Video link/]],
+  ['New link', ['Clip options', /Change link/]],
   ['What is said in this clip', ['Paste words']],
   ['Name', ['Board: No board', /New board/]]
 ])('a sheet asks before it drops what was typed in "%s"', async (label, buttons) => {

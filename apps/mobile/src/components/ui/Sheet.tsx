@@ -118,7 +118,7 @@ function OpenSheet({ title, onClose, children }: OpenSheetProps): ReactNode {
       <ConfirmDialog
         isOpen={isAsking}
         {...DISCARD_CHANGES}
-        actions={[{ label: 'Discard', variant: 'danger', onPress: discard }]}
+        actions={[{ label: DISCARD_CHANGES.confirmLabel, variant: 'danger', onPress: discard }]}
         onCancel={keepEditing}
       />
     </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import { describeError } from '@cuepin/core'
+import { ERROR_TITLES } from '@cuepin/features'
 import { colors } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'
@@ -58,7 +59,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   return (
     <BlankState
       icon="alert-triangle"
-      title="That did not load"
+      title={ERROR_TITLES.loadFailed}
       message={describeError(error)}
       action={{ label: 'Try again', variant: 'secondary', onPress: onRetry }}
     />

@@ -1,5 +1,10 @@
 import { formatTime, type TimedLine } from '@cuepin/core'
-import type { LineSelection, LineState, TranscriptView } from '@cuepin/features/videos'
+import {
+  TRANSCRIPT_LABELS,
+  type LineSelection,
+  type LineState,
+  type TranscriptView
+} from '@cuepin/features/videos'
 import { joinClasses } from '@cuepin/theme'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
@@ -66,7 +71,7 @@ export function TranscriptLines({
       />
       {view.follow && (
         <View className="absolute bottom-1 self-center">
-          <Chip icon="crosshair" label="Follow the video" onPress={view.follow} />
+          <Chip icon="crosshair" label={TRANSCRIPT_LABELS.follow} onPress={view.follow} />
         </View>
       )}
     </View>

@@ -1,6 +1,7 @@
 import type { ShownVideo, TimedLine } from '@cuepin/core'
 import { useTranscriptLines } from '@cuepin/features/transcripts'
 import {
+  TRANSCRIPT_LABELS,
   useAddToVideo,
   useLineSelection,
   useTranscriptView,
@@ -86,7 +87,7 @@ function Transcript({
           <View className="w-32 flex-row justify-end">
             <IconButton
               icon="search"
-              label="Search the transcript"
+              label={TRANSCRIPT_LABELS.search}
               onPress={() => setIsSearching(true)}
             />
             <Button
@@ -175,7 +176,7 @@ function SelectionBar({
 
   return (
     <View className="flex-row items-center gap-1 border-t border-line bg-raised py-1 pl-2 pr-gutter">
-      <IconButton icon="x" label="Stop selecting lines" onPress={selection.clear} />
+      <IconButton icon="x" label={TRANSCRIPT_LABELS.stopSelecting} onPress={selection.clear} />
       <View aria-live="polite" className="flex-1">
         <Text variant="label" tabular>
           {selection.label}

@@ -1,3 +1,4 @@
+import { WELCOME } from '@cuepin/features/session'
 import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Icon, Text } from '@/components/ui'
@@ -5,7 +6,7 @@ import { Logo } from '@/components/ui/Logo'
 
 const POINTS = [
   { icon: 'zap', text: 'One tap over YouTube, and the video plays on' },
-  { icon: 'edit-3', text: 'Add a note, a board and a summary' },
+  { icon: 'edit-3', text: WELCOME.aboutNotes },
   { icon: 'monitor', text: 'Works offline, and syncs to your desktop' }
 ] as const
 
@@ -19,7 +20,7 @@ export function Introduction(): ReactNode {
       <View className="grow justify-center gap-5 py-3">
         <CaptureSketch />
         <Text role="heading" variant="welcome">
-          Keep the moment you are watching
+          {WELCOME.headline}
         </Text>
         <View className="gap-3">
           {POINTS.map(({ icon, text }) => (

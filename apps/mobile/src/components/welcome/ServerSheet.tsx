@@ -1,4 +1,5 @@
 import { describeError } from '@cuepin/core'
+import { SERVER_FIELD } from '@cuepin/features/session'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
 import { Button, Sheet, Text, TextField, type SheetProps } from '@/components/ui'
@@ -22,9 +23,8 @@ function ServerForm({ onSaved }: { onSaved: () => void }): ReactNode {
   return (
     <>
       <TextField
-        label="Server address"
+        {...SERVER_FIELD}
         hint="Your account and a copy of your clips live there."
-        placeholder="https://cuepin.example.org"
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,5 +1,5 @@
 import { describeError } from '@cuepin/core'
-import { describeKeptLibrary } from '@cuepin/features/session'
+import { describeKeptLibrary, WELCOME } from '@cuepin/features/session'
 import type { StoredLibrary } from '@cuepin/session'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactNode } from 'react'
@@ -43,7 +43,7 @@ export function WelcomeScreen(): ReactNode {
           <KeptLibrary key={`${library.serverUrl} ${library.email}`} library={library} />
         ))}
         <Button
-          label="Sign in / Create account"
+          label={WELCOME.signIn}
           loading={signIn.isPending}
           onPress={serverUrl ? () => signIn.mutate() : chooseServer}
         />

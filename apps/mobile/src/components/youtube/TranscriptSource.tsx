@@ -1,6 +1,8 @@
 import type { WordsSource } from '@cuepin/core'
+import { CHOOSE_A_FILE } from '@cuepin/features/exports'
 import {
   HOW_TO_ADD_A_TRANSCRIPT,
+  TRANSCRIPT_INPUT_TITLE,
   useTranscriptInput,
   useTranscriptStatus,
   type WordsProgress
@@ -86,7 +88,7 @@ export function TranscriptButton(props: TranscriptProps): ReactNode {
           onPress={open}
         />
       )}
-      <Sheet title="The video’s transcript" isOpen={isOpen} onClose={close}>
+      <Sheet title={TRANSCRIPT_INPUT_TITLE} isOpen={isOpen} onClose={close}>
         <TranscriptChoices {...props} onDone={close} />
       </Sheet>
     </>
@@ -114,7 +116,7 @@ function TranscriptChoices({
           onPress={() => void clipboard.paste().then(input.paste, showError)}
         />
         <Button
-          label="Choose a file"
+          label={CHOOSE_A_FILE}
           icon="folder"
           variant="secondary"
           disabled={input.isSaving}
