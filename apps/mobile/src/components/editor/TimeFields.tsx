@@ -22,6 +22,7 @@ export function TimeFields({ fields }: { fields: RangeFields }): ReactNode {
           value={fields.texts[edge]}
           error={fields.problems[edge]}
           onChangeText={(text) => fields.type(edge, text)}
+          onBlur={() => fields.finishTyping(edge)}
         />
       ))}
     </View>

@@ -12,6 +12,12 @@ describe('typed times', () => {
     expect(button('Save')).toBeDisabled()
   })
 
+  test('show how they were read once the field is left', async () => {
+    await openEditor()
+    await fill('End', '2130')
+    expect(field('End')).toHaveDisplayValue('35:30')
+  })
+
   test('are saved exactly', async () => {
     const { save, saved } = await openEditor()
     await fill('End', '1:02:03.5')
