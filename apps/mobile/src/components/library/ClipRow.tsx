@@ -1,5 +1,5 @@
 import { videoTitle } from '@cuepin/core'
-import { excerptOf } from '@cuepin/features'
+import { excerptOf, type Excerpt } from '@cuepin/features'
 import { joinClasses } from '@cuepin/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
@@ -50,15 +50,33 @@ export function ClipRow({
             </Text>
           </View>
         </View>
-        {excerpt.text !== '' && (
-          <Text tone="quiet" numberOfLines={excerpt.prefix ? 2 : 1}>
-            {excerpt.prefix}
-            <MarkedText text={excerpt.text} search={search} />
-          </Text>
-        )}
+        {excerpt.text !== '' && <ExcerptText excerpt={excerpt} search={search} />}
         <ClipBadges {...badges} />
       </Pressable>
       {menuButton && <View className="absolute right-0 top-0">{menuButton}</View>}
     </View>
+  )
+}
+
+// Text between these takes its own direction, so an Arabic note stays right to left after "Note: ".
+const START_ISOLATE = '\u2068'
+const END_ISOLATE = '\u2069'
+
+export function ExcerptText({ excerpt, search }: { excerpt: Excerpt; search: string }): ReactNode {
+  const words = <MarkedText text={excerpt.text} search={search} />
+  if (!excerpt.prefix) {
+    return (
+      <Text tone="quiet" numberOfLines={1}>
+        {words}
+      </Text>
+    )
+  }
+  return (
+    <Text tone="quiet" numberOfLines={2}>
+      {excerpt.prefix}
+      {START_ISOLATE}
+      {words}
+      {END_ISOLATE}
+    </Text>
   )
 }

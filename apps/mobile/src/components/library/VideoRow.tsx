@@ -5,6 +5,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { MarkedText, Text, Thumbnail } from '@/components/ui'
+import { ExcerptText } from './ClipRow'
 
 interface VideoRowProps {
   listed: ListedVideo
@@ -32,12 +33,7 @@ export function VideoRow({ listed, search = '' }: VideoRowProps): ReactNode {
           </Text>
         </View>
       </View>
-      {excerpt.prefix !== '' && (
-        <Text tone="quiet" numberOfLines={2}>
-          {excerpt.prefix}
-          <MarkedText text={excerpt.text} search={search} />
-        </Text>
-      )}
+      {excerpt.prefix !== '' && <ExcerptText excerpt={excerpt} search={search} />}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Text variant="meta" tone="accentSoft" className="font-semibold">
           {clipCountLabel(listed)}

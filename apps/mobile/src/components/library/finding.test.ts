@@ -1,4 +1,4 @@
-import { addBoard, addClipsInOrder } from '@test/clips'
+import { addBoard, addClip, addClipsInOrder } from '@test/clips'
 import { fill, press, topOf } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
@@ -40,7 +40,17 @@ test('a result shows the spoken words that matched', async () => {
 
   await fill('Search clips', 'expanding')
 
-  expect(await screen.findByText('Spoken: The universe is expanding faster')).toBeVisible()
+  expect(
+    await screen.findByText('Spoken: \u2068The universe is expanding faster\u2069')
+  ).toBeVisible()
+})
+
+test('an Arabic note that matched keeps its direction after its label', async () => {
+  await openApp({ seed: (library) => addClip(library, { note: 'المتجه الذاتي (v)' }) })
+
+  await fill('Search clips', 'المتجه')
+
+  expect(await screen.findByText('Note: \u2068المتجه الذاتي (v)\u2069')).toBeVisible()
 })
 
 test('a search with no match offers the way back to all clips', async () => {
