@@ -5,12 +5,17 @@ import { create } from 'zustand'
 
 const useModalCount = create(() => 0)
 
+/** Whether any sheet or dialog is open. */
+export function useIsModalOpen(): boolean {
+  return useModalCount((count) => count > 0)
+}
+
 /**
  * Where sheets and dialogs are drawn. They see the contexts above this host, not those above the
  * screen that opened them. While one is open, screen readers skip what it covers.
  */
 export function ModalHost({ children }: { children: ReactNode }): ReactNode {
-  const isCovered = useModalCount((count) => count > 0)
+  const isCovered = useIsModalOpen()
   return (
     <PortalProvider>
       <View aria-hidden={isCovered} collapsable={false} className="flex-1">

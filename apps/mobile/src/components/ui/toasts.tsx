@@ -2,6 +2,7 @@ import { describeError } from '@cuepin/core'
 import type { Undo } from '@cuepin/features/selection'
 import { UNDO_MS } from '@cuepin/library'
 import { spacing } from '@cuepin/theme'
+import { useSegments } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
@@ -11,6 +12,7 @@ import { create } from 'zustand'
 import { Button } from './Button'
 import { FLOATING_BUTTON_SPACE } from './FloatingButton'
 import { Icon } from './Icon'
+import { useIsModalOpen } from './ModalLayer'
 import { Text } from './Text'
 
 interface Message {
@@ -51,17 +53,28 @@ export function showUndo(text: string, undo: Undo): void {
   show({ text, undo }, UNDO_MS)
 }
 
-/** Draws the toasts, clear of the tab bar, the floating button and the keyboard. Mount it once. */
+/**
+ * Draws the toasts. Mount it once. They float above the place of a screen's main button, or at the
+ * top while a sheet or dialog is open, since a sheet fills the bottom of the screen.
+ */
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets()
+  const { top, bottom } = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState(({ height }) => height)
+  const tabBarHeight = useSegments()[0] === '(tabs)' ? spacing.tab : 0
+  const position = useIsModalOpen() ? 'top' : 'bottom'
   useEffect(() => () => useMessages.setState([], true), [])
+
+  // toastify reads its position only when a toast is shown.
+  useEffect(() => {
+    if (useMessages.getState().length > 0) Toast.show({ autoHide: false })
+  }, [position])
 
   return (
     <ToastManager
       config={{ default: () => <Messages /> }}
-      position="bottom"
-      bottomOffset={Math.max(bottom + spacing.tab, keyboardHeight) + FLOATING_BUTTON_SPACE}
+      position={position}
+      topOffset={top + spacing.card}
+      bottomOffset={Math.max(bottom + tabBarHeight, keyboardHeight) + FLOATING_BUTTON_SPACE}
       showProgressBar={false}
       useModal={false}
     />
