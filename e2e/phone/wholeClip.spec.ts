@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto'
 import { sampleVideos } from '@cuepin/dev/sample/videos'
+import { randomUUID } from 'node:crypto'
 import { expect, test } from './fixtures.ts'
 import { finishSetup, phoneIn, press, signIn } from './steps.ts'
 
@@ -25,13 +25,15 @@ async function captureAndOpen(page, stack, { answer, behaviour = 'answering' } =
   return phoneIn(page)
 }
 
-test('one tap gives a clip with its link and words, which Summarize sums up', async ({
-  page,
-  stack
-}) => {
+test('one tap gives a clip with its link and words', async ({ page, stack }) => {
   const phone = await captureAndOpen(page, stack)
   await expect(phone.getByText(/Cuepin found this link/)).toBeVisible()
   await expect(phone.getByText(SAID).last()).toBeVisible()
+})
+
+test("Summarize sums up a captured clip's words", async ({ page, stack }) => {
+  const phone = await captureAndOpen(page, stack)
+  await phone.getByText(SAID).last().waitFor()
 
   await press(page, 'Summarize')
 

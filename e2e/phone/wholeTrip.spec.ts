@@ -18,13 +18,7 @@ test('takes a newcomer from sign-in to a captured clip in PostgreSQL', async ({ 
     await expect(phone.getByText('12:07–12:37')).toBeVisible()
   })
 
-  await test.step('fold the card to under 5% of a small landscape screen, and save', async () => {
-    await press(page, 'Fold the card')
-    const pill = phone.getByTestId('panel').filter({ has: phone.getByLabel(/^Unfold the card/) })
-    const { width, height } = await pill.boundingBox()
-    expect((width * height) / (640 * 360)).toBeLessThan(0.05)
-    await press(page, 'Save')
-  })
+  await test.step('save', () => press(page, 'Save'))
 
   await test.step('find the clip in the Library and in PostgreSQL', async () => {
     await press(page, 'Switch to Cuepin')
@@ -40,4 +34,18 @@ test('takes a newcomer from sign-in to a captured clip in PostgreSQL', async ({ 
       .poll(() => clips.execute())
       .toMatchObject([{ payload: { startMs: 727_000, endMs: 757_000, source: 'bubble' } }])
   })
+})
+
+test('the folded card covers under 5% of a small landscape screen', async ({ page, stack }) => {
+  const phone = phoneIn(page)
+  await signIn(page, stack, 'viewer@example.org')
+  await finishSetup(page)
+  await page.getByRole('button', { name: 'Switch to YouTube' }).click()
+  await press(page, 'Capture this moment')
+
+  await press(page, 'Fold the card')
+
+  const pill = phone.getByTestId('panel').filter({ has: phone.getByLabel(/^Unfold the card/) })
+  const { width, height } = await pill.boundingBox()
+  expect((width * height) / (640 * 360)).toBeLessThan(0.05)
 })

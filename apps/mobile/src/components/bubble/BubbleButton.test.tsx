@@ -51,18 +51,25 @@ describe('a tap', () => {
     expect(panel().getByText('0:00–0:30')).toBeVisible()
   })
 
-  test.each([
+  describe.each([
     ['nothing is playing', null],
     ['the video is stopped', { state: 'stopped' }],
     ['the position is unknown', { positionMs: -1 }]
-  ])('asks for a video and makes no moment when %s', async (_, playback) => {
-    const { play } = await watchLecture()
-    play(playback)
-    await tapBubble()
-    expect(panel().getByText('Play a video in YouTube first')).toBeVisible()
+  ])('when %s', (_, playback) => {
+    beforeEach(async () => {
+      const { play } = await watchLecture()
+      play(playback)
+      await tapBubble()
+    })
 
-    await advanceTime(TOAST_MS)
-    expect(screen.queryByTestId('panel')).toBeNull()
+    test('asks for a video', () => {
+      expect(panel().getByText('Play a video in YouTube first')).toBeVisible()
+    })
+
+    test('makes no moment', async () => {
+      await advanceTime(TOAST_MS)
+      expect(screen.queryByTestId('panel')).toBeNull()
+    })
   })
 
   test('shakes the bubble when nothing is playing', async () => {
@@ -117,8 +124,15 @@ describe('with Save on tap', () => {
     await tapBubble()
     await screen.findByText('Saved 12:07–12:37')
     await advanceTime(UNDO_MS)
-    expect(screen.queryByTestId('panel')).toBeNull()
     expect((await savedClips()).map(formatRange)).toEqual(['12:07–12:37'])
+  })
+
+  test('nothing stays over the video once Undo has expired', async () => {
+    await watchLecture({ flags })
+    await tapBubble()
+    await screen.findByText('Saved 12:07–12:37')
+    await advanceTime(UNDO_MS)
+    expect(screen.queryByTestId('panel')).toBeNull()
   })
 
   test('a double tap saves one clip', async () => {
@@ -181,7 +195,7 @@ describe('a long press', () => {
 })
 
 describe('a long press on a phone that keeps Cuepin from opening', () => {
-  async function longPressInVain() {
+  async function longPressIgnoredByPhone() {
     const app = await watchLecture()
     app.device.openApp = jest.fn()
     await longPressBubble()
@@ -191,12 +205,12 @@ describe('a long press on a phone that keeps Cuepin from opening', () => {
   }
 
   test('says that the clip is saved, and then why nothing opened', async () => {
-    await longPressInVain()
+    await longPressIgnoredByPhone()
     expect(panel().getByText(/^This phone kept Cuepin from opening/)).toBeVisible()
   })
 
   test('tries the same clip again when it is repeated', async () => {
-    const { device, savedClips } = await longPressInVain()
+    const { device, savedClips } = await longPressIgnoredByPhone()
     await longPressBubble()
     const routes = (await savedClips()).map(({ id }) => `/clip/${id}`)
     expect(device.openApp.mock.calls).toEqual([routes, routes])

@@ -97,11 +97,16 @@ test('a moment stays with its video after autoplay, and the next tap gets the ne
   ])
 })
 
-test('Discard hides the window and saves nothing', async () => {
-  const { frames, savedClips } = await openCard()
+test('Discard hides the window', async () => {
+  const { frames } = await openCard()
   await measurePanel(292, 330)
   await pressOnPanel('Discard')
   expect(frames().panel).toBeNull()
+})
+
+test('Discard saves nothing', async () => {
+  const { savedClips } = await openCard()
+  await pressOnPanel('Discard')
   expect(await savedClips()).toEqual([])
 })
 
@@ -143,13 +148,20 @@ test('a failed save keeps the moment and says so', async () => {
   expect(panel().getByDisplayValue('The key idea')).toBeVisible()
 })
 
-test('a rotation keeps the field that is being typed in, and Save above the keyboard', async () => {
-  const { frames, rotate, typeNote } = await openCard()
+test('a rotation keeps the field that is being typed in', async () => {
+  const { rotate, typeNote } = await openCard()
   await typeNote('Half a thou', { skipBlur: true })
   const field = panel().getByLabelText('Note')
   await rotate()
   await measurePanel(560, 124)
   expect(panel().getByDisplayValue('Half a thou')).toBe(field)
+})
+
+test('a rotation during typing keeps Save above the keyboard', async () => {
+  const { frames, rotate, typeNote } = await openCard()
+  await typeNote('Half a thou', { skipBlur: true })
+  await rotate()
+  await measurePanel(560, 124)
   expect(panel().getByRole('button', { name: 'Save' })).toBeVisible()
   expect(frames().panel).toMatchObject({ y: 6, takesKeyboard: true })
 })

@@ -47,10 +47,16 @@ test('Delete all erases every clip, after asking', async () => {
   expect(await screen.findByText('Nothing deleted')).toBeVisible()
 })
 
-test('says that it needs the network, and loads when that returns', async () => {
+test('says that it needs the network', async () => {
   const { network } = await openRecentlyDeleted(['Wanted'])
   await act(() => network.setOnline(false))
   expect(await screen.findByText('You are offline')).toBeVisible()
+})
+
+test('loads when the network returns', async () => {
+  const { network } = await openRecentlyDeleted(['Wanted'])
+  await act(() => network.setOnline(false))
+  await screen.findByText('You are offline')
   await act(() => network.setOnline(true))
   expect(await screen.findByText('Wanted')).toBeVisible()
 })
@@ -77,12 +83,12 @@ describe('a deletion that another device overruled', () => {
       }
     })
 
-  test('is told of in the Library', async () => {
+  test('is reported in the Library', async () => {
     await openOverruled()
     expect(await screen.findByText(NOTICE)).toBeVisible()
   })
 
-  test('is told of only until OK is pressed', async () => {
+  test('is reported only until OK is pressed', async () => {
     await openOverruled()
     await press('OK')
     await waitFor(() => expect(screen.queryByText(NOTICE)).toBeNull())

@@ -5,7 +5,7 @@ import { changeElsewhere, openEditor } from '@test/editor'
 import { openApp, restartApp } from '@test/openApp'
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-const hasLeft = () =>
+const expectEditorToClose = () =>
   waitFor(() => expect(screen.queryByLabelText('Start', { hidden: true })).toBeNull())
 
 describe('saving', () => {
@@ -74,7 +74,7 @@ describe('leaving', () => {
     await fill('End', '1:45')
     await fill('End', '1:30')
     await press('Back')
-    await hasLeft()
+    await expectEditorToClose()
   })
 
   test("with Android's Back button asks about unsaved changes", async () => {
@@ -91,7 +91,7 @@ describe('leaving', () => {
     await press('Back')
     await screen.findByText('Save your changes?')
     await press('Save')
-    await hasLeft()
+    await expectEditorToClose()
     expect((await saved()).endMs).toBe(105_000)
   })
 
@@ -114,11 +114,17 @@ describe('leaving', () => {
 })
 
 describe('Delete clip', () => {
-  test('can be undone', async () => {
+  test('removes the clip', async () => {
     const { saved } = await openEditor()
     await press(/Delete clip/)
-    await hasLeft()
+    await expectEditorToClose()
     expect(await saved()).toBeNull()
+  })
+
+  test('can be undone', async () => {
+    await openEditor()
+    await press(/Delete clip/)
+    await expectEditorToClose()
     await press('Undo')
     expect(await screen.findByRole('button', { name: /Entropy/ })).toBeVisible()
   })
@@ -129,7 +135,7 @@ describe('Delete clip', () => {
     await press(/Delete clip/)
     expect(await saved()).not.toBeNull()
     await press('Delete')
-    await hasLeft()
+    await expectEditorToClose()
   })
 })
 

@@ -67,7 +67,7 @@ test('a clip that another device has just deleted is offered back', async () => 
 test('a board that was deleted alone is offered back, and gets its clips again', async () => {
   const { app, text } = await backUp()
   const [{ id }] = await app.library.boards.list()
-  await act(() => app.library.boards.remove(id, 'keep'))
+  await act(() => app.library.boards.remove(id, 'move'))
   await choose(app, text)
 
   await app.user.press(await screen.findByRole('switch', { name: /Bring back 1 board/ }))

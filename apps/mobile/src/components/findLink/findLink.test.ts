@@ -71,13 +71,20 @@ test('Find link searches after a yes to the question', async () => {
   expect(await screen.findByText('Same title and channel')).toBeVisible()
 })
 
-test('a failed search says why, and offers the search in YouTube', async () => {
-  const { browser } = await openUnlinked({ youtube: { search: failingWith('youtube-blocked') } })
+test('a failed search says why', async () => {
+  await openUnlinked({ youtube: { search: failingWith('youtube-blocked') } })
 
   await press('Find link')
   expect(await screen.findByText(/turning Cuepin away/)).toBeVisible()
+})
+
+test('a failed search offers the search on YouTube', async () => {
+  const { browser } = await openUnlinked({ youtube: { search: failingWith('youtube-blocked') } })
+  await press('Find link')
+  await screen.findByText(/turning Cuepin away/)
 
   await press('Search on YouTube')
+
   expect(browser.openLink).toHaveBeenCalledWith(YOUTUBE_SEARCH)
 })
 

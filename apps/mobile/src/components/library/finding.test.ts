@@ -14,12 +14,13 @@ async function seed(library) {
   await library.clips.pasteSpokenWords(ids[2], 'The universe is expanding faster')
 }
 
+/** A matched word is an element of its own inside the title. */
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''))
+
 function expectTitles(titles) {
   return waitFor(() => {
     const shown = sortBy(screen.queryAllByText(/^(Algebra|Baking|Cosmology)$/), [topOf])
-    expect(
-      shown.map((text) => text.children.map((piece) => piece.children?.[0] ?? piece).join(''))
-    ).toEqual(titles)
+    expect(shown.map(textOf)).toEqual(titles)
   })
 }
 
@@ -112,9 +113,14 @@ test('the filter ends when its board is deleted', async () => {
   await expectTitles(['Cosmology', 'Algebra', 'Baking'])
 })
 
-test('the newest clip comes first until the sort is by video title', async () => {
-  const { user } = await openApp({ seed })
+test('the newest clip comes first', async () => {
+  await openApp({ seed })
+
   await expectTitles(['Cosmology', 'Algebra', 'Baking'])
+})
+
+test('the clips can be sorted by video title', async () => {
+  const { user } = await openApp({ seed })
 
   await press('Sort')
   await user.press(await screen.findByRole('radio', { name: /Video title/ }))

@@ -146,9 +146,14 @@ test('says that the clips could not load when the first sync fails', async () =>
   expect(await screen.findByText('Your clips could not load')).toBeVisible()
 })
 
+test('says that capture is off while a permission is missing', async () => {
+  await openApp({ permissions: { overlay: false } })
+
+  expect(await screen.findByText('Capture is off')).toBeVisible()
+})
+
 test('leads to Setup while a permission is missing', async () => {
   await openApp({ permissions: { overlay: false } })
-  expect(await screen.findByText('Capture is off')).toBeVisible()
 
   await press('Set up')
 

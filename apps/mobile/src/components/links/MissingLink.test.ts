@@ -5,12 +5,20 @@ import { screen } from '@testing-library/react-native'
 const LINK_MISSING = 'Link missing – paste or share link'
 const CAPTURED = { youtubeVideoId: null, channel: 'Open Physics Course' }
 
-test('a pasted link makes a captured clip playable from its own start', async () => {
+async function pasteLink() {
   const { phone } = await openEditor(CAPTURED)
   await phone.clipboard.copy('https://youtu.be/Sample00001?si=tracking&t=5')
   await press('Paste')
   await press('Use this link')
+}
+
+test("a pasted link shows with the clip's start, and nothing else of what was pasted", async () => {
+  await pasteLink()
   expect(await screen.findByText('https://youtu.be/Sample00001?t=60')).toBeVisible()
+})
+
+test('a pasted link makes a captured clip playable from its own start', async () => {
+  await pasteLink()
   await press('Play clip')
   expect(screen.getByText('Playing at 1:00')).toBeVisible()
 })

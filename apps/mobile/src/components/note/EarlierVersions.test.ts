@@ -53,11 +53,18 @@ test('clears the versions from the server, after asking', async () => {
   expect(await server.sync.listNoteVersions(id)).toEqual([])
 })
 
-test('says that they need the network, and fetches them when it returns', async () => {
+test('says that they need the network', async () => {
   const { network } = await openReplacedNote()
   await act(() => network.setOnline(false))
   await press('Earlier versions')
   expect(await screen.findByText(/versions that are kept on the server/)).toBeVisible()
+})
+
+test('fetches them when the network returns', async () => {
+  const { network } = await openReplacedNote()
+  await act(() => network.setOnline(false))
+  await press('Earlier versions')
+  await screen.findByText(/versions that are kept on the server/)
   await act(() => network.setOnline(true))
   expect(await screen.findByText('First thought')).toBeVisible()
 })

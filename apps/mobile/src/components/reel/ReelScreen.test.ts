@@ -22,13 +22,13 @@ function openReel(clips, { isOnline = true } = {}) {
   })
 }
 
-const findPlayingIn = (minute) => screen.findByText(new RegExp(`Playing at ${minute}:0`))
+const findPlayingAtMinute = (minute) => screen.findByText(new RegExp(`Playing at ${minute}:0`))
 const playToClipEnd = () => advanceTime(10_000)
 
 test("plays a board's clips through, in the board's order", async () => {
   await openReel([EARLY, OTHER, LATE])
   for (const minute of [1, 2, 5]) {
-    expect(await findPlayingIn(minute)).toBeVisible()
+    expect(await findPlayingAtMinute(minute)).toBeVisible()
     await playToClipEnd()
   }
   expect(await screen.findByText('That was the last clip')).toBeVisible()
@@ -39,7 +39,7 @@ test('plays the clips that a search finds', async () => {
     route: '/reel?search=cuts',
     seed: (library) => Promise.all([addClip(library, EARLY), addClip(library, OTHER)])
   })
-  expect(await findPlayingIn(2)).toBeVisible()
+  expect(await findPlayingAtMinute(2)).toBeVisible()
   expect(screen.getByText('1 of 1')).toBeVisible()
 })
 
@@ -48,32 +48,39 @@ test('shows the note of the clip that is playing', async () => {
   expect(await screen.findByText('The odds')).toBeVisible()
 })
 
-test('goes to the next clip and back', async () => {
+test('Next plays the next clip', async () => {
   await openReel([EARLY, LATE])
-  await findPlayingIn(1)
+  await findPlayingAtMinute(1)
   await press('Next')
-  await findPlayingIn(5)
+  expect(await findPlayingAtMinute(5)).toBeVisible()
+})
+
+test('Previous plays the clip before', async () => {
+  await openReel([EARLY, LATE])
+  await findPlayingAtMinute(1)
+  await press('Next')
+  await findPlayingAtMinute(5)
   await press('Previous')
-  expect(await findPlayingIn(1)).toBeVisible()
+  expect(await findPlayingAtMinute(1)).toBeVisible()
 })
 
 test('jumps to a clip that is up next', async () => {
   await openReel([EARLY, LATE, OTHER])
   await press(/J-cuts/)
-  expect(await findPlayingIn(2)).toBeVisible()
+  expect(await findPlayingAtMinute(2)).toBeVisible()
 })
 
 test('repeats even a single clip', async () => {
   const { user } = await openReel([EARLY])
-  await findPlayingIn(1)
+  await findPlayingAtMinute(1)
   await user.press(screen.getByRole('switch', { name: 'Repeat' }))
   await playToClipEnd()
-  expect(await findPlayingIn(1)).toBeVisible()
+  expect(await findPlayingAtMinute(1)).toBeVisible()
 })
 
 test('skips the clips that cannot play, with the reasons', async () => {
   await openReel([UNLINKED, REFUSED, OTHER])
-  expect(await findPlayingIn(2)).toBeVisible()
+  expect(await findPlayingAtMinute(2)).toBeVisible()
   expect(await screen.findByText('Its link is missing')).toBeVisible()
   expect(await screen.findByText('This video is private or has been removed')).toBeVisible()
 })
@@ -89,7 +96,7 @@ test('plays a clip that was linked meanwhile when it starts again', async () => 
   const [id] = await library.clips.ids({ hasLink: false })
   await act(() => library.clips.setLink(id, { youtubeVideoId: 'Sample00001' }))
   await press('Try again')
-  expect(await findPlayingIn(1)).toBeVisible()
+  expect(await findPlayingAtMinute(1)).toBeVisible()
 })
 
 test('stops when nothing can play', async () => {
@@ -102,7 +109,7 @@ test('waits for the network instead of skipping every clip', async () => {
   const { network } = await openReel([EARLY, LATE], { isOnline: false })
   expect(await screen.findByText('You are offline')).toBeVisible()
   await act(() => network.setOnline(true))
-  expect(await findPlayingIn(1)).toBeVisible()
+  expect(await findPlayingAtMinute(1)).toBeVisible()
 })
 
 test('says so when the board has no clips', async () => {
@@ -114,7 +121,7 @@ test('plays a search in the order that the Library shows', async () => {
   await openApp({ seed: (library) => addClipsInOrder(library, [EARLY, LATE]) })
   await fill('Search clips', 'entropy')
   await press('Play all')
-  expect(await findPlayingIn(5)).toBeVisible()
+  expect(await findPlayingAtMinute(5)).toBeVisible()
 })
 
 test('lists every skipped clip', async () => {
@@ -124,7 +131,7 @@ test('lists every skipped clip', async () => {
 
 test('stays paused after Edit and Back', async () => {
   await openReel([EARLY, LATE])
-  await findPlayingIn(1)
+  await findPlayingAtMinute(1)
   await press('Edit this clip')
   await press('Back')
   await playToClipEnd()
@@ -139,10 +146,10 @@ describe('in landscape', () => {
 
   test('the video has the screen, and plays on', async () => {
     await openReel([EARLY, LATE])
-    await findPlayingIn(1)
+    await findPlayingAtMinute(1)
     await act(() => Dimensions.set({ window: { ...upright, width: 800, height: 360 } }))
 
     expect(screen.queryByText('Up next')).toBeNull()
-    expect(await findPlayingIn(1)).toBeVisible()
+    expect(await findPlayingAtMinute(1)).toBeVisible()
   })
 })

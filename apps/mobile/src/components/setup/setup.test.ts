@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native'
 import { button, press } from '@test/controls'
 import { ACCOUNT } from '@test/memoryServer'
 import { openApp, restartApp, signIn } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
 
 const FRESH_INSTALL = {
   flags: { setupDone: false },
@@ -13,12 +13,17 @@ async function grantBothAndReturn(phone) {
   await act(phone.returnToApp)
 }
 
-test('shows each permission as missing on a fresh install, with Continue disabled', async () => {
+test('shows each permission as missing on a fresh install', async () => {
   await openApp(FRESH_INSTALL)
 
   expect(screen.getByLabelText('Display over other apps: Missing')).toBeVisible()
   expect(screen.getByLabelText('Notification access: Missing')).toBeVisible()
   expect(screen.getByLabelText('Post notifications: Missing')).toBeVisible()
+})
+
+test('disables Continue on a fresh install', async () => {
+  await openApp(FRESH_INSTALL)
+
   expect(button('Continue')).toBeDisabled()
 })
 

@@ -19,11 +19,17 @@ async function linksNewestFirst(library) {
   return (await library.clips.list({})).map(({ video }) => video.youtubeVideoId)
 }
 
-test('a captured clip shows its shared link, and plays from its start', async () => {
+test('a captured clip shows its shared link', async () => {
   await share({ text: LINK, title: 'Entropy' }, { clips: [{ startMs: 727_000 }] })
 
   expect(await screen.findByText(/entropy0001/)).toBeVisible()
+})
+
+test('a captured clip plays from its start once its link is shared', async () => {
+  await share({ text: LINK, title: 'Entropy' }, { clips: [{ startMs: 727_000 }] })
+
   await press('Play clip')
+
   expect(await screen.findByText(/Playing.*12:07/)).toBeVisible()
 })
 
