@@ -15,7 +15,7 @@ export function AboutSection(): ReactNode {
         <Row
           icon="monitor"
           title="Cuepin on your desktop"
-          detail="Sign in to the extension for Chrome or Firefox, with the same server and address"
+          detail="Sign in to the extension for Chrome or Firefox, with the same server and email address"
           trailing={openGuide && <Icon name="external-link" size={18} />}
           onPress={openGuide}
         />

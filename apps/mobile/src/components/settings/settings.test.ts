@@ -116,3 +116,9 @@ test('takes a support page that is only a path as one on the server', async () =
 
   expect(browser.openPage).toHaveBeenCalledWith('https://cuepin.example.org/donate')
 })
+
+test('says which address signs in to the extension', async () => {
+  await openApp({ route })
+
+  expect(await screen.findByText(/with the same server and email address$/)).toBeVisible()
+})
