@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { ContinueEditing } from '@/components/drafts/ContinueEditing'
 import { Banner, showError } from '@/components/ui'
+import { ConsentBanner } from '@/components/youtube/Consent'
 import { useServices } from '@/services/services'
 
 /** What needs the person's attention, above the Library's list. */
@@ -13,6 +14,7 @@ export function LibraryBanners(): ReactNode {
   return (
     <View className="gap-2.5 px-gutter">
       <CaptureOffBanner />
+      <ConsentBanner />
       <OverruledBanner />
       <MissingLinksBanner />
       <ContinueEditing />

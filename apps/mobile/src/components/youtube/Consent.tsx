@@ -1,4 +1,5 @@
 import {
+  useConsentQuestion,
   useYouTubeConsent,
   useYouTubeSwitch,
   YOUTUBE_QUESTION,
@@ -8,6 +9,7 @@ import {
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import {
+  Banner,
   Button,
   Card,
   ConfirmDialog,
@@ -69,6 +71,26 @@ export function ConsentStep(): ReactNode {
   )
 }
 
+/** Offers the question in the Library, since Setup can be skipped and Sign out erases the answer. */
+export function ConsentBanner(): ReactNode {
+  const { consent } = useYouTubeConsent()
+  const question = useConsentQuestion()
+  if (consent !== 'unasked') return null
+
+  const action = {
+    label: 'Set up',
+    accessibilityLabel: 'Set up links and words',
+    onPress: () => question.open()
+  }
+  return (
+    <>
+      <Banner icon="file-text" message={YOUTUBE_SWITCH.title} action={action} />
+      <ConsentDialog question={question} />
+    </>
+  )
+}
+
+/** The switch in Settings. */
 export function YouTubeSection(): ReactNode {
   const access = useYouTubeSwitch()
   if (!access) return null

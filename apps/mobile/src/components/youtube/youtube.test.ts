@@ -2,8 +2,8 @@ import { tapBubble, watchLecture } from '@test/bubble'
 import { addClip } from '@test/clips'
 import { advanceTime, press } from '@test/controls'
 import { ENTROPY, hanging } from '@test/fakeYouTube'
-import { openApp, restartApp } from '@test/openApp'
-import { act, screen } from '@testing-library/react-native'
+import { openApp, restartApp, signIn } from '@test/openApp'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 const findSwitch = (state = {}) =>
   screen.findByRole('switch', { name: /Get links and words/, ...state })
@@ -64,4 +64,26 @@ test('once it is switched off, YouTube is asked nothing', async () => {
 test('the answer outlives a restart', async () => {
   await restartApp(await openApp({ youtube: {} }), '/settings')
   expect(await findSwitch()).toBeChecked()
+})
+
+test('the Library offers the question again after Sign out has erased the answer', async () => {
+  const app = await openApp({ youtube: {} })
+  await act(app.session.signOut)
+  await act(() => signIn(app.session))
+
+  await press('Set up links and words')
+  await press('Yes, ask YouTube')
+
+  expect(await app.library.youtubeLookups.state()).toMatchObject({ consent: 'given' })
+})
+
+test('the Library stops offering the question after a no', async () => {
+  await openApp()
+
+  await press('Set up links and words')
+  await press('No thanks')
+
+  await waitFor(() =>
+    expect(screen.queryByText('Get links and words', { hidden: true })).toBeNull()
+  )
 })
