@@ -8,7 +8,7 @@ import { Banner, Card, Sheet, showToast, showUndo, useAskBeforeClosing } from '@
 import { useServices } from '@/services/services'
 import { LinkForm } from './LinkForm'
 
-/** Takes the player's place until the clip's video has a link. */
+/** In the editor, takes the player's place until the clip's video has a link. */
 export function MissingLink({ form: { clip, hasChanges } }: { form: ClipForm }): ReactNode {
   const link = useLinkField(clip.id, useServices().lookUpTitle, { showToast, showUndo })
 
@@ -27,7 +27,7 @@ export function MissingLink({ form: { clip, hasChanges } }: { form: ClipForm }):
   )
 }
 
-/** Takes the player's place until the video has a link. One given to any clip serves them all. */
+/** The same on a video's page. A link that is given to one of its clips goes to all of them. */
 export function AddLinkBanner({ clip }: { clip: FullClip }): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   return (
