@@ -27,7 +27,7 @@ export const boardSchema = z.object({
 
 export type Board = z.infer<typeof boardSchema>
 
-/** Two boards have the same name when these are equal. */
+/** To sync and to a restore, two boards have the same name when these are equal. */
 export function boardNameKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase()
 }
@@ -35,13 +35,21 @@ export function boardNameKey(name: string): string {
 // The braille blank draws nothing, though Unicode does not count it as a space.
 const DRAWS_NOTHING = /[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu
 
+function visibleName(name: string): string {
+  return onOneLine(name.replace(DRAWS_NOTHING, ''))
+}
+
+/** For a name that a person types. It also ignores doubled spaces and invisible characters. */
+export function boardNamesLookAlike(first: string, second: string): boolean {
+  return boardNameKey(visibleName(first)) === boardNameKey(visibleName(second))
+}
+
 const FILTER_NAMES = ['All', 'No board']
 
 /** Why a person cannot give a board this name. A board that already has it still syncs. */
 export function boardNameProblem(name: string): string | null {
-  const visible = onOneLine(name.replace(DRAWS_NOTHING, ''))
-  if (!visible) return NO_NAME
-  const filterName = FILTER_NAMES.find((taken) => boardNameKey(taken) === boardNameKey(visible))
+  if (!visibleName(name)) return NO_NAME
+  const filterName = FILTER_NAMES.find((taken) => boardNamesLookAlike(taken, name))
   return filterName ? `"${filterName}" is a filter in the Library. Choose another name` : null
 }
 

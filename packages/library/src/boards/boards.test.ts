@@ -20,6 +20,16 @@ test('a new board cannot take a name that is in use, in any case', async () => {
   await expect(addBoard(' THESIS ')).rejects.toThrow('You already have a board named "Thesis"')
 })
 
+test.each(['Exam  prep', 'Exam\u00a0prep', 'Exam prep\u200b'])(
+  'a new board cannot be named %j, which reads as a name that is in use',
+  async (name) => {
+    const { addBoard } = await testLibrary()
+    await addBoard('Exam prep')
+
+    await expect(addBoard(name)).rejects.toThrow('You already have a board named "Exam prep"')
+  }
+)
+
 test("a board cannot be renamed to another's name", async () => {
   const { addBoard, boards } = await testLibrary()
   await addBoard('Thesis')

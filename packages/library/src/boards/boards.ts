@@ -1,6 +1,6 @@
 import {
-  boardNameKey,
   boardNameProblem,
+  boardNamesLookAlike,
   InputError,
   placeAt,
   type Board,
@@ -116,7 +116,7 @@ async function claimName(
     [boardId]
   )
   for (const other of others) {
-    if (boardNameKey(other.name) !== boardNameKey(name)) continue
+    if (!boardNamesLookAlike(other.name, name)) continue
     if (other.deletedAt === null) {
       throw new InputError('name-taken', `You already have a board named "${other.name}"`)
     }
