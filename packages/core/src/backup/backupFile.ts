@@ -7,7 +7,10 @@ export const BACKUP_FORMAT = 'cuepin-backup'
 export const BACKUP_VERSION = 2
 export const MAX_BACKUP_MEGABYTES = 200
 
-/** A library's rows, but no deleted ones. In a file of version 1, the rows' parts have no times. */
+/**
+ * A library's rows, but no deleted ones. A row from an older file lacks the fields that came later,
+ * and gets their defaults when it is saved. In a file of version 1, its parts have no times.
+ */
 export type Backup = { [T in Table]: RowInput<T>[] }
 
 /** Some rows of one table. A table's pages follow one another. */

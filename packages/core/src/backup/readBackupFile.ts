@@ -1,4 +1,4 @@
-import { lowerCase, sumBy } from 'es-toolkit'
+import { lowerCase, omit, sumBy } from 'es-toolkit'
 import { z } from 'zod'
 import { InputError } from '../errors.ts'
 import type { Video } from '../model/video.ts'
@@ -93,13 +93,22 @@ function valueAt(bytes: Uint8Array, byteRange: unknown): unknown {
 
 function checkRow(table: Table, index: number, value: unknown): RowInput {
   const { success, data, error } = describeTable(table).schema.safeParse(value)
-  if (success) return data
+  if (success) return withoutDefaults(data, value as object)
 
   // Only our own rules have messages that are written for people.
   const [issue] = error.issues
   if (issue?.code === 'custom') throw damagedRow(table, index, issue.message)
   const field = issue?.path[0]?.toString()
   throw damagedRow(table, index, field ? `Its “${field}” is missing or wrong` : 'It is not a row')
+}
+
+/**
+ * The schema gives a default to each field that an older file lacks. A restore must not take that
+ * for the file's own value, or it would overwrite the library's.
+ */
+function withoutDefaults(parsed: RowInput, inFile: object): RowInput {
+  const defaulted = Object.keys(parsed).filter((field) => !(field in inFile))
+  return defaulted.length > 0 ? (omit(parsed, defaulted as (keyof RowInput)[]) as RowInput) : parsed
 }
 
 function checkClipsHaveVideos({ videos, clips }: Backup): void {

@@ -1,5 +1,5 @@
-import { noteFromText, upsertOf } from '@cuepin/core'
-import { range } from 'es-toolkit'
+import { noteFromText, readBackupFile, upsertOf } from '@cuepin/core'
+import { pick, range } from 'es-toolkit'
 import { describe, expect, test } from 'vitest'
 import { createBackup } from '../../test/createBackup.ts'
 import { testLibrary, testServer } from '../../test/testLibrary.ts'
@@ -93,6 +93,43 @@ test('a deletion that has not synced yet is offered back too', async () => {
   expect(await previewRestore(library, backup)).toMatchObject({
     deletedClips: 1,
     changesAnything: false
+  })
+})
+
+describe('a later edit in a backup from 0.1.0', () => {
+  const FIELDS_IN_VERSION_1 = {
+    videos: ['id', 'youtubeVideoId', 'title', 'channel', 'durationMs', 'uploadedOn', 'createdAt'],
+    clips: ['id', 'videoId', 'boardId', 'startMs', 'note', 'noteUpdatedAt', 'source', 'createdAt']
+  }
+
+  /** Restores the library's one clip and video as 0.1.0 backs them up after editing both. */
+  async function restoreFromVersion1(library) {
+    const { videos, clips } = await createBackup(library)
+    const updatedAt = Math.max(videos[0].updatedAt, clips[0].updatedAt) + 1
+    const file = {
+      format: 'cuepin-backup',
+      version: 1,
+      videos: [{ ...pick(videos[0], FIELDS_IN_VERSION_1.videos), channel: 'Sea', updatedAt }],
+      clips: [{ ...pick(clips[0], FIELDS_IN_VERSION_1.clips), endMs: 99_000, updatedAt }]
+    }
+    await restoreBackup(library, await readBackupFile(new Blob([JSON.stringify(file)])))
+  }
+
+  test("leaves the clip's place, which that file lacks", async () => {
+    const { library, clip } = await backedUpLibrary()
+    await library.boards.placeClips([clip.id], 7)
+    await restoreFromVersion1(library)
+
+    expect(await library.clips.get(clip.id)).toMatchObject({ endMs: 99_000, sortOrder: 7 })
+  })
+
+  test("leaves the video's corrected title, which that file lacks", async () => {
+    const { library, clip } = await backedUpLibrary()
+    await library.videos.correct(clip.video.id, { title: 'Week 3' })
+    await restoreFromVersion1(library)
+
+    const video = await library.videos.get(clip.video.id)
+    expect(video).toMatchObject({ channel: 'Sea', title: 'Week 3' })
   })
 })
 

@@ -1,8 +1,10 @@
 import {
+  describeTable,
   mergeRows,
   TABLES,
   withPartTimes,
   type Backup,
+  type Row,
   type RowInput,
   type Table
 } from '@cuepin/core'
@@ -90,8 +92,16 @@ async function compare(sqlite: Sqlite, table: Table, rows: RowInput[]): Promise<
     }
     // Merging prefers pasted words to newer captions, and would bring back words that were cleared.
     if (table === 'spokenWords' && own.updatedAt > row.updatedAt) continue
-    const merged = mergeRows(table, own, withPartTimes(table, row, own))
+    const whole = withMissingFields(table, row, own)
+    const merged = mergeRows(table, own, withPartTimes(table, whole, own))
     if (!isEqual(merged, own)) updated.push(merged)
   }
   return { added, updated }
+}
+
+/** A field that an older backup lacks keeps the library's value. The times stay the backup's. */
+function withMissingFields(table: Table, row: RowInput, own: Row): RowInput {
+  const ownValues: Record<string, unknown> = { ...own }
+  for (const { timeField } of describeTable(table).parts) ownValues[timeField] = undefined
+  return { ...ownValues, ...row }
 }
