@@ -6,7 +6,8 @@ import { z } from 'zod'
 import { messages } from '@/messages/messages'
 import { answerCall } from '@/messages/remote'
 import type { BackgroundState, OpenAccount } from './backgroundState'
-import { checkIsOwnPage, tabOf } from './senders'
+
+type Sender = chrome.runtime.MessageSender
 
 const KEEP_AWAKE_EVERY_MS = 20_000
 
@@ -76,4 +77,17 @@ async function signIn(session: Session): Promise<void> {
 
   const { code = '', state = '' } = Object.fromEntries(new URL(link).searchParams)
   await session.finishSignIn({ code, state })
+}
+
+/** False for a content script, whose address is that of the web page that it runs in. */
+export function isOwnPage(sender: Sender | undefined): boolean {
+  return sender?.url?.startsWith(`${location.origin}/`) ?? false
+}
+
+function checkIsOwnPage(sender: Sender): void {
+  if (!isOwnPage(sender)) throw new Error('Only Cuepin’s own pages may send this message')
+}
+
+function tabOf(sender: Sender): number {
+  return sender.tab?.id ?? browser.tabs.TAB_ID_NONE
 }

@@ -1,9 +1,8 @@
-import { connectBackend } from '@cuepin/backend-client'
+import { connectBackend, createTitleLookUp } from '@cuepin/backend-client'
 import type { SessionServices } from '@cuepin/session'
 import wasmUrl from '@journeyapps/wa-sqlite/dist/wa-sqlite-async.wasm?url'
 import { del, get, set } from 'idb-keyval'
 import { browserDatabases } from '@/database/browserDatabases'
-import { lookUpTitle } from '@/services/lookUpTitle'
 import { network } from '@/services/network'
 import { youtubeConnection } from './youtubeConnection'
 
@@ -14,7 +13,7 @@ export const sessionServices: SessionServices = {
   allowsPlainHttp: (hostname) => THIS_COMPUTER.includes(hostname),
   connect: connectBackend,
   network,
-  lookUpTitle,
+  lookUpTitle: createTitleLookUp(),
   youtube: import.meta.env.WXT_YOUTUBE_ACCESS === 'off' ? null : youtubeConnection,
   // The extension's own IndexedDB. Unlike `storage.local`, no content script can read it.
   secrets: { get: async (key) => (await get<string>(key)) ?? null, set, remove: del },

@@ -2,11 +2,10 @@ import { browser } from 'wxt/browser'
 import { defineBackground } from 'wxt/utils/define-background'
 import { createBackgroundState } from '@/background/backgroundState'
 import { linkOpenVideos } from '@/background/linkOpenVideos'
-import { publishUpdates } from '@/background/publishUpdates'
+import { publishUpdates, syncWhileVisible } from '@/background/pagePorts'
 import { servePages } from '@/background/servePages'
 import { serveWatchPages } from '@/background/serveWatchPages'
 import { sessionServices } from '@/background/sessionServices'
-import { syncWhileVisible } from '@/background/syncWhileVisible'
 import { openPanel } from '@/services/panel'
 
 export default defineBackground({

@@ -1,7 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import { browser } from 'wxt/browser'
-import { firefox } from '@/services/firefox'
-import { readCustomShortcut } from '@/services/shortcut'
+import { readCustomShortcut } from '@/services/customShortcut'
 
 /** The keys that capture. */
 export function useShortcut(): string {
@@ -11,9 +9,4 @@ export function useShortcut(): string {
     refetchOnWindowFocus: true
   })
   return customShortcut || 'Alt+C'
-}
-
-export async function openShortcutSettings(): Promise<void> {
-  if (firefox) await firefox.commands.openShortcutSettings()
-  else await browser.tabs.create({ url: 'chrome://extensions/shortcuts' })
 }

@@ -1,9 +1,10 @@
 import type { VideoFacts } from '@cuepin/core'
 import type { Playback } from '@cuepin/features/capture'
 import { useEffect, useState } from 'react'
+import { browser } from 'wxt/browser'
 import { createStore, type StoreApi } from 'zustand'
 import { messages } from '@/messages/messages'
-import { findYouTubeTabs } from '@/services/youtubeTabs'
+import { findFrontTab, findYouTubeTabs } from '@/services/youtubeTabs'
 
 const ASK_EVERY_MS = 250
 
@@ -45,4 +46,25 @@ async function readPlaybackOf(youtubeVideoId: string): Promise<Playback | null> 
   if (!tab) return null
   // A tab that is still loading gives no answer.
   return messages.sendMessage('getPlayback', undefined, tab.id).catch(() => null)
+}
+
+/** The YouTube id of the video in this window's front tab, if it shows one. */
+export function useWatchedVideoId(): string | null {
+  const [videoId, setVideoId] = useState<string | null>(null)
+
+  useEffect(() => {
+    function look(): void {
+      void findFrontTab().then((tab) => setVideoId(tab?.youtubeVideoId ?? null))
+    }
+
+    look()
+    browser.tabs.onActivated.addListener(look)
+    browser.tabs.onUpdated.addListener(look)
+    return () => {
+      browser.tabs.onActivated.removeListener(look)
+      browser.tabs.onUpdated.removeListener(look)
+    }
+  }, [])
+
+  return videoId
 }

@@ -4,12 +4,12 @@ import { RouterProvider } from 'react-router/dom'
 import { Boards } from '@/components/boards/Boards'
 import { ClipOrderScreen } from '@/components/boards/ClipOrderScreen'
 import { RecentlyDeletedScreen } from '@/components/deletions/RecentlyDeletedScreen'
-import { CrashScreen } from '@/components/frame/CrashScreen'
-import { Frame } from '@/components/frame/Frame'
+import { AppLayout } from '@/components/layout/AppLayout'
+import { CrashScreen } from '@/components/layout/CrashScreen'
 import { Library } from '@/components/library/Library'
 import { Settings } from '@/components/settings/Settings'
 import { isInPanel, onHandOver } from '@/services/panel'
-import { captureInFrontTab } from '@/services/shortcut'
+import { captureInFrontTab } from '@/services/youtubeTabs'
 import { onShortcut } from '@/watchPage/shortcut'
 import { renderPage } from './renderPage'
 
@@ -42,7 +42,7 @@ const videoPage: RouteObject = {
 
 const router = createHashRouter([
   {
-    Component: Frame,
+    Component: AppLayout,
     ErrorBoundary: CrashScreen,
     HydrateFallback: () => null,
     children: [

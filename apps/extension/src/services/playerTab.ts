@@ -3,7 +3,7 @@ import { delay, pick } from 'es-toolkit'
 import { browser } from 'wxt/browser'
 import { create } from 'zustand'
 import { messages, type Passage, type PlayOutcome } from '@/messages/messages'
-import { findFrontTab, findYouTubeTabs, type YouTubeTab } from './youtubeTabs'
+import { findYouTubeTabs, type YouTubeTab } from './youtubeTabs'
 
 const LOAD_LIMIT_MS = 30_000
 const LOAD_POLL_MS = 100
@@ -102,11 +102,4 @@ async function isClosed(tabId: number): Promise<boolean> {
 async function shows(tabId: number, youtubeVideoId: string): Promise<boolean> {
   const shown = await messages.sendMessage('getVideoId', undefined, tabId).catch(() => null)
   return shown === youtubeVideoId
-}
-
-/** Where the video in this window's front tab is. Null while it loads, and during an ad. */
-export async function readWatchedPosition(): Promise<number | null> {
-  const tab = await findFrontTab()
-  const playback = tab && (await messages.sendMessage('getPlayback', undefined, tab.id))
-  return playback?.positionMs ?? null
 }

@@ -1,4 +1,5 @@
 import { browser, type Browser } from 'wxt/browser'
+import { messages } from '@/messages/messages'
 import { YOUTUBE_PAGES } from '@/messages/youtubePages'
 import { videoIdIn } from '@/watchPage/youtubePage'
 
@@ -22,4 +23,17 @@ export async function findYouTubeTabs(filter: Browser.tabs.QueryInfo): Promise<Y
 export async function findFrontTab(): Promise<YouTubeTab | undefined> {
   const [tab] = await findYouTubeTabs({ active: true, currentWindow: true })
   return tab
+}
+
+/** For the side panel, which has the keyboard while the video plays beside it. */
+export async function captureInFrontTab(): Promise<void> {
+  const tab = await findFrontTab()
+  if (tab) await messages.sendMessage('capture', undefined, tab.id)
+}
+
+/** Where the video in this window's front tab is. Null while it loads, and during an ad. */
+export async function readWatchedPosition(): Promise<number | null> {
+  const tab = await findFrontTab()
+  const playback = tab && (await messages.sendMessage('getPlayback', undefined, tab.id))
+  return playback?.positionMs ?? null
 }

@@ -1,11 +1,34 @@
+import { useBoards } from '@cuepin/features'
 import { Plus } from 'lucide-react'
-import { useState, type ComponentProps, type ReactNode } from 'react'
-import { IconButton } from '@/components/ui'
+import { useState, type ReactNode } from 'react'
+import { IconButton, Select } from '@/components/ui'
 import { BoardDialog } from './BoardDialog'
-import { BoardSelect } from './BoardSelect'
+
+interface BoardSelectProps {
+  boardId: string | null
+  onChange: (boardId: string | null) => void
+}
+
+export function BoardSelect({ boardId, onChange }: BoardSelectProps): ReactNode {
+  const { data: boards = [] } = useBoards()
+  return (
+    <Select
+      label="Board"
+      value={boardId ?? ''}
+      onChange={(event) => onChange(event.target.value || null)}
+    >
+      <option value="">No board</option>
+      {boards.map(({ id, name }) => (
+        <option key={id} value={id}>
+          {name}
+        </option>
+      ))}
+    </Select>
+  )
+}
 
 /** Chooses a board, or makes one on the spot. */
-export function BoardField({ boardId, onChange }: ComponentProps<typeof BoardSelect>): ReactNode {
+export function BoardField({ boardId, onChange }: BoardSelectProps): ReactNode {
   const [isAdding, setAdding] = useState(false)
   return (
     <div className="grid grid-cols-[1fr_auto] gap-2">

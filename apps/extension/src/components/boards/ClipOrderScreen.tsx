@@ -6,13 +6,13 @@ import { ArrowDown, ArrowUp, Folder, GripVertical } from 'lucide-react'
 import { useState, type ComponentProps, type ReactNode } from 'react'
 import { useNavigate, useParams } from 'react-router'
 import { VList } from 'virtua'
-import { ProgressCard } from '@/components/exports/ProgressCard'
 import {
   BlankState,
   Button,
   ErrorState,
   IconButton,
   Problem,
+  ProgressCard,
   Screen,
   showError,
   showUndo

@@ -4,6 +4,7 @@ import { PenLine, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate, useParams } from 'react-router'
 import { ConfirmDialog, IconButton, showError } from '@/components/ui'
+import { draftRoute } from '@/lib/routes'
 
 /** Leads back to what was typed and not saved. */
 export function ContinueEditing(): ReactNode {
@@ -31,7 +32,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const [isAsking, setAsking] = useState(false)
 
   async function open(): Promise<void> {
-    await navigate(routeOf(await resume()))
+    await navigate(draftRoute(await resume()))
   }
 
   return (
@@ -57,10 +58,4 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
       )}
     </div>
   )
-}
-
-function routeOf({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): string {
-  if (kind === 'clipList') return '/import'
-  if (kind === 'videoDetails') return `/videos/${subject}`
-  return kind === 'newClip' ? '/add-clip' : `/clips/${subject}`
 }

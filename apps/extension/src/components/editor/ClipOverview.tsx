@@ -4,9 +4,9 @@ import { videoFactsLine } from '@cuepin/features/videos'
 import { ChevronRight, Pencil, Play } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Link } from 'react-router'
-import { playClip } from '@/components/library/playClip'
 import { DetailsDialog } from '@/components/links/DetailsDialog'
 import { Button, IconButton, Thumbnail } from '@/components/ui'
+import { playClip } from '@/lib/playback'
 
 /** Which video the clip is from, with the ways to play the clip and to reach the video's page. */
 export function ClipOverview({

@@ -2,8 +2,8 @@ import type { RangeEdge } from '@cuepin/core'
 import { RANGE_EDGES, type RangeFields } from '@cuepin/features/editor'
 import type { ReactNode } from 'react'
 import { Button, showError, showToast, TextField } from '@/components/ui'
-import { useWatchedVideoId } from '@/hooks/useWatchedVideoId'
-import { readWatchedPosition } from '@/services/playerTab'
+import { useWatchedVideoId } from '@/hooks/useVideoTab'
+import { readWatchedPosition } from '@/services/youtubeTabs'
 import { Steppers } from './Steppers'
 
 const FINE_STEPS_SEC = [-1, -0.1, 0.1, 1]

@@ -3,9 +3,8 @@ import { CITE_IN_A_STYLE, useCitation, useCopy, type Citation } from '@cuepin/fe
 import { Check, Copy } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Banner, Button, Dialog } from '@/components/ui'
-import { CitationCard } from './CitationCard'
-import { platformActions } from './platformActions'
-import { StyleRadios } from './StyleRadios'
+import { platformActions } from '@/lib/platformActions'
+import { CitationCard, StyleRadios } from './citationParts'
 
 export function CiteDialog({ clip, onClose }: { clip: FullClip; onClose: () => void }): ReactNode {
   const citation = useCitation(clip)

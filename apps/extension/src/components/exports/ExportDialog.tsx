@@ -17,9 +17,8 @@ import {
   type LucideIcon
 } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Button, Dialog, Hint, IconButton, Problem } from '@/components/ui'
-import { platformActions } from './platformActions'
-import { ActionRow, ActionRows } from './rows'
+import { ActionRow, ActionRows, Button, Dialog, Hint, IconButton, Problem } from '@/components/ui'
+import { platformActions } from '@/lib/platformActions'
 
 const ICONS: Record<ToolFormat, LucideIcon> = {
   markdown: FileText,

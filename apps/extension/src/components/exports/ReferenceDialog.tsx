@@ -1,12 +1,10 @@
 import { useCopy, useReferenceList, type ReferenceList } from '@cuepin/features/exports'
 import { Check, Copy, Download } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Banner, Button, Dialog, Problem } from '@/components/ui'
-import { CitationCard } from './CitationCard'
+import { Banner, Button, Dialog, Problem, ProgressCard } from '@/components/ui'
+import { platformActions } from '@/lib/platformActions'
+import { CitationCard, StyleRadios } from './citationParts'
 import type { SourceDialogProps } from './ExportDialog'
-import { platformActions } from './platformActions'
-import { ProgressCard } from './ProgressCard'
-import { StyleRadios } from './StyleRadios'
 
 export function ReferenceDialog({ source, onClose }: SourceDialogProps): ReactNode {
   const list = useReferenceList(source, platformActions)

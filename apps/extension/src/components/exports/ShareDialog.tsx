@@ -1,10 +1,9 @@
 import { useShare } from '@cuepin/features/exports'
 import { Copy, PanelsTopLeft, PenLine } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Banner, Card, CheckboxRow, Dialog, Problem } from '@/components/ui'
+import { ActionRow, ActionRows, Banner, Card, CheckboxRow, Dialog, Problem } from '@/components/ui'
+import { platformActions } from '@/lib/platformActions'
 import type { SourceDialogProps } from './ExportDialog'
-import { platformActions } from './platformActions'
-import { ActionRow, ActionRows } from './rows'
 
 export function ShareDialog({ source, onClose }: SourceDialogProps): ReactNode {
   const { summary, warning, notes, links, page, problem } = useShare(

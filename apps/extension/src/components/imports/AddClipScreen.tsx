@@ -18,7 +18,7 @@ import {
   TextField
 } from '@/components/ui'
 import { useShownBoardId } from '@/hooks/useFilters'
-import { lookUpTitle } from '@/services/lookUpTitle'
+import { lookUpTitle } from '@/lib/platformActions'
 import { LinkedVideoCard } from './LinkedVideoCard'
 
 /** Leaving asks nothing, because what was typed stays a draft that the Library offers back. */

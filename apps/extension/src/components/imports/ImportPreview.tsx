@@ -4,10 +4,18 @@ import { LINK_PLACEHOLDER } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { VList } from 'virtua'
 import { BoardField } from '@/components/boards/BoardField'
-import { ProgressCard } from '@/components/exports/ProgressCard'
-import { Button, Form, Hint, Problem, showUndo, Tabs, TextField } from '@/components/ui'
+import {
+  Button,
+  Form,
+  Hint,
+  Problem,
+  ProgressCard,
+  showUndo,
+  Tabs,
+  TextField
+} from '@/components/ui'
 import { useShownBoardId } from '@/hooks/useFilters'
-import { lookUpTitle } from '@/services/lookUpTitle'
+import { lookUpTitle } from '@/lib/platformActions'
 import { LinkedVideoCard } from './LinkedVideoCard'
 
 interface ImportPreviewProps {

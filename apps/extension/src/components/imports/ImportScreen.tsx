@@ -10,10 +10,9 @@ import {
 import { FileText } from 'lucide-react'
 import type { ClipboardEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { platformActions } from '@/components/exports/platformActions'
-import { ProgressCard } from '@/components/exports/ProgressCard'
-import { Button, Card, Form, Hint, Screen, Section, TextArea } from '@/components/ui'
+import { Button, Card, Form, Hint, ProgressCard, Screen, Section, TextArea } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
+import { platformActions } from '@/lib/platformActions'
 import { ImportPreview } from './ImportPreview'
 
 export function ImportScreen(): ReactNode {

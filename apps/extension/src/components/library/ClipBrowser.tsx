@@ -1,22 +1,19 @@
 import { LIBRARY_VIEWS, queryOf, useClipList, useVideoList } from '@cuepin/features'
 import { useSelection, type Selection } from '@cuepin/features/selection'
 import type { ClipQuery } from '@cuepin/library'
-import { useEffect, type ReactNode } from 'react'
+import { useEffect, type KeyboardEvent, type ReactNode } from 'react'
 import { useParams } from 'react-router'
-import { OverruledBanner } from '@/components/deletions/OverruledBanner'
-import { ContinueEditing } from '@/components/drafts/ContinueEditing'
 import { Tabs } from '@/components/ui'
-import { ConsentBanner } from '@/components/youtube/ConsentBanner'
 import { setFilters, useFilters } from '@/hooks/useFilters'
 import { ClipRow } from './ClipRow'
-import { FilterChips } from './FilterChips'
+import { FilterChips, SearchField } from './filterControls'
+import { LibraryBanners } from './LibraryBanners'
 import { ListTools } from './ListTools'
 import { PagedRows } from './PagedRows'
-import { moveBetweenRows, returnFocusToRow } from './rowFocus'
-import { SearchField } from './SearchField'
 import { SelectionTools } from './SelectionTools'
 import { VideoRow } from './VideoRow'
-import { WatchedVideo } from './WatchedVideo'
+
+const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
 
 export function ClipBrowser(): ReactNode {
   const filters = useFilters()
@@ -38,10 +35,7 @@ export function ClipBrowser(): ReactNode {
 
   return (
     <section aria-label="Library" className="flex h-full flex-col" onKeyDown={moveBetweenRows}>
-      <WatchedVideo />
-      <ContinueEditing />
-      <ConsentBanner />
-      <OverruledBanner />
+      <LibraryBanners />
       <div className="flex flex-col gap-2 px-card pb-1 pt-2.5">
         <div className="flex gap-2">
           <SearchField />
@@ -103,4 +97,21 @@ function Videos({ query, openId, tools }: ViewProps): ReactNode {
       )}
     />
   )
+}
+
+/** The arrow keys walk from the search field down through the rows, and back. */
+function moveBetweenRows(event: KeyboardEvent<HTMLElement>): void {
+  const step = ARROW_STEPS[event.key]
+  if (!step || event.nativeEvent.isComposing) return
+  const stops = [...event.currentTarget.querySelectorAll<HTMLElement>('[type=search], [data-row]')]
+  const index = stops.findIndex((stop) => stop === event.target)
+  if (index === -1) return
+  event.preventDefault()
+  stops[index + step]?.focus()
+}
+
+/** For when a clip or a video closes with the focus inside it. */
+function returnFocusToRow(id: string): void {
+  if (document.activeElement !== document.body) return
+  document.querySelector<HTMLElement>(`[data-row="${CSS.escape(id)}"]`)?.focus()
 }

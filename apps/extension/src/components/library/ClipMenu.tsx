@@ -5,7 +5,6 @@ import { useClipActions } from '@cuepin/features/selection'
 import { EllipsisVertical, Film, Pencil, Quote, Share2, Trash2 } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { editorRouteFromVideo } from '@/components/editor/editorRoute'
 import { ShareDialog } from '@/components/exports/ShareDialog'
 import {
   Button,
@@ -16,6 +15,7 @@ import {
   showToast,
   showUndo
 } from '@/components/ui'
+import { editorRouteFromVideo } from '@/lib/routes'
 
 interface ClipMenuProps {
   clip: FullClip

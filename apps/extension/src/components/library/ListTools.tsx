@@ -1,12 +1,13 @@
 import { LIST_LABELS, SORT_LABELS, useBoards } from '@cuepin/features'
-import type { ClipQuery } from '@cuepin/library'
-import { ArrowDownUp, Play, Plus, SquareCheck } from 'lucide-react'
+import { useBoardSize } from '@cuepin/features/boards'
+import type { ClipQuery, CountedBoard } from '@cuepin/library'
+import { ArrowDownUp, ListOrdered, Play, Plus, SquareCheck } from 'lucide-react'
 import type { MouseEvent, ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { BoardSummary } from '@/components/boards/BoardSummary'
-import { usePlayAll } from '@/components/reel/usePlayAll'
+import { BoardMenu } from '@/components/boards/BoardMenu'
 import { Button, IconButton } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
+import { usePlayAll } from '@/lib/playback'
 
 const SORTS = [
   { sort: 'newest', label: SORT_LABELS.newest },
@@ -56,5 +57,23 @@ export function ListTools({
         </Button>
       </div>
     </>
+  )
+}
+
+/** Heads the Library while it shows one board. */
+function BoardSummary({ board }: { board: CountedBoard }): ReactNode {
+  const navigate = useNavigate()
+  return (
+    <div className="-mb-1 flex items-center pl-card pr-2">
+      <p className="flex-1 truncate pl-0.5 text-meta text-quiet">{useBoardSize(board)}</p>
+      <Button
+        variant="plain"
+        icon={ListOrdered}
+        onClick={() => void navigate(`/boards/${board.id}/order`)}
+      >
+        Reorder
+      </Button>
+      <BoardMenu board={board} />
+    </div>
   )
 }

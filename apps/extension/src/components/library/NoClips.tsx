@@ -10,7 +10,7 @@ import type { ClipQuery } from '@cuepin/library'
 import { CloudDownload, CloudOff, Film, Folder, Plus, Search } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { BlankState, Button, Keys } from '@/components/ui'
+import { BlankState, Button, Kbd } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
 import { useShortcut } from '@/hooks/useShortcut'
 
@@ -57,7 +57,7 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
       title={NO_CLIPS_YET}
       message={
         <>
-          Play a video on YouTube and press <Keys>{shortcut}</Keys> to keep the moment.
+          Play a video on YouTube and press <Kbd>{shortcut}</Kbd> to keep the moment.
         </>
       }
     >

@@ -1,10 +1,13 @@
 import { LIST_LABELS } from '@cuepin/features'
+import { clipsOf } from '@cuepin/features/exports'
 import { useClipActions, type Selection } from '@cuepin/features/selection'
-import { CheckCheck, FolderInput, Trash2, X } from 'lucide-react'
+import { BookOpen, CheckCheck, Download, FolderInput, Share2, Trash2, X } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useHotkeys } from 'react-hotkeys-hook'
 import { BoardField } from '@/components/boards/BoardField'
-import { SelectionExports } from '@/components/exports/SelectionExports'
+import { ExportDialog } from '@/components/exports/ExportDialog'
+import { ReferenceDialog } from '@/components/exports/ReferenceDialog'
+import { ShareDialog } from '@/components/exports/ShareDialog'
 import { Button, Dialog, Form, IconButton, showError, showToast, showUndo } from '@/components/ui'
 
 export function SelectionTools({ selection }: { selection: Selection }): ReactNode {
@@ -51,5 +54,32 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
         </Dialog>
       )}
     </div>
+  )
+}
+
+function SelectionExports({ selection: { ids, sort } }: { selection: Selection }): ReactNode {
+  const [shown, show] = useState<'share' | 'export' | 'references' | null>(null)
+  const dialog = { source: clipsOf.selection(ids, sort), onClose: () => show(null) }
+  const isEmpty = ids.length === 0
+
+  return (
+    <>
+      <IconButton icon={Share2} label="Share" disabled={isEmpty} onClick={() => show('share')} />
+      <IconButton
+        icon={Download}
+        label="Export"
+        disabled={isEmpty}
+        onClick={() => show('export')}
+      />
+      <IconButton
+        icon={BookOpen}
+        label="Reference list"
+        disabled={isEmpty}
+        onClick={() => show('references')}
+      />
+      {shown === 'share' && <ShareDialog {...dialog} />}
+      {shown === 'export' && <ExportDialog {...dialog} />}
+      {shown === 'references' && <ReferenceDialog {...dialog} />}
+    </>
   )
 }

@@ -3,12 +3,11 @@ import { CHANGE_LINK, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cue
 import { Unlink } from 'lucide-react'
 import type { ComponentProps, ReactNode } from 'react'
 import { Button, Card, FormDialog, Hint } from '@/components/ui'
-import { useLink } from '@/hooks/useLink'
-import { LinkForm } from './LinkForm'
+import { LinkForm, useLinkForm } from './LinkForm'
 
 /** Changes or removes the link of a clip that has one. */
 export function LinkDialog({ clip, onClose }: { clip: FullClip; onClose: () => void }): ReactNode {
-  const link = useLink(clip.id)
+  const link = useLinkForm(clip.id)
   return (
     <FormDialog
       title={CHANGE_LINK.title}

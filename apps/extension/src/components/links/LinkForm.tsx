@@ -2,12 +2,28 @@ import type { VideoFacts } from '@cuepin/core'
 import {
   LINK_PLACEHOLDER,
   USE_THIS_LINK,
+  useLinkField,
   WRONG_VIDEO_QUESTION,
   type LinkField,
   type WrongVideoQuestion
 } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
-import { Button, Form, Hint, Question, TextField, Thumbnail } from '@/components/ui'
+import {
+  Button,
+  Form,
+  Hint,
+  Question,
+  showToast,
+  showUndo,
+  TextField,
+  Thumbnail
+} from '@/components/ui'
+import { lookUpTitle } from '@/lib/platformActions'
+
+/** The state that `LinkForm` draws, with the extension's look-up and toasts handed in. */
+export function useLinkForm(clipId: string): LinkField {
+  return useLinkField(clipId, lookUpTitle, { showToast, showUndo })
+}
 
 interface LinkFormProps {
   link: LinkField

@@ -4,7 +4,7 @@ import { NOTE_PLACEHOLDER } from '@cuepin/features/editor'
 import { Placeholder } from '@tiptap/extensions'
 import { EditorContent, useEditor, useEditorState } from '@tiptap/react'
 import { useLayoutEffect, useState, type ReactNode } from 'react'
-import { noteExtensions } from './noteExtensions'
+import { noteExtensions } from '@/lib/noteExtensions'
 import { NoteToolbar } from './NoteToolbar'
 import { TagSuggestions } from './TagSuggestions'
 import './note.css'
@@ -63,4 +63,18 @@ export function NoteEditor({ note, isFolded, onChange }: NoteEditorProps): React
       <TagSuggestions beforeCaret={beforeCaret} onPick={takeSuggestion} />
     </div>
   )
+}
+
+/** A note that can only be read. */
+export function NoteView({ note }: { note: string }): ReactNode {
+  const editor = useEditor(
+    {
+      extensions: noteExtensions,
+      content: noteDocument(note),
+      editable: false,
+      editorProps: { attributes: { role: 'note' } }
+    },
+    [note]
+  )
+  return <EditorContent editor={editor} />
 }

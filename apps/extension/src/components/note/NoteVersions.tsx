@@ -9,7 +9,7 @@ import {
 import type { LibraryClip } from '@cuepin/library'
 import { useState, type ReactNode } from 'react'
 import { Banner, Button, Card, ConfirmDialog, copyText, Dialog } from '@/components/ui'
-import { NoteView } from './NoteView'
+import { NoteView } from './NoteEditor'
 
 interface NoteVersionsProps {
   clip: LibraryClip

@@ -1,11 +1,30 @@
-import { REEL_ENDINGS, reelQuery, useReel } from '@cuepin/features/reel'
-import { ListVideo, Repeat, RotateCcw } from 'lucide-react'
+import { REEL_ENDINGS, reelQuery, useReel, useSkippedClips, type Reel } from '@cuepin/features/reel'
+import {
+  CircleSlash,
+  ListVideo,
+  Play,
+  Repeat,
+  RotateCcw,
+  SkipBack,
+  SkipForward
+} from 'lucide-react'
 import type { ReactNode } from 'react'
 import { useLocation, useNavigate, useSearchParams } from 'react-router'
-import { BlankState, Button, ErrorState, IconButton, Screen } from '@/components/ui'
-import { NowPlaying } from './NowPlaying'
-import { Skipped, UpNext } from './ReelLists'
-import { useReelPlayback } from './useReelPlayback'
+import { ClipHeadline } from '@/components/library/ClipHeadline'
+import { NoteView } from '@/components/note/NoteEditor'
+import {
+  Banner,
+  BlankState,
+  Button,
+  Card,
+  ErrorState,
+  Hint,
+  IconButton,
+  Row,
+  Screen,
+  Section
+} from '@/components/ui'
+import { useReelPlayback } from '@/hooks/useReelPlayback'
 
 export function ReelScreen(): ReactNode {
   // Each press on "Play all" starts afresh, even while another reel is on.
@@ -50,5 +69,74 @@ function PlayingReel(): ReactNode {
       <UpNext reel={reel} />
       <Skipped reel={reel} />
     </Screen>
+  )
+}
+
+/** The buttons come first, so that they stay in place however long a note is. */
+function NowPlaying({ reel, whyStopped }: { reel: Reel; whyStopped: string | null }): ReactNode {
+  const { clip } = reel
+
+  function playAgain(): void {
+    if (clip) reel.jumpTo(clip.id)
+  }
+
+  return (
+    <section aria-label="Now playing" className="flex flex-col gap-3">
+      <div className="flex gap-2">
+        <IconButton variant="secondary" icon={SkipBack} label="Previous" onClick={reel.previous} />
+        <IconButton
+          variant="secondary"
+          icon={RotateCcw}
+          label="Play this clip again"
+          onClick={playAgain}
+        />
+        <Button variant="primary" icon={SkipForward} className="flex-1" onClick={reel.next}>
+          Next
+        </Button>
+      </div>
+      <Banner>{whyStopped}</Banner>
+      {whyStopped && (
+        <Button icon={Play} onClick={playAgain}>
+          Go on from this clip
+        </Button>
+      )}
+      <Card className="min-h-28 border-accent p-3">
+        {clip && <ClipHeadline clip={clip} />}
+        {clip && (clip.note ? <NoteView note={clip.note} /> : <Hint>This clip has no note.</Hint>)}
+      </Card>
+    </section>
+  )
+}
+
+function UpNext({ reel }: { reel: Reel }): ReactNode {
+  if (reel.upNext.length === 0) return null
+  return (
+    <Section title="Up next">
+      {reel.upNext.map((clip) => (
+        <button
+          key={clip.id}
+          type="button"
+          className="rounded-lg border bg-card p-3 hover:bg-raised"
+          onClick={() => reel.jumpTo(clip.id)}
+        >
+          <ClipHeadline clip={clip} />
+        </button>
+      ))}
+    </Section>
+  )
+}
+
+function Skipped({ reel }: { reel: Reel }): ReactNode {
+  const { title, rows, showMore } = useSkippedClips(reel.skipped)
+  if (rows.length === 0) return null
+  return (
+    <Section title={title}>
+      <Card>
+        {rows.map(({ id, name, reason }) => (
+          <Row key={id} icon={CircleSlash} title={name} detail={reason} />
+        ))}
+      </Card>
+      {showMore && <Button onClick={showMore}>Show more</Button>}
+    </Section>
   )
 }

@@ -1,7 +1,7 @@
 import { useAccount } from '@cuepin/features'
-import { useSignOut } from '@cuepin/features/settings'
-import { LogOut, User } from 'lucide-react'
-import type { ReactNode } from 'react'
+import { DELETE_ACCOUNT, useSignOut } from '@cuepin/features/settings'
+import { LogOut, Trash2, User } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
 import { Button, Card, ConfirmDialog, Row, Section, showError } from '@/components/ui'
 import { useBackground, useSessionState } from '@/hooks/useBackground'
 
@@ -38,5 +38,25 @@ export function AccountSection(): ReactNode {
         />
       )}
     </Section>
+  )
+}
+
+export function DeleteAccount(): ReactNode {
+  const { session } = useBackground()
+  const [isAsking, setAsking] = useState(false)
+
+  return (
+    <>
+      <Button variant="danger" icon={Trash2} className="h-control" onClick={() => setAsking(true)}>
+        {DELETE_ACCOUNT.buttonLabel}
+      </Button>
+      {isAsking && (
+        <ConfirmDialog
+          {...DELETE_ACCOUNT}
+          confirm={() => void session.deleteAccount().catch(showError)}
+          cancel={() => setAsking(false)}
+        />
+      )}
+    </>
   )
 }

@@ -1,11 +1,17 @@
 import { useSettings } from '@cuepin/features'
-import { captureExample, CLIP_LENGTH, PRE_ROLL } from '@cuepin/features/settings'
+import {
+  captureExample,
+  CLIP_LENGTH,
+  PRE_ROLL,
+  useSecondsField,
+  type SecondsSetting
+} from '@cuepin/features/settings'
 import { joinClasses } from '@cuepin/theme'
-import { Clock, Keyboard, Rewind } from 'lucide-react'
-import type { ReactNode } from 'react'
-import { Button, Card, ErrorState, Row, Section } from '@/components/ui'
-import { openShortcutSettings, useShortcut } from '@/hooks/useShortcut'
-import { SecondsRow } from './SecondsRow'
+import { Clock, Keyboard, Rewind, type LucideIcon } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import { Button, Card, ErrorState, Form, Problem, Row, Section } from '@/components/ui'
+import { useShortcut } from '@/hooks/useShortcut'
+import { openShortcutSettings } from '@/services/customShortcut'
 
 export function CaptureSection(): ReactNode {
   const shortcut = useShortcut()
@@ -35,5 +41,41 @@ export function CaptureSection(): ReactNode {
         {example.text}
       </p>
     </Section>
+  )
+}
+
+interface SecondsRowProps {
+  icon: LucideIcon
+  setting: SecondsSetting
+  seconds: number
+}
+
+/** Saves on Enter, and when the focus leaves. */
+function SecondsRow({ icon, setting, seconds }: SecondsRowProps): ReactNode {
+  const [isEdited, setEdited] = useState(false)
+  const { typed, setTyped, error, save } = useSecondsField(setting, seconds, () => setEdited(false))
+
+  function type(text: string): void {
+    setTyped(text)
+    setEdited(true)
+  }
+
+  function saveEdit(): void {
+    if (isEdited) save(typed)
+  }
+
+  return (
+    <Form className="gap-1" onSubmit={saveEdit} onBlur={saveEdit}>
+      <Row icon={icon} title={setting.title} detail={setting.detail}>
+        <input
+          aria-label={setting.title}
+          aria-invalid={error !== null}
+          className="field w-20 shrink-0 bg-page text-center font-semibold tabular-nums"
+          value={isEdited ? typed : `${seconds} s`}
+          onChange={(event) => type(event.target.value)}
+        />
+      </Row>
+      <Problem>{error}</Problem>
+    </Form>
   )
 }

@@ -1,10 +1,11 @@
+import { useYouTubeSwitch, YOUTUBE_SWITCH } from '@cuepin/features/youtube'
+import { Captions } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { DataSection } from '@/components/exports/DataSection'
-import { Screen } from '@/components/ui'
-import { YouTubeSection } from '@/components/youtube/YouTubeSection'
-import { AccountSection } from './AccountSection'
+import { Card, Row, Screen, Section, showError } from '@/components/ui'
+import { ConsentDialog } from '@/components/youtube/ConsentDialog'
+import { AccountSection, DeleteAccount } from './AccountSection'
 import { CaptureSection } from './CaptureSection'
-import { DeleteAccount } from './DeleteAccount'
+import { DataSection } from './DataSection'
 import { SyncSection } from './SyncSection'
 
 export function Settings(): ReactNode {
@@ -17,5 +18,29 @@ export function Settings(): ReactNode {
       <AccountSection />
       <DeleteAccount />
     </Screen>
+  )
+}
+
+function YouTubeSection(): ReactNode {
+  const access = useYouTubeSwitch()
+  if (!access) return null
+
+  return (
+    <Section title="YouTube">
+      <Card>
+        <label className="cursor-pointer">
+          <Row icon={Captions} {...YOUTUBE_SWITCH}>
+            <input
+              type="checkbox"
+              role="switch"
+              className="size-4 focus-visible:outline-offset-2"
+              checked={access.isOn}
+              onChange={(event) => void access.change(event.target.checked).catch(showError)}
+            />
+          </Row>
+        </label>
+      </Card>
+      <ConsentDialog question={access.question} />
+    </Section>
   )
 }

@@ -1,9 +1,24 @@
-import { useRefusedRows, useSyncStatus } from '@cuepin/features'
-import { describeLastSync, REFUSED_SHOWN, useRetryAll } from '@cuepin/features/settings'
-import type { ReactNode } from 'react'
-import { Banner, Button, Card, Row, Section, showError } from '@/components/ui'
-import { RefusedChange } from './RefusedChange'
-import { syncIcon } from './syncIcon'
+import { useAccount, useRefusedRows, useSyncStatus, type SyncOverview } from '@cuepin/features'
+import {
+  describeLastSync,
+  describeRefusedRow,
+  DISCARD_CHANGE,
+  REFUSED_SHOWN,
+  useRetryAll
+} from '@cuepin/features/settings'
+import type { RefusedRow } from '@cuepin/library'
+import { Cloud, CloudAlert, CloudOff, type LucideIcon } from 'lucide-react'
+import { useState, type ReactNode } from 'react'
+import {
+  Banner,
+  Button,
+  Card,
+  ConfirmDialog,
+  Problem,
+  Row,
+  Section,
+  showError
+} from '@/components/ui'
 
 export function SyncSection(): ReactNode {
   const status = useSyncStatus()
@@ -25,5 +40,39 @@ export function SyncSection(): ReactNode {
         <RefusedChange key={row.entryId} row={row} />
       ))}
     </Section>
+  )
+}
+
+export function syncIcon({ phase, failed }: SyncOverview): {
+  Icon: LucideIcon
+  isWarning: boolean
+} {
+  if (failed > 0 || phase === 'failing') return { Icon: CloudAlert, isWarning: true }
+  return { Icon: phase === 'offline' ? CloudOff : Cloud, isWarning: false }
+}
+
+function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
+  const { sync } = useAccount().library
+  const [isAsking, setAsking] = useState(false)
+  const stopAsking = (): void => setAsking(false)
+
+  return (
+    <Card className="gap-1">
+      <p className="users-text font-semibold">{describeRefusedRow(row)}</p>
+      <Problem>{row.reason}</Problem>
+      <div className="flex justify-end gap-2 pt-1">
+        <Button variant="danger" onClick={() => setAsking(true)}>
+          Discard
+        </Button>
+        <Button onClick={() => void sync.retry(row).catch(showError)}>Retry</Button>
+      </div>
+      {isAsking && (
+        <ConfirmDialog
+          {...DISCARD_CHANGE}
+          confirm={() => void sync.discard(row).catch(showError).finally(stopAsking)}
+          cancel={stopAsking}
+        />
+      )}
+    </Card>
   )
 }

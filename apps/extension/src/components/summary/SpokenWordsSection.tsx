@@ -5,7 +5,7 @@ import { Check, Copy, Pencil } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, copyText, Hint, Section, showError } from '@/components/ui'
 import { TranscriptButton } from '@/components/youtube/TranscriptButton'
-import { TranscriptNotice } from '@/components/youtube/TranscriptNotice'
+import { TranscriptNotice } from '@/components/youtube/transcriptStatus'
 import { WordsDialog } from './WordsDialog'
 
 export function SpokenWordsSection({ clip }: { clip: FullClip }): ReactNode {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Hint } from './fields'
+import { Hint } from './text'
 
 interface RowProps {
   icon: LucideIcon

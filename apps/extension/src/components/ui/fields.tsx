@@ -1,6 +1,7 @@
 import { joinClasses } from '@cuepin/theme'
 import { ChevronDown } from 'lucide-react'
 import { useId, type ComponentProps, type ReactNode } from 'react'
+import { Hint, Problem } from './text'
 
 interface FormProps extends ComponentProps<'form'> {
   onSubmit: () => void
@@ -99,17 +100,4 @@ export function Select({ label, className, ...props }: SelectProps): ReactNode {
       <ChevronDown size={16} className="pointer-events-none absolute right-2.5 top-3 text-quiet" />
     </div>
   )
-}
-
-export function Problem({ children }: { children: ReactNode }): ReactNode {
-  if (!children) return null
-  return (
-    <p role="alert" className="text-meta text-danger">
-      {children}
-    </p>
-  )
-}
-
-export function Hint({ children }: { children: ReactNode }): ReactNode {
-  return children ? <p className="users-text text-meta text-quiet">{children}</p> : null
 }

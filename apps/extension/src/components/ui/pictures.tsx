@@ -61,11 +61,3 @@ export function Thumbnail({ video, lengthMs, className }: ThumbnailProps): React
 export function ColorDot({ color }: { color: string }): ReactNode {
   return <span className="size-2 shrink-0 rounded-full" style={{ backgroundColor: color }} />
 }
-
-export function Keys({ children }: { children: string }): ReactNode {
-  return (
-    <kbd className="rounded-sm border bg-raised px-1.5 py-0.5 font-sans text-meta font-semibold text-ink">
-      {children}
-    </kbd>
-  )
-}

@@ -9,7 +9,7 @@ import {
 } from '@cuepin/features/videos'
 import type { MouseEvent, ReactNode } from 'react'
 import { useStore } from 'zustand'
-import { playFrom } from '@/components/library/playClip'
+import { playFrom } from '@/lib/playback'
 
 /** The whole video as a bar, with its clips marked. A click plays from there. */
 export function Timeline({

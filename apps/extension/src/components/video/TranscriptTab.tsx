@@ -13,9 +13,9 @@ import {
 import { ChevronDown, ChevronUp, X } from 'lucide-react'
 import type { KeyboardEvent, ReactNode } from 'react'
 import { useHotkeys } from 'react-hotkeys-hook'
-import { playFrom } from '@/components/library/playClip'
 import { Button, ErrorState, Hint, IconButton, showError, showUndo } from '@/components/ui'
-import { TranscriptSource } from '@/components/youtube/TranscriptSource'
+import { TranscriptSource } from '@/components/youtube/transcriptStatus'
+import { playFrom } from '@/lib/playback'
 import { TranscriptLines } from './TranscriptLines'
 
 interface TranscriptTabProps extends VideoWithClips {

@@ -11,11 +11,11 @@ import { Play, Plus } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
 import { useStore } from 'zustand'
+import { useLinkForm } from '@/components/links/LinkForm'
 import { MissingLink } from '@/components/links/MissingLink'
-import { usePlayAll } from '@/components/reel/usePlayAll'
 import { Button, showError, showUndo, Tabs, Thumbnail, TitleBar } from '@/components/ui'
-import { useLink } from '@/hooks/useLink'
 import type { VideoTab } from '@/hooks/useVideoTab'
+import { usePlayAll } from '@/lib/playback'
 import { Timeline } from './Timeline'
 import { TranscriptTab } from './TranscriptTab'
 import { VideoClips } from './VideoClips'
@@ -99,5 +99,5 @@ function Actions({ video, clips, tab }: VideoPageProps): ReactNode {
 
 /** A link given to any of the video's clips serves them all. */
 function AddLink({ clip }: { clip: FullClip }): ReactNode {
-  return <MissingLink link={useLink(clip.id)} video={clip.video} />
+  return <MissingLink link={useLinkForm(clip.id)} video={clip.video} />
 }

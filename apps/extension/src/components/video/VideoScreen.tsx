@@ -6,8 +6,7 @@ import { useNavigate, useParams } from 'react-router'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { BlankState, Button, ErrorState } from '@/components/ui'
-import { useVideoTab } from '@/hooks/useVideoTab'
-import { useWatchedVideoId } from '@/hooks/useWatchedVideoId'
+import { useVideoTab, useWatchedVideoId } from '@/hooks/useVideoTab'
 import { VideoPage } from './VideoPage'
 
 export function VideoScreen(): ReactNode {

@@ -7,8 +7,8 @@ import {
 } from '@cuepin/features/transcripts'
 import { Captions, FolderOpen } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { platformActions } from '@/components/exports/platformActions'
 import { Button, Form, FormDialog, showUndo, TextArea } from '@/components/ui'
+import { platformActions } from '@/lib/platformActions'
 
 interface TranscriptProps {
   youtubeVideoId: string

@@ -1,11 +1,11 @@
 import type { Moment } from '@cuepin/features/capture'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react'
-import { useBackground } from '@/hooks/useBackground'
 import { messages, type EarlyTyping } from '@/messages/messages'
 import { createEarlyKeys } from '@/watchPage/earlyKeys'
 import { onShortcut } from '@/watchPage/shortcut'
+import { useBackground } from './useBackground'
 
-interface NoteField {
+interface CardNote {
   field: RefObject<HTMLInputElement | null>
   /** Saves the moment, once its note is whole. */
   save: () => Promise<void>
@@ -15,7 +15,7 @@ interface NoteField {
 const keysForNextCard = createEarlyKeys()
 
 /** The card's note, which begins with whatever was typed between the capture and the card. */
-export function useNoteField({ note }: Moment): NoteField {
+export function useCardNote({ note }: Moment): CardNote {
   const { moments } = useBackground()
   const field = useRef<HTMLInputElement>(null)
   const handOver = useRef<Promise<void>>(null)

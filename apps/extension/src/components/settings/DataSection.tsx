@@ -4,11 +4,10 @@ import { IMPORT_CLIPS } from '@cuepin/features/imports'
 import { Archive, Download, RotateCcw, Trash2, Upload } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { useNavigate } from 'react-router'
-import { Button, Question, Section } from '@/components/ui'
-import { ExportDialog } from './ExportDialog'
-import { platformActions } from './platformActions'
-import { RestoreDialog } from './RestoreDialog'
-import { ActionRow, ActionRows } from './rows'
+import { ExportDialog } from '@/components/exports/ExportDialog'
+import { RestoreDialog } from '@/components/exports/RestoreDialog'
+import { ActionRow, ActionRows, Button, Question, Section } from '@/components/ui'
+import { platformActions } from '@/lib/platformActions'
 
 export function DataSection(): ReactNode {
   const navigate = useNavigate()

@@ -1,7 +1,8 @@
 import type { Progress } from '@cuepin/features/exports'
 import { LoaderCircle, type LucideIcon } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Button } from '@/components/ui'
+import { Button } from './Button'
+import { ProgressBar } from './progress'
 
 export function ActionRows({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -50,7 +51,7 @@ export function ActionRow({
             {progress?.label ?? detail}
           </span>
         </span>
-        {progress?.done !== undefined && <Measure done={progress.done} />}
+        {progress?.done !== undefined && <ProgressBar done={progress.done} />}
       </button>
       {progress?.cancel ? (
         <Button variant="plain" className="mx-1" onClick={progress.skip ?? progress.cancel}>
@@ -60,16 +61,5 @@ export function ActionRow({
         children
       )}
     </div>
-  )
-}
-
-/** A percentage, with a bar along the foot of its row. */
-export function Measure({ done }: { done: number }): ReactNode {
-  const percent = `${Math.round(done * 100)}%`
-  return (
-    <>
-      <span className="tabular-nums text-quiet">{percent}</span>
-      <span className="absolute bottom-0 left-0 h-0.5 bg-accent" style={{ width: percent }} />
-    </>
   )
 }

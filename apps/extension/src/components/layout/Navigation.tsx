@@ -3,7 +3,7 @@ import { Film, Folder, Maximize2, Settings } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Link, useLocation } from 'react-router'
 import { browser } from 'wxt/browser'
-import { syncIcon } from '@/components/settings/syncIcon'
+import { syncIcon } from '@/components/settings/SyncSection'
 import { IconButton, Wordmark } from '@/components/ui'
 import { isInPanel } from '@/services/panel'
 

@@ -1,6 +1,6 @@
-import { downloadPicture } from '@cuepin/backend-client'
+import { createTitleLookUp, downloadPicture } from '@cuepin/backend-client'
 import { thumbnailLink, type OutputFile } from '@cuepin/core'
-import type { PlatformActions, PickedFile } from '@cuepin/features/exports'
+import type { PickedFile, PlatformActions } from '@cuepin/features/exports'
 import { showError, showToast } from '@/components/ui'
 
 export const platformActions: PlatformActions = {
@@ -11,6 +11,8 @@ export const platformActions: PlatformActions = {
   showToast,
   showError
 }
+
+export const lookUpTitle = createTitleLookUp()
 
 function copy(text: string, html?: string): Promise<void> {
   if (!html) return navigator.clipboard.writeText(text)

@@ -6,7 +6,7 @@ import { useRouteError } from 'react-router'
 import { browser } from 'wxt/browser'
 import { BlankState, Button } from '@/components/ui'
 
-/** It takes the place of the whole frame, and so has no toasts. */
+/** It takes the place of the whole layout, and so has no toasts. */
 export function CrashScreen(): ReactNode {
   const error = useRouteError()
   const [isCopied, setIsCopied] = useState(false)

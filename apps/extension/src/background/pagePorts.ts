@@ -2,7 +2,7 @@ import { debounce } from 'es-toolkit/compat'
 import { browser, type Browser } from 'wxt/browser'
 import { VISIBLE_PAGE_PORT, type StateUpdate } from '@/messages/ports'
 import type { BackgroundState, Topic } from './backgroundState'
-import { isOwnPage } from './senders'
+import { isOwnPage } from './servePages'
 
 // A sync that is over sooner than this is never shown, or the status would flicker at each edit.
 const SYNC_STATUS_DELAY_MS = 400
@@ -46,5 +46,27 @@ export function publishUpdates(background: BackgroundState): void {
     pages.add(page)
     page.onDisconnect.addListener(() => pages.delete(page))
     publishAll()
+  })
+}
+
+/** Keeps sync live for as long as any of Cuepin's pages is in view. */
+export function syncWhileVisible({ session }: BackgroundState): void {
+  const pages = new Set<Browser.runtime.Port>()
+
+  function update(): void {
+    session.store.getState().account?.library.sync.setVisible(pages.size > 0)
+  }
+
+  session.store.subscribe(update)
+  browser.runtime.onConnect.addListener((page) => {
+    if (page.name !== VISIBLE_PAGE_PORT || !isOwnPage(page.sender)) return
+    pages.add(page)
+    // The page's heartbeat keeps the background running only if something listens for it.
+    page.onMessage.addListener(() => {})
+    page.onDisconnect.addListener(() => {
+      pages.delete(page)
+      update()
+    })
+    update()
   })
 }

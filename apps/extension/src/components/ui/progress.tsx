@@ -1,7 +1,18 @@
 import type { Progress } from '@cuepin/features/exports'
 import type { ReactNode } from 'react'
-import { Button, Card } from '@/components/ui'
-import { Measure } from './rows'
+import { Button } from './Button'
+import { Card } from './layout'
+
+/** A percentage, with a bar along the foot of its row. */
+export function ProgressBar({ done }: { done: number }): ReactNode {
+  const percent = `${Math.round(done * 100)}%`
+  return (
+    <>
+      <span className="tabular-nums text-quiet">{percent}</span>
+      <span className="absolute bottom-0 left-0 h-0.5 bg-accent" style={{ width: percent }} />
+    </>
+  )
+}
 
 export function ProgressCard({ label, done = 0, cancel }: Progress): ReactNode {
   return (
@@ -9,7 +20,7 @@ export function ProgressCard({ label, done = 0, cancel }: Progress): ReactNode {
       <p role="status" className="flex-1">
         {label}
       </p>
-      <Measure done={done} />
+      <ProgressBar done={done} />
       {cancel && (
         <Button variant="plain" className="-mr-3" onClick={cancel}>
           Cancel

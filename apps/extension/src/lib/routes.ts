@@ -1,0 +1,21 @@
+import type { FullClip } from '@cuepin/core'
+import type { Draft } from '@cuepin/library'
+import { useLocation } from 'react-router'
+
+const FROM_VIDEO = '?from=video'
+
+export function editorRouteFromVideo(clipId: string): string {
+  return `/clips/${clipId}${FROM_VIDEO}`
+}
+
+/** Where closing the editor leads: to the video's page if it was opened there, or else the Library. */
+export function useEditorBackRoute({ video }: FullClip): string {
+  return useLocation().search === FROM_VIDEO ? `/videos/${video.id}` : '/'
+}
+
+/** The screen on which a draft can be finished. */
+export function draftRoute({ kind, subject }: Pick<Draft, 'kind' | 'subject'>): string {
+  if (kind === 'clipList') return '/import'
+  if (kind === 'videoDetails') return `/videos/${subject}`
+  return kind === 'newClip' ? '/add-clip' : `/clips/${subject}`
+}

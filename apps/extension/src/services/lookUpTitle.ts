@@ -1,3 +1,0 @@
-import { createTitleLookUp } from '@cuepin/backend-client'
-
-export const lookUpTitle = createTitleLookUp()
