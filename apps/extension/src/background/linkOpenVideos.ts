@@ -4,7 +4,7 @@ import { messages } from '@/messages/messages'
 import { findYouTubeTabs } from '@/services/youtubeTabs'
 import type { BackgroundState } from './backgroundState'
 
-const QUIET_MS = 300
+const DEBOUNCE_MS = 300
 
 /** Gives the link and details of each video that is open in a tab to the library's clips of it. */
 export function linkOpenVideos(background: BackgroundState): void {
@@ -29,12 +29,13 @@ export function linkOpenVideos(background: BackgroundState): void {
 
   messages.onMessage('videoOpened', async ({ data: video }) => {
     await saveFacts(video)
-    // The phone's latest clips may be of this video too.
-    await (await background.getAccount())?.library.sync.runDue()
+    // Sync now, since the phone may have clips of this video that still need their link.
+    const account = await background.getAccount()
+    await account?.library.sync.runDue()
   })
 
   // Clips can arrive long after their video was opened, as after a sign-in or an outage.
-  const askSoon = debounce(() => void askEveryTab().catch(logError), QUIET_MS)
+  const askSoon = debounce(() => void askEveryTab().catch(logError), DEBOUNCE_MS)
   background.onChange((topic) => {
     if (topic === 'session' || topic === 'library') askSoon()
   })

@@ -1,6 +1,7 @@
+import type { Session } from '@cuepin/session'
 import { debounce } from 'es-toolkit/compat'
 import { browser, type Browser } from 'wxt/browser'
-import { VISIBLE_PAGE_PORT, type StateUpdate } from '@/messages/ports'
+import { VISIBLE_PAGE_PORT, type SessionView, type StateUpdate } from '@/messages/ports'
 import type { BackgroundState, Topic } from './backgroundState'
 import { isOwnPage } from './servePages'
 
@@ -14,18 +15,17 @@ export function publishUpdates(background: BackgroundState): void {
 
   async function publish(...topics: Topic[]): Promise<void> {
     // If the library cannot be read, the page still opens, and each of its reads says so.
-    const open = await background.getAccount().catch(() => null)
-    const { account, ...session } = background.session.store.getState()
-    if (open && topics.includes('sync')) {
-      post({ type: 'sync', state: open.library.sync.status.getState() })
+    const account = await background.getAccount().catch(() => null)
+    if (account && topics.includes('sync')) {
+      post({ type: 'sync', state: account.library.sync.status.getState() })
     }
-    if (open && topics.includes('card')) {
-      post({ type: 'card', state: open.moments.store.getState() })
+    if (account && topics.includes('card')) {
+      post({ type: 'card', state: account.moments.store.getState() })
     }
-    if (open && topics.includes('drafts')) post({ type: 'draftsChanged' })
-    if (open && topics.includes('library')) post({ type: 'libraryChanged' })
+    if (account && topics.includes('drafts')) post({ type: 'draftsChanged' })
+    if (account && topics.includes('library')) post({ type: 'libraryChanged' })
     if (topics.includes('session')) {
-      post({ type: 'session', state: { ...session, user: account?.user ?? null } })
+      post({ type: 'session', state: sessionView(background.session) })
     }
   }
 
@@ -47,6 +47,11 @@ export function publishUpdates(background: BackgroundState): void {
     page.onDisconnect.addListener(() => pages.delete(page))
     publishAll()
   })
+}
+
+function sessionView({ store }: Session): SessionView {
+  const { account, ...state } = store.getState()
+  return { ...state, user: account?.user ?? null }
 }
 
 /** Keeps sync live for as long as any of Cuepin's pages is in view. */

@@ -10,7 +10,7 @@ import { findYouTubeTabs } from '@/services/youtubeTabs'
 import type { BackgroundState } from './backgroundState'
 
 const KEY_REPEAT_DELAY_MS = 700
-const OVERLAY_DELAY_MS = 30
+const REFRESH_DELAY_MS = 30
 
 const playbackSchema = z.object({ positionMs: positionSchema, video: videoFactsSchema })
 
@@ -25,7 +25,7 @@ export function serveWatchPages(background: BackgroundState): void {
     return account !== null
   })
 
-  messages.onMessage('getOverlay', async ({ data }) => {
+  messages.onMessage('getWatchPageState', async ({ data }) => {
     const youtubeVideoId = youtubeVideoIdSchema.nullable().parse(data)
     const account = await background.getAccount()
     if (!account) return { marks: [], hasMoment: false }
@@ -56,17 +56,18 @@ export function serveWatchPages(background: BackgroundState): void {
   messages.onMessage('hasCustomShortcut', async () => (await readCustomShortcut()) !== '')
 
   // The browser sends a command again and again for as long as its keys are held.
-  const captureIn = debounce((tabId: number) => tell(tabId, 'capture'), KEY_REPEAT_DELAY_MS, {
+  const captureIn = debounce((tabId: number) => notifyTab(tabId, 'capture'), KEY_REPEAT_DELAY_MS, {
     edges: ['leading']
   })
   browser.commands.onCommand.addListener((_, tab) => {
     if (tab?.id) captureIn(tab.id)
   })
 
-  if (!import.meta.env.FIREFOX)
+  if (!import.meta.env.FIREFOX) {
     browser.runtime.onInstalled.addListener(() => void injectIntoOpenTabs())
+  }
 
-  const refreshSoon = debounce(() => void refreshOverlays(), OVERLAY_DELAY_MS)
+  const refreshSoon = debounce(() => void refreshWatchPages(), REFRESH_DELAY_MS)
   background.onChange((topic) => {
     if (topic !== 'sync' && topic !== 'drafts') refreshSoon()
   })
@@ -86,11 +87,11 @@ async function injectIntoOpenTabs(): Promise<void> {
 }
 
 // A tab in the background refreshes for itself when it is shown.
-async function refreshOverlays(): Promise<void> {
-  for (const { id } of await findYouTubeTabs({ active: true })) tell(id, 'refreshOverlay')
+async function refreshWatchPages(): Promise<void> {
+  for (const { id } of await findYouTubeTabs({ active: true })) notifyTab(id, 'refreshWatchPage')
 }
 
-function tell(tabId: number, message: 'capture' | 'refreshOverlay'): void {
+function notifyTab(tabId: number, message: 'capture' | 'refreshWatchPage'): void {
   // Nobody listens in a tab that is still loading, or that is not YouTube's.
   messages.sendMessage(message, undefined, tabId).catch(() => {})
 }

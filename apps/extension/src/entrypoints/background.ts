@@ -19,7 +19,8 @@ export default defineBackground({
     syncWhileVisible(background)
     browser.action.onClicked.addListener(({ windowId }) => void openPanel(windowId))
 
-    // The browser ends an idle background, retry timers and all. The alarm sends what was left.
+    // The browser stops an idle background, and with it the timers that retry a sync. This alarm
+    // starts it again, so that unsent changes still go out.
     void browser.alarms.create('sync', { periodInMinutes: 5 })
     browser.alarms.onAlarm.addListener(() => void background.session.resume())
     browser.runtime.onStartup.addListener(() => void background.session.resume())

@@ -7,18 +7,18 @@ import { useBackground } from './useBackground'
 
 interface CardNote {
   field: RefObject<HTMLInputElement | null>
-  /** Saves the moment, once its note is whole. */
+  /** Saves the moment, once the keys that were typed before the card appeared are in its note. */
   save: () => Promise<void>
 }
 
-/** What is typed in this frame between the shortcut and the next card. It outlives each card. */
+/** Alt+C on an open card starts the next one. This holds what is typed until that card appears. */
 const keysForNextCard = createEarlyKeys()
 
 /** The card's note, which begins with whatever was typed between the capture and the card. */
 export function useCardNote({ note }: Moment): CardNote {
   const { moments } = useBackground()
   const field = useRef<HTMLInputElement>(null)
-  const handOver = useRef<Promise<void>>(null)
+  const takingKeys = useRef<Promise<void>>(null)
 
   function insert({ text, isEntered }: EarlyTyping, place: 'start' | 'end'): void {
     const input = field.current
@@ -30,13 +30,13 @@ export function useCardNote({ note }: Moment): CardNote {
 
   const takeKeysFromPage = useEffectEvent(async () => {
     if (!(await messages.sendMessage('isHoldingKeys'))) return
-    // The focus moves before the page lets go, so that no key falls between the two.
+    // The field takes the focus before the page stops holding keys, so that no key is lost.
     field.current?.focus()
     const early = await messages.sendMessage('takeKeys')
     if (early) insert(early, 'start')
   })
 
-  const takeKeysFromFrame = useEffectEvent(() => {
+  const takeKeysFromLastCard = useEffectEvent(() => {
     const early = keysForNextCard.release()
     if (early) insert(early, 'end')
   })
@@ -44,10 +44,10 @@ export function useCardNote({ note }: Moment): CardNote {
   const captureAgain = useEffectEvent(async () => {
     keysForNextCard.hold()
     const isCaptured = await messages.sendMessage('captureAgain').catch(() => false)
-    if (!isCaptured) takeKeysFromFrame()
+    if (!isCaptured) takeKeysFromLastCard()
   })
 
-  // A layout effect, so that no key can arrive between one card's going and the next one's coming.
+  // A layout effect leaves no gap between two cards in which Alt+C would go unheard.
   useLayoutEffect(() => {
     const shown = new AbortController()
     onShortcut(() => void captureAgain(), shown.signal)
@@ -58,13 +58,13 @@ export function useCardNote({ note }: Moment): CardNote {
     const focusNote = (): void => field.current?.focus()
     if (document.hasFocus()) focusNote()
     addEventListener('focus', focusNote)
-    takeKeysFromFrame()
-    // Should the background stop meanwhile, the card must still save.
-    handOver.current ??= takeKeysFromPage().catch(() => {})
+    takeKeysFromLastCard()
+    // `save` waits for this. It fails if the background stops, which must not prevent saving.
+    takingKeys.current ??= takeKeysFromPage().catch(() => {})
     return () => removeEventListener('focus', focusNote)
   }, [])
 
-  // A second window shows the same moment, and typing there must not undo what was typed here.
+  // Every window shows the same moment, so a card with no focus follows what is typed in another.
   useEffect(() => {
     if (field.current && !document.hasFocus()) field.current.value = note
   }, [note])
@@ -72,7 +72,7 @@ export function useCardNote({ note }: Moment): CardNote {
   return {
     field,
     save: async () => {
-      await handOver.current
+      await takingKeys.current
       await messages.sendMessage('saveMoment')
     }
   }

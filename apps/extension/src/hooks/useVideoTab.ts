@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { messages } from '@/messages/messages'
 import { findFrontTab, findYouTubeTabs } from '@/services/youtubeTabs'
 
-const ASK_EVERY_MS = 250
+const POLL_MS = 250
 
 interface VideoTabState {
   /** Null while no tab shows the video, and during an ad. */
@@ -24,15 +24,15 @@ export function useVideoTab(youtubeVideoId: string | null): VideoTab {
   )
 
   useEffect(() => {
-    async function ask(): Promise<void> {
+    async function poll(): Promise<void> {
       if (document.hidden) return
       const playback = youtubeVideoId ? await readPlaybackOf(youtubeVideoId) : null
       if (playback) store.setState({ positionMs: playback.positionMs, facts: playback.video })
       else store.setState({ positionMs: null })
     }
 
-    void ask()
-    const timer = setInterval(() => void ask(), ASK_EVERY_MS)
+    void poll()
+    const timer = setInterval(() => void poll(), POLL_MS)
     return () => clearInterval(timer)
   }, [store, youtubeVideoId])
 
@@ -53,16 +53,16 @@ export function useWatchedVideoId(): string | null {
   const [videoId, setVideoId] = useState<string | null>(null)
 
   useEffect(() => {
-    function look(): void {
+    function refresh(): void {
       void findFrontTab().then((tab) => setVideoId(tab?.youtubeVideoId ?? null))
     }
 
-    look()
-    browser.tabs.onActivated.addListener(look)
-    browser.tabs.onUpdated.addListener(look)
+    refresh()
+    browser.tabs.onActivated.addListener(refresh)
+    browser.tabs.onUpdated.addListener(refresh)
     return () => {
-      browser.tabs.onActivated.removeListener(look)
-      browser.tabs.onUpdated.removeListener(look)
+      browser.tabs.onActivated.removeListener(refresh)
+      browser.tabs.onUpdated.removeListener(refresh)
     }
   }, [])
 

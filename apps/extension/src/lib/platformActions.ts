@@ -19,7 +19,7 @@ function copy(text: string, html?: string): Promise<void> {
   return navigator.clipboard.write([new ClipboardItem({ 'text/plain': text, 'text/html': html })])
 }
 
-/** Through a link, which needs no permission to manage the person's downloads. */
+/** Downloads by clicking a link, so that the extension needs no "downloads" permission. */
 async function saveFile({ name, mimeType, parts }: OutputFile): Promise<void> {
   // The browser keeps a blob outside the page's memory, and on disk if it is large.
   const blobs: Blob[] = []

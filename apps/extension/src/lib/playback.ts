@@ -4,7 +4,7 @@ import { reelRoute } from '@cuepin/features/reel'
 import type { ClipQuery } from '@cuepin/library'
 import { useNavigate } from 'react-router'
 import { showError, showToast } from '@/components/ui'
-import { handOverToPanel, isInPanel } from '@/services/panel'
+import { openPanelAt, isInPanel } from '@/services/panel'
 import { createPlayerTab } from '@/services/playerTab'
 
 export function playClip({ video, startMs, endMs }: FullClip): void {
@@ -32,6 +32,6 @@ export function usePlayAll(): (query: ClipQuery) => void {
   return (query) => {
     const route = reelRoute(query)
     if (isInPanel()) void navigate(route)
-    else handOverToPanel(route).catch(showError)
+    else openPanelAt(route).catch(showError)
   }
 }

@@ -8,7 +8,7 @@ export function editorRouteFromVideo(clipId: string): string {
   return `/clips/${clipId}${FROM_VIDEO}`
 }
 
-/** Where closing the editor leads: to the video's page if it was opened there, or else the Library. */
+/** Closing the editor leads to the video's page if it was opened there, or else to the Library. */
 export function useEditorBackRoute({ video }: FullClip): string {
   return useLocation().search === FROM_VIDEO ? `/videos/${video.id}` : '/'
 }

@@ -4,6 +4,7 @@ import type { YouTubeAnswer, YouTubeRequest } from '@cuepin/youtube/send'
 import { defineExtensionMessaging } from '@webext-core/messaging'
 import type { RemoteCall } from './remote'
 
+/** A part of a video to play. */
 export interface Passage {
   youtubeVideoId: string
   startMs: number
@@ -18,14 +19,17 @@ export type PlayOutcome =
   | { type: 'unplayable'; reason: string }
 
 /** All that a YouTube tab is told about the library. */
-export interface Overlay {
+export interface WatchPageState {
+  /** The video's clips, to mark on the progress bar. */
   marks: TimeRange[]
+  /** Whether the capture card is open. */
   hasMoment: boolean
 }
 
 /** What was typed on the page before the capture card was ready. */
 export interface EarlyTyping {
   text: string
+  /** Enter was pressed, so the card saves as soon as it has the text. */
   isEntered: boolean
 }
 
@@ -46,12 +50,13 @@ interface FromWatchPage {
   /** Whether the person has set a shortcut in the browser, in place of Alt+C. */
   hasCustomShortcut: () => boolean
   backOnline: () => void
-  getOverlay: (youtubeVideoId: string | null) => Overlay
+  getWatchPageState: (youtubeVideoId: string | null) => WatchPageState
 }
 
+/** To the content script of one tab. */
 interface ToWatchPage {
   capture: () => void
-  refreshOverlay: () => void
+  refreshWatchPage: () => void
   showNotice: (text: string) => void
   getVideoId: () => string | null
   sendToYouTube: (request: YouTubeRequest) => YouTubeAnswer

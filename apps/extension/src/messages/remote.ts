@@ -8,7 +8,7 @@ export interface RemoteCall {
   args: unknown[]
 }
 
-/** It takes its types from the interface that it is assigned to. */
+/** Loosely typed here. Callers see the types of the interface that it is assigned to. */
 type RemoteMethod = <Result>(...args: unknown[]) => Promise<Result>
 
 /** Makes functions that run the background's methods, which must take and give JSON. */

@@ -8,7 +8,7 @@ import { AppLayout } from '@/components/layout/AppLayout'
 import { CrashScreen } from '@/components/layout/CrashScreen'
 import { Library } from '@/components/library/Library'
 import { Settings } from '@/components/settings/Settings'
-import { isInPanel, onHandOver } from '@/services/panel'
+import { isInPanel, onPanelRoute } from '@/services/panel'
 import { captureInFrontTab } from '@/services/youtubeTabs'
 import { onShortcut } from '@/watchPage/shortcut'
 import { renderPage } from './renderPage'
@@ -59,7 +59,7 @@ const router = createHashRouter([
 ])
 
 if (isInPanel()) {
-  onHandOver((route) => void router.navigate(route))
+  onPanelRoute((route) => void router.navigate(route))
   onShortcut(() => void captureInFrontTab())
 }
 renderPage(<RouterProvider router={router} onError={logError} />)

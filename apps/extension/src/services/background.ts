@@ -31,6 +31,7 @@ export function connectToBackground(): Background {
     failures: 0,
     lastSyncedAt: null
   }))
+  // It goes up at each change to the library, which is how `library.subscribe` hears of one.
   const changeCount = createStore(() => 0)
   const drafts = copyDrafts(remoteDraftStore())
   const account = remoteAccount({ syncStatus, changeCount, drafts })

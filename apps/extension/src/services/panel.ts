@@ -1,7 +1,7 @@
 import { browser } from 'wxt/browser'
 import { firefox } from './firefox'
 
-const HANDED_OVER = 'routeForPanel'
+const ROUTE_KEY = 'routeForPanel'
 
 export function isInPanel(): boolean {
   return location.pathname === '/sidepanel.html'
@@ -13,19 +13,19 @@ export function openPanel(windowId: number = browser.windows.WINDOW_ID_CURRENT):
 }
 
 /** Opens the side panel at a route, from the library's tab. */
-export function handOverToPanel(route: string): Promise<void> {
-  localStorage.setItem(HANDED_OVER, route)
+export function openPanelAt(route: string): Promise<void> {
+  localStorage.setItem(ROUTE_KEY, route)
   return openPanel()
 }
 
-/** Has the panel follow `handOverToPanel`, whether it was open already or is just opening. */
-export function onHandOver(navigate: (route: string) => void): void {
+/** Has the panel follow `openPanelAt`, whether it was open already or is just opening. */
+export function onPanelRoute(navigate: (route: string) => void): void {
   async function take(): Promise<void> {
     // Each window can have a panel, and the click came from the one in front.
     const { focused } = await browser.windows.getCurrent()
-    const route = localStorage.getItem(HANDED_OVER)
+    const route = localStorage.getItem(ROUTE_KEY)
     if (!route || !focused) return
-    localStorage.removeItem(HANDED_OVER)
+    localStorage.removeItem(ROUTE_KEY)
     navigate(route)
   }
 

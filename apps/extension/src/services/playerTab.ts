@@ -9,7 +9,6 @@ const LOAD_LIMIT_MS = 30_000
 const LOAD_POLL_MS = 100
 const CLOSING_MS = 500
 
-/** Nobody is asked before a video is replaced that Cuepin itself opened for a clip. */
 let lastOpenedVideoId: string | undefined
 
 export type WhereToPlay = 'sameTab' | 'newTab' | 'nowhere'
@@ -38,10 +37,10 @@ export function createPlayerTab(): PlayerTab {
     if (own) return own
 
     const front = tabs.find(({ isActive }) => isActive)
-    if (front && [null, youtubeVideoId, lastOpenedVideoId].includes(front.youtubeVideoId))
-      return front
+    if (front && mayUseWithoutAsking(front, youtubeVideoId)) return front
     const withTheVideo = tabs.find((tab) => tab.youtubeVideoId === youtubeVideoId)
-    if (withTheVideo || !front) return withTheVideo ?? 'newTab'
+    if (withTheVideo) return withTheVideo
+    if (!front) return 'newTab'
 
     const where = await askWhereToPlay()
     return where === 'sameTab' ? front : where
@@ -55,12 +54,13 @@ export function createPlayerTab(): PlayerTab {
     const url = `${watchLink(youtubeVideoId)}&t=${Math.floor(startMs / 1000)}`
     const tab = await chooseTab(youtubeVideoId)
     if (tab === 'nowhere') return null
-    if (tab === 'newTab' || tab.youtubeVideoId !== youtubeVideoId)
+    if (tab === 'newTab' || tab.youtubeVideoId !== youtubeVideoId) {
       lastOpenedVideoId = youtubeVideoId
+    }
     if (tab === 'newTab') return (await browser.tabs.create({ url })).id ?? browser.tabs.TAB_ID_NONE
 
     if (tab.id !== ownTabId) await browser.tabs.update(tab.id, { active: true })
-    if (await shows(tab.id, youtubeVideoId)) return tab.id
+    if (await isShowingVideo(tab.id, youtubeVideoId)) return tab.id
 
     // A tab that is still loading gives no answer, and has no card either.
     await messages.sendMessage('waitForTyping', undefined, tab.id).catch(() => {})
@@ -77,7 +77,7 @@ export function createPlayerTab(): PlayerTab {
       ownTabId = tabId
 
       const deadline = Date.now() + LOAD_LIMIT_MS
-      while (!signal?.aborted && !(await shows(tabId, passage.youtubeVideoId))) {
+      while (!signal?.aborted && !(await isShowingVideo(tabId, passage.youtubeVideoId))) {
         if (await isClosed(tabId)) return { type: 'closed' }
         if (Date.now() > deadline) return { type: 'unplayable', reason: 'YouTube did not load' }
         await delay(LOAD_POLL_MS)
@@ -86,6 +86,11 @@ export function createPlayerTab(): PlayerTab {
       return messages.sendMessage('play', passage, tabId).catch(() => whyNoAnswer(tabId))
     }
   }
+}
+
+/** True if the tab shows no video, the wanted one, or one that Cuepin itself opened for a clip. */
+function mayUseWithoutAsking({ youtubeVideoId: shownId }: YouTubeTab, wantedId: string): boolean {
+  return shownId === null || shownId === wantedId || shownId === lastOpenedVideoId
 }
 
 /** The person has closed the tab, or gone to another page in it. */
@@ -99,7 +104,7 @@ async function isClosed(tabId: number): Promise<boolean> {
   return (await browser.tabs.get(tabId).catch(() => null)) === null
 }
 
-async function shows(tabId: number, youtubeVideoId: string): Promise<boolean> {
+async function isShowingVideo(tabId: number, youtubeVideoId: string): Promise<boolean> {
   const shown = await messages.sendMessage('getVideoId', undefined, tabId).catch(() => null)
   return shown === youtubeVideoId
 }

@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit'
 import type { Passage, PlayOutcome } from '@/messages/messages'
-import { findVideo, readPlayback, readRefusal, readVideoId } from './youtubePage'
+import { findVideo, readPlayback, readPlayerError, readVideoId } from './youtubePage'
 
 // `timeupdate` comes only four times a second, which would overshoot the end.
 const CHECK_EVERY_MS = 25
@@ -15,7 +15,7 @@ export async function playPassage(
   let hasStarted = false
 
   while (!signal.aborted && readVideoId() === youtubeVideoId) {
-    const reason = readRefusal()
+    const reason = readPlayerError()
     if (reason) return { type: 'unplayable', reason }
 
     const video = findVideo()

@@ -2,9 +2,9 @@ import { messages } from '@/messages/messages'
 import { isAltC } from './earlyKeys'
 
 /**
- * Hears Alt+C in this document. As one of the browser's commands it would come by way of the
- * background, which may be asleep, and the keys typed after it would arrive first. A shortcut that
- * the person has set in the browser takes its place.
+ * Hears Alt+C in this document. It is not a browser command, because those go to the background,
+ * which may be asleep, and the keys typed after it would reach the player first. Alt+C is off once
+ * the person has set a shortcut of their own in the browser.
  */
 export function onShortcut(capture: () => void, signal?: AbortSignal): void {
   let isReplaced = false

@@ -1,5 +1,6 @@
 /* YouTube's rem is 10px, so sizes here are in pixels. */
 
+/* The class is doubled to outweigh YouTube's own rule for the player's buttons. */
 .cuepin-button.cuepin-button {
   @apply inline-flex items-center justify-center align-top;
 }

@@ -11,7 +11,7 @@ import { createPopovers } from './popovers'
 import { onShortcut } from './shortcut'
 import { isAdShowing, readPlayback, readVideoId } from './youtubePage'
 
-const LOOK_EVERY_MS = 500
+const POLL_MS = 500
 
 const REFUSALS = {
   ad: 'An ad is playing. Clip the moment once the video is back',
@@ -59,27 +59,27 @@ export function startWatchPage(context: ContentScriptContext): void {
     const isTyping = (): boolean =>
       document.hasFocus() && (earlyKeys.isHolding() || popovers.isCardFocused())
     if (isTyping()) popovers.showNotice('The next video starts when you have finished this clip')
-    while (isTyping()) await delay(LOOK_EVERY_MS)
+    while (isTyping()) await delay(POLL_MS)
   }
 
-  async function refreshOverlay(): Promise<void> {
+  async function refreshWatchPage(): Promise<void> {
     const askedFor = videoId
-    const overlay = await messages.sendMessage('getOverlay', askedFor)
+    const state = await messages.sendMessage('getWatchPageState', askedFor)
     if (askedFor !== videoId) return
-    marks = overlay.marks
-    if (overlay.hasMoment && !document.hidden) popovers.showCard()
+    marks = state.marks
+    if (state.hasMoment && !document.hidden) popovers.showCard()
     else popovers.hideCard()
   }
 
   // YouTube changes videos and rebuilds its player without loading a page, and its events for that
-  // are private. Looking twice a second follows it whatever they are called.
-  function look(): void {
+  // are undocumented and may change. So the page is polled instead.
+  function pollPage(): void {
     const shownId = readVideoId()
     if (videoId !== shownId) {
       videoId = shownId
       reportedVideo = null
       marks = []
-      void refreshOverlay()
+      void refreshWatchPage()
     }
 
     const video = readPlayback()?.video
@@ -96,7 +96,7 @@ export function startWatchPage(context: ContentScriptContext): void {
   messages.onMessage('capture', capture)
   messages.onMessage('captureAgain', startMoment)
   messages.onMessage('waitForTyping', waitForTyping)
-  messages.onMessage('refreshOverlay', refreshOverlay)
+  messages.onMessage('refreshWatchPage', refreshWatchPage)
   messages.onMessage('showNotice', ({ data }) => popovers.showNotice(data))
   messages.onMessage('getVideoId', readVideoId)
   messages.onMessage('isHoldingKeys', earlyKeys.isHolding)
@@ -112,13 +112,13 @@ export function startWatchPage(context: ContentScriptContext): void {
     return playPassage(data, playing.signal)
   })
 
-  context.setInterval(look, LOOK_EVERY_MS)
-  context.addEventListener(document, 'visibilitychange', () => void refreshOverlay())
+  context.setInterval(pollPage, POLL_MS)
+  context.addEventListener(document, 'visibilitychange', () => void refreshWatchPage())
   // Chromium tells pages that the network is back, but not a service worker.
   context.addEventListener(window, 'online', () => void messages.sendMessage('backOnline'))
   // After an update, a new copy of this script takes over.
   context.onInvalidated(() => {
     for (const part of document.querySelectorAll('[class*="cuepin-"]')) part.remove()
   })
-  look()
+  pollPage()
 }

@@ -49,7 +49,7 @@ export function isAdShowing(): boolean {
 }
 
 /** YouTube's words for why the video will not play, such as "Video unavailable". */
-export function readRefusal(): string | null {
+export function readPlayerError(): string | null {
   const reasons = document.querySelectorAll(
     '.ytp-error-content-wrap-reason, yt-player-error-message-renderer #reason'
   )
@@ -59,11 +59,12 @@ export function readRefusal(): string | null {
 /** The video in the player. Null when the address has moved on and the player has yet to. */
 export function readVideoId(): string | null {
   const inAddress = videoIdIn(location.href)
-  const described = readDescription()?.youtubeVideoId
-  if (!described || described !== readMediaSession()?.youtubeVideoId) return inAddress
-  if (inAddress) return inAddress === described ? inAddress : null
+  const inPlayer = readStructuredData()?.youtubeVideoId
+  // The structured data is believed only when the media session names the same video.
+  if (!inPlayer || inPlayer !== readMediaSession()?.youtubeVideoId) return inAddress
+  if (inAddress) return inAddress === inPlayer ? inAddress : null
   // The miniplayer and a channel's live page play with no video in the address.
-  return findPlayer()?.checkVisibility() ? described : null
+  return findPlayer()?.checkVisibility() ? inPlayer : null
 }
 
 /** Null when no video is loaded, and during an ad. */
@@ -78,23 +79,24 @@ export function readPlayback(): Playback | null {
   }
 }
 
-// After an in-page navigation the description, the media session and the tab's title can each still
-// be the previous video's, so a source is used only if it is known to be about this video.
+// After an in-page navigation the structured data, the media session and the tab's title can each
+// still be the previous video's, so a source is used only if it is known to be about this video.
 function readFacts(youtubeVideoId: string, durationMs: number | null): VideoFacts {
-  const description = readDescription()
-  if (description?.youtubeVideoId === youtubeVideoId) {
+  const structured = readStructuredData()
+  if (structured?.youtubeVideoId === youtubeVideoId) {
     // The element's length is the finer one, unless it is still that of an ad or the last video.
-    const isOwnLength = durationsAgree(durationMs, description.durationMs)
-    return isOwnLength ? { ...description, durationMs } : description
+    const isOwnLength = durationsAgree(durationMs, structured.durationMs)
+    return isOwnLength ? { ...structured, durationMs } : structured
   }
 
   const mediaSession = readMediaSession()
   if (mediaSession?.youtubeVideoId === youtubeVideoId) return { ...mediaSession, durationMs }
 
+  // The tab's title is such as "(3) Entropy - YouTube", where 3 counts notifications.
   const [, tabTitle = ''] = /^(?:\(\d+\+?\) )?(.*) - YouTube$/.exec(document.title) ?? []
-  const isBehind = [description?.title, mediaSession?.title].includes(tabTitle)
+  const isPreviousTitle = [structured?.title, mediaSession?.title].includes(tabTitle)
   const bare = { youtubeVideoId, title: '', channel: '', durationMs: null, uploadedOn: null }
-  return isBehind ? bare : { ...bare, title: tabTitle, durationMs }
+  return isPreviousTitle ? bare : { ...bare, title: tabTitle, durationMs }
 }
 
 /** A Short has none: the one in the page is left from the last watch page. */
@@ -108,7 +110,7 @@ function readVideoObject(): z.infer<typeof videoObjectSchema> | null {
   }
 }
 
-function readDescription(): VideoFacts | null {
+function readStructuredData(): VideoFacts | null {
   const data = readVideoObject()
   if (!data) return null
   return {

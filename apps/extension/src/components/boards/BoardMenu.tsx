@@ -27,12 +27,12 @@ import {
 } from '@/components/ui'
 import { BoardDialog } from './BoardDialog'
 
+type DialogName = 'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete'
+
 export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
   const moveBoard = useMoveBoard()
-  const [shown, show] = useState<
-    'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete' | null
-  >(null)
-  const close = (): void => show(null)
+  const [dialog, setDialog] = useState<DialogName | null>(null)
+  const close = (): void => setDialog(null)
   const isEmpty = board.clipCount === 0
 
   function move(places: number): void {
@@ -41,11 +41,11 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={menuLabel(board.name)} onClick={() => show('menu')} />
-      {shown === 'menu' && (
+      <IconButton icon={Ellipsis} label={menuLabel(board.name)} onClick={() => setDialog('menu')} />
+      {dialog === 'menu' && (
         <Dialog title={board.name} onClose={close}>
           <div className="grid grid-cols-2 gap-2">
-            <Button icon={Pencil} className="col-span-2" onClick={() => show('edit')}>
+            <Button icon={Pencil} className="col-span-2" onClick={() => setDialog('edit')}>
               {RENAME_BOARD}
             </Button>
             <Button icon={ArrowUp} onClick={() => move(-1)}>
@@ -58,27 +58,27 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
               icon={Share2}
               className="col-span-2"
               disabled={isEmpty}
-              onClick={() => show('share')}
+              onClick={() => setDialog('share')}
             >
               Share
             </Button>
-            <Button icon={Download} disabled={isEmpty} onClick={() => show('export')}>
+            <Button icon={Download} disabled={isEmpty} onClick={() => setDialog('export')}>
               Export
             </Button>
-            <Button icon={BookOpen} disabled={isEmpty} onClick={() => show('references')}>
+            <Button icon={BookOpen} disabled={isEmpty} onClick={() => setDialog('references')}>
               Reference list
             </Button>
           </div>
-          <Button variant="danger" icon={Trash2} onClick={() => show('delete')}>
+          <Button variant="danger" icon={Trash2} onClick={() => setDialog('delete')}>
             Delete board
           </Button>
         </Dialog>
       )}
-      {shown === 'edit' && <BoardDialog board={board} onClose={close} />}
-      {shown === 'share' && <ShareDialog source={clipsOf.board(board)} onClose={close} />}
-      {shown === 'export' && <ExportDialog source={clipsOf.board(board)} onClose={close} />}
-      {shown === 'references' && <ReferenceDialog source={clipsOf.board(board)} onClose={close} />}
-      {shown === 'delete' && <DeleteQuestion board={board} onClose={close} />}
+      {dialog === 'edit' && <BoardDialog board={board} onClose={close} />}
+      {dialog === 'share' && <ShareDialog source={clipsOf.board(board)} onClose={close} />}
+      {dialog === 'export' && <ExportDialog source={clipsOf.board(board)} onClose={close} />}
+      {dialog === 'references' && <ReferenceDialog source={clipsOf.board(board)} onClose={close} />}
+      {dialog === 'delete' && <DeleteQuestion board={board} onClose={close} />}
     </>
   )
 }

@@ -111,7 +111,7 @@ function OrderRow({
   const { data: clip } = useClip(clipId)
   const name = `clip ${index + 1}`
 
-  // A button at the end of its way is only marked as disabled, so that it keeps the keyboard's focus.
+  // The arrows use `aria-disabled`, since a `disabled` button would lose the keyboard's focus.
   return (
     <div
       role="listitem"

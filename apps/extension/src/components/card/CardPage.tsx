@@ -37,13 +37,14 @@ function CaptureCard({ moment, message }: { moment: Moment; message: string | nu
     setBeforeCaret('')
   }
 
-  // Typed words take a press on Discard.
+  // Escape is easy to press by mistake, so only the Discard button drops a typed note.
   function discardIfBlank({ key, nativeEvent }: KeyboardEvent): void {
     if (key === 'Escape' && !nativeEvent.isComposing && !field.current?.value) moments.discard()
   }
 
-  // Enter would otherwise press the clicked button again. A click made with a key counts no clicks.
-  function backToNote({ target, detail: clickCount }: MouseEvent): void {
+  // After a mouse click on a button, Enter must still save and not press that button again.
+  // A button that was pressed with the keyboard reports no clicks, and keeps the focus.
+  function refocusNote({ target, detail: clickCount }: MouseEvent): void {
     if (target instanceof HTMLButtonElement && clickCount > 0) field.current?.focus()
   }
 
@@ -52,7 +53,7 @@ function CaptureCard({ moment, message }: { moment: Moment; message: string | nu
       className="h-dvh gap-2 bg-card p-3.5"
       onSubmit={() => void save()}
       onKeyDown={discardIfBlank}
-      onClick={backToNote}
+      onClick={refocusNote}
     >
       <div className="flex items-center gap-2">
         <Logo size={20} />

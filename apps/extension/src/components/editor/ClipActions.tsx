@@ -11,8 +11,8 @@ import { Button, copyText, Dialog, IconButton } from '@/components/ui'
 
 /** The ways to cite a clip, hand it on and reach its video. */
 export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
-  const [shown, show] = useState<'share' | 'menu' | 'cite' | 'export' | 'link' | null>(null)
-  const close = (): void => show(null)
+  const [dialog, setDialog] = useState<'share' | 'menu' | 'cite' | 'export' | 'link' | null>(null)
+  const close = (): void => setDialog(null)
   const link = clipLink(clip)
 
   return (
@@ -24,10 +24,10 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
       >
         Copy citation
       </Button>
-      <Button icon={Share2} className="mr-1 flex-1" onClick={() => show('share')}>
+      <Button icon={Share2} className="mr-1 flex-1" onClick={() => setDialog('share')}>
         Share
       </Button>
-      <IconButton icon={EllipsisVertical} label="Clip options" onClick={() => show('menu')} />
+      <IconButton icon={EllipsisVertical} label="Clip options" onClick={() => setDialog('menu')} />
       {link && (
         <a
           href={link}
@@ -39,25 +39,25 @@ export function ClipActions({ clip }: { clip: FullClip }): ReactNode {
         </a>
       )}
 
-      {shown === 'menu' && (
+      {dialog === 'menu' && (
         <Dialog title="Clip options" onClose={close}>
-          <Button icon={BookOpen} onClick={() => show('cite')}>
+          <Button icon={BookOpen} onClick={() => setDialog('cite')}>
             {CITE_IN_A_STYLE}
           </Button>
-          <Button icon={Download} onClick={() => show('export')}>
+          <Button icon={Download} onClick={() => setDialog('export')}>
             {EXPORT_VIDEO_CLIPS}
           </Button>
           {link && (
-            <Button icon={Link2} onClick={() => show('link')}>
+            <Button icon={Link2} onClick={() => setDialog('link')}>
               {CHANGE_LINK.title}
             </Button>
           )}
         </Dialog>
       )}
-      {shown === 'share' && <ShareDialog source={clipsOf.clip(clip)} onClose={close} />}
-      {shown === 'cite' && <CiteDialog clip={clip} onClose={close} />}
-      {shown === 'export' && <ExportDialog source={clipsOf.video(clip.video)} onClose={close} />}
-      {shown === 'link' && <LinkDialog clip={clip} onClose={close} />}
+      {dialog === 'share' && <ShareDialog source={clipsOf.clip(clip)} onClose={close} />}
+      {dialog === 'cite' && <CiteDialog clip={clip} onClose={close} />}
+      {dialog === 'export' && <ExportDialog source={clipsOf.video(clip.video)} onClose={close} />}
+      {dialog === 'link' && <LinkDialog clip={clip} onClose={close} />}
     </div>
   )
 }

@@ -7,7 +7,7 @@ import { syncIcon } from '@/components/settings/SyncSection'
 import { IconButton, Wordmark } from '@/components/ui'
 import { isInPanel } from '@/services/panel'
 
-const PLACES = [
+const NAV_LINKS = [
   { path: '/', label: 'Library', icon: Film },
   { path: '/boards', label: 'Boards', icon: Folder },
   { path: '/settings', label: 'Settings', icon: Settings }
@@ -16,12 +16,12 @@ const PLACES = [
 /** A row of tabs in the panel, and a sidebar in a wide window. */
 export function Navigation(): ReactNode {
   const { pathname } = useLocation()
-  const current = PLACES.find(({ path }) => path === pathname)?.path ?? '/'
+  const current = NAV_LINKS.find(({ path }) => path === pathname)?.path ?? '/'
 
   return (
     <nav className="flex shrink-0 gap-0.5 border-b px-2 py-1.5 lg:w-52 lg:flex-col lg:border-b-0 lg:border-r lg:px-3 lg:pb-3 lg:pt-0">
       <Wordmark className="px-2 max-lg:hidden" />
-      {PLACES.map(({ path, label, icon: Icon }) => (
+      {NAV_LINKS.map(({ path, label, icon: Icon }) => (
         <Link
           key={path}
           to={path}

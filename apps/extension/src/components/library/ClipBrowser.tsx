@@ -110,7 +110,7 @@ function moveBetweenRows(event: KeyboardEvent<HTMLElement>): void {
   stops[index + step]?.focus()
 }
 
-/** For when a clip or a video closes with the focus inside it. */
+/** A clip or video that closes with the focus inside it would leave the focus nowhere. */
 function returnFocusToRow(id: string): void {
   if (document.activeElement !== document.body) return
   document.querySelector<HTMLElement>(`[data-row="${CSS.escape(id)}"]`)?.focus()

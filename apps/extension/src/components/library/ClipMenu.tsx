@@ -28,12 +28,22 @@ interface ClipMenuProps {
 export function ClipMenu({ clip, leadsTo, className }: ClipMenuProps): ReactNode {
   const navigate = useNavigate()
   const { remove } = useClipActions({ showToast, showUndo })
-  const [shown, show] = useState<'menu' | 'share' | null>(null)
-  const close = (): void => show(null)
+  const [dialog, setDialog] = useState<'menu' | 'share' | null>(null)
+  const close = (): void => setDialog(null)
 
-  const closeAnd = (action: () => void) => (): void => {
+  function goToVideo(): void {
     close()
-    action()
+    void navigate(`/videos/${clip.video.id}`)
+  }
+
+  function copyCitation(): void {
+    close()
+    copyText('Citation', citeClip(clip))
+  }
+
+  function deleteClip(): void {
+    close()
+    remove([clip.id]).catch(showError)
   }
 
   return (
@@ -42,37 +52,33 @@ export function ClipMenu({ clip, leadsTo, className }: ClipMenuProps): ReactNode
         icon={EllipsisVertical}
         label={menuLabel(formatRange(clip))}
         className={className}
-        onClick={() => show('menu')}
+        onClick={() => setDialog('menu')}
       />
-      {shown === 'menu' && (
+      {dialog === 'menu' && (
         <Dialog title={formatRange(clip)} onClose={close}>
           {leadsTo === 'editor' ? (
             <Button icon={Pencil} onClick={() => void navigate(editorRouteFromVideo(clip.id))}>
               Edit clip
             </Button>
           ) : (
-            <Button icon={Film} onClick={closeAnd(() => void navigate(`/videos/${clip.video.id}`))}>
+            <Button icon={Film} onClick={goToVideo}>
               {LIST_LABELS.goToVideo}
             </Button>
           )}
           <div className="grid grid-cols-2 gap-2">
-            <Button icon={Share2} onClick={() => show('share')}>
+            <Button icon={Share2} onClick={() => setDialog('share')}>
               Share
             </Button>
-            <Button icon={Quote} onClick={closeAnd(() => copyText('Citation', citeClip(clip)))}>
+            <Button icon={Quote} onClick={copyCitation}>
               Copy citation
             </Button>
           </div>
-          <Button
-            variant="danger"
-            icon={Trash2}
-            onClick={closeAnd(() => void remove([clip.id]).catch(showError))}
-          >
+          <Button variant="danger" icon={Trash2} onClick={deleteClip}>
             Delete clip
           </Button>
         </Dialog>
       )}
-      {shown === 'share' && <ShareDialog source={clipsOf.clip(clip)} onClose={close} />}
+      {dialog === 'share' && <ShareDialog source={clipsOf.clip(clip)} onClose={close} />}
     </>
   )
 }

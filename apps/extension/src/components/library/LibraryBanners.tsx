@@ -45,7 +45,7 @@ function WatchedVideo(): ReactNode {
   )
 }
 
-/** The extension has no Setup, so the Library offers the question until it is answered. */
+/** The phone asks this during Setup. The extension has none, so it offers the question here. */
 function ConsentBanner(): ReactNode {
   const { consent } = useYouTubeConsent()
   const question = useConsentQuestion()

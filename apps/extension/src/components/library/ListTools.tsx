@@ -9,11 +9,9 @@ import { Button, IconButton } from '@/components/ui'
 import { setFilters } from '@/hooks/useFilters'
 import { usePlayAll } from '@/lib/playback'
 
-const SORTS = [
-  { sort: 'newest', label: SORT_LABELS.newest },
-  { sort: 'title', label: SORT_LABELS.title },
-  { sort: 'board', label: SORT_LABELS.board }
-] as const
+/** The sort button goes round these. Only a board has an order of its own. */
+const SORTS = ['newest', 'title'] as const
+const BOARD_SORTS = [...SORTS, 'board'] as const
 
 export function ListTools({
   query,
@@ -25,8 +23,10 @@ export function ListTools({
   const navigate = useNavigate()
   const playAll = usePlayAll()
   const board = useBoards().data?.find(({ id }) => id === query.boardId)
-  const sorts = SORTS.filter(({ sort }) => board || sort !== 'board')
-  const index = sorts.findIndex(({ sort }) => sort === query.sort)
+  const sorts = board ? BOARD_SORTS : SORTS
+  const index = sorts.findIndex((sort) => sort === query.sort)
+  const sort = sorts[index] ?? 'newest'
+  const nextSort = sorts[index + 1] ?? 'newest'
 
   // Play all appears where the selection's Delete was, so a double click on Delete would press it.
   function playAllOnce({ detail: clickCount }: MouseEvent): void {
@@ -42,9 +42,9 @@ export function ListTools({
           icon={ArrowDownUp}
           title="Change the order"
           className="mr-auto text-quiet"
-          onClick={() => setFilters({ sort: sorts[index + 1]?.sort ?? 'newest' })}
+          onClick={() => setFilters({ sort: nextSort })}
         >
-          {sorts[index]?.label}
+          {SORT_LABELS[sort]}
         </Button>
         <IconButton
           icon={Plus}

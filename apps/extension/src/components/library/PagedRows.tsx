@@ -47,7 +47,7 @@ export function PagedRows<Item extends { id: string }>({
         onScroll={loadNearEdges}
       >
         {list.items.map((item) => (
-          // Laying out text is most of what a search costs, so rows out of sight wait.
+          // Laying out text is most of what a search costs, so rows out of sight are skipped.
           <li
             key={item.id}
             className="[contain-intrinsic-height:auto_8rem] [content-visibility:auto]"

@@ -58,28 +58,33 @@ export function SelectionTools({ selection }: { selection: Selection }): ReactNo
 }
 
 function SelectionExports({ selection: { ids, sort } }: { selection: Selection }): ReactNode {
-  const [shown, show] = useState<'share' | 'export' | 'references' | null>(null)
-  const dialog = { source: clipsOf.selection(ids, sort), onClose: () => show(null) }
+  const [dialog, setDialog] = useState<'share' | 'export' | 'references' | null>(null)
+  const dialogProps = { source: clipsOf.selection(ids, sort), onClose: () => setDialog(null) }
   const isEmpty = ids.length === 0
 
   return (
     <>
-      <IconButton icon={Share2} label="Share" disabled={isEmpty} onClick={() => show('share')} />
+      <IconButton
+        icon={Share2}
+        label="Share"
+        disabled={isEmpty}
+        onClick={() => setDialog('share')}
+      />
       <IconButton
         icon={Download}
         label="Export"
         disabled={isEmpty}
-        onClick={() => show('export')}
+        onClick={() => setDialog('export')}
       />
       <IconButton
         icon={BookOpen}
         label="Reference list"
         disabled={isEmpty}
-        onClick={() => show('references')}
+        onClick={() => setDialog('references')}
       />
-      {shown === 'share' && <ShareDialog {...dialog} />}
-      {shown === 'export' && <ExportDialog {...dialog} />}
-      {shown === 'references' && <ReferenceDialog {...dialog} />}
+      {dialog === 'share' && <ShareDialog {...dialogProps} />}
+      {dialog === 'export' && <ExportDialog {...dialogProps} />}
+      {dialog === 'references' && <ReferenceDialog {...dialogProps} />}
     </>
   )
 }

@@ -14,7 +14,7 @@ interface ActionRowProps {
   icon: LucideIcon
   title: string
   detail: string
-  /** Shown in the row itself, which so keeps the keyboard's focus while it works. */
+  /** Shown inside the row and not in its place, so that the row keeps the keyboard's focus. */
   progress?: Progress | null
   isAvailable?: boolean
   onClick: () => void

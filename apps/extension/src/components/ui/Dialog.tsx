@@ -39,7 +39,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
     if (event.key === 'Escape' && !event.nativeEvent.isComposing) askToClose(event)
   }
 
-  // Left inside a list's row, it would stop being modal when that row moved.
+  // A dialog stops being modal when its element is moved, as it would be inside a reordered row.
   return createPortal(
     <dialog
       ref={ref}
@@ -128,7 +128,7 @@ export function FormDialog({
 
   return (
     <>
-      {/* The question comes first so that it closes first, and the focus finds its way back. */}
+      {/* Dialogs close in this order. The form's must be last, to give the focus back. */}
       {isAsking && (
         <ConfirmDialog {...DISCARD_CHANGES} confirm={discard} cancel={() => setAsking(false)} />
       )}

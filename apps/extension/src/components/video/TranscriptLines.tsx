@@ -22,7 +22,7 @@ export function TranscriptLines({
 
   return (
     <div className="relative min-h-0 flex-1 border-t">
-      {/* A scroll event does not say who scrolled, so these stand for each way to do it by hand. */}
+      {/* `onScroll` also fires when the list follows the video, so these detect the person. */}
       <div
         className="absolute inset-0"
         onWheel={stopFollowing}

@@ -91,7 +91,7 @@ function VideoClipRow({ clip, position, selection }: VideoClipRowProps): ReactNo
             checked={selection.has(clip.id)}
             onChange={() => selection.toggle(clip.id)}
           />
-          <Words clip={clip} />
+          <RowText clip={clip} />
         </label>
       ) : (
         <>
@@ -106,7 +106,7 @@ function VideoClipRow({ clip, position, selection }: VideoClipRowProps): ReactNo
                 <Play size={12} />
               </span>
             )}
-            <Words clip={clip} />
+            <RowText clip={clip} />
           </button>
           <ClipMenu clip={clip} leadsTo="editor" />
         </>
@@ -115,7 +115,7 @@ function VideoClipRow({ clip, position, selection }: VideoClipRowProps): ReactNo
   )
 }
 
-function Words({ clip }: { clip: LibraryClip }): ReactNode {
+function RowText({ clip }: { clip: LibraryClip }): ReactNode {
   const { text, isNote } = clipHeading(clip)
   return (
     <span className="flex min-w-0 flex-col gap-0.5">

@@ -11,12 +11,12 @@ import { DetailsDialog } from '@/components/links/DetailsDialog'
 import { LinkNotices } from '@/components/links/LinkNotices'
 import { Button, Dialog, IconButton } from '@/components/ui'
 
-type Shown = 'menu' | 'share' | 'export' | 'references' | 'details'
+type DialogName = 'menu' | 'share' | 'export' | 'references' | 'details'
 
 export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
   const hasDraft = useHasDraft('videoDetails', video.id)
-  const [shown, show] = useState<Shown | null>(hasDraft ? 'details' : null)
-  const close = (): void => show(null)
+  const [dialog, setDialog] = useState<DialogName | null>(hasDraft ? 'details' : null)
+  const close = (): void => setDialog(null)
   const source = clipsOf.video(video)
   const linkedByCuepin = clips.find((clip) => clip.video.isLinkAutomatic)
   if (clips.length === 0) return null
@@ -27,31 +27,31 @@ export function VideoMenu({ video, clips }: VideoWithClips): ReactNode {
         icon={EllipsisVertical}
         label="Video options"
         className="-mr-2"
-        onClick={() => show('menu')}
+        onClick={() => setDialog('menu')}
       />
-      {shown === 'menu' && (
+      {dialog === 'menu' && (
         <Dialog title={videoTitle(video)} onClose={close}>
           {linkedByCuepin && <LinkNotices clip={linkedByCuepin} />}
           <div className="grid grid-cols-2 gap-2">
-            <Button icon={Share2} onClick={() => show('share')}>
+            <Button icon={Share2} onClick={() => setDialog('share')}>
               Share
             </Button>
-            <Button icon={Download} onClick={() => show('export')}>
+            <Button icon={Download} onClick={() => setDialog('export')}>
               Export
             </Button>
-            <Button icon={BookOpen} onClick={() => show('references')}>
+            <Button icon={BookOpen} onClick={() => setDialog('references')}>
               Reference list
             </Button>
-            <Button icon={Pencil} onClick={() => show('details')}>
+            <Button icon={Pencil} onClick={() => setDialog('details')}>
               Video details
             </Button>
           </div>
         </Dialog>
       )}
-      {shown === 'share' && <ShareDialog source={source} onClose={close} />}
-      {shown === 'export' && <ExportDialog source={source} onClose={close} />}
-      {shown === 'references' && <ReferenceDialog source={source} onClose={close} />}
-      {shown === 'details' && <DetailsDialog video={video} onClose={close} />}
+      {dialog === 'share' && <ShareDialog source={source} onClose={close} />}
+      {dialog === 'export' && <ExportDialog source={source} onClose={close} />}
+      {dialog === 'references' && <ReferenceDialog source={source} onClose={close} />}
+      {dialog === 'details' && <DetailsDialog video={video} onClose={close} />}
     </>
   )
 }

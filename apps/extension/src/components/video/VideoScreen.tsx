@@ -51,7 +51,7 @@ function OpenedVideo({ id, watchedId }: { id: string; watchedId: string | null }
   )
 }
 
-/** Once the page's video has been the one in front, the page goes on to each video that follows. */
+/** If this page shows the video in the front tab, it moves on with that tab to the next video. */
 function useFollowWatchedVideo(shownId: string | null, watchedId: string | null): void {
   const navigate = useNavigate()
   const isFollowing = useRef(false)
@@ -59,9 +59,11 @@ function useFollowWatchedVideo(shownId: string | null, watchedId: string | null)
   useEffect(() => {
     if (!watchedId) return
     // Autoplay must not take away a dialog that is being filled in.
-    const isBusy = document.querySelector('dialog[open]') !== null
-    if (watchedId === shownId) isFollowing.current = true
-    else if (isFollowing.current && !isBusy)
+    const isDialogOpen = document.querySelector('dialog[open]') !== null
+    if (watchedId === shownId) {
+      isFollowing.current = true
+    } else if (isFollowing.current && !isDialogOpen) {
       void navigate(`/videos/${watchedId}`, { replace: true })
+    }
   }, [shownId, watchedId, navigate])
 }

@@ -7,6 +7,7 @@ import { useBackground, useSessionState } from '@/hooks/useBackground'
 export function SignInForm(): ReactNode {
   const { session, signIn } = useBackground()
   const { serverUrl, notice } = useSessionState()
+  // Null while the address field is hidden, as it is at first if a server is known.
   const [typedServer, setTypedServer] = useState(serverUrl ? null : '')
   const [problem, setProblem] = useState<string | null>(null)
   const [isBusy, setBusy] = useState(false)
