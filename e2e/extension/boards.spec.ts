@@ -13,7 +13,7 @@ test("a board made in the editor becomes the clip's", async ({ panel, phone }) =
   await expect.poll(phone.clips).toMatchObject([{ board: { name: 'Thesis' } }])
 })
 
-test('selected clips move to a board, which then filters the list', async ({ panel, phone }) => {
+test('only the selected clips move to a board', async ({ panel, phone }) => {
   await phone.library.boards.add({ name: 'Thesis', color: SKY })
   await phone.clip()
   await phone.clip({ video: workshop })
@@ -22,6 +22,15 @@ test('selected clips move to a board, which then filters the list', async ({ pan
   await button(panel, 'Move').click()
   await panel.getByRole('combobox', { name: 'Board' }).selectOption('Thesis')
   await button(panel.getByRole('dialog'), 'Move').click()
+
+  await expect(rowsOf(panel).filter({ hasText: 'Thesis' })).toHaveText([/bigger sample/])
+})
+
+test("a board's chip filters the list", async ({ panel, phone }) => {
+  const boardId = await phone.library.boards.add({ name: 'Thesis', color: SKY })
+  await phone.clip()
+  await phone.clip({ video: workshop, boardId })
+  await expect(rowsOf(panel)).toHaveCount(2)
 
   await button(panel, 'Thesis').click()
 

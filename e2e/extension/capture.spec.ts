@@ -1,12 +1,7 @@
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, watch } from './support/youtube.ts'
 
-test('the pin in the player keeps the seconds around the moment', async ({
-  context,
-  panel: _,
-  phone
-}) => {
-  const youtube = await watch(context, lecture)
+test('the pin in the player keeps the seconds around the moment', async ({ youtube, phone }) => {
   await youtube.pauseAt(130)
   await youtube.pressPin()
   await youtube.note.press('Enter')
@@ -14,12 +9,7 @@ test('the pin in the player keeps the seconds around the moment', async ({
   await expect.poll(phone.clips).toMatchObject([{ startMs: 127_000, endMs: 157_000 }])
 })
 
-test('a capture keeps all that the page knows of the video', async ({
-  context,
-  panel: _,
-  phone
-}) => {
-  const youtube = await watch(context, lecture)
+test('a capture keeps all that the page knows of the video', async ({ youtube, phone }) => {
   await youtube.pauseAt(130)
   await youtube.pressPin()
   await youtube.note.press('Enter')
@@ -44,8 +34,7 @@ test('a capture uses the pre-roll and length that the phone set', async ({
   await expect(youtube.end).toHaveText('3:00')
 })
 
-test('a moment is captured and saved without leaving full screen', async ({ context, panel }) => {
-  const youtube = await watch(context, lecture)
+test('a moment is captured and saved without leaving full screen', async ({ youtube, panel }) => {
   await youtube.page.keyboard.press('f')
   await youtube.page.locator(':fullscreen').waitFor()
 
@@ -58,11 +47,7 @@ test('a moment is captured and saved without leaving full screen', async ({ cont
   await expect(youtube.page.locator(':fullscreen')).toBeVisible()
 })
 
-test('typing the player’s shortcuts in the note does not drive the player', async ({
-  context,
-  panel: _
-}) => {
-  const youtube = await watch(context, lecture)
+test('typing the player’s shortcuts in the note does not drive the player', async ({ youtube }) => {
   await youtube.pressShortcut()
   await expect(youtube.note).toBeFocused()
   await youtube.page.keyboard.type('k f m')
@@ -73,8 +58,7 @@ test('typing the player’s shortcuts in the note does not drive the player', as
   await expect(youtube.video).toHaveJSProperty('muted', true)
 })
 
-test('five captures in a row lose none of the five', async ({ context, panel }) => {
-  const youtube = await watch(context, lecture)
+test('five captures in a row lose none of the five', async ({ youtube, panel }) => {
   for (const seconds of [10, 20, 30, 40, 50]) {
     await youtube.pauseAt(seconds)
     await youtube.pressPin()

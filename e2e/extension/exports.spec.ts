@@ -45,6 +45,7 @@ test('a download just after choosing a style is in that style', async ({ panel, 
   await selectEverything(panel)
   await button(panel, 'Reference list').click()
 
+  // Both clicks are made inside the page, since Playwright's own would be too far apart.
   const downloading = panel.waitForEvent('download')
   await button(panel, 'Download').evaluate(async (download) => {
     const dialog = download.closest('dialog')

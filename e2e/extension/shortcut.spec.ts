@@ -1,16 +1,13 @@
 import { noteText } from '@cuepin/core'
 import { stopServiceWorker } from './support/desktop.ts'
 import { expect, rowsOf, test } from './support/fixtures.ts'
-import { lecture, watch } from './support/youtube.ts'
 
 const notesOn = (phone) => async () => (await phone.clips()).map(({ note }) => noteText(note))
 
 test('words typed at once after Alt+C on an open card go to the new note', async ({
-  context,
-  panel: _,
+  youtube,
   phone
 }) => {
-  const youtube = await watch(context, lecture)
   await youtube.pressShortcut()
   await expect(youtube.note).toBeFocused()
   await youtube.page.keyboard.type('first')
@@ -22,10 +19,9 @@ test('words typed at once after Alt+C on an open card go to the new note', async
 })
 
 test('every key after Alt+C reaches the note while the background sleeps', async ({
-  context,
+  youtube,
   panel
 }) => {
-  const youtube = await watch(context, lecture)
   await panel.close()
   await stopServiceWorker(youtube.page)
 
@@ -36,8 +32,8 @@ test('every key after Alt+C reaches the note while the background sleeps', async
   await expect(youtube.video).toHaveJSProperty('paused', false)
 })
 
-test('holding Alt+C makes one clip', async ({ context, panel }) => {
-  const { page, note } = await watch(context, lecture)
+test('holding Alt+C makes one clip', async ({ youtube, panel }) => {
+  const { page, note } = youtube
   await page.keyboard.down('Alt')
   for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('c')
   await expect(note).toBeFocused()
@@ -50,9 +46,7 @@ test('holding Alt+C makes one clip', async ({ context, panel }) => {
   await expect(rowsOf(panel)).toHaveText([/Only one/])
 })
 
-test('Alt+C in the side panel clips the video beside it', async ({ context, panel }) => {
-  const youtube = await watch(context, lecture)
-
+test('Alt+C in the side panel clips the video beside it', async ({ youtube, panel }) => {
   await panel.keyboard.press('Alt+c')
 
   await expect(youtube.note).toBeVisible()

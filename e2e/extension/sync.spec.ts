@@ -3,10 +3,16 @@ import { stopServiceWorker } from './support/desktop.ts'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, watch } from './support/youtube.ts'
 
-test("a phone's clip arrives in an open panel, and an edit goes back", async ({ panel, phone }) => {
+test("a phone's clip arrives in an open panel", async ({ panel, phone }) => {
   await expect(panel.getByText('No clips yet')).toBeVisible()
+
   await phone.clip({ text: 'From the phone' })
 
+  await expect(rowsOf(panel)).toContainText('From the phone')
+})
+
+test('an edit in the panel reaches the phone', async ({ panel, phone }) => {
+  await phone.clip({ text: 'From the phone' })
   await rowsOf(panel).click()
   await panel.getByRole('textbox', { name: 'Note' }).fill('From the desk')
   await panel.getByRole('textbox', { name: 'End' }).fill('1:45')
@@ -17,8 +23,7 @@ test("a phone's clip arrives in an open panel, and an edit goes back", async ({ 
     .toMatchObject([{ endMs: 105_000, note: noteFromText('From the desk') }])
 })
 
-test('a capture works offline', async ({ context, panel }) => {
-  const youtube = await watch(context, lecture)
+test('a capture works offline', async ({ youtube, context, panel }) => {
   await context.setOffline(true)
   await youtube.pressPin()
   await youtube.note.press('Enter')
@@ -26,7 +31,7 @@ test('a capture works offline', async ({ context, panel }) => {
   await expect(rowsOf(panel)).toContainText('Pending')
 })
 
-// Not through the card: once that has come and gone, the emulation can report "online" again.
+// It uses the editor, because Playwright's offline mode can end when the card's frame is removed.
 async function editOffline({ context, panel, phone }) {
   await phone.clip()
   await rowsOf(panel).click()
@@ -80,11 +85,10 @@ test("a refused change shows the server's reason, and Retry sends it again", asy
 })
 
 test('a moment is saved although the service worker stopped while it was open', async ({
-  context,
+  youtube,
   panel,
   phone
 }) => {
-  const youtube = await watch(context, lecture)
   await youtube.pressPin()
   await youtube.note.fill('Half a')
   await stopServiceWorker(panel)

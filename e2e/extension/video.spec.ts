@@ -25,7 +25,11 @@ async function openTranscript(panel, phone) {
   await panel.getByRole('tab', { name: 'Transcript' }).click()
 }
 
-test('a clip plays in the YouTube tab at the third click', async ({ context, panel, phone }) => {
+test('a click on a clip of a video plays it in the YouTube tab', async ({
+  context,
+  panel,
+  phone
+}) => {
   await clipLecture(phone)
   const youtube = await watch(context, lecture)
   await openVideo(panel)
@@ -35,8 +39,7 @@ test('a clip plays in the YouTube tab at the third click', async ({ context, pan
   await expect.poll(youtube.seconds).toBeGreaterThanOrEqual(62)
 })
 
-test('Clip here makes the first clip of the video beside the panel', async ({ context, panel }) => {
-  const youtube = await watch(context, lecture)
+test('Clip here makes the first clip of the video beside the panel', async ({ youtube, panel }) => {
   await youtube.pauseAt(130)
   await panel.getByRole('link', { name: 'In this video' }).click()
 
@@ -65,8 +68,7 @@ test('a video that is only watched is offered no transcript', async ({ context, 
   await expect(panel.getByText('once it has a clip')).toBeVisible()
 })
 
-test('the transcript follows the YouTube tab', async ({ context, panel, phone }) => {
-  const youtube = await watch(context, lecture)
+test('the transcript follows the YouTube tab', async ({ youtube, panel, phone }) => {
   await openTranscript(panel, phone)
 
   await youtube.pauseAt(502)
@@ -74,8 +76,7 @@ test('the transcript follows the YouTube tab', async ({ context, panel, phone })
   await expect(line(panel, 100)).toBeInViewport()
 })
 
-test('a click on a line seeks the YouTube tab', async ({ context, panel, phone }) => {
-  const youtube = await watch(context, lecture)
+test('a click on a line seeks the YouTube tab', async ({ youtube, panel, phone }) => {
   await youtube.pauseAt(502)
   await openTranscript(panel, phone)
 

@@ -18,15 +18,22 @@ test('clips at 1:00 and 5:00 of ten minutes are marked at 10% and 50%', async ({
   expect(percents.sort()).toEqual([10, 50])
 })
 
-test('the marks and the panel follow the page to the next video', async ({
-  context,
-  panel,
-  phone
-}) => {
+test('the marks follow the page to the next video', async ({ youtube, phone }) => {
+  await phone.clip()
+  await phone.clip({ video: workshop })
+  await phone.clip({ startMs: 200_000, video: workshop })
+  const marks = youtube.page.locator('.cuepin-mark')
+  await expect(marks).toHaveCount(1)
+
+  await youtube.autoplayNext(workshop)
+
+  await expect(marks).toHaveCount(2)
+})
+
+test('the panel follows the page to the next video', async ({ youtube, panel, phone }) => {
   await phone.clip({ text: 'From the lecture' })
   await phone.clip({ text: 'From the workshop', video: workshop })
   await phone.clip({ startMs: 200_000, video: workshop })
-  const youtube = await watch(context, lecture)
   await panel.getByRole('link', { name: 'In this video' }).click()
   const listed = panel.getByRole('list', { name: 'In this video' }).getByRole('listitem')
   await expect(listed).toHaveText([/From the lecture/])
@@ -34,7 +41,6 @@ test('the marks and the panel follow the page to the next video', async ({
   await youtube.autoplayNext(workshop)
 
   await expect(listed).toHaveText([/From the workshop/, /3:20–3:50/])
-  await expect(youtube.page.locator('.cuepin-mark')).toHaveCount(2)
 })
 
 test("opening a video gives its link and upload date to the phone's clips of it", async ({

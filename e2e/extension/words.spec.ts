@@ -1,4 +1,6 @@
+import { writeFileSync } from 'node:fs'
 import { sampleVideos } from '@cuepin/dev/sample/videos'
+import { chooseFileWith } from './support/files.ts'
 import { button, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture, watch } from './support/youtube.ts'
 
@@ -24,10 +26,17 @@ async function clipAndOpen(context, panel) {
   await rowsOf(panel).click()
 }
 
-test('Alt+C gives a clip with its words, which Summarize sums up', async ({ context, panel }) => {
+test('a clip gets its words from the captions', async ({ context, panel }) => {
   await answerQuestion(panel)
   await clipAndOpen(context, panel)
+
   await expect(wordsIn(panel)).toContainText(SAID)
+})
+
+test('Summarize works from the captions', async ({ context, panel }) => {
+  await answerQuestion(panel)
+  await clipAndOpen(context, panel)
+  await wordsIn(panel).getByText(SAID).waitFor()
 
   await button(panel, 'Summarize').click()
 
@@ -43,17 +52,25 @@ test('no request to YouTube carries the person’s cookies', async ({ context, p
   expect(await (await playerRequest).allHeaders()).not.toHaveProperty('cookie')
 })
 
-test('a block says when Cuepin tries again', async ({ context, panel, youtube }) => {
-  youtube.behaviour = 'blocking'
+test('after a block, Cuepin waits until the time that it names', async ({
+  context,
+  panel,
+  youtubeApi
+}) => {
+  youtubeApi.behaviour = 'blocking'
   await answerQuestion(panel)
   await clipAndOpen(context, panel)
 
   await expect(wordsIn(panel)).toContainText(/turning Cuepin away.* tries again at/)
-  expect(youtube.requests).toHaveLength(1)
+  expect(youtubeApi.requests).toHaveLength(1)
 })
 
-test('while YouTube hangs, Summarize gives up at no cost', async ({ context, panel, youtube }) => {
-  youtube.behaviour = 'hanging'
+test('while YouTube hangs, Summarize gives up at no cost', async ({
+  context,
+  panel,
+  youtubeApi
+}) => {
+  youtubeApi.behaviour = 'hanging'
   await answerQuestion(panel)
   await clipAndOpen(context, panel)
 
@@ -63,23 +80,24 @@ test('while YouTube hangs, Summarize gives up at no cost', async ({ context, pan
   await expect(summaryIn(panel)).toContainText('20 of 20 left today')
 })
 
-test('after a no, YouTube is not asked, and a file gives the words', async ({
-  context,
-  panel,
-  youtube
-}) => {
+test('after a no, YouTube is not asked', async ({ context, panel, youtubeApi }) => {
   await answerQuestion(panel, 'No thanks')
   await clipAndOpen(context, panel)
 
+  await expect(wordsIn(panel)).toContainText('off in Settings')
+  expect(youtubeApi.requests).toEqual([])
+})
+
+test('a subtitle file gives a clip its words', async ({ panel, phone }, testInfo) => {
+  const path = testInfo.outputPath('talk.srt')
+  writeFileSync(path, SRT)
+  await phone.clip()
+  await rowsOf(panel).click()
+
   await button(panel, 'Add transcript').click()
-  const choosing = panel.waitForEvent('filechooser')
-  await button(panel, 'Choose a file').click()
-  await (
-    await choosing
-  ).setFiles({ name: 'talk.srt', mimeType: 'text/plain', buffer: Buffer.from(SRT) })
+  await chooseFileWith(button(panel, 'Choose a file'), path)
 
   await expect(wordsIn(panel)).toContainText('From the file.')
-  expect(youtube.requests).toEqual([])
 })
 
 test('words wait for a YouTube tab, and come once one is open', async ({

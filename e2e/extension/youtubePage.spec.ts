@@ -1,16 +1,15 @@
 import { expect, rowsOf, test } from './support/fixtures.ts'
-import { lecture, watch, workshop } from './support/youtube.ts'
+import { lecture, workshop } from './support/youtube.ts'
 
 async function captureAndSave(youtube) {
   await youtube.pressShortcut()
   await youtube.note.press('Enter')
 }
 
-test('after autoplay a moment stays with its video, and the next capture gets the new one', async ({
-  context,
+test('moments from before and after autoplay each keep their own video', async ({
+  youtube,
   panel
 }) => {
-  const youtube = await watch(context, lecture)
   await youtube.pressPin()
   await youtube.note.fill('On the lecture')
 
@@ -24,11 +23,7 @@ test('after autoplay a moment stays with its video, and the next capture gets th
   await expect(rowsOf(panel).filter({ hasText: 'On the workshop' })).toContainText(workshop.title)
 })
 
-test("the last video's time is not kept under the next one's address", async ({
-  context,
-  panel: _
-}) => {
-  const youtube = await watch(context, lecture)
+test("the last video's time is not kept under the next one's address", async ({ youtube }) => {
   await youtube.changeAddress(`/watch?v=${workshop.youtubeVideoId}`)
   await youtube.pressShortcut()
 
@@ -36,27 +31,23 @@ test("the last video's time is not kept under the next one's address", async ({
 })
 
 test('the miniplayer is captured, though the address names no video', async ({
-  context,
-  panel: _,
+  youtube,
   phone
 }) => {
-  const youtube = await watch(context, lecture)
   await youtube.changeAddress('/feed/subscriptions')
   await captureAndSave(youtube)
 
   await expect.poll(phone.clips).toMatchObject([{ video: lecture }])
 })
 
-test('a Short gets its own title and channel', async ({ context, panel: _, phone }) => {
-  const youtube = await watch(context, lecture)
+test('a Short gets its own title and channel', async ({ youtube, phone }) => {
   await youtube.openAsShort(workshop)
   await captureAndSave(youtube)
 
   await expect.poll(phone.clips).toMatchObject([{ video: { ...workshop, uploadedOn: null } }])
 })
 
-test('a live stream has no length', async ({ context, panel: _, phone }) => {
-  const youtube = await watch(context, lecture)
+test('a live stream has no length', async ({ youtube, phone }) => {
   await youtube.describe({ duration: 'PT0S' })
   await captureAndSave(youtube)
 
@@ -64,19 +55,17 @@ test('a live stream has no length', async ({ context, panel: _, phone }) => {
 })
 
 test("the page's length for a video wins over an element that holds another", async ({
-  context,
-  panel: _,
+  youtube,
   phone
 }) => {
-  const youtube = await watch(context, lecture)
   await youtube.describe({ duration: 'PT2710S' })
   await captureAndSave(youtube)
 
   await expect.poll(phone.clips).toMatchObject([{ video: { durationMs: 2_710_000 } }])
 })
 
-test('during an ad a capture is refused, with the reason', async ({ context, panel: _ }) => {
-  const { page, pressPin } = await watch(context, lecture)
+test('during an ad a capture is refused, with the reason', async ({ youtube }) => {
+  const { page, pressPin } = youtube
   await page.locator('#movie_player').evaluate((player) => player.classList.add('ad-showing'))
   await pressPin()
 
@@ -84,12 +73,7 @@ test('during an ad a capture is refused, with the reason', async ({ context, pan
   await expect(page.locator('iframe')).toHaveCount(0)
 })
 
-test('if YouTube changes its page, the shortcut still captures', async ({
-  context,
-  panel: _,
-  phone
-}) => {
-  const youtube = await watch(context, lecture)
+test('if YouTube changes its page, the shortcut still captures', async ({ youtube, phone }) => {
   await youtube.video.evaluate((video) => document.body.replaceChildren(video))
   await youtube.pauseAt(130)
   await captureAndSave(youtube)

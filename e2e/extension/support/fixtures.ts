@@ -8,7 +8,7 @@ import { openLibrary } from '@cuepin/library'
 import { startTestServer } from '@cuepin/server/test/testServer'
 import { test as base } from '@playwright/test'
 import { launchDesktop, openPanel, signIn } from './desktop.ts'
-import { lecture, serveEndpoints, standInForYouTube } from './youtube.ts'
+import { lecture, serveEndpoints, standInForYouTube, watch } from './youtube.ts'
 
 export { expect } from '@playwright/test'
 
@@ -22,13 +22,13 @@ export const test = base.extend({
 
   /** The search, player and captions behind the stand-in watch page. */
   // eslint-disable-next-line no-empty-pattern -- as above
-  youtube: ({}, provide) => provide(createStandInYouTube()),
+  youtubeApi: ({}, provide) => provide(createStandInYouTube()),
 
-  // It names the server so that the browser closes first.
-  context: async ({ server: _, youtube }, provide) => {
+  // It depends on the server only so that the browser is closed before the server is.
+  context: async ({ server: _, youtubeApi }, provide) => {
     const context = await launchDesktop()
     await standInForYouTube(context)
-    await serveEndpoints(context, youtube)
+    await serveEndpoints(context, youtubeApi)
     await provide(context)
     await context.close()
   },
@@ -45,7 +45,10 @@ export const test = base.extend({
     const panel = await openPanel(context)
     await signIn(panel, server, phone.user.email)
     await provide(panel)
-  }
+  },
+
+  /** A tab that plays the lecture. It depends on the panel, through which the browser signs in. */
+  youtube: async ({ context, panel: _ }, provide) => provide(await watch(context, lecture))
 })
 
 async function openPhone(server) {
