@@ -16,7 +16,7 @@ const WAYS_TO_A_FORM = [
 
 for (const openers of WAYS_TO_A_FORM) {
   test(`Escape, even twice, drops nothing typed under "${openers.at(-1)}"`, async ({ panel }) => {
-    for (const opener of openers) await button(panel, opener).click()
+    for (const opener of openers) await button(panel, opener).first().click()
     const field = panel.getByRole('dialog').getByRole('textbox').first()
     await field.fill('Half typed')
 

@@ -14,7 +14,7 @@ for (const { form, field } of [
   test(`what was typed under ${field} is back after a restart`, async ({ panel, phone }) => {
     await phone.clip({ video: { ...lecture, youtubeVideoId: null, uploadedOn: null } })
     await rowsOf(panel).click()
-    if (form) await button(panel, form).click()
+    if (form) await button(panel, form).first().click()
     await panel.getByRole('textbox', { name: field }).fill('Half of it')
 
     await expect(draftRow(await openLibraryTab(panel.context()), lecture.title)).toBeVisible()

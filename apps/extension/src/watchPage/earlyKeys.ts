@@ -49,7 +49,7 @@ export function withKey(typing: EarlyTyping, key: string): EarlyTyping {
 }
 
 export function isAltC({ altKey, ctrlKey, metaKey, shiftKey, key, code }: KeyboardEvent): boolean {
-  // Where the key gives no Latin letter, as on a Mac or a Cyrillic layout, the physical key decides.
+  // Where the key gives no Latin letter, as on a Mac or a Cyrillic layout, its code decides.
   const isC = /^[a-z]$/i.test(key) ? key.toLowerCase() === 'c' : code === 'KeyC'
   return isC && altKey && !ctrlKey && !metaKey && !shiftKey
 }

@@ -16,6 +16,8 @@ import { useLookup } from '../youtube/useLookup.ts'
 import { useConsentQuestion } from '../youtube/useYouTubeConsent.ts'
 import { useTranscriptStatus, type WordsProgress } from './useTranscript.ts'
 
+export const PASTE_WORDS = 'Paste words'
+
 /** The label of the button that calls `keep`. */
 export const WORDS_STILL_FIT = 'They still fit'
 
@@ -71,7 +73,7 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
     text: words?.text ?? '',
     byline: words && bylineOf(words, transcript.source),
     isOutOfDate,
-    editLabel: words ? 'Edit words' : 'Paste words',
+    editLabel: words ? 'Edit words' : PASTE_WORDS,
     notice: findNotice(),
     isFetching: awaited?.isFetching ?? false,
     action: awaited?.action ?? null,

@@ -1,5 +1,6 @@
 import type { FullClip } from '@cuepin/core'
-import { PASTE_THE_WORDS, useSummary, WHAT_A_SUMMARY_SENDS } from '@cuepin/features/summaries'
+import { useSummary, WHAT_A_SUMMARY_SENDS } from '@cuepin/features/summaries'
+import { PASTE_WORDS } from '@cuepin/features/transcripts'
 import { Pencil, TextAlignStart } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
 import { Button, Card, Hint, Problem, Section } from '@/components/ui'
@@ -34,7 +35,7 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
         <div className="flex items-center gap-3">
           {summary.needsPastedWords ? (
             <Button icon={Pencil} onClick={() => setPasting(true)}>
-              {PASTE_THE_WORDS}
+              {PASTE_WORDS}
             </Button>
           ) : (
             <Button
