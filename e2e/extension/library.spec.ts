@@ -13,6 +13,25 @@ test('a title or note that holds HTML shows as text', async ({ panel, phone }) =
   await expect(panel.locator('img[src], b')).toHaveCount(0)
 })
 
+test('an Arabic title that is cut short leaves room for its ellipsis', async ({ panel, phone }) => {
+  const title = 'مقدمة في الجبر الخطي '.repeat(5).trim()
+  await phone.clip({ video: { ...lecture, title } })
+
+  await expect(rowsOf(panel).getByText(title)).toHaveCSS('text-align', 'start')
+})
+
+test('a match in an Arabic note keeps its own direction after the label', async ({
+  panel,
+  phone
+}) => {
+  await phone.clip({ text: 'الانتروبيا Boltzmann' })
+  await panel.getByRole('searchbox').fill('الانتروبيا Boltzmann')
+
+  const arabicWord = await panel.getByRole('mark').first().boundingBox()
+  const latinWord = await panel.getByRole('mark').last().boundingBox()
+  expect(arabicWord.x).toBeGreaterThan(latinWord.x)
+})
+
 test('the keyboard alone finds a clip, opens it and comes back to it', async ({ panel, phone }) => {
   await phone.clip({ text: 'The café example' })
   await phone.clip({ video: workshop })

@@ -28,9 +28,15 @@
 }
 
 @layer components {
-  /* Right-to-left words keep their order and their ellipsis, and still line up at the left. */
+  /* For text that people wrote. Right-to-left words keep their order, and line up at the left. */
   .users-text {
     @apply text-left [overflow-wrap:anywhere] [unicode-bidi:plaintext];
+  }
+
+  /* Aligned left, a clamped right-to-left line would have its ellipsis outside the box. So the text
+     aligns to its own start, in a box that shrinks to keep a short text at the left. */
+  .users-text[class*='line-clamp'] {
+    @apply w-fit max-w-full text-start;
   }
 
   .field {

@@ -81,7 +81,9 @@ export function ExcerptLine({ prefix, text, search }: Excerpt & { search: string
       className={joinClasses('users-text text-quiet', prefix ? 'line-clamp-2' : 'line-clamp-1')}
     >
       {prefix}
-      <MarkedText text={text} search={search} />
+      <bdi>
+        <MarkedText text={text} search={search} />
+      </bdi>
     </span>
   )
 }
