@@ -46,6 +46,16 @@ test('holding Alt+C makes one clip', async ({ youtube, panel }) => {
   await expect(rowsOf(panel)).toHaveText([/Only one/])
 })
 
+test('pressing Alt+C twice by a slip makes one clip', async ({ youtube, panel }) => {
+  await youtube.pauseAt(130)
+  await youtube.pressShortcut()
+  await youtube.pressShortcut()
+
+  await youtube.page.keyboard.type('Only one\n')
+
+  await expect(rowsOf(panel)).toHaveText([/Only one/])
+})
+
 test('Alt+C in the side panel clips the video beside it', async ({ youtube, panel }) => {
   await panel.keyboard.press('Alt+c')
 

@@ -1,4 +1,5 @@
 import { logError, positionSchema, videoFactsSchema, youtubeVideoIdSchema } from '@cuepin/core'
+import { repeatsMoment } from '@cuepin/features/capture'
 import { YOUTUBE_ORIGIN } from '@cuepin/youtube/send'
 import { debounce } from 'es-toolkit'
 import { browser } from 'wxt/browser'
@@ -19,10 +20,18 @@ export function serveWatchPages(background: BackgroundState): void {
   messages.onMessage('startMoment', async ({ data }) => {
     const playback = playbackSchema.parse(data)
     const account = await background.getAccount()
-    account?.moments.start(playback, await account.library.settings.get())
+    if (!account) return false
+
+    const { library, moments, youtube } = account
+    const settings = await library.settings.get()
+    const { moment } = moments.store.getState()
+    // After a double press the second moment replaces the first, since only a new card takes the
+    // keys that the page is holding for it.
+    if (moment && repeatsMoment(moment, playback, settings)) moments.discard()
+    moments.start(playback, settings)
     // Captions are fetched through a YouTube tab. This one is awake, so retry any that are waiting.
-    account?.youtube.reconnect().catch(logError)
-    return account !== null
+    youtube.reconnect().catch(logError)
+    return true
   })
 
   messages.onMessage('getWatchPageState', async ({ data }) => {

@@ -1,8 +1,10 @@
 import {
+  captureRange,
   durationsAgree,
   idSchema,
   positionSchema,
   videoFactsSchema,
+  type Settings,
   type VideoFacts
 } from '@cuepin/core'
 import { z } from 'zod'
@@ -38,5 +40,16 @@ export function isSameVideo(first: VideoFacts, second: VideoFacts): boolean {
     first.title === second.title &&
     first.channel === second.channel &&
     durationsAgree(first.durationMs, second.durationMs)
+  )
+}
+
+/** Whether a capture would only make a twin of the open moment, as a double press does. */
+export function repeatsMoment(open: Moment, playback: Playback, settings: Settings): boolean {
+  const { positionMs, video } = playback
+  if (open.note !== '' || !isSameVideo(open.video, video)) return false
+
+  const { startMs, endMs } = captureRange({ positionMs, durationMs: video.durationMs }, settings)
+  return (
+    Math.abs(startMs - open.startMs) < DOUBLE_TAP_MS && Math.abs(endMs - open.endMs) < DOUBLE_TAP_MS
   )
 }
