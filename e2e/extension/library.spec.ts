@@ -47,6 +47,22 @@ test('the keyboard alone finds a clip, opens it and comes back to it', async ({ 
   await expect(rowsOf(panel).getByRole('link')).toBeFocused()
 })
 
+test('a search that finds nothing on a board can be widened to all clips', async ({
+  panel,
+  phone
+}) => {
+  const boardId = await phone.library.boards.add({ name: 'Exam', color: '#38bdf8' })
+  await phone.clip({ boardId })
+  await phone.clip({ text: 'Boltzmann' })
+  await button(panel, 'Exam').click()
+  await panel.getByRole('searchbox').fill('Boltzmann')
+  await expect(panel.getByText('Only the clips on “Exam” were searched.')).toBeVisible()
+
+  await button(panel, 'Search all clips').click()
+
+  await expect(rowsOf(panel)).toHaveText([/Boltzmann/])
+})
+
 test('the list sorts by newest or by video title', async ({ panel, phone }) => {
   await phone.clip()
   await phone.clip({ video: workshop })

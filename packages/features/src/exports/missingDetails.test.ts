@@ -20,3 +20,7 @@ test('the hint for a list counts the videos that lack each detail', () => {
     /^2 videos have no upload date, and 1 video has no link\./
   )
 })
+
+test('the hint says where a date is added', () => {
+  expect(hintFor(undated)).toMatch(/Add the date with the pencil beside a clip’s title\.$/)
+})

@@ -1,6 +1,7 @@
-import { tagKey } from '@cuepin/core'
+import { tagKey, type Board } from '@cuepin/core'
 import { NO_BOARD, type ClipQuery, type ClipSort } from '@cuepin/library'
 import { useEffect } from 'react'
+import { LIST_LABELS, NO_MATCHES } from './listWording.ts'
 import { useBoards } from './useLibraryQuery.ts'
 import { useTags } from './useTags.ts'
 
@@ -34,6 +35,30 @@ export function queryOf({ search, sort, boardId, tag }: Filters): ClipQuery {
 
 export function isFiltered({ search, boardId, tag }: ClipQuery): boolean {
   return Boolean(search || boardId || tag)
+}
+
+export interface NoMatches {
+  title: string
+  message: string
+  /** The way to see more clips: a button's label, and the change to the filters that it makes. */
+  action: { label: string; filters: Partial<Filters> }
+}
+
+/** For a search or a tag that finds nothing. A search that a chip narrows says so. */
+export function describeNoMatches({ search, boardId, tag }: ClipQuery, boards: Board[]): NoMatches {
+  const board = boards.find(({ id }) => id === boardId)
+  const limits: string[] = []
+  if (boardId) limits.push(board ? `on “${board.name}”` : 'on no board')
+  if (tag) limits.push(`with #${tag}`)
+
+  if (!search || limits.length === 0) {
+    return { ...NO_MATCHES, action: { label: LIST_LABELS.showAll, filters: SHOW_ALL } }
+  }
+  return {
+    title: NO_MATCHES.title,
+    message: `Only the clips ${limits.join(' ')} were searched.`,
+    action: { label: 'Search all clips', filters: { boardId: undefined, tag: undefined } }
+  }
 }
 
 export interface FilterChoice {

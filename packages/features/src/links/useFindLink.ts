@@ -69,6 +69,7 @@ export function useFindLink(video: ShownVideo, toasts: Toasts): LinkSearch {
 
   function findAction(): LinkSearch['action'] {
     if (consent === 'unasked') return { label: 'Look for it', run: () => question.open() }
+    if (consent === 'refused') return { label: 'Turn on', run: () => question.open() }
     return canLookUp && !isSearching ? { label: 'Search again', run: () => lookUpNow() } : null
   }
 

@@ -90,6 +90,7 @@ export function useTranscriptStatus(youtubeVideoId: string | null): TranscriptSt
 
   function findAction(): TranscriptStatus['action'] {
     if (stage === 'unasked') return { label: 'Get words', run: () => question.open() }
+    if (stage === 'refused') return { label: 'Turn on', run: () => question.open() }
     if (stage === 'removed' && isOnline) return { label: 'Get words', run: () => lookUpNow() }
     return hasProblem && isOnline ? { label: 'Try again', run: () => lookUpNow() } : null
   }

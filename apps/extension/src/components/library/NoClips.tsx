@@ -1,9 +1,10 @@
 import {
+  describeNoMatches,
   LIST_LABELS,
   NO_CLIPS_ON_BOARD,
   NO_CLIPS_YET,
-  NO_MATCHES,
   SHOW_ALL,
+  useBoards,
   useFirstSync
 } from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
@@ -18,18 +19,19 @@ import { useShortcut } from '@/hooks/useShortcut'
 export function NoClips({ query }: { query: ClipQuery }): ReactNode {
   const firstSync = useFirstSync()
   const shortcut = useShortcut()
+  const { data: boards = [] } = useBoards()
   const navigate = useNavigate()
   const addClip = (
     <Button icon={Plus} onClick={() => void navigate('/add-clip')}>
       {LIST_LABELS.addClip}
     </Button>
   )
-  const showAll = <Button onClick={() => setFilters(SHOW_ALL)}>{LIST_LABELS.showAll}</Button>
 
   if (query.search || query.tag) {
+    const { action, ...wording } = describeNoMatches(query, boards)
     return (
-      <BlankState icon={Search} {...NO_MATCHES}>
-        {showAll}
+      <BlankState icon={Search} {...wording}>
+        <Button onClick={() => setFilters(action.filters)}>{action.label}</Button>
       </BlankState>
     )
   }
@@ -38,7 +40,7 @@ export function NoClips({ query }: { query: ClipQuery }): ReactNode {
     return (
       <BlankState icon={Folder} title={NO_CLIPS_ON_BOARD} message={message}>
         {addClip}
-        {showAll}
+        <Button onClick={() => setFilters(SHOW_ALL)}>{LIST_LABELS.showAll}</Button>
       </BlankState>
     )
   }

@@ -19,7 +19,7 @@ export function BlankState({ icon: Icon, title, message, children }: BlankStateP
         <Icon size={28} />
       </div>
       <h2 className="text-header font-bold">{title}</h2>
-      <p className="mb-2 text-balance text-quiet">{message}</p>
+      <p className="mb-2 text-balance text-quiet [overflow-wrap:anywhere]">{message}</p>
       {children}
     </div>
   )
