@@ -7,7 +7,7 @@ import {
   ArrowUp,
   BookOpen,
   Download,
-  Ellipsis,
+  EllipsisVertical,
   Pencil,
   Share2,
   Trash2
@@ -41,7 +41,11 @@ export function BoardMenu({ board }: { board: CountedBoard }): ReactNode {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={menuLabel(board.name)} onClick={() => setDialog('menu')} />
+      <IconButton
+        icon={EllipsisVertical}
+        label={menuLabel(board.name)}
+        onClick={() => setDialog('menu')}
+      />
       {dialog === 'menu' && (
         <Dialog title={board.name} onClose={close}>
           <div className="grid grid-cols-2 gap-2">

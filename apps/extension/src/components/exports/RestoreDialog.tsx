@@ -1,7 +1,7 @@
 import { CHOOSE_A_FILE, type RestoreQuestion, type Restoring } from '@cuepin/features/exports'
 import { CirclePlus, RefreshCw, RotateCcw } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Banner, Button, Card, CheckboxRow, Dialog, Row } from '@/components/ui'
+import { Banner, Button, Card, Dialog, Row, SwitchRow } from '@/components/ui'
 
 /** Asks before a restore, or says why it failed. */
 export function RestoreDialog({ restore }: { restore: Restoring }): ReactNode {
@@ -40,7 +40,7 @@ function Choice({ changes, bringBack, canConfirm, confirm }: RestoreQuestion): R
         {changes.map(({ isAddition, text }) => (
           <Row key={text} icon={isAddition ? CirclePlus : RefreshCw} title={text} />
         ))}
-        {bringBack && <CheckboxRow icon={RotateCcw} {...bringBack} />}
+        {bringBack && <SwitchRow icon={RotateCcw} {...bringBack} />}
       </Card>
       <Button variant="primary" disabled={!canConfirm} onClick={confirm}>
         Restore backup

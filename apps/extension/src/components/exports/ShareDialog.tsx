@@ -1,7 +1,7 @@
 import { useShare } from '@cuepin/features/exports'
 import { Copy, PanelsTopLeft, PenLine } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { ActionRow, ActionRows, Banner, Card, CheckboxRow, Dialog, Problem } from '@/components/ui'
+import { ActionRow, ActionRows, Banner, Card, Dialog, Problem, SwitchRow } from '@/components/ui'
 import { platformActions } from '@/lib/platformActions'
 import type { SourceDialogProps } from './ExportDialog'
 
@@ -16,7 +16,7 @@ export function ShareDialog({ source, onClose }: SourceDialogProps): ReactNode {
       <p className="text-quiet">{summary}</p>
       <Banner>{warning}</Banner>
       <Card>
-        <CheckboxRow icon={PenLine} {...notes} />
+        <SwitchRow icon={PenLine} {...notes} />
       </Card>
       <ActionRows>
         <ActionRow

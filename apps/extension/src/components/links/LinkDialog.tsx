@@ -1,8 +1,8 @@
 import type { FullClip } from '@cuepin/core'
 import { CHANGE_LINK, oneClipHint, UNDO_CORRECTIONS, type LinkField } from '@cuepin/features/links'
-import { Unlink } from 'lucide-react'
+import { RotateCcw, Unlink } from 'lucide-react'
 import type { ComponentProps, ReactNode } from 'react'
-import { Button, Card, FormDialog, Hint } from '@/components/ui'
+import { Button, Card, FormDialog, Hint, SwitchRow } from '@/components/ui'
 import { LinkForm, useLinkForm } from './LinkForm'
 
 /** Changes or removes the link of a clip that has one. */
@@ -19,11 +19,11 @@ export function LinkDialog({ clip, onClose }: { clip: FullClip; onClose: () => v
       <ClipsToMove link={link} clip={clip} />
       {link.hasCorrections && (
         <Card>
-          <Choice
-            type="checkbox"
+          <SwitchRow
+            icon={RotateCcw}
             {...UNDO_CORRECTIONS}
-            checked={link.options.undoCorrections}
-            onChange={(event) => link.choose({ undoCorrections: event.target.checked })}
+            isOn={link.options.undoCorrections}
+            onChange={(undoCorrections) => link.choose({ undoCorrections })}
           />
         </Card>
       )}
@@ -45,9 +45,8 @@ function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): React
   return (
     <Card role="radiogroup" aria-label="Clips to change">
       {link.scopes.map(({ scope, title, detail }) => (
-        <Choice
+        <RadioRow
           key={scope}
-          type="radio"
           name="clips"
           title={title}
           detail={detail}
@@ -59,14 +58,14 @@ function ClipsToMove({ link, clip }: { link: LinkField; clip: FullClip }): React
   )
 }
 
-function Choice({
+function RadioRow({
   title,
   detail,
   ...input
 }: ComponentProps<'input'> & { detail: string }): ReactNode {
   return (
     <label className="flex cursor-pointer items-center gap-3">
-      <input className="size-4 shrink-0 focus-visible:outline-offset-2" {...input} />
+      <input type="radio" className="size-4 shrink-0 focus-visible:outline-offset-2" {...input} />
       <span className="flex flex-col">
         <span className="font-semibold">{title}</span>
         <span className="text-meta text-quiet">{detail}</span>

@@ -1,7 +1,7 @@
 import { useYouTubeSwitch, YOUTUBE_SWITCH } from '@cuepin/features/youtube'
 import { Captions } from 'lucide-react'
 import type { ReactNode } from 'react'
-import { Card, Row, Screen, Section, showError } from '@/components/ui'
+import { Card, Screen, Section, showError, SwitchRow } from '@/components/ui'
 import { ConsentDialog } from '@/components/youtube/ConsentDialog'
 import { AccountSection, DeleteAccount } from './AccountSection'
 import { CaptureSection } from './CaptureSection'
@@ -28,17 +28,12 @@ function YouTubeSection(): ReactNode {
   return (
     <Section title="YouTube">
       <Card>
-        <label className="cursor-pointer">
-          <Row icon={Captions} {...YOUTUBE_SWITCH}>
-            <input
-              type="checkbox"
-              role="switch"
-              className="size-4 focus-visible:outline-offset-2"
-              checked={access.isOn}
-              onChange={(event) => void access.change(event.target.checked).catch(showError)}
-            />
-          </Row>
-        </label>
+        <SwitchRow
+          icon={Captions}
+          {...YOUTUBE_SWITCH}
+          isOn={access.isOn}
+          onChange={(isOn) => void access.change(isOn).catch(showError)}
+        />
       </Card>
       <ConsentDialog question={access.question} />
     </Section>

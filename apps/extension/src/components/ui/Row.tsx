@@ -23,18 +23,19 @@ export function Row({ icon: Icon, title, detail, children }: RowProps): ReactNod
   )
 }
 
-interface CheckboxRowProps extends RowProps {
+interface SwitchRowProps extends RowProps {
   isOn: boolean
   onChange: (isOn: boolean) => void
 }
 
-export function CheckboxRow({ isOn, onChange, ...row }: CheckboxRowProps): ReactNode {
+export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactNode {
   return (
     <label className="cursor-pointer">
       <Row {...row}>
         <input
           type="checkbox"
-          className="size-4 focus-visible:outline-offset-2"
+          role="switch"
+          className="h-6 w-10 shrink-0 cursor-pointer appearance-none rounded-full bg-line p-1 transition-colors before:block before:size-4 before:rounded-full before:bg-quiet before:transition-transform checked:bg-accent checked:before:translate-x-4 checked:before:bg-onAccent focus-visible:outline-offset-2"
           checked={isOn}
           onChange={(event) => onChange(event.target.checked)}
         />
