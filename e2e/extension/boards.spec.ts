@@ -59,6 +59,16 @@ test('deleting a board can keep its clips', async ({ panel, phone }) => {
   await expect.poll(phone.clips).toMatchObject([{ board: null }])
 })
 
+test('deleting a board with its clips says how many went', async ({ panel, phone }) => {
+  await phone.clip({ boardId: await phone.library.boards.add({ name: 'Thesis', color: SKY }) })
+  await panel.getByRole('link', { name: 'Boards' }).click()
+  await button(panel, 'Options for Thesis').click()
+  await button(panel, 'Delete board').click()
+  await button(panel, 'Delete 1 clip too').click()
+
+  await expect(panel.getByText('Board and 1 clip deleted')).toBeVisible()
+})
+
 test('a board moves down while its menu stays open', async ({ panel, phone }) => {
   await phone.library.boards.add({ name: 'Thesis', color: SKY })
   await phone.clip({ boardId: await phone.library.boards.add({ name: 'Exam', color: SKY }) })

@@ -51,7 +51,8 @@ export function useDeleteBoard(showUndo: Toasts['showUndo']): DeleteBoard {
     }
 
     const removed = await library.boards.remove(boardId, choice)
-    showUndo('Board deleted', async () => {
+    const what = clips.length > 0 ? `Board and ${countOf(clips.length, 'clip')}` : 'Board'
+    showUndo(`${what} deleted`, async () => {
       await library.boards.bringBack(removed)
       await bringBackClips(library, clips)
     })
