@@ -25,8 +25,9 @@ test('the page says which range was saved', async ({ youtube }) => {
   await expect(youtube.page.getByRole('alert')).toHaveText('Saved 2:07–2:42')
 })
 
-async function typeBeforeTheCard(context, text) {
-  const youtube = await watch(context, lecture)
+/** Holds back the card's script until the text has been typed on the page. */
+async function typeBeforeTheCard(youtube, text) {
+  const context = youtube.page.context()
   const typed = Promise.withResolvers()
   await context.route(`${EXTENSION}/chunks/card-*`, (route) =>
     typed.promise.then(() => route.continue())
@@ -35,11 +36,10 @@ async function typeBeforeTheCard(context, text) {
   await youtube.page.keyboard.type(text)
   await expect(youtube.note).toHaveCount(0)
   typed.resolve()
-  return youtube
 }
 
-test('words typed before the card appears begin its note', async ({ context, panel: _ }) => {
-  const youtube = await typeBeforeTheCard(context, 'Half a')
+test('words typed before the card appears begin its note', async ({ youtube }) => {
+  await typeBeforeTheCard(youtube, 'Half a')
   await expect(youtube.note).toHaveValue('Half a')
   await expect(youtube.note).toBeFocused()
 
@@ -48,18 +48,15 @@ test('words typed before the card appears begin its note', async ({ context, pan
   await expect(youtube.note).toHaveValue('Half a thought')
 })
 
-test('keys typed before the card appears do not drive the player', async ({
-  context,
-  panel: _
-}) => {
-  const youtube = await typeBeforeTheCard(context, 'k m')
+test('keys typed before the card appears do not drive the player', async ({ youtube }) => {
+  await typeBeforeTheCard(youtube, 'k m')
 
   await expect(youtube.video).toHaveJSProperty('paused', false)
   await expect(youtube.video).toHaveJSProperty('muted', true)
 })
 
-test('Enter before the card appears saves the clip', async ({ context, panel }) => {
-  await typeBeforeTheCard(context, 'Quick one\n')
+test('Enter before the card appears saves the clip', async ({ youtube, panel }) => {
+  await typeBeforeTheCard(youtube, 'Quick one\n')
 
   await expect(rowsOf(panel)).toContainText('Quick one')
 })
@@ -115,9 +112,8 @@ test('a card that is open when full screen begins stays usable', async ({ youtub
 
 test('a moment whose tab was closed comes back on the next watch page', async ({
   context,
-  panel: _
+  youtube: first
 }) => {
-  const first = await watch(context, lecture)
   await first.pressPin()
   await first.note.fill('Do not lose this')
   await first.page.close()
@@ -127,8 +123,10 @@ test('a moment whose tab was closed comes back on the next watch page', async ({
   await expect(second.note).toHaveValue('Do not lose this')
 })
 
-test('a note typed in one window shows on the card in another', async ({ context, panel: _ }) => {
-  const first = await watch(context, lecture)
+test('a note typed in one window shows on the card in another', async ({
+  context,
+  youtube: first
+}) => {
   await first.pressPin()
   await first.note.fill('Begun here')
   await first.video.click()

@@ -3,11 +3,12 @@ import { lecture, watch, workshop } from './support/youtube.ts'
 
 test('clips at 1:00 and 5:00 of ten minutes are marked at 10% and 50%', async ({
   context,
-  panel: _,
+  panel,
   phone
 }) => {
   await phone.clip({ startMs: 300_000 })
   await phone.clip({ startMs: 60_000 })
+  await expect(rowsOf(panel)).toHaveCount(2)
   const { page } = await watch(context, lecture)
 
   const marks = page.locator('.ytp-progress-bar .cuepin-mark')
@@ -45,10 +46,12 @@ test('the panel follows the page to the next video', async ({ youtube, panel, ph
 
 test("opening a video gives its link and upload date to the phone's clips of it", async ({
   context,
-  panel: _,
+  panel,
   phone
 }) => {
   await phone.clip({ video: { ...lecture, youtubeVideoId: null, uploadedOn: null } })
+  await expect(rowsOf(panel)).toContainText('Link missing')
+
   await watch(context, lecture)
 
   await expect.poll(phone.clips).toMatchObject([{ video: lecture }])

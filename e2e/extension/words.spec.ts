@@ -88,6 +88,16 @@ test('after a no, YouTube is not asked', async ({ context, panel, youtubeApi }) 
   expect(youtubeApi.requests).toEqual([])
 })
 
+test('a no can be taken back where the words are missing', async ({ context, panel }) => {
+  await answerQuestion(panel, 'No thanks')
+  await clipAndOpen(context, panel)
+
+  await button(panel, 'Turn on').click()
+  await button(panel, 'Yes, ask YouTube').click()
+
+  await expect(wordsIn(panel)).toContainText(SAID)
+})
+
 test('a subtitle file gives a clip its words', async ({ panel, phone }, testInfo) => {
   const path = testInfo.outputPath('talk.srt')
   writeFileSync(path, SRT)
