@@ -106,7 +106,7 @@ test('deleting a board can take its clips with it', async () => {
   await chooseFromMenu(/Delete board/)
   await press('Delete 3 clips too')
 
-  await screen.findByText('Board deleted')
+  await screen.findByText('Board and 3 clips deleted')
   expect(await library.clips.list({})).toMatchObject([{ video: { title: 'Baking' } }])
 })
 

@@ -105,6 +105,17 @@ test('the Library counts videos without a link, not clips', async () => {
   expect(await screen.findByText('2 videos need a link')).toBeVisible()
 })
 
+test('Find links can take back a no to the question', async () => {
+  const { session } = await openUnlinked({ route: '/', youtube: null })
+  await act(() => session.store.getState().account.youtube.setConsent(false))
+
+  await press('Find links')
+  await press('Turn on')
+  await press('Yes, ask YouTube')
+
+  expect(await screen.findByText('Same title and channel')).toBeVisible()
+})
+
 test('Find links walks through the videos, and leaves a skipped one alone', async () => {
   const { links } = await openUnlinked({ titles: ['Sourdough', 'Entropy'], route: '/' })
 

@@ -4,7 +4,6 @@ import {
   LIBRARY_VIEWS,
   LIST_LABELS,
   queryOf,
-  SHOW_ALL,
   useClipList,
   useFilterChips,
   useVideoList,
@@ -97,7 +96,7 @@ function Clips({ query, selection, onFilter }: ViewProps & { selection: Selectio
           <LibraryBanners />
         )
       }
-      empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
+      empty={<NoClips query={list.query} onFilter={onFilter} />}
     />
   )
 }
@@ -110,7 +109,7 @@ function Videos({ query, onFilter }: ViewProps): ReactNode {
       list={list}
       renderRow={(listed) => <VideoRow listed={listed} search={list.query.search} />}
       header={isFiltered(list.query) ? null : <LibraryBanners />}
-      empty={<NoClips query={list.query} onShowAll={() => onFilter(SHOW_ALL)} />}
+      empty={<NoClips query={list.query} onFilter={onFilter} />}
     />
   )
 }

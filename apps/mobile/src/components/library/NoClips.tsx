@@ -1,27 +1,37 @@
 import {
+  describeNoMatches,
   LIST_LABELS,
   NO_CLIPS_ON_BOARD,
   NO_CLIPS_YET,
-  NO_MATCHES,
-  useFirstSync
+  SHOW_ALL,
+  useBoards,
+  useFirstSync,
+  type Filters
 } from '@cuepin/features'
 import type { ClipQuery } from '@cuepin/library'
 import type { ReactNode } from 'react'
-import { BlankState, Button, LoadingState, Text } from '@/components/ui'
+import { BlankState, Button, LoadingState, Text, type ButtonProps } from '@/components/ui'
 import { useBubbleHint } from '@/hooks/useBubbleHint'
 
 interface NoClipsProps {
   query: ClipQuery
-  onShowAll: () => void
+  onFilter: (filters: Partial<Filters>) => void
 }
 
 /** Says why the Library's list is empty. */
-export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
+export function NoClips({ query, onFilter }: NoClipsProps): ReactNode {
   const firstSync = useFirstSync()
-  const showAll = { label: LIST_LABELS.showAll, variant: 'secondary', onPress: onShowAll } as const
+  const { data: boards = [] } = useBoards()
+
+  function filterButton(label: string, filters: Partial<Filters>): ButtonProps {
+    return { label, variant: 'secondary', onPress: () => onFilter(filters) }
+  }
 
   if (query.search || query.tag) {
-    return <BlankState icon="search" {...NO_MATCHES} action={showAll} />
+    const { action, ...wording } = describeNoMatches(query, boards)
+    return (
+      <BlankState icon="search" {...wording} action={filterButton(action.label, action.filters)} />
+    )
   }
   if (query.boardId) {
     return (
@@ -29,7 +39,7 @@ export function NoClips({ query, onShowAll }: NoClipsProps): ReactNode {
         icon="folder"
         title={NO_CLIPS_ON_BOARD}
         message="Hold a clip in the list and choose Move to change its board."
-        action={showAll}
+        action={filterButton(LIST_LABELS.showAll, SHOW_ALL)}
       />
     )
   }

@@ -64,6 +64,16 @@ test('a search with no match offers the way back to all clips', async () => {
   await expectTitles(['Cosmology', 'Algebra', 'Baking'])
 })
 
+test('a search that a board narrows to nothing offers to search all clips', async () => {
+  await openApp({ seed })
+  await press('Show Thesis')
+  await fill('Search clips', 'baking')
+
+  await press('Search all clips')
+
+  await expectTitles(['Baking'])
+})
+
 test('Play all plays what the search found', async () => {
   await openApp({ seed })
   await fill('Search clips', 'baking')

@@ -3,7 +3,7 @@ import { addClip } from '@test/clips'
 import { advanceTime, fill, findButton, press } from '@test/controls'
 import { failingWith, hanging } from '@test/fakeYouTube'
 import { openApp } from '@test/openApp'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor, within } from '@testing-library/react-native'
 
 const PASSAGE = { youtubeVideoId: 'entropy0001', startMs: 60_000, endMs: 90_000 }
 const READY = {
@@ -164,9 +164,10 @@ test('Summarize fails without asking the server while YouTube blocks the words',
 })
 
 test('a clip that is known to have no words offers to paste them', async () => {
-  await openClip({ youtube: { captions: failingWith('no-captions') } })
+  const { user } = await openClip({ youtube: { captions: failingWith('no-captions') } })
+  const besideHint = within((await screen.findByText('A summary needs the spoken words')).parent)
 
-  await press('Paste the words')
+  await user.press(besideHint.getByRole('button', { name: 'Paste words' }))
   await fill('What is said in this clip', 'Heat flows.')
   await press('Save words')
 

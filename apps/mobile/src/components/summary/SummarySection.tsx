@@ -1,10 +1,6 @@
 import type { FullClip } from '@cuepin/core'
-import {
-  PASTE_THE_WORDS,
-  useSummary,
-  WHAT_A_SUMMARY_SENDS,
-  type SummaryStatus
-} from '@cuepin/features/summaries'
+import { useSummary, WHAT_A_SUMMARY_SENDS, type SummaryStatus } from '@cuepin/features/summaries'
+import { PASTE_WORDS } from '@cuepin/features/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Banner, Button, Card, Section, Text, type Tone } from '@/components/ui'
@@ -57,7 +53,7 @@ export function SummarySection({ clip, hasUnsavedTimes }: SummarySectionProps): 
         <View className="flex-row items-center gap-3">
           {summary.needsPastedWords ? (
             <Button
-              label={PASTE_THE_WORDS}
+              label={PASTE_WORDS}
               icon="clipboard"
               variant="secondary"
               onPress={() => setIsPasting(true)}
