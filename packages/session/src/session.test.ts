@@ -160,6 +160,16 @@ describe('a library whose sign-in has ended', () => {
   })
 })
 
+test('a deletion that the server has confirmed is said to be done', async () => {
+  const app = await device.signedIn()
+  await app.deleteAccount()
+
+  expect(app.state()).toMatchObject({
+    notice: 'This account has been deleted.',
+    offersRetry: false
+  })
+})
+
 describe('a deletion that the server has not confirmed', () => {
   async function waitingToDelete() {
     const app = await device.signedIn()

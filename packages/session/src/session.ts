@@ -12,6 +12,7 @@ import { createSignIn, credentialsSchema, type Credentials, type SignInReturn } 
 import { createStoredLibraries, type StoredLibrary } from './storedLibraries.ts'
 
 const DELETION_RETRY_MS = 10_000
+const DELETION_DONE = 'This account has been deleted.'
 const ENDED_BEFORE_DELETION =
   'Your account was not deleted, because your sign-in had ended. Sign in to delete it.'
 const ERASED_HERE_ONLY =
@@ -153,7 +154,7 @@ export function createSession(services: SessionServices): Session {
     if (!deleting || !isIn('deleting')) return
     try {
       await connect(deleting).account.remove()
-      await ifStillCurrent(deleting, () => endSignIn('erase', null))
+      await ifStillCurrent(deleting, () => endSignIn('erase', DELETION_DONE))
     } catch (error) {
       if (!isIn('deleting')) return
       store.setState({ notice: describeError(error) })
