@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { Button, Text } from './'
+import { Button } from './Button'
+import { Text } from './Text'
 
 const FOLDED_LINES = 6
 
