@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native'
 import { addBoard } from '@test/clips'
 import { findButton, press } from '@test/controls'
 import { openApp, restartApp, signIn } from '@test/openApp'
+import { act, screen } from '@testing-library/react-native'
+
 const welcome = () => findButton('Sign in / Create account')
 
 function openSettings({ isOnline }) {
@@ -72,6 +73,14 @@ describe('deleting the account', () => {
     expect(await app.server.rows('clips')).toEqual([])
     expect(await app.server.rows('boards')).toEqual([])
     expect(app.phone.databases.size).toBe(0)
+  })
+
+  test('says that it is done', async () => {
+    await openSettings({ isOnline: true })
+
+    await deleteAccount()
+
+    expect(await screen.findByText('This account has been deleted.')).toBeVisible()
   })
 
   test('erases nothing on Cancel', async () => {
