@@ -1,6 +1,5 @@
 export type { EdgeLine } from './edgeLines.ts'
 export * from './noteFormats.ts'
-export * from './playerProblem.ts'
 export * from './typedRange.ts'
 export * from './useClipForm.ts'
 export * from './useClipPlace.ts'

@@ -8,8 +8,6 @@ export const RANGE_EDGES = [
   { edge: 'endMs', label: 'End' }
 ] as const
 
-export const STEP_SIZES_MS = [100, 1000, 5000]
-
 interface RangeFieldsOptions {
   texts: RangeTexts
   onChange: (edge: RangeEdge, text: string) => void
