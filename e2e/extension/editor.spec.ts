@@ -1,7 +1,7 @@
 import { noteFromText } from '@cuepin/core'
 import { pasteHtml, TABLE } from '../support/paste.ts'
 import { NOTE_WITH_EVERYTHING } from '../webviews/noteWithEverything.ts'
-import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { button, clickTwiceAtOnce, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture } from './support/youtube.ts'
 
 const field = (page, name) => page.getByRole('textbox', { name })
@@ -147,6 +147,22 @@ test('a summary asked for here reaches the phone too', async ({ panel, phone }) 
   await expect(button(panel, 'Regenerate')).toBeVisible()
   const [{ summary }] = await phone.clips()
   await expect(panel.getByRole('region', { name: 'Summary' })).toContainText(summary.text)
+})
+
+test('two clicks on Summarize send one request', async ({ context, panel, phone }) => {
+  await phone.library.transcripts.paste(lecture.youtubeVideoId, '1:00 Heat flows.')
+  await phone.clip()
+  await rowsOf(panel).click()
+  await expect(button(panel, 'Summarize')).toBeEnabled()
+  const requests = []
+  context.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().includes('summar')) requests.push(request)
+  })
+
+  await clickTwiceAtOnce(button(panel, 'Summarize'))
+
+  await button(panel, 'Regenerate').waitFor()
+  expect(requests).toHaveLength(1)
 })
 
 test('an upload date is read as it is typed', async ({ panel, phone }) => {

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs'
 import { chooseFileWith } from './support/files.ts'
-import { button, expect, rowsOf, test } from './support/fixtures.ts'
+import { button, clickTwiceAtOnce, expect, rowsOf, test } from './support/fixtures.ts'
 import { lecture } from './support/youtube.ts'
 
 const LINK = `https://youtu.be/${lecture.youtubeVideoId}`
@@ -23,6 +23,15 @@ test("Add Clip makes a clip at its link's time", async ({ panel }) => {
   await button(panel, 'Save').click()
 
   await expect(rowsOf(panel)).toContainText(['1:30–2:00'])
+})
+
+test('two clicks on Save make one clip', async ({ panel }) => {
+  await button(panel, 'Add a clip').click()
+  await panel.getByLabel('Video link').fill(LINK)
+
+  await clickTwiceAtOnce(button(panel, 'Save'))
+
+  await expect(rowsOf(panel)).toHaveCount(1)
 })
 
 test('a list pasted into Add Clip is imported, and reaches the phone', async ({ panel, phone }) => {

@@ -80,3 +80,11 @@ async function openPhone(server) {
 
 export const rowsOf = (page) => page.getByRole('list', { name: 'Clips' }).getByRole('listitem')
 export const button = (within, name) => within.getByRole('button', { name, exact: true })
+
+/** Two clicks with no time between them for the page to draw, as on a busy computer. */
+export function clickTwiceAtOnce(locator) {
+  return locator.evaluate((element) => {
+    element.click()
+    element.click()
+  })
+}

@@ -9,7 +9,7 @@ import {
   UNKNOWN_VIDEO,
   type LookUpTitle
 } from '@cuepin/core'
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import type { DraftFields } from '../drafts/draftKinds.ts'
@@ -51,11 +51,13 @@ export interface NewClipForm {
   clear: () => void
 }
 
+const SAVE_KEY = ['addClip']
 const BLANK: NewClipFields = { link: '', title: '', channel: '', note: '', boardId: null }
 
 export function useNewClipForm(options: NewClipOptions): NewClipForm {
   const { given, sharedVideoId = '', lookUpTitle, onList, onError } = options
   const { library } = useAccount()
+  const queryClient = useQueryClient()
   const draft = useDraft('newClip', sharedVideoId, { ...BLANK, ...given })
   const { values, change } = draft
   const source = sharedVideoId ? 'share' : 'manual'
@@ -71,7 +73,7 @@ export function useNewClipForm(options: NewClipOptions): NewClipForm {
     link: fields.link || hasTriedToSave ? video.problem : null,
     note: noteProblem(note)
   }
-  const saving = useMutation({ mutationFn: library.clips.add, onError })
+  const saving = useMutation({ mutationKey: SAVE_KEY, mutationFn: library.clips.add, onError })
 
   function offerAsList(text: string): boolean {
     if (!holdsClipList(text)) return false
@@ -83,6 +85,8 @@ export function useNewClipForm(options: NewClipOptions): NewClipForm {
   function save(onSaved: () => void): boolean {
     setHasTriedToSave(true)
     if (!video.link || !times.range || problems.note) return false
+    // A second tap can arrive before `isBusy` has disabled the button.
+    if (queryClient.isMutating({ mutationKey: SAVE_KEY }) > 0) return true
 
     const { boardId } = fields
     const { title, channel } = video.facts.title ? video.facts : fields

@@ -61,6 +61,11 @@ export function useSummaryRequest(clip: FullClip): SummaryRequest {
     }
   })
 
+  function send(): void {
+    // A second tap can arrive before `isSending` has disabled the button.
+    if (queryClient.isMutating({ mutationKey: summaryKey }) === 0) request.mutate()
+  }
+
   const summary = laterOf(clip.summary, poll.data)
   const pollError = summary?.status === 'requested' ? poll.error : null
   const isOverLimit = hasCode(request.error, SUMMARY_LIMIT.code)
@@ -71,7 +76,7 @@ export function useSummaryRequest(clip: FullClip): SummaryRequest {
     error: isOverLimit || foundNoWords ? null : (request.error ?? pollError),
     foundNoWords,
     remainingToday: allowance.data?.remainingToday,
-    send: () => request.mutate()
+    send
   }
 }
 
