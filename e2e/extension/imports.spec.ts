@@ -34,6 +34,18 @@ test('two clicks on Save make one clip', async ({ panel }) => {
   await expect(rowsOf(panel)).toHaveCount(1)
 })
 
+test('Add Clip shows a video under the title that the person gave it', async ({ panel, phone }) => {
+  await phone.clip()
+  await phone.library.videos.correct(lecture.youtubeVideoId, { title: 'Lecture 8' })
+  await phone.library.sync.run()
+  await expect(rowsOf(panel)).toContainText('Lecture 8')
+
+  await button(panel, 'Add a clip').click()
+  await panel.getByLabel('Video link').fill(LINK)
+
+  await expect(panel.getByRole('region', { name: 'Add clip' })).toContainText('Lecture 8')
+})
+
 test('a list pasted into Add Clip is imported, and reaches the phone', async ({ panel, phone }) => {
   await importTwoClips(panel)
 

@@ -89,7 +89,7 @@ export function useNewClipForm(options: NewClipOptions): NewClipForm {
     if (queryClient.isMutating({ mutationKey: SAVE_KEY }) > 0) return true
 
     const { boardId } = fields
-    const { title, channel } = video.facts.title ? video.facts : fields
+    const { title, channel } = video.youtubeFacts.title ? video.youtubeFacts : fields
     const facts = { ...UNKNOWN_VIDEO, youtubeVideoId: video.link.videoId, title, channel }
     saving.mutate({ ...times.range, video: facts, note, boardId, source }, { onSuccess: onSaved })
     return true

@@ -10,14 +10,17 @@ import {
 import type { Library } from '@cuepin/library'
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export interface LinkedVideo {
   link: VideoLink | null
   /** Why the text is not a video's link. */
   problem: string | null
   isLookingUp: boolean
-  /** What the library or YouTube knows of the video. */
+  /** What to show of the video. It has the title and channel that the Library shows. */
   facts: VideoFacts
+  /** What to save with a clip. It leaves out the person's edits, so that those can be undone. */
+  youtubeFacts: VideoFacts
 }
 
 export function useLinkedVideo(text: string, lookUpTitle: LookUpTitle): LinkedVideo {
@@ -29,12 +32,19 @@ export function useLinkedVideo(text: string, lookUpTitle: LookUpTitle): LinkedVi
     queryFn: link ? () => findFacts(link.videoId, library, lookUpTitle) : skipToken,
     staleTime: Infinity
   })
+  const { data: inLibrary } = useLibraryQuery(['video', link?.videoId], async ({ videos }) =>
+    link ? videos.get(link.videoId) : null
+  )
+
+  const youtubeFacts = lookUp.data ?? UNKNOWN_VIDEO
+  const { title, channel } = youtubeFacts.title && inLibrary?.title ? inLibrary : youtubeFacts
 
   return {
     link,
     problem,
     isLookingUp: lookUp.isLoading,
-    facts: lookUp.data ?? UNKNOWN_VIDEO
+    facts: { ...youtubeFacts, title, channel },
+    youtubeFacts
   }
 }
 
