@@ -31,3 +31,7 @@ test('one click sorts the board by title', async ({ panel }) => {
 
   await expect(rowsOf(panel)).toContainText(['Entropy', 'Optics', 'Tides'])
 })
+
+test('the screen names its board', async ({ panel }) => {
+  await expect(panel.getByRole('region', { name: 'Reorder clips' })).toContainText('Thesis')
+})

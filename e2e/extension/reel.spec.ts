@@ -84,6 +84,12 @@ test('Previous plays the clip before', async ({ context, panel, phone }) => {
   await expect.poll(youtube.seconds).toBeLessThan(300)
 })
 
+test('Up next tells clips apart by their notes', async ({ context, panel, phone }) => {
+  await playAll({ context, panel, phone }, [firstPoint, secondPoint])
+
+  await expect(panel.getByRole('region', { name: 'Up next' })).toContainText('Second point')
+})
+
 test('the note shown is that of the clip that is playing', async ({ context, panel, phone }) => {
   await playAll({ context, panel, phone }, [firstPoint, secondPoint])
 

@@ -1,5 +1,5 @@
 import { formatRange, noteText, onOneLine, videoTitle } from '@cuepin/core'
-import { useClip } from '@cuepin/features'
+import { useBoards, useClip } from '@cuepin/features'
 import { NOTHING_TO_ORDER, useClipOrder, type ClipOrder } from '@cuepin/features/boards'
 import { joinClasses } from '@cuepin/theme'
 import { ArrowDown, ArrowUp, Folder, GripVertical } from 'lucide-react'
@@ -21,10 +21,11 @@ import {
 export function ClipOrderScreen(): ReactNode {
   const navigate = useNavigate()
   const { boardId = '' } = useParams()
+  const board = useBoards().data?.find(({ id }) => id === boardId)
   const order = useClipOrder(boardId, showUndo)
 
   return (
-    <Screen title="Reorder clips" onBack={() => void navigate(-1)}>
+    <Screen title="Reorder clips" subtitle={board?.name} onBack={() => void navigate(-1)}>
       {order.progress ? (
         <ProgressCard {...order.progress} />
       ) : (

@@ -1,3 +1,4 @@
+import { excerptOf } from '@cuepin/features'
 import { REEL_ENDINGS, reelQuery, useReel, useSkippedClips, type Reel } from '@cuepin/features/reel'
 import {
   CircleSlash,
@@ -11,6 +12,7 @@ import {
 import type { ReactNode } from 'react'
 import { useLocation, useNavigate, useSearchParams } from 'react-router'
 import { ClipHeadline } from '@/components/library/ClipHeadline'
+import { ExcerptLine } from '@/components/library/ClipRow'
 import { NoteView } from '@/components/note/NoteEditor'
 import {
   Banner,
@@ -116,10 +118,11 @@ function UpNext({ reel }: { reel: Reel }): ReactNode {
         <button
           key={clip.id}
           type="button"
-          className="rounded-lg border bg-card p-3 hover:bg-raised"
+          className="flex flex-col gap-2 rounded-lg border bg-card p-3 hover:bg-raised"
           onClick={() => reel.jumpTo(clip.id)}
         >
           <ClipHeadline clip={clip} />
+          <ExcerptLine {...excerptOf(clip, '')} search="" />
         </button>
       ))}
     </Section>

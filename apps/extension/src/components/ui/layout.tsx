@@ -10,16 +10,20 @@ interface Titled {
 }
 
 interface TitleBarProps extends Omit<Titled, 'children'> {
+  subtitle?: string
   onBack?: () => void
 }
 
-export function TitleBar({ title, actions, onBack }: TitleBarProps): ReactNode {
+export function TitleBar({ title, subtitle, actions, onBack }: TitleBarProps): ReactNode {
   return (
     <header className="mx-auto flex h-header w-full max-w-2xl shrink-0 items-center gap-1 px-card">
       {onBack && (
         <IconButton autoFocus icon={ChevronLeft} label="Back" className="-ml-2" onClick={onBack} />
       )}
-      <h1 className="flex-1 truncate text-header font-bold">{title}</h1>
+      <div className="min-w-0 flex-1">
+        <h1 className="truncate text-header font-bold">{title}</h1>
+        {subtitle && <p className="users-text truncate text-meta text-quiet">{subtitle}</p>}
+      </div>
       {actions}
     </header>
   )
