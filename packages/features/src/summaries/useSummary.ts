@@ -23,8 +23,6 @@ import { useSummaryRequest, type SummaryRequest } from './useSummaryRequest.ts'
 export const WHAT_A_SUMMARY_SENDS =
   'The server sends the spoken words to its AI model, and never your note.'
 
-export const PASTE_THE_WORDS = 'Paste the words'
-
 const LABELS = {
   none: { statusLabel: null, buttonLabel: 'Summarize' },
   requested: { statusLabel: 'Requested', buttonLabel: 'Summarizing…' },
