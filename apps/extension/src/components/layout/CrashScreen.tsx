@@ -1,4 +1,4 @@
-import { describeError, errorDetails, logError } from '@cuepin/core'
+import { errorDetails, logError } from '@cuepin/core'
 import { ERROR_TITLES } from '@cuepin/features'
 import { TriangleAlert } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
@@ -19,7 +19,11 @@ export function CrashScreen(): ReactNode {
 
   return (
     <main className="flex h-dvh">
-      <BlankState icon={TriangleAlert} title={ERROR_TITLES.crashed} message={describeError(error)}>
+      <BlankState
+        icon={TriangleAlert}
+        title={ERROR_TITLES.crashed}
+        message="Your saved clips are safe in this browser."
+      >
         <Button onClick={() => location.replace(location.pathname)}>Try again</Button>
         <Button variant="plain" onClick={copyDetails}>
           {isCopied ? 'Details copied' : 'Copy details'}
