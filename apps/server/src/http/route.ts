@@ -47,12 +47,12 @@ export type Route = Contract &
     | { access: 'public'; answer: (request: Request) => Promise<unknown> }
   )
 
-/** A route for a signed-in device. `handle` gives the reply, or a Buffer that holds it as JSON. */
+/** A route for a signed-in device. */
 export function route<Params, Query, Body, Reply = void>({
   handle,
   ...contract
 }: Contract<Params, Query, Body, Reply> & {
-  handle: (input: Input<Params, Query, Body> & Caller) => Promise<NoInfer<Reply> | Buffer>
+  handle: (input: Input<Params, Query, Body> & Caller) => Promise<NoInfer<Reply>>
 }): Route {
   return {
     ...contract,
