@@ -2,7 +2,7 @@ import { join } from 'node:path'
 import { runEntry } from '@cuepin/server/test/serverProcess'
 import { createTestDatabase } from '@cuepin/server/test/testDatabase'
 import { beginSignIn } from '@cuepin/server/test/signInVisit'
-import { call } from '@cuepin/server/test/useServer'
+import { call } from '@cuepin/server/test/serverFixtures'
 import { expect, onTestFinished, test } from 'vitest'
 import { TEST_LOGIN } from './testLogin.ts'
 

@@ -1,5 +1,5 @@
 import { endsPastVideo } from '@cuepin/core'
-import { serverForFile } from '@cuepin/server/test/useServer'
+import { serverForFile } from '@cuepin/server/test/serverFixtures'
 import { describe, expect, onTestFinished, test } from 'vitest'
 import { sync } from '../sync/support/device.ts'
 import { lava, openLinkingDevice, tides } from './support.ts'

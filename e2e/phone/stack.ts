@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createServer, type AddressInfo } from 'node:net'
 import { join } from 'node:path'
-import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
+import { standInSummarizer } from '@cuepin/dev/server/standInSummarizer'
 import { startTestServer, type TestServer } from '@cuepin/server/test/testServer'
 import { expect } from '@playwright/test'
 

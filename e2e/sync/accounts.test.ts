@@ -1,5 +1,5 @@
 import { newAddress } from '@cuepin/server/test/signInVisit'
-import { serverForFile } from '@cuepin/server/test/useServer'
+import { serverForFile } from '@cuepin/server/test/serverFixtures'
 import { expect, test } from 'vitest'
 import { installApp } from './support/app.ts'
 

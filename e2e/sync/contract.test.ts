@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { noteText, SYNC_LIMITS, deletionOf, type SyncApi } from '@cuepin/core'
 import { createMemorySyncApi } from '@cuepin/dev/memorySyncApi'
-import { serverForFile } from '@cuepin/server/test/useServer'
+import { serverForFile } from '@cuepin/server/test/serverFixtures'
 import { range, sortBy } from 'es-toolkit'
 import { beforeEach, describe, expect, test } from 'vitest'
 import {

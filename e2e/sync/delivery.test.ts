@@ -1,7 +1,7 @@
 import { SYNC_LIMITS } from '@cuepin/core'
 import { NO_BOARD } from '@cuepin/library'
 import { withUserLock } from '@cuepin/server/account/userLock'
-import { writeRows } from '@cuepin/server/sync/libraryRows'
+import { storeOwnRows } from '@cuepin/server/sync/libraryRows'
 import { range } from 'es-toolkit'
 import { expect, test, vi } from 'vitest'
 import { DAY_MS, openDevice, sync } from './support/device.ts'
@@ -32,7 +32,7 @@ test("the server's own change reaches a device, though `updatedAt` has not moved
   const { phone, id, server, user } = await twoDevices()
   for (const text of ['Rough captions', 'Better captions']) {
     await withUserLock(server.db, user.id, (tx) =>
-      writeRows(tx, user.id, 'spokenWords', [words(id, { text }).payload])
+      storeOwnRows(tx, user.id, 'spokenWords', [words(id, { text }).payload])
     )
     await sync(phone)
   }

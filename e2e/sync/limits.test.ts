@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { MAX_SPOKEN_WORDS_LENGTH, SYNC_LIMITS, deletionOf } from '@cuepin/core'
-import { serverForFile } from '@cuepin/server/test/useServer'
+import { serverForFile } from '@cuepin/server/test/serverFixtures'
 import { chunk, range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { clip, edited, pullPages, words } from './support/rows.ts'

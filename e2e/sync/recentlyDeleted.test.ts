@@ -1,7 +1,7 @@
 import { noteText } from '@cuepin/core'
 import { withUserLock } from '@cuepin/server/account/userLock'
 import { eraseExpiredDeletions } from '@cuepin/server/sync/deletedClips'
-import { writeRows } from '@cuepin/server/sync/libraryRows'
+import { storeOwnRows } from '@cuepin/server/sync/libraryRows'
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { DAY_MS, sync } from './support/device.ts'
@@ -68,7 +68,7 @@ test('restoring its own deletion is not reported to a device as overruled', asyn
 test('a summary that was on request is not left waiting when its clip is restored', async () => {
   const { phone, id, server, user } = await twoDevices()
   const { payload } = summary(id, { status: 'requested' })
-  await withUserLock(server.db, user.id, (tx) => writeRows(tx, user.id, 'summaries', [payload]))
+  await withUserLock(server.db, user.id, (tx) => storeOwnRows(tx, user.id, 'summaries', [payload]))
   const deleted = await phone.library.clips.remove([id])
   await phone.flush()
   await phone.library.clips.bringBack(deleted)

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises'
 import express from 'express'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { call, serverForFile } from '../test/useServer.ts'
+import { call, serverForFile } from '../test/serverFixtures.ts'
 import { createApiRouter } from './apiRouter.ts'
 import { listen } from './http/listen.ts'
 import { route } from './http/route.ts'

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { SYNC_LIMITS } from '@cuepin/core'
 import { expect, test } from 'vitest'
 import { beginSignIn } from '../test/signInVisit.ts'
-import { call, serverForFile } from '../test/useServer.ts'
+import { call, serverForFile } from '../test/serverFixtures.ts'
 
 const server = await serverForFile()
 const { token } = await server.signIn()

@@ -2,7 +2,7 @@ import { ACCOUNT_DELETED } from '@cuepin/core'
 import { expect, test } from 'vitest'
 import { allRows, passTime } from '../test/databaseState.ts'
 import { awaitingCode } from '../test/signInVisit.ts'
-import { serverForTest } from '../test/useServer.ts'
+import { serverForTest } from '../test/serverFixtures.ts'
 import { clearExpired } from './cleanUp.ts'
 
 async function tablesWithRowsAfter(interval) {

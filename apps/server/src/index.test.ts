@@ -7,7 +7,7 @@ import { startServerProcess } from '../test/serverProcess.ts'
 import { beginSignIn } from '../test/signInVisit.ts'
 import { startSmtpServer } from '../test/smtpServer.ts'
 import { createTestDatabase } from '../test/testDatabase.ts'
-import { call, serverForFile } from '../test/useServer.ts'
+import { call, serverForFile } from '../test/serverFixtures.ts'
 
 // A second copy on the same database, through which the tests sign in and take locks.
 const copy = await serverForFile()

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { expect, test } from 'vitest'
-import { call, serverForFile } from '../test/useServer.ts'
+import { call, serverForFile } from '../test/serverFixtures.ts'
 import { createLog } from './log.ts'
 
 const server = await serverForFile()

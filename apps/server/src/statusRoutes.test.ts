@@ -4,7 +4,7 @@ import pg from 'pg'
 import { expect, onTestFinished, test } from 'vitest'
 import { createFakeSummarizer } from '../test/fakeSummarizer.ts'
 import { createTestDatabase } from '../test/testDatabase.ts'
-import { call, serverForTest } from '../test/useServer.ts'
+import { call, serverForTest } from '../test/serverFixtures.ts'
 
 /** A server whose PostgreSQL keeps its connections open, but answers nothing until `thaw`. */
 async function serverWithFrozenDatabase() {

@@ -1,4 +1,4 @@
-import { serverForFile } from '@cuepin/server/test/useServer'
+import { serverForFile } from '@cuepin/server/test/serverFixtures'
 import { beforeEach, vi } from 'vitest'
 import { openDevice, sync } from './device.ts'
 

@@ -10,7 +10,7 @@ import { migrate } from './database/migrations.ts'
 import { createDeviceValues, type DeviceValues } from './deviceValues.ts'
 import { openDraftStore, type DraftStore } from './drafts.ts'
 import { createSettings, type AccountSettings } from './settings.ts'
-import { createStore, type Store } from './store.ts'
+import { createLibraryContext, type LibraryContext } from './context.ts'
 import type { Remote } from './sync/remote.ts'
 import { createSync, type Sync } from './sync/sync.ts'
 import { fillDerivedColumns } from './videos/derivedColumns.ts'
@@ -43,7 +43,7 @@ export interface Library {
   backups: Backups
   sync: Sync
   /** Calls the listener after each change, whether the person made it or sync brought it. */
-  subscribe: Store['subscribe']
+  subscribe: LibraryContext['subscribe']
   close: () => Promise<void>
 }
 
@@ -57,30 +57,30 @@ export async function openLibrary({
   const database = createDatabase(sqlite)
   await database.write(migrate)
   await fillDerivedColumns(database)
-  const store = createStore(database, { newId, now })
+  const context = createLibraryContext(database, { newId, now })
   const deviceValues = createDeviceValues(database)
-  const sync = await createSync(store, { api, network })
-  const missingTitles = createMissingTitles(store, network)
+  const sync = await createSync(context, { api, network })
+  const missingTitles = createMissingTitles(context, network)
 
   return {
     clips: {
-      ...createClipReads(store),
-      ...createClipEdits(store),
-      ...createClipLinks(store)
+      ...createClipReads(context),
+      ...createClipEdits(context),
+      ...createClipLinks(context)
     },
-    videos: { ...createVideos(store), ...createVideoList(store) },
+    videos: { ...createVideos(context), ...createVideoList(context) },
     missingTitles,
-    transcripts: createTranscripts(store),
-    youtubeLookups: createYouTubeLookups(store, deviceValues),
-    deletedClips: createDeletedClips(store, api),
-    boards: createBoards(store),
-    settings: createSettings(store),
+    transcripts: createTranscripts(context),
+    youtubeLookups: createYouTubeLookups(context, deviceValues),
+    deletedClips: createDeletedClips(context, api),
+    boards: createBoards(context),
+    settings: createSettings(context),
     deviceValues,
     drafts: await openDraftStore(database),
     unsentNotes: createUnsentNotes(database),
-    backups: createBackups(store),
+    backups: createBackups(context),
     sync,
-    subscribe: store.subscribe,
+    subscribe: context.subscribe,
     close: () => {
       sync.stop()
       missingTitles.stop()

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@cuepin/core'
 import type { Sqlite } from './database/database.ts'
 import { findRow } from './database/rows.ts'
-import type { Store } from './store.ts'
+import type { LibraryContext } from './context.ts'
 
 export type SettingsFields = Partial<Omit<Settings, 'id' | 'updatedAt'>>
 
@@ -10,11 +10,11 @@ export interface AccountSettings {
   edit: (fields: SettingsFields) => Promise<void>
 }
 
-export function createSettings(store: Store): AccountSettings {
+export function createSettings(context: LibraryContext): AccountSettings {
   return {
-    get: () => store.database.read(readSettings),
+    get: () => context.database.read(readSettings),
     edit: (fields) =>
-      store.edit(async ({ sqlite, update }) =>
+      context.edit(async ({ sqlite, update }) =>
         update('settings', [await readSettings(sqlite)], fields)
       )
   }

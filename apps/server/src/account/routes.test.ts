@@ -1,12 +1,12 @@
 import { ACCOUNT_DELETED, upsertOf } from '@cuepin/core'
-import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
+import { standInSummarizer } from '@cuepin/dev/server/standInSummarizer'
 import { createStandInYouTube } from '@cuepin/dev/youtube/standInYouTube'
 import { createYouTube } from '@cuepin/youtube'
 import { expect, test } from 'vitest'
 import { allRows, stallWrites, untilStalled } from '../../test/databaseState.ts'
 import { filledAccount } from '../../test/filledAccount.ts'
 import { awaitingCode } from '../../test/signInVisit.ts'
-import { serverForFile, serverForTest } from '../../test/useServer.ts'
+import { serverForFile, serverForTest } from '../../test/serverFixtures.ts'
 import { hashOf } from '../secrets.ts'
 
 const server = await serverForFile({

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { beginSignIn } from '../../test/signInVisit.ts'
 import { startSmtpServer } from '../../test/smtpServer.ts'
-import { serverForTest } from '../../test/useServer.ts'
+import { serverForTest } from '../../test/serverFixtures.ts'
 import { createSmtpMailer } from './mailer.ts'
 
 const MAIL_FROM = 'Cuepin <cuepin@example.org>'

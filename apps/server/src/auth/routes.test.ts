@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { allRows, passTime } from '../../test/databaseState.ts'
 import { awaitingCode, beginSignIn } from '../../test/signInVisit.ts'
-import { call, serverForFile, serverForTest } from '../../test/useServer.ts'
+import { call, serverForFile, serverForTest } from '../../test/serverFixtures.ts'
 
 const server = await serverForFile()
 const ENDED = { status: 400, code: 'sign-in-ended' }

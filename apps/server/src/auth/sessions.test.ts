@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { passTime } from '../../test/databaseState.ts'
-import { call, serverForFile } from '../../test/useServer.ts'
+import { call, serverForFile } from '../../test/serverFixtures.ts'
 
 const server = await serverForFile()
 const pull = ({ token }) => call(server, 'GET', '/sync/pull?since=0', { token })

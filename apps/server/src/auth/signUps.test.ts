@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { awaitingCode, beginSignIn } from '../../test/signInVisit.ts'
-import { serverForFile, serverForTest } from '../../test/useServer.ts'
+import { serverForFile, serverForTest } from '../../test/serverFixtures.ts'
 
 const server = await serverForFile({ env: { ALLOWED_SIGN_UPS: 'ada@example.org, uni.example' } })
 

@@ -6,7 +6,7 @@ import { promisify } from 'node:util'
 import { withDatabaseName } from '@cuepin/dev/server/localDatabase'
 import { expect, onTestFinished, test } from 'vitest'
 import { createTestDatabase } from '../../test/testDatabase.ts'
-import { call, serverForFile, serverForTest } from '../../test/useServer.ts'
+import { call, serverForFile, serverForTest } from '../../test/serverFixtures.ts'
 
 const run = promisify(execFile)
 const server = await serverForFile()

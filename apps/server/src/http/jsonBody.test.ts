@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit'
 import { expect, onTestFinished, test } from 'vitest'
 import { startServerProcess } from '../../test/serverProcess.ts'
-import { call, serverForFile } from '../../test/useServer.ts'
+import { call, serverForFile } from '../../test/serverFixtures.ts'
 
 const server = await serverForFile()
 const { token } = await server.signIn()

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { deletionOf } from '@cuepin/core'
-import { standInSummarizer } from '@cuepin/dev/youtube/standInSummarizer'
+import { standInSummarizer } from '@cuepin/dev/server/standInSummarizer'
 import { describe, expect, test, vi } from 'vitest'
 import { filledAccount } from '../../test/filledAccount.ts'
-import { call, serverForFile } from '../../test/useServer.ts'
+import { call, serverForFile } from '../../test/serverFixtures.ts'
 
 // These tests walk the document, so they cover a new route from the moment it is declared.
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { passTime } from '../../test/databaseState.ts'
 import { beginSignIn } from '../../test/signInVisit.ts'
-import { call, serverForFile, serverForTest } from '../../test/useServer.ts'
+import { call, serverForFile, serverForTest } from '../../test/serverFixtures.ts'
 
 const env = { REQUESTS_PER_MINUTE: '3', SIGN_IN_REQUESTS_PER_MINUTE: '1' }
 const server = await serverForFile({ env })

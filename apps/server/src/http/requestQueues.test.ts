@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit'
 import { expect, test } from 'vitest'
 import { stallWrites } from '../../test/databaseState.ts'
-import { call, serverForFile } from '../../test/useServer.ts'
+import { call, serverForFile } from '../../test/serverFixtures.ts'
 
 const server = await serverForFile()
 

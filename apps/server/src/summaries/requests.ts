@@ -11,7 +11,7 @@ import {
 } from '@cuepin/core'
 import { withUserLock } from '../account/userLock.ts'
 import type { Database } from '../database/database.ts'
-import { readRows, writeRows } from '../sync/libraryRows.ts'
+import { readRows, storeOwnRows } from '../sync/libraryRows.ts'
 import type { SummaryContext } from './context.ts'
 import type { SummaryJob } from './jobs.ts'
 import { countSummary, modelCallsToday, uncountSummary } from './limits.ts'
@@ -72,7 +72,7 @@ export function openRequest(
       errorCode: null,
       updatedAt: requestedAt
     }
-    await writeRows(tx, userId, 'summaries', [summary])
+    await storeOwnRows(tx, userId, 'summaries', [summary])
 
     const job = { userId, clipId, requestedAt }
     await jobs.add(tx, 'summarize', job)
@@ -99,7 +99,7 @@ export function closeRequest(db: Database, job: SummaryJob, outcome: Outcome): P
     if (!summary) return
 
     const closed = { ...summary, ...outcome, updatedAt: timeAfter(summary.updatedAt, Date.now()) }
-    await writeRows(tx, job.userId, 'summaries', [parseRow('summaries', closed)])
+    await storeOwnRows(tx, job.userId, 'summaries', [parseRow('summaries', closed)])
     // A failed request is given back to the user. One that was too long is not, because it has
     // used the model's time and would do so again.
     if (outcome.status === 'failed' && outcome.errorCode !== 'too-long') {

@@ -53,7 +53,7 @@ export async function readRows<T extends Table>(
 }
 
 /** Stores the server's own changes as they are given. Call it inside `withUserLock`. */
-export async function writeRows<T extends Table>(
+export async function storeOwnRows<T extends Table>(
   tx: Database,
   userId: string,
   table: T,

@@ -1,7 +1,7 @@
 import type { Row } from '@cuepin/core'
 import { sql } from 'kysely'
 import type { Database } from '../database/database.ts'
-import { readRows, writeRows } from './libraryRows.ts'
+import { readRows, storeOwnRows } from './libraryRows.ts'
 
 /**
  * Blanks the transcripts of those of these videos that have no clip left, not even a restorable one.
@@ -25,7 +25,7 @@ export async function eraseUnusedTranscripts(
   `.execute(tx)
   // With the time 0, any transcript replaces these, even an old one from a backup.
   const blanks = sections.map(({ payload }) => ({ ...payload, lines: '', updatedAt: 0 }))
-  await writeRows(tx, userId, 'transcripts', blanks)
+  await storeOwnRows(tx, userId, 'transcripts', blanks)
 }
 
 async function readYouTubeIds(

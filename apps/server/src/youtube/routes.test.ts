@@ -3,7 +3,7 @@ import { createStandInYouTube } from '@cuepin/dev/youtube/standInYouTube'
 import { createYouTube } from '@cuepin/youtube'
 import { pick } from 'es-toolkit'
 import { expect, test } from 'vitest'
-import { serverForFile, serverForTest } from '../../test/useServer.ts'
+import { serverForFile, serverForTest } from '../../test/serverFixtures.ts'
 import { LOOK_UPS_PER_HOUR } from './routes.ts'
 
 const server = await serverForFile({ youtube: createYouTube(createStandInYouTube().send) })

@@ -4,7 +4,7 @@ import { anotherVideo, awkwardLines, fullClip, lecture } from '../../test/fullCl
 import {
   asHtml,
   asPlainText,
-  citeMoment,
+  citeInText,
   citeVideo,
   quoteClip,
   referenceList
@@ -31,7 +31,7 @@ test.each([
   ],
   ['BibTeX', '\\cite[12:04--13:30]{youtube:Qw8_zX-41aB}']
 ])('%s points at the moment in its own way', (style, expected) => {
-  expect(citeMoment(fullClip(), style)).toBe(expected)
+  expect(citeInText(fullClip(), style)).toBe(expected)
 })
 
 test.each([
@@ -66,13 +66,13 @@ test('a title that ends in a quoted question gets no full stop', () => {
 
 test('a title that ends in a question mark gets no comma in a footnote', () => {
   const clip = fullClip({ video: anotherVideo({ title: 'Why two tides?' }) })
-  expect(citeMoment(clip, 'Chicago')).toContain('"Why two tides?" YouTube')
+  expect(citeInText(clip, 'Chicago')).toContain('"Why two tides?" YouTube')
 })
 
 test.each([
   ['APA 7', '“It is 50% more.” (Ocean Lectures, 2024, 12:04)'],
   ['MLA 9', '“It is 50% more.” ("Tides, part 2" 00:12:04-00:13:30)'],
-  ['Chicago', `“It is 50% more.”\n${citeMoment(fullClip(), 'Chicago')}`],
+  ['Chicago', `“It is 50% more.”\n${citeInText(fullClip(), 'Chicago')}`],
   ['BibTeX', "``It is 50\\% more.'' \\cite[12:04--13:30]{youtube:Qw8_zX-41aB}"]
 ])("a quote in %s ends in that style's in-text form", (style, expected) => {
   expect(quoteClip(fullClip({ spokenWords: { text: 'It is\n50% more.' } }), style)).toBe(expected)

@@ -49,14 +49,14 @@ export function referenceFile(list: StyledText[], style: CitationStyle, title: s
 }
 
 /** The in-text citation or footnote, which points at the clip's time in its video. */
-export function citeMoment(clip: FullClip, style: CitationStyle): string {
+export function citeInText(clip: FullClip, style: CitationStyle): string {
   return STYLES[style].inText(clip.video, clip)
 }
 
 /** The clip's spoken words in quotation marks, followed by its in-text citation. */
 export function quoteClip(clip: FullClip, style: CitationStyle): string {
   const words = onOneLine(clip.spokenWords?.text ?? '')
-  const inText = citeMoment(clip, style)
+  const inText = citeInText(clip, style)
   return STYLES[style].quote?.(words, inText) ?? `“${words}” ${inText}`
 }
 

@@ -1,5 +1,5 @@
 import {
-  citeMoment,
+  citeInText,
   citeVideo,
   type CitationStyle,
   type FullClip,
@@ -31,7 +31,7 @@ export function useCitation(clip: FullClip): Citation {
     chooseStyle,
     parts: [
       { name: NAMES[style].reference, paragraphs: [citeVideo(clip.video, style)] },
-      { name: NAMES[style].moment, paragraphs: [[{ text: citeMoment(clip, style) }]] }
+      { name: NAMES[style].moment, paragraphs: [[{ text: citeInText(clip, style) }]] }
     ],
     hint: describeMissingDetails([clip.video])
   }

@@ -25,7 +25,7 @@ export interface Filters {
 
 type ChangeFilters = (filters: Partial<Filters>) => void
 
-export const FIRST_FILTERS: Filters = { view: 'clips', search: '', sort: 'newest' }
+export const DEFAULT_FILTERS: Filters = { view: 'clips', search: '', sort: 'newest' }
 
 export const SHOW_ALL: Partial<Filters> = { search: '', boardId: undefined, tag: undefined }
 

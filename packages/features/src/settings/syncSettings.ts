@@ -9,7 +9,7 @@ import { useRefusedRows } from '../library/useSyncStatus.ts'
 /** A server that refuses one row may refuse thousands. The rest move up as these are settled. */
 export const REFUSED_SHOWN = 5
 
-export const DISCARD_CHANGE = {
+export const DISCARD_REFUSED_CHANGE = {
   title: 'Discard this change?',
   message: 'The server’s version takes its place. If the server has none, it is deleted.',
   confirmLabel: 'Discard change'

@@ -14,14 +14,14 @@ import { useCitationStyle } from '../exports/useCitationStyle.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import { useLookup } from '../youtube/useLookup.ts'
 import { useConsentQuestion } from '../youtube/useYouTubeConsent.ts'
-import { useTranscriptStatus, type WordsProgress } from './useTranscript.ts'
+import { useTranscriptStatus, type WordsStatus } from './useTranscript.ts'
 
 export const PASTE_WORDS = 'Paste words'
 
 /** The label of the button that calls `keep`. */
 export const WORDS_STILL_FIT = 'They still fit'
 
-export interface SpokenWordsView extends WordsProgress {
+export interface SpokenWordsView extends WordsStatus {
   /** Blank when there are none. */
   text: string
   /** Where the text came from and which range it covers. */
@@ -51,7 +51,7 @@ export function useSpokenWords(clip: FullClip): SpokenWordsView {
   const awaitsTranscript = needsTranscript(clip) && transcript.notice !== null
 
   /** What the words wait for, if anything. */
-  function findAwaited(): WordsProgress | null {
+  function findAwaited(): WordsStatus | null {
     if (awaitsTranscript) return transcript
     return youtubeVideoId || isPasted ? null : link
   }
@@ -93,7 +93,7 @@ function bylineOf(words: SpokenWords, transcriptSource: WordsSource | null): str
 }
 
 /** For a video with no link: whether Cuepin is about to find one, and with it the words. */
-function useLinkProgress(videoId: string): WordsProgress {
+function useLinkProgress(videoId: string): WordsStatus {
   const isOnline = useIsOnline()
   const question = useConsentQuestion()
   const { consent, isDone, problem, lookUpNow } = useLookup(videoId)

@@ -28,7 +28,7 @@ type Stage = keyof typeof NOTICES | 'paused' | 'failed'
 /** The stages in which YouTube's captions may still arrive. */
 const PENDING_STAGES: Stage[] = ['loading', 'unasked', 'offline', 'fetching', 'paused']
 
-export interface WordsProgress {
+export interface WordsStatus {
   /** That the words are on their way, or why they are not. */
   notice: string | null
   isFetching: boolean
@@ -38,7 +38,7 @@ export interface WordsProgress {
   question: ConsentQuestion
 }
 
-export interface TranscriptStatus extends WordsProgress {
+export interface TranscriptStatus extends WordsStatus {
   /** Null while the video has no transcript. */
   source: WordsSource | null
   byline: string | null

@@ -1,7 +1,7 @@
 import type { Backup, RowInput, Table } from '@cuepin/core'
 import { LIST, type Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import {
   previewChunk,
   restoreChunk,
@@ -38,12 +38,12 @@ const IS_BACKED_UP: Record<Table, string> = {
   )`
 }
 
-export function createBackups(store: Store): Backups {
+export function createBackups(context: LibraryContext): Backups {
   return {
-    listIds: (table) => store.database.read((sqlite) => listIds(sqlite, table)),
-    readRows: (table, ids) => store.database.read((sqlite) => readRows(sqlite, table, ids)),
-    previewChunk: (chunk) => store.database.read((sqlite) => previewChunk(sqlite, chunk)),
-    restoreChunk: (chunk, options) => store.edit((tx) => restoreChunk(tx, chunk, options))
+    listIds: (table) => context.database.read((sqlite) => listIds(sqlite, table)),
+    readRows: (table, ids) => context.database.read((sqlite) => readRows(sqlite, table, ids)),
+    previewChunk: (chunk) => context.database.read((sqlite) => previewChunk(sqlite, chunk)),
+    restoreChunk: (chunk, options) => context.edit((tx) => restoreChunk(tx, chunk, options))
   }
 }
 

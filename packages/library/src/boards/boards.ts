@@ -10,7 +10,7 @@ import type { Sqlite } from '../database/database.ts'
 import { columnsOf, selectRows } from '../database/rows.ts'
 import type { EditTransaction } from '../edit.ts'
 import { moveRow, placeClips, type PlaceClips } from '../places.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { releaseDeletions } from '../sync/outbox.ts'
 
 export interface CountedBoard extends Board {
@@ -41,22 +41,24 @@ export interface Boards {
   bringBack: (removed: RemovedBoard) => Promise<void>
 }
 
-export function createBoards(store: Store): Boards {
+export function createBoards(context: LibraryContext): Boards {
   return {
-    list: () => store.database.read(listBoards),
-    add: (fields) => store.edit((tx) => addBoard(tx, fields)),
+    list: () => context.database.read(listBoards),
+    add: (fields) => context.edit((tx) => addBoard(tx, fields)),
     edit: (id, fields) =>
-      store.edit(async (tx) => {
+      context.edit(async (tx) => {
         if (fields.name) await claimName(tx, fields.name, id)
         await tx.update('boards', await selectRows(tx.sqlite, 'boards', 'id = ?', [id]), fields)
       }),
     reorder: (id, afterId) =>
-      store.edit(async (tx) => moveRow(tx, 'boards', await listBoards(tx.sqlite), { id, afterId })),
-    runningTime: (id) => store.database.read((sqlite) => runningTime(sqlite, id)),
-    placeClips: (ids, firstPlace) => store.edit((tx) => placeClips(tx, ids, firstPlace)),
-    remove: (id, choice) => store.edit((tx) => removeBoard(tx, id, choice)),
+      context.edit(async (tx) =>
+        moveRow(tx, 'boards', await listBoards(tx.sqlite), { id, afterId })
+      ),
+    runningTime: (id) => context.database.read((sqlite) => runningTime(sqlite, id)),
+    placeClips: (ids, firstPlace) => context.edit((tx) => placeClips(tx, ids, firstPlace)),
+    remove: (id, choice) => context.edit((tx) => removeBoard(tx, id, choice)),
     bringBack: ({ boards, clips }) =>
-      store.edit(async ({ keep }) => {
+      context.edit(async ({ keep }) => {
         await keep('boards', boards)
         await keep('clips', clips)
       })

@@ -14,7 +14,7 @@ import { compact, sortBy } from 'es-toolkit'
 import { findRow, rowsById } from '../database/rows.ts'
 import type { EditTransaction } from '../edit.ts'
 import { endOfBoard, moveRow, type Move, type PlacedRow } from '../places.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
 import { pasteSpokenWords } from '../transcripts/pasteSpokenWords.ts'
 import { findOrAddVideo } from '../videos/matchVideo.ts'
@@ -56,21 +56,21 @@ export interface ClipEdits {
   bringBack: (deleted: Clip[]) => Promise<void>
 }
 
-export function createClipEdits(store: Store): ClipEdits {
+export function createClipEdits(context: LibraryContext): ClipEdits {
   return {
-    add: (clip) => store.edit((tx) => addClip(tx, clip)),
-    addMany: (batch) => store.edit((tx) => addBatch(tx, batch)),
-    edit: (lastSeen, fields) => store.edit((tx) => editClip(tx, lastSeen, fields)),
+    add: (clip) => context.edit((tx) => addClip(tx, clip)),
+    addMany: (batch) => context.edit((tx) => addBatch(tx, batch)),
+    edit: (lastSeen, fields) => context.edit((tx) => editClip(tx, lastSeen, fields)),
     pasteSpokenWords: async (id, text) => {
       // Reading a long transcript takes a while, and no capture may have to wait for it.
       const lines = await readTranscript(text)
-      await store.edit(async (tx) => pasteSpokenWords(tx, await getClip(tx, id), text, lines))
+      await context.edit(async (tx) => pasteSpokenWords(tx, await getClip(tx, id), text, lines))
     },
     move: (ids, boardId) =>
-      store.edit(async (tx) => moveToBoard(tx, await clipsWithIds(tx, ids), boardId)),
-    reorder: (id, afterId) => store.edit((tx) => reorderClip(tx, { id, afterId })),
-    remove: (ids) => store.edit((tx) => removeClips(tx, ids)),
-    bringBack: (deleted) => store.edit((tx) => tx.keep('clips', deleted))
+      context.edit(async (tx) => moveToBoard(tx, await clipsWithIds(tx, ids), boardId)),
+    reorder: (id, afterId) => context.edit((tx) => reorderClip(tx, { id, afterId })),
+    remove: (ids) => context.edit((tx) => removeClips(tx, ids)),
+    bringBack: (deleted) => context.edit((tx) => tx.keep('clips', deleted))
   }
 }
 

@@ -2,7 +2,7 @@ import type { Corrections, TimeRange, VideoFacts, YouTubeFacts } from '@cuepin/c
 import { mapValues } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import type { EditTransaction } from '../edit.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { readYouTubeVideo, saveFacts } from '../videos/youtubeVideos.ts'
 import {
   clipsInScope,
@@ -47,11 +47,11 @@ export interface ClipLinks {
   undoLinkChange: (change: LinkChange) => Promise<void>
 }
 
-export function createClipLinks(store: Store): ClipLinks {
+export function createClipLinks(context: LibraryContext): ClipLinks {
   return {
-    previewLinkChange: (id) => store.database.read((sqlite) => previewLinkChange(sqlite, id)),
-    setLink: (id, link, options = {}) => store.edit((tx) => setLink(tx, id, link, options)),
-    undoLinkChange: (change) => store.edit((tx) => undoLinkChange(tx, change))
+    previewLinkChange: (id) => context.database.read((sqlite) => previewLinkChange(sqlite, id)),
+    setLink: (id, link, options = {}) => context.edit((tx) => setLink(tx, id, link, options)),
+    undoLinkChange: (change) => context.edit((tx) => undoLinkChange(tx, change))
   }
 }
 

@@ -1,6 +1,6 @@
 import { catchUpIndex } from '../search/searchIndex.ts'
 import { listTags } from '../search/tags.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import type { ClipCursor, ClipQuery } from './clipQuery.ts'
 import { countClips, findClipIds, findPage, type PageEnds } from './findClips.ts'
 import { loadClips, type LibraryClip } from './loadClips.ts'
@@ -23,7 +23,7 @@ export interface ClipReads {
   tags: () => Promise<string[]>
 }
 
-export function createClipReads({ database }: Store): ClipReads {
+export function createClipReads({ database }: LibraryContext): ClipReads {
   const load = (ids: string[]): Promise<LibraryClip[]> =>
     database.read((sqlite) => loadClips(sqlite, ids))
 

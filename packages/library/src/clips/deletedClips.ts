@@ -1,6 +1,6 @@
 import { UNKNOWN_VIDEO, type Clip, type SyncApi, type VideoFacts } from '@cuepin/core'
 import { rowsById } from '../database/rows.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { loadVideos } from '../videos/loadVideos.ts'
 
 export interface DeletedClip {
@@ -23,7 +23,7 @@ export interface DeletedClips {
   eraseAll: () => Promise<void>
 }
 
-export function createDeletedClips({ database }: Store, api: SyncApi): DeletedClips {
+export function createDeletedClips({ database }: LibraryContext, api: SyncApi): DeletedClips {
   async function page(offset: number): Promise<DeletedClipsPage> {
     const { clips, next } = await api.listDeletedClips(offset)
     const ids = clips.map(({ clip }) => clip.id)

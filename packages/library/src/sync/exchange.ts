@@ -4,13 +4,13 @@ import { fillSpokenWords } from '../transcripts/fillSpokenWords.ts'
 import { postponeDueEntries } from './backoff.ts'
 import { nextBatch, refuseEntries, type OutboxEntry } from './outbox.ts'
 import { readProgress } from './progress.ts'
-import type { RunContext } from './remote.ts'
+import type { SyncRun } from './remote.ts'
 import { storePullReply, storePushReply } from './storeReply.ts'
 
 /** Sends this device's changes and brings in everyone else's, until neither side has any left. */
-export async function exchange(run: RunContext): Promise<void> {
+export async function exchange(run: SyncRun): Promise<void> {
   // Only a reply can tell whether the server is new enough to be pushed to.
-  const { serverVersion } = await run.store.database.read(readProgress)
+  const { serverVersion } = await run.context.database.read(readProgress)
   if (serverVersion < PROTOCOL_VERSION) await backOffOnFailure(run, pullPages(run))
 
   // A pull can fill the outbox again, when it meets a restored server or brings a transcript.
@@ -26,7 +26,7 @@ export async function exchange(run: RunContext): Promise<void> {
   } while ((await readBatch(run, 1)).length > 0)
 }
 
-async function pushOutbox(run: RunContext): Promise<void> {
+async function pushOutbox(run: SyncRun): Promise<void> {
   let batchSize = SYNC_LIMITS.changesPerPush
   while (true) {
     const batch = await readBatch(run, batchSize)
@@ -44,17 +44,17 @@ async function pushOutbox(run: RunContext): Promise<void> {
   }
 }
 
-async function pullChanges(run: RunContext): Promise<void> {
+async function pullChanges(run: SyncRun): Promise<void> {
   await pullPages(run)
-  await linkAfterPull(run.store)
+  await linkAfterPull(run.context)
 
-  const { database, device, announce } = run.store
+  const { database, device, announce } = run.context
   if (await fillSpokenWords(database, device)) announce('sync')
 }
 
-async function pullPages(run: RunContext): Promise<void> {
+async function pullPages(run: SyncRun): Promise<void> {
   const pull = (since: number): Promise<PullReply> => run.api.pull({ since }, run.signal)
-  const { since } = await run.store.database.read(readProgress)
+  const { since } = await run.context.database.read(readProgress)
 
   let page = await pull(since)
   while (true) {
@@ -67,23 +67,23 @@ async function pullPages(run: RunContext): Promise<void> {
   }
 }
 
-function readBatch({ store }: RunContext, limit: number): Promise<OutboxEntry[]> {
-  return store.database.read((sqlite) => nextBatch(sqlite, limit, store.device.now()))
+function readBatch({ context }: SyncRun, limit: number): Promise<OutboxEntry[]> {
+  return context.database.read((sqlite) => nextBatch(sqlite, limit, context.device.now()))
 }
 
 async function refuseBatch(
-  { store }: RunContext,
+  { context }: SyncRun,
   batch: OutboxEntry[],
   reason: string
 ): Promise<void> {
   const ids = batch.map(({ id }) => id)
-  await store.database.write((sqlite) => refuseEntries(sqlite, ids, reason))
-  store.announce('sync')
+  await context.database.write((sqlite) => refuseEntries(sqlite, ids, reason))
+  context.announce('sync')
 }
 
 /** If the request that the outbox waits for fails, its entries use up an attempt and back off. */
-async function backOffOnFailure<Reply>(run: RunContext, request: Promise<Reply>): Promise<Reply> {
-  const { database, device, announce } = run.store
+async function backOffOnFailure<Reply>(run: SyncRun, request: Promise<Reply>): Promise<Reply> {
+  const { database, device, announce } = run.context
   try {
     return await request
   } catch (error) {
@@ -96,7 +96,7 @@ async function backOffOnFailure<Reply>(run: RunContext, request: Promise<Reply>)
 }
 
 /** No answer or a 5xx. Being stopped, going offline and waiting for the server's update are not. */
-function isWorthRetrying({ signal, network }: RunContext, error: unknown): boolean {
+function isWorthRetrying({ signal, network }: SyncRun, error: unknown): boolean {
   if (signal.aborted || !network.isOnline() || !(error instanceof ApiError)) return false
   if (error.code === 'server-too-old') return false
   return error.status === null || error.status >= 500

@@ -1,7 +1,7 @@
 import { deletionOf, InputError, isDeletable, type RowKey, type SyncApi } from '@cuepin/core'
 import type { Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { clearEntries, IS_FAILED } from './outbox.ts'
 import { applyServerChanges } from './storeReply.ts'
 import { forgetTombstones } from './tombstones.ts'
@@ -46,13 +46,13 @@ export async function forgetRefusal(sqlite: Sqlite, { reason }: RefusedRow): Pro
 
 /** Gives up this device's version of a row for the server's, or for none if it has none. */
 export async function discardRefused(
-  store: Store,
+  context: LibraryContext,
   api: SyncApi,
   { entryId, table, rowId }: RefusedRow
 ): Promise<void> {
   const change =
     (await api.fetchRow({ table, rowId })) ?? deletionOf(table, rowId, { updatedAt: 0 })
-  await store.database.write(async (sqlite) => {
+  await context.database.write(async (sqlite) => {
     const removesVideo = table === 'videos' && change.op === 'delete'
     if (removesVideo && (await selectRows(sqlite, 'clips', 'videoId = ?', [rowId])).length > 0) {
       throw new InputError('has-clips', 'To discard this video, discard or delete its clips first')
@@ -62,5 +62,5 @@ export async function discardRefused(
     if (isDeletable(table)) await forgetTombstones(sqlite, [rowId])
     await applyServerChanges(sqlite, [change])
   })
-  store.announce('sync')
+  context.announce('sync')
 }

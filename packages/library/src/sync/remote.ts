@@ -1,5 +1,5 @@
 import type { SyncApi } from '@cuepin/core'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 
 export interface Network {
   isOnline: () => boolean
@@ -14,8 +14,8 @@ export interface Remote {
 }
 
 /** What the push and the pull of one sync run share. */
-export interface RunContext extends Remote {
-  store: Store
+export interface SyncRun extends Remote {
+  context: LibraryContext
   signal: AbortSignal
   /** By this device's clock. */
   startedAt: number

@@ -2,7 +2,7 @@ import { describeError } from '@cuepin/core'
 import { Mutex } from 'async-mutex'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { catchUpIndex } from '../search/searchIndex.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { backoffMs, endBackoffs, shortenOverlongWaits, nextDueAt } from './backoff.ts'
 import { exchange } from './exchange.ts'
 import { readProgress, saveProgress } from './progress.ts'
@@ -38,11 +38,11 @@ export interface Runner {
 }
 
 export async function createRunner(
-  store: Store,
+  context: LibraryContext,
   remote: Remote,
   runAgainIn: (ms: number) => void
 ): Promise<Runner> {
-  const { database, device } = store
+  const { database, device } = context
   const { lastSyncedAt } = await database.read(readProgress)
   const status = createStore<SyncStatus>(() => ({
     phase: 'idle',
@@ -77,7 +77,7 @@ export async function createRunner(
         await shortenOverlongWaits(sqlite, device.now())
         if (scope === 'all') await endBackoffs(sqlite)
       })
-      await exchange({ ...remote, store, signal, startedAt: device.now(), countReceivedClips })
+      await exchange({ ...remote, context, signal, startedAt: device.now(), countReceivedClips })
       await succeed()
     } catch (error) {
       if (signal.aborted) status.setState({ phase: 'idle' })

@@ -20,7 +20,7 @@ import {
   type OutboxEntry
 } from './outbox.ts'
 import { readProgress, saveProgress } from './progress.ts'
-import type { RunContext } from './remote.ts'
+import type { SyncRun } from './remote.ts'
 import { recordOverruledDeletions } from './tombstones.ts'
 
 const ROWS_AT_ONCE = 500
@@ -32,7 +32,7 @@ type ServerState = Pick<PullReply, 'version' | 'epoch' | 'head' | 'serverTime'>
 
 /** Settles each entry of a batch by the server's answer to it. */
 export async function storePushReply(
-  run: RunContext,
+  run: SyncRun,
   batch: OutboxEntry[],
   reply: PushReply
 ): Promise<void> {
@@ -63,17 +63,17 @@ export async function storePushReply(
     const { since } = await readProgress(sqlite)
     if (since === written.after) await saveProgress(sqlite, { since: written.through })
   })
-  run.store.announce('sync')
+  run.context.announce('sync')
 }
 
 /** Stores a page with its cursor. If the server was restored, the pull must start over instead. */
-export async function storePullReply(run: RunContext, page: PullReply): Promise<Outcome> {
+export async function storePullReply(run: SyncRun, page: PullReply): Promise<Outcome> {
   const outcome = await storeReply(run, page, async (sqlite) => {
     await applyServerChanges(sqlite, page.changes)
     await saveProgress(sqlite, { since: page.since })
   })
   if (outcome === 'stored' && page.changes.length > 0) {
-    run.store.announce('sync')
+    run.context.announce('sync')
     const clips = page.changes.filter(({ table, op }) => table === 'clips' && op === 'upsert')
     run.countReceivedClips(clips.length)
   }
@@ -94,21 +94,21 @@ export async function applyServerChanges(sqlite: Sqlite, changes: Change[]): Pro
 
 /** Stores a reply in one transaction. Nothing is taken from a server that is older or restored. */
 async function storeReply(
-  { store, signal, startedAt }: RunContext,
+  { context, signal, startedAt }: SyncRun,
   { version: serverVersion, epoch, head, serverTime }: ServerState,
   storeRows: Work<void>
 ): Promise<Outcome> {
   if (signal.aborted) throw new Error('The run was stopped')
   if (serverVersion < PROTOCOL_VERSION) {
-    await store.database.write((sqlite) => saveProgress(sqlite, { serverVersion }))
+    await context.database.write((sqlite) => saveProgress(sqlite, { serverVersion }))
     throw serverTooOld()
   }
 
   // The server read its clock at some time during this run, so the true offset lies in this range.
-  const leastOffsetMs = serverTime - store.device.now()
+  const leastOffsetMs = serverTime - context.device.now()
   const greatestOffsetMs = serverTime - startedAt
 
-  return store.database.write(async (sqlite) => {
+  return context.database.write(async (sqlite) => {
     const known = await readProgress(sqlite)
     // An offset inside the range stays as it is, so that a slow reply cannot set a right clock back.
     const clockOffsetMs = Math.max(leastOffsetMs, Math.min(known.clockOffsetMs, greatestOffsetMs))

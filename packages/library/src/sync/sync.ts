@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import {
   countUnsynced,
   discardRefused,
@@ -41,9 +41,9 @@ export interface Sync {
   dismissOverruledDeletions: () => Promise<void>
 }
 
-export async function createSync(store: Store, remote: Remote): Promise<Sync> {
-  const { database } = store
-  const runner = await createRunner(store, remote, runAgainIn)
+export async function createSync(context: LibraryContext, remote: Remote): Promise<Sync> {
+  const { database } = context
+  const runner = await createRunner(context, remote, runAgainIn)
   const subscriptions: (() => void)[] = []
   const isStarted = (): boolean => subscriptions.length > 0
   let retryTimer: ReturnType<typeof setTimeout> | undefined
@@ -60,7 +60,7 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
     watching?.abort()
     if (!isOnScreen || !isStarted() || !remote.network.isOnline()) return
     watching = new AbortController()
-    void watchServer(store, remote, runner, watching.signal)
+    void watchServer(context, remote, runner, watching.signal)
   }
 
   function followNetwork(): void {
@@ -73,7 +73,7 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
   function start(): void {
     if (isStarted()) return
     subscriptions.push(
-      store.subscribe((origin) => {
+      context.subscribe((origin) => {
         if (origin === 'edit') void runner.run('due')
       }),
       remote.network.subscribe(followNetwork)
@@ -111,14 +111,14 @@ export async function createSync(store: Store, remote: Remote): Promise<Sync> {
     refused: () => database.read(listRefused),
     retry: async (row) => {
       await database.write((sqlite) => forgetRefusal(sqlite, row))
-      store.announce('sync')
+      context.announce('sync')
       await runner.run('all')
     },
-    discard: (row) => runner.betweenRuns(() => discardRefused(store, remote.api, row)),
+    discard: (row) => runner.betweenRuns(() => discardRefused(context, remote.api, row)),
     overruledDeletions: () => database.read(listOverruled),
     dismissOverruledDeletions: async () => {
       await database.write(forgetOverruled)
-      store.announce('sync')
+      context.announce('sync')
     }
   }
 }

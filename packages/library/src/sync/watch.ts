@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { backoffMs } from './backoff.ts'
 import { readProgress } from './progress.ts'
 import type { Remote } from './remote.ts'
@@ -10,7 +10,7 @@ const LONGEST_PAUSE_MS = 60_000
 
 /** Keeps a long poll open until the signal ends it, and starts a run whenever the account changes. */
 export async function watchServer(
-  { database }: Store,
+  { database }: LibraryContext,
   { api }: Remote,
   runner: Runner,
   signal: AbortSignal

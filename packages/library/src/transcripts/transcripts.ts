@@ -9,7 +9,7 @@ import {
   type WordsSource
 } from '@cuepin/core'
 import type { EditTransaction } from '../edit.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import {
   readLinesAround,
   readSource,
@@ -32,10 +32,10 @@ export interface Transcripts {
   saveCaptions: (youtubeVideoId: string, lines: TranscriptLine[]) => Promise<void>
 }
 
-export function createTranscripts(store: Store): Transcripts {
-  const { database } = store
+export function createTranscripts(context: LibraryContext): Transcripts {
+  const { database } = context
   const replace: Transcripts['replace'] = (youtubeVideoId, transcript) =>
-    store.edit((tx) => replaceTranscript(tx, youtubeVideoId, transcript))
+    context.edit((tx) => replaceTranscript(tx, youtubeVideoId, transcript))
 
   return {
     replace,
@@ -57,7 +57,7 @@ export function createTranscripts(store: Store): Transcripts {
     },
 
     saveCaptions: (youtubeVideoId, lines) =>
-      store.edit(async (tx) => {
+      context.edit(async (tx) => {
         if (await readSource(tx.sqlite, youtubeVideoId)) return
         // Captions are timed 1 ms after what they replace, so a paste on another device wins.
         await writeSections(tx, youtubeVideoId, { source: 'captions', lines }, (time) => time + 1)

@@ -5,7 +5,7 @@ import { compact, uniq } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { selectRows } from '../database/rows.ts'
 import type { EditTransaction } from '../edit.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { HAS_CLIPS, HAS_KNOWN_NAMES_AND_LENGTH } from './conditions.ts'
 import { selectSameVideo } from './sameVideo.ts'
 
@@ -45,13 +45,13 @@ export async function linkToFound(
 }
 
 /** A pull can bring a capture and the facts that fit it together for the first time. */
-export async function linkAfterPull(store: Store): Promise<void> {
+export async function linkAfterPull(context: LibraryContext): Promise<void> {
   const findLinks = async (sqlite: Sqlite): Promise<CertainLink[]> =>
     certainLinks(sqlite, await selectRows(sqlite, 'videos', FITS_A_KNOWN_VIDEO), null)
 
   // Every edit starts another sync, so none is begun for nothing.
-  if ((await store.database.read(findLinks)).length === 0) return
-  await store.edit(async (tx) => fillInLinks(tx, await findLinks(tx.sqlite)))
+  if ((await context.database.read(findLinks)).length === 0) return
+  await context.edit(async (tx) => fillInLinks(tx, await findLinks(tx.sqlite)))
 }
 
 async function certainLinks(

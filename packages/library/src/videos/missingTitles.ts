@@ -1,6 +1,6 @@
 import { logError, type LookUpTitle } from '@cuepin/core'
 import { Mutex } from 'async-mutex'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import type { Network } from '../sync/remote.ts'
 import { HAS_CLIPS } from './conditions.ts'
 import { saveFacts } from './youtubeVideos.ts'
@@ -24,7 +24,7 @@ export interface MissingTitles {
   stop: () => void
 }
 
-export function createMissingTitles(store: Store, network: Network): MissingTitles {
+export function createMissingTitles(context: LibraryContext, network: Network): MissingTitles {
   const oneRunAtATime = new Mutex()
   let lookUpTitle: LookUpTitle | null = null
   let subscriptions: (() => void)[] = []
@@ -40,16 +40,16 @@ export function createMissingTitles(store: Store, network: Network): MissingTitl
   async function lookUpAllDue(): Promise<void> {
     clearTimeout(timer)
     while (lookUpTitle && network.isOnline()) {
-      const next = await readNext(store)
+      const next = await readNext(context)
       if (!next || !lookUpTitle) return
 
-      const waitMs = next.nextTryAt - store.device.now()
+      const waitMs = next.nextTryAt - context.device.now()
       // A wait can be longer than the longest only because the clock was set back.
       if (waitMs > 0 && waitMs <= LONGEST_WAIT_MS) {
         timer = setTimeout(() => void catchUp(), waitMs)
         return
       }
-      await lookUp(store, next, lookUpTitle)
+      await lookUp(context, next, lookUpTitle)
     }
   }
 
@@ -57,7 +57,7 @@ export function createMissingTitles(store: Store, network: Network): MissingTitl
     catchUp,
     start: (given) => {
       lookUpTitle = given
-      subscriptions = [store, network].map((source) => source.subscribe(() => void catchUp()))
+      subscriptions = [context, network].map((source) => source.subscribe(() => void catchUp()))
       void catchUp()
     },
     stop: () => {
@@ -68,7 +68,7 @@ export function createMissingTitles(store: Store, network: Network): MissingTitl
   }
 }
 
-async function readNext({ database }: Store): Promise<MissingTitle | undefined> {
+async function readNext({ database }: LibraryContext): Promise<MissingTitle | undefined> {
   const [next] = await database.read((sqlite) =>
     sqlite.query<MissingTitle>(
       `SELECT youtubeVideoId, ifnull(attempts, 0) AS attempts, ifnull(nextTryAt, 0) AS nextTryAt
@@ -81,19 +81,19 @@ async function readNext({ database }: Store): Promise<MissingTitle | undefined> 
 }
 
 async function lookUp(
-  store: Store,
+  context: LibraryContext,
   { youtubeVideoId, attempts }: MissingTitle,
   lookUpTitle: LookUpTitle
 ): Promise<void> {
   // The next try is set first, so that no kind of failure can make this one repeat at once.
   const waitMs = Math.min(FIRST_WAIT_MS * WAIT_GROWTH ** attempts, LONGEST_WAIT_MS)
-  await store.database.write((sqlite) =>
+  await context.database.write((sqlite) =>
     sqlite.query('REPLACE INTO titleAttempts VALUES (?, ?, ?)', [
       youtubeVideoId,
       attempts + 1,
-      store.device.now() + waitMs
+      context.device.now() + waitMs
     ])
   )
   const found = await lookUpTitle(youtubeVideoId)
-  if (found) await store.edit((tx) => saveFacts(tx, { ...found, youtubeVideoId }))
+  if (found) await context.edit((tx) => saveFacts(tx, { ...found, youtubeVideoId }))
 }

@@ -8,7 +8,7 @@ import {
 import { findPage, type PageEnds } from '../clips/findClips.ts'
 import { loadClips, type LibraryClip } from '../clips/loadClips.ts'
 import { LIST, type Sqlite } from '../database/database.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 
 const VIDEOS_PER_PAGE = 20
 
@@ -34,7 +34,7 @@ export interface VideoList {
   page: (query: ClipQuery, cursor?: ClipCursor) => Promise<VideoPage>
 }
 
-export function createVideoList({ database }: Store): VideoList {
+export function createVideoList({ database }: LibraryContext): VideoList {
   return {
     page: async (query, cursor) => {
       const newest = { ...query, newestOfEachVideo: true }

@@ -10,7 +10,7 @@ import { sortBy } from 'es-toolkit'
 import type { Sqlite } from '../database/database.ts'
 import { rowsById, selectRows } from '../database/rows.ts'
 import type { EditTransaction } from '../edit.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { linkToFound, mayLinkAutomatically } from './automaticLinks.ts'
 import { HAS_CLIPS, isRowOfVideo } from './conditions.ts'
 import { loadVideos } from './loadVideos.ts'
@@ -51,21 +51,21 @@ export interface Videos {
   linkAutomatically: (id: string, facts: YouTubeFacts) => Promise<void>
 }
 
-export function createVideos(store: Store): Videos {
-  const { read } = store.database
+export function createVideos(context: LibraryContext): Videos {
+  const { read } = context.database
   return {
     get: (id) => read((sqlite) => getVideo(sqlite, id)),
     knownFacts: async (id) => factsOf(await read((sqlite) => readYouTubeVideo(sqlite, id))),
     longestDuration: (video) => read((sqlite) => longestDuration(sqlite, video)),
     withoutLink: () => read(listWithoutLink),
-    correct: (id, details) => store.edit((tx) => correctVideo(tx, id, details)),
+    correct: (id, details) => context.edit((tx) => correctVideo(tx, id, details)),
     saveFacts: async (facts) => {
       // Every edit starts a sync, so none is begun for nothing.
       const shouldSave = await read((sqlite) => shouldSaveFacts(sqlite, facts))
-      if (shouldSave) await store.edit((tx) => saveFacts(tx, facts))
+      if (shouldSave) await context.edit((tx) => saveFacts(tx, facts))
     },
     linkAutomatically: (id, facts) =>
-      store.edit(async (tx) => {
+      context.edit(async (tx) => {
         await linkToFound(tx, id, facts.youtubeVideoId)
         if (await shouldSaveFacts(tx.sqlite, facts)) await saveFacts(tx, facts)
       })

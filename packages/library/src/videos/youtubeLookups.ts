@@ -2,7 +2,7 @@ import { NEVER_GIVEN, type VideoMatch } from '@cuepin/core'
 import { z } from 'zod'
 import { LIST, type Sqlite } from '../database/database.ts'
 import type { DeviceValues } from '../deviceValues.ts'
-import type { Store } from '../store.ts'
+import type { LibraryContext } from '../context.ts'
 import { HAS_TRANSCRIPT } from '../transcripts/clipsToFill.ts'
 
 const STATE_KEY = 'youtubeLookups'
@@ -81,8 +81,11 @@ export async function forgetFetchedCaptions(sqlite: Sqlite, sectionIds: string[]
   )
 }
 
-export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): YouTubeLookups {
-  const { database } = store
+export function createYouTubeLookups(
+  context: LibraryContext,
+  deviceValues: DeviceValues
+): YouTubeLookups {
+  const { database } = context
 
   async function state(): Promise<LookupState> {
     const consent = await deviceValues.get(`${STATE_KEY}.consent`, consentSchema)
@@ -97,7 +100,7 @@ export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): 
       for (const [name, value] of Object.entries(fields)) {
         await deviceValues.set(`${STATE_KEY}.${name}`, value)
       }
-      store.announce('lookup')
+      context.announce('lookup')
     },
 
     nextVideoId: async () => {
@@ -129,7 +132,7 @@ export function createYouTubeLookups(store: Store, deviceValues: DeviceValues): 
       await database.write((sqlite) =>
         sqlite.query('REPLACE INTO youtubeLookups VALUES (?, ?, ?, ?, ?)', values)
       )
-      store.announce('lookup')
+      context.announce('lookup')
     }
   }
 }

@@ -2,7 +2,7 @@ import { useAccount, useRefusedRows, useSyncStatus, type SyncOverview } from '@c
 import {
   describeLastSync,
   describeRefusedRow,
-  DISCARD_CHANGE,
+  DISCARD_REFUSED_CHANGE,
   REFUSED_SHOWN,
   useRetryAll
 } from '@cuepin/features/settings'
@@ -68,7 +68,7 @@ function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
       </div>
       {isAsking && (
         <ConfirmDialog
-          {...DISCARD_CHANGE}
+          {...DISCARD_REFUSED_CHANGE}
           confirm={() => void sync.discard(row).catch(showError).finally(stopAsking)}
           cancel={stopAsking}
         />

@@ -1,4 +1,4 @@
-import { useTranscriptStatus, type WordsProgress } from '@cuepin/features/transcripts'
+import { useTranscriptStatus, type WordsStatus } from '@cuepin/features/transcripts'
 import { LoaderCircle } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Button, Card, Hint } from '@/components/ui'
@@ -30,7 +30,7 @@ export function TranscriptSource({ youtubeVideoId }: { youtubeVideoId: string | 
 }
 
 /** Says that words are on their way, or why they are not, beside the step that would bring them. */
-export function TranscriptNotice({ status }: { status: WordsProgress }): ReactNode {
+export function TranscriptNotice({ status }: { status: WordsStatus }): ReactNode {
   const { notice, isFetching, action, question } = status
   if (!notice) return null
 

@@ -1,5 +1,5 @@
 import {
-  FIRST_FILTERS,
+  DEFAULT_FILTERS,
   isFiltered,
   LIBRARY_VIEWS,
   LIST_LABELS,
@@ -26,7 +26,7 @@ import { SelectionActions, SelectionTopBar } from './SelectionControls'
 import { VideoRow } from './VideoRow'
 
 export function LibraryScreen(): ReactNode {
-  const [filters, setFilters] = useState(FIRST_FILTERS)
+  const [filters, setFilters] = useState(DEFAULT_FILTERS)
   const change = useCallback((changed: Partial<Filters>) => {
     setFilters((current) => ({ ...current, ...changed }))
   }, [])

@@ -3,7 +3,7 @@ import { useAccount, useRefusedRows, useSyncStatus } from '@cuepin/features'
 import {
   describeLastSync,
   describeRefusedRow,
-  DISCARD_CHANGE,
+  DISCARD_REFUSED_CHANGE,
   REFUSED_SHOWN,
   useRetryAll
 } from '@cuepin/features/settings'
@@ -81,8 +81,10 @@ function RefusedChange({ row }: { row: RefusedRow }): ReactNode {
       </View>
       <ConfirmDialog
         isOpen={isAsking}
-        {...DISCARD_CHANGE}
-        actions={[{ label: DISCARD_CHANGE.confirmLabel, variant: 'danger', onPress: discard }]}
+        {...DISCARD_REFUSED_CHANGE}
+        actions={[
+          { label: DISCARD_REFUSED_CHANGE.confirmLabel, variant: 'danger', onPress: discard }
+        ]}
         onCancel={() => setIsAsking(false)}
       />
     </Card>

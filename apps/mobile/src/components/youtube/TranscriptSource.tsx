@@ -5,7 +5,7 @@ import {
   TRANSCRIPT_INPUT_TITLE,
   useTranscriptInput,
   useTranscriptStatus,
-  type WordsProgress
+  type WordsStatus
 } from '@cuepin/features/transcripts'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -41,7 +41,7 @@ export function TranscriptSource({ youtubeVideoId }: { youtubeVideoId: string | 
 }
 
 /** Says that words are on their way, or why they are not, beside the step that would bring them. */
-export function TranscriptNotice({ status }: { status: WordsProgress }): ReactNode {
+export function TranscriptNotice({ status }: { status: WordsStatus }): ReactNode {
   const { notice, isFetching, action, question } = status
   if (!notice) return null
 

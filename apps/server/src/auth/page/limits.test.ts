@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest'
 import { passTime } from '../../../test/databaseState.ts'
 import { awaitingCode, beginSignIn, newAddress } from '../../../test/signInVisit.ts'
-import { serverForFile, serverForTest } from '../../../test/useServer.ts'
+import { serverForFile, serverForTest } from '../../../test/serverFixtures.ts'
 
 const oneMailEach = await serverForFile({ env: { MAILS_PER_ADDRESS_PER_HOUR: '1' } })
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { passTime } from '../../../test/databaseState.ts'
 import { awaitingCode, beginSignIn, newAddress } from '../../../test/signInVisit.ts'
-import { serverForFile } from '../../../test/useServer.ts'
+import { serverForFile } from '../../../test/serverFixtures.ts'
 
 const server = await serverForFile()
 

@@ -7,7 +7,7 @@ import { fillSpokenWords } from './transcripts/fillSpokenWords.ts'
 export type ChangeOrigin = 'edit' | 'sync' | 'lookup'
 
 /** What the parts of one open library share. */
-export interface Store {
+export interface LibraryContext {
   database: Database
   device: Device
   /**
@@ -20,7 +20,7 @@ export interface Store {
   subscribe: (listener: (origin: ChangeOrigin) => void) => () => void
 }
 
-export function createStore(database: Database, device: Device): Store {
+export function createLibraryContext(database: Database, device: Device): LibraryContext {
   const listeners = new Set<(origin: ChangeOrigin) => void>()
   const announce = (origin: ChangeOrigin): void => listeners.forEach((listener) => listener(origin))
 
