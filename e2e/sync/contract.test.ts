@@ -78,6 +78,11 @@ describe.each([
     expect(pages.flatMap((page) => page.changes)).toEqual(changes)
   })
 
+  test('lists no deleted clip for a tombstone that came without its row', async () => {
+    await push(deletionOf('clips', randomUUID(), { updatedAt: 2000 }))
+    expect((await api.listDeletedClips(0)).clips).toEqual([])
+  })
+
   test('stores nothing for a push that is repeated', async () => {
     const changes = [clip({ text: 'Spring tide' })]
     const { written } = await api.push({ changes })

@@ -127,14 +127,19 @@ async function upsertRows(
   stored: StoredRow[],
   stampBefore: number
 ): Promise<Size[]> {
+  // The payloads go apart, because `json_to_recordset` would decode every string in them.
+  const payloads = stored.map(({ row }) => row)
+  const otherColumns = stored.map(({ row, ...others }) => others)
   const { rows } = await sql<Size>`
     insert into library_rows
       (user_id, id, table_name, stamp, payload, tombstone, deleted_at, future_times)
-    select ${userId}, "rowId", "table", ${stampBefore} + ordinality, row, tombstone, "deletedAt",
-      "futureTimes"
-    from rows from (json_to_recordset(${JSON.stringify(stored)}) as (
-      "rowId" uuid, "table" text, row json, tombstone json, "deletedAt" bigint, "futureTimes" json
-    )) with ordinality
+    select ${userId}, "rowId", "table", ${stampBefore} + ordinality,
+      case when json_typeof(value) != 'null' then value end, tombstone, "deletedAt", "futureTimes"
+    from rows from (
+      json_array_elements(${JSON.stringify(payloads)}),
+      json_to_recordset(${JSON.stringify(otherColumns)})
+        as ("rowId" uuid, "table" text, tombstone json, "deletedAt" bigint, "futureTimes" json)
+    ) with ordinality
     on conflict (user_id, id, table_name) do update
     set stamp = excluded.stamp, payload = excluded.payload, tombstone = excluded.tombstone,
       deleted_at = excluded.deleted_at, future_times = excluded.future_times
