@@ -1,4 +1,5 @@
 import {
+  createPacer,
   durationsAgree,
   isSameName,
   parseVideoLink,
@@ -48,9 +49,7 @@ export async function matchShare(
 
   const unwrappedTitle = share.title?.replace(WRAPPED_TITLE, '$1$2')
   const titles = compact([facts.title, unwrappedTitle, share.title])
-  const withSameTitle = unlinked.filter(({ seen }) =>
-    titles.some((title) => isSameName(title, seen.title))
-  )
+  const withSameTitle = await withAnyTitle(unlinked, titles)
   const recentSince = subDays(Date.now(), RECENT_DAYS).getTime()
   const recent = unlinked.filter(({ newestClipAt }) => newestClipAt > recentSince)
   // The video must also fit the clips that have this link already. Otherwise a share that Android
@@ -68,6 +67,16 @@ export async function matchShare(
     candidates: union(withSameTitle, recent).slice(0, MAX_CANDIDATES),
     linkedClip: newest && newest.createdAt > recentSince ? newest : undefined
   }
+}
+
+async function withAnyTitle(videos: UnlinkedVideo[], titles: string[]): Promise<UnlinkedVideo[]> {
+  const pace = createPacer()
+  const found: UnlinkedVideo[] = []
+  for (const video of videos) {
+    if (titles.some((title) => isSameName(title, video.seen.title))) found.push(video)
+    await pace()
+  }
+  return found
 }
 
 function couldBeSameVideo(seen: VideoFacts, other: VideoFacts): boolean {

@@ -29,7 +29,7 @@ export async function markForIndexing(sqlite: Sqlite, table: Table, ids: string[
 export async function catchUpIndex(database: Database): Promise<void> {
   const pace = createPacer()
   while ((await database.read(markedClips)).length > 0) {
-    await database.write(indexBatch)
+    await database.write((sqlite) => indexBatch(sqlite, pace))
     await pace()
   }
 }
@@ -41,7 +41,7 @@ async function markedClips(sqlite: Sqlite): Promise<number[]> {
   return rows.map(({ searchId }) => searchId)
 }
 
-async function indexBatch(sqlite: Sqlite): Promise<void> {
+async function indexBatch(sqlite: Sqlite, pace: () => Promise<void>): Promise<void> {
   const searchIds = await markedClips(sqlite)
   const batch = [JSON.stringify(searchIds)]
   const clips = await sqlite.query<SearchableClip>(
@@ -52,15 +52,18 @@ async function indexBatch(sqlite: Sqlite): Promise<void> {
      WHERE searchId IN ${LIST}`,
     batch
   )
-  const noteTexts = new Map(
-    clips.map(({ searchId, note }) => [searchId, storableText(noteText(note))])
-  )
   const videoIds = clips.map(({ videoId }) => videoId)
   const videos = await loadVideos(sqlite, videoIds)
-  const entries = clips.map(({ searchId, videoId, otherText }) => {
+
+  const noteTexts = new Map<number, string>()
+  const entries: [searchId: number, text: string][] = []
+  for (const { searchId, videoId, note, otherText } of clips) {
     const { title, channel } = videos.get(videoId) ?? UNKNOWN_VIDEO
-    return [searchId, indexedText(`${noteTexts.get(searchId)} ${otherText} ${title} ${channel}`)]
-  })
+    const text = storableText(noteText(note))
+    noteTexts.set(searchId, text)
+    entries.push([searchId, indexedText(`${text} ${otherText} ${title} ${channel}`)])
+    await pace()
+  }
 
   await indexTags(sqlite, searchIds, noteTexts)
   await sqlite.query(`DELETE FROM clipSearch WHERE rowid IN ${LIST}`, batch)
