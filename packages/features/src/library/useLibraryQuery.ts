@@ -3,11 +3,14 @@ import type { CountedBoard, Library, LibraryClip, UnlinkedVideo } from '@cuepin/
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query'
 import { useAccount } from '../account/AccountProvider.tsx'
 
+/** For a result of thousands of rows, where comparing each with the last read would freeze the app. */
+export const LONG_RESULT = { structuralSharing: false }
+
 /** Reads from the library, and again after each change. The key names the read and its inputs. */
 export function useLibraryQuery<Result>(
   key: readonly unknown[],
   read: (library: Library) => Promise<Result>,
-  options?: Pick<UseQueryOptions<Result>, 'placeholderData'>
+  options?: Pick<UseQueryOptions<Result>, 'placeholderData' | 'structuralSharing'>
 ): UseQueryResult<Result> {
   const { library } = useAccount()
   return useQuery({

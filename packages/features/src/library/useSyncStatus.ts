@@ -3,7 +3,7 @@ import type { RefusedRow, SyncStatus, Unsynced } from '@cuepin/library'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 import { useAccount } from '../account/AccountProvider.tsx'
-import { useLibraryQuery } from './useLibraryQuery.ts'
+import { LONG_RESULT, useLibraryQuery } from './useLibraryQuery.ts'
 
 export interface SyncOverview extends SyncStatus, Unsynced {
   /** The state in a few words, such as "2 changes waiting". */
@@ -18,7 +18,7 @@ export function useSyncStatus(): SyncOverview {
 }
 
 export function useRefusedRows(): UseQueryResult<RefusedRow[]> {
-  return useLibraryQuery(['refused'], (library) => library.sync.refused())
+  return useLibraryQuery(['refused'], (library) => library.sync.refused(), LONG_RESULT)
 }
 
 function labelOf(status: SyncStatus & Unsynced): string {

@@ -3,6 +3,7 @@ import type { RefusedRow } from '@cuepin/library'
 import { useMutation } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
 import { isToday } from 'date-fns/isToday'
+import { uniqBy } from 'es-toolkit'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useRefusedRows } from '../library/useSyncStatus.ts'
 
@@ -46,7 +47,11 @@ export function useRetryAll(showError: (error: unknown) => void): RetryAll {
   const { sync } = useAccount().library
   const { data: refused = [] } = useRefusedRows()
   const retrying = useMutation({
-    mutationFn: () => Promise.all([...refused.map((row) => sync.retry(row)), sync.run()]),
+    mutationFn: () => {
+      // One row takes along all that were refused for its reason, which may be thousands.
+      const oneForEachReason = uniqBy(refused, ({ reason }) => reason)
+      return Promise.all([...oneForEachReason.map((row) => sync.retry(row)), sync.run()])
+    },
     onError: showError
   })
   return { retryAll: () => retrying.mutate(), isRetrying: retrying.isPending }

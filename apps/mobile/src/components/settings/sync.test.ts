@@ -18,15 +18,15 @@ async function addClipOffline() {
   return app
 }
 
-/** The server refuses the board once, and would take it a second time. */
-function openWithRefusedBoard() {
+/** The server refuses the boards once, and would take them a second time. */
+function openWithRefusedBoards(names) {
   return openApp({
     route,
     seed: async (library, { server }) => {
       const reply = await server.sync.push({ changes: [] })
-      const results = [{ outcome: 'refused', reason: 'The library is full' }]
+      const results = names.map(() => ({ outcome: 'refused', reason: 'The library is full' }))
       jest.spyOn(server.sync, 'push').mockResolvedValueOnce({ ...reply, results })
-      await addBoard(library, 'Thesis')
+      for (const name of names) await addBoard(library, name)
       await library.sync.run()
     }
   })
@@ -77,14 +77,14 @@ test('offers a retry row once a change has run out of attempts', async () => {
 })
 
 test('shows a refused change with its reason', async () => {
-  await openWithRefusedBoard()
+  await openWithRefusedBoards(['Thesis'])
 
   expect(await screen.findByText('Board: Thesis')).toBeVisible()
   expect(screen.getByText('The library is full')).toBeVisible()
 })
 
 test('sends a refused change again on Retry', async () => {
-  const { server } = await openWithRefusedBoard()
+  const { server } = await openWithRefusedBoards(['Thesis'])
 
   await press('Retry')
 
@@ -92,8 +92,19 @@ test('sends a refused change again on Retry', async () => {
   expect(await server.rows('boards')).toMatchObject([{ name: 'Thesis' }])
 })
 
+test('one retry sends all the changes that were refused for one reason', async () => {
+  const { library, server } = await openWithRefusedBoards(['Thesis', 'Essay'])
+  const retry = jest.spyOn(library.sync, 'retry')
+
+  await press(/Retry 2 changes/)
+
+  expect(await findButton(/Up to date/)).toBeVisible()
+  expect(await server.rows('boards')).toHaveLength(2)
+  expect(retry).toHaveBeenCalledTimes(1)
+})
+
 test('gives up a refused change on Discard', async () => {
-  const { library } = await openWithRefusedBoard()
+  const { library } = await openWithRefusedBoards(['Thesis'])
 
   await press('Discard')
   await press('Discard change')
