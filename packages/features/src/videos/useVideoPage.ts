@@ -1,8 +1,8 @@
 import type { ShownVideo } from '@cuepin/core'
-import type { ClipQuery, LibraryClip } from '@cuepin/library'
+import type { ClipQuery, Library, LibraryClip } from '@cuepin/library'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useRef } from 'react'
-import { useLibraryQuery } from '../library/useLibraryQuery.ts'
+import { LONG_RESULT, useLibraryQuery } from '../library/useLibraryQuery.ts'
 
 export interface VideoWithClips {
   video: ShownVideo
@@ -18,7 +18,7 @@ export function clipsOfVideo(videoId: string): ClipQuery {
 export function useVideoPage(id: string): UseQueryResult<VideoWithClips | null> {
   const shownClip = useRef<LibraryClip>(undefined)
 
-  return useLibraryQuery(['videoPage', id], async (library) => {
+  async function readPage(library: Library): Promise<VideoWithClips | null> {
     let video = await library.videos.get(id)
     // A video leaves the library with its last clip. If its clips were given another link, the page
     // goes with them. If they were deleted, it stays open for Undo and for new ones.
@@ -31,5 +31,7 @@ export function useVideoPage(id: string): UseQueryResult<VideoWithClips | null> 
     const clips = await library.clips.list(clipsOfVideo(video.id))
     shownClip.current = clips[0] ?? shownClip.current
     return { video, clips }
-  })
+  }
+
+  return useLibraryQuery(['videoPage', id], readPage, LONG_RESULT)
 }

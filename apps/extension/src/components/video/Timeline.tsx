@@ -4,6 +4,7 @@ import {
   percentOf,
   timelineLabel,
   timelineLength,
+  timelineMarks,
   type PositionStore,
   type VideoWithClips
 } from '@cuepin/features/videos'
@@ -36,11 +37,11 @@ export function Timeline({
         onClick={seek}
       >
         <div className="relative h-2 flex-1 overflow-hidden rounded-full bg-line">
-          {clips.map((clip) => (
+          {timelineMarks(clips, lengthMs).map((mark) => (
             <span
-              key={clip.id}
+              key={mark.startMs}
               className="absolute h-full min-w-0.5 bg-accent"
-              style={markPlace(clip, lengthMs)}
+              style={markPlace(mark, lengthMs)}
             />
           ))}
         </div>

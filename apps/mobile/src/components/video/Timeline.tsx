@@ -4,6 +4,7 @@ import {
   percentOf,
   timelineLabel,
   timelineLength,
+  timelineMarks,
   type VideoWithClips
 } from '@cuepin/features/videos'
 import { memo, useState, type ReactNode } from 'react'
@@ -66,11 +67,11 @@ interface MarksProps {
 const Marks = memo(function Marks({ clips, lengthMs }: MarksProps): ReactNode {
   return (
     <View className="h-2 overflow-hidden rounded-full bg-line">
-      {clips.map((clip) => (
+      {timelineMarks(clips, lengthMs).map((mark) => (
         <View
-          key={clip.id}
+          key={mark.startMs}
           className="absolute h-full min-w-0.5 bg-accent"
-          style={markPlace(clip, lengthMs)}
+          style={markPlace(mark, lengthMs)}
         />
       ))}
     </View>
