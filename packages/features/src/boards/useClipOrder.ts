@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { Toasts } from '../platformActions.ts'
+import { undoWithProgress } from '../selection/bulkEdit.ts'
 import { useLongWork, type Progress } from '../useLongWork.ts'
 
 const SORTS = [
@@ -31,7 +32,7 @@ export interface ClipOrder {
 }
 
 /** Changes a board's one order, which its screen, its reel and its exports share. */
-export function useClipOrder(boardId: string, showUndo: Toasts['showUndo']): ClipOrder {
+export function useClipOrder(boardId: string, { showToast, showUndo }: Toasts): ClipOrder {
   const { library } = useAccount()
   const saved = useLibraryQuery(['clipOrder', boardId], ({ clips }) =>
     clips.ids({ boardId, sort: 'board' })
@@ -63,13 +64,15 @@ export function useClipOrder(boardId: string, showUndo: Toasts['showUndo']): Cli
 
   const sorting = useLongWork(
     async ({ sort, isReversed, outcome }: (typeof SORTS)[number], reporter) => {
-      const undo = (): Promise<void> => arrangeClips(library, ids)
+      const undo = (): Promise<void> =>
+        undoWithProgress((onProgress) => arrangeClips(library, ids, onProgress))
       const sorted = await library.clips.ids({ boardId, sort })
       if (isReversed) sorted.reverse()
       try {
         await arrangeClips(library, sorted, reporter.trackStep('Sorting…'))
       } catch (error) {
         await undo()
+        if (reporter.signal.aborted) showToast('Sort cancelled. The order is as it was.')
         throw error
       }
       showUndo(outcome, undo)

@@ -36,7 +36,7 @@ export function boardDeletion({ name, clipCount }: CountedBoard): BoardDeletion 
 
 type DeleteBoard = (boardId: string, clips: 'move' | 'delete') => Promise<void>
 
-export function useDeleteBoard(showUndo: Toasts['showUndo']): DeleteBoard {
+export function useDeleteBoard({ showToast, showUndo }: Toasts): DeleteBoard {
   const { library } = useAccount()
 
   return async (boardId, choice) => {
@@ -46,7 +46,7 @@ export function useDeleteBoard(showUndo: Toasts['showUndo']): DeleteBoard {
     const wasCancelled = choice === 'delete' && (await library.clips.count({ ids })) > 0
     if (wasCancelled) {
       return showUndo(`${countOf(clips.length, 'clip')} deleted`, () =>
-        bringBackClips(library, clips)
+        bringBackClips(library, clips, showToast)
       )
     }
 
@@ -54,7 +54,7 @@ export function useDeleteBoard(showUndo: Toasts['showUndo']): DeleteBoard {
     const what = clips.length > 0 ? `Board and ${countOf(clips.length, 'clip')}` : 'Board'
     showUndo(`${what} deleted`, async () => {
       await library.boards.bringBack(removed)
-      await bringBackClips(library, clips)
+      await bringBackClips(library, clips, showToast)
     })
   }
 }

@@ -4,14 +4,14 @@ import { useEffect, useMemo, useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
 import { useLinkedVideo, type LinkedVideo } from '../links/useLinkedVideo.ts'
 import type { Toasts } from '../platformActions.ts'
+import { undoWithProgress } from '../selection/bulkEdit.ts'
 import { useLongWork, type Progress } from '../useLongWork.ts'
 import { previewTabs, type PreviewItem, type PreviewTab } from './previewRows.ts'
 
-interface PreviewOptions {
+interface PreviewOptions extends Toasts {
   list: ClipList
   firstBoardId: string | null
   lookUpTitle: LookUpTitle
-  showUndo: Toasts['showUndo']
   onImported: (boardId: string | null) => void
 }
 
@@ -68,8 +68,13 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
 
   const newClips = planning.result?.newClips ?? []
   const importing = useLongWork(async (_: void, reporter) => {
-    const undo = await importClips(library, newClips, boardId, reporter.trackStep('Importing…'))
-    options.showUndo(`${countOf(newClips.length, 'clip')} imported`, undo)
+    try {
+      const undo = await importClips(library, newClips, boardId, reporter.trackStep('Importing…'))
+      options.showUndo(`${countOf(newClips.length, 'clip')} imported`, () => undoWithProgress(undo))
+    } catch (error) {
+      if (reporter.signal.aborted) options.showToast('Import cancelled. No clips were added.')
+      throw error
+    }
   })
   // Leaving the screen cancels the import, since its progress and its Cancel would be out of sight.
   const cancelOnUnmount = importing.reset

@@ -1,7 +1,14 @@
+import { arrangeClips } from '@cuepin/library'
 import { testLibrary } from '@cuepin/library/test/testLibrary'
 import { range } from 'es-toolkit'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { bringBackClips, moveClips, removeClips, useBulkEditProgress } from './bulkEdit.ts'
+import {
+  bringBackClips,
+  moveClips,
+  removeClips,
+  undoWithProgress,
+  useBulkEditProgress
+} from './bulkEdit.ts'
 
 /** A library with more clips than one batch holds, in which each edit takes a second. */
 async function slowLibrary() {
@@ -39,6 +46,23 @@ test('Cancel stops after the batch that is under way', async () => {
 
 test('Undo brings back every batch', async () => {
   const { library, ids } = await slowLibrary()
-  await bringBackClips(library, await removeClips(library, ids))
+  await bringBackClips(library, await removeClips(library, ids), vi.fn())
   expect(await library.clips.count({})).toBe(250)
+})
+
+test('an Undo that is cancelled says how many clips are back', async () => {
+  const { library, ids } = await slowLibrary()
+  const removed = await removeClips(library, ids)
+  const showToast = vi.fn()
+  onTestFinished(useBulkEditProgress.subscribe((progress) => progress?.cancel()))
+  await bringBackClips(library, removed, showToast)
+  expect(showToast).toHaveBeenCalledWith('200 clips restored. The rest go to Recently deleted.')
+})
+
+test('undoing a sort shows its progress, and no Cancel', async () => {
+  const { library, ids } = await slowLibrary()
+  const shown = []
+  onTestFinished(useBulkEditProgress.subscribe((progress) => shown.push(progress)))
+  await undoWithProgress((onProgress) => arrangeClips(library, ids, onProgress))
+  expect(shown.slice(-2)).toEqual([{ label: 'Undoing…', done: 0.8 }, null])
 })

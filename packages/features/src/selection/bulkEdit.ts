@@ -1,7 +1,8 @@
-import { createPacer, type Clip } from '@cuepin/core'
-import type { Library } from '@cuepin/library'
+import { countOf, createPacer, type Clip } from '@cuepin/core'
+import type { Library, OnProgress } from '@cuepin/library'
 import { chunk } from 'es-toolkit'
 import { create } from 'zustand'
+import type { Toasts } from '../platformActions.ts'
 
 /** A capture waits for the batch that is under way, so a batch must be short. */
 const CLIPS_PER_BATCH = 100
@@ -12,7 +13,7 @@ interface BulkEditProgress {
   label: string
   /** From 0 to 1. */
   done: number
-  cancel: () => void
+  cancel?: () => void
 }
 
 /** The progress of the bulk edit that is under way, which outlives the screen that began it. */
@@ -37,8 +38,21 @@ export async function removeClips({ clips }: Library, ids: string[]): Promise<Cl
   return removed
 }
 
-export async function bringBackClips({ clips }: Library, removed: Clip[]): Promise<void> {
-  await editInBatches('Restoring clips…', removed, (batch) => clips.bringBack(batch))
+/** The list shows that the clips are back, so only a cancelled Undo is told of. */
+export async function bringBackClips(
+  { clips }: Library,
+  removed: Clip[],
+  showToast: Toasts['showToast']
+): Promise<void> {
+  const count = await editInBatches('Restoring clips…', removed, (batch) => clips.bringBack(batch))
+  if (count < removed.length) {
+    showToast(`${countOf(count, 'clip')} restored. The rest go to Recently deleted.`)
+  }
+}
+
+/** Takes back a sort or an import. It has no Cancel, since half of either is of no use. */
+export function undoWithProgress(undo: (onProgress: OnProgress) => Promise<void>): Promise<void> {
+  return withProgress({ label: 'Undoing…' }, undo)
 }
 
 /** Gives how many items are done. If the person cancels, those stay done. */
@@ -49,22 +63,31 @@ async function editInBatches<Item>(
 ): Promise<number> {
   const pace = createPacer()
   const cancelling = new AbortController()
-  const cancel = (): void => cancelling.abort()
-  const startedAt = performance.now()
   let doneCount = 0
 
-  try {
+  await withProgress({ label, cancel: () => cancelling.abort() }, async (onProgress) => {
     for (const batch of chunk(items, CLIPS_PER_BATCH)) {
       await pace()
       if (cancelling.signal.aborted) break
-      if (performance.now() - startedAt >= SHOW_AFTER_MS) {
-        useBulkEditProgress.setState({ label, done: doneCount / items.length, cancel })
-      }
+      onProgress(doneCount / items.length)
       await edit(batch)
       doneCount += batch.length
     }
+  })
+  return doneCount
+}
+
+async function withProgress(
+  shown: Omit<BulkEditProgress, 'done'>,
+  work: (onProgress: OnProgress) => Promise<void>
+): Promise<void> {
+  const startedAt = performance.now()
+  try {
+    await work((done) => {
+      if (performance.now() - startedAt < SHOW_AFTER_MS) return
+      useBulkEditProgress.setState({ ...shown, done }, true)
+    })
   } finally {
     useBulkEditProgress.setState(null)
   }
-  return doneCount
 }

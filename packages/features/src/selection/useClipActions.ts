@@ -19,7 +19,9 @@ export function useClipActions({ showToast, showUndo }: Toasts): ClipActions {
     },
     remove: async (ids) => {
       const deleted = await removeClips(library, ids)
-      showUndo(`${countOf(deleted.length, 'clip')} deleted`, () => bringBackClips(library, deleted))
+      showUndo(`${countOf(deleted.length, 'clip')} deleted`, () =>
+        bringBackClips(library, deleted, showToast)
+      )
     }
   }
 }

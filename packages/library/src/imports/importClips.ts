@@ -1,5 +1,6 @@
 import { createPacer, noteFromText } from '@cuepin/core'
 import { chunk } from 'es-toolkit'
+import type { OnProgress } from '../backup/chunks.ts'
 import type { Library } from '../library.ts'
 import type { PlannedClip } from './planImport.ts'
 
@@ -13,13 +14,15 @@ export async function importClips(
   library: Library,
   planned: PlannedClip[],
   boardId: string | null,
-  onProgress?: (done: number) => void
-): Promise<() => Promise<void>> {
+  onProgress?: OnProgress
+): Promise<(onUndoProgress?: OnProgress) => Promise<void>> {
   const pace = createPacer()
   const addedIds: string[] = []
 
-  async function undo(): Promise<void> {
-    for (const ids of chunk(addedIds, CLIPS_PER_WRITE)) {
+  async function undo(onUndoProgress?: OnProgress): Promise<void> {
+    const batches = chunk(addedIds, CLIPS_PER_WRITE)
+    for (const [index, ids] of batches.entries()) {
+      onUndoProgress?.(index / batches.length)
       await library.clips.remove(ids)
       await pace()
     }

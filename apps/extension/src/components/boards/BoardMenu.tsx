@@ -94,7 +94,7 @@ function DeleteQuestion({
   board: CountedBoard
   onClose: () => void
 }): ReactNode {
-  const deleteBoard = useDeleteBoard(showUndo)
+  const deleteBoard = useDeleteBoard({ showToast, showUndo })
   const { answers, ...question } = boardDeletion(board)
 
   return (

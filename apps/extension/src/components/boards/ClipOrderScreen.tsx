@@ -15,6 +15,7 @@ import {
   ProgressCard,
   Screen,
   showError,
+  showToast,
   showUndo
 } from '@/components/ui'
 
@@ -22,7 +23,7 @@ export function ClipOrderScreen(): ReactNode {
   const navigate = useNavigate()
   const { boardId = '' } = useParams()
   const board = useBoards().data?.find(({ id }) => id === boardId)
-  const order = useClipOrder(boardId, showUndo)
+  const order = useClipOrder(boardId, { showToast, showUndo })
 
   return (
     <Screen title="Reorder clips" subtitle={board?.name} onBack={() => void navigate(-1)}>

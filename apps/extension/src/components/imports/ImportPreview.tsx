@@ -10,6 +10,7 @@ import {
   Hint,
   Problem,
   ProgressCard,
+  showToast,
   showUndo,
   Tabs,
   TextField
@@ -29,6 +30,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
     ...props,
     firstBoardId: useShownBoardId(),
     lookUpTitle,
+    showToast,
     showUndo
   })
   const { link, tabs, progress } = preview

@@ -57,7 +57,7 @@ function WhereToPlayQuestion(): ReactNode {
   )
 }
 
-/** Covers the page while many clips are moved, deleted or restored. */
+/** Covers the page while many clips are edited. */
 function BulkEditProgress(): ReactNode {
   const progress = useBulkEditProgress()
   if (!progress) return null
@@ -67,7 +67,7 @@ function BulkEditProgress(): ReactNode {
     <Dialog title={label} onClose={cancel}>
       <div className="relative flex items-center justify-between pb-3">
         <ProgressBar done={done} />
-        <Button onClick={cancel}>Cancel</Button>
+        {cancel && <Button onClick={cancel}>Cancel</Button>}
       </div>
     </Dialog>
   )

@@ -13,7 +13,8 @@ import { Button, IconButton } from './Button'
 
 interface DialogProps {
   title: string
-  onClose: () => void
+  /** Without it, the person cannot close the dialog. */
+  onClose?: () => void
   children: ReactNode
 }
 
@@ -30,7 +31,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   function askToClose(event: SyntheticEvent): void {
     event.preventDefault()
     event.stopPropagation()
-    onClose()
+    onClose?.()
   }
 
   function onKeyDown(event: KeyboardEvent): void {
@@ -50,13 +51,15 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
     >
       <h2 className="users-text pr-9 text-sheet font-semibold">{title}</h2>
       {children}
-      <IconButton icon={X} label="Close" className="absolute right-3 top-3.5" onClick={onClose} />
+      {onClose && (
+        <IconButton icon={X} label="Close" className="absolute right-3 top-3.5" onClick={onClose} />
+      )}
     </dialog>,
     document.body
   )
 }
 
-interface QuestionProps extends DialogProps {
+interface QuestionProps extends Required<DialogProps> {
   message: string
   cancelLabel?: string
 }
@@ -106,7 +109,7 @@ export function ConfirmDialog({
   )
 }
 
-interface FormDialogProps extends DialogProps {
+interface FormDialogProps extends Required<DialogProps> {
   hasChanges: boolean
   /** For a form that keeps a draft. */
   onDiscard?: () => void

@@ -6,7 +6,16 @@ import { useState, type ReactNode } from 'react'
 import { ReferenceSheet } from '@/components/exports/CitationSheets'
 import { ExportSheet } from '@/components/exports/ExportSheet'
 import { ShareSheet } from '@/components/exports/ShareSheet'
-import { ConfirmDialog, IconButton, Row, Rows, Sheet, showError, showUndo } from '@/components/ui'
+import {
+  ConfirmDialog,
+  IconButton,
+  Row,
+  Rows,
+  Sheet,
+  showError,
+  showToast,
+  showUndo
+} from '@/components/ui'
 import { BoardFormFields } from './BoardFormFields'
 
 type SheetOrDialog = 'menu' | 'edit' | 'share' | 'export' | 'references' | 'delete'
@@ -18,7 +27,7 @@ interface BoardMenuProps {
 
 /** The button that opens a board's menu, with the sheets and the question that follow from it. */
 export function BoardMenu({ board, onDeleted }: BoardMenuProps): ReactNode {
-  const deleteBoard = useDeleteBoard(showUndo)
+  const deleteBoard = useDeleteBoard({ showToast, showUndo })
   const [opened, setOpened] = useState<SheetOrDialog | null>(null)
   const close = (): void => setOpened(null)
   const { answers, ...question } = boardDeletion(board)

@@ -15,6 +15,7 @@ import {
   LoadingState,
   Rows,
   showError,
+  showToast,
   showUndo,
   Text
 } from '@/components/ui'
@@ -23,7 +24,7 @@ import { haptics } from '@/lib/haptics'
 const HOLD_TO_DRAG_MS = 250
 
 export function ClipOrderList({ boardId }: { boardId: string }): ReactNode {
-  const order = useClipOrder(boardId, showUndo)
+  const order = useClipOrder(boardId, { showToast, showUndo })
   const { ids } = order
 
   function move(from: number, to: number): void {

@@ -2,7 +2,7 @@ import { addBoard, addClipsInOrder } from '@test/clips'
 import { press, sharedFile, topOf } from '@test/controls'
 import { openApp } from '@test/openApp'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { sortBy } from 'es-toolkit'
+import { range, sortBy } from 'es-toolkit'
 
 function openBoard() {
   return openApp({
@@ -69,6 +69,31 @@ test.each([
   await press(`Sort by ${sort}`)
   await press('Done')
   await expectOrder(...titles)
+})
+
+test('Cancel halfway through a sort brings back the order, and says so', async () => {
+  const { library } = await openApp({
+    seed: async (library) => {
+      const boardId = await addBoard(library, 'Thesis')
+      await addClipsInOrder(
+        library,
+        range(60).map(() => ({ boardId }))
+      )
+      return `/board/${boardId}`
+    }
+  })
+  const before = await library.clips.ids({ sort: 'board' })
+  const { placeClips } = library.boards
+  const slowDisk = Promise.withResolvers()
+  library.boards.placeClips = (...call) => slowDisk.promise.then(() => placeClips(...call))
+  await press('Reorder clips')
+  await press('Sort by Newest')
+
+  await press('Cancel')
+  slowDisk.resolve()
+
+  expect(await screen.findByText('Sort cancelled. The order is as it was.')).toBeVisible()
+  expect(await library.clips.ids({ sort: 'board' })).toEqual(before)
 })
 
 test('Undo brings back the order from before a sort', async () => {

@@ -11,7 +11,16 @@ import { VideoCard } from '@/components/addClip/VideoCard'
 import { BoardField } from '@/components/boards/BoardField'
 import { ProgressRow } from '@/components/exports/ProgressRow'
 import { LinkInput } from '@/components/links/LinkInput'
-import { Button, FieldError, LongList, Rows, showUndo, Tabs, Text } from '@/components/ui'
+import {
+  Button,
+  FieldError,
+  LongList,
+  Rows,
+  showToast,
+  showUndo,
+  Tabs,
+  Text
+} from '@/components/ui'
 import { useServices } from '@/services/services'
 
 interface ImportPreviewProps {
@@ -22,7 +31,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
   const { lookUpTitle } = useServices()
-  const preview = useImportPreview({ ...props, lookUpTitle, showUndo })
+  const preview = useImportPreview({ ...props, lookUpTitle, showToast, showUndo })
 
   return (
     <>

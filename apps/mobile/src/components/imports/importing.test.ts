@@ -44,6 +44,20 @@ test('one Undo takes an import back', async () => {
   expect(await screen.findByText('No clips yet')).toBeVisible()
 })
 
+test('Cancel takes an import back, and says so', async () => {
+  const { library } = await openPreview(LIST)
+  const { addMany } = library.clips
+  const slowDisk = Promise.withResolvers()
+  library.clips.addMany = (batch) => slowDisk.promise.then(() => addMany(batch))
+  await press('Import 2 clips')
+
+  await press('Cancel')
+  slowDisk.resolve()
+
+  expect(await screen.findByText('Import cancelled. No clips were added.')).toBeVisible()
+  expect(await library.clips.count({})).toBe(0)
+})
+
 test("the clips get their video's title", async () => {
   await openPreview(LIST)
   await press('Import 2 clips')
