@@ -15,7 +15,7 @@ import {
   type Video
 } from '@cuepin/core'
 import { base, en, Faker } from '@faker-js/faker'
-import { range } from 'es-toolkit'
+import { keyBy, range } from 'es-toolkit'
 
 export interface LibraryShape {
   clipCount: number
@@ -54,13 +54,17 @@ export function generateLibrary({
     makeClip(faker, index, videos, boards)
   )
 
+  const videosById = keyBy(videos, ({ id }) => id)
+
   return [
     ...boards.map((board) => upsertOf('boards', withPartTimes('boards', board))),
     ...videos.map((video) => upsertOf('videos', withPartTimes('videos', video))),
     ...videos.flatMap(makeYouTubeVideo),
     ...clips.map((clip) => upsertOf('clips', withPartTimes('clips', clip))),
     ...transcript,
-    ...(withWords ? clips.flatMap((clip) => makeWordsAndSummary(faker, clip)) : [])
+    ...(withWords
+      ? clips.flatMap((clip) => makeWordsAndSummary(faker, clip, videosById[clip.videoId]))
+      : [])
   ]
 }
 
@@ -107,8 +111,14 @@ function makeClip(faker: Faker, index: number, videos: Video[], boards: Board[])
   }
 }
 
-function makeWordsAndSummary(faker: Faker, { id, startMs, endMs, updatedAt }: Clip): Change[] {
-  const row = { id, youtubeVideoId: null, startMs, endMs, errorCode: null, updatedAt }
+function makeWordsAndSummary(
+  faker: Faker,
+  { id, startMs, endMs, updatedAt }: Clip,
+  video: Video | undefined
+): Change[] {
+  // A library erases words that name another link than their clip's.
+  const youtubeVideoId = video?.youtubeVideoId ?? null
+  const row = { id, youtubeVideoId, startMs, endMs, errorCode: null, updatedAt }
   const spoken = speech(faker, Math.round(((endMs - startMs) / 1000) * WORDS_PER_SECOND))
   return [
     upsertOf('spokenWords', { ...row, text: spoken, source: 'captions', clearedAt: 0 }),
