@@ -1,12 +1,12 @@
 import { hide as hideSplash } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactNode } from 'react'
-import { GuardedStack } from '@/components/frame/GuardedStack'
-import { Providers } from '@/components/frame/Providers'
+import { GuardedStack } from '@/components/layout/GuardedStack'
+import { Providers } from '@/components/layout/Providers'
 import { ShareInbox } from '@/components/share/ShareInbox'
 import { useSessionState } from '@/services/services'
 
-export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen'
+export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen'
 
 export default function RootLayout(): ReactNode {
   const isStarting = useSessionState().phase === 'starting'
