@@ -34,6 +34,18 @@ test('two clicks on Save make one clip', async ({ panel }) => {
   await expect(rowsOf(panel)).toHaveCount(1)
 })
 
+test('two clicks on Import leave nothing in Recently deleted', async ({ panel }) => {
+  await button(panel, 'Add a clip').click()
+  await paste(panel.getByLabel('Video link'), `${LINK}\n0:10 Welcome\n1:00 The odds`)
+
+  await clickTwiceAtOnce(button(panel, 'Import 2 clips'))
+  await expect(rowsOf(panel)).toHaveCount(2)
+
+  await panel.getByRole('link', { name: 'Settings', exact: true }).click()
+  await panel.getByText('Recently deleted').click()
+  await expect(panel.getByRole('heading', { name: 'Nothing deleted' })).toBeVisible()
+})
+
 test('Add Clip shows a video under the title that the person gave it', async ({ panel, phone }) => {
   await phone.clip()
   await phone.library.videos.correct(lecture.youtubeVideoId, { title: 'Lecture 8' })

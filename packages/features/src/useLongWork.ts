@@ -1,6 +1,6 @@
 import { describeError, InputError } from '@cuepin/core'
 import type { OnProgress } from '@cuepin/library'
-import { useMutation, type UseMutateFunction } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import { delay } from 'es-toolkit'
 import { useCallback, useRef, useState } from 'react'
 
@@ -32,9 +32,15 @@ export interface ProgressReporter {
   signal: AbortSignal
 }
 
+/** These are not called once the component is gone, or the work is cancelled. */
+interface WorkCallbacks {
+  onSuccess?: () => void
+  onError?: (error: Error) => void
+}
+
 interface LongWork<Input, Result> {
-  /** Its callbacks are not called once the component is gone, or the work is cancelled. */
-  start: UseMutateFunction<Result, Error, Input>
+  /** Does nothing while the work is under way, so a double tap starts it once. */
+  start: (input: Input, callbacks?: WorkCallbacks) => void
   /** Cancels the work if it is under way, and forgets its outcome. */
   reset: () => void
   /** Null unless the work is under way. */
@@ -49,28 +55,39 @@ export function useLongWork<Input, Result>(
   work: (input: Input, reporter: ProgressReporter) => Promise<Result>
 ): LongWork<Input, Result> {
   const [step, setStep] = useState<Step>({ label: '' })
+  // `isPending` would not do, since a second tap can arrive before it has changed.
   const running = useRef<AbortController>(null)
 
   const mutation = useMutation({
     onMutate: () => setStep({ label: 'Starting…' }),
-    mutationFn: (input: Input) => {
-      running.current?.abort()
-      running.current = new AbortController()
-      return work(input, createReporter(setStep, running.current.signal))
+    mutationFn: ({ input, signal }: { input: Input; signal: AbortSignal }) =>
+      work(input, createReporter(setStep, signal)),
+    onSettled: (_result, _error, { signal }) => {
+      // Cancelled work can end after newer work has started.
+      if (!signal.aborted) running.current = null
     }
   })
 
-  const forgetOutcome = mutation.reset
+  const { mutate, reset: forgetOutcome } = mutation
+  const start = useCallback(
+    (input: Input, callbacks?: WorkCallbacks) => {
+      if (running.current) return
+      running.current = new AbortController()
+      mutate({ input, signal: running.current.signal }, callbacks)
+    },
+    [mutate]
+  )
   const reset = useCallback(() => {
     running.current?.abort()
+    running.current = null
     forgetOutcome()
   }, [forgetOutcome])
 
   return {
-    start: mutation.mutate,
+    start,
     reset,
     progress: mutation.isPending ? { ...step, cancel: reset } : null,
-    input: mutation.variables,
+    input: mutation.variables?.input,
     result: mutation.data,
     problem: mutation.error && describeError(mutation.error)
   }

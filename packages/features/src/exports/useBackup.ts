@@ -51,7 +51,7 @@ export function useBackup({ saveFile, showError }: PlatformActions): BackingUp {
   })
 
   function start(isConfirmed: boolean): void {
-    if (!work.progress) work.start({ isConfirmed }, { onError: showError })
+    work.start({ isConfirmed }, { onError: showError })
   }
 
   return {

@@ -36,9 +36,7 @@ export function useExportRun(onDone: () => void): ExportRun {
   useEffect(() => cancelOnUnmount, [cancelOnUnmount])
 
   return {
-    start: (job) => {
-      if (!work.progress) work.start(job, { onSuccess: onDone })
-    },
+    start: (job) => work.start(job, { onSuccess: onDone }),
     progressOf: (format) => (work.input?.format === format ? work.progress : null),
     problem: work.problem
   }

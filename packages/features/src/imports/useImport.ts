@@ -54,7 +54,12 @@ export function useImport({ pickFile, showError }: PlatformActions): ImportForm 
     if (source.length <= LONGEST_IN_FIELD) setPasted(source)
     return readLongClipList(source, '', onProgress)
   })
-  const read = (source: ListSource): void => reading.start(source)
+
+  /** A new list takes the place of one that is still being read. */
+  function read(source: ListSource): void {
+    reading.reset()
+    reading.start(source)
+  }
 
   const readHandedOver = useEffectEvent(() => {
     const source = takeHandedOverList()
