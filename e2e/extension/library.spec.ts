@@ -32,6 +32,23 @@ test('a match in an Arabic note keeps its own direction after the label', async 
   expect(arabicWord.x).toBeGreaterThan(latinWord.x)
 })
 
+test('an Arabic note that is cut short starts at the right, away from its ellipsis', async ({
+  panel,
+  phone
+}) => {
+  await phone.clip({ text: 'الانتروبيا تزداد دائما في النظام المعزول '.repeat(3) })
+
+  const gapAtTheRight = await rowsOf(panel)
+    .getByText('الانتروبيا')
+    .evaluate((element) => {
+      const words = document.createRange()
+      words.selectNodeContents(element)
+      const line = element.closest('.users-text')
+      return line.getBoundingClientRect().right - words.getBoundingClientRect().right
+    })
+  expect(gapAtTheRight).toBeCloseTo(0)
+})
+
 test('the keyboard alone finds a clip, opens it and comes back to it', async ({ panel, phone }) => {
   await phone.clip({ text: 'The café example' })
   await phone.clip({ video: workshop })

@@ -80,10 +80,13 @@ export function ExcerptLine({ prefix, text, search }: Excerpt & { search: string
     <span
       className={joinClasses('users-text text-quiet', prefix ? 'line-clamp-2' : 'line-clamp-1')}
     >
-      {prefix}
-      <bdi>
-        <MarkedText text={text} search={search} />
-      </bdi>
+      {/* The label is isolated, so that the line takes its direction from the person's text. */}
+      {prefix && (
+        <>
+          <bdi>{prefix.trim()}</bdi>{' '}
+        </>
+      )}
+      <MarkedText text={text} search={search} />
     </span>
   )
 }
