@@ -55,6 +55,18 @@ test('leaving with unsaved words asks first', async ({ panel, phone }) => {
   await expect.poll(phone.clips).toMatchObject([{ note: noteFromText('Nearly lost') }])
 })
 
+test('leaving with times that make no clip says why they cannot be saved', async ({
+  panel,
+  phone
+}) => {
+  await phone.clip()
+  await rowsOf(panel).click()
+  await field(panel, 'Start').fill('soon')
+  await button(panel, 'Back').click()
+
+  await expect(panel.getByRole('dialog')).toContainText('cannot be saved until the error is fixed')
+})
+
 test('leaving with a link that is typed and not attached asks first', async ({ panel, phone }) => {
   await phone.clip({ video: unlinked })
   await rowsOf(panel).click()

@@ -45,6 +45,8 @@ export interface ClipForm extends OpenedClip {
   notice: string | null
   hasChanges: boolean
   hasUnsavedTimes: boolean
+  /** False while a field shows an error. */
+  isValid: boolean
   canSave: boolean
   save: (onSaved?: () => void) => void
   saveProblem: string | null
@@ -96,6 +98,7 @@ export function useClipForm({ clip, isDeleted }: OpenedClip): ClipForm {
     notice: noticeOf({ isDeleted, isResumed: draft.isResumed }),
     hasChanges,
     hasUnsavedTimes: 'startMs' in changes || 'endMs' in changes,
+    isValid,
     canSave,
     save: (onSaved) => {
       if (canSave) saving.mutate(changes, { onSuccess: () => onSaved?.() })

@@ -1,4 +1,9 @@
-import { DISCARD_CHANGES, SAVE_CHANGES, type ClipForm } from '@cuepin/features/editor'
+import {
+  DISCARD_CHANGES,
+  DISCARD_INVALID_CHANGES,
+  SAVE_CHANGES,
+  type ClipForm
+} from '@cuepin/features/editor'
 import type { LinkField } from '@cuepin/features/links'
 import type { ReactNode } from 'react'
 import { useBlocker } from 'react-router'
@@ -29,10 +34,13 @@ export function LeaveQuestion({ form, link }: LeaveQuestionProps): ReactNode {
     proceed()
   }
 
+  const offersSave = form.isValid && !hasTypedLink
+  const discardQuestion = form.isValid ? DISCARD_CHANGES : DISCARD_INVALID_CHANGES
+
   return (
-    <Question {...(hasTypedLink ? DISCARD_CHANGES : SAVE_CHANGES)} onClose={reset}>
+    <Question {...(offersSave ? SAVE_CHANGES : discardQuestion)} onClose={reset}>
       <Problem>{form.saveProblem}</Problem>
-      {!hasTypedLink && (
+      {offersSave && (
         <Button variant="primary" disabled={!form.canSave} onClick={() => form.save(proceed)}>
           Save
         </Button>
