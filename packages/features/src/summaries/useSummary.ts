@@ -117,7 +117,9 @@ function useHasModel(): boolean {
   const features = useQuery({
     queryKey: ['serverFeatures'],
     queryFn: () => backend.summaries.features(),
-    enabled: isOnline
+    enabled: isOnline,
+    // The answer outlives the screen, or each clip would offer Summarize until it came again.
+    gcTime: Infinity
   })
   return features.data?.summaries ?? true
 }

@@ -188,6 +188,20 @@ test('a server with no model gets one line, and no button', async () => {
   expect(screen.queryByRole('button', { name: 'Summarize' })).toBeNull()
 })
 
+test('a server that has said it has no model offers no Summarize offline either', async () => {
+  const { network } = await openClip({
+    features: async () => ({ summaries: false, youtube: false })
+  })
+  await screen.findByText('Summaries are not set up on this server.')
+  await press('Back')
+  await advanceTime(1000)
+
+  await act(() => network.setOnline(false))
+  await press(/Entropy/)
+
+  expect(await screen.findByText('Summaries are not set up on this server.')).toBeVisible()
+})
+
 test('Summarize is disabled offline', async () => {
   const { network } = await openClip()
 
