@@ -1,7 +1,7 @@
 import { countOf } from '@cuepin/core'
 import { useLibraryQuery } from '@cuepin/features'
 import { useOverruledDeletions } from '@cuepin/features/deletions'
-import { useConsentQuestion, useYouTubeConsent } from '@cuepin/features/youtube'
+import { useConsentQuestion, useYouTubeConsent, YOUTUBE_SWITCH } from '@cuepin/features/youtube'
 import { Captions, ChevronRight, MonitorPlay } from 'lucide-react'
 import type { ReactNode } from 'react'
 import { Link } from 'react-router'
@@ -54,7 +54,7 @@ function ConsentBanner(): ReactNode {
   return (
     <div className="mx-card mt-2.5 flex items-center gap-2.5 rounded-lg border border-accent/30 bg-accent/10 py-1 pl-3 pr-1">
       <Captions size={18} className="text-accent" />
-      <p className="flex-1">Get words from YouTube</p>
+      <p className="flex-1">{YOUTUBE_SWITCH.title}</p>
       <Button variant="plain" onClick={() => question.open()}>
         Set up
       </Button>
