@@ -24,6 +24,7 @@ export function publishUpdates(background: BackgroundState): void {
     }
     if (account && topics.includes('drafts')) post({ type: 'draftsChanged' })
     if (account && topics.includes('library')) post({ type: 'libraryChanged' })
+    // This goes last, because a page draws its screens as soon as it knows who is signed in.
     if (topics.includes('session')) {
       post({ type: 'session', state: sessionView(background.session) })
     }

@@ -1,6 +1,5 @@
 import type { FullClip } from '@cuepin/core'
 import type { Draft } from '@cuepin/library'
-import { useLocation } from 'react-router'
 
 const FROM_VIDEO = '?from=video'
 
@@ -9,8 +8,8 @@ export function editorRouteFromVideo(clipId: string): string {
 }
 
 /** Closing the editor leads to the video's page if it was opened there, or else to the Library. */
-export function useEditorBackRoute({ video }: FullClip): string {
-  return useLocation().search === FROM_VIDEO ? `/videos/${video.id}` : '/'
+export function editorBackRoute({ video }: FullClip, search: string): string {
+  return search === FROM_VIDEO ? `/videos/${video.id}` : '/'
 }
 
 /** The screen on which a draft can be finished. */

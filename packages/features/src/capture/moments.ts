@@ -44,6 +44,7 @@ export interface Moments {
 /** Opens with whatever the card held when the process last ended. */
 export async function openMoments(library: Library, newId: () => string): Promise<Moments> {
   const lastBoardId = await library.deviceValues.get('lastBoard', idSchema)
+  // The card shows the last of these. Any before it are being saved, or their save has failed.
   let unsaved = await resumeCardDraft(library)
   const writes = new WeakMap<Moment, Promise<void>>()
   const store = createStore<MomentsState>(() => ({

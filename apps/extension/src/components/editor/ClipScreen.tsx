@@ -29,7 +29,7 @@ import {
   showToast,
   showUndo
 } from '@/components/ui'
-import { useEditorBackRoute } from '@/lib/routes'
+import { editorBackRoute } from '@/lib/routes'
 import { ClipActions } from './ClipActions'
 import { ClipOverview } from './ClipOverview'
 import { LeaveQuestion, WITHOUT_ASKING } from './LeaveQuestion'
@@ -72,7 +72,7 @@ function ClipEditor({ opened }: { opened: OpenedClip }): ReactNode {
   const form = useClipForm(opened)
   const { clip, trimmed } = form
   const place = useClipPlace(clip)
-  const backRoute = useEditorBackRoute(clip)
+  const backRoute = editorBackRoute(clip, search)
   const link = useLinkForm(clip.id)
   const isLinkMissing = !clip.video.youtubeVideoId
 

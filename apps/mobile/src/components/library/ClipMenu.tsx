@@ -33,7 +33,7 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
   const copyCitation = useCopyCitation(clip)
   const [opened, setOpened] = useState<'menu' | 'share' | 'move'>('menu')
 
-  const closeAnd = (action: () => void) => (): void => {
+  function closeAnd(action: () => void): void {
     onClose()
     action()
   }
@@ -46,17 +46,17 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
             <Row
               icon="edit-2"
               title="Edit clip"
-              onPress={closeAnd(() => router.navigate(`/clip/${clip.id}`))}
+              onPress={() => closeAnd(() => router.navigate(`/clip/${clip.id}`))}
             />
           ) : (
             <Row
               icon="film"
               title={LIST_LABELS.goToVideo}
-              onPress={closeAnd(() => router.navigate(`/video/${clip.video.id}`))}
+              onPress={() => closeAnd(() => router.navigate(`/video/${clip.video.id}`))}
             />
           )}
           <Row icon="share-2" title="Share" onPress={() => setOpened('share')} />
-          <Row icon="copy" title="Copy citation" onPress={closeAnd(copyCitation)} />
+          <Row icon="copy" title="Copy citation" onPress={() => closeAnd(copyCitation)} />
           <Row icon="folder" title={LIST_LABELS.moveToBoard} onPress={() => setOpened('move')} />
         </Rows>
         <Rows isDestructive>
@@ -64,7 +64,7 @@ export function ClipMenu({ clip, leadsTo, onClose }: ClipMenuProps): ReactNode {
             isDestructive
             icon="trash-2"
             title="Delete clip"
-            onPress={closeAnd(() => void remove([clip.id]).catch(showError))}
+            onPress={() => closeAnd(() => void remove([clip.id]).catch(showError))}
           />
         </Rows>
       </Sheet>
