@@ -1,6 +1,6 @@
 import { finished } from 'node:stream'
 import { Router, type Request, type RequestHandler, type Response } from 'express'
-import { authenticate, type Session } from './auth/sessions.ts'
+import { authenticate, type StoredSession } from './auth/sessions.ts'
 import type { Database } from './database/database.ts'
 import type { ServerSettings } from './settings.ts'
 import { createBodyReader, expectedBodyBytes } from './http/jsonBody.ts'
@@ -8,7 +8,7 @@ import { clientOf, limitRate } from './http/rateLimit.ts'
 import { createRequestQueues } from './http/requestQueues.ts'
 import { BODY_BYTES, type Route } from './http/route.ts'
 
-const sessionOf = (response: Response): Session => response.locals.session as Session
+const sessionOf = (response: Response): StoredSession => response.locals.session as StoredSession
 const deviceOf = (_request: unknown, response: Response): string => sessionOf(response).tokenHash
 
 /** Serves the routes. A request passes its token check and rate limits, then its user's queue. */

@@ -7,7 +7,7 @@ import { hashOf, newSecret } from '../secrets.ts'
 const IDLE_DAYS = 90
 
 /** One signed-in device. */
-export interface Session {
+export interface StoredSession {
   userId: string
   tokenHash: string
 }
@@ -31,7 +31,7 @@ export async function openSession(db: Database, email: string): Promise<SignedIn
 }
 
 /** Finds the session that an Authorization header names, and extends it at most once a day. */
-export async function authenticate(db: Database, authorization = ''): Promise<Session> {
+export async function authenticate(db: Database, authorization = ''): Promise<StoredSession> {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1]
   if (!token) throw new ApiError(401, 'signed-out', 'Please sign in first.')
 
@@ -62,6 +62,6 @@ export async function authenticate(db: Database, authorization = ''): Promise<Se
   return { userId: session.user_id, tokenHash }
 }
 
-export async function closeSession(db: Database, { tokenHash }: Session): Promise<void> {
+export async function closeSession(db: Database, { tokenHash }: StoredSession): Promise<void> {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute()
 }
