@@ -1,8 +1,8 @@
 import { setImmediate as settle } from 'node:timers/promises'
 import { QueryClient, QueryObserver } from '@tanstack/react-query'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { createStore } from 'zustand/vanilla'
-import { followLibrary } from './followLibrary.ts'
+import { asBulkWrite, followLibrary } from './followLibrary.ts'
 
 /** A screen that shows a count, each read of which lasts until the test finishes it. */
 function openScreen() {
@@ -17,7 +17,7 @@ function openScreen() {
     }
   })
   screen.subscribe(() => {})
-  followLibrary(count, queryClient)
+  onTestFinished(followLibrary(count, queryClient))
 
   return {
     reads,
@@ -57,4 +57,51 @@ test('shows what it has read while changes keep coming', async () => {
   await finishRead()
 
   expect(shown()).toBe(1)
+})
+
+/** The screen has read a bulk write's first batch, and the clock stands still. */
+async function duringBulkWrite() {
+  vi.useFakeTimers({ toFake: ['performance'] })
+  const job = Promise.withResolvers()
+  void asBulkWrite(() => job.promise)
+  const endJob = () => settle(job.resolve())
+  onTestFinished(async () => {
+    await endJob()
+    vi.useRealTimers()
+  })
+
+  const screen = openScreen()
+  await screen.finishRead()
+  await screen.change()
+  await screen.finishRead()
+  return { ...screen, endJob }
+}
+
+test('does not read after each batch of a bulk write', async () => {
+  const { change, finishRead, shown } = await duringBulkWrite()
+
+  await change()
+  await finishRead()
+
+  expect(shown()).toBe(1)
+})
+
+test('reads every two seconds during a bulk write', async () => {
+  const { change, finishRead, shown } = await duringBulkWrite()
+
+  vi.advanceTimersByTime(2000)
+  await change()
+  await finishRead()
+
+  expect(shown()).toBe(2)
+})
+
+test('reads when a bulk write ends', async () => {
+  const { change, endJob, finishRead, shown } = await duringBulkWrite()
+
+  await change()
+  await endJob()
+  await finishRead()
+
+  expect(shown()).toBe(2)
 })

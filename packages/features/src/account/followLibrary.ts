@@ -1,5 +1,23 @@
 import type { Library } from '@cuepin/library'
 import type { QueryClient, QueryKey } from '@tanstack/react-query'
+import { createStore } from 'zustand/vanilla'
+
+const BULK_WRITE_REFRESH_MS = 2000
+
+const bulkWriteCount = createStore(() => 0)
+
+/**
+ * Runs a job that writes batch after batch. Reading and drawing the lists after each batch would
+ * take far longer than the job, so they are read again only now and then, and when it ends.
+ */
+export async function asBulkWrite<Result>(job: () => Promise<Result>): Promise<Result> {
+  bulkWriteCount.setState((count) => count + 1)
+  try {
+    return await job()
+  } finally {
+    bulkWriteCount.setState((count) => count - 1)
+  }
+}
 
 /**
  * Reads the library's queries again when it changes, one round at a time. All the changes that
@@ -11,6 +29,7 @@ export function followLibrary(
   queryKey: QueryKey = ['library']
 ): () => void {
   let lastRound = Promise.resolve()
+  let lastRoundAt = -Infinity
   let isRoundWaiting = false
 
   async function readAgain(): Promise<void> {
@@ -24,9 +43,20 @@ export function followLibrary(
     await queryClient.invalidateQueries({ queryKey })
   }
 
-  return library.subscribe(() => {
-    if (isRoundWaiting) return
+  function onChange(): void {
+    const isTooSoon = performance.now() - lastRoundAt < BULK_WRITE_REFRESH_MS
+    if (isRoundWaiting || (bulkWriteCount.getState() > 0 && isTooSoon)) return
     isRoundWaiting = true
+    lastRoundAt = performance.now()
     lastRound = lastRound.then(readAgain)
+  }
+
+  const stopFollowingLibrary = library.subscribe(onChange)
+  const stopFollowingBulkWrites = bulkWriteCount.subscribe((count) => {
+    if (count === 0) onChange()
   })
+  return () => {
+    stopFollowingLibrary()
+    stopFollowingBulkWrites()
+  }
 }

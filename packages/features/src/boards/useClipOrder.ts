@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { without } from 'es-toolkit'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { asBulkWrite } from '../account/followLibrary.ts'
 import { useLibraryQuery } from '../library/useLibraryQuery.ts'
 import type { Toasts } from '../platformActions.ts'
 import { undoWithProgress } from '../selection/bulkEdit.ts'
@@ -69,7 +70,7 @@ export function useClipOrder(boardId: string, { showToast, showUndo }: Toasts): 
       const sorted = await library.clips.ids({ boardId, sort })
       if (isReversed) sorted.reverse()
       try {
-        await arrangeClips(library, sorted, reporter.trackStep('Sorting…'))
+        await asBulkWrite(() => arrangeClips(library, sorted, reporter.trackStep('Sorting…')))
       } catch (error) {
         await undo()
         if (reporter.signal.aborted) showToast('Sort cancelled. The order is as it was.')

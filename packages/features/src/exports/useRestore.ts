@@ -2,6 +2,7 @@ import { readBackupFile, type Backup, type ChosenFile } from '@cuepin/core'
 import { previewRestore, restoreBackup, type RestorePreview } from '@cuepin/library'
 import { useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { asBulkWrite } from '../account/followLibrary.ts'
 import type { PlatformActions } from '../platformActions.ts'
 import { useLongWork } from '../useLongWork.ts'
 import {
@@ -64,12 +65,8 @@ export function useRestore({ pickFile, showToast, showError }: PlatformActions):
   })
 
   const restoring = useLongWork(async ({ backup, preview }: CheckedBackup, reporter) => {
-    await restoreBackup(
-      library,
-      backup,
-      { bringBackDeleted },
-      reporter.trackStep('Restoring. Keep Cuepin open…')
-    )
+    const onProgress = reporter.trackStep('Restoring. Keep Cuepin open…')
+    await asBulkWrite(() => restoreBackup(library, backup, { bringBackDeleted }, onProgress))
     const outcome = describeRestored(preview, bringBackDeleted)
     showToast(outcome)
     return outcome

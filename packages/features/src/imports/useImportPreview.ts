@@ -2,6 +2,7 @@ import { countOf, watchLink, type ClipList, type ListedClip, type LookUpTitle } 
 import { importClips, planImport } from '@cuepin/library'
 import { useEffect, useMemo, useState } from 'react'
 import { useAccount } from '../account/AccountProvider.tsx'
+import { asBulkWrite } from '../account/followLibrary.ts'
 import { useLinkedVideo, type LinkedVideo } from '../links/useLinkedVideo.ts'
 import type { Toasts } from '../platformActions.ts'
 import { undoWithProgress } from '../selection/bulkEdit.ts'
@@ -69,7 +70,8 @@ export function useImportPreview(options: PreviewOptions): ImportPreviewState {
   const newClips = planning.result?.newClips ?? []
   const importing = useLongWork(async (_: void, reporter) => {
     try {
-      const undo = await importClips(library, newClips, boardId, reporter.trackStep('Importing…'))
+      const onProgress = reporter.trackStep('Importing…')
+      const undo = await asBulkWrite(() => importClips(library, newClips, boardId, onProgress))
       options.showUndo(`${countOf(newClips.length, 'clip')} imported`, () => undoWithProgress(undo))
     } catch (error) {
       if (reporter.signal.aborted) options.showToast('Import cancelled. No clips were added.')

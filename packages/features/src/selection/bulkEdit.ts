@@ -2,6 +2,7 @@ import { countOf, createPacer, type Clip } from '@cuepin/core'
 import type { Library, OnProgress } from '@cuepin/library'
 import { chunk } from 'es-toolkit'
 import { create } from 'zustand'
+import { asBulkWrite } from '../account/followLibrary.ts'
 import type { Toasts } from '../platformActions.ts'
 
 /** A capture waits for the batch that is under way, so a batch must be short. */
@@ -82,11 +83,14 @@ async function withProgress(
   work: (onProgress: OnProgress) => Promise<void>
 ): Promise<void> {
   const startedAt = performance.now()
+
+  function showProgress(done: number): void {
+    if (performance.now() - startedAt < SHOW_AFTER_MS) return
+    useBulkEditProgress.setState({ ...shown, done }, true)
+  }
+
   try {
-    await work((done) => {
-      if (performance.now() - startedAt < SHOW_AFTER_MS) return
-      useBulkEditProgress.setState({ ...shown, done }, true)
-    })
+    await asBulkWrite(() => work(showProgress))
   } finally {
     useBulkEditProgress.setState(null)
   }
