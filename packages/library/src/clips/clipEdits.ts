@@ -1,4 +1,5 @@
 import {
+  createPacer,
   editRow,
   InputError,
   placeAt,
@@ -90,6 +91,7 @@ async function addBatch(
   tx: EditTransaction,
   { clips, boardId, laterCount }: ClipBatch
 ): Promise<string[]> {
+  const pace = createPacer()
   const firstPlace = await endOfBoard(tx, boardId)
   const videoIds = new Map<string, string>()
   const rows: RowInput<'clips'>[] = []
@@ -109,6 +111,7 @@ async function addBatch(
       boardId,
       source: 'manual'
     })
+    await pace()
   }
   await tx.save('clips', rows)
   return rows.map(({ id }) => id)

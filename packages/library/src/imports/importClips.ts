@@ -4,7 +4,8 @@ import type { OnProgress } from '../backup/chunks.ts'
 import type { Library } from '../library.ts'
 import type { PlannedClip } from './planImport.ts'
 
-const CLIPS_PER_WRITE = 30
+/** A commit costs far more than a clip, above all in a browser. */
+const CLIPS_PER_WRITE = 100
 
 /**
  * Adds the clips at the end of the board, and gives the function that takes them back. If it fails,
