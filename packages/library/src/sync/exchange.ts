@@ -9,8 +9,8 @@ import { storePullReply, storePushReply } from './storeReply.ts'
 
 /** Sends this device's changes and brings in everyone else's, until neither side has any left. */
 export async function exchange(run: SyncRun): Promise<void> {
+  const { serverVersion, since: cursorAtStart } = await run.context.database.read(readProgress)
   // Only a reply can tell whether the server is new enough to be pushed to.
-  const { serverVersion } = await run.context.database.read(readProgress)
   if (serverVersion < PROTOCOL_VERSION) await backOffOnFailure(run, pullPages(run))
 
   // A pull can fill the outbox again, when it meets a restored server or brings a transcript.
@@ -19,10 +19,10 @@ export async function exchange(run: SyncRun): Promise<void> {
       await pushOutbox(run)
     } catch (error) {
       // A push that keeps failing must not keep the other devices' changes out.
-      if (isWorthRetrying(run, error)) await pullChanges(run)
+      if (isWorthRetrying(run, error)) await pullChanges(run, cursorAtStart)
       throw error
     }
-    await pullChanges(run)
+    await pullChanges(run, cursorAtStart)
   } while ((await readBatch(run, 1)).length > 0)
 }
 
@@ -44,11 +44,13 @@ async function pushOutbox(run: SyncRun): Promise<void> {
   }
 }
 
-async function pullChanges(run: SyncRun): Promise<void> {
-  await pullPages(run)
-  await linkAfterPull(run.context)
-
+async function pullChanges(run: SyncRun, cursorAtStart: number): Promise<void> {
   const { database, device, announce } = run.context
+  await pullPages(run)
+
+  // Looking for links reads every unlinked video, which a run that changed nothing is spared.
+  const { since } = await database.read(readProgress)
+  if (since !== cursorAtStart) await linkAfterPull(run.context)
   if (await fillSpokenWords(database, device)) announce('sync')
 }
 
